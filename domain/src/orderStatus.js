@@ -1,0 +1,89 @@
+import { findActiveReceipt } from './payments.js';
+import { hasPermission } from './permissions.js';
+import { hasSentQuote } from './quotes.js';
+
+export const OPEN_STATUSES = ['received', 'diagnosing', 'awaiting_approval', 'in_progress', 'ready'];
+export const STATUS_FLOW = [...OPEN_STATUSES, 'delivered'];
+export const ORDER_STATUSES = [...STATUS_FLOW, 'cancelled'];
+
+/** A phone caches every order that was closed within this many days. */
+export const CACHED_ORDER_DAYS = 90;
+
+export function isOrderOpen(order) {
+  return OPEN_STATUSES.includes(order.status);
+}
+
+/** Staff see an open order only while it is assigned to them. */
+export function canViewOrder({ role, userId }, order) {
+  return hasPermission(role, 'viewAllOrders') || !isOrderOpen(order) || order.assignedTo === userId;
+}
+
+/** For notes and media. A past assignment counts, so that work queued before a reassignment is not lost. */
+export function canAttachToOrder({ role, userId }, order) {
+  return hasPermission(role, 'viewAllOrders') || order.events.some((event) => event.eventPayload.assignedTo === userId);
+}
+
+export function areLinesLocked(order) {
+  return !isOrderOpen(order) || Boolean(findActiveReceipt(order));
+}
+
+/** An order with a numbered document or a payment can be cancelled, but not deleted. */
+export function canDeleteOrder({ quotes, receipts, payments }) {
+  return quotes.every((quote) => quote.status === 'draft') && receipts.length === 0 && payments.length === 0;
+}
+
+/** Returns undefined for a closed order. */
+export function getNextStatus(order) {
+  return isOrderOpen(order) ? STATUS_FLOW[STATUS_FLOW.indexOf(order.status) + 1] : undefined;
+}
+
+/** Returns the status that stepping back or reopening leads to, or undefined for a received order. */
+export function getPreviousStatus(order) {
+  return order.status === 'cancelled' ? order.statusBeforeCancel : STATUS_FLOW[STATUS_FLOW.indexOf(order.status) - 1];
+}
+
+/** Returns the single `{ fromStatus, status }` steps that lead from the order's status to `targetStatus`. */
+export function listStatusSteps(order, targetStatus) {
+  const startIndex = STATUS_FLOW.indexOf(order.status);
+  const endIndex = STATUS_FLOW.indexOf(targetStatus);
+  if (startIndex === -1 || endIndex < startIndex) {
+    return [{ fromStatus: order.status, status: targetStatus }];
+  }
+  return STATUS_FLOW.slice(startIndex + 1, endIndex + 1).map((status, index) => ({
+    fromStatus: STATUS_FLOW[startIndex + index],
+    status,
+  }));
+}
+
+function findForwardBlocker({ order, status, role, today, overrideReason }) {
+  if (status === 'awaiting_approval' && !hasSentQuote(order, today)) {
+    return 'quote_required';
+  }
+  if (status === 'delivered' && !findActiveReceipt(order)) {
+    if (!overrideReason) {
+      return 'receipt_required';
+    }
+    return hasPermission(role, 'manageOrders') ? null : 'forbidden';
+  }
+  return null;
+}
+
+/** Returns the error code that blocks one step of `order` to `status`, or null when the step is allowed. */
+export function findStatusBlocker({ order, status, role, today, overrideReason }) {
+  if (status === getNextStatus(order)) {
+    return findForwardBlocker({ order, status, role, today, overrideReason });
+  }
+  if (status === getPreviousStatus(order)) {
+    return hasPermission(role, 'manageOrders') ? null : 'forbidden';
+  }
+  return status === 'cancelled' && isOrderOpen(order) ? null : 'invalid_transition';
+}
+
+/** Returns the fields of `order` that a step to `status` changes. */
+export function buildStatusChanges(order, status, changedAt) {
+  return {
+    status,
+    statusBeforeCancel: status === 'cancelled' ? order.status : null,
+    closedAt: isOrderOpen({ status }) ? null : changedAt,
+  };
+}

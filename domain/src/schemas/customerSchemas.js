@@ -1,0 +1,24 @@
+import {
+  addressSchema,
+  createTextSchema,
+  emailSchema,
+  longTextSchema,
+  makeOptional,
+  phoneSchema,
+  queuedCreateSchema,
+  queuedWriteSchema,
+  shortTextSchema,
+} from './fields.js';
+
+const customerFields = {
+  name: createTextSchema({ requiredMessage: 'Enter the customer’s name.' }),
+  phone: makeOptional(phoneSchema),
+  email: makeOptional(emailSchema),
+  address: makeOptional(addressSchema),
+  taxId: makeOptional(shortTextSchema),
+  notes: makeOptional(longTextSchema),
+};
+
+export const createCustomerSchema = queuedCreateSchema.extend(customerFields);
+
+export const updateCustomerSchema = queuedWriteSchema.extend(customerFields).partial();

@@ -1,0 +1,70 @@
+import * as z from 'zod';
+
+import { INPUT_LIMITS } from '../inputLimits.js';
+import { ORDER_STATUSES } from '../orderStatus.js';
+import {
+  amountSchema,
+  createDecimalSchema,
+  createTextSchema,
+  idSchema,
+  makeOptional,
+  queuedCreateSchema,
+  queuedWriteSchema,
+  reasonSchema,
+  taxRateSchema,
+  timestampSchema,
+} from './fields.js';
+import { mileageSchema } from './vehicleSchemas.js';
+
+const intakeFields = {
+  complaint: createTextSchema({
+    maxLength: INPUT_LIMITS.longTextLength,
+    requiredMessage: 'Say what the vehicle is in for.',
+  }),
+  intakeMileage: makeOptional(mileageSchema),
+  assignedTo: makeOptional(idSchema),
+  promisedAt: makeOptional(timestampSchema),
+  confirmLowerMileage: z.boolean().optional(),
+};
+
+export const createOrderSchema = queuedCreateSchema.extend({
+  ...intakeFields,
+  customerId: idSchema,
+  vehicleId: idSchema,
+});
+
+export const updateOrderSchema = queuedWriteSchema.extend(intakeFields).partial();
+
+export const changeStatusSchema = queuedWriteSchema.extend({
+  fromStatus: z.enum(ORDER_STATUSES),
+  status: z.enum(ORDER_STATUSES),
+  overrideReason: makeOptional(reasonSchema),
+});
+
+const lineFields = {
+  kind: z.enum(['part', 'labor'], 'Choose part or labor.'),
+  description: createTextSchema({ maxLength: INPUT_LIMITS.descriptionLength, requiredMessage: 'Enter a description.' }),
+  qty: createDecimalSchema({
+    min: '0.001',
+    max: INPUT_LIMITS.qty,
+    decimalCount: 3,
+    messages: {
+      invalid: 'Enter a number, like 1.5.',
+      decimals: 'Use at most three decimals.',
+      min: 'Enter more than 0.',
+    },
+  }),
+  unitPrice: amountSchema,
+  listUnitPrice: makeOptional(amountSchema),
+  taxRate: taxRateSchema.optional(),
+};
+
+export const createLineSchema = queuedCreateSchema.extend(lineFields);
+
+export const updateLineSchema = queuedWriteSchema.extend(lineFields).partial();
+
+export const updateNoteSchema = queuedWriteSchema.extend({
+  text: createTextSchema({ maxLength: INPUT_LIMITS.longTextLength, requiredMessage: 'Write the note.' }),
+});
+
+export const createNoteSchema = queuedCreateSchema.extend({ ...updateNoteSchema.shape, orderId: idSchema });

@@ -1,0 +1,35 @@
+import * as z from 'zod';
+
+import { INPUT_LIMITS } from '../inputLimits.js';
+import { PAYMENT_METHODS } from '../payments.js';
+import {
+  amountSchema,
+  createAmountSchema,
+  expectedAmountSchema,
+  idSchema,
+  queuedCreateSchema,
+  reasonSchema,
+} from './fields.js';
+
+const paymentMethodSchema = z.enum(PAYMENT_METHODS, 'Choose a payment method.');
+
+export const issueReceiptSchema = z.object({
+  id: idSchema.optional(),
+  orderId: idSchema,
+  paymentMethod: paymentMethodSchema,
+  amountPaid: amountSchema,
+  expectedTotal: expectedAmountSchema,
+  expectedBalanceDue: expectedAmountSchema,
+});
+
+export const voidReceiptSchema = z.object({ reason: reasonSchema });
+
+/** A negative `amount` is a refund. */
+export const createPaymentSchema = queuedCreateSchema.extend({
+  orderId: idSchema,
+  paymentMethod: paymentMethodSchema,
+  amount: createAmountSchema({ min: `-${INPUT_LIMITS.amount}` }).refine(
+    (amount) => Number(amount) !== 0,
+    'Enter an amount other than 0.',
+  ),
+});

@@ -1,0 +1,47 @@
+import Big from 'big.js';
+
+// Each parser returns a canonical decimal string. Text that is not a number is returned trimmed and otherwise
+// unchanged, so that the field's schema reports it.
+
+const UNIT_PATTERN = /^[a-z]{0,2}\p{Sc}|(\p{Sc}|%|hours?|hrs?|h|miles|mi|km)$/giu;
+const GROUPED_INTEGER_PATTERN = /^[1-9]\d{0,2}([.,'’ ])(\d{2,3}\1)*\d{3}$/;
+const AMBIGUOUS_PATTERN = /^[1-9]\d{0,2}([.,])\d{3}$/;
+const DECIMAL_PATTERN = /^(.*)([.,])(\d*)$/;
+
+function removeGroupSeparators(integerText) {
+  return GROUPED_INTEGER_PATTERN.test(integerText) ? integerText.replace(/\D/g, '') : integerText;
+}
+
+function parseUnsignedNumber(text, decimalSeparator) {
+  const isLocaleDecimal = decimalSeparator !== null && AMBIGUOUS_PATTERN.exec(text)?.[1] === decimalSeparator;
+  const integer = removeGroupSeparators(text);
+  if (/^\d+$/.test(integer) && !isLocaleDecimal) {
+    return integer;
+  }
+  const [, integerText = '', separator, fraction = ''] = DECIMAL_PATTERN.exec(text) ?? [];
+  const digits = removeGroupSeparators(integerText);
+  const isValid = /^\d+$/.test(digits + fraction) && !integerText.includes(separator);
+  return isValid ? `${digits || 0}.${fraction || 0}` : null;
+}
+
+function parseNumber(text, decimalSeparator) {
+  const signedText = text.normalize('NFKC').trim().replace(UNIT_PATTERN, '').trim();
+  const sign = signedText.startsWith('-') ? '-' : '';
+  const magnitude = parseUnsignedNumber(signedText.slice(sign.length), decimalSeparator);
+  return magnitude === null ? null : new Big(sign + magnitude);
+}
+
+/** The locale's `decimalSeparator` only decides text such as "1,234", which is valid in both readings. */
+export function parseTypedDecimal(text, decimalSeparator) {
+  return parseNumber(text, decimalSeparator)?.toFixed() ?? text.trim();
+}
+
+/** Both "61,480" and "61.480" are 61480, because the value has no decimals. */
+export function parseTypedInteger(text) {
+  return parseTypedDecimal(text, null);
+}
+
+/** Converts a percent to a rate. Both "8,875" and "8.875" are "0.08875", because a percent has no thousands. */
+export function parseTypedPercent(text) {
+  return parseNumber(text.replace(',', '.'), '.')?.div(100).toFixed() ?? text.trim();
+}
