@@ -1,0 +1,28 @@
+import { INPUT_LIMITS } from '@hoistbook/domain';
+import compression from 'compression';
+import express from 'express';
+import helmet from 'helmet';
+
+import { handleError, handleUnknownRoute } from './middleware/errorHandler.js';
+import { routes } from './routes/index.js';
+import { createRateLimiter } from './services/rateLimiter.js';
+import { createTokenService } from './services/tokenService.js';
+
+/** `services` are `database`, `logger`, `mailer`, `mediaStorage` and `purchaseVerifier`. */
+export function createApp({ tokenSecret, ...services }) {
+  const tokenService = createTokenService(tokenSecret);
+  const rateLimiter = createRateLimiter({ database: services.database, tokenService });
+
+  const app = express();
+  app.locals.services = { ...services, tokenService, rateLimiter };
+  app.set('etag', false);
+  app.use(helmet());
+  app.use(compression({ threshold: '8kb' }));
+  app.use(express.json({ limit: INPUT_LIMITS.jsonBodyBytes }));
+  for (const { method, path, handlers } of routes) {
+    app[method](path, handlers);
+  }
+  app.use(handleUnknownRoute);
+  app.use(handleError);
+  return app;
+}

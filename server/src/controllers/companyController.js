@@ -1,0 +1,30 @@
+import { randomUUID } from 'node:crypto';
+
+import { COMPANY_DEFAULTS } from '@hoistbook/domain';
+
+import * as companyModel from '../models/companyModel.js';
+import * as membershipModel from '../models/membershipModel.js';
+import { requireRecord } from '../utils/assertions.js';
+import { renameUser } from './accountController.js';
+import { applyPlanToNewCompany } from './planCoverage.js';
+
+export function findVisibleCompany({ db, userId }, companyId) {
+  return companyModel.findMemberCompany(db, { companyId, userId });
+}
+
+export async function getCompany(context) {
+  return requireRecord(await findVisibleCompany(context, context.params.id), 'company', context.params.id);
+}
+
+export async function createCompany(context) {
+  const { db, userId, body } = context;
+  const companyId = body.id ?? randomUUID();
+  if (body.displayName) {
+    await renameUser(context, body.displayName);
+  }
+  await companyModel.insertCompany(db, { ...COMPANY_DEFAULTS, ...body, id: companyId, ownerId: userId });
+  const { syncVersion } = await companyModel.lockCompany(db, companyId);
+  await membershipModel.insertMembership(db, { companyId, userId, role: 'owner', syncVersion });
+  await applyPlanToNewCompany(db, { ownerId: userId, companyId });
+  return companyId;
+}

@@ -1,0 +1,47 @@
+import { canAttachToOrder, canViewOrder, getLocalDate, getQuoteStatus } from '@hoistbook/domain';
+
+import * as orderModel from '../models/orderModel.js';
+import { requireRecord } from '../utils/assertions.js';
+import { ForbiddenError, NotFoundError } from '../utils/errors.js';
+import { redactOrder } from '../utils/redaction.js';
+
+/** Adds the derived fields of quotes, and removes what the caller's role may not read. */
+export function presentOrder({ company, role }, order) {
+  const quotes = order.quotes.map((quote) =>
+    quote.status === 'draft'
+      ? { ...quote, lines: order.lines, total: order.total }
+      : { ...quote, status: getQuoteStatus(quote, getLocalDate(Date.now(), company.timeZone)) },
+  );
+  return redactOrder({ ...order, quotes }, role);
+}
+
+export async function findVisibleOrder(context, orderId) {
+  const order = await orderModel.findOrder(context.db, { companyId: context.companyId, orderId });
+  return order && canViewOrder(context, order) ? presentOrder(context, order) : undefined;
+}
+
+export async function requireOrder(context, orderId) {
+  return requireRecord(await findVisibleOrder(context, orderId), 'order', orderId);
+}
+
+/** Returns `{ order, child }`. `childTable` is also the name of the order's array, such as "quotes". */
+export async function requireOrderChild(context, childTable, childId) {
+  const row = await orderModel.findOrderByChild(context.db, { companyId: context.companyId, childTable, childId });
+  if (!row || !canViewOrder(context, row)) {
+    throw new NotFoundError(childTable, childId);
+  }
+  const order = presentOrder(context, row);
+  return { order, child: order[childTable].find((child) => child.id === childId) };
+}
+
+/** Returns the unredacted order that the caller adds a note or media to. */
+export async function requireOrderForAttachment(context, orderId) {
+  const { db, companyId, userId } = context;
+  const order = requireRecord(await orderModel.findOrder(db, { companyId, orderId }), 'order', orderId);
+  if (canAttachToOrder(context, order)) {
+    return order;
+  }
+  throw canViewOrder(context, order)
+    ? new ForbiddenError(`order ${orderId} was never assigned to user ${userId}`)
+    : new NotFoundError('order', orderId);
+}

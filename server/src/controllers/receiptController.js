@@ -1,0 +1,52 @@
+import { randomUUID } from 'node:crypto';
+
+import { buildReceiptSnapshot, compareAmounts, findActiveReceipt, formatDocumentNumber } from '@hoistbook/domain';
+
+import * as companyModel from '../models/companyModel.js';
+import * as receiptModel from '../models/receiptModel.js';
+import { assertAmountUnchanged } from '../utils/assertions.js';
+import { ConflictError } from '../utils/errors.js';
+import { requireOrder, requireOrderChild } from './orderAccess.js';
+import { recordEvent, restampOrder } from './orderChanges.js';
+import { recordPayment } from './paymentController.js';
+import { loadSnapshotSources } from './snapshotSources.js';
+
+function assertReceiptCanBeIssued(order, { expectedTotal, expectedBalanceDue }) {
+  if (order.status !== 'ready' && order.status !== 'delivered') {
+    throw new ConflictError('order_not_ready', `order ${order.id} has status ${order.status}`);
+  }
+  if (findActiveReceipt(order)) {
+    throw new ConflictError('receipt_exists', `order ${order.id} has a non-void receipt`, { record: order });
+  }
+  assertAmountUnchanged(order, 'total', expectedTotal);
+  assertAmountUnchanged(order, 'balanceDue', expectedBalanceDue);
+}
+
+export async function issueReceipt(context) {
+  const { db, companyId, body, writtenAt } = context;
+  const order = await requireOrder(context, body.orderId);
+  assertReceiptCanBeIssued(order, body);
+
+  const { lines, total } = order;
+  const snapshot = buildReceiptSnapshot(await loadSnapshotSources(context, order), body.amountPaid);
+  const number = formatDocumentNumber('R', await companyModel.takeNextNumber(db, { companyId, counter: 'receipt' }));
+  const receipt = { id: randomUUID(), ...body, number, lines, total, snapshot, issuedAt: writtenAt };
+  await receiptModel.insertReceipt(db, { companyId, receipt });
+  if (compareAmounts(body.amountPaid, 0) > 0) {
+    await recordPayment(context, { orderId: order.id, amount: body.amountPaid, paymentMethod: body.paymentMethod });
+  }
+  await recordEvent(context, order.id, 'receipt_issued', { number, total });
+  return restampOrder(context, order.id);
+}
+
+/** The receipt's payment stays recorded. */
+export async function voidReceipt(context) {
+  const { db, companyId, params, body, writtenAt } = context;
+  const { order, child: receipt } = await requireOrderChild(context, 'receipts', params.id);
+  if (receipt.voidedAt) {
+    return order.id;
+  }
+  await receiptModel.voidReceipt(db, { companyId, receiptId: receipt.id, reason: body.reason, voidedAt: writtenAt });
+  await recordEvent(context, order.id, 'receipt_voided', { number: receipt.number, reason: body.reason });
+  return restampOrder(context, order.id);
+}

@@ -1,0 +1,49 @@
+import { buildStatusChanges, findStatusBlocker, getLocalDate, isOrderOpen } from '@hoistbook/domain';
+
+import * as orderModel from '../models/orderModel.js';
+import * as vehicleModel from '../models/vehicleModel.js';
+import { ConflictError, ForbiddenError } from '../utils/errors.js';
+import { findVisibleCustomer } from './customerController.js';
+import { requireOrder } from './orderAccess.js';
+import { recordEvent, restampOrder } from './orderChanges.js';
+import { findVisibleVehicle } from './vehicleController.js';
+
+function assertStepIsAllowed({ company, role, body, writtenAt }, order) {
+  if (order.status !== body.fromStatus) {
+    const message = `order ${order.id} has status ${order.status}, expected ${body.fromStatus}`;
+    throw new ConflictError('conflict', message, { record: order });
+  }
+  const blocker = findStatusBlocker({ ...body, order, role, today: getLocalDate(writtenAt, company.timeZone) });
+  if (blocker) {
+    const message = `role ${role} cannot move order ${order.id} from ${order.status} to ${body.status}: ${blocker}`;
+    throw blocker === 'forbidden' ? new ForbiddenError(message) : new ConflictError(blocker, message);
+  }
+}
+
+async function assertOrderCanReopen(context, order) {
+  const customer = await findVisibleCustomer(context, order.customerId);
+  const vehicle = await findVisibleVehicle(context, order.vehicleId);
+  if (!customer || !vehicle) {
+    throw new ConflictError('parent_deleted', `the customer or vehicle of order ${order.id} is deleted`);
+  }
+}
+
+export async function changeStatus(context) {
+  const { db, companyId, params, body, writtenAt, syncVersion } = context;
+  const { fromStatus, status, overrideReason } = body;
+  const order = await requireOrder(context, params.id);
+  if (order.status === status) {
+    return order.id;
+  }
+  assertStepIsAllowed(context, order);
+  if (!isOrderOpen(order)) {
+    await assertOrderCanReopen(context, order);
+  }
+
+  await orderModel.updateStatus(db, { companyId, orderId: order.id, ...buildStatusChanges(order, status, writtenAt) });
+  if (status === 'delivered' || fromStatus === 'delivered') {
+    await vehicleModel.refreshLastVisit(db, { companyId, vehicleId: order.vehicleId, syncVersion });
+  }
+  await recordEvent(context, order.id, 'status_changed', { fromStatus, status, overrideReason });
+  return restampOrder(context, order.id);
+}

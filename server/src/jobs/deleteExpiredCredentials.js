@@ -1,0 +1,7 @@
+import * as expiryModel from '../models/expiryModel.js';
+
+export async function deleteExpiredCredentials({ database }) {
+  await expiryModel.deleteExpiredSignInCodes(database);
+  await expiryModel.deleteExpiredSessions(database);
+  await expiryModel.deleteExpiredRateLimits(database);
+}

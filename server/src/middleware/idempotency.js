@@ -1,0 +1,30 @@
+import { shortTextSchema } from '@hoistbook/domain';
+import * as z from 'zod';
+
+import * as idempotencyModel from '../models/idempotencyModel.js';
+import { parseInput } from '../utils/assertions.js';
+import { ValidationError } from '../utils/errors.js';
+
+const keyHeaderSchema = z.object({ 'idempotency-key': shortTextSchema.optional() });
+
+/**
+ * Calls `write` unless the request's Idempotency-Key is stored, and returns the id of the written record.
+ * The caller's transaction must hold a lock that serializes requests with the same key.
+ */
+export async function writeOnce({ db, request, userId }, write) {
+  const { 'idempotency-key': key } = parseInput(keyHeaderSchema, request.headers);
+  if (!key) {
+    return write();
+  }
+  const requestLine = `${request.method} ${request.path}`;
+  const storedKey = await idempotencyModel.findKey(db, { userId, key });
+  if (!storedKey) {
+    const recordId = await write();
+    await idempotencyModel.insertKey(db, { userId, key, requestLine, recordId });
+    return recordId;
+  }
+  if (storedKey.requestLine !== requestLine) {
+    throw new ValidationError({ 'idempotency-key': `key was already used for ${storedKey.requestLine}` });
+  }
+  return storedKey.recordId;
+}

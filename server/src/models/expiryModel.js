@@ -1,0 +1,14 @@
+export async function deleteExpiredSignInCodes(db) {
+  await db.execute('DELETE FROM sign_in_codes WHERE expires_at < now()');
+}
+
+export async function deleteExpiredSessions(db) {
+  await db.execute(
+    `DELETE FROM sessions
+     WHERE NOT EXISTS (SELECT FROM refresh_tokens WHERE session_id = sessions.id AND expires_at > now())`,
+  );
+}
+
+export async function deleteExpiredRateLimits(db) {
+  await db.execute('DELETE FROM rate_limits WHERE expire < $1', [Date.now()]);
+}

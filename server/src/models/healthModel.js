@@ -1,0 +1,3 @@
+export async function pingDatabase(db) {
+  await db.execute('SELECT 1');
+}

@@ -1,0 +1,40 @@
+import { normalizeSearchValue } from '@hoistbook/domain';
+
+// Lines share a suggestion when their kind and description are equal, ignoring case, accents and separators.
+// The suggestion's id is the MD5 hash of this key.
+function buildSuggestionKey(line) {
+  return `${line.kind}:${normalizeSearchValue(line.description)}`;
+}
+
+/** Counts a use of `line`, and stores its quantity and undiscounted price. */
+export async function recordLineUse(db, { companyId, line, syncVersion }) {
+  const { kind, description, qty } = line;
+  const unitPrice = line.listUnitPrice ?? line.unitPrice;
+  const searchText = normalizeSearchValue(description);
+  await db.execute(
+    `INSERT INTO line_suggestions (company_id, id, kind, description, search_text, qty, unit_price, use_count,
+       sync_version)
+     VALUES ($1, md5($2)::uuid, $3, $4, $5, $6, $7, 1, $8)
+     ON CONFLICT (company_id, id) DO UPDATE
+     SET description = $4, qty = $6, unit_price = $7, use_count = line_suggestions.use_count + 1, sync_version = $8`,
+    [companyId, buildSuggestionKey(line), kind, description, searchText, qty, unitPrice, syncVersion],
+  );
+}
+
+/** Takes back a use of `line`, so that a corrected typing error ends with a `useCount` of 0. */
+export async function revertLineUse(db, { companyId, line, syncVersion }) {
+  await db.execute(
+    `UPDATE line_suggestions SET use_count = GREATEST(use_count - 1, 0), sync_version = $3
+     WHERE company_id = $1 AND id = md5($2)::uuid`,
+    [companyId, buildSuggestionKey(line), syncVersion],
+  );
+}
+
+export function listChangedSuggestions(db, { companyId, afterVersion, throughVersion }) {
+  return db.queryRows(
+    `SELECT id, kind, description, search_text AS "searchText", qty, unit_price AS "unitPrice",
+       use_count AS "useCount", sync_version AS "syncVersion"
+     FROM line_suggestions WHERE company_id = $1 AND sync_version > $2 AND sync_version <= $3`,
+    [companyId, afterVersion, throughVersion],
+  );
+}

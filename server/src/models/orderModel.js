@@ -1,0 +1,92 @@
+import { ORDER_COLUMNS } from './orderColumns.js';
+
+export function findOrder(db, { companyId, orderId }) {
+  return db.queryRow(`SELECT ${ORDER_COLUMNS} FROM orders WHERE company_id = $1 AND id = $2`, [companyId, orderId]);
+}
+
+/**
+ * Returns every order that changed after `baseVersion`, because the client may have cached it. Of the older ones it
+ * returns those that are open, closed after `closedAfter`, or (with `includesBalances`) not settled.
+ */
+export function listChangedOrders(
+  db,
+  { companyId, afterVersion, throughVersion, baseVersion, closedAfter, includesBalances },
+) {
+  return db.queryRows(
+    `SELECT ${ORDER_COLUMNS} FROM orders
+     WHERE company_id = $1 AND sync_version > $2 AND sync_version <= $3
+       AND (sync_version > $4 OR closed_at IS NULL OR closed_at > $5 OR ($6 AND balance_due <> 0))`,
+    [companyId, afterVersion, throughVersion, baseVersion, closedAfter, includesBalances],
+  );
+}
+
+/** Counts the open orders that belong to `customerId` or are for one of `vehicleIds`. */
+export async function countOpenOrders(db, { companyId, customerId, vehicleIds }) {
+  const { count } = await db.queryRow(
+    `SELECT count(*) FROM orders
+     WHERE company_id = $1 AND closed_at IS NULL AND (customer_id = $2 OR vehicle_id = ANY ($3))`,
+    [companyId, customerId, vehicleIds],
+  );
+  return count;
+}
+
+export async function insertOrder(db, { companyId, order, writtenAt, syncVersion }) {
+  const { id, number, customerId, vehicleId, complaint, intakeMileage, assignedTo, promisedAt } = order;
+  await db.execute(
+    `INSERT INTO orders (company_id, id, number, customer_id, vehicle_id, complaint, intake_mileage, assigned_to,
+       promised_at, opened_at, updated_at, sync_version)
+     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $10, $11)`,
+    [
+      companyId,
+      id,
+      number,
+      customerId,
+      vehicleId,
+      complaint,
+      intakeMileage,
+      assignedTo,
+      promisedAt,
+      writtenAt,
+      syncVersion,
+    ],
+  );
+}
+
+export async function updateIntake(db, { companyId, order, writtenAt, syncVersion }) {
+  const { id, complaint, intakeMileage, assignedTo, promisedAt } = order;
+  await db.execute(
+    `UPDATE orders SET complaint = $3, intake_mileage = $4, assigned_to = $5, promised_at = $6, updated_at = $7,
+       sync_version = $8
+     WHERE company_id = $1 AND id = $2`,
+    [companyId, id, complaint, intakeMileage, assignedTo, promisedAt, writtenAt, syncVersion],
+  );
+}
+
+export async function updateStatus(db, { companyId, orderId, status, statusBeforeCancel, closedAt }) {
+  await db.execute(
+    `UPDATE orders SET status = $3, status_before_cancel = $4, closed_at = $5
+     WHERE company_id = $1 AND id = $2`,
+    [companyId, orderId, status, statusBeforeCancel, closedAt],
+  );
+}
+
+export async function updateAmounts(db, { companyId, orderId, amounts, syncVersion }) {
+  await db.execute(
+    `UPDATE orders SET subtotal = $3, tax_total = $4, total = $5, balance_due = $6, sync_version = $7
+     WHERE company_id = $1 AND id = $2`,
+    [companyId, orderId, amounts.subtotal, amounts.taxTotal, amounts.total, amounts.balanceDue, syncVersion],
+  );
+}
+
+export async function deleteOrder(db, { companyId, orderId }) {
+  await db.execute('DELETE FROM orders WHERE company_id = $1 AND id = $2', [companyId, orderId]);
+}
+
+/** Finds the order that has the row `childId` in `childTable`, which must be a constant such as "notes". */
+export function findOrderByChild(db, { companyId, childTable, childId }) {
+  return db.queryRow(
+    `SELECT ${ORDER_COLUMNS} FROM orders
+     WHERE company_id = $1 AND id = (SELECT order_id FROM ${childTable} WHERE company_id = $1 AND id = $2)`,
+    [companyId, childId],
+  );
+}

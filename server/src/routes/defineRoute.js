@@ -1,0 +1,107 @@
+// A route definition has these keys:
+//   method, path       The Express method and path. Every path parameter is a UUID.
+//   query, body        Zod schemas. The controller gets their output.
+//   middleware         Express handlers that run first, such as a body parser.
+//   permission         For company routes: the caller's role must have it.
+//   allowsReadOnly     For company writes: the write also works without a plan.
+//   controller         Takes the context. Returns the response body, or for a write the id of the written record.
+//   findRecord         For writes: takes the context and that id, and returns the record as the caller may read it.
+//   status             The success status. The default is 200, and an undefined body gives 204.
+
+import { idSchema, isCompanyReadOnly } from '@hoistbook/domain';
+
+import { assertPermission, authenticateMember, authenticateUser } from '../middleware/authentication.js';
+import { writeOnce } from '../middleware/idempotency.js';
+import * as companyModel from '../models/companyModel.js';
+import * as userModel from '../models/userModel.js';
+import { parseInput, requireRecord } from '../utils/assertions.js';
+import { PlanLimitError } from '../utils/errors.js';
+
+function parsePathParameters(params) {
+  const parseId = (value) => requireRecord(idSchema.safeParse(value).data, 'record', value);
+  return Object.fromEntries(Object.entries(params).map(([name, value]) => [name, parseId(value)]));
+}
+
+/** Calls the controller with the validated input. `writtenAt` is the body's `updatedAt`, capped at the current time. */
+function callController(definition, context) {
+  const { request } = context;
+  const params = parsePathParameters(request.params);
+  const query = definition.query && parseInput(definition.query, request.query);
+  const body = definition.body && parseInput(definition.body, request.body ?? {});
+  const now = new Date().toISOString();
+  const writtenAt = body?.updatedAt && body.updatedAt < now ? body.updatedAt : now;
+  return definition.controller({ ...context, params, query, body, writtenAt });
+}
+
+function defineRoute({ method, path, middleware = [], status = 200 }, getResponseBody) {
+  async function handleRequest(request, response) {
+    const { services } = request.app.locals;
+    response.status(status).set('Cache-Control', 'no-store');
+    const responseBody = await getResponseBody({ request, response, services, db: services.database });
+    if (response.headersSent) {
+      return;
+    }
+    if (responseBody === undefined) {
+      response.status(204).end();
+    } else {
+      response.json(responseBody);
+    }
+  }
+  return { method, path, handlers: [...middleware, handleRequest] };
+}
+
+export function definePublicRoute(definition) {
+  return defineRoute(definition, (context) => callController(definition, context));
+}
+
+/** A route for a signed-in user, outside any transaction. */
+export function defineUserRoute(definition) {
+  return defineRoute(definition, async (context) =>
+    callController(definition, { ...context, ...(await authenticateUser(context)) }),
+  );
+}
+
+/** An idempotent write in a transaction that locks the user's row. */
+export function defineUserWrite(definition) {
+  return defineRoute(definition, async (requestContext) => {
+    const user = await authenticateUser(requestContext);
+    return requestContext.db.runTransaction(async (db) => {
+      requireRecord(await userModel.lockUser(db, user.userId), 'user', user.userId);
+      const context = { ...requestContext, ...user, db };
+      const recordId = await writeOnce(context, () => callController(definition, context));
+      return definition.findRecord?.(context, recordId);
+    });
+  });
+}
+
+/** A route for a company's member, outside any transaction. */
+export function defineCompanyRoute(definition) {
+  return defineRoute(definition, async (context) => {
+    const member = await authenticateMember(context);
+    assertPermission(member.role, definition.permission);
+    return callController(definition, { ...context, ...member });
+  });
+}
+
+/** An idempotent write in a transaction that locks the company's row. Changed rows take `context.syncVersion`. */
+export function defineCompanyWrite(definition) {
+  return defineRoute(definition, async (requestContext) => {
+    const { userId, role, companyId } = await authenticateMember(requestContext);
+    return requestContext.db.runTransaction(async (db) => {
+      const { company, syncVersion } = requireRecord(
+        await companyModel.lockCompany(db, companyId),
+        'company',
+        companyId,
+      );
+      const context = { ...requestContext, db, userId, role, companyId, company, syncVersion };
+      const recordId = await writeOnce(context, () => {
+        assertPermission(role, definition.permission);
+        if (!definition.allowsReadOnly && isCompanyReadOnly(company, Date.now())) {
+          throw new PlanLimitError('read_only', `company ${companyId} has no active plan`);
+        }
+        return callController(definition, context);
+      });
+      return definition.findRecord?.(context, recordId);
+    });
+  });
+}

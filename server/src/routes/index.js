@@ -1,0 +1,35 @@
+import { accountRoutes } from './accountRoutes.js';
+import { authRoutes } from './authRoutes.js';
+import { companyRoutes } from './companyRoutes.js';
+import { customerRoutes } from './customerRoutes.js';
+import { healthRoutes } from './healthRoutes.js';
+import { lineRoutes } from './lineRoutes.js';
+import { noteRoutes } from './noteRoutes.js';
+import { orderListRoutes } from './orderListRoutes.js';
+import { orderRoutes } from './orderRoutes.js';
+import { paymentRoutes } from './paymentRoutes.js';
+import { quoteRoutes } from './quoteRoutes.js';
+import { receiptRoutes } from './receiptRoutes.js';
+import { subscriptionRoutes } from './subscriptionRoutes.js';
+import { syncRoutes } from './syncRoutes.js';
+import { teamRoutes } from './teamRoutes.js';
+import { vehicleRoutes } from './vehicleRoutes.js';
+
+export const routes = [
+  ...syncRoutes,
+  ...accountRoutes,
+  ...authRoutes,
+  ...companyRoutes,
+  ...customerRoutes,
+  ...healthRoutes,
+  ...lineRoutes,
+  ...noteRoutes,
+  ...orderListRoutes,
+  ...orderRoutes,
+  ...paymentRoutes,
+  ...quoteRoutes,
+  ...receiptRoutes,
+  ...subscriptionRoutes,
+  ...teamRoutes,
+  ...vehicleRoutes,
+];

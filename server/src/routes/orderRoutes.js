@@ -1,0 +1,47 @@
+import { changeStatusSchema, createOrderSchema, queuedWriteSchema, updateOrderSchema } from '@hoistbook/domain';
+
+import { findVisibleOrder } from '../controllers/orderAccess.js';
+import * as orderController from '../controllers/orderController.js';
+import * as statusController from '../controllers/statusController.js';
+import { defineCompanyRoute, defineCompanyWrite } from './defineRoute.js';
+
+export const orderRoutes = [
+  defineCompanyRoute({
+    method: 'get',
+    path: '/orders/:id',
+    permission: 'viewShop',
+    controller: orderController.getOrder,
+  }),
+  defineCompanyWrite({
+    method: 'post',
+    path: '/orders',
+    permission: 'manageOrders',
+    body: createOrderSchema,
+    controller: orderController.createOrder,
+    findRecord: findVisibleOrder,
+    status: 201,
+  }),
+  defineCompanyWrite({
+    method: 'patch',
+    path: '/orders/:id',
+    permission: 'manageOrders',
+    body: updateOrderSchema,
+    controller: orderController.updateOrder,
+    findRecord: findVisibleOrder,
+  }),
+  defineCompanyWrite({
+    method: 'delete',
+    path: '/orders/:id',
+    permission: 'manageOrders',
+    body: queuedWriteSchema,
+    controller: orderController.deleteOrder,
+  }),
+  defineCompanyWrite({
+    method: 'post',
+    path: '/orders/:id/status',
+    permission: 'workOnOrders',
+    body: changeStatusSchema,
+    controller: statusController.changeStatus,
+    findRecord: findVisibleOrder,
+  }),
+];

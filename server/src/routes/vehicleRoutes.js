@@ -1,0 +1,45 @@
+import { createVehicleSchema, queuedWriteSchema, shortTextSchema, updateVehicleSchema } from '@hoistbook/domain';
+
+import * as vehicleController from '../controllers/vehicleController.js';
+import { createListQuerySchema } from '../utils/pagination.js';
+import { defineCompanyRoute, defineCompanyWrite } from './defineRoute.js';
+
+export const vehicleRoutes = [
+  defineCompanyRoute({
+    method: 'get',
+    path: '/vehicles',
+    permission: 'viewShop',
+    query: createListQuerySchema([shortTextSchema]),
+    controller: vehicleController.listVehicles,
+  }),
+  defineCompanyRoute({
+    method: 'get',
+    path: '/vehicles/:id',
+    permission: 'viewShop',
+    controller: vehicleController.getVehicle,
+  }),
+  defineCompanyWrite({
+    method: 'post',
+    path: '/vehicles',
+    permission: 'manageCustomers',
+    body: createVehicleSchema,
+    controller: vehicleController.createVehicle,
+    findRecord: vehicleController.findVisibleVehicle,
+    status: 201,
+  }),
+  defineCompanyWrite({
+    method: 'patch',
+    path: '/vehicles/:id',
+    permission: 'manageCustomers',
+    body: updateVehicleSchema,
+    controller: vehicleController.updateVehicle,
+    findRecord: vehicleController.findVisibleVehicle,
+  }),
+  defineCompanyWrite({
+    method: 'delete',
+    path: '/vehicles/:id',
+    permission: 'manageCustomers',
+    body: queuedWriteSchema,
+    controller: vehicleController.deleteVehicle,
+  }),
+];

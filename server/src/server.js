@@ -1,0 +1,39 @@
+import { once } from 'node:events';
+
+import { pino } from 'pino';
+
+import { createApp } from './app.js';
+import { readConfig } from './config.js';
+import { createDatabase } from './database/database.js';
+import { migrateDatabase } from './database/migrateDatabase.js';
+import { startJobs } from './jobs/startJobs.js';
+import { createSmtpMailer } from './services/mailer.js';
+import { createMediaStorage } from './services/mediaStorage.js';
+import { createPurchaseVerifier } from './services/purchaseVerifier.js';
+
+const config = readConfig(process.env);
+const logger = pino();
+
+await migrateDatabase({ databaseUrl: config.DATABASE_URL, logger });
+
+const services = {
+  logger,
+  tokenSecret: config.TOKEN_SECRET,
+  database: createDatabase({ databaseUrl: config.DATABASE_URL, logger }),
+  mailer: createSmtpMailer({ smtpUrl: config.SMTP_URL, mailFrom: config.MAIL_FROM }),
+  mediaStorage: createMediaStorage(config.MEDIA_DIRECTORY),
+  purchaseVerifier: createPurchaseVerifier({}),
+};
+
+const app = createApp(services);
+app.set('trust proxy', config.TRUSTED_PROXIES);
+
+const server = app.listen(config.PORT, config.HOST);
+await once(server, 'listening');
+logger.info(server.address(), 'listening');
+
+const stopJobs = startJobs(services);
+
+await once(process, 'SIGTERM');
+await Promise.all([once(server.close(), 'close'), stopJobs()]);
+await services.database.close();

@@ -1,0 +1,36 @@
+import { getFieldErrors } from '@hoistbook/domain';
+
+import { ConflictError, NotFoundError, ValidationError } from './errors.js';
+
+/** Returns `input` as parsed by `schema`, or throws a ValidationError. */
+export function parseInput(schema, input) {
+  const result = schema.safeParse(input);
+  if (!result.success) {
+    throw new ValidationError(getFieldErrors(result.error));
+  }
+  return result.data;
+}
+
+/** Returns `record`, or throws a NotFoundError when it is undefined. */
+export function requireRecord(record, recordType, id) {
+  if (!record) {
+    throw new NotFoundError(recordType, id);
+  }
+  return record;
+}
+
+/** Last write wins. `winningRecord` is the top-level record that contains `storedRecord`. */
+export function assertWriteIsNewest(writtenAt, storedRecord, winningRecord = storedRecord) {
+  if (writtenAt < storedRecord.updatedAt) {
+    const message = `updatedAt ${writtenAt} is older than the stored ${storedRecord.updatedAt}`;
+    throw new ConflictError('conflict', message, { record: winningRecord });
+  }
+}
+
+/** Throws when the client displayed an `expectedAmount` that is no longer `order[fieldName]`. */
+export function assertAmountUnchanged(order, fieldName, expectedAmount) {
+  if (expectedAmount !== undefined && expectedAmount !== order[fieldName]) {
+    const message = `${fieldName} of order ${order.id} is ${order[fieldName]}, expected ${expectedAmount}`;
+    throw new ConflictError('total_changed', message, { record: order });
+  }
+}
