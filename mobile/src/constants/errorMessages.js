@@ -1,0 +1,30 @@
+/** The user's words for each error code of the server and of the app. */
+export const ERROR_MESSAGES = {
+  offline: 'No connection. Check your network and try again.',
+  storage_failed: 'Couldn’t save on this phone. Free up some space and try again.',
+  unauthorized: 'Sign in again to continue.',
+  forbidden: 'Your role doesn’t allow this.',
+  not_found: 'This was deleted, or is no longer available to you.',
+  validation: 'Check what you entered and try again.',
+  rate_limited: 'Too many tries. Wait a while and try again.',
+  limit: 'Your plan doesn’t include this.',
+  conflict: 'Someone else changed this after you did.',
+  duplicate_plate: 'Another vehicle already has this plate.',
+  mileage_lower: 'The mileage is lower than the last one recorded.',
+  has_open_orders: 'There’s an open order. Deliver or cancel it first.',
+  has_documents: 'This order has a quote, receipt or payment. Cancel it instead.',
+  parent_deleted: 'The customer or vehicle was deleted, so this order can’t be reopened.',
+  invalid_transition: 'That step isn’t possible from the current status.',
+  quote_required: 'Send a quote first.',
+  lines_required: 'Add parts or labor first.',
+  receipt_required: 'Issue a receipt first.',
+  receipt_exists: 'This order already has a receipt.',
+  order_not_ready: 'Mark the order ready first.',
+  order_locked: 'The order is closed or has a receipt, so its lines can’t change.',
+  total_changed: 'The amounts changed on another phone. Check them and try again.',
+  order_not_synced: 'This order has changes that didn’t sync. Review them first.',
+  billing_unavailable: 'Purchases aren’t available in this version of the app.',
+  store_unavailable: 'Couldn’t reach the store. Your plan is unchanged. Try again later.',
+};
+
+export const DEFAULT_ERROR_MESSAGE = 'Something went wrong. Try again.';

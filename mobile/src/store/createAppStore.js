@@ -1,0 +1,31 @@
+import { combineSlices, configureStore } from '@reduxjs/toolkit';
+
+import { createApiClient } from '../api/createApiClient';
+import { createCacheStorage } from '../sync/cacheStorage';
+import { expireSession } from '../sync/session';
+import { createSyncRunner } from '../sync/syncRunner';
+import { createSerialQueue } from '../utils/createSerialQueue';
+import { cacheSlice } from './cacheSlice';
+import { connectionSlice } from './connectionSlice';
+import { outboxSlice } from './outboxSlice';
+import { sessionSlice } from './sessionSlice';
+
+const reducer = combineSlices(cacheSlice, connectionSlice, outboxSlice, sessionSlice);
+
+/** Thunks get `dependencies` as their third argument. */
+export function createAppStore(services) {
+  const dependencies = {
+    services,
+    api: createApiClient({ ...services, onSessionExpired: () => store.dispatch(expireSession()) }),
+    cacheStorage: createCacheStorage(services.storage),
+    enqueueOutboxTask: createSerialQueue(),
+    syncRunner: createSyncRunner(),
+  };
+  const store = configureStore({
+    reducer,
+    // The two checks traverse the whole cache on each action.
+    middleware: (getDefaultMiddleware) =>
+      getDefaultMiddleware({ thunk: { extraArgument: dependencies }, immutableCheck: false, serializableCheck: false }),
+  });
+  return store;
+}

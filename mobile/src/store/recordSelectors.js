@@ -1,0 +1,69 @@
+// These selectors return the server's records with the waiting writes applied. Changed records have `isPending`.
+
+import { isOrderOpen } from '@hoistbook/domain';
+import { createNextState, createSelector } from '@reduxjs/toolkit';
+
+import { OPERATIONS } from '../sync/operations';
+import { getRecord, listRecords } from './recordTable';
+import { selectCompanyId, selectUserId } from './sessionSelectors';
+
+export const selectWaitingEntries = createSelector([(state) => state.outbox, selectCompanyId], (entries, companyId) =>
+  entries.filter((entry) => entry.companyId === companyId && !entry.rejection),
+);
+
+export const selectTables = createSelector(
+  [(state) => state.cache.tables, selectWaitingEntries, selectUserId],
+  (tables, entries, userId) =>
+    createNextState(tables, (draftTables) => {
+      for (const { type, payload, updatedAt } of entries) {
+        OPERATIONS[type].apply(draftTables, payload, { updatedAt, userId });
+      }
+    }),
+);
+
+export const selectCustomerTable = (state) => selectTables(state).customers;
+export const selectVehicleTable = (state) => selectTables(state).vehicles;
+export const selectOrderTable = (state) => selectTables(state).orders;
+
+export const selectCustomer = (state, customerId) => getRecord(selectCustomerTable(state), customerId);
+export const selectVehicle = (state, vehicleId) => getRecord(selectVehicleTable(state), vehicleId);
+export const selectOrder = (state, orderId) => getRecord(selectOrderTable(state), orderId);
+
+export const selectCustomers = createSelector([selectCustomerTable], listRecords);
+export const selectVehicles = createSelector([selectVehicleTable], listRecords);
+export const selectOrders = createSelector([selectOrderTable], listRecords);
+
+/** Oldest first. */
+export const selectOpenOrders = createSelector([selectOrders], (orders) =>
+  orders.filter(isOrderOpen).sort((left, right) => (left.openedAt < right.openedAt ? -1 : 1)),
+);
+
+/** For a deleted customer, returns the order's own summary, which has only `id` and `name`. */
+export const selectOrderCustomer = (state, order) => selectCustomer(state, order.customerId) ?? order.customer;
+
+/** For a deleted vehicle, returns the order's own summary: `id`, `plate`, `make`, `model` and `year`. */
+export const selectOrderVehicle = (state, order) => selectVehicle(state, order.vehicleId) ?? order.vehicle;
+
+export const selectVehicleByPlate = (state, plate) => selectVehicles(state).find((vehicle) => vehicle.plate === plate);
+
+export const selectVehicleOpenOrder = (state, vehicleId) =>
+  selectOpenOrders(state).find((order) => order.vehicleId === vehicleId);
+
+/** A search text starts with the normalized name, and comparing it is far cheaper than `localeCompare`. */
+export const selectSortedCustomers = createSelector([selectCustomers], (customers) =>
+  [...customers].sort((left, right) => (left.searchText < right.searchText ? -1 : 1)),
+);
+
+const selectVehiclesByCustomerId = createSelector([selectVehicles], (vehicles) => {
+  const vehiclesByCustomerId = {};
+  for (const vehicle of vehicles) {
+    vehiclesByCustomerId[vehicle.customerId] ??= [];
+    vehiclesByCustomerId[vehicle.customerId].push(vehicle);
+  }
+  return vehiclesByCustomerId;
+});
+
+const NO_VEHICLES = [];
+
+export const selectCustomerVehicles = (state, customerId) =>
+  selectVehiclesByCustomerId(state)[customerId] ?? NO_VEHICLES;

@@ -1,0 +1,18 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+const SIGNED_OUT = { isRestored: true, user: null, memberships: [], companyId: null };
+
+export const sessionSlice = createSlice({
+  name: 'session',
+  initialState: { ...SIGNED_OUT, isRestored: false },
+  reducers: {
+    /** The payload is `{ session, cache, entries }`, so that the three slices change together. */
+    sessionOpened: (state, { payload }) => ({ ...payload.session, isRestored: true }),
+    accountReceived(state, { payload: { user, memberships } }) {
+      Object.assign(state, { user, memberships });
+    },
+    sessionClosed: () => SIGNED_OUT,
+  },
+});
+
+export const { sessionOpened, accountReceived, sessionClosed } = sessionSlice.actions;

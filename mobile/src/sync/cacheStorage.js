@@ -1,0 +1,69 @@
+// A cache is stored as `<cacheKey>/<tableName>/<shardKey>` for each shard, and `<cacheKey>` for the cursor and company.
+
+import { createEmptyCache, TABLE_NAMES } from '../store/cacheSlice';
+import { createSerialQueue } from '../utils/createSerialQueue';
+import { listKeys, parseValue, removeKeysWithPrefix, serializeValue } from './storedValues';
+
+function listChangedShards({ cacheKey, tables }, savedTables) {
+  return TABLE_NAMES.flatMap((tableName) => {
+    const table = tables[tableName];
+    const savedTable = savedTables[tableName];
+    return Object.keys({ ...savedTable, ...table })
+      .filter((shardKey) => table[shardKey] !== savedTable[shardKey])
+      .map((shardKey) => [`${cacheKey}/${tableName}/${shardKey}`, serializeValue(table[shardKey] ?? {})]);
+  });
+}
+
+async function readCache(storage, cacheKey) {
+  const cache = { ...createEmptyCache(cacheKey), ...parseValue(await storage.getItem(cacheKey)) };
+  for (const [key, text] of await storage.multiGet(await listKeys(storage, `${cacheKey}/`))) {
+    const [tableName, shardKey] = key.split('/').slice(-2);
+    cache.tables[tableName][shardKey] = Object.freeze(parseValue(text));
+  }
+  return cache;
+}
+
+export function createCacheStorage(storage) {
+  const enqueueTask = createSerialQueue();
+  const savedCaches = new Map();
+
+  /** A missing or unreadable cache is replaced by an empty one, which the next sync fills. */
+  async function loadCache(cacheKey) {
+    const cache = await readCache(storage, cacheKey).catch(async () => {
+      await removeKeysWithPrefix(storage, cacheKey);
+      return createEmptyCache(cacheKey);
+    });
+    savedCaches.set(cacheKey, cache);
+    return cache;
+  }
+
+  /** Writes the cursor last: after an interruption, the next sync repeats the changes that were not stored. */
+  async function saveCache(cache) {
+    const savedCache = savedCaches.get(cache.cacheKey);
+    if (!savedCache || savedCache === cache) {
+      return;
+    }
+    const changedShards = listChangedShards(cache, savedCache.tables);
+    if (changedShards.length > 0) {
+      await storage.multiSet(changedShards);
+    }
+    await storage.setItem(cache.cacheKey, serializeValue({ ...cache, tables: undefined }));
+    savedCaches.set(cache.cacheKey, cache);
+  }
+
+  /** Deletes every stored value whose key starts with `prefix`. Later saves of those caches do nothing. */
+  async function deleteValues(prefix) {
+    for (const cacheKey of savedCaches.keys()) {
+      if (cacheKey.startsWith(prefix)) {
+        savedCaches.delete(cacheKey);
+      }
+    }
+    await removeKeysWithPrefix(storage, prefix);
+  }
+
+  return {
+    loadCache: (cacheKey) => enqueueTask(() => loadCache(cacheKey)),
+    saveCache: (cache) => enqueueTask(() => saveCache(cache)),
+    deleteValues: (prefix) => enqueueTask(() => deleteValues(prefix)),
+  };
+}

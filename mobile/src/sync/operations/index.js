@@ -1,0 +1,21 @@
+// An operation describes one type of queued write:
+//   tableName                      The table of the record that the server answers with.
+//   getRecordId(payload)           The id of that record.
+//   buildRequest(payload)          Returns `{ method, url, data }`.
+//   apply(tables, payload, write)  Shows the write in an Immer draft of the tables. `write` is `{ updatedAt, userId }`.
+//                                  It must tolerate a missing record, and a record that already has the change.
+//   findEditedRecord(tables, payload)  For an edit or delete: the record whose `updatedAt` the write must not precede.
+
+import { customerOperations } from './customerOperations';
+import { lineOperations } from './lineOperations';
+import { noteOperations } from './noteOperations';
+import { orderOperations } from './orderOperations';
+import { vehicleOperations } from './vehicleOperations';
+
+export const OPERATIONS = {
+  ...customerOperations,
+  ...lineOperations,
+  ...noteOperations,
+  ...orderOperations,
+  ...vehicleOperations,
+};

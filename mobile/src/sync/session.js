@@ -1,0 +1,98 @@
+import { buildCacheKey, createEmptyCache } from '../store/cacheSlice';
+import { selectUserId } from '../store/sessionSelectors';
+import { accountReceived, sessionClosed, sessionOpened } from '../store/sessionSlice';
+import { restoreClockOffset } from './clockOffset';
+import { readEntries } from './outboxStorage';
+import { readOptionalValue, serializeValue } from './storedValues';
+
+const SESSION_KEY = 'session';
+
+/** Loads the stored data of `session`, which is `{ user, memberships, companyId }`, into the store. */
+function openSession(session) {
+  return async (dispatch, getState, { services: { storage }, cacheStorage }) => {
+    const { user, companyId } = session;
+    const cacheKey = buildCacheKey({ userId: user.id, companyId });
+    const cache = companyId ? await cacheStorage.loadCache(cacheKey) : createEmptyCache();
+    const entries = selectUserId(getState()) === user.id ? undefined : await readEntries(storage, user.id);
+    dispatch(sessionOpened({ session, cache, entries }));
+  };
+}
+
+/** Opens the last session from storage, without the network. */
+export function restoreSession() {
+  return async (dispatch, getState, { services }) => {
+    await dispatch(restoreClockOffset());
+    const session = await readOptionalValue(services.storage, SESSION_KEY);
+    await dispatch(session ? openSession(session) : sessionClosed());
+  };
+}
+
+/**
+ * Stores an account `{ user, memberships }` from the server. Opens `preferredCompanyId` if the user is its member, and
+ * otherwise the user's first company. Deletes the caches of companies that the user has left.
+ */
+export function applyAccount({ user, memberships }, preferredCompanyId) {
+  return async (dispatch, getState, { services: { storage }, cacheStorage }) => {
+    const currentSession = getState().session;
+    const companyIds = memberships.map((membership) => membership.companyId);
+    const companyId = [preferredCompanyId, currentSession.companyId, companyIds[0]].find((id) =>
+      companyIds.includes(id),
+    );
+    const session = { user, memberships, companyId: companyId ?? null };
+    const isAlreadyOpen = currentSession.user?.id === user.id && currentSession.companyId === session.companyId;
+
+    await storage.setItem(SESSION_KEY, serializeValue(session));
+    await dispatch(isAlreadyOpen ? accountReceived(session) : openSession(session));
+    for (const membership of currentSession.memberships) {
+      if (!companyIds.includes(membership.companyId)) {
+        await cacheStorage.deleteValues(buildCacheKey(membership));
+      }
+    }
+  };
+}
+
+export function refreshAccount(preferredCompanyId) {
+  return async (dispatch, getState, { api }) => {
+    await dispatch(applyAccount(await api.sendRequest({ url: '/account' }), preferredCompanyId));
+  };
+}
+
+export function requestSignInCode(email) {
+  return (dispatch, getState, { api }) =>
+    api.sendPublicRequest({ method: 'POST', url: '/auth/session', data: { email } });
+}
+
+export function signIn({ email, code }) {
+  return async (dispatch, getState, { api }) => {
+    const response = await api.sendPublicRequest({ method: 'POST', url: '/auth/session', data: { email, code } });
+    await api.saveTokens(response);
+    await dispatch(applyAccount(response));
+  };
+}
+
+/** Ends the session, and deletes the user's stored values whose keys continue with `keyPrefix`. */
+function closeSession(keyPrefix) {
+  return async (dispatch, getState, { api, services: { storage }, cacheStorage }) => {
+    const userId = selectUserId(getState());
+    dispatch(sessionClosed());
+    const tokens = await api.clearTokens();
+    await storage.removeItem(SESSION_KEY);
+    await cacheStorage.deleteValues(`${userId}/${keyPrefix}`);
+    return tokens;
+  };
+}
+
+/** Removes all of the user's data from the phone, including waiting changes. It also works offline. */
+export function signOut() {
+  return async (dispatch, getState, { api }) => {
+    const tokens = await dispatch(closeSession(''));
+    // When this request fails, the deleted refresh token expires on the server without being used.
+    const data = { refreshToken: tokens?.refreshToken };
+    api.sendPublicRequest({ method: 'DELETE', url: '/auth/session', data, retryCount: 0 }).catch(() => {});
+  };
+}
+
+/** Signs out because the server refused the session. The outbox stays for this user's next sign-in. */
+export function expireSession() {
+  return closeSession('cache/');
+}

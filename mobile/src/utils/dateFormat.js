@@ -1,0 +1,37 @@
+// An `instant` is a Date, an ISO string or epoch milliseconds. It is shown in the device's locale and time zone.
+
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { isSameYear } from 'date-fns/isSameYear';
+import { parseISO } from 'date-fns/parseISO';
+
+const dateFormat = new Intl.DateTimeFormat(undefined, { year: 'numeric', month: 'short', day: 'numeric' });
+const shortDateFormat = new Intl.DateTimeFormat(undefined, { month: 'short', day: 'numeric' });
+const timeFormat = new Intl.DateTimeFormat(undefined, { hour: 'numeric', minute: '2-digit' });
+
+const RELATIVE_DAY_NAMES = { '-1': 'yesterday', 0: 'today', 1: 'tomorrow' };
+
+/** "Aug 14, 2026" */
+export function formatDate(instant) {
+  return dateFormat.format(new Date(instant));
+}
+
+/** "Aug 14" in the current year, and "Aug 14, 2026" in any other. */
+export function formatShortDate(instant) {
+  return isSameYear(instant, Date.now()) ? shortDateFormat.format(new Date(instant)) : formatDate(instant);
+}
+
+/** Converts `YYYY-MM-DD` to an instant that the other functions show as that date in every time zone. */
+export function parseLocalDate(localDate) {
+  return parseISO(localDate);
+}
+
+/** "9:41 AM" or "5 PM" */
+export function formatTime(instant) {
+  return timeFormat.format(new Date(instant)).replace(/:00(?=\s[AP]M)/i, '');
+}
+
+/** "today, 5 PM" or "Jan 12, 9:30 AM" */
+export function formatDayAndTime(instant) {
+  const day = RELATIVE_DAY_NAMES[differenceInCalendarDays(instant, Date.now())] ?? formatShortDate(instant);
+  return `${day}, ${formatTime(instant)}`;
+}

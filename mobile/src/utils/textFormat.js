@@ -1,0 +1,24 @@
+export function capitalizeText(text) {
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}
+
+/** Joins the non-empty `parts` with a middle dot. */
+export function joinDetails(...parts) {
+  return parts.filter(Boolean).join(' · ');
+}
+
+/** Returns the first letter or digit of up to two words of `name`. */
+export function getInitials(name) {
+  const initials = name.split(/\s+/).map((word) => word.match(/[\p{L}\p{Nd}]/u)?.[0]);
+  return initials.filter(Boolean).slice(0, 2).join('').toUpperCase();
+}
+
+/** "2019 Toyota RAV4" */
+export function formatVehicleName({ year, make, model }) {
+  return [year, make, model].filter(Boolean).join(' ');
+}
+
+/** An order has no number until it has synced. */
+export function formatOrderTitle(order) {
+  return order.number ? `Order #${order.number}` : 'New order';
+}
