@@ -1,0 +1,39 @@
+// File paths start at the parent directory, so that a sibling Expo project can reuse this configuration.
+
+const BRAND_COLOR = '#DC2626';
+
+module.exports = {
+  name: 'Hoistbook',
+  slug: 'hoistbook',
+  version: '1.0.0',
+  platforms: ['ios', 'android'],
+  orientation: 'portrait',
+  userInterfaceStyle: 'light',
+  primaryColor: BRAND_COLOR,
+  icon: '../mobile/assets/icon.png',
+  ios: {
+    bundleIdentifier: 'app.hoistbook',
+    infoPlist: {
+      ITSAppUsesNonExemptEncryption: false,
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+    },
+  },
+  android: {
+    package: 'app.hoistbook',
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: '../mobile/assets/adaptive-icon.png',
+      monochromeImage: '../mobile/assets/adaptive-icon.png',
+      backgroundColor: BRAND_COLOR,
+    },
+  },
+  plugins: [
+    [
+      'expo-splash-screen',
+      { image: '../mobile/assets/splash-icon.png', imageWidth: 180, backgroundColor: BRAND_COLOR },
+    ],
+    ['expo-secure-store', { faceIDPermission: false }],
+    'expo-localization',
+    '../mobile/plugins/withAsyncStorageSize.js',
+  ],
+};

@@ -1,0 +1,41 @@
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, useState } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { PaperProvider } from 'react-native-paper';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { Provider as StoreProvider } from 'react-redux';
+
+import ErrorBoundary from './components/ErrorBoundary';
+import ToastHost from './components/ToastHost';
+import { paperTheme } from './constants/theme';
+import { ServicesContext } from './context/ServicesContext';
+import RootNavigator from './navigation/RootNavigator';
+import { createAppStore } from './store/createAppStore';
+import { restoreSession } from './sync/session';
+
+/** `services` has the shape that `createDeviceServices` returns. */
+export default function App({ services }) {
+  const [store] = useState(() => createAppStore(services));
+
+  useEffect(() => {
+    store.dispatch(restoreSession());
+  }, [store]);
+
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider>
+        <StoreProvider store={store}>
+          <ServicesContext value={services}>
+            <PaperProvider theme={paperTheme}>
+              <StatusBar style="light" />
+              <ErrorBoundary>
+                <RootNavigator />
+              </ErrorBoundary>
+              <ToastHost />
+            </PaperProvider>
+          </ServicesContext>
+        </StoreProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,58 @@
+import { ActivityIndicator, StyleSheet } from 'react-native';
+
+import { COLORS, RADII, SPACING, TOUCH_SIZE } from '../constants/theme';
+import Icon from './Icon';
+import Text from './Text';
+import Touchable from './Touchable';
+
+const CONTENT_COLORS = { primary: 'white', secondary: 'slate', link: 'primaryPressed' };
+
+/** `variant` is "primary", "secondary" or "link". Unlike Paper's Button, a long label wraps and is never cut off. */
+export default function Button({
+  variant = 'primary',
+  icon,
+  isLoading = false,
+  disabled = false,
+  style,
+  children,
+  ...props
+}) {
+  const color = CONTENT_COLORS[variant];
+  return (
+    <Touchable
+      aria-busy={isLoading}
+      disabled={disabled || isLoading}
+      style={[styles.button, styles[variant], disabled && styles.disabled, style]}
+      {...props}
+    >
+      {isLoading ? <ActivityIndicator color={COLORS[color]} /> : icon && <Icon name={icon} color={color} />}
+      <Text
+        variant={variant === 'link' ? 'small' : 'heading'}
+        weight={variant === 'link' ? 'medium' : 'bold'}
+        color={color}
+        style={styles.label}
+      >
+        {children}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.sm,
+    minHeight: 52,
+    minWidth: TOUCH_SIZE,
+    paddingHorizontal: SPACING.sm,
+    paddingVertical: SPACING.xs,
+    borderRadius: RADII.control,
+  },
+  primary: { backgroundColor: COLORS.primary },
+  secondary: { backgroundColor: COLORS.card, borderWidth: 1, borderColor: COLORS.outline },
+  link: { minHeight: TOUCH_SIZE },
+  disabled: { opacity: 0.5 },
+  label: { flexShrink: 1, textAlign: 'center' },
+});

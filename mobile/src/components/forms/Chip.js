@@ -1,0 +1,45 @@
+import { Pressable, StyleSheet, View } from 'react-native';
+
+import { COLORS, RADII, SPACING, TOUCH_SIZE } from '../../constants/theme';
+import Text from '../Text';
+
+/** With `isSelected` it is one option of a choice, and without it a button. Its touch target is taller than it looks. */
+export default function Chip({ label, isSelected, onPress }) {
+  return (
+    <Pressable
+      role={isSelected === undefined ? 'button' : 'radio'}
+      aria-checked={isSelected}
+      onPress={() => onPress()}
+      style={styles.target}
+    >
+      {({ pressed }) => (
+        <View style={[styles.chip, isSelected && styles.selected, pressed && styles.pressed]}>
+          <Text
+            variant="small"
+            weight={isSelected ? 'bold' : 'medium'}
+            color={isSelected ? 'primaryPressed' : 'text'}
+            numberOfLines={1}
+          >
+            {label}
+          </Text>
+        </View>
+      )}
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { minHeight: TOUCH_SIZE, maxWidth: '100%', justifyContent: 'center' },
+  chip: {
+    minWidth: TOUCH_SIZE,
+    alignItems: 'center',
+    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.sm,
+    borderRadius: RADII.round,
+    borderWidth: 1,
+    borderColor: COLORS.outline,
+    backgroundColor: COLORS.card,
+  },
+  selected: { borderColor: COLORS.primary, backgroundColor: COLORS.primaryTint },
+  pressed: { backgroundColor: COLORS.border },
+});

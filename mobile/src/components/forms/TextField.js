@@ -1,0 +1,68 @@
+import { StyleSheet, View } from 'react-native';
+import { TextInput } from 'react-native-paper';
+
+import { COLORS, RADII } from '../../constants/theme';
+import FieldMessage from './FieldMessage';
+
+const KEYBOARD_PROPS = {
+  text: { autoCapitalize: 'sentences' },
+  name: { autoCapitalize: 'words', autoCorrect: false },
+  code: { autoCapitalize: 'characters', autoCorrect: false, autoComplete: 'off' },
+  email: { inputMode: 'email', autoCapitalize: 'none', autoCorrect: false },
+  phone: { inputMode: 'tel' },
+  integer: { inputMode: 'numeric', selectTextOnFocus: true },
+  decimal: { inputMode: 'decimal', selectTextOnFocus: true },
+};
+
+/**
+ * The text field `name` of a `useForm` form. `kind` is a key of KEYBOARD_PROPS, and `suffix` a unit such as "%".
+ * The return key moves to the field `nextField`, or submits the form when `submitsForm` is set.
+ */
+export default function TextField({
+  form,
+  name,
+  label,
+  kind = 'text',
+  hint,
+  suffix,
+  nextField,
+  submitsForm,
+  multiline,
+  ...inputProps
+}) {
+  const error = form.getError(name);
+  const returnKeyProps = nextField
+    ? { returnKeyType: 'next', submitBehavior: 'submit', onSubmitEditing: () => form.focusField(nextField) }
+    : { returnKeyType: 'done', onSubmitEditing: () => submitsForm && form.submitForm() };
+
+  return (
+    <View>
+      <TextInput
+        ref={(input) => form.registerInput(name, input)}
+        mode="outlined"
+        label={label}
+        accessibilityLabel={label}
+        accessibilityHint={error ?? hint}
+        value={form.values[name]}
+        onChangeText={(text) => form.setValue(name, text)}
+        onBlur={() => form.values[name] !== '' && form.markTouched(name)}
+        error={Boolean(error)}
+        multiline={multiline}
+        right={suffix ? <TextInput.Affix text={suffix} /> : undefined}
+        activeOutlineColor={COLORS.slate}
+        outlineStyle={styles.outline}
+        contentStyle={multiline ? styles.multiline : styles.singleLine}
+        {...KEYBOARD_PROPS[kind]}
+        {...(!multiline && returnKeyProps)}
+        {...inputProps}
+      />
+      <FieldMessage error={error} hint={hint} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  outline: { borderRadius: RADII.control },
+  singleLine: { minWidth: 0 },
+  multiline: { minHeight: 76, maxHeight: 160 },
+});

@@ -1,0 +1,21 @@
+import { KeyboardAvoidingView, Pressable, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { COLORS, SPACING } from '../../constants/theme';
+import { useBackButton } from '../../hooks/useBackButton';
+
+/** Dims the screen behind a sheet. A tap on it and Android's back button call `onDismiss`. */
+export default function Backdrop({ onDismiss, children }) {
+  const insets = useSafeAreaInsets();
+  useBackButton(onDismiss);
+  return (
+    <KeyboardAvoidingView behavior="padding" style={[styles.backdrop, { paddingTop: insets.top + SPACING.sm }]}>
+      <Pressable accessible={false} onPress={() => onDismiss()} style={StyleSheet.absoluteFill} />
+      {children}
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  backdrop: { flex: 1, justifyContent: 'flex-end', backgroundColor: COLORS.backdrop },
+});

@@ -1,0 +1,35 @@
+import { useNavigation } from '@react-navigation/native';
+import { useDispatch } from 'react-redux';
+
+import { queueWrites } from '../sync/queueWrites';
+import { showToast } from '../utils/toast';
+import { useConfirm } from './useConfirm';
+import { useWriteAction } from './useWriteAction';
+
+/**
+ * Returns a handler that confirms, queues the deleting `write`, and leaves the record's screen.
+ * While there is an `openOrder`, it explains that this blocks the deletion, and offers that order.
+ */
+export function useDeleteRecord({ write, name, consequence, openOrder }) {
+  const navigation = useNavigation();
+  const dispatch = useDispatch();
+  const askConfirmation = useConfirm();
+
+  async function offerOpenOrder() {
+    const message = `${name} has an open order. Deliver or cancel it first.`;
+    if (await askConfirmation({ title: 'Can’t delete yet', message, confirmLabel: 'Open order' })) {
+      navigation.navigate('Order', { orderId: openOrder.id });
+    }
+  }
+
+  async function confirmDeletion() {
+    if (await askConfirmation({ title: `Delete ${name}?`, message: consequence, confirmLabel: 'Delete' })) {
+      navigation.goBack();
+      await dispatch(queueWrites([write]));
+      showToast(`Deleted ${name}.`);
+    }
+  }
+
+  const [handleDelete] = useWriteAction(openOrder ? offerOpenOrder : confirmDeletion);
+  return handleDelete;
+}

@@ -1,0 +1,39 @@
+import { hasPermission } from '@hoistbook/domain';
+import { createDrawerNavigator } from '@react-navigation/drawer';
+import { useSelector } from 'react-redux';
+
+import { COLORS } from '../constants/theme';
+import { selectRole } from '../store/sessionSelectors';
+import DrawerContent from './DrawerContent';
+import { DRAWER_ITEMS } from './drawerItems';
+
+const Drawer = createDrawerNavigator();
+
+const SCREEN_OPTIONS = {
+  headerShown: false,
+  drawerType: 'front',
+  overlayColor: COLORS.backdrop,
+  drawerStyle: {
+    width: '81%',
+    maxWidth: 340,
+    backgroundColor: COLORS.primary,
+    borderTopRightRadius: 0,
+    borderBottomRightRadius: 0,
+  },
+};
+
+export default function DrawerNavigator() {
+  const role = useSelector(selectRole);
+  const items = DRAWER_ITEMS.filter((item) => hasPermission(role, item.permission));
+
+  return (
+    <Drawer.Navigator
+      screenOptions={SCREEN_OPTIONS}
+      drawerContent={(props) => <DrawerContent {...props} items={items} />}
+    >
+      {items.map(({ name, component }) => (
+        <Drawer.Screen key={name} name={name} component={component} />
+      ))}
+    </Drawer.Navigator>
+  );
+}

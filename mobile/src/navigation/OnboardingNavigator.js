@@ -1,0 +1,14 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+
+import CreateCompanyScreen from '../screens/company/CreateCompanyScreen';
+
+const Stack = createNativeStackNavigator();
+
+/** The screens of a user who has no membership. */
+export default function OnboardingNavigator() {
+  return (
+    <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Screen name="CreateCompany" component={CreateCompanyScreen} />
+    </Stack.Navigator>
+  );
+}

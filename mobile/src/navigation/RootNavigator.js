@@ -1,0 +1,52 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { useDispatch, useSelector } from 'react-redux';
+
+import BrandScreen from '../components/BrandScreen';
+import { navigationTheme } from '../constants/theme';
+import { OverlayProvider } from '../context/OverlayContext';
+import SignInScreen from '../screens/auth/SignInScreen';
+import FirstSyncScreen from '../screens/sync/FirstSyncScreen';
+import { selectCompanyId } from '../store/sessionSelectors';
+import { startSyncSchedule } from '../sync/syncSchedule';
+import OnboardingNavigator from './OnboardingNavigator';
+import ShopNavigator from './ShopNavigator';
+
+const COMPONENTS_BY_STAGE = {
+  restoring: BrandScreen,
+  signedOut: SignInScreen,
+  onboarding: OnboardingNavigator,
+  firstSync: FirstSyncScreen,
+  shop: ShopNavigator,
+};
+
+function selectStage({ session, cache }) {
+  if (!session.isRestored) {
+    return 'restoring';
+  }
+  if (!session.user) {
+    return 'signedOut';
+  }
+  if (!session.companyId) {
+    return 'onboarding';
+  }
+  return cache.firstSyncProgress < 1 ? 'firstSync' : 'shop';
+}
+
+export default function RootNavigator() {
+  const dispatch = useDispatch();
+  const stage = useSelector(selectStage);
+  const companyId = useSelector(selectCompanyId);
+  const StageComponent = COMPONENTS_BY_STAGE[stage];
+
+  useEffect(() => (companyId ? dispatch(startSyncSchedule()) : undefined), [dispatch, companyId]);
+
+  // The key discards the screens and overlays of the previous user or company.
+  return (
+    <NavigationContainer key={`${stage}:${companyId}`} theme={navigationTheme}>
+      <OverlayProvider>
+        <StageComponent />
+      </OverlayProvider>
+    </NavigationContainer>
+  );
+}

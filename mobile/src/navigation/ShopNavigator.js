@@ -1,0 +1,27 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+
+import CustomerFormScreen from '../screens/customers/CustomerFormScreen';
+import CustomerScreen from '../screens/customers/CustomerScreen';
+import NewOrderScreen from '../screens/newOrder/NewOrderScreen';
+import IntakeFormScreen from '../screens/orders/IntakeFormScreen';
+import OrderScreen from '../screens/orders/OrderScreen';
+import VehicleFormScreen from '../screens/vehicles/VehicleFormScreen';
+import VehicleScreen from '../screens/vehicles/VehicleScreen';
+import DrawerNavigator from './DrawerNavigator';
+
+const Stack = createNativeStackNavigator();
+
+export default function ShopNavigator() {
+  return (
+    <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Screen name="Drawer" component={DrawerNavigator} />
+      <Stack.Screen name="Customer" component={CustomerScreen} />
+      <Stack.Screen name="CustomerForm" component={CustomerFormScreen} />
+      <Stack.Screen name="IntakeForm" component={IntakeFormScreen} />
+      <Stack.Screen name="NewOrder" component={NewOrderScreen} />
+      <Stack.Screen name="Order" component={OrderScreen} />
+      <Stack.Screen name="Vehicle" component={VehicleScreen} />
+      <Stack.Screen name="VehicleForm" component={VehicleFormScreen} />
+    </Stack.Navigator>
+  );
+}

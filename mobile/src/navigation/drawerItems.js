@@ -1,0 +1,19 @@
+import BoardScreen from '../screens/board/BoardScreen';
+import CustomersScreen from '../screens/customers/CustomersScreen';
+
+export const DRAWER_ITEMS = [
+  {
+    name: 'Board',
+    label: 'Shop board',
+    icon: 'view-dashboard-outline',
+    permission: 'viewShop',
+    component: BoardScreen,
+  },
+  {
+    name: 'Customers',
+    label: 'Customers',
+    icon: 'account-multiple-outline',
+    permission: 'viewShop',
+    component: CustomersScreen,
+  },
+];

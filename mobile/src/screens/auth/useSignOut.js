@@ -1,0 +1,24 @@
+import { useDispatch, useSelector } from 'react-redux';
+
+import { useAction } from '../../hooks/useAction';
+import { useConfirm } from '../../hooks/useConfirm';
+import { signOut } from '../../sync/session';
+import { formatCount } from '../../utils/numberFormat';
+
+/** Returns a handler that confirms, warning about changes that the server does not have, and then signs out. */
+export function useSignOut() {
+  const dispatch = useDispatch();
+  const askConfirmation = useConfirm();
+  const unsyncedCount = useSelector((state) => state.outbox.length);
+
+  const [handleSignOut] = useAction(async () => {
+    const message =
+      unsyncedCount > 0
+        ? `This phone has ${formatCount(unsyncedCount, 'change')} that didn’t sync yet. Signing out deletes that work.`
+        : 'Your shop’s data is removed from this phone. It comes back when you sign in again.';
+    if (await askConfirmation({ title: 'Sign out?', message, confirmLabel: 'Sign out' })) {
+      await dispatch(signOut());
+    }
+  });
+  return handleSignOut;
+}

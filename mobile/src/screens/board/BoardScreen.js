@@ -1,0 +1,95 @@
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { shallowEqual, useSelector } from 'react-redux';
+
+import AddButton from '../../components/AddButton';
+import DrawerScreen from '../../components/DrawerScreen';
+import SearchField from '../../components/forms/SearchField';
+import IconButton from '../../components/IconButton';
+import GroupedList from '../../components/lists/GroupedList';
+import ListToolbar from '../../components/lists/ListToolbar';
+import Row from '../../components/Row';
+import StatTile from '../../components/StatTile';
+import { usePermission } from '../../hooks/useCompany';
+import { useNow } from '../../hooks/useNow';
+import { useWriteAction } from '../../hooks/useWriteAction';
+import BoardEmptyState from './BoardEmptyState';
+import BoardRow from './BoardRow';
+import { BOARD_FILTERS, buildBoardSections, selectMatchingOpenOrders } from './boardSections';
+
+const [ALL_ORDERS_FILTER] = BOARD_FILTERS;
+
+export default function BoardScreen({ navigation }) {
+  const [filter, setFilter] = useState(ALL_ORDERS_FILTER);
+  const [isSearching, setIsSearching] = useState(false);
+  const [query, setQuery] = useState('');
+  const orders = useSelector((state) => selectMatchingOpenOrders(state, query), shallowEqual);
+  const canCreateOrder = usePermission('manageOrders');
+  const now = useNow();
+  const filterOrders = ({ matchesOrder }) => orders.filter((order) => matchesOrder(order, now));
+
+  function resetView({ showsSearch }) {
+    setIsSearching(showsSearch);
+    setQuery('');
+    setFilter(ALL_ORDERS_FILTER);
+  }
+
+  // The view is reset so that it shows the new order afterwards.
+  const [handleNewOrder] = useWriteAction(() => {
+    navigation.navigate('NewOrder', { query });
+    resetView({ showsSearch: false });
+  });
+
+  return (
+    <DrawerScreen
+      title="Shop board"
+      actions={
+        <IconButton
+          icon={isSearching ? 'close' : 'magnify'}
+          label={isSearching ? 'Close search' : 'Search'}
+          onPress={() => resetView({ showsSearch: !isSearching })}
+        />
+      }
+    >
+      <ListToolbar>
+        {isSearching ? (
+          <SearchField
+            placeholder="Plate, customer, phone or order number"
+            value={query}
+            onChangeText={setQuery}
+            autoFocus
+          />
+        ) : (
+          <Row style={styles.tiles}>
+            {BOARD_FILTERS.map((tileFilter) => (
+              <StatTile
+                key={tileFilter.label}
+                label={tileFilter.label}
+                value={filterOrders(tileFilter).length}
+                isSelected={tileFilter === filter}
+                onPress={() => setFilter(tileFilter)}
+              />
+            ))}
+          </Row>
+        )}
+      </ListToolbar>
+      <GroupedList
+        sections={buildBoardSections(filterOrders(filter))}
+        renderRow={(order) => <BoardRow order={order} now={now} />}
+        emptyState={
+          <BoardEmptyState
+            query={query}
+            filter={filter}
+            onShowAll={() => setFilter(ALL_ORDERS_FILTER)}
+            onNewOrder={canCreateOrder ? handleNewOrder : undefined}
+          />
+        }
+      />
+      {canCreateOrder && <AddButton label="New order" onPress={handleNewOrder} />}
+    </DrawerScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  tiles: { alignItems: 'stretch' },
+});

@@ -1,0 +1,27 @@
+import { useSelector } from 'react-redux';
+
+import Avatar from '../../components/Avatar';
+import ListRow from '../../components/lists/ListRow';
+import PendingBadge from '../../components/PendingBadge';
+import { selectCustomerVehicles } from '../../store/recordSelectors';
+import { formatCount } from '../../utils/numberFormat';
+import { joinDetails } from '../../utils/textFormat';
+
+function selectVehicleSummary(state, customerId) {
+  const vehicles = selectCustomerVehicles(state, customerId);
+  return vehicles.length > 1 ? formatCount(vehicles.length, 'vehicle') : vehicles[0]?.plate;
+}
+
+export default function CustomerRow({ customer, onPress }) {
+  const vehicleSummary = useSelector((state) => selectVehicleSummary(state, customer.id));
+  return (
+    <ListRow
+      leading={<Avatar name={customer.name} />}
+      title={customer.name}
+      subtitle={joinDetails(customer.phone, vehicleSummary)}
+      onPress={onPress}
+    >
+      <PendingBadge record={customer} />
+    </ListRow>
+  );
+}

@@ -1,0 +1,58 @@
+import { useNavigation } from '@react-navigation/native';
+import { useSelector } from 'react-redux';
+
+import Button from '../../components/Button';
+import IconButton from '../../components/IconButton';
+import MissingRecordScreen from '../../components/MissingRecordScreen';
+import Screen from '../../components/Screen';
+import ScrollContent from '../../components/ScrollContent';
+import { usePermission } from '../../hooks/useCompany';
+import { useOrderHistory } from '../../hooks/useOrderHistory';
+import { useWriteAction } from '../../hooks/useWriteAction';
+import { selectCustomer } from '../../store/recordSelectors';
+import OrderHistoryCard from '../orders/OrderHistoryCard';
+import CustomerContactCard from './CustomerContactCard';
+import CustomerVehiclesCard from './CustomerVehiclesCard';
+import { useDeleteCustomer } from './useDeleteCustomer';
+
+function CustomerDetails({ customer }) {
+  const customerId = customer.id;
+  const navigation = useNavigation();
+  const canManage = usePermission('manageCustomers');
+  const history = useOrderHistory('customerId', customerId);
+  const [handleEdit] = useWriteAction(() => navigation.navigate('CustomerForm', { customerId }));
+  const [handleNewOrder] = useWriteAction(() => navigation.navigate('NewOrder', { query: customer.name }));
+  const handleDelete = useDeleteCustomer(customer);
+
+  return (
+    <Screen
+      title="Customer"
+      actions={
+        canManage && (
+          <>
+            <IconButton icon="pencil-outline" label="Edit customer" onPress={handleEdit} />
+            <IconButton icon="trash-can-outline" label="Delete customer" onPress={handleDelete} />
+          </>
+        )
+      }
+      footer={
+        canManage && (
+          <Button icon="plus" onPress={handleNewOrder}>
+            New order
+          </Button>
+        )
+      }
+    >
+      <ScrollContent canRefresh onRefresh={history.refresh}>
+        <CustomerContactCard customer={customer} />
+        <CustomerVehiclesCard customerId={customerId} />
+        <OrderHistoryCard title="Orders" orders={history.orders} loadState={history.loadState} showsPlate />
+      </ScrollContent>
+    </Screen>
+  );
+}
+
+export default function CustomerScreen({ route }) {
+  const customer = useSelector((state) => selectCustomer(state, route.params.customerId));
+  return customer ? <CustomerDetails customer={customer} /> : <MissingRecordScreen title="Customer" />;
+}

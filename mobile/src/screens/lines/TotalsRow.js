@@ -1,0 +1,30 @@
+import { StyleSheet, View } from 'react-native';
+
+import { RowFrame } from '../../components/lists/ListRow';
+import Text from '../../components/Text';
+import { formatMoney } from '../../utils/numberFormat';
+
+/** `totals` has `subtotal`, `taxTotal` and `total`. */
+export default function TotalsRow({ totals, currency, taxLabel }) {
+  const total = formatMoney(totals.total, currency);
+  return (
+    <RowFrame style={styles.row}>
+      <View>
+        <Text variant="small" color="secondaryText">
+          Subtotal {formatMoney(totals.subtotal, currency)}
+        </Text>
+        <Text variant="small" color="secondaryText">
+          {taxLabel} {formatMoney(totals.taxTotal, currency)}
+        </Text>
+      </View>
+      <Text variant="headline" aria-label={`Total ${total}`} style={styles.total}>
+        {total}
+      </Text>
+    </RowFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
+  total: { flexGrow: 1, textAlign: 'right' },
+});

@@ -1,0 +1,25 @@
+import { normalizeSearchValue } from '@hoistbook/domain';
+import { createSelector } from '@reduxjs/toolkit';
+
+import { selectWaitingEntries } from '../../store/recordSelectors';
+import { listRecords } from '../../store/recordTable';
+
+const getSuggestionKey = ({ kind, searchText }) => `${kind}:${searchText}`;
+
+/** The server's suggestions together with the lines that wait in the outbox, most used first. */
+export const selectLineSuggestions = createSelector(
+  [(state) => state.cache.tables.lineSuggestions, selectWaitingEntries],
+  (table, entries) => {
+    const suggestionsByKey = new Map(
+      listRecords(table).map((suggestion) => [getSuggestionKey(suggestion), suggestion]),
+    );
+    for (const { payload } of entries.filter((entry) => entry.type === 'createLine')) {
+      const line = { ...payload, searchText: normalizeSearchValue(payload.description) };
+      const useCount = (suggestionsByKey.get(getSuggestionKey(line))?.useCount ?? 0) + 1;
+      suggestionsByKey.set(getSuggestionKey(line), { ...line, useCount });
+    }
+    return [...suggestionsByKey.values()]
+      .filter(({ useCount }) => useCount > 0)
+      .sort((left, right) => right.useCount - left.useCount);
+  },
+);

@@ -1,0 +1,55 @@
+import Card from '../../components/Card';
+import SearchField from '../../components/forms/SearchField';
+import ListRow from '../../components/lists/ListRow';
+import MessageRow from '../../components/lists/MessageRow';
+import { useCustomerSearch, useVehicleSearch } from '../../hooks/useRecordSearch';
+import { formatNumber } from '../../utils/numberFormat';
+import VehicleRow from '../vehicles/VehicleRow';
+
+const MAX_VEHICLE_COUNT = 8;
+const MAX_CUSTOMER_COUNT = 2;
+
+/** `onNewVehicle` gets the id of the vehicle's customer when the user picked one, and otherwise null. */
+export default function VehicleSearchCard({ query, onChangeQuery, onPickVehicle, onNewVehicle }) {
+  const vehicles = useVehicleSearch(query);
+  const customers = useCustomerSearch(query);
+  const hasQuery = query.trim() !== '';
+  const offeredCustomers = hasQuery && customers.length <= MAX_CUSTOMER_COUNT ? customers : [];
+  const hiddenCount = vehicles.length - MAX_VEHICLE_COUNT;
+
+  return (
+    <>
+      <Card title="Vehicle" icon="car-outline">
+        <SearchField
+          placeholder="Plate, name or phone"
+          value={query}
+          onChangeText={onChangeQuery}
+          autoCapitalize="words"
+          autoFocus
+        />
+      </Card>
+      <Card isList>
+        {vehicles.slice(0, MAX_VEHICLE_COUNT).map((vehicle) => (
+          <VehicleRow key={vehicle.id} vehicle={vehicle} showsCustomer onPress={() => onPickVehicle(vehicle.id)} />
+        ))}
+        {hiddenCount > 0 && <MessageRow>{formatNumber(hiddenCount)} more. Keep typing to narrow the list.</MessageRow>}
+        {offeredCustomers.map((customer) => (
+          <ListRow
+            key={customer.id}
+            icon="account-plus-outline"
+            title={`New vehicle for ${customer.name}`}
+            onPress={() => onNewVehicle(customer.id)}
+          />
+        ))}
+        <ListRow
+          icon="plus"
+          title="New vehicle"
+          subtitle={
+            hasQuery && vehicles.length === 0 ? `No vehicle matches “${query.trim()}”` : 'First time in the shop'
+          }
+          onPress={() => onNewVehicle(null)}
+        />
+      </Card>
+    </>
+  );
+}

@@ -1,0 +1,48 @@
+import { isOrderUnpaid } from '@hoistbook/domain';
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
+
+import ListRow from '../../components/lists/ListRow';
+import PendingBadge from '../../components/PendingBadge';
+import Pill from '../../components/Pill';
+import Text from '../../components/Text';
+import { ORDER_STATUS_DISPLAY } from '../../constants/labels';
+import { SPACING } from '../../constants/theme';
+import { useAmountFormat, useCompany } from '../../hooks/useCompany';
+import { selectOrderVehicle } from '../../store/recordSelectors';
+import { formatDate } from '../../utils/dateFormat';
+import { formatMileage } from '../../utils/numberFormat';
+import { joinDetails } from '../../utils/textFormat';
+
+/** An order in the history of a vehicle or, with `showsPlate`, of a customer. */
+export default function OrderRow({ order, showsPlate }) {
+  const navigation = useNavigation();
+  const { distanceUnit } = useCompany();
+  const formatAmount = useAmountFormat();
+  const plate = useSelector((state) => selectOrderVehicle(state, order).plate);
+
+  return (
+    <ListRow
+      title={order.complaint}
+      subtitle={joinDetails(
+        formatDate(order.closedAt ?? order.openedAt),
+        showsPlate ? plate : formatMileage(order.intakeMileage, distanceUnit),
+      )}
+      onPress={() => navigation.navigate('Order', { orderId: order.id })}
+      trailing={
+        <View style={styles.trailing}>
+          {order.status !== 'cancelled' && <Text weight="medium">{formatAmount(order.total)}</Text>}
+          {order.status !== 'delivered' && <Pill {...ORDER_STATUS_DISPLAY[order.status]} />}
+          {isOrderUnpaid(order) && <Pill label="Unpaid" tone="warning" />}
+        </View>
+      }
+    >
+      <PendingBadge record={order} />
+    </ListRow>
+  );
+}
+
+const styles = StyleSheet.create({
+  trailing: { alignItems: 'flex-end', gap: SPACING.xs },
+});

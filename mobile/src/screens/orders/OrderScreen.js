@@ -1,0 +1,50 @@
+import { isOrderOpen } from '@hoistbook/domain';
+import { useSelector } from 'react-redux';
+
+import MissingRecordScreen from '../../components/MissingRecordScreen';
+import Screen from '../../components/Screen';
+import ScrollContent from '../../components/ScrollContent';
+import { useNow } from '../../hooks/useNow';
+import { selectOrder } from '../../store/recordSelectors';
+import { formatShortDate } from '../../utils/dateFormat';
+import { formatCount } from '../../utils/numberFormat';
+import { countDaysInShop } from '../../utils/orderTiming';
+import { formatOrderTitle, joinDetails } from '../../utils/textFormat';
+import LinesCard from '../lines/LinesCard';
+import NotesCard from '../notes/NotesCard';
+import NextStepButton from './NextStepButton';
+import OrderMenuButton from './OrderMenuButton';
+import OrderSummaryCard from './OrderSummaryCard';
+import TimelineCard from './TimelineCard';
+
+function describeStay(order, now) {
+  const dayCount = countDaysInShop(order, now);
+  const stay = order.closedAt
+    ? `closed ${formatShortDate(order.closedAt)}`
+    : dayCount > 0 && `${formatCount(dayCount, 'day')} in shop`;
+  return joinDetails(`Opened ${formatShortDate(order.openedAt)}`, stay);
+}
+
+export default function OrderScreen({ route }) {
+  const order = useSelector((state) => selectOrder(state, route.params.orderId));
+  const now = useNow();
+
+  if (!order) {
+    return <MissingRecordScreen title="Order" />;
+  }
+  return (
+    <Screen
+      title={formatOrderTitle(order)}
+      subtitle={describeStay(order, now)}
+      actions={<OrderMenuButton order={order} />}
+      footer={isOrderOpen(order) && <NextStepButton order={order} />}
+    >
+      <ScrollContent canRefresh>
+        <OrderSummaryCard order={order} />
+        <LinesCard order={order} />
+        <NotesCard order={order} />
+        <TimelineCard order={order} />
+      </ScrollContent>
+    </Screen>
+  );
+}

@@ -1,0 +1,98 @@
+import { findApprovedQuote, findStatusBlocker, listStatusSteps } from '@hoistbook/domain';
+import { useNavigation } from '@react-navigation/native';
+import { useDispatch, useSelector } from 'react-redux';
+
+import ActionSheet from '../../components/overlays/ActionSheet';
+import ReasonSheet from '../../components/overlays/ReasonSheet';
+import { useOverlay } from '../../context/OverlayContext';
+import { useCompanyToday, usePermission } from '../../hooks/useCompany';
+import { useConfirm } from '../../hooks/useConfirm';
+import { useWriteAction } from '../../hooks/useWriteAction';
+import { selectRole } from '../../store/sessionSelectors';
+import { buildStatusWrites } from '../../sync/operations/orderOperations';
+import { queueWrites } from '../../sync/queueWrites';
+import { AppError } from '../../utils/AppError';
+
+const UNAPPROVED_WORK_PROMPT = {
+  title: 'Start without approval?',
+  message: 'The customer hasn’t accepted a quote for this work.',
+  confirmLabel: 'Start anyway',
+};
+
+/** Returns `moveOrder(targetStatus)`. It queues every step to that status, or says what blocks one and offers the fix. */
+export function useMoveOrder(order) {
+  const navigation = useNavigation();
+  const dispatch = useDispatch();
+  const openOverlay = useOverlay();
+  const askConfirmation = useConfirm();
+  const role = useSelector(selectRole);
+  const today = useCompanyToday();
+  const canIssueDocuments = usePermission('manageDocuments');
+
+  async function explainQuoteRequired() {
+    const title = 'Send a quote first';
+    const reason = 'The customer needs a quote to approve before the order can move on.';
+    if (!canIssueDocuments) {
+      await askConfirmation({ title, message: `${reason} Ask a manager to send one.` });
+    } else if (await askConfirmation({ title, message: reason, confirmLabel: 'Create quote' })) {
+      navigation.navigate('Quote', { orderId: order.id });
+    }
+  }
+
+  function askOverrideReason() {
+    return openOverlay(ReasonSheet, {
+      title: 'Deliver without a receipt',
+      message: 'The reason is saved in the order’s timeline.',
+      confirmLabel: 'Deliver',
+      onSubmit: (overrideReason) => dispatch(queueWrites(buildStatusWrites(order, 'delivered', overrideReason))),
+    });
+  }
+
+  async function explainReceiptRequired() {
+    const title = 'Issue a receipt first';
+    if (!canIssueDocuments) {
+      await askConfirmation({
+        title,
+        message: 'A manager has to issue the receipt before the vehicle is handed back.',
+      });
+      return;
+    }
+    const actions = [
+      {
+        icon: 'receipt-text-outline',
+        label: 'Issue receipt',
+        onPress: () => navigation.navigate('IssueReceipt', { orderId: order.id }),
+      },
+      {
+        icon: 'alert-outline',
+        label: 'Deliver without a receipt',
+        description: 'For warranty or goodwill work',
+        onPress: askOverrideReason,
+      },
+    ];
+    await openOverlay(ActionSheet, { title, actions });
+  }
+
+  const [moveOrder] = useWriteAction(async (targetStatus) => {
+    const steps = listStatusSteps(order, targetStatus);
+    const blocker = steps
+      .map(({ fromStatus, status }) =>
+        findStatusBlocker({ order: { ...order, status: fromStatus }, status, role, today }),
+      )
+      .find(Boolean);
+    const startsWork = steps.some(
+      ({ fromStatus, status }) => fromStatus === 'awaiting_approval' && status === 'in_progress',
+    );
+
+    if (blocker === 'quote_required') {
+      await explainQuoteRequired();
+    } else if (blocker === 'receipt_required') {
+      await explainReceiptRequired();
+    } else if (blocker) {
+      throw new AppError(blocker, `cannot move order ${order.id} from ${order.status} to ${targetStatus}`);
+    } else if (!startsWork || findApprovedQuote(order) || (await askConfirmation(UNAPPROVED_WORK_PROMPT))) {
+      await dispatch(queueWrites(buildStatusWrites(order, targetStatus)));
+    }
+  });
+  return moveOrder;
+}

@@ -1,0 +1,74 @@
+import { isOrderOpen } from '@hoistbook/domain';
+import { useNavigation } from '@react-navigation/native';
+import { useSelector } from 'react-redux';
+
+import Button from '../../components/Button';
+import Card from '../../components/Card';
+import IconButton from '../../components/IconButton';
+import MissingRecordScreen from '../../components/MissingRecordScreen';
+import Screen from '../../components/Screen';
+import ScrollContent from '../../components/ScrollContent';
+import { usePermission } from '../../hooks/useCompany';
+import { useOrderHistory } from '../../hooks/useOrderHistory';
+import { useWriteAction } from '../../hooks/useWriteAction';
+import { selectCustomer, selectVehicle } from '../../store/recordSelectors';
+import CustomerRow from '../customers/CustomerRow';
+import OrderHistoryCard from '../orders/OrderHistoryCard';
+import OrderRow from '../orders/OrderRow';
+import VehicleMenuButton from './VehicleMenuButton';
+import VehicleSummaryCard from './VehicleSummaryCard';
+
+function VehicleDetails({ vehicle }) {
+  const { id: vehicleId, customerId } = vehicle;
+  const navigation = useNavigation();
+  const customer = useSelector((state) => selectCustomer(state, customerId));
+  const canManage = usePermission('manageCustomers');
+  const history = useOrderHistory('vehicleId', vehicleId);
+  const openOrders = history.orders.filter(isOrderOpen);
+  const closedOrders = history.orders.filter((order) => !isOrderOpen(order));
+  const [handleEdit] = useWriteAction(() => navigation.navigate('VehicleForm', { vehicleId }));
+  const [handleNewOrder] = useWriteAction(() => navigation.navigate('NewOrder', { vehicleId }));
+
+  return (
+    <Screen
+      title="Vehicle"
+      actions={
+        canManage && (
+          <>
+            <IconButton icon="pencil-outline" label="Edit vehicle" onPress={handleEdit} />
+            <VehicleMenuButton vehicle={vehicle} />
+          </>
+        )
+      }
+      footer={
+        canManage && (
+          <Button icon="plus" onPress={handleNewOrder}>
+            New order
+          </Button>
+        )
+      }
+    >
+      <ScrollContent canRefresh onRefresh={history.refresh}>
+        <VehicleSummaryCard vehicle={vehicle} />
+        {customer && (
+          <Card isList>
+            <CustomerRow customer={customer} onPress={() => navigation.navigate('Customer', { customerId })} />
+          </Card>
+        )}
+        {openOrders.length > 0 && (
+          <Card title="In the shop now" icon="car-wrench" isList>
+            {openOrders.map((order) => (
+              <OrderRow key={order.id} order={order} />
+            ))}
+          </Card>
+        )}
+        <OrderHistoryCard title="Service history" orders={closedOrders} loadState={history.loadState} />
+      </ScrollContent>
+    </Screen>
+  );
+}
+
+export default function VehicleScreen({ route }) {
+  const vehicle = useSelector((state) => selectVehicle(state, route.params.vehicleId));
+  return vehicle ? <VehicleDetails vehicle={vehicle} /> : <MissingRecordScreen title="Vehicle" />;
+}

@@ -1,0 +1,21 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+import { billing } from './billing';
+import DateTimePicker from './DateTimePicker';
+import { createNetwork } from './network';
+import { pdf } from './pdf';
+import { tokenStorage } from './tokenStorage';
+
+/** Creates the `services` that `App` takes, on the phone's own APIs. */
+export function createDeviceServices({ apiUrl }) {
+  return {
+    apiUrl,
+    billing,
+    clock: Date,
+    DateTimePicker,
+    network: createNetwork(apiUrl),
+    pdf,
+    storage: AsyncStorage,
+    tokenStorage,
+  };
+}
