@@ -1,0 +1,7 @@
+import mobileConfig from '../mobile/app.config.js';
+
+export default {
+  ...mobileConfig,
+  platforms: [...mobileConfig.platforms, 'web'],
+  web: { favicon: mobileConfig.icon },
+};

@@ -1,0 +1,67 @@
+import { once } from 'node:events';
+
+import { createApp } from '@hoistbook/server/src/app.js';
+import { createDatabase } from '@hoistbook/server/src/database/database.js';
+import { migrateDatabase } from '@hoistbook/server/src/database/migrateDatabase.js';
+import { createMediaStorage } from '@hoistbook/server/src/services/mediaStorage.js';
+import cors from 'cors';
+import express from 'express';
+import { pino } from 'pino';
+
+import { createDatabaseIfMissing } from './databaseAdmin.js';
+import { createFakeMailer } from './mailer.fake.js';
+import { fakePurchaseVerifier } from './purchaseVerifier.fake.js';
+
+function createDevApp(services) {
+  const app = express();
+  // Tests on this machine give each client its own address in X-Forwarded-For.
+  app.set('trust proxy', 'loopback');
+  app.use(cors({ maxAge: 3600 }));
+  app.get('/dev/sign-in-code', (request, response) => {
+    const latestCode = services.mailer.getLatestCode(request.query.email?.toString().trim().toLowerCase());
+    response.status(latestCode.code ? 200 : 404).json(latestCode);
+  });
+  app.delete('/dev/rate-limits', async (request, response) => {
+    await services.database.execute('DELETE FROM rate_limits');
+    response.status(204).end();
+  });
+  app.use(createApp(services));
+  return app;
+}
+
+/** Starts the real API on a migrated database, with a fake mailer and a fake purchase verifier. */
+export async function startDevServer({
+  databaseUrl,
+  mediaDirectory,
+  host,
+  port,
+  onCode,
+  seedDatabase,
+  serviceOverrides,
+}) {
+  const logger = pino({ level: 'error' });
+  await createDatabaseIfMissing(databaseUrl);
+  await migrateDatabase({ databaseUrl, logger });
+
+  const services = {
+    logger,
+    tokenSecret: 'development-only-token-secret-000000',
+    database: createDatabase({ databaseUrl, logger }),
+    mailer: createFakeMailer({ onCode }),
+    mediaStorage: createMediaStorage(mediaDirectory),
+    purchaseVerifier: fakePurchaseVerifier,
+    ...serviceOverrides,
+  };
+  await seedDatabase?.(services);
+
+  const server = createDevApp(services).listen(port, host);
+  await once(server, 'listening');
+
+  async function stop() {
+    server.close();
+    server.closeAllConnections();
+    await services.database.close();
+  }
+
+  return { port: server.address().port, services, stop };
+}

@@ -1,0 +1,7 @@
+import DateTimePicker from './DateTimePicker.js';
+import { network } from './network.js';
+import { pdf } from './pdf.js';
+import { tokenStorage } from './tokenStorage.js';
+
+/** Stand-ins for the device services that a browser lacks. */
+export const browserServices = { DateTimePicker, network, pdf, tokenStorage };

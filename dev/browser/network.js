@@ -1,0 +1,8 @@
+export const network = {
+  addConnectionListener(listener) {
+    const controller = new AbortController();
+    window.addEventListener('online', () => listener(true), { signal: controller.signal });
+    window.addEventListener('offline', () => listener(false), { signal: controller.signal });
+    return () => controller.abort();
+  },
+};

@@ -1,0 +1,95 @@
+const buildPart = (description, qty, unitPrice) => ({ kind: 'part', description, qty, unitPrice });
+const buildLabor = (description, qty) => ({ kind: 'labor', description, qty, unitPrice: '110.00' });
+
+export const DEMO_JOBS = {
+  oilChange: {
+    complaint: 'Oil change and tire rotation',
+    lines: [
+      buildPart('Synthetic oil 5W-30, quart', '5', '8.50'),
+      buildPart('Oil filter', '1', '11.00'),
+      buildLabor('Change oil and rotate tires', '0.6'),
+    ],
+  },
+  brakes: {
+    complaint: 'Grinding noise when braking',
+    note: 'Front pads are down to the backing plates and both rotors are scored. Rears are at 6 mm.',
+    lines: [
+      buildPart('Front brake pads', '1', '68.00'),
+      buildPart('Front rotors', '2', '54.50'),
+      buildLabor('Replace pads and rotors', '1.5'),
+    ],
+  },
+  brakeFluid: {
+    complaint: 'Brake pedal feels soft',
+    lines: [buildPart('Brake fluid DOT 4', '1', '14.00'), buildLabor('Brake fluid flush', '0.8')],
+  },
+  battery: {
+    complaint: 'Battery keeps dying',
+    note: 'Battery fails the load test. Charging system is fine at 14.2 V.',
+    lines: [buildPart('Battery, group 35', '1', '174.00'), buildLabor('Test and replace battery', '0.5')],
+  },
+  airConditioning: {
+    complaint: 'A/C blows warm',
+    note: 'Dye shows a leak at the condenser.',
+    lines: [
+      buildPart('A/C condenser', '1', '189.00'),
+      buildPart('Refrigerant, pound', '1.5', '32.00'),
+      buildLabor('Replace condenser and recharge', '2.2'),
+    ],
+  },
+  timingBelt: {
+    complaint: 'Ticking from the engine, timing belt is due',
+    note: 'Belt is cracked and the water pump is weeping.',
+    lines: [
+      buildPart('Timing belt kit', '1', '265.00'),
+      buildPart('Water pump', '1', '118.00'),
+      buildPart('Coolant, gallon', '2', '21.00'),
+      buildLabor('Replace timing belt and water pump', '4.5'),
+    ],
+  },
+  misfire: {
+    complaint: 'Check engine light, rough idle',
+    note: 'Code P0302. The misfire follows the coil when swapped.',
+    lines: [
+      buildLabor('Engine diagnosis', '1'),
+      buildPart('Ignition coil', '1', '72.00'),
+      buildPart('Spark plugs', '4', '13.50'),
+      buildLabor('Replace coil and plugs', '0.9'),
+    ],
+  },
+  suspension: {
+    complaint: 'Clunk over bumps, front left',
+    lines: [
+      buildPart('Sway bar links', '2', '38.00'),
+      buildLabor('Replace sway bar links', '1'),
+      buildLabor('Wheel alignment', '1'),
+    ],
+  },
+  service: {
+    complaint: 'Scheduled service',
+    lines: [
+      buildPart('Engine air filter', '1', '24.00'),
+      buildPart('Cabin air filter', '1', '28.00'),
+      buildPart('Wiper blades', '2', '17.00'),
+      buildLabor('Multi-point inspection', '1'),
+    ],
+  },
+  wheelBearing: {
+    complaint: 'Humming noise above 40 mph',
+    lines: [buildPart('Wheel bearing hub', '1', '146.00'), buildLabor('Replace wheel bearing', '1.6')],
+  },
+};
+
+// The cars on the board, in the order of the first rows of DEMO_VEHICLES. Days are relative to today.
+export const DEMO_OPEN_ORDERS = [
+  { job: DEMO_JOBS.oilChange, status: 'received', openedDay: 0, promisedDay: 0 },
+  { job: DEMO_JOBS.misfire, status: 'received', openedDay: 0, promisedDay: 2 },
+  { job: DEMO_JOBS.brakes, status: 'diagnosing', openedDay: -1, promisedDay: 0 },
+  { job: DEMO_JOBS.timingBelt, status: 'awaiting_approval', openedDay: -4, promisedDay: -1 },
+  { job: DEMO_JOBS.airConditioning, status: 'in_progress', openedDay: -2, promisedDay: 1 },
+  { job: DEMO_JOBS.suspension, status: 'in_progress', openedDay: -1, promisedDay: 0 },
+  { job: DEMO_JOBS.wheelBearing, status: 'in_progress', openedDay: -1, promisedDay: 2 },
+  { job: DEMO_JOBS.service, status: 'ready', openedDay: -1 },
+  { job: DEMO_JOBS.battery, status: 'ready', openedDay: -2 },
+  { job: DEMO_JOBS.brakeFluid, status: 'awaiting_approval', openedDay: -1, promisedDay: 1 },
+];

@@ -1,0 +1,16 @@
+import { createAppStore } from '@hoistbook/mobile/src/store/createAppStore';
+import { requestSignInCode, signIn } from '@hoistbook/mobile/src/sync/session';
+
+/** Resolves to `{ email, code }` for `email`, or without it, for the latest request. */
+export async function fetchSignInCode(apiUrl, email) {
+  const response = await fetch(`${apiUrl}/dev/sign-in-code${email ? `?email=${encodeURIComponent(email)}` : ''}`);
+  return response.json();
+}
+
+/** Stores a session for `email` through the app's own sign-in. The app opens it at its next launch. */
+export async function storeDemoSession(services, email) {
+  const store = createAppStore(services);
+  await fetch(`${services.apiUrl}/dev/rate-limits`, { method: 'DELETE' });
+  await store.dispatch(requestSignInCode(email));
+  await store.dispatch(signIn(await fetchSignInCode(services.apiUrl, email)));
+}
