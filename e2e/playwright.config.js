@@ -1,0 +1,19 @@
+import { defineConfig } from '@playwright/test';
+
+import { getChromiumOptions } from '../dev/testing/chromium.js';
+
+export default defineConfig({
+  globalSetup: './support/globalSetup.js',
+  outputDir: './results',
+  reporter: 'list',
+  timeout: 180_000,
+  expect: { timeout: 20_000 },
+  workers: 2,
+  use: {
+    launchOptions: getChromiumOptions(),
+    actionTimeout: 20_000,
+    viewport: { width: 390, height: 844 },
+    locale: 'en-US',
+    screenshot: 'only-on-failure',
+  },
+});

@@ -1,0 +1,46 @@
+import { createApiClient } from '../../dev/testing/apiClient.js';
+import { getSignInCode } from '../../dev/testing/factories.js';
+
+export function pressButton(page, name) {
+  return page.getByRole('button', { name, exact: true }).click();
+}
+
+/** Presses the list row that contains `text`. */
+export function pressRow(page, text) {
+  return page.getByRole('button').filter({ hasText: text }).first().click();
+}
+
+export function getHeading(page, name) {
+  return page.getByRole('heading', { name, exact: true });
+}
+
+/** Replaces the text of each field. `textsByLabel` is an object such as `{ Plate: 'ab-123' }`. */
+export async function fillFields(page, textsByLabel) {
+  for (const [name, text] of Object.entries(textsByLabel)) {
+    await page
+      .getByRole('textbox', { name, exact: true })
+      .or(page.getByRole('searchbox', { name, exact: true }))
+      .fill(text);
+  }
+}
+
+export async function openDrawerItem(page, label) {
+  await pressButton(page, 'Open menu');
+  await pressButton(page, label);
+}
+
+export async function launchApp(page) {
+  await page.addInitScript((port) => (globalThis.TEST_API_PORT = port), new URL(process.env.TEST_API_URL).port);
+  await page.goto(process.env.TEST_APP_URL);
+}
+
+/** Launches the app and signs in through its screens. */
+export async function signIn(page, email) {
+  await createApiClient().delete('/dev/rate-limits');
+  await launchApp(page);
+  await fillFields(page, { Email: email });
+  await pressButton(page, 'Sign in');
+  await getHeading(page, 'Check your email').waitFor();
+  await fillFields(page, { Code: await getSignInCode(email) });
+  await pressButton(page, 'Continue');
+}

@@ -1,0 +1,31 @@
+const UNTRANSPILED_PACKAGES = [
+  'react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  '@react-navigation',
+  'standard-navigation',
+  'immer',
+  'react-redux',
+  'gifted-charts-core',
+];
+
+function createProject(platform, directories) {
+  return {
+    preset: `jest-expo/${platform}`,
+    testMatch: [`<rootDir>/test/${directories}/**/*.test.js`],
+    setupFilesAfterEnv: ['<rootDir>/test/support/setupJest.js'],
+    // axios's React Native build needs XMLHttpRequest, which Node lacks.
+    moduleNameMapper: { '^axios$': require.resolve('axios') },
+    transformIgnorePatterns: [
+      `/node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')}))`,
+      '/node_modules/@react-native/babel-preset/',
+    ],
+  };
+}
+
+module.exports = {
+  projects: [createProject('ios', '*'), createProject('android', '{acceptance,services}')],
+  testTimeout: 90_000,
+  workerIdleMemoryLimit: '1500MB',
+};

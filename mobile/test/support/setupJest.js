@@ -1,0 +1,22 @@
+import 'react-native-gesture-handler/jestSetup';
+
+import { configure } from '@testing-library/react-native';
+
+configure({ asyncUtilTimeout: 20_000 });
+
+// The app updates on its own while it talks to a real server, so updates outside act() are expected.
+const logError = console.error;
+console.error = (message, ...details) => {
+  if (!String(message).includes('not wrapped in act')) {
+    logError(message, ...details);
+  }
+};
+
+jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
+jest.mock('react-native-reanimated', () => require('react-native-reanimated/mock'));
+jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
+jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
+jest.mock('expo-localization', () => ({
+  getLocales: jest.fn(() => [{ languageTag: 'en-US', regionCode: 'US', currencyCode: 'USD', measurementSystem: 'us' }]),
+  getCalendars: jest.fn(() => [{ timeZone: 'America/Chicago' }]),
+}));
