@@ -22,6 +22,14 @@ export const issueReceiptSchema = z.object({
   expectedBalanceDue: expectedAmountSchema,
 });
 
+/** What the customer hands over when a receipt is issued. It can be nothing. */
+export const receiptTenderSchema = z.object({ paymentMethod: paymentMethodSchema, amount: amountSchema });
+
+/** What changes hands in a payment or refund, without a sign. */
+export const paymentTenderSchema = receiptTenderSchema.extend({
+  amount: createAmountSchema({ min: '0.01', messages: { min: 'Enter an amount above 0.' } }),
+});
+
 export const voidReceiptSchema = z.object({ reason: reasonSchema });
 
 /** A negative `amount` is a refund. */

@@ -1,6 +1,9 @@
 import { randomUUID } from 'node:crypto';
 
+import { canRecordPayment, canVoidPayment } from '@hoistbook/domain';
+
 import * as paymentModel from '../models/paymentModel.js';
+import { ConflictError } from '../utils/errors.js';
 import { requireOrder, requireOrderChild } from './orderAccess.js';
 import { recordEvent, restampOrder } from './orderChanges.js';
 
@@ -11,9 +14,14 @@ export async function recordPayment(context, { id = randomUUID(), orderId, amoun
   await recordEvent(context, orderId, 'payment_recorded', { amount, paymentMethod });
 }
 
+/** Money that was received is recorded in every status and above the balance, because the write can arrive late. */
 export async function createPayment(context) {
-  const order = await requireOrder(context, context.body.orderId);
-  await recordPayment(context, context.body);
+  const { body } = context;
+  const order = await requireOrder(context, body.orderId);
+  if (!canRecordPayment(order, body.amount)) {
+    throw new ConflictError('refund_exceeds_paid', `amount ${body.amount} exceeds the paid total of order ${order.id}`);
+  }
+  await recordPayment(context, body);
   return restampOrder(context, order.id);
 }
 
@@ -22,6 +30,9 @@ export async function voidPayment(context) {
   const { order, child: payment } = await requireOrderChild(context, 'payments', params.id);
   if (payment.voidedAt) {
     return order.id;
+  }
+  if (!canVoidPayment(order, payment)) {
+    throw new ConflictError('payment_refunded', `voiding payment ${payment.id} makes the paid total negative`);
   }
   const { amount, paymentMethod } = payment;
   await paymentModel.voidPayment(db, { companyId, paymentId: payment.id, voidedAt: writtenAt });

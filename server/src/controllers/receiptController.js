@@ -1,25 +1,34 @@
 import { randomUUID } from 'node:crypto';
 
-import { buildReceiptSnapshot, compareAmounts, findActiveReceipt, formatDocumentNumber } from '@hoistbook/domain';
+import {
+  buildReceiptSnapshot,
+  compareAmounts,
+  exceedsAmountDue,
+  findReceiptBlocker,
+  formatDocumentNumber,
+  OVERPAYMENT_MESSAGE,
+} from '@hoistbook/domain';
 
 import * as companyModel from '../models/companyModel.js';
 import * as receiptModel from '../models/receiptModel.js';
 import { assertAmountUnchanged } from '../utils/assertions.js';
-import { ConflictError } from '../utils/errors.js';
+import { ConflictError, ValidationError } from '../utils/errors.js';
 import { requireOrder, requireOrderChild } from './orderAccess.js';
 import { recordEvent, restampOrder } from './orderChanges.js';
 import { recordPayment } from './paymentController.js';
 import { loadSnapshotSources } from './snapshotSources.js';
 
-function assertReceiptCanBeIssued(order, { expectedTotal, expectedBalanceDue }) {
-  if (order.status !== 'ready' && order.status !== 'delivered') {
-    throw new ConflictError('order_not_ready', `order ${order.id} has status ${order.status}`);
-  }
-  if (findActiveReceipt(order)) {
-    throw new ConflictError('receipt_exists', `order ${order.id} has a non-void receipt`, { record: order });
+function assertReceiptCanBeIssued(order, { amountPaid, expectedTotal, expectedBalanceDue }) {
+  const blocker = findReceiptBlocker(order);
+  if (blocker) {
+    const message = `cannot issue a receipt for order ${order.id} in status ${order.status}: ${blocker}`;
+    throw new ConflictError(blocker, message, { record: order });
   }
   assertAmountUnchanged(order, 'total', expectedTotal);
   assertAmountUnchanged(order, 'balanceDue', expectedBalanceDue);
+  if (exceedsAmountDue(order, amountPaid)) {
+    throw new ValidationError({ amountPaid: OVERPAYMENT_MESSAGE });
+  }
 }
 
 export async function issueReceipt(context) {

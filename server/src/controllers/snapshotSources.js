@@ -1,13 +1,16 @@
-import { requireCustomer } from './customerController.js';
-import { requireVehicle } from './vehicleController.js';
+import { findVisibleCustomer } from './customerController.js';
+import { findVisibleVehicle } from './vehicleController.js';
 
-/** Loads the records that a quote or receipt of `order` freezes. */
+/**
+ * Loads the records that a quote or receipt of `order` freezes. For a customer or vehicle that was deleted after
+ * delivery, it takes the order's own summary.
+ */
 export async function loadSnapshotSources(context, order) {
   return {
     order,
     company: context.company,
-    customer: await requireCustomer(context, order.customerId),
-    vehicle: await requireVehicle(context, order.vehicleId),
+    customer: (await findVisibleCustomer(context, order.customerId)) ?? order.customer,
+    vehicle: (await findVisibleVehicle(context, order.vehicleId)) ?? order.vehicle,
     issuedAt: context.writtenAt,
   };
 }
