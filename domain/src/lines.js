@@ -1,4 +1,9 @@
-import { compareAmounts } from './totals.js';
+import Big from 'big.js';
+
+import { normalizeSearchValue } from './search.js';
+import { compareAmounts, roundAmount } from './totals.js';
+
+const LINE_FIELD_NAMES = ['kind', 'description', 'qty', 'unitPrice', 'listUnitPrice', 'taxRate'];
 
 /** Returns the company's current tax rate for a line of `kind`. */
 export function getDefaultTaxRate(company, kind) {
@@ -14,4 +19,36 @@ export function buildRepeatedLine(company, source) {
   const usesLaborRate = kind === 'labor' && compareAmounts(company.laborRate, 0) > 0;
   const unitPrice = usesLaborRate ? company.laborRate : (source.listUnitPrice ?? source.unitPrice);
   return { kind, description, qty, unitPrice, taxRate: getDefaultTaxRate(company, kind) };
+}
+
+/** Lines are the same work when their kind and description are equal, ignoring case, accents and separators. */
+export function buildWorkKey(line) {
+  return `${line.kind}:${normalizeSearchValue(line.description)}`;
+}
+
+/**
+ * Returns the `unitPrice` and `listUnitPrice` of `line` at `discountRate` (0 to 1) off its undiscounted price.
+ * A discount therefore replaces an earlier one, and a rate of 0 removes it.
+ */
+export function calculateDiscountedPrices(line, discountRate) {
+  const listUnitPrice = line.listUnitPrice ?? line.unitPrice;
+  const unitPrice = roundAmount(new Big(1).minus(discountRate).times(listUnitPrice));
+  return { unitPrice, listUnitPrice: compareAmounts(unitPrice, listUnitPrice) < 0 ? listUnitPrice : null };
+}
+
+/** Returns what turns `lines` into `targetLines`, matched by id. `changedLines` and `addedLines` are target lines. */
+export function diffLines(lines, targetLines) {
+  const linesById = new Map(lines.map((line) => [line.id, line]));
+  const targetIds = new Set(targetLines.map((line) => line.id));
+  const isChanged = (target) =>
+    LINE_FIELD_NAMES.some((name) => (target[name] ?? null) !== (linesById.get(target.id)[name] ?? null));
+  return {
+    removedLines: lines.filter((line) => !targetIds.has(line.id)),
+    changedLines: targetLines.filter((target) => linesById.has(target.id) && isChanged(target)),
+    addedLines: targetLines.filter((target) => !linesById.has(target.id)),
+  };
+}
+
+export function areLinesEqual(lines, otherLines) {
+  return Object.values(diffLines(lines, otherLines)).every((differences) => differences.length === 0);
 }

@@ -1,18 +1,42 @@
-import { calculateTotals } from './totals.js';
+// A quote is a "draft" until it gets its number and is "sent". It then becomes "accepted" or "rejected" by an answer,
+// which is final, or "replaced" when a revision is numbered first. An order's numbered quotes are sorted by number.
+
+import { addDaysToLocalDate } from './dates.js';
+import { calculateTotals, compareAmounts, subtractAmounts } from './totals.js';
 
 export const APPROVAL_METHODS = ['in_person', 'phone', 'message'];
 
+/** True for a sent quote, expired or not, that has neither an answer nor a revision. */
+export function isQuoteUnanswered(quote) {
+  return quote.status === 'sent' || quote.status === 'expired';
+}
+
 /** Expiry is derived: a sent quote is valid through `validUntil`. `today` is the company's local date. */
 export function getQuoteStatus(quote, today) {
-  if (quote.status !== 'sent' && quote.status !== 'expired') {
+  if (!isQuoteUnanswered(quote)) {
     return quote.status;
   }
   return quote.validUntil < today ? 'expired' : 'sent';
 }
 
+export function getDefaultValidUntil(company, today) {
+  return addDaysToLocalDate(today, company.quoteValidityDays);
+}
+
 /** True when a quote is accepted, or sent and unexpired. */
 export function hasSentQuote(order, today) {
   return order.quotes.some((quote) => ['sent', 'accepted'].includes(getQuoteStatus(quote, today)));
+}
+
+/** Returns the order's current draft. A draft that is older than another quote is abandoned. */
+export function findDraftQuote(order) {
+  const quote = order.quotes.at(-1);
+  return quote?.status === 'draft' ? quote : undefined;
+}
+
+/** Returns the newest quote that is not a draft. */
+export function findLatestQuote(order) {
+  return order.quotes.findLast((quote) => quote.status !== 'draft');
 }
 
 /** Returns the newest accepted quote. */
@@ -26,4 +50,37 @@ export function getApprovedLines(quote) {
 
 export function calculateApprovedTotal(quote) {
   return calculateTotals(getApprovedLines(quote)).total;
+}
+
+/** Returns the amount by which the order exceeds its approved total, or null when it does not or has no approval. */
+export function calculateUnapprovedAmount(order) {
+  const quote = findApprovedQuote(order);
+  if (!quote) {
+    return null;
+  }
+  const amount = subtractAmounts(order.total, calculateApprovedTotal(quote));
+  return compareAmounts(amount, 0) > 0 ? amount : null;
+}
+
+const ANSWER_BLOCKERS = {
+  draft: { accepted: null, rejected: 'quote_required' },
+  sent: { accepted: null, rejected: null },
+  expired: { accepted: 'quote_expired', rejected: null },
+  replaced: { accepted: 'quote_replaced', rejected: 'quote_replaced' },
+  accepted: { accepted: 'quote_answered', rejected: 'quote_answered' },
+  rejected: { accepted: 'quote_answered', rejected: 'quote_answered' },
+};
+
+/** Returns the error code that blocks the answer `status` ("accepted" or "rejected"), or null when it is allowed. */
+export function findAnswerBlocker({ quote, status, today }) {
+  return ANSWER_BLOCKERS[getQuoteStatus(quote, today)][status];
+}
+
+/** True when `quote` already has this outcome. `declinedLineIds` has no duplicates. */
+export function hasSameAnswer(quote, { status, declinedLineIds }) {
+  return (
+    quote.status === status &&
+    quote.declinedLineIds.length === declinedLineIds.length &&
+    declinedLineIds.every((lineId) => quote.declinedLineIds.includes(lineId))
+  );
 }

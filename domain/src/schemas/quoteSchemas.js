@@ -3,13 +3,14 @@ import * as z from 'zod';
 import { INPUT_LIMITS } from '../inputLimits.js';
 import { APPROVAL_METHODS } from '../quotes.js';
 import {
+  createDecimalSchema,
+  createTextSchema,
   expectedAmountSchema,
   idSchema,
   localDateSchema,
   makeOptional,
   queuedCreateSchema,
   queuedWriteSchema,
-  shortTextSchema,
 } from './fields.js';
 
 export const createQuoteSchema = queuedCreateSchema.extend({
@@ -19,9 +20,43 @@ export const createQuoteSchema = queuedCreateSchema.extend({
 
 export const sendQuoteSchema = z.object({ expectedTotal: expectedAmountSchema });
 
-export const answerQuoteSchema = queuedWriteSchema.extend({
-  status: z.enum(['accepted', 'rejected']),
-  approvedByName: makeOptional(shortTextSchema),
-  approvalMethod: makeOptional(z.enum(APPROVAL_METHODS, 'Choose how it was approved.')),
-  declinedLineIds: z.array(idSchema).max(INPUT_LIMITS.linesPerOrder).default([]),
+export const approvalSchema = z.object({
+  approvedByName: createTextSchema({ requiredMessage: 'Enter who approved it.' }),
+  approvalMethod: z.enum(APPROVAL_METHODS, 'Choose how it was approved.'),
+  declinedLineIds: z
+    .array(idSchema)
+    .max(INPUT_LIMITS.linesPerOrder)
+    .transform((lineIds) => [...new Set(lineIds)]),
+});
+
+/** Has either a draft's new `validUntil`, or the customer's answer in `status`. */
+export const updateQuoteSchema = queuedWriteSchema
+  .extend({
+    validUntil: localDateSchema.optional(),
+    status: z.enum(['accepted', 'rejected'], 'Choose accepted or rejected.').optional(),
+    approvedByName: makeOptional(approvalSchema.shape.approvedByName),
+    approvalMethod: makeOptional(approvalSchema.shape.approvalMethod),
+    declinedLineIds: approvalSchema.shape.declinedLineIds.default([]),
+    expectedTotal: expectedAmountSchema,
+  })
+  .refine(({ validUntil, status }) => Boolean(validUntil) !== Boolean(status), {
+    path: ['status'],
+    error: 'Give either an answer or a validity date.',
+  })
+  .refine(({ status, declinedLineIds }) => status === 'accepted' || declinedLineIds.length === 0, {
+    path: ['declinedLineIds'],
+    error: 'Lines can only be declined on an accepted quote.',
+  });
+
+export const discountSchema = z.object({
+  discountRate: createDecimalSchema({
+    min: 0,
+    max: 1,
+    decimalCount: 4,
+    messages: {
+      invalid: 'Enter a percent, like 10.',
+      decimals: 'Use at most two decimals.',
+      max: 'Enter 100% or less.',
+    },
+  }),
 });

@@ -13,11 +13,27 @@ export async function insertDraft(db, { companyId, quote, writtenAt }) {
   );
 }
 
+export async function updateValidUntil(db, { companyId, quoteId, validUntil, writtenAt }) {
+  await db.execute(
+    `UPDATE quotes SET valid_until = $3, updated_at = $4
+     WHERE company_id = $1 AND id = $2`,
+    [companyId, quoteId, validUntil, writtenAt],
+  );
+}
+
+export async function replaceUnansweredQuotes(db, { companyId, orderId, writtenAt }) {
+  await db.execute(
+    `UPDATE quotes SET status = 'replaced', updated_at = $3
+     WHERE company_id = $1 AND order_id = $2 AND status = 'sent'`,
+    [companyId, orderId, writtenAt],
+  );
+}
+
 /** The quote also takes a new position, so that an order's numbered quotes are sorted by number. */
 export async function markQuoteSent(db, { companyId, quoteId, number, lines, total, snapshot, sentAt }) {
   await db.execute(
     `UPDATE quotes SET status = 'sent', number = $3, lines = $4, total = $5, snapshot = $6, sent_at = $7,
-       position = DEFAULT
+       updated_at = $7, position = DEFAULT
      WHERE company_id = $1 AND id = $2`,
     [companyId, quoteId, number, JSON.stringify(lines), total, snapshot, sentAt],
   );

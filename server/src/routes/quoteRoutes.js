@@ -1,4 +1,4 @@
-import { answerQuoteSchema, createQuoteSchema, sendQuoteSchema } from '@hoistbook/domain';
+import { createQuoteSchema, sendQuoteSchema, updateQuoteSchema } from '@hoistbook/domain';
 
 import { findVisibleOrder } from '../controllers/orderAccess.js';
 import * as quoteController from '../controllers/quoteController.js';
@@ -26,8 +26,8 @@ export const quoteRoutes = [
     method: 'patch',
     path: '/quotes/:id',
     permission: 'manageDocuments',
-    body: answerQuoteSchema,
-    controller: quoteController.answerQuote,
+    body: updateQuoteSchema,
+    controller: quoteController.updateQuote,
     findRecord: findVisibleOrder,
   }),
 ];

@@ -1,0 +1,41 @@
+import { LINE_JSON } from './lineModel.js';
+
+const ANSWER_JSON = `json_build_object(
+  'id', id, 'orderId', order_id, 'status', status, 'lines', lines, 'declinedLineIds', declined_line_ids,
+  'approvedAt', format_timestamp(approved_at), 'updatedAt', format_timestamp(updated_at))`;
+
+/**
+ * Returns the vehicle's orders with the fields that `listDeclinedLines` reads. It skips those that were closed before
+ * the first one with declined work was opened, so a vehicle without declined work has no rows.
+ */
+export function listOrdersSinceFirstRefusal(db, { companyId, vehicleId }) {
+  return db.queryRows(
+    `WITH visits AS (SELECT id, status, opened_at, closed_at FROM orders WHERE company_id = $1 AND vehicle_id = $2)
+     SELECT status, closed_at AS "closedAt",
+       (
+         SELECT coalesce(json_agg(${LINE_JSON}), '[]') FROM order_lines WHERE company_id = $1 AND order_id = visits.id
+       ) AS lines,
+       (
+         SELECT coalesce(json_agg(${ANSWER_JSON} ORDER BY position), '[]') FROM quotes
+         WHERE company_id = $1 AND order_id = visits.id AND status IN ('accepted', 'rejected')
+       ) AS quotes
+     FROM visits
+     WHERE coalesce(closed_at, 'infinity') >= (
+       SELECT min(opened_at) FROM visits
+       WHERE (
+         SELECT bool_or(status = 'rejected' OR declined_line_ids <> '{}') FROM quotes
+         WHERE company_id = $1 AND order_id = visits.id
+       )
+     )`,
+    [companyId, vehicleId],
+  );
+}
+
+/** Restamps the vehicle only when `declinedLines` differ from the stored ones. */
+export async function saveDeclinedLines(db, { companyId, vehicleId, declinedLines, syncVersion }) {
+  await db.execute(
+    `UPDATE vehicles SET declined_lines = $3, sync_version = $4
+     WHERE company_id = $1 AND id = $2 AND declined_lines <> $3`,
+    [companyId, vehicleId, JSON.stringify(declinedLines), syncVersion],
+  );
+}
