@@ -1,4 +1,5 @@
 export * from './dates.js';
+export * from './declinedLines.js';
 export * from './documents.js';
 export * from './inputLimits.js';
 export * from './lines.js';

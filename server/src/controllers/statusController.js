@@ -4,6 +4,7 @@ import * as orderModel from '../models/orderModel.js';
 import * as vehicleModel from '../models/vehicleModel.js';
 import { ConflictError, ForbiddenError } from '../utils/errors.js';
 import { findVisibleCustomer } from './customerController.js';
+import { refreshDeclinedLines } from './declinedLines.js';
 import { requireOrder } from './orderAccess.js';
 import { recordEvent, restampOrder } from './orderChanges.js';
 import { findVisibleVehicle } from './vehicleController.js';
@@ -43,6 +44,9 @@ export async function changeStatus(context) {
   await orderModel.updateStatus(db, { companyId, orderId: order.id, ...buildStatusChanges(order, status, writtenAt) });
   if (status === 'delivered' || fromStatus === 'delivered') {
     await vehicleModel.refreshLastVisit(db, { companyId, vehicleId: order.vehicleId, syncVersion });
+  }
+  if (isOrderOpen(order) !== isOrderOpen({ status })) {
+    await refreshDeclinedLines(context, order.vehicleId);
   }
   await recordEvent(context, order.id, 'status_changed', { fromStatus, status, overrideReason });
   return restampOrder(context, order.id);

@@ -1,10 +1,6 @@
-import { normalizeSearchValue } from '@hoistbook/domain';
+import { buildWorkKey, normalizeSearchValue } from '@hoistbook/domain';
 
-// Lines share a suggestion when their kind and description are equal, ignoring case, accents and separators.
-// The suggestion's id is the MD5 hash of this key.
-function buildSuggestionKey(line) {
-  return `${line.kind}:${normalizeSearchValue(line.description)}`;
-}
+// Lines with the same work key share a suggestion, whose id is the MD5 hash of that key.
 
 /** Counts a use of `line`, and stores its quantity and undiscounted price. */
 export async function recordLineUse(db, { companyId, line, syncVersion }) {
@@ -17,7 +13,7 @@ export async function recordLineUse(db, { companyId, line, syncVersion }) {
      VALUES ($1, md5($2)::uuid, $3, $4, $5, $6, $7, 1, $8)
      ON CONFLICT (company_id, id) DO UPDATE
      SET description = $4, qty = $6, unit_price = $7, use_count = line_suggestions.use_count + 1, sync_version = $8`,
-    [companyId, buildSuggestionKey(line), kind, description, searchText, qty, unitPrice, syncVersion],
+    [companyId, buildWorkKey(line), kind, description, searchText, qty, unitPrice, syncVersion],
   );
 }
 
@@ -26,7 +22,7 @@ export async function revertLineUse(db, { companyId, line, syncVersion }) {
   await db.execute(
     `UPDATE line_suggestions SET use_count = GREATEST(use_count - 1, 0), sync_version = $3
      WHERE company_id = $1 AND id = md5($2)::uuid`,
-    [companyId, buildSuggestionKey(line), syncVersion],
+    [companyId, buildWorkKey(line), syncVersion],
   );
 }
 

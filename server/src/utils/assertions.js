@@ -27,10 +27,10 @@ export function assertWriteIsNewest(writtenAt, storedRecord, winningRecord = sto
   }
 }
 
-/** Throws when the client displayed an `expectedAmount` that is no longer `order[fieldName]`. */
-export function assertAmountUnchanged(order, fieldName, expectedAmount) {
-  if (expectedAmount !== undefined && expectedAmount !== order[fieldName]) {
-    const message = `${fieldName} of order ${order.id} is ${order[fieldName]}, expected ${expectedAmount}`;
+/** Throws when the displayed `expectedAmount` is no longer `record[fieldName]`. `record` is `order` or its child. */
+export function assertAmountUnchanged(record, fieldName, expectedAmount, order = record) {
+  if (expectedAmount !== undefined && expectedAmount !== record[fieldName]) {
+    const message = `${fieldName} of record ${record.id} is ${record[fieldName]}, expected ${expectedAmount}`;
     throw new ConflictError('total_changed', message, { record: order });
   }
 }

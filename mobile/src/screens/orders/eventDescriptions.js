@@ -1,6 +1,6 @@
-import { ORDER_STATUS_DISPLAY, PAYMENT_METHOD_LABELS } from '../../constants/labels';
+import { APPROVAL_METHOD_LABELS, ORDER_STATUS_DISPLAY, PAYMENT_METHOD_LABELS } from '../../constants/labels';
 import { formatDayAndTime } from '../../utils/dateFormat';
-import { formatNumber } from '../../utils/numberFormat';
+import { formatCount, formatNumber } from '../../utils/numberFormat';
 import { capitalizeText } from '../../utils/textFormat';
 
 function describeIntakeChanges({ complaint, intakeMileage, assignedTo, promisedAt }, { getMemberName }) {
@@ -26,6 +26,17 @@ function describeStatusChange({ fromStatus, status, overrideReason }) {
   return `${verb} ${ORDER_STATUS_DISPLAY[status].label}`;
 }
 
+function describeApproval(payload, { formatAmount }) {
+  const { number, approvedTotal, approvedByName, approvalMethod, declinedLineCount } = payload;
+  const details = [
+    `Marked quote ${number} accepted for ${formatAmount(approvedTotal)}`,
+    approvedByName && `approved by ${approvedByName}`,
+    APPROVAL_METHOD_LABELS[approvalMethod]?.toLowerCase(),
+    declinedLineCount > 0 && `${formatCount(declinedLineCount, 'line')} declined`,
+  ];
+  return details.filter(Boolean).join(', ');
+}
+
 function describePayment({ amount, paymentMethod }, { formatAmount }) {
   const noun = amount.startsWith('-') ? 'refund' : 'payment';
   return `a ${noun} of ${formatAmount(amount.replace('-', ''))} (${PAYMENT_METHOD_LABELS[paymentMethod].toLowerCase()})`;
@@ -40,7 +51,7 @@ export const EVENT_DESCRIPTIONS = {
   line_updated: ({ description }) => `Changed “${description}”`,
   line_removed: ({ description }) => `Removed “${description}”`,
   quote_sent: ({ number, total }, { formatAmount }) => `Sent quote ${number} for ${formatAmount(total)}`,
-  quote_accepted: ({ number }) => `Marked quote ${number} accepted`,
+  quote_accepted: describeApproval,
   quote_rejected: ({ number }) => `Marked quote ${number} rejected`,
   receipt_issued: ({ number, total }, { formatAmount }) => `Issued receipt ${number} for ${formatAmount(total)}`,
   receipt_voided: ({ number, reason }) => `Voided receipt ${number}: ${reason}`,

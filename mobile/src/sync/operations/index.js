@@ -10,6 +10,7 @@ import { customerOperations } from './customerOperations';
 import { lineOperations } from './lineOperations';
 import { noteOperations } from './noteOperations';
 import { orderOperations } from './orderOperations';
+import { quoteOperations } from './quoteOperations';
 import { vehicleOperations } from './vehicleOperations';
 
 export const OPERATIONS = {
@@ -17,5 +18,6 @@ export const OPERATIONS = {
   ...lineOperations,
   ...noteOperations,
   ...orderOperations,
+  ...quoteOperations,
   ...vehicleOperations,
 };
