@@ -6,7 +6,7 @@ import { expireSession } from '../sync/session';
 import { createSyncRunner } from '../sync/syncRunner';
 import { createSerialQueue } from '../utils/createSerialQueue';
 import { cacheSlice } from './cacheSlice';
-import { connectionSlice } from './connectionSlice';
+import { connectionChanged, connectionSlice } from './connectionSlice';
 import { outboxSlice } from './outboxSlice';
 import { sessionSlice } from './sessionSlice';
 
@@ -16,7 +16,11 @@ const reducer = combineSlices(cacheSlice, connectionSlice, outboxSlice, sessionS
 export function createAppStore(services) {
   const dependencies = {
     services,
-    api: createApiClient({ ...services, onSessionExpired: () => store.dispatch(expireSession()) }),
+    api: createApiClient({
+      ...services,
+      onConnectionChange: (connection) => store.dispatch(connectionChanged(connection)),
+      onSessionExpired: () => store.dispatch(expireSession()),
+    }),
     cacheStorage: createCacheStorage(services.storage),
     enqueueOutboxTask: createSerialQueue(),
     syncRunner: createSyncRunner(),

@@ -11,7 +11,8 @@ export const sessionSlice = createSlice({
     accountReceived(state, { payload: { user, memberships } }) {
       Object.assign(state, { user, memberships });
     },
-    sessionClosed: () => SIGNED_OUT,
+    /** After a forced sign-out, the payload is `{ email, unsyncedCount }`. */
+    sessionClosed: (state, { payload: expiredSession }) => ({ ...SIGNED_OUT, expiredSession }),
   },
 });
 

@@ -71,13 +71,16 @@ export function signIn({ email, code }) {
 }
 
 /** Ends the session, and deletes the user's stored values whose keys continue with `keyPrefix`. */
-function closeSession(keyPrefix) {
-  return async (dispatch, getState, { api, services: { storage }, cacheStorage }) => {
+function closeSession(keyPrefix, expiredSession) {
+  return async (dispatch, getState, { api, services: { storage }, cacheStorage, enqueueOutboxTask }) => {
     const userId = selectUserId(getState());
-    dispatch(sessionClosed());
-    const tokens = await api.clearTokens();
-    await storage.removeItem(SESSION_KEY);
-    await cacheStorage.deleteValues(`${userId}/${keyPrefix}`);
+    dispatch(sessionClosed(expiredSession));
+    // Each deletion runs even if another fails. The last one waits for an outbox write that is in progress.
+    const [tokens] = await Promise.all([
+      api.clearTokens(),
+      storage.removeItem(SESSION_KEY),
+      enqueueOutboxTask(() => cacheStorage.deleteValues(`${userId}/${keyPrefix}`)),
+    ]);
     return tokens;
   };
 }
@@ -94,5 +97,10 @@ export function signOut() {
 
 /** Signs out because the server refused the session. The outbox stays for this user's next sign-in. */
 export function expireSession() {
-  return closeSession('cache/');
+  return async (dispatch, getState) => {
+    const { session, outbox } = getState();
+    if (session.user) {
+      await dispatch(closeSession('cache/', { email: session.user.email, unsyncedCount: outbox.length }));
+    }
+  };
 }

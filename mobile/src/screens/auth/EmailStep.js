@@ -4,10 +4,19 @@ import { useDispatch } from 'react-redux';
 import BrandScreen from '../../components/BrandScreen';
 import SubmitButton from '../../components/forms/SubmitButton';
 import TextField from '../../components/forms/TextField';
+import Notice from '../../components/Notice';
 import { useForm } from '../../hooks/useForm';
 import { requestSignInCode } from '../../sync/session';
+import { formatCount } from '../../utils/numberFormat';
 
-export default function EmailStep({ initialEmail, onCodeSent }) {
+function describeExpiredSession({ email, unsyncedCount }) {
+  const reason = 'You were signed out because your sign-in is no longer valid.';
+  return unsyncedCount > 0
+    ? `${reason} Sign in as ${email} to sync the ${formatCount(unsyncedCount, 'change')} saved on this phone.`
+    : reason;
+}
+
+export default function EmailStep({ initialEmail, expiredSession, onCodeSent }) {
   const dispatch = useDispatch();
   const form = useForm({
     schema: createSessionSchema,
@@ -20,6 +29,7 @@ export default function EmailStep({ initialEmail, onCodeSent }) {
 
   return (
     <BrandScreen title="Welcome" message="We’ll email you a code. No password needed.">
+      {expiredSession && <Notice>{describeExpiredSession(expiredSession)}</Notice>}
       <TextField form={form} name="email" label="Email" kind="email" autoComplete="email" submitsForm />
       <SubmitButton form={form}>Sign in</SubmitButton>
     </BrandScreen>

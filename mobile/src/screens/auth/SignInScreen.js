@@ -1,10 +1,12 @@
 import { useState } from 'react';
+import { useSelector } from 'react-redux';
 
 import CodeStep from './CodeStep';
 import EmailStep from './EmailStep';
 
 export default function SignInScreen() {
-  const [email, setEmail] = useState('');
+  const expiredSession = useSelector((state) => state.session.expiredSession);
+  const [email, setEmail] = useState(expiredSession?.email ?? '');
   const [isCodeSent, setIsCodeSent] = useState(false);
 
   function handleCodeSent(recipient) {
@@ -15,6 +17,6 @@ export default function SignInScreen() {
   return isCodeSent ? (
     <CodeStep email={email} onBack={() => setIsCodeSent(false)} />
   ) : (
-    <EmailStep initialEmail={email} onCodeSent={handleCodeSent} />
+    <EmailStep initialEmail={email} expiredSession={expiredSession} onCodeSent={handleCodeSent} />
   );
 }
