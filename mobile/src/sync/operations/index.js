@@ -10,6 +10,7 @@ import { customerOperations } from './customerOperations';
 import { lineOperations } from './lineOperations';
 import { noteOperations } from './noteOperations';
 import { orderOperations } from './orderOperations';
+import { paymentOperations } from './paymentOperations';
 import { quoteOperations } from './quoteOperations';
 import { vehicleOperations } from './vehicleOperations';
 
@@ -18,6 +19,7 @@ export const OPERATIONS = {
   ...lineOperations,
   ...noteOperations,
   ...orderOperations,
+  ...paymentOperations,
   ...quoteOperations,
   ...vehicleOperations,
 };
