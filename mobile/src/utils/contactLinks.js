@@ -30,3 +30,7 @@ export function composeTextMessage(phone, message = '') {
 export function composeEmail(email) {
   return openLink(`mailto:${encodeURIComponent(email).replace('%40', '@')}`, 'No email app is set up on this device.');
 }
+
+export function openWebPage(url) {
+  return openLink(url, 'This device can’t open web pages.');
+}
