@@ -4,6 +4,7 @@ export * from './documents.js';
 export * from './inputLimits.js';
 export * from './lines.js';
 export * from './memoize.js';
+export * from './orderSearch.js';
 export * from './orderStatus.js';
 export * from './payments.js';
 export * from './permissions.js';

@@ -2,6 +2,7 @@
 export const ERROR_MESSAGES = {
   offline: 'No connection. Check your network and try again.',
   storage_failed: 'Couldn’t save on this phone. Free up some space and try again.',
+  download_failed: 'Couldn’t download the file. Check your connection and free space, then try again.',
   unauthorized: 'Sign in again to continue.',
   forbidden: 'Your role doesn’t allow this.',
   not_found: 'This was deleted, or is no longer available to you.',

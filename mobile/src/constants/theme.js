@@ -16,6 +16,15 @@ export const TONES = {
   danger: { color: '#991B1B', backgroundColor: '#FEE2E2' },
 };
 
+/** The fill of a chart segment for each tone. */
+export const CHART_COLORS = {
+  neutral: '#6B7280',
+  purple: '#7C3AED',
+  warning: '#D97706',
+  info: '#2563EB',
+  success: COLORS.success,
+};
+
 export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 };
 
 export const RADII = { plate: 6, control: 10, card: 12, sheet: 20, round: 999 };

@@ -2,6 +2,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 import CustomerFormScreen from '../screens/customers/CustomerFormScreen';
 import CustomerScreen from '../screens/customers/CustomerScreen';
+import ExportScreen from '../screens/export/ExportScreen';
 import NewOrderScreen from '../screens/newOrder/NewOrderScreen';
 import IntakeFormScreen from '../screens/orders/IntakeFormScreen';
 import OrderScreen from '../screens/orders/OrderScreen';
@@ -17,6 +18,7 @@ export default function ShopNavigator() {
       <Stack.Screen name="Drawer" component={DrawerNavigator} />
       <Stack.Screen name="Customer" component={CustomerScreen} />
       <Stack.Screen name="CustomerForm" component={CustomerFormScreen} />
+      <Stack.Screen name="Export" component={ExportScreen} />
       <Stack.Screen name="IntakeForm" component={IntakeFormScreen} />
       <Stack.Screen name="NewOrder" component={NewOrderScreen} />
       <Stack.Screen name="Order" component={OrderScreen} />

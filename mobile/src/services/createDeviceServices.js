@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { billing } from './billing';
+import { csvFiles } from './csvFiles';
 import DateTimePicker from './DateTimePicker';
 import { createNetwork } from './network';
 import { pdf } from './pdf';
@@ -12,6 +13,7 @@ export function createDeviceServices({ apiUrl }) {
     apiUrl,
     billing,
     clock: Date,
+    csvFiles,
     DateTimePicker,
     network: createNetwork(apiUrl),
     pdf,

@@ -1,4 +1,4 @@
-import { areLinesLocked, calculateOrderAmounts } from '@hoistbook/domain';
+import { areLinesLocked } from '@hoistbook/domain';
 
 import * as eventModel from '../models/eventModel.js';
 import * as orderModel from '../models/orderModel.js';
@@ -16,9 +16,9 @@ export async function recordEvent({ db, companyId, userId, writtenAt }, orderId,
   await eventModel.insertEvent(db, event);
 }
 
-/** The last step of a write to an order's status or children: recalculates its amounts, and returns `orderId`. */
+/** The last step of a write to an order's status or children: updates its derived fields, and returns `orderId`. */
 export async function restampOrder({ db, companyId, syncVersion }, orderId) {
   const order = await orderModel.findOrder(db, { companyId, orderId });
-  await orderModel.updateAmounts(db, { companyId, orderId, amounts: calculateOrderAmounts(order), syncVersion });
+  await orderModel.updateDerivedFields(db, { companyId, order, syncVersion });
   return orderId;
 }

@@ -1,3 +1,5 @@
+import { buildOrderSearchText, calculateOrderAmounts } from '@hoistbook/domain';
+
 import { ORDER_COLUMNS } from './orderColumns.js';
 
 export function findOrder(db, { companyId, orderId }) {
@@ -34,8 +36,8 @@ export async function insertOrder(db, { companyId, order, writtenAt, syncVersion
   const { id, number, customerId, vehicleId, complaint, intakeMileage, assignedTo, promisedAt } = order;
   await db.execute(
     `INSERT INTO orders (company_id, id, number, customer_id, vehicle_id, complaint, intake_mileage, assigned_to,
-       promised_at, opened_at, updated_at, sync_version)
-     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $10, $11)`,
+       promised_at, opened_at, updated_at, sync_version, search_text)
+     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $10, $11, $12)`,
     [
       companyId,
       id,
@@ -48,6 +50,7 @@ export async function insertOrder(db, { companyId, order, writtenAt, syncVersion
       promisedAt,
       writtenAt,
       syncVersion,
+      buildOrderSearchText(order),
     ],
   );
 }
@@ -56,9 +59,19 @@ export async function updateIntake(db, { companyId, order, writtenAt, syncVersio
   const { id, complaint, intakeMileage, assignedTo, promisedAt } = order;
   await db.execute(
     `UPDATE orders SET complaint = $3, intake_mileage = $4, assigned_to = $5, promised_at = $6, updated_at = $7,
-       sync_version = $8
+       sync_version = $8, search_text = $9
      WHERE company_id = $1 AND id = $2`,
-    [companyId, id, complaint, intakeMileage, assignedTo, promisedAt, writtenAt, syncVersion],
+    [
+      companyId,
+      id,
+      complaint,
+      intakeMileage,
+      assignedTo,
+      promisedAt,
+      writtenAt,
+      syncVersion,
+      buildOrderSearchText(order),
+    ],
   );
 }
 
@@ -70,11 +83,13 @@ export async function updateStatus(db, { companyId, orderId, status, statusBefor
   );
 }
 
-export async function updateAmounts(db, { companyId, orderId, amounts, syncVersion }) {
+/** Stores the amounts and the search text, which follow from the order's children. */
+export async function updateDerivedFields(db, { companyId, order, syncVersion }) {
+  const { subtotal, taxTotal, total, balanceDue } = calculateOrderAmounts(order);
   await db.execute(
-    `UPDATE orders SET subtotal = $3, tax_total = $4, total = $5, balance_due = $6, sync_version = $7
+    `UPDATE orders SET subtotal = $3, tax_total = $4, total = $5, balance_due = $6, sync_version = $7, search_text = $8
      WHERE company_id = $1 AND id = $2`,
-    [companyId, orderId, amounts.subtotal, amounts.taxTotal, amounts.total, amounts.balanceDue, syncVersion],
+    [companyId, order.id, subtotal, taxTotal, total, balanceDue, syncVersion, buildOrderSearchText(order)],
   );
 }
 

@@ -2,6 +2,7 @@ import { accountRoutes } from './accountRoutes.js';
 import { authRoutes } from './authRoutes.js';
 import { companyRoutes } from './companyRoutes.js';
 import { customerRoutes } from './customerRoutes.js';
+import { exportRoutes } from './exportRoutes.js';
 import { healthRoutes } from './healthRoutes.js';
 import { lineRoutes } from './lineRoutes.js';
 import { noteRoutes } from './noteRoutes.js';
@@ -10,6 +11,7 @@ import { orderRoutes } from './orderRoutes.js';
 import { paymentRoutes } from './paymentRoutes.js';
 import { quoteRoutes } from './quoteRoutes.js';
 import { receiptRoutes } from './receiptRoutes.js';
+import { reportRoutes } from './reportRoutes.js';
 import { subscriptionRoutes } from './subscriptionRoutes.js';
 import { syncRoutes } from './syncRoutes.js';
 import { teamRoutes } from './teamRoutes.js';
@@ -21,6 +23,7 @@ export const routes = [
   ...authRoutes,
   ...companyRoutes,
   ...customerRoutes,
+  ...exportRoutes,
   ...healthRoutes,
   ...lineRoutes,
   ...noteRoutes,
@@ -29,6 +32,7 @@ export const routes = [
   ...paymentRoutes,
   ...quoteRoutes,
   ...receiptRoutes,
+  ...reportRoutes,
   ...subscriptionRoutes,
   ...teamRoutes,
   ...vehicleRoutes,

@@ -28,8 +28,13 @@ export function buildPage(rows, pageSize, getSortKey) {
   return { items, nextCursor };
 }
 
+/** Returns the LIKE pattern for text that contains `term`. */
+export function buildContainsPattern(term) {
+  return `%${term.replace(/[\\%_]/g, '\\$&')}%`;
+}
+
 /** Returns a LIKE pattern for each term of `search`, longest first, or null when there is no term. */
 export function buildSearchPatterns(search) {
   const terms = parseSearchTerms(search ?? '').sort((left, right) => right.length - left.length);
-  return terms.length > 0 ? terms.map((term) => `%${term.replace(/[\\%_]/g, '\\$&')}%`) : null;
+  return terms.length > 0 ? terms.map(buildContainsPattern) : null;
 }
