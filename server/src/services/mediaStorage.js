@@ -1,26 +1,63 @@
 import { randomUUID } from 'node:crypto';
-import { mkdir, rename, rm, writeFile } from 'node:fs/promises';
+import { mkdir, readdir, rename, rm, stat, writeFile } from 'node:fs/promises';
 import path from 'node:path';
+
+const PARTIAL_SUFFIX = '.partial';
+
+function ignoreMissingPath(error) {
+  if (error.code !== 'ENOENT') {
+    throw error;
+  }
+}
 
 /** Stores files under `mediaDirectory`. A storage key is a server-generated path that starts with the company's id. */
 export function createMediaStorage(mediaDirectory) {
   const rootDirectory = path.resolve(mediaDirectory);
   const getFilePath = (storageKey) => path.join(rootDirectory, storageKey);
+  const deleteFile = (storageKey) => rm(getFilePath(storageKey), { force: true });
+
+  async function listDirectory(directoryKey) {
+    const fileNames = (await readdir(getFilePath(directoryKey)).catch(ignoreMissingPath)) ?? [];
+    return fileNames.map((fileName) => `${directoryKey}/${fileName}`);
+  }
 
   return {
     rootDirectory,
     getFilePath,
+    deleteFile,
 
-    /** Writes a Buffer or a stream. The file appears under `storageKey` only when it is complete. */
-    async saveFile(storageKey, content) {
+    /**
+     * Writes a Buffer or a stream. The file appears under `storageKey` only when it is complete, and when the optional
+     * `verifyFile(temporaryPath)` has resolved. Resolves to the result of `verifyFile`.
+     */
+    async saveFile(storageKey, content, verifyFile) {
       const filePath = getFilePath(storageKey);
-      const temporaryPath = `${filePath}.${randomUUID()}.partial`;
+      const temporaryPath = `${filePath}.${randomUUID()}${PARTIAL_SUFFIX}`;
       await mkdir(path.dirname(filePath), { recursive: true });
       try {
         await writeFile(temporaryPath, content, { flush: true });
+        const result = await verifyFile?.(temporaryPath);
         await rename(temporaryPath, filePath);
+        return result;
       } finally {
         await rm(temporaryPath, { force: true });
+      }
+    },
+
+    /** Resolves to the storage keys of the complete files in `directoryKey`. */
+    async listFiles(directoryKey) {
+      const storageKeys = await listDirectory(directoryKey);
+      return storageKeys.filter((storageKey) => !storageKey.endsWith(PARTIAL_SUFFIX));
+    },
+
+    /** Deletes what a process that died during `saveFile` left in `directoryKey`. `modifiedBefore` is a Date. */
+    async deletePartialFiles(directoryKey, modifiedBefore) {
+      const storageKeys = await listDirectory(directoryKey);
+      for (const storageKey of storageKeys.filter((key) => key.endsWith(PARTIAL_SUFFIX))) {
+        const stats = await stat(getFilePath(storageKey)).catch(ignoreMissingPath);
+        if (stats && stats.mtime < modifiedBefore) {
+          await deleteFile(storageKey);
+        }
       }
     },
 

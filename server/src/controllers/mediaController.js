@@ -1,0 +1,78 @@
+import { randomUUID } from 'node:crypto';
+
+import { canChangeAuthoredItem, findMediaPlanLimit, getEffectivePlan } from '@hoistbook/domain';
+
+import * as mediaModel from '../models/mediaModel.js';
+import { requireRecord } from '../utils/assertions.js';
+import { ConflictError, ForbiddenError, PlanLimitError } from '../utils/errors.js';
+import { createMediaKey } from '../utils/mediaKeys.js';
+import { signDownloadUrls, signUploadUrls } from './mediaUrls.js';
+import { findVisibleOrder, requireOrderChild, requireOrderForAttachment } from './orderAccess.js';
+import { restampOrder } from './orderChanges.js';
+
+function assertWithinPlan(company, order, kind) {
+  const plan = getEffectivePlan(company, Date.now());
+  const mediaCount = order.media.length;
+  const limit = findMediaPlanLimit({ plan, kind, mediaCount });
+  if (limit) {
+    throw new PlanLimitError(limit, `plan ${plan} allows no ${kind} on an order with ${mediaCount} media items`);
+  }
+}
+
+function assertCanChangeMedia(context, media) {
+  if (!canChangeAuthoredItem(context, media.createdBy)) {
+    throw new ForbiddenError(`user ${context.userId} is not the author of media ${media.id}`);
+  }
+}
+
+/** Reserves one of the order's slots. When the author repeats an `id`, the item keeps the slot that it has. */
+export async function reserveUpload(context) {
+  const { db, companyId, company, userId, params, body, writtenAt } = context;
+  const order = await requireOrderForAttachment(context, params.id);
+  if (order.media.some((media) => media.id === body.id && media.createdBy === userId)) {
+    await mediaModel.renewReservation(db, { companyId, mediaId: body.id });
+    return body.id;
+  }
+  assertWithinPlan(company, order, body.kind);
+  const storageKey = createMediaKey(companyId);
+  const media = { id: randomUUID(), ...body, orderId: order.id, storageKey, createdBy: userId };
+  await mediaModel.insertMedia(db, { companyId, media, writtenAt });
+  await restampOrder(context, order.id);
+  return media.id;
+}
+
+/** `order` is null for a technician whose order was reassigned, who can still finish the upload. */
+export async function findUploadTarget(context, mediaId) {
+  const media = await mediaModel.findMedia(context.db, { companyId: context.companyId, mediaId });
+  if (!media) {
+    return undefined;
+  }
+  const order = (await findVisibleOrder(context, media.orderId)) ?? null;
+  return { order, media, storageKey: media.storageKey, ...(await signUploadUrls(context, media)) };
+}
+
+export async function confirmUpload(context) {
+  const { db, companyId, params } = context;
+  const media = requireRecord(await mediaModel.findMedia(db, { companyId, mediaId: params.id }), 'media', params.id);
+  assertCanChangeMedia(context, media);
+  if (!(await mediaModel.markUploadDone(db, { companyId, mediaId: media.id }))) {
+    throw new ConflictError('upload_incomplete', `media ${media.id} has no stored file`);
+  }
+  return restampOrder(context, media.orderId);
+}
+
+export async function getDownloadUrls(context) {
+  const { child: media } = await requireOrderChild(context, 'media', context.params.id);
+  if (media.uploadState !== 'done') {
+    throw new ConflictError('upload_incomplete', `media ${media.id} has uploadState ${media.uploadState}`);
+  }
+  return signDownloadUrls(context, media);
+}
+
+/** The cleanup job removes the files. */
+export async function deleteMedia(context) {
+  const { child: media } = await requireOrderChild(context, 'media', context.params.id);
+  assertCanChangeMedia(context, media);
+  await mediaModel.deleteMedia(context.db, { companyId: context.companyId, mediaId: media.id });
+  return restampOrder(context, media.orderId);
+}

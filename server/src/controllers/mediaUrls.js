@@ -1,0 +1,38 @@
+// A signed URL carries a token for one media item and one purpose, and needs no other authorization.
+
+import { MEDIA_TYPES } from '@hoistbook/domain';
+
+import * as mediaModel from '../models/mediaModel.js';
+import { requireRecord } from '../utils/assertions.js';
+
+const URL_LIFETIME = '1h';
+
+const getAudience = (purpose, mediaId) => `media ${purpose} ${mediaId}`;
+
+async function createUrlBuilder({ request, services, companyId }, purpose, mediaId) {
+  const audience = getAudience(purpose, mediaId);
+  const token = await services.tokenService.signToken({ audience, lifetime: URL_LIFETIME, claims: { companyId } });
+  return (fileName) => `${request.protocol}://${request.host}/media/${mediaId}/${fileName}?token=${token}`;
+}
+
+export async function signUploadUrls(context, media) {
+  const buildUrl = await createUrlBuilder(context, 'upload', media.id);
+  return { uploadUrl: buildUrl('file'), thumbnailUploadUrl: buildUrl('thumbnail') };
+}
+
+/** The iOS video player needs the file extension. */
+export async function signDownloadUrls(context, media) {
+  const buildUrl = await createUrlBuilder(context, 'download', media.id);
+  return {
+    url: buildUrl(`file.${MEDIA_TYPES[media.contentType].extension}`),
+    thumbnailUrl: media.hasThumbnail ? buildUrl('thumbnail.jpg') : null,
+  };
+}
+
+/** Resolves to `{ companyId, media }` for a request to a URL that was signed for `purpose`. */
+export async function requireSignedMedia({ db, services, params, query }, purpose) {
+  const audience = getAudience(purpose, params.id);
+  const { companyId } = await services.tokenService.verifyToken({ audience, token: query.token });
+  const media = requireRecord(await mediaModel.findMedia(db, { companyId, mediaId: params.id }), 'media', params.id);
+  return { companyId, media };
+}

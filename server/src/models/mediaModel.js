@@ -1,0 +1,79 @@
+export const MEDIA_JSON = `json_build_object(
+  'id', id, 'orderId', order_id, 'kind', kind, 'contentType', content_type, 'storageKey', storage_key,
+  'sizeBytes', size_bytes, 'durationSec', duration_sec, 'uploadState', upload_state, 'hasThumbnail', has_thumbnail,
+  'createdBy', created_by, 'createdAt', format_timestamp(created_at))`;
+
+export async function findMedia(db, { companyId, mediaId }) {
+  const row = await db.queryRow(
+    `SELECT ${MEDIA_JSON} AS media FROM media
+     WHERE company_id = $1 AND id = $2`,
+    [companyId, mediaId],
+  );
+  return row?.media;
+}
+
+export async function insertMedia(db, { companyId, media, writtenAt }) {
+  const { id, orderId, kind, contentType, storageKey, sizeBytes, durationSec, createdBy } = media;
+  await db.execute(
+    `INSERT INTO media (company_id, id, order_id, kind, content_type, storage_key, size_bytes, duration_sec,
+       created_by, created_at)
+     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10)`,
+    [companyId, id, orderId, kind, contentType, storageKey, sizeBytes, durationSec, createdBy, writtenAt],
+  );
+}
+
+export async function renewReservation(db, { companyId, mediaId }) {
+  await db.execute('UPDATE media SET reserved_at = now() WHERE company_id = $1 AND id = $2', [companyId, mediaId]);
+}
+
+/** `contentType` and `durationSec` were read from the file, and replace the declared values. */
+export async function markFileStored(db, { companyId, mediaId, contentType, durationSec }) {
+  await db.execute(
+    `UPDATE media SET has_file = true, content_type = $3, duration_sec = $4
+     WHERE company_id = $1 AND id = $2`,
+    [companyId, mediaId, contentType, durationSec],
+  );
+}
+
+export async function markThumbnailStored(db, { companyId, mediaId }) {
+  await db.execute('UPDATE media SET has_thumbnail = true WHERE company_id = $1 AND id = $2', [companyId, mediaId]);
+}
+
+/** Returns false, and changes nothing, when the file is not stored. */
+export async function markUploadDone(db, { companyId, mediaId }) {
+  const row = await db.queryRow(
+    `UPDATE media SET upload_state = 'done'
+     WHERE company_id = $1 AND id = $2 AND has_file RETURNING id`,
+    [companyId, mediaId],
+  );
+  return Boolean(row);
+}
+
+export async function deleteMedia(db, { companyId, mediaId }) {
+  await db.execute('DELETE FROM media WHERE company_id = $1 AND id = $2', [companyId, mediaId]);
+}
+
+/** Returns `{ companyId, hasAbandonedUploads }` for every company. */
+export function listCompaniesForCleanup(db, { reservedBefore }) {
+  return db.queryRows(
+    `SELECT id AS "companyId",
+       id IN (SELECT company_id FROM media WHERE upload_state = 'queued' AND reserved_at < $1) AS "hasAbandonedUploads"
+     FROM companies`,
+    [reservedBefore],
+  );
+}
+
+/** Returns the order id of each deleted row. */
+export async function deleteAbandonedUploads(db, { companyId, reservedBefore }) {
+  const rows = await db.queryRows(
+    `DELETE FROM media WHERE company_id = $1 AND upload_state = 'queued' AND reserved_at < $2
+     RETURNING order_id AS "orderId"`,
+    [companyId, reservedBefore],
+  );
+  return rows.map((row) => row.orderId);
+}
+
+export async function listStorageKeys(db, companyId) {
+  const rows = await db.queryRows('SELECT storage_key AS "storageKey" FROM media WHERE company_id = $1', [companyId]);
+  return rows.map((row) => row.storageKey);
+}

@@ -1,0 +1,68 @@
+import { createMediaSchema, MEDIA_TYPES } from '@hoistbook/domain';
+import * as z from 'zod';
+
+import * as mediaController from '../controllers/mediaController.js';
+import * as mediaFileController from '../controllers/mediaFileController.js';
+import { findVisibleOrder } from '../controllers/orderAccess.js';
+import { defineCompanyRoute, defineCompanyWrite, definePublicRoute } from './defineRoute.js';
+
+// A missing token fails verification, and so answers 401 like a wrong one.
+const signedQuerySchema = z.object({ token: z.string().catch('') });
+
+export const mediaRoutes = [
+  defineCompanyWrite({
+    method: 'post',
+    path: '/orders/:id/media',
+    permission: 'workOnOrders',
+    body: createMediaSchema,
+    controller: mediaController.reserveUpload,
+    findRecord: mediaController.findUploadTarget,
+    status: 201,
+  }),
+  defineCompanyWrite({
+    method: 'post',
+    path: '/media/:id/done',
+    permission: 'workOnOrders',
+    controller: mediaController.confirmUpload,
+    findRecord: findVisibleOrder,
+  }),
+  defineCompanyRoute({
+    method: 'get',
+    path: '/media/:id',
+    permission: 'viewShop',
+    controller: mediaController.getDownloadUrls,
+  }),
+  defineCompanyWrite({
+    method: 'delete',
+    path: '/media/:id',
+    permission: 'workOnOrders',
+    controller: mediaController.deleteMedia,
+    findRecord: findVisibleOrder,
+  }),
+  definePublicRoute({
+    method: 'put',
+    path: '/media/:id/file',
+    query: signedQuerySchema,
+    controller: mediaFileController.receiveFile,
+  }),
+  definePublicRoute({
+    method: 'put',
+    path: '/media/:id/thumbnail',
+    query: signedQuerySchema,
+    controller: mediaFileController.receiveThumbnail,
+  }),
+  ...Object.values(MEDIA_TYPES).map(({ extension }) =>
+    definePublicRoute({
+      method: 'get',
+      path: `/media/:id/file.${extension}`,
+      query: signedQuerySchema,
+      controller: mediaFileController.sendFile,
+    }),
+  ),
+  definePublicRoute({
+    method: 'get',
+    path: '/media/:id/thumbnail.jpg',
+    query: signedQuerySchema,
+    controller: mediaFileController.sendThumbnail,
+  }),
+];
