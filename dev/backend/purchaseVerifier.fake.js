@@ -1,17 +1,17 @@
 import { DAY_MS } from '@hoistbook/domain';
-import { ValidationError } from '@hoistbook/server/src/utils/errors.js';
+import { UnknownPurchaseError } from '@hoistbook/server/src/services/stores/storeRequests.js';
 
-const TOKEN_PATTERN = /^fake:(basic|pro):(active|cancelled|grace|expired):(.+)$/;
+const TOKEN_PATTERN = /^fake:(basic|pro):(active|cancelled|grace|expired):(.{1,200})$/;
 const PAID_DAYS_BY_STATE = { active: 30, cancelled: 10, grace: -3, expired: -8 };
 
 /** Accepts tokens of the form `fake:<plan>:<state>:<subscriptionId>`. */
 export const fakePurchaseVerifier = {
   async verifyPurchase({ purchaseToken }) {
-    const [, plan, state, subscriptionId] = TOKEN_PATTERN.exec(purchaseToken) ?? [];
+    const [, plan, state, sourceId] = TOKEN_PATTERN.exec(purchaseToken) ?? [];
     if (!plan) {
-      throw new ValidationError({ purchaseToken: 'The store does not know this purchase.' });
+      throw new UnknownPurchaseError();
     }
-    const expiresAt = new Date(Date.now() + PAID_DAYS_BY_STATE[state] * DAY_MS).toISOString();
-    return { subscriptionId, plan, expiresAt, autoRenews: state === 'active' };
+    const planExpiresAt = new Date(Date.now() + PAID_DAYS_BY_STATE[state] * DAY_MS).toISOString();
+    return { sourceId, plan, planExpiresAt, renewalPlan: state === 'active' ? plan : null };
   },
 };

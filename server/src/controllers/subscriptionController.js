@@ -1,12 +1,55 @@
+import { findBestSubscription, getEffectivePlan, getPlanState, PLAN_LIMITS, PRODUCT_IDS } from '@hoistbook/domain';
+
 import * as companyModel from '../models/companyModel.js';
 import * as subscriptionModel from '../models/subscriptionModel.js';
+import { requireRecord } from '../utils/assertions.js';
+import { updateCoverage } from './planCoverage.js';
+import { applyPurchase } from './subscriptionChanges.js';
 
-/** The store is called before the transaction starts, so that no lock waits for it. */
-export async function verifyPurchase({ companyId, body, services }) {
-  const { plan, expiresAt } = await services.purchaseVerifier.verifyPurchase(body);
-  await services.database.runTransaction(async (db) => {
-    await companyModel.lockCompany(db, companyId);
-    await subscriptionModel.updateCompanyPlan(db, { companyId, plan, planExpiresAt: expiresAt });
+const NO_SUBSCRIPTION = { source: null, purchaseToken: null, plan: 'none', planExpiresAt: null, renewalPlan: null };
+
+/** A store subscription that is paid and does not renew is "cancelled". */
+function getSubscriptionState(subscription, now) {
+  const state = getPlanState(subscription, now);
+  return state === 'active' && subscription.source !== 'grant' && !subscription.renewalPlan ? 'cancelled' : state;
+}
+
+/** `plan` and `state` are the owner's. `limits` are those of the request's company, which Basic may not cover. */
+export async function getSubscription({ db, userId, companyId }) {
+  const now = Date.now();
+  const subscriptions = await subscriptionModel.listSubscriptions(db, userId);
+  const subscription = findBestSubscription(subscriptions, now) ?? NO_SUBSCRIPTION;
+  const companies = await subscriptionModel.listOwnedCompanies(db, userId);
+  const company = requireRecord(await companyModel.findMemberCompany(db, { companyId, userId }), 'company', companyId);
+  return {
+    plan: subscription.plan,
+    state: getSubscriptionState(subscription, now),
+    renewsAt: subscription.planExpiresAt,
+    renewalPlan: subscription.renewalPlan,
+    source: subscription.source,
+    productId: PRODUCT_IDS[subscription.plan] ?? null,
+    purchaseToken: subscription.purchaseToken,
+    limits: PLAN_LIMITS[getEffectivePlan(company, now)],
+    usage: { companies: companies.length, members: companies.find(({ id }) => id === companyId).memberCount },
+    companies,
+    company,
+  };
+}
+
+export async function verifyPurchase(context) {
+  const { userId, body, services } = context;
+  await applyPurchase(services, { ...body, ownerId: userId });
+  return getSubscription(context);
+}
+
+export async function chooseBasicCompany(context) {
+  const { userId, body, services } = context;
+  await updateCoverage(services.database, userId, async (db) => {
+    const companyIds = (await subscriptionModel.listOwnedCompanies(db, userId)).map(({ id }) => id);
+    requireRecord(companyIds.includes(body.basicCompanyId), 'company', body.basicCompanyId);
+    for (const companyId of companyIds) {
+      await subscriptionModel.updateBasicChoice(db, { companyId, isBasicChoice: companyId === body.basicCompanyId });
+    }
   });
-  return { plan, renewsAt: expiresAt };
+  return getSubscription(context);
 }

@@ -1,15 +1,18 @@
-import { HttpError } from '../utils/errors.js';
+import { StoreUnavailableError } from './stores/storeRequests.js';
 
 /** `verifiersByPlatform` has an entry for each store whose credentials are configured. */
 export function createPurchaseVerifier(verifiersByPlatform) {
   return {
-    /** Resolves to the store's `{ subscriptionId, plan, expiresAt, autoRenews }` for the purchase. */
-    async verifyPurchase(purchase) {
-      const verifier = verifiersByPlatform[purchase.platform];
+    /**
+     * Resolves to the store's `{ sourceId, plan, planExpiresAt, renewalPlan }` for the purchase. Google Play can add
+     * `replacedSourceId`, and `acknowledgePurchase`, which the caller runs after it has granted the plan.
+     */
+    async verifyPurchase({ platform, purchaseToken }) {
+      const verifier = verifiersByPlatform[platform];
       if (!verifier) {
-        throw new HttpError(503, 'store_unavailable', `no store credentials for platform ${purchase.platform}`);
+        throw new StoreUnavailableError(`no store credentials for platform ${platform}`);
       }
-      return verifier.verifyPurchase(purchase);
+      return verifier.verifyPurchase({ purchaseToken });
     },
   };
 }

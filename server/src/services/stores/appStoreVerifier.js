@@ -1,0 +1,75 @@
+// Calls "Get All Subscription Statuses" of the App Store Server API. The purchase token is a transaction id.
+
+import { createPrivateKey } from 'node:crypto';
+
+import { findBestSubscription, findProductPlan } from '@hoistbook/domain';
+import { decodeJwt, SignJWT } from 'jose';
+
+import { sendStoreRequest, StoreUnavailableError, UnknownPurchaseError } from './storeRequests.js';
+
+const STATUSES = { active: 1, expired: 2, billingRetry: 3, billingGrace: 4, revoked: 5 };
+const TRANSACTION_NOT_FOUND = 4040010;
+
+function getPaidPeriodEnd({ status, transaction, renewal }) {
+  if (status === STATUSES.revoked) {
+    return transaction.revocationDate;
+  }
+  return status === STATUSES.billingGrace ? renewal.gracePeriodExpiresDate : transaction.expiresDate;
+}
+
+/** The signed values come straight from Apple over TLS, so their signatures are not checked again. */
+function convertToSubscription({ status, originalTransactionId, signedTransactionInfo, signedRenewalInfo }) {
+  const transaction = decodeJwt(signedTransactionInfo);
+  const renewal = decodeJwt(signedRenewalInfo);
+  const willRenew = renewal.autoRenewStatus === 1 && status !== STATUSES.revoked;
+  return {
+    sourceId: originalTransactionId,
+    plan: findProductPlan(transaction.productId),
+    planExpiresAt: new Date(getPaidPeriodEnd({ status, transaction, renewal })).toISOString(),
+    renewalPlan: willRenew ? findProductPlan(renewal.autoRenewProductId) : null,
+  };
+}
+
+/** `privateKey` is the PEM text of an In-App Purchase key. */
+export function createAppStoreVerifier({ productionUrl, sandboxUrl, bundleId, issuerId, keyId, privateKey }) {
+  const signingKey = createPrivateKey(privateKey);
+
+  async function requestStatuses(baseUrl, transactionId) {
+    const token = await new SignJWT({ bid: bundleId })
+      .setProtectedHeader({ alg: 'ES256', kid: keyId, typ: 'JWT' })
+      .setIssuer(issuerId)
+      .setAudience('appstoreconnect-v1')
+      .setIssuedAt()
+      .setExpirationTime('5 minutes')
+      .sign(signingKey);
+    const url = `${baseUrl}/inApps/v1/subscriptions/${encodeURIComponent(transactionId)}`;
+    return sendStoreRequest(url, { headers: { Authorization: `Bearer ${token}` } });
+  }
+
+  /** App Review and TestFlight buy in the sandbox. Production answers 401 until the app's first release. */
+  async function findStatuses(transactionId) {
+    const response = await requestStatuses(productionUrl, transactionId);
+    const mayBeInSandbox = response.status === 401 || response.body?.errorCode === TRANSACTION_NOT_FOUND;
+    return mayBeInSandbox ? requestStatuses(sandboxUrl, transactionId) : response;
+  }
+
+  return {
+    async verifyPurchase({ purchaseToken }) {
+      const { ok, status, body } = await findStatuses(purchaseToken);
+      if (status === 400 || body?.errorCode === TRANSACTION_NOT_FOUND) {
+        throw new UnknownPurchaseError();
+      }
+      if (!ok) {
+        throw new StoreUnavailableError(`the App Store answered status ${status}, errorCode ${body?.errorCode}`);
+      }
+      const subscriptions = body.data
+        .flatMap((group) => group.lastTransactions)
+        .map(convertToSubscription)
+        .filter(({ plan }) => plan);
+      if (subscriptions.length === 0) {
+        throw new UnknownPurchaseError();
+      }
+      return findBestSubscription(subscriptions, Date.now());
+    },
+  };
+}
