@@ -20,3 +20,13 @@ function renderValue(value) {
 export function html(strings, ...values) {
   return new Markup(strings.map((text, index) => text + renderValue(values[index])).join(''));
 }
+
+/** Renders a user's text with its line breaks. Right-to-left text does not reorder the text around it. */
+export function renderText(text) {
+  return html`<bdi>${text}</bdi>`;
+}
+
+/** Renders each non-empty text on a line of its own. */
+export function renderTextLines(texts) {
+  return texts.filter(Boolean).map((text) => html`<div>${renderText(text)}</div>`);
+}

@@ -1,6 +1,6 @@
 import { COLORS } from '../constants/colors';
 import { getInitials, joinDetails } from '../utils/textFormat';
-import { html } from './html';
+import { html, renderText, renderTextLines } from './html';
 
 // Lengths are in points.
 const MARGIN = 42;
@@ -8,15 +8,19 @@ const PAPER_SIZES = { letter: { width: 612, height: 792 }, a4: { width: 595, hei
 
 /** The shop's logo and details, and on the right the document's `label`, `title` and `subtitle`. */
 export function renderLetterhead({ shop, logoDataUrl, label, title, subtitle }) {
+  const logo = logoDataUrl
+    ? html`<img class="logo" src="${logoDataUrl}" alt="" />`
+    : html`<div class="initials">${getInitials(shop.name)}</div>`;
+  const details = [
+    shop.address,
+    joinDetails(shop.phone, shop.email),
+    joinDetails(shop.taxId && `Tax ID ${shop.taxId}`, shop.registrationNumber && `Reg. no. ${shop.registrationNumber}`),
+  ];
   return html`<header>
-    ${logoDataUrl ? html`<img class="logo" src="${logoDataUrl}" alt="" />` : html`<div class="initials">${getInitials(shop.name)}</div>`}
+    ${logo}
     <div class="shop">
-      <h1>${shop.name}</h1>
-      <div class="secondary">${shop.address}</div>
-      <div class="secondary">${joinDetails(shop.phone, shop.email)}</div>
-      <div class="secondary">
-        ${joinDetails(shop.taxId && `Tax ID ${shop.taxId}`, shop.registrationNumber && `Reg. no. ${shop.registrationNumber}`)}
-      </div>
+      <h1>${renderText(shop.name)}</h1>
+      <div class="secondary">${renderTextLines(details)}</div>
     </div>
     <div class="identity">
       <h2>${label}</h2>
@@ -26,6 +30,10 @@ export function renderLetterhead({ shop, logoDataUrl, label, title, subtitle }) 
   </header>`;
 }
 
+function escapeCssString(text) {
+  return text.replace(/[^\w-]/gu, (character) => `\\${character.codePointAt(0).toString(16)} `);
+}
+
 /** Returns the `{ html, fileName, page }` that the pdf service takes. `styles` and `body` are `html` results. */
 export function buildPdfDocument({ name, paperSize, styles, body }) {
   const page = { ...PAPER_SIZES[paperSize], margin: MARGIN };
@@ -33,11 +41,20 @@ export function buildPdfDocument({ name, paperSize, styles, body }) {
     <html lang="en">
       <head>
         <meta charset="utf-8" />
+        <meta name="viewport" content="width=device-width, initial-scale=1" />
         <title>${name}</title>
         <style>
           @page {
             size: ${page.width}pt ${page.height}pt;
             margin: ${page.margin}pt;
+            @bottom-right {
+              content: '${escapeCssString(name)} · Page ' counter(page) ' of ' counter(pages);
+              font:
+                8pt Roboto,
+                Arial,
+                sans-serif;
+              color: ${COLORS.secondaryText};
+            }
           }
           * {
             box-sizing: border-box;
@@ -54,6 +71,10 @@ export function buildPdfDocument({ name, paperSize, styles, body }) {
               sans-serif;
             color: ${COLORS.text};
             overflow-wrap: anywhere;
+            -webkit-text-size-adjust: none;
+          }
+          bdi {
+            white-space: pre-line;
           }
           h1 {
             font-size: 16pt;

@@ -1,25 +1,63 @@
+// A document is `{ html, fileName, page: { width, height, margin } }`, with lengths in points.
+
 import { File, Paths } from 'expo-file-system';
 import * as Print from 'expo-print';
 import * as Sharing from 'expo-sharing';
+import { Platform } from 'react-native';
 
-/** A document is `{ html, fileName, page: { width, height, margin } }`, with lengths in points. */
-async function printToFile({ html, fileName, page: { width, height, margin } }) {
-  // Only iOS reads `margins`. Android reads the @page rule of the HTML.
-  const margins = { top: margin, right: margin, bottom: margin, left: margin };
-  const { uri } = await Print.printToFileAsync({ html, width, height, margins });
-  const namedFile = new File(Paths.cache, fileName);
-  await new File(uri).move(namedFile, { overwrite: true });
-  return namedFile.uri;
+// iOS rejects when the user closes the print preview, and Android when a share sheet is already open.
+const IGNORED_ERROR_CODES = ['ERR_PRINT_INCOMPLETE', 'ERR_SHARING_IN_PROGRESS'];
+
+let isRendering = false;
+
+function buildPrintOptions({ html, page: { width, height, margin } }) {
+  return Platform.select({
+    // iOS takes the margins as an option. Recent versions of WebKit would add those of the @page rule to them.
+    ios: {
+      html: `${html}<style>@page { margin: auto; }</style>`,
+      width,
+      height,
+      margins: { top: margin, right: margin, bottom: margin, left: margin },
+    },
+    // Android takes the margins from the @page rule. Without `textZoom`, its WebView follows the system font size.
+    android: { html, width, height, textZoom: 100 },
+  });
+}
+
+async function renderFile(document) {
+  isRendering = true;
+  try {
+    const { uri } = await Print.printToFileAsync(buildPrintOptions(document));
+    const namedFile = new File(Paths.cache, document.fileName);
+    await new File(uri).move(namedFile, { overwrite: true });
+    return namedFile.uri;
+  } finally {
+    isRendering = false;
+  }
+}
+
+/** Renders `document` and calls `openFile(uri)`. A call during another one's rendering is a repeated tap, and ignored. */
+async function presentDocument(document, openFile) {
+  if (isRendering) {
+    return;
+  }
+  try {
+    await openFile(await renderFile(document));
+  } catch (error) {
+    if (!IGNORED_ERROR_CODES.includes(error.code)) {
+      throw error;
+    }
+  }
 }
 
 export const pdf = {
-  async sharePdf(document) {
+  sharePdf(document) {
     const options = { mimeType: 'application/pdf', UTI: 'com.adobe.pdf', dialogTitle: document.fileName };
-    await Sharing.shareAsync(await printToFile(document), options);
+    return presentDocument(document, (uri) => Sharing.shareAsync(uri, options));
   },
 
   /** Shows the document in the system's print preview. */
-  async previewPdf(document) {
-    await Print.printAsync({ uri: await printToFile(document) });
+  previewPdf(document) {
+    return presentDocument(document, (uri) => Print.printAsync({ uri }));
   },
 };
