@@ -29,6 +29,8 @@ const app = createApp(services);
 app.set('trust proxy', config.TRUSTED_PROXIES);
 
 const server = app.listen(config.PORT, config.HOST);
+// Node's default of 5 minutes would end the upload of a 100 MB video on a slow connection.
+server.requestTimeout = 60 * 60 * 1000;
 await once(server, 'listening');
 logger.info(server.address(), 'listening');
 

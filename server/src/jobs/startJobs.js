@@ -1,9 +1,10 @@
+import { cleanUpMedia } from './cleanUpMedia.js';
 import { deleteExpiredCredentials } from './deleteExpiredCredentials.js';
 
 const JOB_INTERVAL_MS = 60 * 60 * 1000;
 
 // A job takes the server's services. Every server process runs every job, so a job must be safe to run concurrently.
-const JOBS = [deleteExpiredCredentials];
+const JOBS = [cleanUpMedia, deleteExpiredCredentials];
 
 async function runJobs(services) {
   for (const runJob of JOBS) {

@@ -1,5 +1,6 @@
 import { EVENT_JSON } from './eventModel.js';
 import { LINE_JSON } from './lineModel.js';
+import { MEDIA_JSON } from './mediaModel.js';
 import { NOTE_JSON } from './noteModel.js';
 import { PAYMENT_JSON } from './paymentModel.js';
 import { QUOTE_JSON } from './quoteModel.js';
@@ -29,6 +30,7 @@ export const ORDER_COLUMNS = `
   ) AS vehicle,
   ${buildChildQuery('order_lines', LINE_JSON)} AS lines,
   ${buildChildQuery('notes', NOTE_JSON)} AS notes,
+  ${buildChildQuery('media', MEDIA_JSON)} AS media,
   ${buildChildQuery('quotes', QUOTE_JSON, 'position')} AS quotes,
   ${buildChildQuery('receipts', RECEIPT_JSON, 'position')} AS receipts,
   ${buildChildQuery('payments', PAYMENT_JSON, 'paid_at, position')} AS payments,

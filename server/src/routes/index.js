@@ -5,6 +5,7 @@ import { customerRoutes } from './customerRoutes.js';
 import { exportRoutes } from './exportRoutes.js';
 import { healthRoutes } from './healthRoutes.js';
 import { lineRoutes } from './lineRoutes.js';
+import { mediaRoutes } from './mediaRoutes.js';
 import { noteRoutes } from './noteRoutes.js';
 import { orderListRoutes } from './orderListRoutes.js';
 import { orderRoutes } from './orderRoutes.js';
@@ -26,6 +27,7 @@ export const routes = [
   ...exportRoutes,
   ...healthRoutes,
   ...lineRoutes,
+  ...mediaRoutes,
   ...noteRoutes,
   ...orderListRoutes,
   ...orderRoutes,
