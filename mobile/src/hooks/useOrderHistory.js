@@ -3,7 +3,13 @@ import { useDispatch, useSelector } from 'react-redux';
 
 import { selectOrders } from '../store/recordSelectors';
 import { selectIsOffline } from '../store/sessionSelectors';
-import { fetchAllOrders } from '../sync/directRequests';
+import { isCreate } from '../sync/entryLinks';
+import { loadHistory, selectIsHistoryComplete } from '../sync/orderHistories';
+
+/** A vehicle or customer whose create has not synced has no older orders. */
+function selectHasAllOrders(state, id) {
+  return selectIsHistoryComplete(state, id) || state.outbox.some((entry) => isCreate(entry) && entry.payload.id === id);
+}
 
 /**
  * Returns the cached orders whose `fieldName` ("vehicleId" or "customerId") is `id`, newest first, and fetches the
@@ -13,21 +19,19 @@ export function useOrderHistory(fieldName, id) {
   const dispatch = useDispatch();
   const cachedOrders = useSelector(selectOrders);
   const isOffline = useSelector(selectIsOffline);
-  const [loadState, setLoadState] = useState('loading');
+  const isComplete = useSelector((state) => selectHasAllOrders(state, id));
+  const [hasFailed, setHasFailed] = useState(false);
 
   const refresh = useCallback(
-    () =>
-      dispatch(fetchAllOrders({ [fieldName]: id, state: 'closed' }))
-        .then(() => setLoadState('complete'))
-        .catch(() => setLoadState('incomplete')),
+    () => dispatch(loadHistory(fieldName, id)).catch(() => setHasFailed(true)),
     [dispatch, fieldName, id],
   );
 
   useEffect(() => {
-    if (!isOffline) {
+    if (!isOffline && !isComplete) {
       refresh();
     }
-  }, [isOffline, refresh]);
+  }, [isOffline, isComplete, refresh]);
 
   const orders = useMemo(
     () =>
@@ -36,5 +40,6 @@ export function useOrderHistory(fieldName, id) {
         .sort((left, right) => (left.openedAt < right.openedAt ? 1 : -1)),
     [cachedOrders, fieldName, id],
   );
-  return { orders, refresh, loadState: isOffline && loadState === 'loading' ? 'incomplete' : loadState };
+  const fetchState = isOffline || hasFailed ? 'incomplete' : 'loading';
+  return { orders, refresh, loadState: isComplete ? 'complete' : fetchState };
 }

@@ -1,17 +1,28 @@
 import { createSlice } from '@reduxjs/toolkit';
 
+import { sessionOpened } from './sessionSlice';
+
 export const connectionSlice = createSlice({
   name: 'connection',
-  // `clockOffsetMs` is the server's clock minus the phone's.
-  initialState: { isOffline: false, clockOffsetMs: 0 },
+  initialState: {
+    isOffline: false,
+    /** The last sync failed for a reason other than the connection. */
+    hasSyncFailed: false,
+    /** The cache in memory is ahead of the stored one, usually because the disk is full. */
+    hasCacheSaveFailed: false,
+    /** The server's clock minus the phone's. */
+    clockOffsetMs: 0,
+  },
   reducers: {
-    connectionChanged(state, { payload: { isOffline } }) {
-      state.isOffline = isOffline;
-    },
-    clockOffsetChanged(state, { payload: clockOffsetMs }) {
-      state.clockOffsetMs = clockOffsetMs;
+    /** The payload has the fields that changed. */
+    connectionChanged(state, { payload }) {
+      Object.assign(state, payload);
     },
   },
+  extraReducers: (builder) =>
+    builder.addCase(sessionOpened, (state) => {
+      state.hasSyncFailed = false;
+    }),
 });
 
-export const { connectionChanged, clockOffsetChanged } = connectionSlice.actions;
+export const { connectionChanged } = connectionSlice.actions;

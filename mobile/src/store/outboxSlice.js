@@ -1,6 +1,14 @@
-// The user's writes that the server has not accepted yet, oldest first, for all of the user's companies.
-// An entry is `{ id, sequence, companyId, type, payload, updatedAt, serverErrorCount, rejection }`.
-// `rejection` is null while the entry waits, and `{ code, details }` once the server has refused it.
+// The user's queued writes, oldest first, for all of the user's companies. An entry has these fields:
+//   id                The request's Idempotency-Key.
+//   batchId           Shared by the entries of one save.
+//   sequence          The position in the outbox.
+//   companyId
+//   type, payload     The write. `type` is a key of OPERATIONS.
+//   updatedAt         When the user made the write, on the server's clock.
+//   subject           The record's name for the Sync screen. The record itself can be deleted by then.
+//   serverErrorCount  The number of responses with status 500.
+//   rejection         Null while the entry waits, and `{ code, details }` once the server has refused it.
+//   isAccepted        The server accepted the entry while another company was open, so its own cache lacks the change.
 
 import { createSlice } from '@reduxjs/toolkit';
 
@@ -10,11 +18,7 @@ export const outboxSlice = createSlice({
   name: 'outbox',
   initialState: [],
   reducers: {
-    entriesSaved(entries, { payload: savedEntries }) {
-      const otherEntries = entries.filter((entry) => !savedEntries.some(({ id }) => id === entry.id));
-      return [...otherEntries, ...savedEntries].sort((left, right) => left.sequence - right.sequence);
-    },
-    entriesRemoved: (entries, { payload: entryIds }) => entries.filter((entry) => !entryIds.includes(entry.id)),
+    outboxChanged: (state, { payload: entries }) => entries,
   },
   extraReducers: (builder) =>
     builder
@@ -22,4 +26,4 @@ export const outboxSlice = createSlice({
       .addCase(sessionClosed, () => []),
 });
 
-export const { entriesSaved, entriesRemoved } = outboxSlice.actions;
+export const { outboxChanged } = outboxSlice.actions;

@@ -1,8 +1,9 @@
-// A cache is stored as `<cacheKey>/<tableName>/<shardKey>` for each shard, and `<cacheKey>` for the cursor and company.
+// Each shard is stored at `<cacheKey>/<tableName>/<shardKey>`. The header, at `<cacheKey>`, has the cache's other fields
+// and lists the shards, so that a missing one is detected.
 
 import { createEmptyCache, TABLE_NAMES } from '../store/cacheSlice';
 import { createSerialQueue } from '../utils/createSerialQueue';
-import { listKeys, parseValue, removeKeysWithPrefix, serializeValue } from './storedValues';
+import { parseValue, removeKeysWithPrefix, serializeValue } from './storedValues';
 
 function listChangedShards({ cacheKey, tables }, savedTables) {
   return TABLE_NAMES.flatMap((tableName) => {
@@ -14,9 +15,17 @@ function listChangedShards({ cacheKey, tables }, savedTables) {
   });
 }
 
+function buildHeader({ tables, ...fields }) {
+  const shardPaths = TABLE_NAMES.flatMap((tableName) =>
+    Object.keys(tables[tableName]).map((shardKey) => `${tableName}/${shardKey}`),
+  );
+  return { ...fields, shardPaths };
+}
+
 async function readCache(storage, cacheKey) {
-  const cache = { ...createEmptyCache(cacheKey), ...parseValue(await storage.getItem(cacheKey)) };
-  for (const [key, text] of await storage.multiGet(await listKeys(storage, `${cacheKey}/`))) {
+  const { shardPaths, ...fields } = parseValue(await storage.getItem(cacheKey));
+  const cache = { ...createEmptyCache(cacheKey), ...fields };
+  for (const [key, text] of await storage.multiGet(shardPaths.map((shardPath) => `${cacheKey}/${shardPath}`))) {
     const [tableName, shardKey] = key.split('/').slice(-2);
     cache.tables[tableName][shardKey] = Object.freeze(parseValue(text));
   }
@@ -47,7 +56,7 @@ export function createCacheStorage(storage) {
     if (changedShards.length > 0) {
       await storage.multiSet(changedShards);
     }
-    await storage.setItem(cache.cacheKey, serializeValue({ ...cache, tables: undefined }));
+    await storage.setItem(cache.cacheKey, serializeValue(buildHeader(cache)));
     savedCaches.set(cache.cacheKey, cache);
   }
 

@@ -1,10 +1,19 @@
 import { recordsReceived } from '../store/cacheSlice';
+import { connectionChanged } from '../store/connectionSlice';
 
-/** Dispatches an action of the cache slice, then stores the cache. */
+/**
+ * Dispatches an action of the cache slice, then stores the cache. A failed save does not reject, because the server has
+ * these records: the strip reports it, and the next save writes what is missing.
+ */
 export function updateCache(action) {
-  return (dispatch, getState, { cacheStorage }) => {
+  return async (dispatch, getState, { cacheStorage }) => {
     dispatch(action);
-    return cacheStorage.saveCache(getState().cache);
+    try {
+      await cacheStorage.saveCache(getState().cache);
+      dispatch(connectionChanged({ hasCacheSaveFailed: false }));
+    } catch {
+      dispatch(connectionChanged({ hasCacheSaveFailed: true }));
+    }
   };
 }
 

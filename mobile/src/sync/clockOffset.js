@@ -1,23 +1,35 @@
-import { clockOffsetChanged } from '../store/connectionSlice';
+import { connectionChanged } from '../store/connectionSlice';
 import { readOptionalValue, serializeValue } from './storedValues';
 
 const CLOCK_OFFSET_KEY = 'clockOffset';
 
+/** Returns the server's current time in epoch milliseconds, as far as the phone knows it. */
+export function getServerTime(state, clock) {
+  return clock.now() + state.connection.clockOffsetMs;
+}
+
 export function restoreClockOffset() {
   return async (dispatch, getState, { services }) => {
-    dispatch(clockOffsetChanged((await readOptionalValue(services.storage, CLOCK_OFFSET_KEY)) ?? 0));
+    const clockOffsetMs = (await readOptionalValue(services.storage, CLOCK_OFFSET_KEY)) ?? 0;
+    dispatch(connectionChanged({ clockOffsetMs }));
   };
 }
 
-/** Corrects the offset only when it places `serverTime` outside the request's duration, so most polls store nothing. */
+/**
+ * The server read `serverTime` between `sentAt` and `receivedAt`, which bounds the offset. The offset moves only as far
+ * as those bounds require, so a slow response or a suspended app cannot make it worse.
+ */
 export function correctClockOffset({ sentAt, receivedAt, serverTime }) {
   return async (dispatch, getState, { services }) => {
-    const localServerTime = Date.parse(serverTime) - getState().connection.clockOffsetMs;
-    if (localServerTime >= sentAt && localServerTime <= receivedAt) {
-      return;
+    const previousOffsetMs = getState().connection.clockOffsetMs;
+    const minOffsetMs = Date.parse(serverTime) - receivedAt;
+    const maxOffsetMs = Date.parse(serverTime) - sentAt;
+    const clockOffsetMs = Math.min(Math.max(previousOffsetMs, minOffsetMs), maxOffsetMs);
+    if (clockOffsetMs !== previousOffsetMs) {
+      dispatch(connectionChanged({ clockOffsetMs }));
+      await services.storage
+        .setItem(CLOCK_OFFSET_KEY, serializeValue(clockOffsetMs))
+        .catch(() => dispatch(connectionChanged({ hasCacheSaveFailed: true })));
     }
-    const clockOffsetMs = Math.round(Date.parse(serverTime) - (sentAt + receivedAt) / 2);
-    dispatch(clockOffsetChanged(clockOffsetMs));
-    await services.storage.setItem(CLOCK_OFFSET_KEY, serializeValue(clockOffsetMs));
   };
 }

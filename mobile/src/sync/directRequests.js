@@ -1,6 +1,5 @@
 // Requests that need a connection and are not queued.
 
-import { connectionChanged } from '../store/connectionSlice';
 import { selectCompanyId } from '../store/sessionSelectors';
 import { AppError } from '../utils/AppError';
 import { cacheRecords } from './cacheUpdates';
@@ -9,24 +8,24 @@ import { synchronize } from './synchronize';
 
 /** Sends `request`, an axios config, for the open company. Resolves to the response body. */
 export function sendRequest(request) {
-  return async (dispatch, getState, { api }) => {
-    try {
-      return await api.sendRequest({ companyId: selectCompanyId(getState()) ?? undefined, ...request });
-    } catch (error) {
-      if (error.code === 'offline') {
-        dispatch(connectionChanged({ isOffline: true }));
-      }
-      throw error;
-    }
-  };
+  return (dispatch, getState, { api }) =>
+    api.sendRequest({ companyId: selectCompanyId(getState()) ?? undefined, ...request });
+}
+
+/** True when records have left the cache since `earlierCache`. Caching an older response could bring them back. */
+export function hasRemovedRecords({ cache }, earlierCache) {
+  return cache.cacheKey === earlierCache.cacheKey && cache.removalCount !== earlierCache.removalCount;
 }
 
 /** Fetches a page of `GET /orders` and caches its orders. Resolves to `{ items, nextCursor }`. */
 export function fetchOrders(params) {
   return async (dispatch, getState) => {
-    const { cacheKey } = getState().cache;
+    const { cache } = getState();
     const page = await dispatch(sendRequest({ url: '/orders', params }));
-    await dispatch(cacheRecords({ cacheKey, tableName: 'orders', records: page.items }));
+    if (hasRemovedRecords(getState(), cache)) {
+      return dispatch(fetchOrders(params));
+    }
+    await dispatch(cacheRecords({ cacheKey: cache.cacheKey, tableName: 'orders', records: page.items }));
     return page;
   };
 }
@@ -40,12 +39,16 @@ export function fetchAllOrders(params) {
   };
 }
 
-/** Sends a request that answers with an order, and caches that order. */
+/** Sends a write that answers with an order, and caches that order. */
 export function requestOrder(request) {
   return async (dispatch, getState) => {
-    const { cacheKey } = getState().cache;
+    const { cache } = getState();
     const order = await dispatch(sendRequest(request));
-    await dispatch(cacheRecords({ cacheKey, tableName: 'orders', records: [order] }));
+    await dispatch(
+      hasRemovedRecords(getState(), cache)
+        ? synchronize()
+        : cacheRecords({ cacheKey: cache.cacheKey, tableName: 'orders', records: [order] }),
+    );
     return order;
   };
 }

@@ -1,34 +1,63 @@
-// Each outbox entry has its own key. An entry reaches the store only after storage has it.
+// The entries of one batch are one value, at `<userId>/outbox/<batchId>`. So a save is stored whole or not at all.
 
-import { entriesRemoved, entriesSaved } from '../store/outboxSlice';
+import { outboxChanged } from '../store/outboxSlice';
 import { selectUserId } from '../store/sessionSelectors';
 import { AppError } from '../utils/AppError';
-import { listKeys, parseValue, serializeValue } from './storedValues';
+import { listKeys, parseOptionalValue, serializeValue } from './storedValues';
 
-const buildEntryKey = (userId, entryId) => `${userId}/outbox/${entryId}`;
+const buildBatchKey = (userId, batchId) => `${userId}/outbox/${batchId}`;
 
+/** A malformed batch stays in storage, and does not block the others. */
 export async function readEntries(storage, userId) {
-  const pairs = await storage.multiGet(await listKeys(storage, buildEntryKey(userId, '')));
-  return pairs.map(([, text]) => parseValue(text)).sort((left, right) => left.sequence - right.sequence);
+  const pairs = await storage.multiGet(await listKeys(storage, buildBatchKey(userId, '')));
+  const entries = pairs.flatMap(([, text]) => parseOptionalValue(text) ?? []);
+  return entries.sort((left, right) => left.sequence - right.sequence);
 }
 
-/** Adds `entries`, or replaces those with the same ids. */
-export function saveEntries(entries) {
-  return async (dispatch, getState, { services: { storage } }) => {
+/** Newest first: after an interruption, a fix to an entry is still listed and can be repeated for the later ones. */
+function listChangedBatchIds(previousEntries, entries) {
+  const changedEntries = [
+    ...previousEntries.filter((entry) => !entries.includes(entry)),
+    ...entries.filter((entry) => !previousEntries.includes(entry)),
+  ];
+  changedEntries.sort((left, right) => right.sequence - left.sequence);
+  return new Set(changedEntries.map((entry) => entry.batchId));
+}
+
+async function storeEntries(storage, { userId, previousEntries, entries }) {
+  for (const batchId of listChangedBatchIds(previousEntries, entries)) {
+    const key = buildBatchKey(userId, batchId);
+    const batch = entries.filter((entry) => entry.batchId === batchId);
+    await (batch.length > 0 ? storage.setItem(key, serializeValue(batch)) : storage.removeItem(key));
+  }
+}
+
+/**
+ * Replaces the outbox with `getEntries(state)`, first in storage and then in the store. Updates run one at a time.
+ * When storage fails, the update rejects, unless `isStorageOptional` is set.
+ */
+export function updateOutbox(getEntries, { isStorageOptional = false } = {}) {
+  return (dispatch, getState, { services: { storage }, enqueueOutboxTask }) => {
     const userId = selectUserId(getState());
-    try {
-      await storage.multiSet(entries.map((entry) => [buildEntryKey(userId, entry.id), serializeValue(entry)]));
-    } catch (error) {
-      throw new AppError('storage_failed', `cannot store ${entries.length} outbox entries: ${error.message}`);
+
+    function assertUserIsSignedIn() {
+      if (!userId || selectUserId(getState()) !== userId) {
+        throw new AppError('unauthorized', `user ${userId} signed out during an outbox update`);
+      }
     }
-    dispatch(entriesSaved(entries));
-  };
-}
 
-export function removeEntries(entryIds) {
-  return async (dispatch, getState, { services: { storage } }) => {
-    const userId = selectUserId(getState());
-    await storage.multiRemove(entryIds.map((entryId) => buildEntryKey(userId, entryId)));
-    dispatch(entriesRemoved(entryIds));
+    return enqueueOutboxTask(async () => {
+      assertUserIsSignedIn();
+      const entries = getEntries(getState());
+      try {
+        await storeEntries(storage, { userId, previousEntries: getState().outbox, entries });
+      } catch (error) {
+        if (!isStorageOptional) {
+          throw new AppError('storage_failed', `cannot store the outbox: ${error.message}`);
+        }
+      }
+      assertUserIsSignedIn();
+      dispatch(outboxChanged(entries));
+    });
   };
 }

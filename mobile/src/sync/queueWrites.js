@@ -1,17 +1,40 @@
 import { randomUUID } from 'expo-crypto';
 
-import { selectTables } from '../store/recordSelectors';
+import { selectEditedRecord } from '../store/outboxSelectors';
 import { selectCompanyId } from '../store/sessionSelectors';
 import { getChangedFields } from '../utils/formValues';
-import { OPERATIONS } from './operations';
-import { saveEntries } from './outboxStorage';
+import { getServerTime } from './clockOffset';
+import { findEntrySubject } from './entrySubject';
+import { updateOutbox } from './outboxStorage';
 import { synchronize } from './synchronize';
 
-/** Returns the corrected current time, but never one before that of the record which the write edits. */
-function getWriteTime(state, { type, payload }, clock) {
-  const now = new Date(clock.now() + state.connection.clockOffsetMs).toISOString();
-  const editedRecord = OPERATIONS[type].findEditedRecord?.(selectTables(state), payload);
+/** Returns the server's current time, but never one before that of the record which `write` edits. */
+export function getWriteTime(state, write, clock) {
+  const now = new Date(getServerTime(state, clock)).toISOString();
+  const editedRecord = selectEditedRecord(state, write);
   return editedRecord?.updatedAt > now ? editedRecord.updatedAt : now;
+}
+
+function buildEntries(state, { writes, companyId, clock }) {
+  const batchId = randomUUID();
+  const lastSequence = state.outbox.at(-1)?.sequence ?? 0;
+  const entries = writes.map((write, index) => ({
+    ...write,
+    id: randomUUID(),
+    batchId,
+    sequence: lastSequence + index + 1,
+    companyId,
+    updatedAt: getWriteTime(state, write, clock),
+    serverErrorCount: 0,
+    rejection: null,
+    isAccepted: false,
+  }));
+  // A created record exists only after the writes, and a deleted one only before them.
+  const nextState = { ...state, outbox: [...state.outbox, ...entries] };
+  return entries.map((entry) => ({
+    ...entry,
+    subject: findEntrySubject(state, entry) ?? findEntrySubject(nextState, entry),
+  }));
 }
 
 /**
@@ -19,21 +42,9 @@ function getWriteTime(state, { type, payload }, clock) {
  * Resolves once they are stored on the phone; it never waits for the network.
  */
 export function queueWrites(writes) {
-  return async (dispatch, getState, { services, enqueueOutboxTask }) => {
-    await enqueueOutboxTask(() => {
-      const state = getState();
-      const lastSequence = state.outbox.at(-1)?.sequence ?? 0;
-      const entries = writes.map((write, index) => ({
-        ...write,
-        id: randomUUID(),
-        sequence: lastSequence + index + 1,
-        companyId: selectCompanyId(state),
-        updatedAt: getWriteTime(state, write, services.clock),
-        serverErrorCount: 0,
-        rejection: null,
-      }));
-      return dispatch(saveEntries(entries));
-    });
+  return async (dispatch, getState, { services: { clock } }) => {
+    const companyId = selectCompanyId(getState());
+    await dispatch(updateOutbox((state) => [...state.outbox, ...buildEntries(state, { writes, companyId, clock })]));
     dispatch(synchronize());
   };
 }

@@ -15,13 +15,18 @@ export function parseValue(text) {
   return data;
 }
 
-/** Resolves to undefined when `key` is missing or unreadable. For values that can be fetched again. */
-export async function readOptionalValue(storage, key) {
+/** Returns undefined where `parseValue` throws. */
+export function parseOptionalValue(text) {
   try {
-    return parseValue(await storage.getItem(key));
+    return parseValue(text);
   } catch {
     return undefined;
   }
+}
+
+/** Resolves to undefined when the value of `key` is missing or malformed. For values that can be fetched again. */
+export async function readOptionalValue(storage, key) {
+  return parseOptionalValue(await storage.getItem(key));
 }
 
 export async function listKeys(storage, prefix) {

@@ -1,7 +1,10 @@
 import { AppState } from 'react-native';
 
 import { connectionChanged } from '../store/connectionSlice';
-import { synchronize } from './synchronize';
+import { evictOldOrders } from './evictOldOrders';
+import { prefetchBoardHistories } from './orderHistories';
+import { logUnexpectedError, synchronize } from './synchronize';
+import { createSyncRunner } from './syncRunner';
 
 const POLL_INTERVAL_MS = 10_000;
 const FIRST_RETRY_DELAY_MS = 1000;
@@ -9,6 +12,8 @@ const FIRST_RETRY_DELAY_MS = 1000;
 /** Syncs now, on foreground, on reconnect, and periodically in the foreground. Returns a function that stops it. */
 export function startSyncSchedule() {
   return (dispatch, getState, { services }) => {
+    // Histories have their own runner, so that fetching them delays neither a write nor the next poll.
+    const prefetchRunner = createSyncRunner();
     let timer;
     let failureCount = 0;
     let isRunning = true;
@@ -18,11 +23,16 @@ export function startSyncSchedule() {
       const retryDelayMs = Math.min(FIRST_RETRY_DELAY_MS * 2 ** failureCount, POLL_INTERVAL_MS);
       failureCount = error ? failureCount + 1 : 0;
       clearTimeout(timer);
-      if (isRunning && AppState.currentState !== 'background') {
-        timer = setTimeout(poll, error ? retryDelayMs : POLL_INTERVAL_MS);
+      if (!isRunning || AppState.currentState === 'background') {
+        return;
+      }
+      timer = setTimeout(poll, error ? retryDelayMs : POLL_INTERVAL_MS);
+      if (!error) {
+        prefetchRunner.requestRun(() => dispatch(prefetchBoardHistories()).catch(logUnexpectedError));
       }
     }
 
+    dispatch(evictOldOrders());
     const appStateSubscription = AppState.addEventListener('change', (appState) => appState === 'active' && poll());
     const removeConnectionListener = services.network.addConnectionListener((isConnected) =>
       isConnected ? poll() : dispatch(connectionChanged({ isOffline: true })),

@@ -1,33 +1,44 @@
 import { syncPageReceived } from '../store/cacheSlice';
 import { connectionChanged } from '../store/connectionSlice';
 import { selectCompanyId } from '../store/sessionSelectors';
+import { AppError } from '../utils/AppError';
 import { updateCache } from './cacheUpdates';
 import { correctClockOffset } from './clockOffset';
-import { flushOutbox } from './flushOutbox';
+import { flushOutbox, selectNextEntry } from './flushOutbox';
+import { requeueAfterRenewal } from './requeueEntries';
 import { refreshAccount } from './session';
 
-/** Resolves to true when the server has another page. */
+/** For work that no screen awaits. An AppError is an expected failure; anything else is a defect. */
+export function logUnexpectedError(error) {
+  if (!(error instanceof AppError)) {
+    console.error(error);
+  }
+}
+
+/** Caches the next page of `GET /sync`, and resolves to that page. */
 function pullPage() {
   return async (dispatch, getState, { api, services: { clock } }) => {
     const companyId = selectCompanyId(getState());
     const { cacheKey, cursor } = getState().cache;
     const sentAt = clock.now();
     const page = await api.sendRequest({ url: '/sync', params: { cursor }, companyId, retryCount: 0 });
-    const receivedAt = clock.now();
-    dispatch(connectionChanged({ isOffline: false }));
-    await dispatch(updateCache(syncPageReceived({ cacheKey, page })));
-    await dispatch(correctClockOffset({ sentAt, receivedAt, serverTime: page.serverTime }));
-    return page.hasMore;
+    await dispatch(correctClockOffset({ sentAt, receivedAt: clock.now(), serverTime: page.serverTime }));
+    await dispatch(updateCache(syncPageReceived({ cacheKey, cursor, page })));
+    return page;
   };
 }
 
 function exchangeChanges() {
   return async (dispatch, getState) => {
-    let hasMore = true;
-    while (hasMore && selectCompanyId(getState())) {
+    let page;
+    do {
       await dispatch(flushOutbox());
-      hasMore = await dispatch(pullPage());
-    }
+      if (!selectCompanyId(getState())) {
+        return;
+      }
+      page = await dispatch(pullPage());
+      await dispatch(requeueAfterRenewal(page));
+    } while (page.hasMore || selectNextEntry(getState()));
   };
 }
 
@@ -37,14 +48,14 @@ export function synchronize() {
     syncRunner.requestRun(async () => {
       try {
         await dispatch(exchangeChanges());
+        dispatch(connectionChanged({ hasSyncFailed: false }));
         return { error: null };
       } catch (error) {
-        if (error.code === 'offline') {
-          dispatch(connectionChanged({ isOffline: true }));
-        }
+        logUnexpectedError(error);
+        dispatch(connectionChanged({ hasSyncFailed: error.code !== 'offline' }));
         if (error.code === 'forbidden') {
           // The user was removed from the company. If this request fails too, the next poll repeats it.
-          await dispatch(refreshAccount()).catch(() => {});
+          await dispatch(refreshAccount()).catch(logUnexpectedError);
         }
         return { error };
       }

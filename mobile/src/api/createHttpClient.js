@@ -1,0 +1,62 @@
+import { create as createAxios, isCancel } from 'axios';
+import axiosRetry, { exponentialDelay } from 'axios-retry';
+
+import { AppError } from '../utils/AppError';
+
+const TIMEOUT_MS = 15_000;
+const RETRY_COUNT = 2;
+const RETRY_DELAY_FACTOR_MS = 200;
+
+/** True when repeating the request can succeed: no response arrived, or the server is busy or failing. */
+export function isTransientStatus(status) {
+  return status === undefined || status === 408 || status === 429 || status >= 500;
+}
+
+function isRetryable(error) {
+  return !isCancel(error) && error.response?.data?.code !== 'rate_limited' && isTransientStatus(error.response?.status);
+}
+
+/** A response that is not the API's JSON, such as a gateway's error page, counts as no connection. */
+function convertToAppError(error) {
+  if (!error.response?.data?.code) {
+    return new AppError(isCancel(error) ? 'cancelled' : 'offline', error.message);
+  }
+  const { code, message, ...details } = error.response.data;
+  return new AppError(code, message, { ...details, status: error.response.status });
+}
+
+/** A Wi-Fi login page answers 200 with HTML. */
+function assertNotHtml({ config, headers }) {
+  if (headers['content-type']?.startsWith('text/html')) {
+    throw new Error(`${config.url} returned HTML`);
+  }
+}
+
+/**
+ * Returns `sendRequest(config)`, which takes an axios config with `retryCount`. It resolves to the response body or
+ * rejects with an AppError, and reports each outcome to `onConnectionChange({ isOffline })`.
+ */
+export function createHttpClient({ apiUrl, onConnectionChange }) {
+  const http = createAxios({ baseURL: apiUrl, timeout: TIMEOUT_MS });
+  axiosRetry(http, {
+    shouldResetTimeout: true,
+    retryDelay: (retryNumber) => exponentialDelay(retryNumber, undefined, RETRY_DELAY_FACTOR_MS),
+    retryCondition: isRetryable,
+  });
+
+  return async ({ retryCount = RETRY_COUNT, ...config }) => {
+    let response;
+    try {
+      response = await http.request({ ...config, 'axios-retry': { retries: retryCount } });
+      assertNotHtml(response);
+    } catch (requestError) {
+      const error = convertToAppError(requestError);
+      if (error.code !== 'cancelled') {
+        onConnectionChange({ isOffline: error.code === 'offline' });
+      }
+      throw error;
+    }
+    onConnectionChange({ isOffline: false });
+    return response.status === 204 ? undefined : response.data;
+  };
+}

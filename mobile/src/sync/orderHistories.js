@@ -1,0 +1,35 @@
+// A history is every order of a vehicle or customer. Once it has been fetched, pulls keep it complete.
+
+import { historyCompleted } from '../store/cacheSlice';
+import { selectOpenOrders } from '../store/recordSelectors';
+import { updateCache } from './cacheUpdates';
+import { fetchAllOrders, hasRemovedRecords } from './directRequests';
+
+export const selectIsHistoryComplete = (state, id) => state.cache.completeHistoryIds.includes(id);
+
+/** Caches the closed orders whose `fieldName` ("vehicleId" or "customerId") is `id`, unless they are cached. */
+export function loadHistory(fieldName, id) {
+  return async (dispatch, getState) => {
+    if (selectIsHistoryComplete(getState(), id)) {
+      return;
+    }
+    const { cache } = getState();
+    await dispatch(fetchAllOrders({ [fieldName]: id, state: 'closed' }));
+    await dispatch(
+      hasRemovedRecords(getState(), cache)
+        ? loadHistory(fieldName, id)
+        : updateCache(historyCompleted({ cacheKey: cache.cacheKey, id })),
+    );
+  };
+}
+
+export function prefetchBoardHistories() {
+  return async (dispatch, getState) => {
+    const { cacheKey } = getState().cache;
+    for (const { vehicleId } of selectOpenOrders(getState())) {
+      if (getState().cache.cacheKey === cacheKey) {
+        await dispatch(loadHistory('vehicleId', vehicleId));
+      }
+    }
+  };
+}
