@@ -15,6 +15,7 @@ import * as lineModel from '../models/lineModel.js';
 import * as quoteModel from '../models/quoteModel.js';
 import { assertAmountUnchanged, assertWriteIsNewest } from '../utils/assertions.js';
 import { ConflictError, ValidationError } from '../utils/errors.js';
+import { refreshDeclinedLines } from './declinedLines.js';
 import { requireOrder, requireOrderChild } from './orderAccess.js';
 import { assertLinesUnlocked, recordEvent, restampOrder } from './orderChanges.js';
 import { loadSnapshotSources } from './snapshotSources.js';
@@ -133,6 +134,7 @@ export async function answerQuote(context) {
   } else {
     await rejectQuote(context, order, quote);
   }
+  await refreshDeclinedLines(context, order.vehicleId);
   return restampOrder(context, order.id);
 }
 

@@ -1,0 +1,60 @@
+import { useNavigation } from '@react-navigation/native';
+import { useDispatch, useSelector } from 'react-redux';
+
+import Button from '../../components/Button';
+import Columns from '../../components/Columns';
+import { useOverlay } from '../../context/OverlayContext';
+import { shareBillingDocument } from '../../documents/documentActions';
+import { useConfirm } from '../../hooks/useConfirm';
+import { useWriteAction } from '../../hooks/useWriteAction';
+import { selectIsOffline } from '../../store/sessionSelectors';
+import { showToast } from '../../utils/toast';
+import ApprovalSheet from './ApprovalSheet';
+import { advanceOrder, approveDraft, isOrderBefore, sendDraft } from './quoteWrites';
+
+export default function DraftFooter({ order, draft }) {
+  const navigation = useNavigation();
+  const dispatch = useDispatch();
+  const openOverlay = useOverlay();
+  const askConfirmation = useConfirm();
+  const isOffline = useSelector(selectIsOffline);
+  const isEmpty = draft.lines.length === 0;
+
+  const [handleSend, isSending] = useWriteAction(async () => {
+    const quote = await dispatch(sendDraft(order, draft));
+    await dispatch(shareBillingDocument('quote', quote));
+    const movePrompt = {
+      title: 'Move to Awaiting approval?',
+      message: `The board will show that you’re waiting for an answer to ${quote.number}.`,
+      confirmLabel: 'Move order',
+      cancelLabel: 'Not now',
+    };
+    if (isOrderBefore(order, 'awaiting_approval') && (await askConfirmation(movePrompt))) {
+      await dispatch(advanceOrder(order.id, 'awaiting_approval'));
+    }
+  });
+
+  const [handleApprove] = useWriteAction(async () => {
+    const onSubmit = (approval) => dispatch(approveDraft(draft, approval));
+    if (await openOverlay(ApprovalSheet, { order, quote: draft, onSubmit })) {
+      showToast('Approval recorded.');
+      navigation.popTo('Order', { orderId: order.id });
+    }
+  });
+
+  return (
+    <Columns>
+      <Button variant="secondary" disabled={isEmpty || isSending} onPress={handleApprove}>
+        Approved in person
+      </Button>
+      <Button
+        icon={isOffline ? undefined : 'send-outline'}
+        disabled={isEmpty || isOffline}
+        isLoading={isSending}
+        onPress={handleSend}
+      >
+        {isOffline ? 'Connect to issue' : 'Send'}
+      </Button>
+    </Columns>
+  );
+}

@@ -1,0 +1,56 @@
+import { useDispatch } from 'react-redux';
+
+import Button from '../../components/Button';
+import Card from '../../components/Card';
+import Columns from '../../components/Columns';
+import IconButton from '../../components/IconButton';
+import ListRow from '../../components/lists/ListRow';
+import Screen from '../../components/Screen';
+import ScrollContent from '../../components/ScrollContent';
+import { previewBillingDocument, shareBillingDocument } from '../../documents/documentActions';
+import { useAction } from '../../hooks/useAction';
+import { useCompanyToday } from '../../hooks/useCompany';
+import { formatOrderTitle } from '../../utils/textFormat';
+import ApprovalCard from './ApprovalCard';
+import IssuedQuoteNotice from './IssuedQuoteNotice';
+import { formatQuoteName, getDisplayStatus } from './quoteDisplay';
+import QuoteLinesCards from './QuoteLinesCards';
+import QuoteSummaryCard from './QuoteSummaryCard';
+import { useQuoteActions } from './useQuoteActions';
+
+export default function IssuedQuote({ order, quote }) {
+  const dispatch = useDispatch();
+  const status = getDisplayStatus(order, quote, useCompanyToday());
+  const actions = useQuoteActions(order, quote, status);
+  const isNumbered = quote.number !== null;
+  const [handleShare] = useAction(() => dispatch(shareBillingDocument('quote', quote)));
+  const [handlePreview] = useAction(() => dispatch(previewBillingDocument('quote', quote)));
+
+  const buttons = actions.map((action) => (
+    <Button key={action.label} variant={action === actions.at(-1) ? 'primary' : 'secondary'} onPress={action.onPress}>
+      {action.label}
+    </Button>
+  ));
+
+  return (
+    <Screen
+      title={isNumbered ? `Quote ${quote.number}` : formatQuoteName(quote)}
+      subtitle={formatOrderTitle(order)}
+      actions={isNumbered && <IconButton icon="share-variant-outline" label="Share PDF" onPress={handleShare} />}
+      footer={buttons.length > 0 && <Columns>{buttons}</Columns>}
+    >
+      <ScrollContent canRefresh>
+        <QuoteSummaryCard order={order} quote={quote} status={status} />
+        <IssuedQuoteNotice order={order} quote={quote} status={status} />
+        {status === 'accepted' && <ApprovalCard order={order} quote={quote} />}
+        <QuoteLinesCards quote={quote} />
+        {isNumbered && (
+          <Card isList>
+            <ListRow icon="file-pdf-box" title="Share PDF again" onPress={handleShare} />
+            <ListRow icon="printer-outline" title="View or print" onPress={handlePreview} />
+          </Card>
+        )}
+      </ScrollContent>
+    </Screen>
+  );
+}

@@ -1,0 +1,94 @@
+import { CACHED_ORDER_DAYS } from '@hoistbook/domain';
+import { useMemo, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { shallowEqual, useSelector } from 'react-redux';
+
+import DrawerScreen from '../../components/DrawerScreen';
+import EmptyState from '../../components/EmptyState';
+import SearchField from '../../components/forms/SearchField';
+import GroupedList from '../../components/lists/GroupedList';
+import ListToolbar from '../../components/lists/ListToolbar';
+import Row from '../../components/Row';
+import StatTile from '../../components/StatTile';
+import Text from '../../components/Text';
+import { SPACING } from '../../constants/theme';
+import { useCompanyToday } from '../../hooks/useCompany';
+import QuoteRow from './QuoteRow';
+import { buildQuoteSections, selectMatchingQuoteItems } from './quoteSections';
+
+const FILTERS = [
+  { label: 'All', status: null },
+  { label: 'Waiting', status: 'sent' },
+  { label: 'Accepted', status: 'accepted' },
+  { label: 'Rejected', status: 'rejected' },
+];
+
+export default function QuotesScreen({ navigation }) {
+  const [selectedStatus, setSelectedStatus] = useState(null);
+  const [query, setQuery] = useState('');
+  const today = useCompanyToday();
+  const items = useSelector((state) => selectMatchingQuoteItems(state, query), shallowEqual);
+  const sections = useMemo(() => buildQuoteSections(items, today), [items, today]);
+  const filterSections = (status) => sections.filter(({ key }) => status === null || key === status);
+  const countQuotes = (status) => filterSections(status).reduce((sum, { count }) => sum + count, 0);
+
+  function handleShowAll() {
+    setQuery('');
+    setSelectedStatus(null);
+  }
+
+  const emptyState =
+    selectedStatus || query.trim() ? (
+      <EmptyState
+        icon="file-search-outline"
+        title="No matching quotes"
+        message="Try another filter or search. Older quotes are on their orders in History."
+        action={{ label: 'Show all quotes', onPress: handleShowAll }}
+      />
+    ) : (
+      <EmptyState
+        icon="file-document-outline"
+        title="No quotes yet"
+        message="Open an order, add its parts and labor, then tap Create quote."
+        action={{ label: 'Go to the board', onPress: () => navigation.navigate('Board') }}
+      />
+    );
+
+  return (
+    <DrawerScreen title="Quotes">
+      <ListToolbar>
+        <SearchField placeholder="Quote number, plate or customer" value={query} onChangeText={setQuery} />
+      </ListToolbar>
+      <GroupedList
+        header={
+          <Row style={styles.tiles}>
+            {FILTERS.map(({ label, status }) => (
+              <StatTile
+                key={label}
+                label={label}
+                value={countQuotes(status)}
+                isSelected={status === selectedStatus}
+                onPress={() => setSelectedStatus(status)}
+              />
+            ))}
+          </Row>
+        }
+        sections={filterSections(selectedStatus)}
+        renderRow={({ order, quote }) => <QuoteRow order={order} quote={quote} today={today} showsCustomer />}
+        emptyState={emptyState}
+        ListFooterComponent={
+          countQuotes(selectedStatus) > 0 && (
+            <Text variant="small" color="secondaryText" style={styles.footnote}>
+              Quotes of orders closed over {CACHED_ORDER_DAYS} days ago are in History.
+            </Text>
+          )
+        }
+      />
+    </DrawerScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  tiles: { alignItems: 'stretch', paddingTop: SPACING.sm },
+  footnote: { paddingTop: SPACING.lg, textAlign: 'center' },
+});

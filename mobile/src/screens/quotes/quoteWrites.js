@@ -1,0 +1,85 @@
+import { diffLines, findApprovedQuote, getApprovedLines, STATUS_FLOW } from '@hoistbook/domain';
+
+import { selectOrder } from '../../store/recordSelectors';
+import { requestOrder, requireSyncedOrder } from '../../sync/directRequests';
+import { buildStatusWrites } from '../../sync/operations/orderOperations';
+import { queueWrite, queueWrites } from '../../sync/queueWrites';
+import { AppError } from '../../utils/AppError';
+import { buildCreateLineWrite } from '../lines/lineWrites';
+
+/** True for an open order that has not reached `status`. */
+export function isOrderBefore(order, status) {
+  return STATUS_FLOW.slice(0, STATUS_FLOW.indexOf(status)).includes(order.status);
+}
+
+function buildAdvanceWrites(order, status) {
+  return isOrderBefore(order, status) ? buildStatusWrites(order, status) : [];
+}
+
+/** A draft is stored only when its date is changed or it is issued, so that looking at one leaves no record. */
+function buildDraftWrites(order, { id, validUntil }) {
+  const storedQuote = order.quotes.find((quote) => quote.id === id);
+  if (storedQuote?.validUntil === validUntil) {
+    return [];
+  }
+  return [{ type: storedQuote ? 'updateQuote' : 'createQuote', payload: { orderId: order.id, id, validUntil } }];
+}
+
+function buildAcceptWrite({ orderId, id, total }, approval) {
+  return { type: 'answerQuote', payload: { orderId, id, status: 'accepted', ...approval, expectedTotal: total } };
+}
+
+export function saveDraft(order, draft) {
+  return queueWrites(buildDraftWrites(order, draft));
+}
+
+/** Resolves to the numbered quote. The draft is stored first, so a repeat after any failure gets the same number. */
+export function sendDraft(order, draft) {
+  return async (dispatch) => {
+    await dispatch(saveDraft(order, draft));
+    await dispatch(requireSyncedOrder(order.id));
+    const request = { method: 'POST', url: `/quotes/${draft.id}/send`, data: { expectedTotal: draft.total } };
+    const { quotes } = await dispatch(requestOrder(request));
+    return quotes.find((quote) => quote.id === draft.id);
+  };
+}
+
+/** Queues the steps to `status`, unless the order has reached it. */
+export function advanceOrder(orderId, status) {
+  return (dispatch, getState) => dispatch(queueWrites(buildAdvanceWrites(selectOrder(getState(), orderId), status)));
+}
+
+/** Queues the draft, its acceptance and the start of work together. The server numbers the quote. */
+export function approveDraft(draft, approval) {
+  return async (dispatch, getState) => {
+    const order = selectOrder(getState(), draft.orderId);
+    if (order.total !== draft.total) {
+      throw new AppError('total_changed', `total of order ${order.id} is ${order.total}, expected ${draft.total}`);
+    }
+    const writes = [
+      ...buildDraftWrites(order, draft),
+      buildAcceptWrite(draft, approval),
+      ...buildAdvanceWrites(order, 'in_progress'),
+    ];
+    await dispatch(queueWrites(writes));
+  };
+}
+
+export function acceptQuote(quote, approval) {
+  return queueWrites([buildAcceptWrite(quote, approval)]);
+}
+
+export function rejectQuote({ orderId, id }) {
+  return queueWrite('answerQuote', { orderId, id, status: 'rejected' });
+}
+
+/** Queues the line writes that return the order to its approved quote. A removed line comes back with its old id. */
+export function restoreApprovedLines(order) {
+  const { removedLines, changedLines, addedLines } = diffLines(order.lines, getApprovedLines(findApprovedQuote(order)));
+  const buildPayload = (line) => ({ ...buildCreateLineWrite(order.id, line).payload, id: line.id });
+  return queueWrites([
+    ...removedLines.map(({ id }) => ({ type: 'deleteLine', payload: { orderId: order.id, id } })),
+    ...changedLines.map((line) => ({ type: 'updateLine', payload: buildPayload(line) })),
+    ...addedLines.map((line) => ({ type: 'createLine', payload: buildPayload(line) })),
+  ]);
+}

@@ -1,0 +1,86 @@
+import { areLinesEqual, areLinesLocked, findApprovedQuote, findLatestQuote, getApprovedLines } from '@hoistbook/domain';
+import { useNavigation } from '@react-navigation/native';
+import { useDispatch } from 'react-redux';
+
+import { useOverlay } from '../../context/OverlayContext';
+import { useCompany } from '../../hooks/useCompany';
+import { useConfirm } from '../../hooks/useConfirm';
+import { useWriteAction } from '../../hooks/useWriteAction';
+import { useMoveOrder } from '../orders/useMoveOrder';
+import ApprovalSheet from './ApprovalSheet';
+import { formatQuoteTotal } from './quoteDisplay';
+import { acceptQuote, isOrderBefore, rejectQuote, restoreApprovedLines } from './quoteWrites';
+
+const REJECT_PROMPT = {
+  title: 'Did the customer say no?',
+  message: 'The answer is final. If they change their mind, you can send a revised quote.',
+  confirmLabel: 'Mark rejected',
+};
+
+const CANCEL_PROMPT = {
+  title: 'Cancel this order?',
+  message: 'It leaves the board. The rejected work is kept for the vehicle’s next visit.',
+  confirmLabel: 'Cancel order',
+  cancelLabel: 'Keep order',
+};
+
+/** Returns the footer's `{ label, onPress }` actions for an issued quote with the display `status`, the main one last. */
+export function useQuoteActions(order, quote, status) {
+  const navigation = useNavigation();
+  const dispatch = useDispatch();
+  const openOverlay = useOverlay();
+  const askConfirmation = useConfirm();
+  const company = useCompany();
+  const moveOrder = useMoveOrder(order);
+  const [runWrite] = useWriteAction((write) => write());
+  const approvedQuote = findApprovedQuote(order);
+  const defineAction = (label, write) => ({ label, onPress: () => runWrite(write) });
+  const showOrder = () => navigation.popTo('Order', { orderId: order.id });
+
+  const acceptAction = defineAction('Mark accepted', () =>
+    openOverlay(ApprovalSheet, { order, quote, onSubmit: (approval) => dispatch(acceptQuote(quote, approval)) }),
+  );
+
+  const rejectAction = defineAction('Mark rejected', async () => {
+    if (await askConfirmation(REJECT_PROMPT)) {
+      await dispatch(rejectQuote(quote));
+    }
+  });
+
+  const reviseAction = defineAction('Revise quote', () => navigation.replace('Quote', { orderId: order.id }));
+
+  const startAction = defineAction('Start work', async () => {
+    await moveOrder('in_progress');
+    showOrder();
+  });
+
+  const cancelAction = defineAction('Cancel order', async () => {
+    if (await askConfirmation(CANCEL_PROMPT)) {
+      await moveOrder('cancelled');
+      showOrder();
+    }
+  });
+
+  const restoreAction = defineAction('Go back to approved lines', async () => {
+    const approvedTotal = formatQuoteTotal({ order, quote: approvedQuote, company });
+    const message = `Every change to the lines since the approval is undone, and the total returns to ${approvedTotal}.`;
+    if (await askConfirmation({ title: 'Go back to the approved lines?', message, confirmLabel: 'Restore lines' })) {
+      await dispatch(restoreApprovedLines(order));
+      showOrder();
+    }
+  });
+
+  if (areLinesLocked(order) || quote !== findLatestQuote(order)) {
+    return [];
+  }
+  if (status === 'accepted') {
+    return isOrderBefore(order, 'in_progress') ? [startAction] : [];
+  }
+  if (status !== 'rejected') {
+    return [rejectAction, status === 'expired' ? reviseAction : acceptAction];
+  }
+  if (!approvedQuote) {
+    return [cancelAction, reviseAction];
+  }
+  return areLinesEqual(order.lines, getApprovedLines(approvedQuote)) ? [] : [reviseAction, restoreAction];
+}
