@@ -1,7 +1,7 @@
-import { hasPermission } from '@hoistbook/domain';
+import { hasPermission, parseOrderSearchTerms } from '@hoistbook/domain';
 
 import * as orderListModel from '../models/orderListModel.js';
-import { buildPage, buildSearchPatterns } from '../utils/pagination.js';
+import { buildContainsPattern, buildPage } from '../utils/pagination.js';
 import { presentOrder } from './orderAccess.js';
 
 export async function listOrders(context) {
@@ -10,8 +10,9 @@ export async function listOrders(context) {
     ...query,
     companyId,
     assigneeId: hasPermission(role, 'viewAllOrders') ? undefined : userId,
-    patterns: buildSearchPatterns(query.search),
+    patterns: parseOrderSearchTerms(query.search ?? '').map(buildContainsPattern),
     includesPhone: hasPermission(role, 'viewContactDetails'),
+    includesDocuments: hasPermission(role, 'manageDocuments'),
     rowCount: query.pageSize + 1,
   });
   const orders = rows.map((order) => presentOrder(context, order));

@@ -73,7 +73,8 @@ export function countQuoteDecisions(db, period, today) {
   return db.queryRow(
     `SELECT count(DISTINCT order_id) AS "decidedQuoteCount",
        count(DISTINCT order_id) FILTER (WHERE status = 'accepted') AS "acceptedQuoteCount"
-     FROM quotes WHERE ${buildPeriodCondition('sent_at')} AND (status <> 'sent' OR valid_until < $5)`,
+     FROM quotes WHERE ${buildPeriodCondition('sent_at')}
+       AND (status IN ('accepted', 'rejected') OR (status = 'sent' AND valid_until < $5))`,
     [...listPeriodValues(period), today],
   );
 }

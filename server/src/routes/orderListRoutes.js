@@ -1,4 +1,4 @@
-import { idSchema, timestampSchema } from '@hoistbook/domain';
+import { idSchema, ORDER_STATUSES, timestampSchema } from '@hoistbook/domain';
 import * as z from 'zod';
 
 import * as orderListController from '../controllers/orderListController.js';
@@ -7,6 +7,8 @@ import { defineCompanyRoute } from './defineRoute.js';
 
 const orderListQuerySchema = createListQuerySchema([z.int32(), timestampSchema.nullable()]).extend({
   state: z.enum(['open', 'closed']).optional(),
+  status: z.enum(ORDER_STATUSES).optional(),
+  closedBefore: timestampSchema.optional(),
   vehicleId: idSchema.optional(),
   customerId: idSchema.optional(),
 });
