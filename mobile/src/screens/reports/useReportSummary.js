@@ -1,0 +1,40 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useCallback, useEffect, useState } from 'react';
+import { useDispatch, useSelector } from 'react-redux';
+
+import { selectIsOffline } from '../../store/sessionSelectors';
+import { isSamePeriod, readStoredSummaries, refreshSummary } from '../../sync/reportSummaries';
+
+/** Returns the last fetched `summary` of `period`, if any. While the screen shows, each synced change refreshes it. */
+export function useReportSummary(period) {
+  const { startDate, endDate } = period;
+  const dispatch = useDispatch();
+  const isFocused = useIsFocused();
+  const isOffline = useSelector(selectIsOffline);
+  const syncCursor = useSelector((state) => state.cache.cursor);
+  const [summaries, setSummaries] = useState(null);
+  const [hasFailed, setHasFailed] = useState(false);
+
+  const refresh = useCallback(
+    () =>
+      dispatch(refreshSummary({ startDate, endDate }))
+        .then((refreshedSummaries) => {
+          setSummaries(refreshedSummaries);
+          setHasFailed(false);
+        })
+        .catch(() => setHasFailed(true)),
+    [dispatch, startDate, endDate],
+  );
+
+  useEffect(() => {
+    dispatch(readStoredSummaries()).then((storedSummaries) => setSummaries((current) => current ?? storedSummaries));
+  }, [dispatch]);
+
+  useEffect(() => {
+    if (isFocused && !isOffline) {
+      refresh();
+    }
+  }, [isFocused, isOffline, syncCursor, refresh]);
+
+  return { summary: summaries?.find((summary) => isSamePeriod(summary, period)), isOffline, hasFailed, refresh };
+}
