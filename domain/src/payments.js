@@ -66,13 +66,20 @@ export function findReceiptBlocker(order) {
   return order.lines.length === 0 ? 'lines_required' : null;
 }
 
-/**
- * Splits the `amount` that the customer hands over into `amountPaid` and `change`, and returns them with the resulting
- * `balanceDue`. Only cash toward the positive balance of a final total gets change.
- */
+/** True when the total is final and part of it is still to be paid. */
+export function hasFinalBalanceDue(order) {
+  return isTotalFinal(order) && compareAmounts(order.balanceDue, 0) > 0;
+}
+
+/** A cash deposit gets no change, because the total can still grow. */
+export function canGiveChange(order, paymentMethod) {
+  return paymentMethod === 'cash' && hasFinalBalanceDue(order);
+}
+
+/** Splits the `amount` that the customer hands over into `amountPaid` and `change`, with the resulting `balanceDue`. */
 export function calculateTender(order, { amount, paymentMethod }) {
-  const canGiveChange = paymentMethod === 'cash' && isTotalFinal(order) && compareAmounts(order.balanceDue, 0) > 0;
-  const amountPaid = canGiveChange && exceedsAmountDue(order, amount) ? order.balanceDue : amount;
+  const givesChange = canGiveChange(order, paymentMethod) && exceedsAmountDue(order, amount);
+  const amountPaid = givesChange ? order.balanceDue : amount;
   return {
     amountPaid,
     change: subtractAmounts(amount, amountPaid),

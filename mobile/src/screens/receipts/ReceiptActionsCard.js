@@ -1,0 +1,41 @@
+import { useDispatch, useSelector } from 'react-redux';
+
+import Card from '../../components/Card';
+import ListRow from '../../components/lists/ListRow';
+import ReasonSheet from '../../components/overlays/ReasonSheet';
+import { useOverlay } from '../../context/OverlayContext';
+import { previewBillingDocument } from '../../documents/documentActions';
+import { useAction } from '../../hooks/useAction';
+import { useWriteAction } from '../../hooks/useWriteAction';
+import { selectIsOffline } from '../../store/sessionSelectors';
+import { voidReceipt } from '../../sync/receiptRequests';
+
+export default function ReceiptActionsCard({ receipt, onShare }) {
+  const dispatch = useDispatch();
+  const openOverlay = useOverlay();
+  const isOffline = useSelector(selectIsOffline);
+  const [handlePrint] = useAction(() => dispatch(previewBillingDocument('receipt', receipt)));
+  const [handleVoid] = useWriteAction(() =>
+    openOverlay(ReasonSheet, {
+      title: `Void ${receipt.number}?`,
+      message: 'Its PDF is marked VOID, with your reason. The money taken stays recorded. This can’t be undone.',
+      confirmLabel: 'Void receipt',
+      onSubmit: (reason) => dispatch(voidReceipt(receipt.id, reason)),
+    }),
+  );
+
+  return (
+    <Card isList>
+      <ListRow icon="file-pdf-box" title="Share PDF again" onPress={onShare} />
+      <ListRow icon="printer-outline" title="Preview or print" onPress={handlePrint} />
+      {!receipt.voidedAt && (
+        <ListRow
+          icon="cancel"
+          title="Void this receipt"
+          subtitle={isOffline && 'Connect to void'}
+          onPress={isOffline ? undefined : handleVoid}
+        />
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,92 @@
+import { useDispatch, useSelector } from 'react-redux';
+
+import Card from '../../components/Card';
+import IconButton from '../../components/IconButton';
+import MissingRecordScreen from '../../components/MissingRecordScreen';
+import Notice from '../../components/Notice';
+import Screen from '../../components/Screen';
+import ScrollContent from '../../components/ScrollContent';
+import Text from '../../components/Text';
+import { shareBillingDocument } from '../../documents/documentActions';
+import { listPaymentRows } from '../../documents/receiptSections';
+import { useAction } from '../../hooks/useAction';
+import { usePermission } from '../../hooks/useCompany';
+import { selectOrder } from '../../store/recordSelectors';
+import { formatDayAndTime } from '../../utils/dateFormat';
+import { formatMoney } from '../../utils/numberFormat';
+import { formatOrderTitle } from '../../utils/textFormat';
+import DocumentSummaryCard from '../orders/DocumentSummaryCard';
+import AmountLine from '../payments/AmountLine';
+import { getReceiptDisplay } from '../payments/balanceDisplay';
+import BalanceNotice from '../payments/BalanceNotice';
+import ReceiptActionsCard from './ReceiptActionsCard';
+import ReceiptFooterButton from './ReceiptFooterButton';
+import ReceiptLinesCard from './ReceiptLinesCard';
+
+function ReceiptNotices({ order, receipt }) {
+  if (receipt.voidedAt) {
+    return (
+      <Notice tone="danger" icon="cancel">
+        Voided {formatDayAndTime(receipt.voidedAt)}: {receipt.voidReason}
+      </Notice>
+    );
+  }
+  return (
+    <>
+      {order.status === 'delivered' && (
+        <Notice tone="success" icon="check-circle-outline">
+          Vehicle delivered {formatDayAndTime(order.closedAt)}
+        </Notice>
+      )}
+      <BalanceNotice order={order} />
+    </>
+  );
+}
+
+function ReceiptDetails({ order, receipt }) {
+  const dispatch = useDispatch();
+  const { snapshot } = receipt;
+  const { currency, taxLabel, totals } = snapshot;
+  const [handleShare] = useAction(() => dispatch(shareBillingDocument('receipt', receipt)));
+
+  return (
+    <Screen
+      title={`Receipt ${receipt.number}`}
+      subtitle={formatOrderTitle(order)}
+      actions={<IconButton icon="share-variant-outline" label="Share PDF" onPress={handleShare} />}
+      footer={<ReceiptFooterButton order={order} receipt={receipt} onShare={handleShare} />}
+    >
+      <ScrollContent canRefresh>
+        <ReceiptNotices order={order} receipt={receipt} />
+        <DocumentSummaryCard
+          order={order}
+          snapshot={snapshot}
+          totalText={formatMoney(receipt.total, currency)}
+          status={getReceiptDisplay(order, receipt)}
+        >
+          <Text variant="small" color="secondaryText">
+            Issued {formatDayAndTime(receipt.issuedAt)}
+          </Text>
+        </DocumentSummaryCard>
+        <ReceiptLinesCard lines={receipt.lines} totals={totals} currency={currency} taxLabel={taxLabel} />
+        <Card title="Payments on this receipt" icon="cash-multiple">
+          {listPaymentRows(receipt).map(({ label, amount }, index) => (
+            <AmountLine key={index} label={label} value={formatMoney(amount, currency)} />
+          ))}
+        </Card>
+        <ReceiptActionsCard receipt={receipt} onShare={handleShare} />
+      </ScrollContent>
+    </Screen>
+  );
+}
+
+export default function ReceiptScreen({ route: { params } }) {
+  const order = useSelector((state) => selectOrder(state, params.orderId));
+  const receipt = order?.receipts.find(({ id }) => id === params.receiptId);
+  const canView = usePermission('manageDocuments');
+  return receipt && canView ? (
+    <ReceiptDetails order={order} receipt={receipt} />
+  ) : (
+    <MissingRecordScreen title="Receipt" />
+  );
+}
