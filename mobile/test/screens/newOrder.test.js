@@ -1,0 +1,116 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import { readBody } from '../../../dev/testing/apiClient';
+import { createCustomer, createOrder, createShop, createVehicle } from '../../../dev/testing/factories';
+import { fillFields, findHeading, openBoard, pressButton, pressText } from '../support/app';
+
+async function openNewOrder(shop, query) {
+  await openBoard(shop);
+  await pressButton('New order');
+  await fillFields({ 'Plate, name or phone': query });
+}
+
+async function pickReturningVehicle() {
+  const shop = await createShop();
+  await createVehicle(shop.client, { plate: '8XPD917', mileage: 56902 });
+  await openNewOrder(shop, 'xpd');
+  await pressText('8XPD917');
+  await fillFields({ 'What’s wrong?': 'Grinding noise' });
+  return shop;
+}
+
+async function listOrders(shop) {
+  return (await readBody(shop.client.get('/orders'))).items;
+}
+
+test('a returning car is checked in with three taps', async () => {
+  const shop = await pickReturningVehicle();
+  await fillFields({ Mileage: '61,480' });
+
+  await pressButton('Create order');
+
+  await findHeading('Order #1');
+  expect(await listOrders(shop)).toMatchObject([{ complaint: 'Grinding noise', intakeMileage: 61480 }]);
+});
+
+test('a double tap on Create order creates one order', async () => {
+  await pickReturningVehicle();
+  const button = screen.getByRole('button', { name: 'Create order' });
+
+  await act(async () => {
+    fireEvent.press(button);
+    fireEvent.press(button);
+  });
+
+  await pressButton('Back');
+  expect(await findHeading('Received: 1')).toBeVisible();
+});
+
+test('a lower mileage is saved after a confirmation', async () => {
+  const shop = await pickReturningVehicle();
+  await fillFields({ Mileage: '5000' });
+  await pressButton('Create order');
+  await screen.findByText('You entered 5,000 mi, but the last recorded mileage is 56,902 mi.');
+
+  await pressButton('Save anyway');
+
+  await findHeading('Order #1');
+  expect(await listOrders(shop)).toMatchObject([{ intakeMileage: 5000 }]);
+});
+
+test('an invalid field shows its message and the form keeps its values', async () => {
+  await pickReturningVehicle();
+  await fillFields({ Mileage: 'lots' });
+
+  await pressButton('Create order');
+
+  expect(await screen.findByText('Enter a whole number.')).toBeVisible();
+  expect(screen.getByLabelText('What’s wrong?')).toHaveDisplayValue('Grinding noise');
+});
+
+test('closing the form with typed text asks before discarding it', async () => {
+  await pickReturningVehicle();
+
+  await pressButton('Close');
+  await pressButton('Keep editing');
+
+  expect(screen.getByLabelText('What’s wrong?')).toHaveDisplayValue('Grinding noise');
+});
+
+test('a vehicle that is on the board offers its open order', async () => {
+  const shop = await createShop();
+  const order = await createOrder(shop.client);
+  await openNewOrder(shop, 'marcus');
+  await pressText(order.vehicle.plate);
+
+  await pressButton('Open order');
+
+  expect(await findHeading('Order #1')).toBeVisible();
+});
+
+test('a new vehicle can be added to an existing customer', async () => {
+  const shop = await createShop();
+  const customer = await createCustomer(shop.client, { name: 'José Ruiz' });
+  await openNewOrder(shop, 'ab 123');
+  await pressText('New vehicle');
+  await fillFields({ Make: 'Kia', Model: 'Soul', 'What’s wrong?': 'Oil change', 'Customer name': 'jose' });
+
+  await pressText('José Ruiz');
+  await pressButton('Create order');
+
+  await findHeading('Order #1');
+  expect(await listOrders(shop)).toMatchObject([{ customerId: customer.id, vehicle: { plate: 'AB-123' } }]);
+});
+
+test('makes are suggested, and then the models that the shop has seen', async () => {
+  const shop = await createShop();
+  await createVehicle(shop.client, { make: 'Subaru', model: 'Outback' });
+  await openNewOrder(shop, 'new-1');
+  await pressText('New vehicle');
+  await fillFields({ Make: 'sub' });
+
+  await pressButton('Subaru');
+  await pressButton('Outback');
+
+  expect(screen.getByLabelText('Model')).toHaveDisplayValue('Outback');
+});

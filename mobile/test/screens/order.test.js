@@ -1,0 +1,147 @@
+import { screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+
+import {
+  addLine,
+  createCustomer,
+  createOrder,
+  createOrderInStatus,
+  createShop,
+  createVehicle,
+} from '../../../dev/testing/factories';
+import { fillFields, findHeading, openOrder, pressButton, pressText } from '../support/app';
+
+async function openOrderInStatus(status) {
+  const shop = await createShop();
+  const { id: customerId } = await createCustomer(shop.client, { phone: '(217) 555-0188 ext. 4' });
+  const vehicle = await createVehicle(shop.client, { customerId });
+  return openOrder(shop, await createOrderInStatus(shop.client, status, { vehicle }));
+}
+
+async function chooseMenuAction(label) {
+  await pressButton('More actions');
+  await pressButton(label);
+}
+
+test('the footer’s step appears in the timeline with its actor', async () => {
+  const shop = await createShop();
+  await openOrder(shop, await createOrder(shop.client));
+
+  await pressButton('Start diagnosing');
+
+  expect(await screen.findByText('Moved to Diagnosing')).toBeVisible();
+  expect(screen.getAllByText(/^Sam Carter · today/)).toHaveLength(2);
+});
+
+test('starting work without an accepted quote needs a confirmation', async () => {
+  await openOrderInStatus('awaiting_approval');
+
+  await chooseMenuAction('Move to In progress');
+  await pressButton('Start anyway');
+
+  expect(await screen.findByText('Moved to In progress')).toBeVisible();
+});
+
+test('a manager can deliver without a receipt by giving a reason', async () => {
+  await openOrderInStatus('ready');
+
+  await chooseMenuAction('Move to Delivered');
+  await pressButton('Deliver without a receipt');
+  await fillFields({ Reason: 'Warranty' });
+  await pressButton('Deliver');
+
+  expect(await screen.findByText('Delivered without a receipt: Warranty')).toBeVisible();
+});
+
+test('an order can step back', async () => {
+  await openOrderInStatus('diagnosing');
+
+  await chooseMenuAction('Back to Received');
+
+  expect(await screen.findByText('Moved to Received')).toBeVisible();
+});
+
+test('a cancelled order reopens with the status that it had', async () => {
+  await openOrderInStatus('in_progress');
+  await chooseMenuAction('Cancel order');
+  await findHeading('Cancel this order?');
+  await pressButton('Cancel order');
+  await screen.findByText('Cancelled the order');
+
+  await chooseMenuAction('Reopen order');
+
+  expect(await screen.findByText('Reopened as In progress')).toBeVisible();
+});
+
+test('the assignee can be changed', async () => {
+  await openOrderInStatus('received');
+
+  await pressButton('Change job details');
+  await pressText('Sam');
+  await pressButton('Save');
+
+  expect(await screen.findByText('Assigned to Sam Carter')).toBeVisible();
+});
+
+test('a price typed with a decimal comma updates the total', async () => {
+  await openOrderInStatus('received');
+
+  await pressText('Front brake pads');
+  await fillFields({ 'Unit price': '15,65' });
+  await pressButton('Save');
+
+  expect(await screen.findByLabelText('Total $15.65')).toBeVisible();
+});
+
+test('Undo restores a removed line', async () => {
+  await openOrderInStatus('received');
+  await pressText('Front brake pads');
+  await pressButton('Remove');
+  await screen.findByText('No parts or labor yet.');
+
+  await pressButton('Undo');
+
+  expect(await screen.findByLabelText('Total $100.00')).toBeVisible();
+});
+
+test('a past line is suggested offline, with its hours at the current labor and tax rates', async () => {
+  const shop = await createShop({ laborRate: '120.00', laborTaxRate: '0.05' });
+  const pastLine = { kind: 'labor', description: 'Brake fluid flush', qty: '0.8', unitPrice: '95.00' };
+  await addLine(shop.client, await createOrder(shop.client), pastLine);
+  const phone = await openOrder(shop, await createOrder(shop.client));
+  phone.network.setOnline(false);
+
+  await pressButton('Add line');
+  await fillFields({ Description: 'brake fl' });
+  await pressText('Brake fluid flush');
+  await pressButton('Save');
+
+  expect(await screen.findByLabelText('Total $100.80')).toBeVisible();
+});
+
+test('a note appears on the order', async () => {
+  await openOrderInStatus('diagnosing');
+
+  await pressButton('Add note');
+  await fillFields({ Note: 'Rotors are scored' });
+  await pressButton('Save');
+
+  expect(await screen.findByText('Rotors are scored')).toBeVisible();
+});
+
+test('calling dials the number without its extension', async () => {
+  await openOrderInStatus('received');
+
+  await pressButton('Call Marcus Webb');
+
+  expect(Linking.openURL).toHaveBeenLastCalledWith('tel:2175550188');
+});
+
+test('texting prefills a message for the status', async () => {
+  await openOrderInStatus('ready');
+
+  await pressButton('Text Marcus Webb');
+
+  const message = 'Hi, this is Test Motors. Your Toyota RAV4 is ready for pickup. The balance is $100.00.';
+  expect(Linking.openURL).toHaveBeenLastCalledWith(`sms:2175550188&body=${encodeURIComponent(message)}`);
+});
