@@ -6,6 +6,7 @@ import ExportScreen from '../screens/export/ExportScreen';
 import NewOrderScreen from '../screens/newOrder/NewOrderScreen';
 import IntakeFormScreen from '../screens/orders/IntakeFormScreen';
 import OrderScreen from '../screens/orders/OrderScreen';
+import QuoteScreen from '../screens/quotes/QuoteScreen';
 import VehicleFormScreen from '../screens/vehicles/VehicleFormScreen';
 import VehicleScreen from '../screens/vehicles/VehicleScreen';
 import DrawerNavigator from './DrawerNavigator';
@@ -22,6 +23,7 @@ export default function ShopNavigator() {
       <Stack.Screen name="IntakeForm" component={IntakeFormScreen} />
       <Stack.Screen name="NewOrder" component={NewOrderScreen} />
       <Stack.Screen name="Order" component={OrderScreen} />
+      <Stack.Screen name="Quote" component={QuoteScreen} />
       <Stack.Screen name="Vehicle" component={VehicleScreen} />
       <Stack.Screen name="VehicleForm" component={VehicleFormScreen} />
     </Stack.Navigator>

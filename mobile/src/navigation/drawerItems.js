@@ -1,5 +1,6 @@
 import BoardScreen from '../screens/board/BoardScreen';
 import CustomersScreen from '../screens/customers/CustomersScreen';
+import QuotesScreen from '../screens/quotes/QuotesScreen';
 
 export const DRAWER_ITEMS = [
   {
@@ -15,5 +16,12 @@ export const DRAWER_ITEMS = [
     icon: 'account-multiple-outline',
     permission: 'viewShop',
     component: CustomersScreen,
+  },
+  {
+    name: 'Quotes',
+    label: 'Quotes',
+    icon: 'file-document-outline',
+    permission: 'manageDocuments',
+    component: QuotesScreen,
   },
 ];

@@ -10,9 +10,11 @@ import SubmitButton from '../../components/forms/SubmitButton';
 import TextField from '../../components/forms/TextField';
 import Sheet from '../../components/overlays/Sheet';
 import { LINE_KIND_LABELS } from '../../constants/labels';
+import { useOverlay } from '../../context/OverlayContext';
 import { useAction } from '../../hooks/useAction';
 import { useAmountFormat, useCompany } from '../../hooks/useCompany';
 import { useForm } from '../../hooks/useForm';
+import DiscountSheet from './DiscountSheet';
 import { buildEmptyLineValues, buildLineValues, changeLineKind, parseLineValues } from './lineForm';
 import LineSuggestions from './LineSuggestions';
 import { addLines, editLine, removeLineWithUndo } from './lineWrites';
@@ -23,6 +25,7 @@ const amountFieldsSchema = createLineSchema.pick({ qty: true, unitPrice: true })
 /** Edits `line`, or without it adds lines. */
 export default function LineSheet({ orderId, line, onClose }) {
   const dispatch = useDispatch();
+  const openOverlay = useOverlay();
   const company = useCompany();
   const formatAmount = useAmountFormat();
   const [settledDescription, setSettledDescription] = useState(line?.description ?? '');
@@ -38,8 +41,11 @@ export default function LineSheet({ orderId, line, onClose }) {
   const amountFields = amountFieldsSchema.safeParse(parseLineValues(form.values)).data;
   const hasJustAdded = addedDescription !== null && !form.isDirty;
 
-  async function handleSubmit(data, { addsAnother } = {}) {
+  async function handleSubmit(data, { addsAnother, opensDiscount } = {}) {
     await dispatch(line ? editLine(orderId, line, data) : addLines(orderId, [data]));
+    if (opensDiscount) {
+      openOverlay(DiscountSheet, { orderId, lineId: line.id });
+    }
     if (!addsAnother) {
       onClose();
       return;
@@ -100,6 +106,11 @@ export default function LineSheet({ orderId, line, onClose }) {
         <TextField form={form} name="taxRate" label={company.taxLabel} kind="decimal" suffix="%" />
       </Columns>
       <FieldMessage hint={amountFields && `${formatAmount(calculateLineAmount(amountFields))} before tax`} />
+      {line && (
+        <Button variant="link" icon="sale-outline" onPress={() => form.submitForm({ opensDiscount: true })}>
+          Discount this line
+        </Button>
+      )}
     </Sheet>
   );
 }

@@ -1,3 +1,4 @@
+import { buildRepeatedLine } from '@hoistbook/domain';
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { useDispatch, useSelector, useStore } from 'react-redux';
@@ -6,12 +7,14 @@ import Card from '../../components/Card';
 import SubmitButton from '../../components/forms/SubmitButton';
 import Screen from '../../components/Screen';
 import ScrollContent from '../../components/ScrollContent';
+import { useCompany } from '../../hooks/useCompany';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useForm } from '../../hooks/useForm';
 import { selectVehicle } from '../../store/recordSelectors';
 import { queueWrites } from '../../sync/queueWrites';
 import IntakeCards from '../orders/IntakeCards';
 import { parseIntakeValues } from '../orders/intakeForm';
+import DeclinedWorkNotices from '../quotes/DeclinedWorkNotices';
 import VehicleFields from '../vehicles/VehicleFields';
 import { assertPlateIsUnique, useMileageConfirmation } from '../vehicles/vehicleForm';
 import NewOrderCustomerCard from './NewOrderCustomerCard';
@@ -23,11 +26,13 @@ import VehicleSearchCard from './VehicleSearchCard';
 export default function NewOrderScreen({ navigation, route: { params } }) {
   const store = useStore();
   const dispatch = useDispatch();
+  const company = useCompany();
   const confirmMileage = useMileageConfirmation();
   const [query, setQuery] = useState(params?.query ?? '');
   const [pickedVehicleId, setPickedVehicleId] = useState(params?.vehicleId);
   const [pickedCustomerId, setPickedCustomerId] = useState(null);
   const [isNewVehicle, setIsNewVehicle] = useState(false);
+  const [addedDeclinedLines, setAddedDeclinedLines] = useState([]);
   const vehicle = useSelector((state) => selectVehicle(state, pickedVehicleId));
   const recordIds = { vehicleId: vehicle?.id, customerId: vehicle?.customerId ?? pickedCustomerId };
   const isSearching = !vehicle && !isNewVehicle;
@@ -49,8 +54,15 @@ export default function NewOrderScreen({ navigation, route: { params } }) {
       return;
     }
     const orderId = randomUUID();
-    await dispatch(queueWrites(buildNewOrderWrites({ ...recordIds, orderId, data: { ...data, ...confirmation } })));
+    const lines = addedDeclinedLines.map((line) => buildRepeatedLine(company, line));
+    const writes = buildNewOrderWrites({ ...recordIds, orderId, data: { ...data, ...confirmation }, lines });
+    await dispatch(queueWrites(writes));
     leaveScreen(() => showOrder(orderId));
+  }
+
+  function handleChangeVehicle() {
+    setPickedVehicleId(null);
+    setAddedDeclinedLines([]);
   }
 
   function handleNewVehicle(customerId) {
@@ -77,7 +89,10 @@ export default function NewOrderScreen({ navigation, route: { params } }) {
           />
         )}
         {vehicle && (
-          <PickedVehicleCard vehicle={vehicle} onChange={() => setPickedVehicleId(null)} onOpenOrder={showOrder} />
+          <>
+            <PickedVehicleCard vehicle={vehicle} onChange={handleChangeVehicle} onOpenOrder={showOrder} />
+            <DeclinedWorkNotices vehicle={vehicle} addedLines={addedDeclinedLines} onChange={setAddedDeclinedLines} />
+          </>
         )}
         {isNewVehicle && (
           <>

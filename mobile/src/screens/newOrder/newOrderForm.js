@@ -5,6 +5,7 @@ import { createCustomerSchema, createOrderSchema, createVehicleSchema } from '@h
 import { randomUUID } from 'expo-crypto';
 
 import { buildTextValues } from '../../utils/formValues';
+import { buildCreateLineWrite } from '../lines/lineWrites';
 import { intakeSchema } from '../orders/intakeForm';
 import { VEHICLE_FIELD_NAMES } from '../vehicles/vehicleForm';
 
@@ -33,12 +34,13 @@ export function guessValuesFromQuery(query) {
   return /\d/.test(text) ? { plate: text.toUpperCase() } : { name: text };
 }
 
-/** Returns the writes that create whichever of the customer and vehicle is new, and then the order. */
-export function buildNewOrderWrites({ orderId, vehicleId, customerId, data }) {
+/** Returns the writes that create whichever of the customer and vehicle is new, and then the order with `lines`. */
+export function buildNewOrderWrites({ orderId, vehicleId, customerId, data, lines }) {
   const input = { ...data, customerId: customerId ?? randomUUID(), vehicleId: vehicleId ?? randomUUID() };
   return [
     !customerId && { type: 'createCustomer', payload: createCustomerSchema.parse({ ...input, id: input.customerId }) },
     !vehicleId && { type: 'createVehicle', payload: createVehicleSchema.parse({ ...input, id: input.vehicleId }) },
     { type: 'createOrder', payload: createOrderSchema.parse({ ...input, id: orderId }) },
+    ...lines.map((line) => buildCreateLineWrite(orderId, line)),
   ].filter(Boolean);
 }

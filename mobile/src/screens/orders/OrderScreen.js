@@ -12,6 +12,8 @@ import { countDaysInShop } from '../../utils/orderTiming';
 import { formatOrderTitle, joinDetails } from '../../utils/textFormat';
 import LinesCard from '../lines/LinesCard';
 import NotesCard from '../notes/NotesCard';
+import ApprovalNotice from '../quotes/ApprovalNotice';
+import QuotesCard from '../quotes/QuotesCard';
 import NextStepButton from './NextStepButton';
 import OrderMenuButton from './OrderMenuButton';
 import OrderSummaryCard from './OrderSummaryCard';
@@ -41,7 +43,9 @@ export default function OrderScreen({ route }) {
     >
       <ScrollContent canRefresh>
         <OrderSummaryCard order={order} />
+        <ApprovalNotice order={order} />
         <LinesCard order={order} />
+        <QuotesCard order={order} />
         <NotesCard order={order} />
         <TimelineCard order={order} />
       </ScrollContent>

@@ -15,6 +15,7 @@ import { selectCustomer, selectVehicle } from '../../store/recordSelectors';
 import CustomerRow from '../customers/CustomerRow';
 import OrderHistoryCard from '../orders/OrderHistoryCard';
 import OrderRow from '../orders/OrderRow';
+import DeclinedWorkCard from '../quotes/DeclinedWorkCard';
 import VehicleMenuButton from './VehicleMenuButton';
 import VehicleSummaryCard from './VehicleSummaryCard';
 
@@ -62,6 +63,7 @@ function VehicleDetails({ vehicle }) {
             ))}
           </Card>
         )}
+        <DeclinedWorkCard vehicle={vehicle} />
         <OrderHistoryCard title="Service history" orders={closedOrders} loadState={history.loadState} />
       </ScrollContent>
     </Screen>
