@@ -1,6 +1,5 @@
-import { PRODUCT_IDS } from '@hoistbook/domain';
 import { createCompany } from '@hoistbook/server/src/controllers/companyController.js';
-import { verifyPurchase } from '@hoistbook/server/src/controllers/subscriptionController.js';
+import { applyPurchase } from '@hoistbook/server/src/controllers/subscriptionChanges.js';
 import { lockCompany } from '@hoistbook/server/src/models/companyModel.js';
 import { insertMembership } from '@hoistbook/server/src/models/membershipModel.js';
 import { findOrCreateUser } from '@hoistbook/server/src/models/userModel.js';
@@ -46,6 +45,5 @@ export async function createDemoCompany(db, services) {
 /** Runs at each start, so that the demo shop never becomes read-only by age. */
 export async function renewDemoPlan(services) {
   const owner = await findOrCreateUser(services.database, DEMO_ACCOUNTS[0]);
-  const body = { platform: 'ios', productId: PRODUCT_IDS.pro, purchaseToken: 'fake:pro:active:demo' };
-  await verifyPurchase({ db: services.database, services, userId: owner.id, companyId: DEMO_COMPANY.id, body });
+  await applyPurchase(services, { ownerId: owner.id, platform: 'ios', purchaseToken: 'fake:pro:active:demo' });
 }

@@ -10,6 +10,7 @@ import { startJobs } from './jobs/startJobs.js';
 import { createSmtpMailer } from './services/mailer.js';
 import { createMediaStorage } from './services/mediaStorage.js';
 import { createPurchaseVerifier } from './services/purchaseVerifier.js';
+import { createStoreVerifiers } from './services/stores/createStoreVerifiers.js';
 
 const config = readConfig(process.env);
 const logger = pino();
@@ -22,7 +23,7 @@ const services = {
   database: createDatabase({ databaseUrl: config.DATABASE_URL, logger }),
   mailer: createSmtpMailer({ smtpUrl: config.SMTP_URL, mailFrom: config.MAIL_FROM }),
   mediaStorage: createMediaStorage(config.MEDIA_DIRECTORY),
-  purchaseVerifier: createPurchaseVerifier({}),
+  purchaseVerifier: createPurchaseVerifier(createStoreVerifiers(config)),
 };
 
 const app = createApp(services);

@@ -32,6 +32,10 @@ export const ERROR_MESSAGES = {
   total_changed: 'The amounts changed on another phone. Check them and try again.',
   order_not_synced: 'This order has changes that didn’t sync. Review them first.',
   billing_unavailable: 'Purchases aren’t available in this version of the app.',
+  purchase_in_use: 'This subscription belongs to another Hoistbook account. Sign in with that one.',
+  purchase_pending: 'The store is waiting for your payment. Your plan starts once it goes through.',
+  purchase_unconfirmed: 'Your purchase is saved. We’ll keep trying to confirm it, so don’t buy it again.',
+  billed_by_other_store: 'Another app store bills your plan. Change it on that phone, or cancel it there first.',
   store_unavailable: 'Couldn’t reach the store. Your plan is unchanged. Try again later.',
 };
 

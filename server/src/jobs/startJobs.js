@@ -1,10 +1,11 @@
 import { cleanUpMedia } from './cleanUpMedia.js';
 import { deleteExpiredCredentials } from './deleteExpiredCredentials.js';
+import { recheckSubscriptions } from './recheckSubscriptions.js';
 
 const JOB_INTERVAL_MS = 60 * 60 * 1000;
 
 // A job takes the server's services. Every server process runs every job, so a job must be safe to run concurrently.
-const JOBS = [cleanUpMedia, deleteExpiredCredentials];
+const JOBS = [cleanUpMedia, deleteExpiredCredentials, recheckSubscriptions];
 
 async function runJobs(services) {
   for (const runJob of JOBS) {
