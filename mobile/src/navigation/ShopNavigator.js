@@ -7,6 +7,8 @@ import NewOrderScreen from '../screens/newOrder/NewOrderScreen';
 import IntakeFormScreen from '../screens/orders/IntakeFormScreen';
 import OrderScreen from '../screens/orders/OrderScreen';
 import QuoteScreen from '../screens/quotes/QuoteScreen';
+import IssueReceiptScreen from '../screens/receipts/IssueReceiptScreen';
+import ReceiptScreen from '../screens/receipts/ReceiptScreen';
 import VehicleFormScreen from '../screens/vehicles/VehicleFormScreen';
 import VehicleScreen from '../screens/vehicles/VehicleScreen';
 import DrawerNavigator from './DrawerNavigator';
@@ -21,9 +23,11 @@ export default function ShopNavigator() {
       <Stack.Screen name="CustomerForm" component={CustomerFormScreen} />
       <Stack.Screen name="Export" component={ExportScreen} />
       <Stack.Screen name="IntakeForm" component={IntakeFormScreen} />
+      <Stack.Screen name="IssueReceipt" component={IssueReceiptScreen} />
       <Stack.Screen name="NewOrder" component={NewOrderScreen} />
       <Stack.Screen name="Order" component={OrderScreen} />
       <Stack.Screen name="Quote" component={QuoteScreen} />
+      <Stack.Screen name="Receipt" component={ReceiptScreen} />
       <Stack.Screen name="Vehicle" component={VehicleScreen} />
       <Stack.Screen name="VehicleForm" component={VehicleFormScreen} />
     </Stack.Navigator>

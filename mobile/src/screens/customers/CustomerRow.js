@@ -6,6 +6,7 @@ import PendingBadge from '../../components/PendingBadge';
 import { selectCustomerVehicles } from '../../store/recordSelectors';
 import { formatCount } from '../../utils/numberFormat';
 import { joinDetails } from '../../utils/textFormat';
+import CustomerBalanceText from '../payments/CustomerBalanceText';
 
 function selectVehicleSummary(state, customerId) {
   const vehicles = selectCustomerVehicles(state, customerId);
@@ -21,6 +22,7 @@ export default function CustomerRow({ customer, onPress }) {
       subtitle={joinDetails(customer.phone, vehicleSummary)}
       onPress={onPress}
     >
+      <CustomerBalanceText customerId={customer.id} />
       <PendingBadge record={customer} />
     </ListRow>
   );

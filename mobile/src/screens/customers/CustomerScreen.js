@@ -11,6 +11,7 @@ import { useOrderHistory } from '../../hooks/useOrderHistory';
 import { useWriteAction } from '../../hooks/useWriteAction';
 import { selectCustomer } from '../../store/recordSelectors';
 import OrderHistoryCard from '../orders/OrderHistoryCard';
+import CustomerBalanceCard from '../payments/CustomerBalanceCard';
 import CustomerContactCard from './CustomerContactCard';
 import CustomerVehiclesCard from './CustomerVehiclesCard';
 import { useDeleteCustomer } from './useDeleteCustomer';
@@ -45,6 +46,7 @@ function CustomerDetails({ customer }) {
     >
       <ScrollContent canRefresh onRefresh={history.refresh}>
         <CustomerContactCard customer={customer} />
+        <CustomerBalanceCard customerId={customerId} />
         <CustomerVehiclesCard customerId={customerId} />
         <OrderHistoryCard title="Orders" orders={history.orders} loadState={history.loadState} showsPlate />
       </ScrollContent>

@@ -12,6 +12,8 @@ import { countDaysInShop } from '../../utils/orderTiming';
 import { formatOrderTitle, joinDetails } from '../../utils/textFormat';
 import LinesCard from '../lines/LinesCard';
 import NotesCard from '../notes/NotesCard';
+import BalanceNotice from '../payments/BalanceNotice';
+import PaymentsCard from '../payments/PaymentsCard';
 import ApprovalNotice from '../quotes/ApprovalNotice';
 import QuotesCard from '../quotes/QuotesCard';
 import NextStepButton from './NextStepButton';
@@ -44,8 +46,10 @@ export default function OrderScreen({ route }) {
       <ScrollContent canRefresh>
         <OrderSummaryCard order={order} />
         <ApprovalNotice order={order} />
+        <BalanceNotice order={order} />
         <LinesCard order={order} />
         <QuotesCard order={order} />
+        <PaymentsCard order={order} />
         <NotesCard order={order} />
         <TimelineCard order={order} />
       </ScrollContent>
