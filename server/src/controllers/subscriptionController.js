@@ -6,6 +6,9 @@ import { requireRecord } from '../utils/assertions.js';
 import { updateCoverage } from './planCoverage.js';
 import { applyPurchase } from './subscriptionChanges.js';
 
+// Each verification uses the stores' request quota, and App Store transaction ids are short enough to guess.
+const VERIFICATIONS_PER_USER = { name: 'purchase_verifications', points: 60, durationSeconds: 60 * 60 };
+
 const NO_SUBSCRIPTION = { source: null, purchaseToken: null, plan: 'none', planExpiresAt: null, renewalPlan: null };
 
 /** A store subscription that is paid and does not renew is "cancelled". */
@@ -38,6 +41,7 @@ export async function getSubscription({ db, userId, companyId }) {
 
 export async function verifyPurchase(context) {
   const { userId, body, services } = context;
+  await services.rateLimiter.consumeAttempt(VERIFICATIONS_PER_USER, userId);
   await applyPurchase(services, { ...body, ownerId: userId });
   return getSubscription(context);
 }

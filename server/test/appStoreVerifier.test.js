@@ -1,0 +1,93 @@
+import assert from 'node:assert/strict';
+import { beforeEach, test } from 'node:test';
+
+import { startAppStore } from './support/storeServers.js';
+
+const TRANSACTION_ID = '2000000900000002';
+
+const { verifier, production, sandbox } = await startAppStore();
+
+beforeEach(() => {
+  production.clear();
+  sandbox.clear();
+});
+
+function buildAnswer({ status = 1, transaction, renewal } = {}) {
+  return {
+    status,
+    originalTransactionId: '2000000900000001',
+    transaction: { productId: 'hoistbook_pro', expiresDate: Date.parse('2027-02-03T10:00:00Z'), ...transaction },
+    renewal: { autoRenewStatus: 1, autoRenewProductId: 'hoistbook_pro', ...renewal },
+  };
+}
+
+function verifyWithAnswer(productionAnswer) {
+  production.set(TRANSACTION_ID, productionAnswer);
+  return verifier.verifyPurchase({ purchaseToken: TRANSACTION_ID });
+}
+
+test('an active subscription has the plan and end of its transaction, and the original transaction id', async () => {
+  assert.deepEqual(await verifyWithAnswer(buildAnswer()), {
+    sourceId: '2000000900000001',
+    plan: 'pro',
+    planExpiresAt: '2027-02-03T10:00:00.000Z',
+    renewalPlan: 'pro',
+  });
+});
+
+test('a cancelled subscription has no renewal plan', async () => {
+  const { renewalPlan } = await verifyWithAnswer(buildAnswer({ renewal: { autoRenewStatus: 0 } }));
+
+  assert.equal(renewalPlan, null);
+});
+
+test('a scheduled downgrade keeps Pro and renews as Basic', async () => {
+  const answer = buildAnswer({ renewal: { autoRenewProductId: 'hoistbook_basic' } });
+
+  const { plan, renewalPlan } = await verifyWithAnswer(answer);
+
+  assert.deepEqual([plan, renewalPlan], ['pro', 'basic']);
+});
+
+test('the billing grace period of the store extends the paid period', async () => {
+  const answer = buildAnswer({ status: 4, renewal: { gracePeriodExpiresDate: Date.parse('2027-02-19T10:00:00Z') } });
+
+  assert.equal((await verifyWithAnswer(answer)).planExpiresAt, '2027-02-19T10:00:00.000Z');
+});
+
+test('a refund ends the paid period at revocationDate', async () => {
+  const answer = buildAnswer({ status: 5, transaction: { revocationDate: Date.parse('2027-01-05T08:00:00Z') } });
+
+  const { planExpiresAt, renewalPlan } = await verifyWithAnswer(answer);
+
+  assert.deepEqual([planExpiresAt, renewalPlan], ['2027-01-05T08:00:00.000Z', null]);
+});
+
+for (const [cause, productionAnswer] of [
+  ['error 4040010', undefined],
+  ['status 401', { httpStatus: 401 }],
+]) {
+  test(`the sandbox is asked after ${cause} from production`, async () => {
+    sandbox.set(TRANSACTION_ID, buildAnswer());
+
+    assert.equal((await verifyWithAnswer(productionAnswer)).plan, 'pro');
+  });
+}
+
+for (const purchaseToken of [TRANSACTION_ID, '../history/1?x=']) {
+  test(`the unknown token "${purchaseToken}" is rejected with 422`, async () => {
+    await assert.rejects(verifier.verifyPurchase({ purchaseToken }), { status: 422 });
+  });
+}
+
+test('a subscription to another product is rejected with 422', async () => {
+  await assert.rejects(verifyWithAnswer(buildAnswer({ transaction: { productId: 'other' } })), { status: 422 });
+});
+
+for (const httpStatus of [401, 429, 500]) {
+  test(`status ${httpStatus} from the store is reported as store_unavailable`, async () => {
+    sandbox.set(TRANSACTION_ID, { httpStatus });
+
+    await assert.rejects(verifyWithAnswer({ httpStatus }), { status: 503, code: 'store_unavailable' });
+  });
+}

@@ -1,0 +1,91 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+
+import { buildPlayPurchase, startGooglePlay } from './support/storeServers.js';
+
+const { verifier, purchases } = await startGooglePlay();
+
+function verifyWithAnswer(purchase, purchaseToken = 'token.AO-J1_x') {
+  purchases.set(purchaseToken, purchase);
+  return verifier.verifyPurchase({ purchaseToken });
+}
+
+test('an active subscription has the plan and end of its line item', async () => {
+  assert.deepEqual(await verifyWithAnswer(buildPlayPurchase({ linkedPurchaseToken: 'previous-token' })), {
+    sourceId: 'token.AO-J1_x',
+    replacedSourceId: 'previous-token',
+    plan: 'pro',
+    planExpiresAt: '2099-02-03T10:00:00.000Z',
+    renewalPlan: 'pro',
+  });
+});
+
+test('a token with URL syntax stays one path segment', async () => {
+  const { plan } = await verifyWithAnswer(buildPlayPurchase(), '../a/b?c=#d');
+
+  assert.equal(plan, 'pro');
+});
+
+test('a cancelled subscription is paid until expiryTime and has no renewal plan', async () => {
+  const purchase = buildPlayPurchase({
+    subscriptionState: 'SUBSCRIPTION_STATE_CANCELED',
+    item: { autoRenewingPlan: {} },
+  });
+
+  const { planExpiresAt, renewalPlan } = await verifyWithAnswer(purchase);
+
+  assert.deepEqual([planExpiresAt, renewalPlan], ['2099-02-03T10:00:00.000Z', null]);
+});
+
+for (const state of ['ON_HOLD', 'PAUSED', 'EXPIRED']) {
+  test(`the paid period has ended in the state ${state}, whatever expiryTime says`, async () => {
+    const purchase = buildPlayPurchase({ subscriptionState: `SUBSCRIPTION_STATE_${state}` });
+
+    const { planExpiresAt } = await verifyWithAnswer(purchase);
+
+    assert.ok(Date.parse(planExpiresAt) <= Date.now());
+  });
+}
+
+test('a deferred downgrade keeps Pro and renews as Basic', async () => {
+  const purchase = buildPlayPurchase({
+    item: { autoRenewingPlan: {}, deferredItemReplacement: { productId: 'hoistbook_basic' } },
+  });
+  purchase.lineItems.push({ productId: 'hoistbook_basic', autoRenewingPlan: { autoRenewEnabled: true } });
+
+  const { plan, renewalPlan } = await verifyWithAnswer(purchase);
+
+  assert.deepEqual([plan, renewalPlan], ['pro', 'basic']);
+});
+
+test('after a deferred downgrade has started, the plan is Basic', async () => {
+  const purchase = buildPlayPurchase({ item: { productId: 'hoistbook_basic' } });
+  purchase.lineItems.push({ productId: 'hoistbook_pro', expiryTime: '2026-01-03T10:00:00Z', autoRenewingPlan: {} });
+
+  assert.equal((await verifyWithAnswer(purchase)).plan, 'basic');
+});
+
+test('an unpaid purchase is rejected as purchase_pending', async () => {
+  const purchase = buildPlayPurchase({ subscriptionState: 'SUBSCRIPTION_STATE_PENDING' });
+
+  await assert.rejects(verifyWithAnswer(purchase), { status: 409, code: 'purchase_pending' });
+});
+
+test('a subscription to another product is rejected with 422', async () => {
+  await assert.rejects(verifyWithAnswer(buildPlayPurchase({ item: { productId: 'other' } })), { status: 422 });
+});
+
+for (const [httpStatus, expectedStatus] of [
+  [400, 422],
+  [410, 422],
+  [403, 503],
+  [500, 503],
+]) {
+  test(`status ${httpStatus} from the store is reported as ${expectedStatus}`, async () => {
+    await assert.rejects(verifyWithAnswer({ httpStatus }), { status: expectedStatus });
+  });
+}
+
+test('a lost connection is reported as store_unavailable', async () => {
+  await assert.rejects(verifyWithAnswer({ dropsConnection: true }), { status: 503, code: 'store_unavailable' });
+});
