@@ -1,9 +1,17 @@
 import { acceptInviteSchema, memberRoleSchema } from '@hoistbook/domain';
 
 import * as inviteController from '../controllers/inviteController.js';
-import { defineCompanyWrite, defineUserWrite } from './defineRoute.js';
+import * as teamController from '../controllers/teamController.js';
+import { limitWrongInviteCodes } from '../middleware/inviteRateLimit.js';
+import { defineCompanyRoute, defineCompanyWrite, defineUserWrite } from './defineRoute.js';
 
 export const teamRoutes = [
+  defineCompanyRoute({
+    method: 'get',
+    path: '/team',
+    permission: 'manageTeam',
+    controller: teamController.listTeam,
+  }),
   defineCompanyWrite({
     method: 'post',
     path: '/team',
@@ -13,9 +21,32 @@ export const teamRoutes = [
     findRecord: inviteController.findVisibleInvite,
     status: 201,
   }),
+  defineCompanyWrite({
+    method: 'patch',
+    path: '/team/:membershipId',
+    permission: 'manageTeam',
+    body: memberRoleSchema,
+    controller: teamController.changeRole,
+    findRecord: teamController.findVisibleMember,
+  }),
+  defineCompanyWrite({
+    method: 'delete',
+    path: '/team/:membershipId',
+    permission: 'manageTeam',
+    allowsReadOnly: true,
+    controller: teamController.removeMember,
+  }),
+  defineCompanyWrite({
+    method: 'delete',
+    path: '/invites/:id',
+    permission: 'manageTeam',
+    allowsReadOnly: true,
+    controller: inviteController.revokeInvite,
+  }),
   defineUserWrite({
     method: 'post',
     path: '/invites/accept',
+    middleware: [limitWrongInviteCodes],
     body: acceptInviteSchema,
     controller: inviteController.acceptInvite,
     findRecord: inviteController.findOwnMembership,

@@ -30,3 +30,7 @@ export function redactOrder(order, role) {
 export function redactVehicle(vehicle, role) {
   return hasPermission(role, 'manageDocuments') ? vehicle : { ...vehicle, declinedLines: [] };
 }
+
+export function redactMember(member, role) {
+  return hasPermission(role, 'manageTeam') ? member : { ...member, email: null };
+}
