@@ -39,5 +39,5 @@ export default function MemberRow({ member, onPress }) {
 }
 
 const styles = StyleSheet.create({
-  details: { flexWrap: 'wrap', marginTop: 6 },
+  details: { flexWrap: 'wrap', marginTop: SPACING.xs },
 });

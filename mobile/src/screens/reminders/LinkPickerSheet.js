@@ -1,0 +1,46 @@
+import { useState } from 'react';
+import { shallowEqual, useSelector } from 'react-redux';
+
+import ListRow from '../../components/lists/ListRow';
+import SearchSheet from '../../components/overlays/SearchSheet';
+import { useCustomerSearch } from '../../hooks/useRecordSearch';
+import { selectOrderCustomer, selectOrderVehicle } from '../../store/recordSelectors';
+import { formatOrderTitle, joinDetails } from '../../utils/textFormat';
+import { selectMatchingOpenOrders } from '../board/boardSections';
+import CustomerRow from '../customers/CustomerRow';
+
+function OpenOrderRow({ order, onPress }) {
+  const subtitle = useSelector((state) =>
+    joinDetails(selectOrderVehicle(state, order).plate, selectOrderCustomer(state, order).name),
+  );
+  return (
+    <ListRow icon="clipboard-text-outline" title={formatOrderTitle(order)} subtitle={subtitle} onPress={onPress} />
+  );
+}
+
+/** Lists open orders, then customers. Closes with the picked `{ orderId, customerId }`. */
+export default function LinkPickerSheet({ onClose }) {
+  const [query, setQuery] = useState('');
+  const orders = useSelector((state) => selectMatchingOpenOrders(state, query), shallowEqual);
+  const customers = useCustomerSearch(query);
+
+  function renderRow(record) {
+    return orders.includes(record) ? (
+      <OpenOrderRow order={record} onPress={() => onClose({ orderId: record.id, customerId: record.customerId })} />
+    ) : (
+      <CustomerRow customer={record} onPress={() => onClose({ orderId: null, customerId: record.id })} />
+    );
+  }
+
+  return (
+    <SearchSheet
+      title="Link to"
+      placeholder="Name, plate or order number"
+      query={query}
+      onChangeQuery={setQuery}
+      items={[...orders, ...customers]}
+      renderRow={renderRow}
+      onClose={onClose}
+    />
+  );
+}

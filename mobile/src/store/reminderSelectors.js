@@ -1,0 +1,30 @@
+import { createSelector } from '@reduxjs/toolkit';
+
+import { formatOrderTitle, joinDetails } from '../utils/textFormat';
+import { selectCustomer, selectOrder, selectTables } from './recordSelectors';
+import { listRecords } from './recordTable';
+
+export function compareByDueTime(left, right) {
+  const fieldName = left.dueAt === right.dueAt ? 'id' : 'dueAt';
+  return left[fieldName] < right[fieldName] ? -1 : 1;
+}
+
+const selectReminders = createSelector([(state) => selectTables(state).reminders], listRecords);
+
+/** Earliest first. */
+export const selectPendingReminders = createSelector([selectReminders], (reminders) =>
+  reminders.filter((reminder) => !reminder.done).sort(compareByDueTime),
+);
+
+/** Most recently changed first. */
+export const selectDoneReminders = createSelector([selectReminders], (reminders) =>
+  reminders.filter((reminder) => reminder.done).sort((left, right) => (left.updatedAt < right.updatedAt ? 1 : -1)),
+);
+
+/** Returns "Order #1042 · Elena Ruiz", "Elena Ruiz", or an empty string for a reminder without a link. */
+export function selectLinkLabel(state, { orderId, orderNumber, customerId, customerName }) {
+  return joinDetails(
+    orderId && formatOrderTitle(selectOrder(state, orderId) ?? { number: orderNumber }),
+    customerId && (selectCustomer(state, customerId)?.name ?? customerName),
+  );
+}

@@ -1,0 +1,81 @@
+import { randomUUID } from 'node:crypto';
+
+import { DAY_MS, hasPermission } from '@hoistbook/domain';
+
+import * as membershipModel from '../models/membershipModel.js';
+import * as reminderModel from '../models/reminderModel.js';
+import { assertWriteIsNewest, requireRecord } from '../utils/assertions.js';
+import { ValidationError } from '../utils/errors.js';
+import { buildPage } from '../utils/pagination.js';
+import { requireCustomer } from './customerController.js';
+import { requireOrder } from './orderAccess.js';
+
+const MAX_OWN_REMINDER_COUNT = 200;
+
+/** Checks that the linked records exist. For a link to an order, returns the `customerId` that it implies. */
+async function resolveLink(context, { orderId, customerId }) {
+  if (orderId) {
+    const order = await requireOrder(context, orderId);
+    if (customerId && customerId !== order.customerId) {
+      throw new ValidationError({ customerId: 'This order belongs to another customer.' });
+    }
+    return { customerId: order.customerId };
+  }
+  if (customerId) {
+    await requireCustomer(context, customerId);
+  }
+  return {};
+}
+
+export async function findVisibleReminder({ db, companyId, role }, reminderId) {
+  return hasPermission(role, 'manageReminders') ? reminderModel.findReminder(db, { companyId, reminderId }) : undefined;
+}
+
+export async function getReminder(context) {
+  return requireRecord(await findVisibleReminder(context, context.params.id), 'reminder', context.params.id);
+}
+
+export async function listReminders({ db, companyId, query: { cursor, pageSize } }) {
+  const reminders = await reminderModel.listReminders(db, { companyId, cursor, rowCount: pageSize + 1 });
+  return buildPage(reminders, pageSize, ({ done, dueAt, id }) => [done, dueAt, id]);
+}
+
+/**
+ * Lists the nearest pending reminders that the user created in any company, for a phone to schedule. Those of the past
+ * day are included, because Android can still hold their notifications.
+ */
+export async function listOwnReminders({ db, userId }) {
+  const memberships = await membershipModel.listUserMemberships(db, userId);
+  const permittedMemberships = memberships.filter(({ role }) => hasPermission(role, 'manageReminders'));
+  const items = await reminderModel.listPendingRemindersByCreator(db, {
+    userId,
+    companyIds: permittedMemberships.map(({ companyId }) => companyId),
+    dueAfter: new Date(Date.now() - DAY_MS),
+    rowCount: MAX_OWN_REMINDER_COUNT,
+  });
+  return { items, nextCursor: null };
+}
+
+export async function createReminder(context) {
+  const { db, companyId, userId, body, writtenAt, syncVersion } = context;
+  const link = await resolveLink(context, body);
+  const reminder = { id: randomUUID(), done: false, ...body, ...link, createdBy: userId };
+  await reminderModel.insertReminder(db, { companyId, reminder, writtenAt, syncVersion });
+  return reminder.id;
+}
+
+export async function updateReminder(context) {
+  const { db, companyId, body, writtenAt, syncVersion } = context;
+  const storedReminder = await getReminder(context);
+  assertWriteIsNewest(writtenAt, storedReminder);
+  const link = await resolveLink(context, { orderId: storedReminder.orderId, ...body });
+  const reminder = { ...storedReminder, ...body, ...link };
+  await reminderModel.updateReminder(db, { companyId, reminder, writtenAt, syncVersion });
+  return reminder.id;
+}
+
+export async function deleteReminder(context) {
+  const { db, companyId, params, writtenAt, syncVersion } = context;
+  assertWriteIsNewest(writtenAt, await getReminder(context));
+  await reminderModel.deleteReminders(db, { companyId, reminderId: params.id, syncVersion });
+}
