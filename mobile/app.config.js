@@ -21,6 +21,7 @@ module.exports = {
   android: {
     package: 'app.hoistbook',
     allowBackup: false,
+    permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
     adaptiveIcon: {
       foregroundImage: '../mobile/assets/adaptive-icon.png',
       monochromeImage: '../mobile/assets/adaptive-icon.png',
@@ -34,6 +35,7 @@ module.exports = {
     ],
     ['expo-secure-store', { faceIDPermission: false }],
     'expo-localization',
+    ['expo-notifications', { icon: '../mobile/assets/notification-icon.png', color: BRAND_COLOR }],
     '../mobile/plugins/withAsyncStorageSize.js',
   ],
 };

@@ -1,21 +1,17 @@
-import { DAY_MS } from '@hoistbook/domain';
 import { createCustomer } from '@hoistbook/server/src/controllers/customerController.js';
 import { createVehicle } from '@hoistbook/server/src/controllers/vehicleController.js';
 
 import { createDemoCompany, DEMO_COMPANY, renewDemoPlan } from './createDemoCompany.js';
 import { DEMO_STREETS, DEMO_VEHICLES } from './demoCustomers.js';
 import { DEMO_JOBS, DEMO_OPEN_ORDERS } from './demoJobs.js';
+import { getTimeOnDay } from './demoTime.js';
 import { seedDemoOrder } from './seedDemoOrder.js';
+import { seedDemoReminders } from './seedDemoReminders.js';
 
 const HISTORY_ORDER_COUNT = 140;
 const HISTORY_DAY_COUNT = 365;
 const HOUR_MS = 60 * 60 * 1000;
 const PAYMENT_METHOD_CYCLE = ['card', 'card', 'cash', 'card', 'transfer', 'card', 'cash'];
-
-/** Returns the epoch milliseconds of `hour` o'clock, `dayOffset` days from today. */
-function getTimeOnDay(dayOffset, hour) {
-  return new Date(Date.now() + dayOffset * DAY_MS).setHours(hour, 0, 0, 0);
-}
 
 function calculateMileage(vehicle, dayOffset) {
   const dailyMiles = 22 + (vehicle.index % 9);
@@ -101,6 +97,7 @@ export async function seedDemoShop(services) {
     const vehicles = await seedVehicles(shop);
     await seedHistory(shop, vehicles);
     await seedOpenOrders(shop, vehicles);
+    await seedDemoReminders(db, shop);
   });
   await renewDemoPlan(services);
 }

@@ -51,13 +51,13 @@ export async function createShop({ plan = 'basic', ...companyFields } = {}) {
   return shop;
 }
 
-/** Invites a new user to `shop`. Resolves to the same shape as `createShop`. */
+/** Invites a new user to `shop`. Resolves to the same shape as `createShop`, with `membership`. */
 export async function addMember(shop, role, displayName = 'Diego Alvarez') {
   const { code } = await readBody(shop.client.post('/team', { role }));
   const member = await createUser();
-  await readBody(member.client.post('/invites/accept', { code, displayName }));
+  const membership = await readBody(member.client.post('/invites/accept', { code, displayName }));
   const client = createApiClient({ accessToken: member.accessToken, companyId: shop.company.id });
-  return { ...member, company: shop.company, client };
+  return { ...member, company: shop.company, membership, client };
 }
 
 export function createCustomer(client, fields) {
@@ -105,6 +105,10 @@ export function addPayment(client, order, fields) {
 export function issueReceipt(client, order, fields) {
   const receipt = { orderId: order.id, paymentMethod: 'card', amountPaid: order.balanceDue, ...fields };
   return readBody(client.post('/receipts', receipt));
+}
+
+export function createReminder(client, fields) {
+  return readBody(client.post('/reminders', { title: 'Call Marcus', dueAt: '2090-03-01T09:00:00.000Z', ...fields }));
 }
 
 const PREREQUISITES_BY_STATUS = { awaiting_approval: sendQuote, in_progress: answerQuote, delivered: issueReceipt };

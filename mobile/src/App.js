@@ -10,6 +10,7 @@ import ToastHost from './components/ToastHost';
 import { paperTheme } from './constants/theme';
 import { ServicesContext } from './context/ServicesContext';
 import RootNavigator from './navigation/RootNavigator';
+import AlertScheduler from './screens/reminders/AlertScheduler';
 import { createAppStore } from './store/createAppStore';
 import { restoreSession } from './sync/session';
 
@@ -30,6 +31,7 @@ export default function App({ services }) {
               <StatusBar style="light" />
               <ErrorBoundary>
                 <RootNavigator />
+                <AlertScheduler />
               </ErrorBoundary>
               <ToastHost />
             </PaperProvider>

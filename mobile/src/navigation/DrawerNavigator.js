@@ -3,6 +3,7 @@ import { createDrawerNavigator } from '@react-navigation/drawer';
 import { useSelector } from 'react-redux';
 
 import { COLORS } from '../constants/theme';
+import { useAlertNavigation } from '../screens/reminders/useAlertNavigation';
 import { selectRole } from '../store/sessionSelectors';
 import DrawerContent from './DrawerContent';
 import { DRAWER_ITEMS } from './drawerItems';
@@ -25,6 +26,7 @@ const SCREEN_OPTIONS = {
 export default function DrawerNavigator() {
   const role = useSelector(selectRole);
   const items = DRAWER_ITEMS.filter((item) => hasPermission(role, item.permission));
+  useAlertNavigation();
 
   return (
     <Drawer.Navigator

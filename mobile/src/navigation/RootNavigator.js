@@ -7,7 +7,7 @@ import { navigationTheme } from '../constants/theme';
 import { OverlayProvider } from '../context/OverlayContext';
 import SignInScreen from '../screens/auth/SignInScreen';
 import FirstSyncScreen from '../screens/sync/FirstSyncScreen';
-import { selectCompanyId } from '../store/sessionSelectors';
+import { selectCompanyId, selectRole } from '../store/sessionSelectors';
 import { startSyncSchedule } from '../sync/syncSchedule';
 import OnboardingNavigator from './OnboardingNavigator';
 import ShopNavigator from './ShopNavigator';
@@ -37,13 +37,14 @@ export default function RootNavigator() {
   const dispatch = useDispatch();
   const stage = useSelector(selectStage);
   const companyId = useSelector(selectCompanyId);
+  const role = useSelector(selectRole);
   const StageComponent = COMPONENTS_BY_STAGE[stage];
 
   useEffect(() => (companyId ? dispatch(startSyncSchedule()) : undefined), [dispatch, companyId]);
 
-  // The key discards the screens and overlays of the previous user or company.
+  // The key discards the screens and overlays of the previous user, company or role.
   return (
-    <NavigationContainer key={`${stage}:${companyId}`} theme={navigationTheme}>
+    <NavigationContainer key={`${stage}:${companyId}:${role}`} theme={navigationTheme}>
       <OverlayProvider>
         <StageComponent />
       </OverlayProvider>

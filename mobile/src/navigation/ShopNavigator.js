@@ -9,6 +9,7 @@ import OrderScreen from '../screens/orders/OrderScreen';
 import QuoteScreen from '../screens/quotes/QuoteScreen';
 import IssueReceiptScreen from '../screens/receipts/IssueReceiptScreen';
 import ReceiptScreen from '../screens/receipts/ReceiptScreen';
+import AcceptInviteScreen from '../screens/team/AcceptInviteScreen';
 import VehicleFormScreen from '../screens/vehicles/VehicleFormScreen';
 import VehicleScreen from '../screens/vehicles/VehicleScreen';
 import DrawerNavigator from './DrawerNavigator';
@@ -19,6 +20,7 @@ export default function ShopNavigator() {
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="Drawer" component={DrawerNavigator} />
+      <Stack.Screen name="AcceptInvite" component={AcceptInviteScreen} />
       <Stack.Screen name="Customer" component={CustomerScreen} />
       <Stack.Screen name="CustomerForm" component={CustomerFormScreen} />
       <Stack.Screen name="Export" component={ExportScreen} />

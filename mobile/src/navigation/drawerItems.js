@@ -1,6 +1,8 @@
 import BoardScreen from '../screens/board/BoardScreen';
 import CustomersScreen from '../screens/customers/CustomersScreen';
 import QuotesScreen from '../screens/quotes/QuotesScreen';
+import RemindersScreen from '../screens/reminders/RemindersScreen';
+import TeamScreen from '../screens/team/TeamScreen';
 
 export const DRAWER_ITEMS = [
   {
@@ -23,5 +25,19 @@ export const DRAWER_ITEMS = [
     icon: 'file-document-outline',
     permission: 'manageDocuments',
     component: QuotesScreen,
+  },
+  {
+    name: 'Reminders',
+    label: 'Reminders',
+    icon: 'bell-outline',
+    permission: 'manageReminders',
+    component: RemindersScreen,
+  },
+  {
+    name: 'Team',
+    label: 'Team',
+    icon: 'account-hard-hat-outline',
+    permission: 'manageTeam',
+    component: TeamScreen,
   },
 ];

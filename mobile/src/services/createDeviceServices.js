@@ -4,6 +4,7 @@ import { billing } from './billing';
 import { csvFiles } from './csvFiles';
 import DateTimePicker from './DateTimePicker';
 import { createNetwork } from './network';
+import { createNotifications } from './notifications';
 import { pdf } from './pdf';
 import { tokenStorage } from './tokenStorage';
 
@@ -16,6 +17,7 @@ export function createDeviceServices({ apiUrl }) {
     csvFiles,
     DateTimePicker,
     network: createNetwork(apiUrl),
+    notifications: createNotifications(),
     pdf,
     storage: AsyncStorage,
     tokenStorage,

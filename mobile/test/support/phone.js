@@ -1,4 +1,5 @@
 import { createFakeBilling } from '../../../dev/billing.fake';
+import { createFakeNotifications } from '../../../dev/notifications.fake';
 import { createAppStore } from '../../src/store/createAppStore';
 import { refreshAccount, restoreSession } from '../../src/sync/session';
 import { synchronize } from '../../src/sync/synchronize';
@@ -14,6 +15,7 @@ export async function createPhone(serviceOverrides) {
     billing: createFakeBilling(storage),
     clock: Date,
     network,
+    notifications: createFakeNotifications(),
     pdf: { sharePdf: jest.fn(), previewPdf: jest.fn() },
     storage,
     tokenStorage: createMemoryTokenStorage(),

@@ -4,6 +4,7 @@ import { hasPermission } from '@hoistbook/domain';
 
 import * as customerModel from '../models/customerModel.js';
 import * as orderModel from '../models/orderModel.js';
+import * as reminderModel from '../models/reminderModel.js';
 import * as syncModel from '../models/syncModel.js';
 import * as vehicleModel from '../models/vehicleModel.js';
 import { assertWriteIsNewest, requireRecord } from '../utils/assertions.js';
@@ -49,7 +50,7 @@ export async function updateCustomer(context) {
   return customer.id;
 }
 
-/** Also deletes the customer's vehicles, which frees their plates. */
+/** Also deletes the customer's reminders and vehicles, which frees the plates. */
 export async function deleteCustomer(context) {
   const { db, companyId, params, writtenAt, syncVersion } = context;
   const customerId = params.id;
@@ -60,6 +61,7 @@ export async function deleteCustomer(context) {
     throw new ConflictError('has_open_orders', `customer ${customerId} has ${openOrderCount} open orders`);
   }
   await vehicleModel.softDeleteVehicles(db, { companyId, vehicleIds });
+  await reminderModel.deleteReminders(db, { companyId, customerId, syncVersion });
   await customerModel.softDeleteCustomer(db, { companyId, customerId });
   await syncModel.insertTombstones(db, { companyId, recordType: 'vehicle', recordIds: vehicleIds, syncVersion });
   await syncModel.insertTombstones(db, { companyId, recordType: 'customer', recordIds: [customerId], syncVersion });

@@ -5,6 +5,7 @@ import { canDeleteOrder } from '@hoistbook/domain';
 import * as companyModel from '../models/companyModel.js';
 import * as membershipModel from '../models/membershipModel.js';
 import * as orderModel from '../models/orderModel.js';
+import * as reminderModel from '../models/reminderModel.js';
 import * as syncModel from '../models/syncModel.js';
 import * as vehicleModel from '../models/vehicleModel.js';
 import { assertWriteIsNewest } from '../utils/assertions.js';
@@ -72,6 +73,7 @@ export async function deleteOrder(context) {
   if (!canDeleteOrder(order)) {
     throw new ConflictError('has_documents', `order ${order.id} has a numbered document or a payment`);
   }
+  await reminderModel.deleteReminders(db, { companyId, orderId: order.id, syncVersion });
   await orderModel.deleteOrder(db, { companyId, orderId: order.id });
   await vehicleModel.refreshLastVisit(db, { companyId, vehicleId: order.vehicleId, syncVersion });
   await syncModel.insertTombstones(db, { companyId, recordType: 'order', recordIds: [order.id], syncVersion });

@@ -5,10 +5,11 @@ import * as customerModel from '../models/customerModel.js';
 import * as lineSuggestionModel from '../models/lineSuggestionModel.js';
 import * as membershipModel from '../models/membershipModel.js';
 import * as orderModel from '../models/orderModel.js';
+import * as reminderModel from '../models/reminderModel.js';
 import * as syncModel from '../models/syncModel.js';
 import * as vehicleModel from '../models/vehicleModel.js';
 import { ForbiddenError } from '../utils/errors.js';
-import { redactCustomer, redactVehicle } from '../utils/redaction.js';
+import { redactCustomer, redactMember, redactVehicle } from '../utils/redaction.js';
 import { formatSyncCursor } from '../utils/syncCursor.js';
 import { presentOrder } from './orderAccess.js';
 
@@ -25,6 +26,7 @@ const NO_CHANGES = {
 
 async function listChanges(context, range) {
   const { db, role } = context;
+  const members = await membershipModel.listChangedMembers(db, range);
   const customers = await customerModel.listChangedCustomers(db, range);
   const vehicles = await vehicleModel.listChangedVehicles(db, range);
   const orders = await orderModel.listChangedOrders(db, {
@@ -35,13 +37,14 @@ async function listChanges(context, range) {
   const hiddenOrders = orders.filter((order) => !canViewOrder(context, order) && order.syncVersion > range.baseVersion);
   const tombstones = await syncModel.listTombstones(db, range);
   return {
-    members: await membershipModel.listChangedMembers(db, range),
+    members: members.map((member) => redactMember(member, role)),
     customers: customers.map((customer) => redactCustomer(customer, role)),
     vehicles: vehicles.map((vehicle) => redactVehicle(vehicle, role)),
     orders: orders.filter((order) => canViewOrder(context, order)).map((order) => presentOrder(context, order)),
     lineSuggestions: hasPermission(role, 'manageOrders')
       ? await lineSuggestionModel.listChangedSuggestions(db, range)
       : [],
+    reminders: hasPermission(role, 'manageReminders') ? await reminderModel.listChangedReminders(db, range) : [],
     removedRecords: [...tombstones, ...hiddenOrders.map((order) => ({ type: 'order', id: order.id }))],
   };
 }

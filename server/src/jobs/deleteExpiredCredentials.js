@@ -2,6 +2,7 @@ import * as expiryModel from '../models/expiryModel.js';
 
 export async function deleteExpiredCredentials({ database }) {
   await expiryModel.deleteExpiredSignInCodes(database);
+  await expiryModel.deleteExpiredInvites(database);
   await expiryModel.deleteExpiredSessions(database);
   await expiryModel.deleteExpiredRateLimits(database);
 }

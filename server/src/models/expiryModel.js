@@ -2,6 +2,10 @@ export async function deleteExpiredSignInCodes(db) {
   await db.execute('DELETE FROM sign_in_codes WHERE expires_at < now()');
 }
 
+export async function deleteExpiredInvites(db) {
+  await db.execute('DELETE FROM invites WHERE expires_at < now()');
+}
+
 export async function deleteExpiredSessions(db) {
   await db.execute(
     `DELETE FROM sessions

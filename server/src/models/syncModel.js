@@ -1,4 +1,4 @@
-const PAGED_TABLES = ['customers', 'vehicles', 'orders', 'line_suggestions', 'tombstones'];
+const PAGED_TABLES = ['customers', 'vehicles', 'orders', 'line_suggestions', 'reminders', 'tombstones'];
 
 const PAGE_END_QUERIES = PAGED_TABLES.map(
   (table) => `(

@@ -12,6 +12,7 @@ import { orderRoutes } from './orderRoutes.js';
 import { paymentRoutes } from './paymentRoutes.js';
 import { quoteRoutes } from './quoteRoutes.js';
 import { receiptRoutes } from './receiptRoutes.js';
+import { reminderRoutes } from './reminderRoutes.js';
 import { reportRoutes } from './reportRoutes.js';
 import { subscriptionRoutes } from './subscriptionRoutes.js';
 import { syncRoutes } from './syncRoutes.js';
@@ -34,6 +35,7 @@ export const routes = [
   ...paymentRoutes,
   ...quoteRoutes,
   ...receiptRoutes,
+  ...reminderRoutes,
   ...reportRoutes,
   ...subscriptionRoutes,
   ...teamRoutes,

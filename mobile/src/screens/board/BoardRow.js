@@ -1,3 +1,4 @@
+import { isReadyForQuote } from '@hoistbook/domain';
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
@@ -14,6 +15,8 @@ import { selectOrderCustomer, selectOrderVehicle } from '../../store/recordSelec
 import { formatCount } from '../../utils/numberFormat';
 import { countDaysInShop, isOrderLate } from '../../utils/orderTiming';
 import { joinDetails } from '../../utils/textFormat';
+
+const READY_FOR_QUOTE_DISPLAY = { label: 'Ready for quote', tone: 'warning' };
 
 function BoardRow({ order, now }) {
   const navigation = useNavigation();
@@ -46,7 +49,7 @@ function BoardRow({ order, now }) {
           </Text>
         </Fill>
         <PendingBadge record={order} />
-        <Pill {...ORDER_STATUS_DISPLAY[order.status]} />
+        <Pill {...(isReadyForQuote(order) ? READY_FOR_QUOTE_DISPLAY : ORDER_STATUS_DISPLAY[order.status])} />
       </Row>
     </RowFrame>
   );

@@ -13,6 +13,7 @@ import StatTile from '../../components/StatTile';
 import { usePermission } from '../../hooks/useCompany';
 import { useNow } from '../../hooks/useNow';
 import { useWriteAction } from '../../hooks/useWriteAction';
+import ReminderBell from '../reminders/ReminderBell';
 import BoardEmptyState from './BoardEmptyState';
 import BoardRow from './BoardRow';
 import { BOARD_FILTERS, buildBoardSections, selectMatchingOpenOrders } from './boardSections';
@@ -44,11 +45,14 @@ export default function BoardScreen({ navigation }) {
     <DrawerScreen
       title="Shop board"
       actions={
-        <IconButton
-          icon={isSearching ? 'close' : 'magnify'}
-          label={isSearching ? 'Close search' : 'Search'}
-          onPress={() => resetView({ showsSearch: !isSearching })}
-        />
+        <>
+          <IconButton
+            icon={isSearching ? 'close' : 'magnify'}
+            label={isSearching ? 'Close search' : 'Search'}
+            onPress={() => resetView({ showsSearch: !isSearching })}
+          />
+          <ReminderBell />
+        </>
       }
     >
       <ListToolbar>

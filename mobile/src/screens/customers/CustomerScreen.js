@@ -12,6 +12,7 @@ import { useWriteAction } from '../../hooks/useWriteAction';
 import { selectCustomer } from '../../store/recordSelectors';
 import OrderHistoryCard from '../orders/OrderHistoryCard';
 import CustomerBalanceCard from '../payments/CustomerBalanceCard';
+import RemindersCard from '../reminders/RemindersCard';
 import CustomerContactCard from './CustomerContactCard';
 import CustomerVehiclesCard from './CustomerVehiclesCard';
 import { useDeleteCustomer } from './useDeleteCustomer';
@@ -48,6 +49,7 @@ function CustomerDetails({ customer }) {
         <CustomerContactCard customer={customer} />
         <CustomerBalanceCard customerId={customerId} />
         <CustomerVehiclesCard customerId={customerId} />
+        <RemindersCard customerId={customerId} />
         <OrderHistoryCard title="Orders" orders={history.orders} loadState={history.loadState} showsPlate />
       </ScrollContent>
     </Screen>

@@ -15,7 +15,7 @@ export function useDeleteCustomer(customer) {
   return useDeleteRecord({
     write: { type: 'deleteCustomer', payload: { id: customer.id } },
     name: customer.name,
-    consequence: 'Their vehicles are deleted too. Past orders, quotes and receipts stay in History.',
+    consequence: 'Their vehicles and reminders are deleted too. Past orders, quotes and receipts stay in History.',
     openOrder,
   });
 }

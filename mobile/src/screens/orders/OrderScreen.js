@@ -16,6 +16,7 @@ import BalanceNotice from '../payments/BalanceNotice';
 import PaymentsCard from '../payments/PaymentsCard';
 import ApprovalNotice from '../quotes/ApprovalNotice';
 import QuotesCard from '../quotes/QuotesCard';
+import RemindersCard from '../reminders/RemindersCard';
 import NextStepButton from './NextStepButton';
 import OrderMenuButton from './OrderMenuButton';
 import OrderSummaryCard from './OrderSummaryCard';
@@ -47,10 +48,12 @@ export default function OrderScreen({ route }) {
         <OrderSummaryCard order={order} />
         <ApprovalNotice order={order} />
         <BalanceNotice order={order} />
+        {!isOrderOpen(order) && <RemindersCard order={order} />}
         <LinesCard order={order} />
         <QuotesCard order={order} />
         <PaymentsCard order={order} />
         <NotesCard order={order} />
+        {isOrderOpen(order) && <RemindersCard order={order} />}
         <TimelineCard order={order} />
       </ScrollContent>
     </Screen>

@@ -47,6 +47,7 @@ export const EVENT_DESCRIPTIONS = {
   order_created: () => 'Checked the vehicle in',
   order_updated: describeIntakeChanges,
   status_changed: describeStatusChange,
+  ready_for_quote: () => 'Marked ready for quote',
   line_added: ({ description }) => `Added “${description}”`,
   line_updated: ({ description }) => `Changed “${description}”`,
   line_removed: ({ description }) => `Removed “${description}”`,

@@ -1,4 +1,4 @@
-import { findActiveReceipt, findApprovedQuote, getQuoteStatus, hasSentQuote } from '@hoistbook/domain';
+import { findActiveReceipt, findApprovedQuote, getQuoteStatus, hasSentQuote, isReadyForQuote } from '@hoistbook/domain';
 
 const START_WORK = { label: 'Start work', icon: 'wrench-outline', status: 'in_progress' };
 
@@ -15,9 +15,12 @@ function getQuotingStep(order, { today, canIssueDocuments }) {
   if (order.status === 'received') {
     return { label: 'Start diagnosing', icon: 'magnify', status: 'diagnosing' };
   }
-  return canIssueDocuments
-    ? { label: 'Add parts and labor', icon: 'plus', addsLine: true }
-    : { waitingMessage: 'A manager sends the quote next.' };
+  if (canIssueDocuments) {
+    return { label: 'Add parts and labor', icon: 'plus', addsLine: true };
+  }
+  return isReadyForQuote(order)
+    ? { waitingMessage: 'A manager sends the quote next.' }
+    : { label: 'Ready for quote', icon: 'flag-outline', marksReadyForQuote: true };
 }
 
 function getApprovalStep(order, { today, canIssueDocuments }) {
@@ -49,7 +52,8 @@ function getHandoverStep(order, { canIssueDocuments }) {
 
 /**
  * Returns what the order's footer offers, or null for a closed order. A step has `label` and `icon`, with a `status` to
- * move to, a `screen` and its `params` to open, or `addsLine`. Someone else's step has only `waitingMessage`.
+ * move to, a `screen` and its `params` to open, `addsLine` or `marksReadyForQuote`. Someone else's step has only
+ * `waitingMessage`.
  */
 export function getNextStep(order, viewer) {
   switch (order.status) {

@@ -12,6 +12,7 @@ import { noteOperations } from './noteOperations';
 import { orderOperations } from './orderOperations';
 import { paymentOperations } from './paymentOperations';
 import { quoteOperations } from './quoteOperations';
+import { reminderOperations } from './reminderOperations';
 import { vehicleOperations } from './vehicleOperations';
 
 export const OPERATIONS = {
@@ -21,5 +22,6 @@ export const OPERATIONS = {
   ...orderOperations,
   ...paymentOperations,
   ...quoteOperations,
+  ...reminderOperations,
   ...vehicleOperations,
 };

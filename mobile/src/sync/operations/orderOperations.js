@@ -1,4 +1,4 @@
-import { buildStatusChanges, calculateOrderAmounts, listStatusSteps } from '@hoistbook/domain';
+import { buildStatusChanges, calculateOrderAmounts, isReadyForQuote, listStatusSteps } from '@hoistbook/domain';
 
 import { getRecord, putRecord } from '../../store/recordTable';
 import { defineOrderOperation } from './orderChildOperations';
@@ -50,6 +50,15 @@ export const orderOperations = {
     applyToOrder(order, { fromStatus, status }, { updatedAt }) {
       if (order.status === fromStatus) {
         Object.assign(order, buildStatusChanges(order, status, updatedAt));
+      }
+    },
+  }),
+  markReadyForQuote: defineOrderOperation({
+    buildRequest: ({ orderId }) => ({ method: 'POST', url: `/orders/${orderId}/ready-for-quote` }),
+    applyToOrder(order, payload, { updatedAt, userId }) {
+      if (order.status === 'diagnosing' && !isReadyForQuote(order)) {
+        const event = { eventType: 'ready_for_quote', eventPayload: {}, actorId: userId, createdAt: updatedAt };
+        order.events.push({ ...event, id: `pending:${updatedAt}` });
       }
     },
   }),
