@@ -1,11 +1,13 @@
 import { pipeline } from 'node:stream/promises';
 
-import { createCsvStream } from '../utils/csv.js';
+import { formatCsvHeader, formatCsvRecords } from '../utils/csv.js';
 
-async function* iterateCsvRecords({ db, company }, { iterateRows, columns }) {
+/** Yields one chunk for each batch. A chunk for each row would spend most of the time in compression calls. */
+async function* iterateCsvChunks({ db, company }, { readBatches, columns }) {
   const cellGetters = Object.values(columns);
-  for await (const row of iterateRows(db, company)) {
-    yield cellGetters.map((getCell) => getCell(row, company));
+  yield formatCsvHeader(Object.keys(columns));
+  for await (const rows of readBatches(db, company)) {
+    yield formatCsvRecords(rows.map((row) => cellGetters.map((getCell) => getCell(row, company))));
   }
 }
 
@@ -14,7 +16,7 @@ export async function sendExportFile(context, exportFile) {
   const { response } = context;
   response.attachment(exportFile.fileName);
   try {
-    await pipeline(iterateCsvRecords(context, exportFile), createCsvStream(Object.keys(exportFile.columns)), response);
+    await pipeline(iterateCsvChunks(context, exportFile), response);
   } catch (error) {
     const isClientDisconnect = error.code === 'ERR_STREAM_PREMATURE_CLOSE';
     if (!isClientDisconnect) {

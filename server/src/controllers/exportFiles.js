@@ -85,9 +85,9 @@ const PAYMENT_COLUMNS = {
 
 /** `columns` maps each header to a function that takes a row and the company, and returns the cell. */
 export const EXPORT_FILES = [
-  { fileName: 'customers.csv', iterateRows: exportModel.iterateCustomers, columns: CUSTOMER_COLUMNS },
-  { fileName: 'vehicles.csv', iterateRows: exportModel.iterateVehicles, columns: VEHICLE_COLUMNS },
-  { fileName: 'orders.csv', iterateRows: exportModel.iterateOrderLines, columns: ORDER_COLUMNS },
-  { fileName: 'receipts.csv', iterateRows: exportModel.iterateReceipts, columns: RECEIPT_COLUMNS },
-  { fileName: 'payments.csv', iterateRows: exportModel.iteratePayments, columns: PAYMENT_COLUMNS },
+  { fileName: 'customers.csv', readBatches: exportModel.readCustomerBatches, columns: CUSTOMER_COLUMNS },
+  { fileName: 'vehicles.csv', readBatches: exportModel.readVehicleBatches, columns: VEHICLE_COLUMNS },
+  { fileName: 'orders.csv', readBatches: exportModel.readOrderLineBatches, columns: ORDER_COLUMNS },
+  { fileName: 'receipts.csv', readBatches: exportModel.readReceiptBatches, columns: RECEIPT_COLUMNS },
+  { fileName: 'payments.csv', readBatches: exportModel.readPaymentBatches, columns: PAYMENT_COLUMNS },
 ];

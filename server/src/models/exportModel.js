@@ -1,15 +1,15 @@
 // Each query takes the company's id ($1) and time zone ($2), and then the `sortKey` of the previous batch's last row.
 // Sort keys never change, so a concurrent edit cannot repeat or drop a row.
 
-const BATCH_SIZE = 500;
+const BATCH_SIZE = 200;
 const NIL_UUID = '00000000-0000-0000-0000-000000000000';
 
 /** Yields the rows of `query` batch by batch. It holds no connection while a slow client reads. */
-async function* iterateRows(db, company, query, initialSortKey) {
+async function* readBatches(db, company, query, initialSortKey) {
   const readBatch = (sortKey) => db.queryRows(query, [company.id, company.timeZone, ...sortKey]);
   let rows = await readBatch(initialSortKey);
   while (rows.length > 0) {
-    yield* rows;
+    yield rows;
     rows = await readBatch(rows.at(-1).sortKey);
   }
 }
@@ -18,17 +18,17 @@ function buildLocalTime(column) {
   return `to_char(${column} AT TIME ZONE $2, 'YYYY-MM-DD HH24:MI')`;
 }
 
-export function iterateCustomers(db, company) {
+export function readCustomerBatches(db, company) {
   const query = `
     SELECT ARRAY[created_at::text, id::text] AS "sortKey", id AS "customerId", name AS "customerName", phone, email,
       address, tax_id AS "taxId", notes, ${buildLocalTime('created_at')} AS "createdAt"
     FROM customers
     WHERE company_id = $1 AND deleted_at IS NULL AND (created_at, id) > ($3, $4)
     ORDER BY created_at, id LIMIT ${BATCH_SIZE}`;
-  return iterateRows(db, company, query, ['-infinity', NIL_UUID]);
+  return readBatches(db, company, query, ['-infinity', NIL_UUID]);
 }
 
-export function iterateVehicles(db, company) {
+export function readVehicleBatches(db, company) {
   const query = `
     SELECT ARRAY[created_at::text, id::text] AS "sortKey", plate, vin, year, make, model, color, mileage,
       customer_id AS "customerId", ${buildLocalTime('last_visit_at')} AS "lastVisitAt",
@@ -36,11 +36,11 @@ export function iterateVehicles(db, company) {
     FROM vehicles
     WHERE company_id = $1 AND deleted_at IS NULL AND (created_at, id) > ($3, $4)
     ORDER BY created_at, id LIMIT ${BATCH_SIZE}`;
-  return iterateRows(db, company, query, ['-infinity', NIL_UUID]);
+  return readBatches(db, company, query, ['-infinity', NIL_UUID]);
 }
 
-/** Yields a row for each line, and one with a null `kind` for an order without lines. */
-export function iterateOrderLines(db, company) {
+/** A batch has a row for each line, and one with a null `kind` for an order without lines. */
+export function readOrderLineBatches(db, company) {
   const query = `
     SELECT batch.*, kind, description, qty, unit_price AS "unitPrice", tax_rate AS "taxRate",
       row_number() OVER (PARTITION BY "orderNumber" ORDER BY created_at, position) = 1 AS "isFirstRow"
@@ -56,20 +56,20 @@ export function iterateOrderLines(db, company) {
     ) AS batch
     LEFT JOIN order_lines ON company_id = $1 AND order_id = batch.id
     ORDER BY "orderNumber", created_at, position`;
-  return iterateRows(db, company, query, [0]);
+  return readBatches(db, company, query, [0]);
 }
 
-export function iterateReceipts(db, company) {
+export function readReceiptBatches(db, company) {
   const query = `
     SELECT ARRAY[issued_at::text, position::text] AS "sortKey", number, snapshot, void_reason AS "voidReason",
       ${buildLocalTime('issued_at')} AS "issuedAt", ${buildLocalTime('voided_at')} AS "voidedAt"
     FROM receipts
     WHERE company_id = $1 AND (issued_at, position) > ($3, $4)
     ORDER BY issued_at, position LIMIT ${BATCH_SIZE}`;
-  return iterateRows(db, company, query, ['-infinity', 0]);
+  return readBatches(db, company, query, ['-infinity', 0]);
 }
 
-export function iteratePayments(db, company) {
+export function readPaymentBatches(db, company) {
   const query = `
     SELECT ARRAY[paid_at::text, position::text] AS "sortKey", amount, payment_method AS "paymentMethod",
       ${buildLocalTime('paid_at')} AS "paidAt", ${buildLocalTime('voided_at')} AS "voidedAt",
@@ -80,5 +80,5 @@ export function iteratePayments(db, company) {
     FROM payments JOIN orders ON orders.company_id = $1 AND orders.id = payments.order_id
     WHERE payments.company_id = $1 AND (paid_at, position) > ($3, $4)
     ORDER BY paid_at, position LIMIT ${BATCH_SIZE}`;
-  return iterateRows(db, company, query, ['-infinity', 0]);
+  return readBatches(db, company, query, ['-infinity', 0]);
 }

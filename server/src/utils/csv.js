@@ -1,4 +1,4 @@
-import { stringify } from 'csv-stringify';
+import { stringify } from 'csv-stringify/sync';
 
 const MONTH = '(jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)';
 
@@ -20,17 +20,21 @@ function castString(value) {
   return CONVERTED_TEXT_PATTERNS.some((pattern) => pattern.test(value)) ? `'${value}` : value;
 }
 
-/** Creates a transform from arrays of cells to CSV for spreadsheets. A leading apostrophe keeps a cell as text. */
-export function createCsvStream(headers) {
-  return stringify({
-    columns: headers,
-    header: true,
-    bom: true,
-    record_delimiter: 'windows',
-    quote_record_delimiter: true,
-    // Some spreadsheets also split cells at these characters.
-    quoted_match: /[;\t]/,
-    escape_formulas: true,
-    cast: { string: castString },
-  });
+const CSV_OPTIONS = {
+  record_delimiter: 'windows',
+  quote_record_delimiter: true,
+  // Some spreadsheets also split cells at these characters.
+  quoted_match: /[;\t]/,
+  escape_formulas: true,
+  cast: { string: castString },
+};
+
+/** The byte order mark makes Excel read the file as UTF-8. */
+export function formatCsvHeader(headers) {
+  return stringify([headers], { ...CSV_OPTIONS, bom: true });
+}
+
+/** Each of `records` is an array of cells. A leading apostrophe keeps a formula or number-like text as text. */
+export function formatCsvRecords(records) {
+  return stringify(records, CSV_OPTIONS);
 }
