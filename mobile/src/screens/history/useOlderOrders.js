@@ -3,6 +3,7 @@ import { useEffect, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { selectIsOffline } from '../../store/sessionSelectors';
+import { getServerTime } from '../../sync/clockOffset';
 import { fetchOrders } from '../../sync/directRequests';
 
 const SEARCH_DEBOUNCE_MS = 200;
@@ -10,7 +11,7 @@ const SEARCH_DEBOUNCE_MS = 200;
 /** Skips the orders that sync keeps in the cache, apart from one day of overlap. */
 function fetchOlderOrders(params) {
   return (dispatch, getState, { services: { clock } }) => {
-    const serverTime = clock.now() + getState().connection.clockOffsetMs;
+    const serverTime = getServerTime(getState(), clock);
     const closedBefore = new Date(serverTime - (CACHED_ORDER_DAYS - 1) * DAY_MS).toISOString();
     return dispatch(fetchOrders({ ...params, state: 'closed', closedBefore }));
   };
