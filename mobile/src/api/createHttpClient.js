@@ -17,7 +17,7 @@ function isRetryable(error) {
 }
 
 /** A response that is not the API's JSON, such as a gateway's error page, counts as no connection. */
-function convertToAppError(error) {
+export function convertToAppError(error) {
   if (!error.response?.data?.code) {
     return new AppError(isCancel(error) ? 'cancelled' : 'offline', error.message);
   }

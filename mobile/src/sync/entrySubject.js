@@ -1,18 +1,36 @@
-import { selectOrder, selectOrderVehicle, selectTables } from '../store/recordSelectors';
+import { selectEditedRecord } from '../store/outboxSelectors';
+import { selectOrderVehicle, selectTables } from '../store/recordSelectors';
 import { getRecord } from '../store/recordTable';
 import { formatOrderTitle, joinDetails } from '../utils/textFormat';
 import { OPERATIONS } from './operations';
 
-/** Returns the name of the record that a write changes, or undefined for the company and for a record not in `state`. */
-export function findEntrySubject(state, { type, payload }) {
+/** Returns the customer, vehicle, order or reminder that a write changes. */
+export function selectEntryRecord(state, { type, payload }) {
   const { tableName, getRecordId } = OPERATIONS[type];
-  if (tableName === 'company') {
+  return tableName === 'company' ? undefined : getRecord(selectTables(state)[tableName], getRecordId(payload));
+}
+
+function findRecordName(state, entry) {
+  const record = selectEntryRecord(state, entry);
+  if (!record) {
     return undefined;
   }
-  if (tableName === 'orders') {
-    const order = selectOrder(state, getRecordId(payload));
-    return order && joinDetails(order.number && formatOrderTitle(order), selectOrderVehicle(state, order).plate);
+  if (OPERATIONS[entry.type].tableName !== 'orders') {
+    return record.name ?? record.plate ?? record.title;
   }
-  const record = getRecord(selectTables(state)[tableName], getRecordId(payload));
-  return record && (record.name ?? record.plate ?? record.title);
+  const lineDescription = selectEditedRecord(state, entry)?.description;
+  return joinDetails(
+    record.number && formatOrderTitle(record),
+    selectOrderVehicle(state, record).plate,
+    lineDescription,
+  );
+}
+
+/**
+ * Returns `entry` with the current name of its record. `nextState` has the write and `state` does not: a created record
+ * is only in the one, and a deleted record only in the other.
+ */
+export function updateSubject(entry, { state, nextState }) {
+  const subject = findRecordName(state, entry) ?? findRecordName(nextState, entry) ?? entry.subject;
+  return subject === entry.subject ? entry : { ...entry, subject };
 }

@@ -4,7 +4,7 @@ import { selectEditedRecord } from '../store/outboxSelectors';
 import { selectCompanyId } from '../store/sessionSelectors';
 import { getChangedFields } from '../utils/formValues';
 import { getServerTime } from './clockOffset';
-import { findEntrySubject } from './entrySubject';
+import { updateSubject } from './entrySubject';
 import { updateOutbox } from './outboxStorage';
 import { synchronize } from './synchronize';
 
@@ -31,10 +31,7 @@ function buildEntries(state, { writes, companyId, clock }) {
   }));
   // A created record exists only after the writes, and a deleted one only before them.
   const nextState = { ...state, outbox: [...state.outbox, ...entries] };
-  return entries.map((entry) => ({
-    ...entry,
-    subject: findEntrySubject(state, entry) ?? findEntrySubject(nextState, entry),
-  }));
+  return entries.map((entry) => updateSubject(entry, { state, nextState }));
 }
 
 /**

@@ -1,7 +1,7 @@
 // What the user can do with outbox entries on the Sync screen. An entry keeps its id, so none of these can double a write.
 
-import { findEntrySubject } from './entrySubject';
 import { isCreate, refersToRecord } from './entryLinks';
+import { updateSubject } from './entrySubject';
 import { updateOutbox } from './outboxStorage';
 import { getWriteTime } from './queueWrites';
 import { requeueEntries } from './requeueEntries';
@@ -15,10 +15,7 @@ function rewriteAndRetry(firstEntry, getEntries) {
     await dispatch(
       updateOutbox((state) => {
         const nextState = { ...state, outbox: requeueEntries(getEntries(state), firstEntry) };
-        return nextState.outbox.map((entry) => {
-          const subject = findEntrySubject(nextState, entry) ?? entry.subject;
-          return subject === entry.subject ? entry : { ...entry, subject };
-        });
+        return nextState.outbox.map((entry) => updateSubject(entry, { state, nextState }));
       }),
     );
     dispatch(synchronize());
@@ -64,6 +61,15 @@ export function applyEntryAgain(rejectedEntry, changes) {
 export function moveEntryToOrder(rejectedEntry, orderId) {
   return rewriteAndRetry(rejectedEntry, ({ outbox }) =>
     outbox.map((entry) => (entry.payload.id === rejectedEntry.payload.id ? changePayload(entry, { orderId }) : entry)),
+  );
+}
+
+/** Retries a new vehicle, and the orders for it, with the customer `customerId`. */
+export function moveVehicleToCustomer(rejectedEntry, customerId) {
+  return rewriteAndRetry(rejectedEntry, ({ outbox }) =>
+    outbox.map((entry) =>
+      isCreate(entry) && refersToRecord(entry, rejectedEntry.payload.id) ? changePayload(entry, { customerId }) : entry,
+    ),
   );
 }
 

@@ -23,7 +23,9 @@ function pullPage() {
     const sentAt = clock.now();
     const page = await api.sendRequest({ url: '/sync', params: { cursor }, companyId, retryCount: 0 });
     await dispatch(correctClockOffset({ sentAt, receivedAt: clock.now(), serverTime: page.serverTime }));
-    await dispatch(updateCache(syncPageReceived({ cacheKey, cursor, page })));
+    // A full page changes almost every shard, so the cache is stored once, after the last page.
+    const action = syncPageReceived({ cacheKey, cursor, page });
+    await dispatch(page.hasMore ? action : updateCache(action));
     return page;
   };
 }

@@ -2,6 +2,8 @@ import { randomBytes } from 'node:crypto';
 import { once } from 'node:events';
 import http from 'node:http';
 
+const ANY_REQUEST = '*';
+
 const openProxies = [];
 
 afterEach(() => {
@@ -19,8 +21,17 @@ export async function createConnection() {
   const forwardedAddress = `2001:db8:${randomBytes(2).toString('hex')}::2`;
   const listeners = new Set();
   const requestLines = [];
-  const lostResponseLines = new Set();
+  const acceptedKeys = new Set();
+  const stubbedResponses = new Map();
+  const responseHooks = new Map();
   let isOnline = true;
+
+  function takeResponseHook(requestLine) {
+    const key = responseHooks.has(requestLine) ? requestLine : ANY_REQUEST;
+    const hook = responseHooks.get(key);
+    responseHooks.delete(key);
+    return hook;
+  }
 
   const proxy = http.createServer((request, response) => {
     if (!isOnline) {
@@ -29,15 +40,22 @@ export async function createConnection() {
     }
     const requestLine = `${request.method} ${request.url.split('?')[0]}`;
     requestLines.push(requestLine);
+    if (stubbedResponses.has(requestLine)) {
+      const { status, body } = stubbedResponses.get(requestLine);
+      response.writeHead(status, { 'Content-Type': 'application/json' }).end(JSON.stringify(body));
+      return;
+    }
     const options = {
       method: request.method,
       headers: { ...request.headers, 'x-forwarded-for': forwardedAddress },
       agent: false,
     };
-    const upstreamRequest = http.request(process.env.TEST_API_URL + request.url, options, (upstreamResponse) => {
-      if (lostResponseLines.delete(requestLine)) {
-        response.destroy();
-      } else {
+    const upstreamRequest = http.request(process.env.TEST_API_URL + request.url, options, async (upstreamResponse) => {
+      if (upstreamResponse.statusCode < 300) {
+        acceptedKeys.add(request.headers['idempotency-key']);
+      }
+      await takeResponseHook(requestLine)?.(response);
+      if (!response.destroyed) {
         upstreamResponse.pipe(response.writeHead(upstreamResponse.statusCode, upstreamResponse.headers));
       }
     });
@@ -51,8 +69,15 @@ export async function createConnection() {
   return {
     url: `http://127.0.0.1:${proxy.address().port}`,
     requestLines,
+    /** The Idempotency-Key of each write that the server accepted, whether or not the phone got the response. */
+    acceptedKeys,
     /** The server handles the next such request, and the phone gets no response. */
-    loseNextResponse: (requestLine) => lostResponseLines.add(requestLine),
+    loseNextResponse: (requestLine = ANY_REQUEST) => responseHooks.set(requestLine, (response) => response.destroy()),
+    /** The server handles the next such request, and the phone gets the response once `runMeanwhile()` has resolved. */
+    delayNextResponse: (requestLine, runMeanwhile) => responseHooks.set(requestLine, () => runMeanwhile()),
+    /** Answers such requests with `{ status, body }`, without the server, until `removeStub` is called. */
+    stubResponse: (requestLine, stubbedResponse) => stubbedResponses.set(requestLine, stubbedResponse),
+    removeStub: (requestLine) => stubbedResponses.delete(requestLine),
     setOnline(nextIsOnline) {
       isOnline = nextIsOnline;
       listeners.forEach((listener) => listener(isOnline));
