@@ -3,6 +3,7 @@ import * as z from 'zod';
 import { createTextSchema, emailSchema, shortTextSchema } from './fields.js';
 
 const CODE_MESSAGE = 'Enter the 6 digits from the email.';
+const CONFIRMATION_MESSAGE = 'Type DELETE to confirm.';
 
 export const signInCodeSchema = z
   .string(CODE_MESSAGE)
@@ -16,3 +17,11 @@ export const createSessionSchema = z.object({ email: emailSchema, code: signInCo
 export const refreshTokenSchema = z.object({ refreshToken: shortTextSchema });
 
 export const updateAccountSchema = z.object({ displayName: displayNameSchema });
+
+export const deleteAccountSchema = z.object({
+  confirmation: z.string(CONFIRMATION_MESSAGE).trim().toUpperCase().pipe(z.literal('DELETE', CONFIRMATION_MESSAGE)),
+});
+
+export const requestDeletionSchema = z.object({ email: emailSchema });
+
+export const confirmDeletionSchema = deleteAccountSchema.extend({ email: emailSchema, code: signInCodeSchema });

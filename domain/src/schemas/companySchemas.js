@@ -12,6 +12,7 @@ import {
   longTextSchema,
   makeOptional,
   phoneSchema,
+  queuedWriteSchema,
   shortTextSchema,
   taxRateSchema,
 } from './fields.js';
@@ -27,6 +28,16 @@ export const COMPANY_DEFAULTS = {
   taxLabel: 'Tax',
   quoteValidityDays: 14,
 };
+
+export const MAX_LOGO_BYTES = 1024 * 1024;
+
+export function buildLogoStorageKey(companyId, logoId) {
+  return `${companyId}/logos/${logoId}`;
+}
+
+export const COUNTER_FIELD_NAMES = ['nextQuoteNo', 'nextReceiptNo', 'nextOrderNo'];
+
+const counterSchema = createIntegerSchema({ min: 1, max: 999_999_999 });
 
 const companyFields = {
   name: createTextSchema({ requiredMessage: 'Enter the shop’s name.' }),
@@ -56,3 +67,13 @@ export const createCompanySchema = z
   .object({ ...companyFields, id: idSchema, displayName: displayNameSchema })
   .partial()
   .extend({ name: companyFields.name });
+
+export const updateCompanySchema = queuedWriteSchema
+  .extend({ ...companyFields, nextOrderNo: counterSchema, nextQuoteNo: counterSchema, nextReceiptNo: counterSchema })
+  .partial();
+
+/** Returns a message for each counter that `changes` would lower, because a number must never be used twice. */
+export function getLoweredCounterErrors(company, changes) {
+  const loweredNames = COUNTER_FIELD_NAMES.filter((name) => changes[name] < company[name]);
+  return Object.fromEntries(loweredNames.map((name) => [name, `Numbers only go up. Enter ${company[name]} or more.`]));
+}

@@ -1,10 +1,11 @@
 import { randomUUID } from 'node:crypto';
 
-import { COMPANY_DEFAULTS } from '@hoistbook/domain';
+import { COMPANY_DEFAULTS, getLoweredCounterErrors } from '@hoistbook/domain';
 
 import * as companyModel from '../models/companyModel.js';
 import * as membershipModel from '../models/membershipModel.js';
-import { requireRecord } from '../utils/assertions.js';
+import { assertWriteIsNewest, requireRecord } from '../utils/assertions.js';
+import { ConflictError, ValidationError } from '../utils/errors.js';
 import { renameUser } from './accountController.js';
 import { applyPlanToNewCompany } from './planCoverage.js';
 
@@ -27,4 +28,29 @@ export async function createCompany(context) {
   await membershipModel.insertMembership(db, { companyId, userId, role: 'owner', syncVersion });
   await applyPlanToNewCompany(db, { ownerId: userId, companyId });
   return companyId;
+}
+
+function assertCountersNotLowered({ company, body }) {
+  const fieldErrors = getLoweredCounterErrors(company, body);
+  if (Object.keys(fieldErrors).length > 0) {
+    throw new ValidationError(fieldErrors);
+  }
+}
+
+async function assertCurrencyUnlocked({ db, companyId }) {
+  if (await companyModel.hasActiveReceiptOrPayment(db, companyId)) {
+    throw new ConflictError('currency_locked', `company ${companyId} has a non-void receipt or payment`);
+  }
+}
+
+export async function updateCompany(context) {
+  const { db, company, body, writtenAt } = context;
+  const updatedCompany = { ...company, ...body };
+  assertWriteIsNewest(writtenAt, company);
+  assertCountersNotLowered(context);
+  if (updatedCompany.currency !== company.currency) {
+    await assertCurrencyUnlocked(context);
+  }
+  await companyModel.updateCompany(db, { company: updatedCompany, writtenAt });
+  return company.id;
 }

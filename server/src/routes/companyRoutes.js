@@ -1,7 +1,27 @@
-import { createCompanySchema } from '@hoistbook/domain';
+import { createCompanySchema, idSchema, MAX_LOGO_BYTES, updateCompanySchema } from '@hoistbook/domain';
+import express from 'express';
+import * as z from 'zod';
 
 import * as companyController from '../controllers/companyController.js';
-import { defineUserRoute, defineUserWrite } from './defineRoute.js';
+import * as logoController from '../controllers/logoController.js';
+import { requireRecord } from '../utils/assertions.js';
+import { defineCompanyRoute, defineCompanyWrite, defineUserRoute, defineUserWrite } from './defineRoute.js';
+
+/** Makes authentication use the path's `id` as the request's company, whatever X-Company-Id names. */
+function selectCompanyFromPath(request, response, next) {
+  const { id } = request.params;
+  request.headers['x-company-id'] = requireRecord(idSchema.safeParse(id).data, 'company', id);
+  next();
+}
+
+const parseLogoBody = express.raw({ type: () => true, limit: MAX_LOGO_BYTES });
+
+const businessDetailsWrite = {
+  middleware: [selectCompanyFromPath],
+  permission: 'manageCompany',
+  allowsReadOnly: true,
+  findRecord: companyController.findVisibleCompany,
+};
 
 export const companyRoutes = [
   defineUserWrite({
@@ -16,5 +36,33 @@ export const companyRoutes = [
     method: 'get',
     path: '/companies/:id',
     controller: companyController.getCompany,
+  }),
+  defineCompanyWrite({
+    ...businessDetailsWrite,
+    method: 'patch',
+    path: '/companies/:id',
+    body: updateCompanySchema,
+    controller: companyController.updateCompany,
+  }),
+  defineCompanyWrite({
+    ...businessDetailsWrite,
+    method: 'put',
+    path: '/companies/:id/logo',
+    middleware: [selectCompanyFromPath, parseLogoBody],
+    query: z.object({ logoId: idSchema.optional() }),
+    controller: logoController.uploadLogo,
+  }),
+  defineCompanyWrite({
+    ...businessDetailsWrite,
+    method: 'delete',
+    path: '/companies/:id/logo',
+    controller: logoController.removeLogo,
+  }),
+  defineCompanyRoute({
+    method: 'get',
+    path: '/companies/:id/logos/:logoId',
+    middleware: [selectCompanyFromPath],
+    permission: 'viewShop',
+    controller: logoController.sendLogo,
   }),
 ];
