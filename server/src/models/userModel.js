@@ -22,3 +22,24 @@ export function findOrCreateUser(db, { email, displayName }) {
 export async function updateDisplayName(db, { userId, displayName }) {
   await db.execute('UPDATE users SET display_name = $2 WHERE id = $1', [userId, displayName]);
 }
+
+export function findUserByEmail(db, email) {
+  return db.queryRow(`SELECT ${USER_COLUMNS} FROM users WHERE email = $1`, [email]);
+}
+
+/** Foreign keys cascade to the user's sessions, memberships, subscription and companies, with all of their rows. */
+export async function deleteUser(db, userId) {
+  await db.execute(
+    `WITH deleted_user AS (DELETE FROM users WHERE id = $1 RETURNING email)
+     DELETE FROM sign_in_codes WHERE email IN (SELECT email FROM deleted_user)`,
+    [userId],
+  );
+}
+
+export async function unassignOpenOrders(db, { companyId, userId, syncVersion }) {
+  await db.execute(
+    `UPDATE orders SET assigned_to = NULL, sync_version = $3
+     WHERE company_id = $1 AND assigned_to = $2 AND closed_at IS NULL`,
+    [companyId, userId, syncVersion],
+  );
+}

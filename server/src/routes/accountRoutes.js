@@ -1,6 +1,7 @@
-import { updateAccountSchema } from '@hoistbook/domain';
+import { deleteAccountSchema, updateAccountSchema } from '@hoistbook/domain';
 
 import * as accountController from '../controllers/accountController.js';
+import { deleteAccount } from '../controllers/accountDeletion.js';
 import { defineUserRoute, defineUserWrite } from './defineRoute.js';
 
 export const accountRoutes = [
@@ -15,5 +16,11 @@ export const accountRoutes = [
     body: updateAccountSchema,
     controller: accountController.updateAccount,
     findRecord: accountController.getAccount,
+  }),
+  defineUserRoute({
+    method: 'delete',
+    path: '/account',
+    body: deleteAccountSchema,
+    controller: deleteAccount,
   }),
 ];
