@@ -1,5 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
+import DeleteAccountScreen from '../screens/account/DeleteAccountScreen';
 import CreateCompanyScreen from '../screens/company/CreateCompanyScreen';
 
 const Stack = createNativeStackNavigator();
@@ -9,6 +10,7 @@ export default function OnboardingNavigator() {
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="CreateCompany" component={CreateCompanyScreen} />
+      <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
     </Stack.Navigator>
   );
 }

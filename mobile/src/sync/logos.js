@@ -1,30 +1,37 @@
 // A logo file never changes, so each one is downloaded once and then read from the phone.
 
+import { buildCacheKey } from '../store/cacheSlice';
+import { selectUserId } from '../store/sessionSelectors';
 import { sendRequest } from './directRequests';
 import { readOptionalValue, serializeValue } from './storedValues';
 
-// The key starts with the cache's key, so that the logo is deleted together with the company's cache.
-const buildValueKey = (state, logoStorageKey) => `${state.cache.cacheKey}:${logoStorageKey}`;
+/** The key starts with the cache's key, so that the logo is deleted together with its company's cache. */
+function buildValueKey(state, logoStorageKey) {
+  const [companyId, , logoId] = logoStorageKey.split('/');
+  return `${buildCacheKey({ userId: selectUserId(state), companyId })}:logo:${logoId}`;
+}
 
 export function storeLogo(logoStorageKey, dataUrl) {
   return (dispatch, getState, { services }) =>
     services.storage.setItem(buildValueKey(getState(), logoStorageKey), serializeValue(dataUrl));
 }
 
-/** Resolves to null for a null key. Rejects when the logo is not on the phone and cannot be downloaded. */
+function downloadLogo(logoStorageKey) {
+  return async (dispatch) => {
+    const request = { url: `/companies/${logoStorageKey}`, headers: { Accept: 'application/json' }, retryCount: 0 };
+    const { dataUrl } = await dispatch(sendRequest(request));
+    await dispatch(storeLogo(logoStorageKey, dataUrl));
+    return dataUrl;
+  };
+}
+
+/** Resolves to null without a key, or when the logo is neither stored nor downloadable. Initials then stand in. */
 export function loadLogoDataUrl(logoStorageKey) {
   return async (dispatch, getState, { services }) => {
     if (!logoStorageKey) {
       return null;
     }
-    const valueKey = buildValueKey(getState(), logoStorageKey);
-    const storedDataUrl = await readOptionalValue(services.storage, valueKey);
-    if (storedDataUrl) {
-      return storedDataUrl;
-    }
-    const request = { url: `/companies/${logoStorageKey}`, headers: { Accept: 'application/json' } };
-    const { dataUrl } = await dispatch(sendRequest(request));
-    await services.storage.setItem(valueKey, serializeValue(dataUrl));
-    return dataUrl;
+    const storedDataUrl = await readOptionalValue(services.storage, buildValueKey(getState(), logoStorageKey));
+    return storedDataUrl ?? dispatch(downloadLogo(logoStorageKey)).catch(() => null);
   };
 }

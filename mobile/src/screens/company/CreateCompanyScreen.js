@@ -1,52 +1,71 @@
-import { COMPANY_DEFAULTS, createCompanySchema } from '@hoistbook/domain';
+import { createCompanySchema } from '@hoistbook/domain';
 import { randomUUID } from 'expo-crypto';
-import { getCalendars, getLocales } from 'expo-localization';
 import { useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 
 import Card from '../../components/Card';
+import Columns from '../../components/Columns';
+import ChoiceField from '../../components/forms/ChoiceField';
 import SubmitButton from '../../components/forms/SubmitButton';
 import TextField from '../../components/forms/TextField';
-import IconButton from '../../components/IconButton';
+import LegalLinks from '../../components/LegalLinks';
 import Screen from '../../components/Screen';
 import ScrollContent from '../../components/ScrollContent';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useForm } from '../../hooks/useForm';
-import { selectUser } from '../../store/sessionSelectors';
-import { sendRequest } from '../../sync/directRequests';
-import { refreshAccount } from '../../sync/session';
-import { useSignOut } from '../auth/useSignOut';
+import { selectCompanyId, selectUser } from '../../store/sessionSelectors';
+import AccountMenuButton from '../account/AccountMenuButton';
+import JoinCompanyRow from '../settings/JoinCompanyRow';
+import { DISTANCE_UNIT_LABELS, PAPER_SIZE_LABELS } from './companyForm';
+import { createCompany } from './companyWrites';
+import CurrencyField from './CurrencyField';
+import { getDeviceDefaults } from './deviceDefaults';
+import LogoCard from './LogoCard';
+import ShopCard from './ShopCard';
+import TimeZoneField from './TimeZoneField';
 
+const EMPTY_VALUES = { pickedLogo: null, logoStorageKey: null, name: '', address: '', phone: '', taxId: '' };
+
+/** The first screen of a user who has no company. Settings also opens it, to add one. */
 export default function CreateCompanyScreen() {
   const dispatch = useDispatch();
-  const user = useSelector(selectUser);
-  const handleSignOut = useSignOut();
+  const { displayName } = useSelector(selectUser);
+  const isFirstScreen = useSelector(selectCompanyId) === null;
   const [idempotencyKey] = useState(randomUUID);
+  const [deviceDefaults] = useState(getDeviceDefaults);
   const form = useForm({
     schema: createCompanySchema,
-    initialValues: {
-      name: '',
-      displayName: user.displayName,
-      currency: getLocales()[0].currencyCode ?? COMPANY_DEFAULTS.currency,
-      timeZone: getCalendars()[0].timeZone ?? COMPANY_DEFAULTS.timeZone,
-    },
-    async onSubmit(data) {
-      const company = await dispatch(sendRequest({ method: 'POST', url: '/companies', data, idempotencyKey }));
-      await dispatch(refreshAccount(company.id));
-    },
+    initialValues: { ...EMPTY_VALUES, ...(isFirstScreen && { displayName }), ...deviceDefaults },
+    onSubmit: (data) => dispatch(createCompany({ data, pickedLogo: form.values.pickedLogo, idempotencyKey })),
   });
+  useDiscardGuard(form.isDirty);
 
   return (
     <Screen
       title="Create company"
-      leading="none"
-      actions={<IconButton icon="logout" label="Sign out" onPress={handleSignOut} />}
+      leading={isFirstScreen ? 'none' : 'close'}
+      actions={isFirstScreen && <AccountMenuButton />}
       footer={<SubmitButton form={form}>Create company</SubmitButton>}
     >
       <ScrollContent>
-        <Card title="Shop" icon="storefront-outline">
-          <TextField form={form} name="name" label="Shop name" kind="name" nextField="displayName" autoFocus />
-          <TextField form={form} name="displayName" label="Your name" kind="name" submitsForm />
+        {isFirstScreen && (
+          <Card isList>
+            <JoinCompanyRow />
+          </Card>
+        )}
+        <ShopCard form={form} nextField={isFirstScreen ? 'displayName' : undefined}>
+          {isFirstScreen && <TextField form={form} name="displayName" label="Your name" kind="name" />}
+        </ShopCard>
+        <LogoCard form={form} />
+        <Card title="Region" icon="earth">
+          <Columns>
+            <CurrencyField form={form} />
+            <ChoiceField form={form} name="paperSize" label="Paper" labelsByValue={PAPER_SIZE_LABELS} />
+          </Columns>
+          <TimeZoneField form={form} />
+          <ChoiceField form={form} name="distanceUnit" label="Mileage in" labelsByValue={DISTANCE_UNIT_LABELS} />
         </Card>
+        {isFirstScreen && <LegalLinks />}
       </ScrollContent>
     </Screen>
   );

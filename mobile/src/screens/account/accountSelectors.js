@@ -1,0 +1,16 @@
+import { createSelector } from '@reduxjs/toolkit';
+
+import { selectCompany } from '../../store/sessionSelectors';
+
+/** The user's memberships, in which the open company has its current name. */
+export const selectMemberships = createSelector(
+  [(state) => state.session.memberships, selectCompany],
+  (memberships, company) =>
+    memberships.map((membership) =>
+      membership.companyId === company?.id ? { ...membership, companyName: company.name } : membership,
+    ),
+);
+
+export const selectOwnerMemberships = createSelector([selectMemberships], (memberships) =>
+  memberships.filter(({ role }) => role === 'owner'),
+);

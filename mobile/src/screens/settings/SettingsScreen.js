@@ -1,0 +1,88 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback } from 'react';
+import { useDispatch, useSelector } from 'react-redux';
+
+import Avatar from '../../components/Avatar';
+import Card from '../../components/Card';
+import DrawerScreen from '../../components/DrawerScreen';
+import Icon from '../../components/Icon';
+import LegalLinks from '../../components/LegalLinks';
+import ListRow from '../../components/lists/ListRow';
+import PendingBadge from '../../components/PendingBadge';
+import ScrollContent from '../../components/ScrollContent';
+import { useOverlay } from '../../context/OverlayContext';
+import { useCompany, usePermission } from '../../hooks/useCompany';
+import { selectUser } from '../../store/sessionSelectors';
+import { refreshAccount } from '../../sync/session';
+import NameSheet from '../account/NameSheet';
+import { useSignOut } from '../auth/useSignOut';
+import ShopLogo from '../company/ShopLogo';
+import AddCompanyRow from './AddCompanyRow';
+import CompanyRows from './CompanyRows';
+import ExportRow from './ExportRow';
+import JoinCompanyRow from './JoinCompanyRow';
+
+export default function SettingsScreen({ navigation }) {
+  const dispatch = useDispatch();
+  const openOverlay = useOverlay();
+  const user = useSelector(selectUser);
+  const company = useCompany();
+  const canManageDocuments = usePermission('manageDocuments');
+  const canExport = usePermission('viewReports');
+  const handleSignOut = useSignOut();
+
+  // Another phone can have changed the name or the memberships. Without a connection, the stored ones stay.
+  useFocusEffect(
+    useCallback(() => {
+      dispatch(refreshAccount()).catch(() => {});
+    }, [dispatch]),
+  );
+
+  return (
+    <DrawerScreen title="Settings">
+      <ScrollContent>
+        <Card isList>
+          <ListRow
+            leading={<Avatar name={user.displayName} size={56} />}
+            title={user.displayName}
+            subtitle={user.email}
+            accessibilityHint="Changes your name"
+            trailing={<Icon name="pencil-outline" />}
+            onPress={() => openOverlay(NameSheet, { initialName: user.displayName })}
+          />
+        </Card>
+        <Card title="This shop" icon="storefront-outline" isList>
+          <ListRow
+            leading={<ShopLogo name={company.name} logoStorageKey={company.logoStorageKey} size={40} />}
+            title="Business details"
+            subtitle={canManageDocuments ? 'Logo, address, rates and terms' : 'Address and phone'}
+            onPress={() => navigation.navigate('BusinessDetails')}
+          >
+            <PendingBadge record={company} />
+          </ListRow>
+          {canExport && <ExportRow />}
+          <ListRow
+            icon="cloud-sync-outline"
+            title="Sync"
+            subtitle="Changes made on this phone"
+            onPress={() => navigation.navigate('Sync')}
+          />
+        </Card>
+        <Card title="Companies" icon="domain" isList>
+          <CompanyRows />
+          <AddCompanyRow />
+          <JoinCompanyRow />
+        </Card>
+        <Card isList>
+          <ListRow icon="logout" title="Sign out" onPress={handleSignOut} />
+          <ListRow
+            icon="trash-can-outline"
+            title="Delete account"
+            onPress={() => navigation.navigate('DeleteAccount')}
+          />
+        </Card>
+        <LegalLinks />
+      </ScrollContent>
+    </DrawerScreen>
+  );
+}
