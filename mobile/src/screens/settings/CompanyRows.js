@@ -5,6 +5,7 @@ import ListRow from '../../components/lists/ListRow';
 import SelectionMark from '../../components/SelectionMark';
 import { ROLE_LABELS } from '../../constants/labels';
 import { useAction } from '../../hooks/useAction';
+import { selectUnsyncedEntries } from '../../store/outboxSelectors';
 import { selectCompanyId } from '../../store/sessionSelectors';
 import { formatCount } from '../../utils/numberFormat';
 import { joinDetails } from '../../utils/textFormat';
@@ -16,7 +17,7 @@ export default function CompanyRows() {
   const dispatch = useDispatch();
   const memberships = useSelector(selectMemberships);
   const openCompanyId = useSelector(selectCompanyId);
-  const entries = useSelector((state) => state.outbox);
+  const entries = useSelector(selectUnsyncedEntries);
   const [handleSwitch] = useAction((companyId) => dispatch(switchCompany(companyId)));
 
   if (memberships.length < 2) {
