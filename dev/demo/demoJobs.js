@@ -1,6 +1,7 @@
 const buildPart = (description, qty, unitPrice) => ({ kind: 'part', description, qty, unitPrice });
 const buildLabor = (description, qty) => ({ kind: 'labor', description, qty, unitPrice: '110.00' });
 
+// A job's `declinedLine` is quoted and turned down. Its `revisionLine` is found after the approval, and quoted again.
 export const DEMO_JOBS = {
   oilChange: {
     complaint: 'Oil change and tire rotation',
@@ -64,6 +65,7 @@ export const DEMO_JOBS = {
       buildLabor('Replace sway bar links', '1'),
       buildLabor('Wheel alignment', '1'),
     ],
+    declinedLine: buildPart('Front struts, fitted', '2', '185.00'),
   },
   service: {
     complaint: 'Scheduled service',
@@ -86,7 +88,7 @@ export const DEMO_OPEN_ORDERS = [
   { job: DEMO_JOBS.misfire, status: 'received', openedDay: 0, promisedDay: 2 },
   { job: DEMO_JOBS.brakes, status: 'diagnosing', openedDay: -1, promisedDay: 0 },
   { job: DEMO_JOBS.timingBelt, status: 'awaiting_approval', openedDay: -4, promisedDay: -1 },
-  { job: DEMO_JOBS.airConditioning, status: 'in_progress', openedDay: -2, promisedDay: 1 },
+  { job: { ...DEMO_JOBS.airConditioning, revisionLine: buildPart('Receiver drier', '1', '58.00') }, status: 'in_progress', openedDay: -2, promisedDay: 1 },
   { job: DEMO_JOBS.suspension, status: 'in_progress', openedDay: -1, promisedDay: 0 },
   { job: DEMO_JOBS.wheelBearing, status: 'in_progress', openedDay: -1, promisedDay: 2 },
   { job: DEMO_JOBS.service, status: 'ready', openedDay: -1 },

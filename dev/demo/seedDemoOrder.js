@@ -15,6 +15,7 @@ export async function seedDemoOrder({ company, manager, technician, write }, vis
   const { vehicle, job, status, openedAt, endedAt } = visit;
   const orderId = randomUUID();
   const quoteId = randomUUID();
+  const declinedLines = job.declinedLine ? [{ ...job.declinedLine, id: randomUUID() }] : [];
   let writeCount = 0;
 
   function writeAs(user, controller, id, body) {
@@ -23,21 +24,26 @@ export async function seedDemoOrder({ company, manager, technician, write }, vis
     return write(controller, { user, params: { id }, body, writtenAt });
   }
 
+  async function sendNewQuote(id) {
+    await writeAs(manager, createQuote, null, { id, orderId });
+    await writeAs(manager, sendQuote, id, {});
+  }
+
   const prerequisitesByStatus = {
     async diagnosing() {
       if (job.note && visit.assignedTo === technician.id) {
         await writeAs(technician, createNote, null, { orderId, text: job.note });
       }
-      for (const line of job.lines) {
+      for (const line of [...job.lines, ...declinedLines]) {
         await writeAs(manager, createLine, orderId, line);
       }
     },
     async awaiting_approval() {
-      await writeAs(manager, createQuote, null, { id: quoteId, orderId });
-      await writeAs(manager, sendQuote, quoteId, {});
+      await sendNewQuote(quoteId);
     },
     async in_progress() {
-      const approval = { approvedByName: vehicle.customerName, approvalMethod: 'phone', declinedLineIds: [] };
+      const declinedLineIds = declinedLines.map((line) => line.id);
+      const approval = { approvedByName: vehicle.customerName, approvalMethod: 'phone', declinedLineIds };
       await writeAs(manager, answerQuote, quoteId, { status: 'accepted', ...approval });
     },
     async delivered() {
@@ -59,6 +65,10 @@ export async function seedDemoOrder({ company, manager, technician, write }, vis
   for (const step of listStatusSteps({ status: 'received' }, status === 'cancelled' ? 'awaiting_approval' : status)) {
     await prerequisitesByStatus[step.status]?.();
     await writeAs(manager, changeStatus, orderId, step);
+  }
+  if (job.revisionLine) {
+    await writeAs(manager, createLine, orderId, job.revisionLine);
+    await sendNewQuote(randomUUID());
   }
   if (status === 'cancelled') {
     await writeAs(manager, answerQuote, quoteId, { status: 'rejected', declinedLineIds: [] });

@@ -1,0 +1,96 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+
+import { listDeclinedLines } from '../src/index.js';
+import { buildLine, buildOrder } from './support/records.js';
+
+const PADS = buildLine({ id: 'pads', description: 'Pads' });
+const WIPERS = buildLine({ id: 'wipers', description: 'Wiper blades' });
+const LATER_WIPERS = buildLine({ id: 'later-wipers', description: 'wiper-blades' });
+const JANUARY = '2027-01-10T10:00:00.000Z';
+const FEBRUARY = '2027-02-10T10:00:00.000Z';
+const MARCH = '2027-03-10T10:00:00.000Z';
+
+function buildAcceptedQuote({ lines, declinedLineIds = [], time = FEBRUARY }) {
+  return { status: 'accepted', lines, declinedLineIds, approvedAt: time, updatedAt: time };
+}
+
+function buildRejectedQuote({ lines, time = FEBRUARY }) {
+  return { status: 'rejected', lines, declinedLineIds: [], updatedAt: time };
+}
+
+function buildOrderWithDeclinedWipers(fields) {
+  const quote = buildAcceptedQuote({ lines: [PADS, WIPERS], declinedLineIds: ['wipers'] });
+  return buildOrder({ lines: [PADS], quotes: [quote], ...fields });
+}
+
+function listDeclinedIds(...orders) {
+  return listDeclinedLines(orders).map((line) => line.id);
+}
+
+test('a line that was declined on an accepted quote is listed', () => {
+  assert.deepEqual(listDeclinedIds(buildOrderWithDeclinedWipers()), ['wipers']);
+});
+
+test('every line of a rejected first quote is listed', () => {
+  const order = buildOrder({ lines: [PADS, WIPERS], quotes: [buildRejectedQuote({ lines: [PADS, WIPERS] })] });
+
+  assert.deepEqual(listDeclinedIds(order), ['pads', 'wipers']);
+});
+
+test('an unanswered quote lists nothing', () => {
+  assert.deepEqual(listDeclinedIds(buildOrder({ quotes: [{ status: 'sent', lines: [PADS] }] })), []);
+});
+
+test('a rejected revision lists only the lines that it added to the approval', () => {
+  const quotes = [buildAcceptedQuote({ lines: [PADS] }), buildRejectedQuote({ lines: [PADS, WIPERS], time: MARCH })];
+
+  assert.deepEqual(listDeclinedIds(buildOrder({ quotes })), ['wipers']);
+});
+
+test('a rejected revision that raised a quantity lists the difference', () => {
+  const revision = buildRejectedQuote({ lines: [{ ...PADS, qty: '2.5' }], time: MARCH });
+
+  const [line] = listDeclinedLines([buildOrder({ quotes: [buildAcceptedQuote({ lines: [PADS] }), revision] })]);
+
+  assert.equal(line.qty, '1.5');
+});
+
+test('rejected work that is approved on a revision is no longer listed', () => {
+  const quotes = [buildRejectedQuote({ lines: [PADS, WIPERS] }), buildAcceptedQuote({ lines: [PADS], time: MARCH })];
+
+  assert.deepEqual(listDeclinedIds(buildOrder({ quotes })), ['wipers']);
+});
+
+test('work that was delivered later is no longer listed, however its description was typed', () => {
+  const laterOrder = buildOrder({ status: 'delivered', closedAt: MARCH, lines: [LATER_WIPERS] });
+
+  assert.deepEqual(listDeclinedIds(buildOrderWithDeclinedWipers(), laterOrder), []);
+});
+
+test('the same work at an earlier visit does not settle a declined line', () => {
+  const earlierOrder = buildOrder({ status: 'delivered', closedAt: JANUARY, lines: [{ ...WIPERS, id: 'earlier' }] });
+
+  assert.deepEqual(listDeclinedIds(earlierOrder, buildOrderWithDeclinedWipers()), ['wipers']);
+});
+
+test('an approval on an order that was then cancelled does not settle a declined line', () => {
+  const quotes = [buildAcceptedQuote({ lines: [LATER_WIPERS], time: MARCH })];
+  const cancelledOrder = buildOrder({ status: 'cancelled', lines: [LATER_WIPERS], quotes });
+
+  assert.deepEqual(listDeclinedIds(buildOrderWithDeclinedWipers(), cancelledOrder), ['wipers']);
+});
+
+test('delivering one of two identical lines does not settle the declined one', () => {
+  const otherWipers = { ...WIPERS, id: 'other-wipers' };
+  const quotes = [buildAcceptedQuote({ lines: [otherWipers, WIPERS], declinedLineIds: ['wipers'] })];
+  const order = buildOrder({ status: 'delivered', closedAt: MARCH, lines: [otherWipers], quotes });
+
+  assert.deepEqual(listDeclinedIds(order), ['wipers']);
+});
+
+test('work that was declined twice is listed once, for the newer quote', () => {
+  const laterOrder = buildOrder({ quotes: [buildRejectedQuote({ lines: [LATER_WIPERS], time: MARCH })] });
+
+  assert.deepEqual(listDeclinedIds(buildOrderWithDeclinedWipers(), laterOrder), ['later-wipers']);
+});

@@ -1,0 +1,107 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { addLine, addMember, createOrderInStatus, createShop, getOrder } from '../../../dev/testing/factories';
+import {
+  createOrderWithDeclinedWipers,
+  createQuotedOrder,
+  createTwoLineOrder,
+} from '../../../dev/testing/quoteFactories';
+import { fillFields, findHeading, openBoard, openDrawerItem, openOrder, pressButton, pressText } from '../support/app';
+
+describe('discounts', () => {
+  test('a typed percent lowers every line and keeps the list prices', async () => {
+    const shop = await createShop();
+    const order = await createTwoLineOrder(shop.client);
+    await openOrder(shop, order);
+
+    await pressButton('Discount all lines');
+    await fillFields({ Discount: '12,5 %' });
+    expect(screen.getByText('The order’s total becomes $113.75.')).toBeVisible();
+    await pressButton('Apply');
+
+    await waitFor(async () =>
+      expect((await getOrder(shop.client, order)).lines).toMatchObject([
+        { unitPrice: '87.50', listUnitPrice: '100.00' },
+        { unitPrice: '26.25', listUnitPrice: '30.00' },
+      ]),
+    );
+  });
+
+  test('a discount on one line leaves the others unchanged', async () => {
+    const shop = await createShop();
+    await openOrder(shop, await createTwoLineOrder(shop.client));
+
+    await pressText('Wiper blades');
+    await pressButton('Discount this line');
+    await pressText('10%');
+    await pressButton('Apply');
+
+    expect(await screen.findByText('Part · 1 × $27.00 · was $30.00')).toBeVisible();
+    expect(screen.getByLabelText('Total $127.00')).toBeVisible();
+  });
+});
+
+describe('declined work', () => {
+  test('shows on the vehicle until one tap adds it to a new order', async () => {
+    const shop = await createShop({ partTaxRate: '0.1' });
+    const order = await createOrderWithDeclinedWipers(shop.client);
+    await openOrder(shop, order);
+    await pressText(order.vehicle.plate);
+    expect(await findHeading('Declined work')).toBeVisible();
+
+    await pressButton('New order');
+    expect(await screen.findByText(/^Declined .+: Wiper blades, \$33\.00$/)).toBeVisible();
+    await pressButton('Add');
+    await fillFields({ 'What’s wrong?': 'Streaks on the windshield' });
+    await pressButton('Create order');
+
+    expect(await screen.findByLabelText('Total $33.00')).toBeVisible();
+    await pressButton('Back');
+    await findHeading('Service history');
+    expect(screen.queryByText('Declined work')).toBeNull();
+  });
+});
+
+describe('the Quotes screen', () => {
+  const listQuoteDetails = () => screen.getAllByText(/^Q-\d+ · /).map((element) => element.props.children);
+
+  test('lists waiting quotes first, by expiry', async () => {
+    const shop = await createShop();
+    await createQuotedOrder(shop.client, { validUntil: '2099-03-01' });
+    await createQuotedOrder(shop.client, { validUntil: '2099-06-01' });
+    await createOrderWithDeclinedWipers(shop.client);
+    await openBoard(shop);
+
+    await openDrawerItem('Quotes');
+
+    expect(await findHeading('Waiting for an answer: 2')).toBeVisible();
+    expect(listQuoteDetails()).toEqual([
+      'Q-000001 · Expires Mar 1, 2099',
+      'Q-000002 · Expires Jun 1, 2099',
+      expect.stringMatching(/^Q-000003 · Approved /),
+    ]);
+  });
+
+  test('finds a quote by its number as typed', async () => {
+    const shop = await createShop();
+    await createQuotedOrder(shop.client);
+    await createQuotedOrder(shop.client, { validUntil: '2099-03-01' });
+    await openBoard(shop);
+    await openDrawerItem('Quotes');
+
+    await fillFields({ 'Quote number, plate or customer': ' q000002' });
+
+    expect(listQuoteDetails()).toEqual(['Q-000002 · Expires Mar 1, 2099']);
+  });
+});
+
+test('staff see no quotes on their order and no Quotes screen', async () => {
+  const shop = await createShop();
+  const staff = await addMember(shop, 'staff');
+  const order = await createOrderInStatus(shop.client, 'in_progress', { assignedTo: staff.user.id });
+  await addLine(shop.client, order);
+
+  await openOrder(staff, order);
+
+  expect(screen.queryByText(/quote|approved|discount/i, { includeHiddenElements: true })).toBeNull();
+});
