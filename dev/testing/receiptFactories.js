@@ -1,0 +1,6 @@
+import { readBody } from './apiClient.js';
+
+/** Voids the order's newest receipt. Resolves to the updated order. */
+export function voidReceipt(client, order, reason = 'Wrong name') {
+  return readBody(client.post(`/receipts/${order.receipts.at(-1).id}/void`, { reason }));
+}

@@ -1,0 +1,55 @@
+import { randomUUID } from 'node:crypto';
+
+import { addLine, addPayment, createOrderInStatus, createShop, getOrder } from '../../../dev/testing/factories';
+import { buildStatusWrites } from '../../src/sync/operations/orderOperations';
+import { queueWrite, queueWrites } from '../../src/sync/queueWrites';
+import { issueReceipt, voidReceipt } from '../../src/sync/receiptRequests';
+import { synchronize } from '../../src/sync/synchronize';
+import { createSignedInPhone, launchStore } from '../support/phone';
+
+/** `receiptFields` pay the total of `order`, which is ready. */
+async function launchWithReadyOrder() {
+  const shop = await createShop();
+  const order = await createOrderInStatus(shop.client, 'ready');
+  const phone = await createSignedInPhone(shop);
+  const receiptFields = { id: randomUUID(), paymentMethod: 'card', amountPaid: '100.00' };
+  return { client: shop.client, order, phone, receiptFields, store: await launchStore(phone) };
+}
+
+test.each([
+  ['a line', addLine],
+  ['a payment', addPayment],
+])('issuing stops when another phone has added %s that the user has not seen', async (_, addChild) => {
+  const { client, order, receiptFields, store } = await launchWithReadyOrder();
+  await addChild(client, order);
+
+  await expect(store.dispatch(issueReceipt(order, receiptFields))).rejects.toMatchObject({ code: 'total_changed' });
+});
+
+test('issuing stops while the order has a rejected write', async () => {
+  const { order, receiptFields, store } = await launchWithReadyOrder();
+  const refund = { orderId: order.id, id: randomUUID(), paymentMethod: 'cash', amount: '-5.00' };
+  await store.dispatch(queueWrite('createPayment', refund));
+
+  await expect(store.dispatch(issueReceipt(order, receiptFields))).rejects.toMatchObject({ code: 'order_not_synced' });
+});
+
+test('issuing again with the same id resolves to the first receipt', async () => {
+  const { order, receiptFields, store } = await launchWithReadyOrder();
+  const receipt = await store.dispatch(issueReceipt(order, receiptFields));
+
+  expect(await store.dispatch(issueReceipt(order, receiptFields))).toEqual(receipt);
+});
+
+test('voiding sends a queued delivery first', async () => {
+  const { client, order, phone, receiptFields, store } = await launchWithReadyOrder();
+  const receipt = await store.dispatch(issueReceipt(order, receiptFields));
+  phone.network.setOnline(false);
+  await store.dispatch(queueWrites(buildStatusWrites(order, 'delivered')));
+  await store.dispatch(synchronize());
+  phone.network.setOnline(true);
+
+  await store.dispatch(voidReceipt(receipt.id, 'Wrong name'));
+
+  expect(await getOrder(client, order)).toMatchObject({ status: 'delivered', receipts: [{ voidReason: 'Wrong name' }] });
+});
