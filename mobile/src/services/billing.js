@@ -1,8 +1,12 @@
-// BillingService. A store build binds these four methods to StoreKit and Google Play Billing in this file.
-// Until then they report that purchases are unavailable.
+// BillingService. A store build binds these four methods to StoreKit and Google Play Billing in this file, as
+// docs/plans.md describes. Until then they report that purchases are unavailable.
 //
-//   Product:  { productId, title, price, period }      `price` is formatted by the store; `period` is "month" or "year".
-//   Purchase: { platform, productId, purchaseToken }   `platform` is "ios" or "android".
+//   Product:  { platform, productId, title, price, period }
+//   Purchase: { platform, productId, purchaseToken }
+//
+// `platform` is "ios" or "android", `price` is formatted by the store, and `period` is "month" or "year".
+// `purchaseToken` is StoreKit's transaction id or Google Play's purchase token.
+// A method rejects with the AppError code "store_unavailable" when the store cannot be reached.
 
 import { AppError } from '../utils/AppError';
 
@@ -14,12 +18,12 @@ export const billing = {
   /** Resolves to the store's Products. */
   getProducts: rejectAsUnavailable,
 
-  /** Takes `productId` and the token of the purchase that it replaces. Resolves to a Purchase, or null on cancel. */
+  /** Takes `productId` and the token of the purchase that it replaces, if any. Resolves to a Purchase, or null on cancel. */
   purchase: rejectAsUnavailable,
 
   /** Resolves to the store account's Purchases. */
   restore: rejectAsUnavailable,
 
-  /** Takes a listener for Purchases that change outside the app. Returns a function that removes the listener. */
+  /** Takes a listener for each Purchase that changes outside the app. Returns a function that removes the listener. */
   onChange: () => () => {},
 };

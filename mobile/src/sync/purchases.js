@@ -1,15 +1,104 @@
-import { sendRequest } from './directRequests';
-import { synchronize } from './synchronize';
+// A purchase is stored on the phone until the server has answered for it, so a lost connection loses no payment.
 
-/** Opens the store's purchase sheet, and has the server verify the result. Resolves to false when the user cancels. */
-export function purchasePlan(productId) {
-  return async (dispatch, getState, { services }) => {
-    const purchase = await services.billing.purchase(productId);
+import { isTransientStatus } from '../api/createHttpClient';
+import { selectUserId } from '../store/sessionSelectors';
+import { AppError } from '../utils/AppError';
+import { readOptionalValue, serializeValue } from './storedValues';
+import { verifyPurchase } from './subscriptionRequests';
+
+const RETRY_INTERVAL_MS = 5 * 60_000;
+
+const selectPurchaseKey = (state) => `${selectUserId(state)}/unverifiedPurchase`;
+
+function canSucceedLater({ code, details }) {
+  return code === 'purchase_pending' || code === 'unauthorized' || isTransientStatus(details?.status);
+}
+
+/** Resolves to the subscription, or to null when no purchase is waiting. */
+export function verifyStoredPurchase() {
+  return async (dispatch, getState, { services: { storage } }) => {
+    const purchaseKey = selectPurchaseKey(getState());
+    const purchase = await readOptionalValue(storage, purchaseKey);
     if (!purchase) {
-      return false;
+      return null;
     }
-    await dispatch(sendRequest({ method: 'POST', url: '/subscription/verify', data: purchase }));
-    await dispatch(synchronize());
-    return true;
+    try {
+      const subscription = await dispatch(verifyPurchase(purchase));
+      await storage.removeItem(purchaseKey);
+      return subscription;
+    } catch (error) {
+      if (!canSucceedLater(error)) {
+        await storage.removeItem(purchaseKey);
+        throw error;
+      }
+      throw error.code === 'purchase_pending' ? error : new AppError('purchase_unconfirmed', error.message);
+    }
+  };
+}
+
+function submitPurchase(purchase) {
+  return async (dispatch, getState, { services: { storage } }) => {
+    await storage.setItem(selectPurchaseKey(getState()), serializeValue(purchase));
+    return dispatch(verifyStoredPurchase());
+  };
+}
+
+/** Returns the token that the store must replace, so that the owner does not pay for two subscriptions. */
+function findReplacedToken(product, { source, state, renewalPlan, purchaseToken }) {
+  const isInSameStore = source === product.platform;
+  if (!isInSameStore && state === 'active' && renewalPlan) {
+    throw new AppError('billed_by_other_store', `the subscription renews on ${source}, not on ${product.platform}`);
+  }
+  return isInSameStore && (renewalPlan || state === 'cancelled') ? purchaseToken : undefined;
+}
+
+/** Opens the store's purchase sheet. Resolves to the new subscription, or to null when the user cancels. */
+export function purchaseProduct(product, currentSubscription) {
+  return async (dispatch, getState, { services: { billing } }) => {
+    const purchase = await billing.purchase(product.productId, findReplacedToken(product, currentSubscription));
+    return purchase && dispatch(submitPurchase(purchase));
+  };
+}
+
+/** Resolves to the subscription, or to null when the store has no purchase. Rejects only when every purchase fails. */
+export function restorePurchases() {
+  return async (dispatch, getState, { services: { billing } }) => {
+    let subscription = null;
+    let lastError = null;
+    for (const purchase of await billing.restore()) {
+      try {
+        subscription = await dispatch(verifyPurchase(purchase));
+      } catch (error) {
+        lastError = error;
+      }
+    }
+    if (lastError && !subscription) {
+      throw lastError;
+    }
+    return subscription;
+  };
+}
+
+/**
+ * Verifies the purchases that the store reports, and retries a stored one now, on reconnect and periodically.
+ * Failures are not shown, because the user started none of these. Returns a function that stops it.
+ */
+export function watchPurchases() {
+  return (dispatch, getState, { services: { billing, network } }) => {
+    const runInBackground = (thunk) => dispatch(thunk).catch(() => {});
+    const retryStoredPurchase = () => runInBackground(verifyStoredPurchase());
+
+    const removeStoreListener = billing.onChange((purchase) => runInBackground(submitPurchase(purchase)));
+    const removeConnectionListener = network.addConnectionListener(
+      (isConnected) => isConnected && retryStoredPurchase(),
+    );
+    const timer = setInterval(retryStoredPurchase, RETRY_INTERVAL_MS);
+    retryStoredPurchase();
+
+    return () => {
+      removeStoreListener();
+      removeConnectionListener();
+      clearInterval(timer);
+    };
   };
 }

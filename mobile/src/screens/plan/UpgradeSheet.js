@@ -1,51 +1,54 @@
-import { PRODUCT_IDS } from '@hoistbook/domain';
-import { useDispatch } from 'react-redux';
+import { useEffect, useState } from 'react';
+import { useSelector } from 'react-redux';
 
 import Button from '../../components/Button';
-import Columns from '../../components/Columns';
+import Notice from '../../components/Notice';
 import Sheet from '../../components/overlays/Sheet';
 import Text from '../../components/Text';
-import { useAction } from '../../hooks/useAction';
-import { usePermission } from '../../hooks/useCompany';
-import { purchasePlan } from '../../sync/purchases';
+import { useCompany, usePermission } from '../../hooks/useCompany';
+import { useNow } from '../../hooks/useNow';
+import { selectOwnedCompanyCount } from '../../sync/subscriptionRequests';
+import OffersSheet from './OffersSheet';
+import { findOtherBasicCompany } from './subscriptionDisplay';
+import { getUpgradePrompt } from './upgradePrompts';
+import { useSubscription } from './useSubscription';
 
-const LIMIT_MESSAGES = {
-  read_only: 'Adding or changing anything needs an active plan.',
-  companies: 'You’ve reached your plan’s limit of companies.',
-  members: 'You’ve reached your plan’s limit of team members.',
-  media_per_order: 'This order has reached your plan’s limit of photos.',
-  video: 'Videos are part of Pro.',
-};
-
-/** The upgrade prompt for `limit`, a limit code of the API. Closes with true after a purchase. */
+/**
+ * The upgrade prompt for `limit`, a limit code of the API. Closes with true after a purchase, when the store already
+ * has the updated company, and at once when the plan no longer has that limit.
+ */
 export default function UpgradeSheet({ limit, onClose }) {
-  const dispatch = useDispatch();
-  const canPurchase = usePermission('managePlan');
-  const [handlePurchase] = useAction(async (plan) => {
-    if (await dispatch(purchasePlan(PRODUCT_IDS[plan]))) {
+  // The company is kept as it was at opening, so that the text does not change between a purchase and closing.
+  const [company] = useState(useCompany());
+  const ownsOpenCompany = usePermission('managePlan');
+  const ownedCompanyCount = useSelector(selectOwnedCompanyCount);
+  const { subscription } = useSubscription(limit === 'read_only' && ownsOpenCompany && ownedCompanyCount > 1);
+  const otherBasicCompany = findOtherBasicCompany(subscription);
+  const prompt = getUpgradePrompt({ limit, company, ownedCompanyCount, otherBasicCompany }, useNow());
+  const isLimitLifted = !prompt;
+
+  useEffect(() => {
+    if (isLimitLifted) {
       onClose(true);
     }
-  });
+  }, [isLimitLifted, onClose]);
 
+  if (isLimitLifted) {
+    return null;
+  }
+  const hasUpgrade = prompt.plans.length > 0;
+  // The company limit belongs to the user's own plan, whichever company is open.
+  if (hasUpgrade && (ownsOpenCompany || limit === 'companies')) {
+    return <OffersSheet {...prompt} onClose={onClose} />;
+  }
   return (
-    <Sheet
-      title="Upgrade to continue"
-      onClose={onClose}
-      footer={
-        canPurchase && (
-          <Columns>
-            {limit === 'read_only' && (
-              <Button variant="secondary" onPress={() => handlePurchase('basic')}>
-                Get Basic
-              </Button>
-            )}
-            <Button onPress={() => handlePurchase('pro')}>Get Pro</Button>
-          </Columns>
-        )
-      }
-    >
-      <Text>{LIMIT_MESSAGES[limit]}</Text>
-      {!canPurchase && <Text color="secondaryText">Ask the shop’s owner to upgrade the plan.</Text>}
+    <Sheet title={prompt.title} onClose={onClose} footer={<Button onPress={onClose}>OK</Button>}>
+      <Text>{prompt.message}</Text>
+      {hasUpgrade && (
+        <Notice tone="info" icon="account-key-outline">
+          Ask the shop’s owner to upgrade the plan.
+        </Notice>
+      )}
     </Sheet>
   );
 }

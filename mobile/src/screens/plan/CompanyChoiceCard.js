@@ -1,0 +1,30 @@
+import { View } from 'react-native';
+
+import Card from '../../components/Card';
+import Icon from '../../components/Icon';
+import ListRow from '../../components/lists/ListRow';
+import { formatCount } from '../../utils/numberFormat';
+
+/** The card in which the owner picks one of `companies` for Basic. */
+export default function CompanyChoiceCard({ companies, companyId, onChange }) {
+  return (
+    <Card title="Company on Basic" icon="store-check-outline" isList>
+      <View role="radiogroup">
+        {companies.map((company) => {
+          const isSelected = company.id === companyId;
+          return (
+            <ListRow
+              key={company.id}
+              role="radio"
+              aria-checked={isSelected}
+              title={company.name}
+              subtitle={formatCount(company.memberCount, 'team member')}
+              trailing={isSelected ? <Icon name="radiobox-marked" color="primary" /> : <Icon name="radiobox-blank" />}
+              onPress={() => !isSelected && onChange(company)}
+            />
+          );
+        })}
+      </View>
+    </Card>
+  );
+}

@@ -1,0 +1,45 @@
+import { PLAN_LIMITS } from '@hoistbook/domain';
+import { useSelector } from 'react-redux';
+
+import Card from '../../components/Card';
+import Pill from '../../components/Pill';
+import Row, { Fill } from '../../components/Row';
+import Text from '../../components/Text';
+import { selectActiveMembers } from '../../store/sessionSelectors';
+import { selectOwnedCompanyCount } from '../../sync/subscriptionRequests';
+import { PLAN_LABELS } from './planDisplay';
+import { describePeriodEnd, SUBSCRIPTION_STATE_DISPLAY } from './subscriptionDisplay';
+import UsageRow from './UsageRow';
+
+export default function CurrentPlanCard({ subscription }) {
+  const memberCount = useSelector(selectActiveMembers).length;
+  const companyCount = useSelector(selectOwnedCompanyCount);
+  const { plan, state } = subscription;
+  const limits = PLAN_LIMITS[plan];
+
+  return (
+    <Card>
+      <Row>
+        <Fill>
+          <Text variant="headline" role="heading">
+            {PLAN_LABELS[plan]}
+          </Text>
+          <Text variant="small" color="secondaryText">
+            {describePeriodEnd(subscription)}
+          </Text>
+        </Fill>
+        {state !== 'none' && <Pill {...SUBSCRIPTION_STATE_DISPLAY[state]} />}
+      </Row>
+      {state !== 'none' && state !== 'expired' && (
+        <>
+          <UsageRow label="Team members" count={memberCount} limit={limits.members} />
+          <UsageRow label="Companies" count={companyCount} limit={limits.companies} />
+          <UsageRow
+            label={limits.video ? 'Photos or videos per order' : 'Photos per order'}
+            limit={limits.mediaPerOrder}
+          />
+        </>
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,27 @@
+import { useCallback, useEffect, useState } from 'react';
+import { useDispatch } from 'react-redux';
+
+import { useCompany } from '../../hooks/useCompany';
+import { fetchSubscription } from '../../sync/subscriptionRequests';
+
+/**
+ * Fetches the owner's subscription while `isEnabled`, and again when the company's plan changes. `subscription` is
+ * null until the server answers, and callers show the cached company meanwhile, so a failed fetch shows no error.
+ */
+export function useSubscription(isEnabled) {
+  const dispatch = useDispatch();
+  const { plan, planExpiresAt } = useCompany();
+  const [subscription, setSubscription] = useState(null);
+  const reloadSubscription = useCallback(
+    () => dispatch(fetchSubscription()).then(setSubscription, () => {}),
+    [dispatch],
+  );
+
+  useEffect(() => {
+    if (isEnabled) {
+      reloadSubscription();
+    }
+  }, [isEnabled, plan, planExpiresAt, reloadSubscription]);
+
+  return { subscription, setSubscription, reloadSubscription };
+}

@@ -1,0 +1,37 @@
+// Each request resolves to the owner's subscription as `GET /subscription` returns it.
+
+import { buildCacheKey, companyReceived } from '../store/cacheSlice';
+import { selectCompanyId, selectUserId } from '../store/sessionSelectors';
+import { updateCache } from './cacheUpdates';
+import { sendRequest } from './directRequests';
+
+function listOwnedCompanyIds({ session }) {
+  return session.memberships.filter(({ role }) => role === 'owner').map(({ companyId }) => companyId);
+}
+
+export const selectOwnedCompanyCount = (state) => listOwnedCompanyIds(state).length;
+
+/** The server takes these requests only for a company that the user owns, which the open one may not be. */
+function sendSubscriptionRequest(request) {
+  return async (dispatch, getState) => {
+    const state = getState();
+    const ownedIds = listOwnedCompanyIds(state);
+    const companyId = ownedIds.includes(selectCompanyId(state)) ? selectCompanyId(state) : ownedIds[0];
+    const subscription = await dispatch(sendRequest({ ...request, companyId }));
+    const cacheKey = buildCacheKey({ userId: selectUserId(state), companyId });
+    await dispatch(updateCache(companyReceived({ cacheKey, company: subscription.company })));
+    return subscription;
+  };
+}
+
+export function fetchSubscription() {
+  return sendSubscriptionRequest({ url: '/subscription' });
+}
+
+export function chooseBasicCompany(basicCompanyId) {
+  return sendSubscriptionRequest({ method: 'PATCH', url: '/subscription', data: { basicCompanyId } });
+}
+
+export function verifyPurchase(purchase) {
+  return sendSubscriptionRequest({ method: 'POST', url: '/subscription/verify', data: purchase });
+}
