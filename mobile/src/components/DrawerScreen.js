@@ -1,10 +1,16 @@
 import { useSelector } from 'react-redux';
 
+import PlanBanner from '../screens/plan/PlanBanner';
 import { selectCompany } from '../store/sessionSelectors';
 import Screen from './Screen';
 
-/** A Screen that the drawer opens: it has the menu button and the company's name. */
-export default function DrawerScreen(props) {
+/** A Screen that the drawer opens: it has the menu button, the company's name and the plan's banner. */
+export default function DrawerScreen({ children, ...props }) {
   const companyName = useSelector((state) => selectCompany(state)?.name);
-  return <Screen leading="menu" subtitle={companyName} {...props} />;
+  return (
+    <Screen leading="menu" subtitle={companyName} {...props}>
+      <PlanBanner />
+      {children}
+    </Screen>
+  );
 }

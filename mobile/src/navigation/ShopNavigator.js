@@ -6,6 +6,7 @@ import ExportScreen from '../screens/export/ExportScreen';
 import NewOrderScreen from '../screens/newOrder/NewOrderScreen';
 import IntakeFormScreen from '../screens/orders/IntakeFormScreen';
 import OrderScreen from '../screens/orders/OrderScreen';
+import { usePurchaseWatcher } from '../screens/plan/usePurchaseWatcher';
 import QuoteScreen from '../screens/quotes/QuoteScreen';
 import IssueReceiptScreen from '../screens/receipts/IssueReceiptScreen';
 import ReceiptScreen from '../screens/receipts/ReceiptScreen';
@@ -17,6 +18,8 @@ import DrawerNavigator from './DrawerNavigator';
 const Stack = createNativeStackNavigator();
 
 export default function ShopNavigator() {
+  usePurchaseWatcher();
+
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="Drawer" component={DrawerNavigator} />

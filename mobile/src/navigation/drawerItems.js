@@ -1,5 +1,6 @@
 import BoardScreen from '../screens/board/BoardScreen';
 import CustomersScreen from '../screens/customers/CustomersScreen';
+import PlanScreen from '../screens/plan/PlanScreen';
 import QuotesScreen from '../screens/quotes/QuotesScreen';
 import RemindersScreen from '../screens/reminders/RemindersScreen';
 import TeamScreen from '../screens/team/TeamScreen';
@@ -39,5 +40,12 @@ export const DRAWER_ITEMS = [
     icon: 'account-hard-hat-outline',
     permission: 'manageTeam',
     component: TeamScreen,
+  },
+  {
+    name: 'Plan',
+    label: 'Plan',
+    icon: 'credit-card-outline',
+    permission: 'managePlan',
+    component: PlanScreen,
   },
 ];
