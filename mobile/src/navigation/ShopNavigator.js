@@ -11,6 +11,8 @@ import QuoteScreen from '../screens/quotes/QuoteScreen';
 import IssueReceiptScreen from '../screens/receipts/IssueReceiptScreen';
 import ReceiptScreen from '../screens/receipts/ReceiptScreen';
 import AcceptInviteScreen from '../screens/team/AcceptInviteScreen';
+import OpenOrdersScreen from '../screens/reports/OpenOrdersScreen';
+import UnpaidOrdersScreen from '../screens/reports/UnpaidOrdersScreen';
 import VehicleFormScreen from '../screens/vehicles/VehicleFormScreen';
 import VehicleScreen from '../screens/vehicles/VehicleScreen';
 import DrawerNavigator from './DrawerNavigator';
@@ -30,9 +32,11 @@ export default function ShopNavigator() {
       <Stack.Screen name="IntakeForm" component={IntakeFormScreen} />
       <Stack.Screen name="IssueReceipt" component={IssueReceiptScreen} />
       <Stack.Screen name="NewOrder" component={NewOrderScreen} />
+      <Stack.Screen name="OpenOrders" component={OpenOrdersScreen} />
       <Stack.Screen name="Order" component={OrderScreen} />
       <Stack.Screen name="Quote" component={QuoteScreen} />
       <Stack.Screen name="Receipt" component={ReceiptScreen} />
+      <Stack.Screen name="UnpaidOrders" component={UnpaidOrdersScreen} />
       <Stack.Screen name="Vehicle" component={VehicleScreen} />
       <Stack.Screen name="VehicleForm" component={VehicleFormScreen} />
     </Stack.Navigator>

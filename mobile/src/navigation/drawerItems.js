@@ -1,7 +1,9 @@
 import BoardScreen from '../screens/board/BoardScreen';
 import CustomersScreen from '../screens/customers/CustomersScreen';
 import PlanScreen from '../screens/plan/PlanScreen';
+import HistoryScreen from '../screens/history/HistoryScreen';
 import QuotesScreen from '../screens/quotes/QuotesScreen';
+import ReportsScreen from '../screens/reports/ReportsScreen';
 import RemindersScreen from '../screens/reminders/RemindersScreen';
 import TeamScreen from '../screens/team/TeamScreen';
 
@@ -27,6 +29,8 @@ export const DRAWER_ITEMS = [
     permission: 'manageDocuments',
     component: QuotesScreen,
   },
+  { name: 'History', label: 'History', icon: 'history', permission: 'viewReports', component: HistoryScreen },
+  { name: 'Reports', label: 'Reports', icon: 'chart-donut', permission: 'viewReports', component: ReportsScreen },
   {
     name: 'Reminders',
     label: 'Reminders',

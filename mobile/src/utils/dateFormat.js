@@ -6,6 +6,7 @@ import { parseISO } from 'date-fns/parseISO';
 
 const dateFormat = new Intl.DateTimeFormat(undefined, { year: 'numeric', month: 'short', day: 'numeric' });
 const shortDateFormat = new Intl.DateTimeFormat(undefined, { month: 'short', day: 'numeric' });
+const monthFormat = new Intl.DateTimeFormat(undefined, { year: 'numeric', month: 'long' });
 const timeFormat = new Intl.DateTimeFormat(undefined, { hour: 'numeric', minute: '2-digit' });
 
 const RELATIVE_DAY_NAMES = { '-1': 'yesterday', 0: 'today', 1: 'tomorrow' };
@@ -18,6 +19,11 @@ export function formatDate(instant) {
 /** "Aug 14" in the current year, and "Aug 14, 2026" in any other. */
 export function formatShortDate(instant) {
   return isSameYear(instant, Date.now()) ? shortDateFormat.format(new Date(instant)) : formatDate(instant);
+}
+
+/** "August 2026" */
+export function formatMonth(instant) {
+  return monthFormat.format(new Date(instant));
 }
 
 /** Converts `YYYY-MM-DD` to an instant that the other functions show as that date in every time zone. */

@@ -12,6 +12,8 @@ import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useForm } from '../../hooks/useForm';
 import { selectVehicle } from '../../store/recordSelectors';
 import { queueWrites } from '../../sync/queueWrites';
+import RepeatedLinesCard from '../history/RepeatedLinesCard';
+import { useRepeatedJob } from '../history/useRepeatedJob';
 import IntakeCards from '../orders/IntakeCards';
 import { parseIntakeValues } from '../orders/intakeForm';
 import DeclinedWorkNotices from '../quotes/DeclinedWorkNotices';
@@ -22,12 +24,13 @@ import { buildNewOrderWrites, EMPTY_VALUES, getNewOrderSchema, guessValuesFromQu
 import PickedVehicleCard from './PickedVehicleCard';
 import VehicleSearchCard from './VehicleSearchCard';
 
-/** `route.params` can preselect `vehicleId`, or prefill the search with `query`. */
+/** `route.params` can preselect `vehicleId`, prefill the search with `query`, or copy the job of `repeatedOrderId`. */
 export default function NewOrderScreen({ navigation, route: { params } }) {
   const store = useStore();
   const dispatch = useDispatch();
   const company = useCompany();
   const confirmMileage = useMileageConfirmation();
+  const repeatedJob = useRepeatedJob(params?.repeatedOrderId);
   const [query, setQuery] = useState(params?.query ?? '');
   const [pickedVehicleId, setPickedVehicleId] = useState(params?.vehicleId);
   const [pickedCustomerId, setPickedCustomerId] = useState(null);
@@ -38,7 +41,7 @@ export default function NewOrderScreen({ navigation, route: { params } }) {
   const isSearching = !vehicle && !isNewVehicle;
   const form = useForm({
     schema: getNewOrderSchema(recordIds),
-    initialValues: EMPTY_VALUES,
+    initialValues: { ...EMPTY_VALUES, complaint: repeatedJob.complaint },
     parseValues: parseIntakeValues,
     onSubmit: handleSubmit,
   });
@@ -54,7 +57,7 @@ export default function NewOrderScreen({ navigation, route: { params } }) {
       return;
     }
     const orderId = randomUUID();
-    const lines = addedDeclinedLines.map((line) => buildRepeatedLine(company, line));
+    const lines = [...repeatedJob.lines, ...addedDeclinedLines.map((line) => buildRepeatedLine(company, line))];
     const writes = buildNewOrderWrites({ ...recordIds, orderId, data: { ...data, ...confirmation }, lines });
     await dispatch(queueWrites(writes));
     leaveScreen(() => showOrder(orderId));
@@ -106,7 +109,8 @@ export default function NewOrderScreen({ navigation, route: { params } }) {
             <NewOrderCustomerCard form={form} customerId={pickedCustomerId} onChangeCustomerId={setPickedCustomerId} />
           </>
         )}
-        {!isSearching && <IntakeCards form={form} vehicle={vehicle} autoFocus={!isNewVehicle} />}
+        {!isSearching && <IntakeCards form={form} vehicle={vehicle} autoFocus={!isNewVehicle && !repeatedJob.complaint} />}
+        <RepeatedLinesCard lines={repeatedJob.lines} />
       </ScrollContent>
     </Screen>
   );

@@ -4,12 +4,14 @@ import { useSelector } from 'react-redux';
 import MissingRecordScreen from '../../components/MissingRecordScreen';
 import Screen from '../../components/Screen';
 import ScrollContent from '../../components/ScrollContent';
+import { usePermission } from '../../hooks/useCompany';
 import { useNow } from '../../hooks/useNow';
 import { selectOrder } from '../../store/recordSelectors';
 import { formatShortDate } from '../../utils/dateFormat';
 import { formatCount } from '../../utils/numberFormat';
 import { countDaysInShop } from '../../utils/orderTiming';
 import { formatOrderTitle, joinDetails } from '../../utils/textFormat';
+import RepeatJobButton from '../history/RepeatJobButton';
 import LinesCard from '../lines/LinesCard';
 import NotesCard from '../notes/NotesCard';
 import BalanceNotice from '../payments/BalanceNotice';
@@ -33,6 +35,7 @@ function describeStay(order, now) {
 export default function OrderScreen({ route }) {
   const order = useSelector((state) => selectOrder(state, route.params.orderId));
   const now = useNow();
+  const canCreateOrder = usePermission('manageOrders');
 
   if (!order) {
     return <MissingRecordScreen title="Order" />;
@@ -42,7 +45,7 @@ export default function OrderScreen({ route }) {
       title={formatOrderTitle(order)}
       subtitle={describeStay(order, now)}
       actions={<OrderMenuButton order={order} />}
-      footer={isOrderOpen(order) && <NextStepButton order={order} />}
+      footer={isOrderOpen(order) ? <NextStepButton order={order} /> : canCreateOrder && <RepeatJobButton order={order} />}
     >
       <ScrollContent canRefresh>
         <OrderSummaryCard order={order} />
