@@ -1,5 +1,5 @@
 import { StatusBar } from 'expo-status-bar';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { PaperProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
@@ -12,15 +12,10 @@ import { ServicesContext } from './context/ServicesContext';
 import RootNavigator from './navigation/RootNavigator';
 import AlertScheduler from './screens/reminders/AlertScheduler';
 import { createAppStore } from './store/createAppStore';
-import { restoreSession } from './sync/session';
 
 /** `services` has the shape that `createDeviceServices` returns. */
 export default function App({ services }) {
   const [store] = useState(() => createAppStore(services));
-
-  useEffect(() => {
-    store.dispatch(restoreSession());
-  }, [store]);
 
   return (
     <GestureHandlerRootView>

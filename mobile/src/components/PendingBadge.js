@@ -1,13 +1,15 @@
 import { StyleSheet } from 'react-native';
 
 import { SPACING } from '../constants/theme';
+import { useIsSyncDelayed } from '../hooks/useIsSyncDelayed';
 import Icon from './Icon';
 import Row from './Row';
 import Text from './Text';
 
-/** Marks a record that has a change in the outbox. It renders nothing for other records. */
+/** Marks a record that has a change in the outbox. A change that syncs at once is not marked, so nothing flashes. */
 export default function PendingBadge({ record }) {
-  if (!record.isPending) {
+  const isDelayed = useIsSyncDelayed(Boolean(record.isPending));
+  if (!isDelayed) {
     return null;
   }
   return (

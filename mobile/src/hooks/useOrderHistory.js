@@ -1,14 +1,14 @@
 import { useCallback, useEffect, useMemo, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 
+import { selectHasUnsyncedCreate } from '../store/outboxSelectors';
 import { selectOrders } from '../store/recordSelectors';
 import { selectIsOffline } from '../store/sessionSelectors';
-import { isCreate } from '../sync/entryLinks';
 import { loadHistory, selectIsHistoryComplete } from '../sync/orderHistories';
 
 /** A vehicle or customer whose create has not synced has no older orders. */
 function selectHasAllOrders(state, id) {
-  return selectIsHistoryComplete(state, id) || state.outbox.some((entry) => isCreate(entry) && entry.payload.id === id);
+  return selectIsHistoryComplete(state, id) || selectHasUnsyncedCreate(state, id);
 }
 
 /**

@@ -2,18 +2,18 @@ import { NavigationContainer } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 
-import BrandScreen from '../components/BrandScreen';
 import { navigationTheme } from '../constants/theme';
 import { OverlayProvider } from '../context/OverlayContext';
 import SignInScreen from '../screens/auth/SignInScreen';
 import FirstSyncScreen from '../screens/sync/FirstSyncScreen';
+import RestoreScreen from '../screens/sync/RestoreScreen';
 import { selectCompanyId, selectRole } from '../store/sessionSelectors';
 import { startSyncSchedule } from '../sync/syncSchedule';
 import OnboardingNavigator from './OnboardingNavigator';
 import ShopNavigator from './ShopNavigator';
 
 const COMPONENTS_BY_STAGE = {
-  restoring: BrandScreen,
+  restoring: RestoreScreen,
   signedOut: SignInScreen,
   onboarding: OnboardingNavigator,
   firstSync: FirstSyncScreen,

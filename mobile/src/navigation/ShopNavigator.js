@@ -13,6 +13,8 @@ import ReceiptScreen from '../screens/receipts/ReceiptScreen';
 import AcceptInviteScreen from '../screens/team/AcceptInviteScreen';
 import OpenOrdersScreen from '../screens/reports/OpenOrdersScreen';
 import UnpaidOrdersScreen from '../screens/reports/UnpaidOrdersScreen';
+import SyncScreen from '../screens/sync/SyncScreen';
+import { useRejectionToasts } from '../screens/sync/useRejectionToasts';
 import VehicleFormScreen from '../screens/vehicles/VehicleFormScreen';
 import VehicleScreen from '../screens/vehicles/VehicleScreen';
 import DrawerNavigator from './DrawerNavigator';
@@ -22,6 +24,7 @@ const Stack = createNativeStackNavigator();
 export default function ShopNavigator() {
   usePurchaseWatcher();
 
+  useRejectionToasts();
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="Drawer" component={DrawerNavigator} />
@@ -37,6 +40,7 @@ export default function ShopNavigator() {
       <Stack.Screen name="Quote" component={QuoteScreen} />
       <Stack.Screen name="Receipt" component={ReceiptScreen} />
       <Stack.Screen name="UnpaidOrders" component={UnpaidOrdersScreen} />
+      <Stack.Screen name="Sync" component={SyncScreen} />
       <Stack.Screen name="Vehicle" component={VehicleScreen} />
       <Stack.Screen name="VehicleForm" component={VehicleFormScreen} />
     </Stack.Navigator>

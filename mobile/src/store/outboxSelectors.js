@@ -1,10 +1,11 @@
 import { createSelector } from '@reduxjs/toolkit';
 
+import { isCreate } from '../sync/entryLinks';
 import { OPERATIONS } from '../sync/operations';
 import { selectTables } from './recordSelectors';
 import { selectCompany } from './sessionSelectors';
 
-export const selectOutbox = (state) => state.outbox;
+const selectOutbox = (state) => state.outbox;
 
 /** The waiting and rejected entries of all of the user's companies. */
 export const selectUnsyncedEntries = createSelector([selectOutbox], (entries) =>
@@ -14,6 +15,10 @@ export const selectUnsyncedEntries = createSelector([selectOutbox], (entries) =>
 export const selectRejectedEntries = createSelector([selectUnsyncedEntries], (entries) =>
   entries.filter((entry) => entry.rejection),
 );
+
+export function selectHasUnsyncedCreate(state, recordId) {
+  return selectUnsyncedEntries(state).some((entry) => isCreate(entry) && entry.payload.id === recordId);
+}
 
 /** Returns the record or order item that an edit or delete applies to, and undefined for any other write. */
 export function selectEditedRecord(state, { type, payload }) {

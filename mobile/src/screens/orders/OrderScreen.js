@@ -38,7 +38,7 @@ export default function OrderScreen({ route }) {
   const canCreateOrder = usePermission('manageOrders');
 
   if (!order) {
-    return <MissingRecordScreen title="Order" />;
+    return <MissingRecordScreen title="Order" recordId={route.params.orderId} />;
   }
   return (
     <Screen

@@ -4,22 +4,31 @@ import { useSelector } from 'react-redux';
 
 import BrandScreen from '../../components/BrandScreen';
 import Button from '../../components/Button';
-import { selectIsOffline } from '../../store/sessionSelectors';
+import Text from '../../components/Text';
 import { useSignOut } from '../auth/useSignOut';
+
+function selectMessage({ connection }) {
+  if (connection.isOffline) {
+    return 'You’re offline. This continues as soon as you’re connected.';
+  }
+  return connection.hasSyncFailed
+    ? 'Loading was interrupted. Hoistbook keeps trying.'
+    : 'This happens once. After that, Hoistbook also works offline.';
+}
 
 export default function FirstSyncScreen() {
   const progress = useSelector((state) => state.cache.firstSyncProgress);
-  const isOffline = useSelector(selectIsOffline);
+  const message = useSelector(selectMessage);
   const handleSignOut = useSignOut();
-  const message = isOffline
-    ? 'You’re offline. This continues as soon as you’re connected.'
-    : 'This happens once. After that, Hoistbook also works offline.';
 
   return (
     <BrandScreen title="Loading your shop" message={message}>
       <View>
         <ProgressBar progress={progress} />
       </View>
+      <Text variant="small" color="secondaryText">
+        {Math.floor(progress * 100)}% loaded
+      </Text>
       <Button variant="link" onPress={handleSignOut}>
         Sign out
       </Button>

@@ -72,5 +72,5 @@ function VehicleDetails({ vehicle }) {
 
 export default function VehicleScreen({ route }) {
   const vehicle = useSelector((state) => selectVehicle(state, route.params.vehicleId));
-  return vehicle ? <VehicleDetails vehicle={vehicle} /> : <MissingRecordScreen title="Vehicle" />;
+  return vehicle ? <VehicleDetails vehicle={vehicle} /> : <MissingRecordScreen title="Vehicle" recordId={route.params.vehicleId} />;
 }

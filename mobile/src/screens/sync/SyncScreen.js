@@ -1,0 +1,84 @@
+import { StyleSheet, View } from 'react-native';
+import { useDispatch, useSelector } from 'react-redux';
+
+import Button from '../../components/Button';
+import EmptyState from '../../components/EmptyState';
+import GroupedList from '../../components/lists/GroupedList';
+import Notice from '../../components/Notice';
+import Screen from '../../components/Screen';
+import { SPACING } from '../../constants/theme';
+import { useAction } from '../../hooks/useAction';
+import { useCompany } from '../../hooks/useCompany';
+import { selectRejectedEntries, selectUnsyncedEntries } from '../../store/outboxSelectors';
+import { synchronize } from '../../sync/synchronize';
+import EntryRow from './EntryRow';
+
+const renderEntry = (entry) => <EntryRow entry={entry} />;
+
+function buildSection(title, entries) {
+  return { key: title, title, count: entries.length, data: entries };
+}
+
+function ConnectionNotices() {
+  const { isOffline, hasSyncFailed, hasCacheSaveFailed } = useSelector((state) => state.connection);
+  return (
+    <View style={(isOffline || hasSyncFailed || hasCacheSaveFailed) && styles.notices}>
+      {isOffline && (
+        <Notice tone="dark" icon="cloud-off-outline">
+          You’re offline. Keep working: changes are saved on this phone and sync when you’re connected.
+        </Notice>
+      )}
+      {!isOffline && hasSyncFailed && (
+        <Notice icon="sync-alert">
+          Syncing isn’t working right now. Changes are saved on this phone, and Hoistbook keeps trying.
+        </Notice>
+      )}
+      {hasCacheSaveFailed && (
+        <Notice icon="database-alert-outline">This phone is out of space. Free some up to keep working.</Notice>
+      )}
+    </View>
+  );
+}
+
+export default function SyncScreen() {
+  const dispatch = useDispatch();
+  const company = useCompany();
+  const rejectedEntries = useSelector(selectRejectedEntries);
+  const waitingEntries = useSelector(selectUnsyncedEntries).filter((entry) => !entry.rejection);
+  const [handleSync, isSyncing] = useAction(async () => {
+    const { error } = await dispatch(synchronize());
+    if (error) {
+      throw error;
+    }
+  });
+
+  return (
+    <Screen
+      title="Sync"
+      subtitle={company.name}
+      footer={
+        <Button variant="secondary" icon="sync" isLoading={isSyncing} onPress={handleSync}>
+          {waitingEntries.length > 0 ? 'Retry now' : 'Sync now'}
+        </Button>
+      }
+    >
+      <GroupedList
+        header={<ConnectionNotices />}
+        sections={[buildSection('Didn’t sync', rejectedEntries), buildSection('Waiting to sync', waitingEntries)]}
+        renderRow={renderEntry}
+        initialNumToRender={6}
+        emptyState={
+          <EmptyState
+            icon="cloud-check-outline"
+            title="Nothing is waiting"
+            message="Every change from this phone has reached your shop."
+          />
+        }
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  notices: { gap: SPACING.sm, paddingTop: SPACING.md },
+});

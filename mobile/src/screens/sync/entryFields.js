@@ -1,0 +1,129 @@
+// A field has a `label` and `formatValue(value, state)`. One that the user typed also has `input`: the TextField's
+// `kind` and `multiline`, `formatText(value)`, and `parseText(text, previousValue)`.
+
+import { parseTypedInteger, parseTypedPercent } from '@hoistbook/domain';
+
+import { APPROVAL_METHOD_LABELS, LINE_KIND_LABELS, PAYMENT_METHOD_LABELS } from '../../constants/labels';
+import { selectEditedRecord } from '../../store/outboxSelectors';
+import { selectCustomer } from '../../store/recordSelectors';
+import { selectCompany, selectMemberName } from '../../store/sessionSelectors';
+import { formatDate, formatDayAndTime, parseLocalDate } from '../../utils/dateFormat';
+import {
+  formatCount,
+  formatDecimalInput,
+  formatMileage,
+  formatMoney,
+  formatNumber,
+  formatPercent,
+  formatPercentInput,
+  parseDecimalInput,
+} from '../../utils/numberFormat';
+import { capitalizeText } from '../../utils/textFormat';
+
+function defineTypedField(label, input, formatValue = String) {
+  return { label, formatValue, input: { formatText: String, parseText: (text) => text, ...input } };
+}
+
+function defineMileageField(label) {
+  const formatValue = (mileage, state) => formatMileage(mileage, selectCompany(state).distanceUnit);
+  return defineTypedField(label, { kind: 'integer', parseText: (text) => parseTypedInteger(text) }, formatValue);
+}
+
+/** The decimal keypad has no minus sign, so a refund is typed as a positive amount. */
+function defineAmountField(label) {
+  const input = {
+    kind: 'decimal',
+    formatText: (amount) => formatDecimalInput(amount.replace('-', '')),
+    parseText: (text, previousAmount) => `${previousAmount.startsWith('-') ? '-' : ''}${parseDecimalInput(text)}`,
+  };
+  return defineTypedField(label, input, (amount, state) => formatMoney(amount, selectCompany(state).currency));
+}
+
+function defineRateField(label) {
+  const parseText = (text) => parseTypedPercent(text) || '0';
+  const input = { kind: 'decimal', suffix: '%', formatText: formatPercentInput, parseText };
+  return defineTypedField(label, input, formatPercent);
+}
+
+const QUANTITY_INPUT = { kind: 'decimal', formatText: formatDecimalInput, parseText: parseDecimalInput };
+const formatInstant = (instant) => capitalizeText(formatDayAndTime(instant));
+
+/** The payload fields that the Sync screen shows, in screen order. */
+export const ENTRY_FIELDS = {
+  name: defineTypedField('Name', { kind: 'name' }),
+  phone: defineTypedField('Phone', { kind: 'phone' }),
+  email: defineTypedField('Email', { kind: 'email' }),
+  address: defineTypedField('Address', { kind: 'name' }),
+  taxId: defineTypedField('Tax ID', { kind: 'code' }),
+  notes: defineTypedField('Notes', { multiline: true }),
+
+  plate: defineTypedField('Plate', { kind: 'code' }),
+  make: defineTypedField('Make', { kind: 'name' }),
+  model: defineTypedField('Model', { kind: 'name' }),
+  year: defineTypedField('Year', { kind: 'integer' }),
+  color: defineTypedField('Color', { kind: 'name' }),
+  vin: defineTypedField('VIN', { kind: 'code' }),
+  mileage: defineMileageField('Mileage'),
+
+  title: defineTypedField('Title'),
+  dueAt: { label: 'Due', formatValue: formatInstant },
+  done: { label: 'Done', formatValue: (isDone) => (isDone ? 'Yes' : 'No') },
+
+  customerId: { label: 'Customer', formatValue: (customerId, state) => selectCustomer(state, customerId)?.name },
+  complaint: defineTypedField('What’s wrong?', { multiline: true }),
+  intakeMileage: defineMileageField('Mileage'),
+  assignedTo: { label: 'Assigned to', formatValue: (userId, state) => selectMemberName(state, userId) },
+  promisedAt: { label: 'Promised for', formatValue: formatInstant },
+  overrideReason: { label: 'Reason', formatValue: String },
+
+  description: defineTypedField('Description'),
+  kind: { label: 'Type', formatValue: (kind) => LINE_KIND_LABELS[kind] },
+  qty: defineTypedField('Quantity', QUANTITY_INPUT, formatNumber),
+  unitPrice: defineAmountField('Unit price'),
+  taxRate: defineRateField('Tax'),
+  text: defineTypedField('Note', { multiline: true }),
+
+  validUntil: { label: 'Valid until', formatValue: (localDate) => formatDate(parseLocalDate(localDate)) },
+  approvedByName: { label: 'Approved by', formatValue: String },
+  approvalMethod: { label: 'How', formatValue: (method) => APPROVAL_METHOD_LABELS[method] },
+  declinedLineIds: { label: 'Declined', formatValue: (ids) => ids.length > 0 && formatCount(ids.length, 'line') },
+  amount: defineAmountField('Amount'),
+  paymentMethod: { label: 'Method', formatValue: (method) => PAYMENT_METHOD_LABELS[method] },
+
+  registrationNumber: defineTypedField('Registration number', { kind: 'code' }),
+  currency: defineTypedField('Currency', { kind: 'code' }),
+  timeZone: { label: 'Time zone', formatValue: (timeZone) => timeZone.replaceAll('_', ' ') },
+  distanceUnit: { label: 'Distance', formatValue: String },
+  paperSize: { label: 'Paper size', formatValue: capitalizeText },
+  laborRate: defineAmountField('Labor rate'),
+  laborTaxRate: defineRateField('Tax on labor'),
+  partTaxRate: defineRateField('Tax on parts'),
+  taxLabel: defineTypedField('Tax name'),
+  quoteValidityDays: defineTypedField('Days a quote is valid', { kind: 'integer' }),
+  quoteTerms: defineTypedField('Quote terms', { multiline: true }),
+  receiptTerms: defineTypedField('Receipt terms', { multiline: true }),
+};
+
+function listFieldNames({ payload }) {
+  return Object.keys(ENTRY_FIELDS).filter((name) => payload[name] !== undefined);
+}
+
+export function listTypedFieldNames(entry) {
+  return listFieldNames(entry).filter((name) => ENTRY_FIELDS[name].input);
+}
+
+/** Returns `{ label, text, winningText }` for each value of `entry`. `winningText` is set for the loser of a conflict. */
+export function selectEntryValues(state, entry) {
+  const winningRecord = entry.rejection?.code === 'conflict' ? selectEditedRecord(state, entry) : undefined;
+  const formatField = (record, name) =>
+    (record[name] ?? null) === null ? 'None' : ENTRY_FIELDS[name].formatValue(record[name], state);
+
+  return listFieldNames(entry)
+    .filter((name) => entry.payload[name] !== null || entry.type.startsWith('update'))
+    .map((name) => ({
+      label: ENTRY_FIELDS[name].label,
+      text: formatField(entry.payload, name),
+      winningText: winningRecord && formatField(winningRecord, name),
+    }))
+    .filter(({ text }) => text);
+}

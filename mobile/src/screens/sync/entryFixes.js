@@ -1,0 +1,166 @@
+// A fix is the main way forward for a rejected entry. `isApplicable(entry, state)` selects it, and
+// `applyFix({ entry, state, dispatch, openOverlay })` runs it.
+
+import { findStatusBlocker, getLocalDate } from '@hoistbook/domain';
+
+import ActionSheet from '../../components/overlays/ActionSheet';
+import { selectEditedRecord } from '../../store/outboxSelectors';
+import { selectCustomer, selectOrder, selectVehicle, selectVehicleByPlate } from '../../store/recordSelectors';
+import { selectActiveMembers, selectCompany, selectRole } from '../../store/sessionSelectors';
+import {
+  applyEntryAgain,
+  mergeIntoExistingVehicle,
+  moveEntryToOrder,
+  moveVehicleToCustomer,
+  reviseEntry,
+} from '../../sync/resolveEntries';
+import { joinDetails } from '../../utils/textFormat';
+import { showErrorToast } from '../../utils/toast';
+import CustomerPickerSheet from '../customers/CustomerPickerSheet';
+import UpgradeSheet from '../plan/UpgradeSheet';
+import OrderPickerSheet from './OrderPickerSheet';
+import { selectIsBlockedByParent } from './rejectionMessages';
+import VehiclePickerSheet from './VehiclePickerSheet';
+
+const ORDER_ITEM_TYPES = ['createLine', 'createNote', 'createPayment'];
+
+const reapplyEdit = {
+  label: 'Apply my change again',
+  isApplicable: (entry, state) => entry.rejection.code === 'conflict' && selectEditedRecord(state, entry),
+  applyFix: ({ entry, dispatch }) => dispatch(applyEntryAgain(entry)),
+};
+
+const reapplyStatus = {
+  label: 'Apply my change again',
+  isApplicable({ type, payload, rejection }, state) {
+    const order = type === 'changeStatus' && rejection.code === 'conflict' && selectOrder(state, payload.orderId);
+    const today = getLocalDate(Date.now(), selectCompany(state).timeZone);
+    return order && !findStatusBlocker({ ...payload, order, role: selectRole(state), today });
+  },
+  applyFix: ({ entry, state, dispatch }) =>
+    dispatch(applyEntryAgain(entry, { fromStatus: selectOrder(state, entry.payload.orderId).status })),
+};
+
+const mergeVehicles = {
+  label: 'Use the existing vehicle',
+  isApplicable: ({ type, payload, rejection }, state) =>
+    type === 'createVehicle' && rejection.code === 'duplicate_plate' && selectVehicleByPlate(state, payload.plate),
+  applyFix({ entry, state, dispatch, openOverlay }) {
+    const vehicle = selectVehicleByPlate(state, entry.payload.plate);
+    const owner = selectCustomer(state, vehicle.customerId);
+    const typedCustomer = selectCustomer(state, entry.payload.customerId);
+    const mergeWithOwner = (customerId) => dispatch(mergeIntoExistingVehicle(entry, { vehicle, customerId }));
+    if (!owner || !typedCustomer || owner === typedCustomer) {
+      return mergeWithOwner(vehicle.customerId);
+    }
+    const buildAction = (customer, origin) => ({
+      icon: 'account-outline',
+      label: `${customer.name} (${origin})`,
+      description: joinDetails(customer.phone, customer.email),
+      onPress: () => mergeWithOwner(customer.id).catch(showErrorToast),
+    });
+    const actions = [buildAction(owner, 'owner on file'), buildAction(typedCustomer, 'as you entered')];
+    return openOverlay(ActionSheet, { title: `Who owns ${vehicle.plate}?`, actions });
+  },
+};
+
+const confirmMileage = {
+  label: 'Save the lower mileage',
+  isApplicable: ({ rejection }) => rejection.code === 'mileage_lower',
+  applyFix: ({ entry, dispatch }) => dispatch(reviseEntry(entry, { confirmLowerMileage: true })),
+};
+
+const changeAssignee = {
+  label: 'Assign to someone else',
+  isApplicable: ({ rejection }) => rejection.details.fieldErrors?.assignedTo,
+  applyFix({ entry, state, dispatch, openOverlay }) {
+    const assignees = [{ userId: null, displayName: 'No one' }, ...selectActiveMembers(state)];
+    const actions = assignees.map(({ userId, displayName }) => ({
+      icon: userId ? 'account-hard-hat-outline' : 'account-off-outline',
+      label: displayName,
+      onPress: () => dispatch(reviseEntry(entry, { assignedTo: userId })).catch(showErrorToast),
+    }));
+    return openOverlay(ActionSheet, { title: 'Assign to', actions });
+  },
+};
+
+const followNewOwner = {
+  label: 'Use the vehicle’s new owner',
+  isApplicable({ type, payload }, state) {
+    const vehicle = type === 'createOrder' && selectVehicle(state, payload.vehicleId);
+    return vehicle && vehicle.customerId !== payload.customerId;
+  },
+  applyFix: ({ entry, state, dispatch }) =>
+    dispatch(reviseEntry(entry, { customerId: selectVehicle(state, entry.payload.vehicleId).customerId })),
+};
+
+const changeVehicle = {
+  label: 'Choose another vehicle',
+  isApplicable: ({ type, rejection }) => type === 'createOrder' && rejection.code === 'not_found',
+  async applyFix({ entry, dispatch, openOverlay }) {
+    const vehicle = await openOverlay(VehiclePickerSheet);
+    if (vehicle) {
+      await dispatch(reviseEntry(entry, { vehicleId: vehicle.id, customerId: vehicle.customerId }));
+    }
+  },
+};
+
+const changeCustomer = {
+  label: 'Choose another customer',
+  isApplicable: ({ type, rejection }) => type === 'createVehicle' && rejection.code === 'not_found',
+  async applyFix({ entry, dispatch, openOverlay }) {
+    const customer = await openOverlay(CustomerPickerSheet, { title: 'Choose a customer' });
+    if (customer) {
+      await dispatch(moveVehicleToCustomer(entry, customer.id));
+    }
+  },
+};
+
+const changeOrder = {
+  label: 'Move to another order',
+  isApplicable: ({ type, rejection: { code, details } }) =>
+    ORDER_ITEM_TYPES.includes(type) && (code === 'not_found' || code === 'order_locked' || details.fieldErrors?.lines),
+  async applyFix({ entry, dispatch, openOverlay }) {
+    const order = await openOverlay(OrderPickerSheet, { excludedOrderId: entry.payload.orderId });
+    if (order) {
+      await dispatch(moveEntryToOrder(entry, order.id));
+    }
+  },
+};
+
+const unlinkReminder = {
+  label: 'Save without the link',
+  isApplicable: ({ type, rejection }) => type === 'createReminder' && rejection.code === 'not_found',
+  applyFix: ({ entry, dispatch }) => dispatch(reviseEntry(entry, { orderId: null, customerId: null, kind: null })),
+};
+
+const keepCurrency = {
+  label: 'Keep the current currency',
+  isApplicable: ({ rejection }) => rejection.code === 'currency_locked',
+  applyFix: ({ entry, dispatch }) => dispatch(reviseEntry(entry, { currency: undefined })),
+};
+
+const renewPlan = {
+  label: 'Renew the plan',
+  isApplicable: ({ rejection }) => rejection.code === 'limit',
+  applyFix: ({ entry, openOverlay }) => openOverlay(UpgradeSheet, { limit: entry.rejection.details.limit }),
+};
+
+const FIXES = [
+  renewPlan,
+  reapplyEdit,
+  reapplyStatus,
+  mergeVehicles,
+  confirmMileage,
+  changeAssignee,
+  followNewOwner,
+  changeVehicle,
+  changeCustomer,
+  changeOrder,
+  unlinkReminder,
+  keepCurrency,
+];
+
+export function selectEntryFix(state, entry) {
+  return selectIsBlockedByParent(state, entry) ? undefined : FIXES.find((fix) => fix.isApplicable(entry, state));
+}

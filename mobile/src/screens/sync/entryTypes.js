@@ -1,0 +1,62 @@
+import {
+  createCustomerSchema,
+  createLineSchema,
+  createNoteSchema,
+  createOrderSchema,
+  createPaymentSchema,
+  createReminderSchema,
+  createVehicleSchema,
+  updateCompanySchema,
+} from '@hoistbook/domain';
+
+import { ORDER_STATUS_DISPLAY } from '../../constants/labels';
+
+const CUSTOMER = { icon: 'account-outline', schema: createCustomerSchema };
+const VEHICLE = { icon: 'car-outline', schema: createVehicleSchema };
+const ORDER = { icon: 'clipboard-text-outline', schema: createOrderSchema };
+const LINE = { icon: 'wrench-outline', schema: createLineSchema };
+const NOTE = { icon: 'note-text-outline', schema: createNoteSchema };
+const QUOTE = { icon: 'file-document-outline' };
+const PAYMENT = { icon: 'cash', schema: createPaymentSchema };
+const REMINDER = { icon: 'bell-outline', schema: createReminderSchema };
+const COMPANY = { icon: 'storefront-outline', schema: updateCompanySchema };
+
+/** The user's words for each type of OPERATIONS. `schema` validates an edit of the entry's typed values. */
+export const ENTRY_TYPES = {
+  createCustomer: { ...CUSTOMER, getTitle: () => 'New customer' },
+  updateCustomer: { ...CUSTOMER, getTitle: () => 'Customer edited' },
+  deleteCustomer: { ...CUSTOMER, getTitle: () => 'Customer deleted' },
+  createVehicle: { ...VEHICLE, getTitle: () => 'New vehicle' },
+  updateVehicle: { ...VEHICLE, getTitle: () => 'Vehicle edited' },
+  deleteVehicle: { ...VEHICLE, getTitle: () => 'Vehicle deleted' },
+  createOrder: { ...ORDER, getTitle: () => 'New order' },
+  updateOrder: { ...ORDER, getTitle: () => 'Job details edited' },
+  deleteOrder: { ...ORDER, getTitle: () => 'Order deleted' },
+  changeStatus: { ...ORDER, getTitle: ({ status }) => `Moved to ${ORDER_STATUS_DISPLAY[status].label}` },
+  markReadyForQuote: { ...ORDER, getTitle: () => 'Marked ready for a quote' },
+  createLine: { ...LINE, getTitle: ({ kind }) => (kind === 'labor' ? 'Labor added' : 'Part added') },
+  updateLine: { ...LINE, getTitle: () => 'Line edited' },
+  deleteLine: { ...LINE, getTitle: () => 'Line removed' },
+  createNote: { ...NOTE, getTitle: () => 'New note' },
+  updateNote: { ...NOTE, getTitle: () => 'Note edited' },
+  deleteNote: { ...NOTE, getTitle: () => 'Note deleted' },
+  createQuote: { ...QUOTE, getTitle: () => 'New quote' },
+  updateQuote: { ...QUOTE, getTitle: () => 'Quote edited' },
+  answerQuote: { ...QUOTE, getTitle: ({ status }) => (status === 'accepted' ? 'Quote approved' : 'Quote rejected') },
+  createPayment: { ...PAYMENT, getTitle: ({ amount }) => (amount.startsWith('-') ? 'Refund' : 'Payment') },
+  voidPayment: { ...PAYMENT, getTitle: () => 'Payment voided' },
+  deleteMedia: {
+    icon: 'camera-outline',
+    getTitle: ({ kind }) => (kind === 'video' ? 'Video deleted' : 'Photo deleted'),
+  },
+  createReminder: { ...REMINDER, getTitle: () => 'New reminder' },
+  updateReminder: { ...REMINDER, getTitle: () => 'Reminder edited' },
+  deleteReminder: { ...REMINDER, getTitle: () => 'Reminder deleted' },
+  updateCompany: { ...COMPANY, getTitle: () => 'Business details edited' },
+  setLogo: { ...COMPANY, getTitle: () => 'New logo' },
+  removeLogo: { ...COMPANY, getTitle: () => 'Logo removed' },
+};
+
+export function getEntryTitle({ type, payload }) {
+  return ENTRY_TYPES[type].getTitle(payload);
+}

@@ -1,0 +1,78 @@
+import fc from 'fast-check';
+
+import { addMember, createShop } from '../../../dev/testing/factories';
+import {
+  classifyWrites,
+  expectNoRepeatedStatusStep,
+  expectOneEventPerWrite,
+  expectPhoneToEqualServer,
+  expectRecordsToMatchWrites,
+  fetchServerState,
+} from './invariants';
+import { CLOCK_ERRORS_MS, operationArbitrary, runOperation } from './operations';
+import { createSimulatedPhone, recoverAndSync, restartApp } from './simulatedPhone';
+
+const OPERATION_COUNT = Number(process.env.SIMULATION_OPERATION_COUNT ?? 500);
+const SEED = Number(process.env.SIMULATION_SEED ?? 1);
+// Each run has a new shop. With few records, the phones often change the same one.
+const RUN_COUNT = Math.ceil(OPERATION_COUNT / 500);
+const OPERATIONS_PER_RUN = Math.ceil(OPERATION_COUNT / RUN_COUNT);
+const TIMEOUT_PER_RUN_MS = 180_000;
+
+async function createShopWithPhones() {
+  const shop = await createShop({ plan: 'pro' });
+  const members = [shop, await addMember(shop, 'manager'), await addMember(shop, 'manager')];
+  const phones = await Promise.all(members.map((member, index) => createSimulatedPhone(member, CLOCK_ERRORS_MS[index])));
+  return { shop, phones };
+}
+
+/** Resolves to the run's writes with their outcomes. */
+async function runSimulation(operations) {
+  const { shop, phones } = await createShopWithPhones();
+  for (const [index, operation] of operations.entries()) {
+    await runOperation({ shop, phones }, operation, index + 1);
+  }
+  // The restart proves that storage agrees with memory. The last round pulls what the other phones sent.
+  await Promise.all(phones.map(recoverAndSync));
+  await Promise.all(phones.map(restartApp));
+  await Promise.all(phones.map(recoverAndSync));
+  await Promise.all(phones.map(recoverAndSync));
+
+  const serverState = await fetchServerState(shop);
+  const writes = phones.flatMap((phone) => classifyWrites(phone, serverState));
+  const acceptedWrites = writes.filter(({ outcome }) => outcome === 'accepted');
+  await Promise.all(phones.map(expectPhoneToEqualServer));
+  expect(writes.filter(({ outcome }) => outcome === 'lost' || outcome === 'acceptedAndListed')).toEqual([]);
+  expectRecordsToMatchWrites(serverState, acceptedWrites);
+  expectOneEventPerWrite(serverState, acceptedWrites);
+  expectNoRepeatedStatusStep(serverState, acceptedWrites);
+  return writes;
+}
+
+test(
+  `after ${OPERATION_COUNT} operations, three phones equal the server and no write is lost or doubled`,
+  async () => {
+    const countsByOutcome = {};
+    const operationsArbitrary = fc.array(operationArbitrary, {
+      minLength: OPERATIONS_PER_RUN,
+      maxLength: OPERATIONS_PER_RUN,
+    });
+    const property = fc.asyncProperty(operationsArbitrary, async (operations) => {
+      for (const { outcome } of await runSimulation(operations)) {
+        countsByOutcome[outcome] = (countsByOutcome[outcome] ?? 0) + 1;
+      }
+    });
+
+    // The seed fixes the operations but not how requests interleave, so a failure is reported without shrinking.
+    await fc.assert(property, {
+      seed: SEED,
+      numRuns: RUN_COUNT,
+      unbiased: true,
+      endOnFailure: true,
+      includeErrorInReport: true,
+    });
+
+    console.info(`Writes by outcome with seed ${SEED}:`, countsByOutcome);
+  },
+  RUN_COUNT * TIMEOUT_PER_RUN_MS,
+);
