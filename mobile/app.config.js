@@ -22,6 +22,8 @@ module.exports = {
     package: 'app.hoistbook',
     allowBackup: false,
     permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
+    // Libraries and Expo's template declare these two. WRITE_EXTERNAL_STORAGE stays: the camera needs it on Android 9.
+    blockedPermissions: ['android.permission.READ_EXTERNAL_STORAGE', 'android.permission.SYSTEM_ALERT_WINDOW'],
     adaptiveIcon: {
       foregroundImage: '../mobile/assets/adaptive-icon.png',
       monochromeImage: '../mobile/assets/adaptive-icon.png',
@@ -34,6 +36,18 @@ module.exports = {
       { image: '../mobile/assets/splash-icon.png', imageWidth: 180, backgroundColor: BRAND_COLOR },
     ],
     ['expo-secure-store', { faceIDPermission: false }],
+    [
+      'expo-camera',
+      {
+        cameraPermission: 'Hoistbook uses the camera to add photos and videos of a vehicle to its order.',
+        microphonePermission: 'Hoistbook uses the microphone to record the sound of a vehicle in your videos.',
+        barcodeScannerEnabled: false,
+      },
+    ],
+    [
+      'expo-image-picker',
+      { photosPermission: 'Hoistbook uses the photos and videos that you choose for an order or as your shop’s logo.' },
+    ],
     'expo-localization',
     ['expo-notifications', { icon: '../mobile/assets/notification-icon.png', color: BRAND_COLOR }],
     '../mobile/plugins/withAsyncStorageSize.js',

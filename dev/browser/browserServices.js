@@ -1,9 +1,15 @@
+import { createFakeImageCache } from '../imageCache.fake.js';
+import { camera } from './camera.js';
 import { csvFiles } from './csvFiles.js';
 import DateTimePicker from './DateTimePicker.js';
+import { mediaEncoder } from './mediaEncoder.js';
+import { mediaFiles } from './mediaFiles.js';
 import { network } from './network.js';
 import { createBrowserNotifications } from './notifications.js';
 import { pdf } from './pdf.js';
 import { tokenStorage } from './tokenStorage.js';
+import VideoCamera from './VideoCamera.js';
+import VideoPlayer from './VideoPlayer.js';
 
 /** Stand-ins for the device services that a browser lacks. */
 export const browserServices = {
@@ -13,4 +19,15 @@ export const browserServices = {
   notifications: createBrowserNotifications(),
   pdf,
   tokenStorage,
+  camera,
+  csvFiles,
+  DateTimePicker,
+  imageCache: createFakeImageCache(),
+  mediaEncoder,
+  mediaFiles,
+  network,
+  pdf,
+  tokenStorage,
+  VideoCamera,
+  VideoPlayer,
 };

@@ -12,15 +12,15 @@ const LEADING_BUTTONS = {
   close: { icon: 'close', label: 'Close' },
 };
 
-/** `leading` is "menu", "back", "close" or "none". `actions` are IconButtons. */
-export default function Header({ title, subtitle, leading = 'back', actions }) {
+/** `leading` is "menu", "back", "close" or "none". `actions` are IconButtons. `color` is a key of COLORS. */
+export default function Header({ title, subtitle, leading = 'back', color = 'primary', actions }) {
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const handleLeadingPress = () =>
     leading === 'menu' ? navigation.dispatch(DrawerActions.openDrawer()) : navigation.goBack();
 
   return (
-    <View style={[styles.header, { paddingTop: insets.top + SPACING.xs }]}>
+    <View style={[styles.header, { paddingTop: insets.top + SPACING.xs, backgroundColor: COLORS[color] }]}>
       {leading !== 'none' && <IconButton {...LEADING_BUTTONS[leading]} onPress={handleLeadingPress} />}
       <View style={[styles.titles, leading === 'none' && styles.indented]}>
         <Text variant="title" color="white" role="heading" numberOfLines={1}>
@@ -38,7 +38,7 @@ export default function Header({ title, subtitle, leading = 'back', actions }) {
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'center', padding: SPACING.xs, backgroundColor: COLORS.primary },
+  header: { flexDirection: 'row', alignItems: 'center', padding: SPACING.xs },
   titles: { flex: 1, justifyContent: 'center', minHeight: 48, paddingHorizontal: SPACING.xs },
   indented: { paddingHorizontal: SPACING.md },
 });

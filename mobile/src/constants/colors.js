@@ -18,5 +18,8 @@ export const COLORS = {
   translucentWhite: 'rgba(255, 255, 255, 0.4)',
   black: '#000000',
   backdrop: 'rgba(0, 0, 0, 0.5)',
+  // White text on these keeps a contrast of 4.5:1 over any photo.
+  scrim: 'rgba(0, 0, 0, 0.6)',
+  dangerScrim: 'rgba(153, 27, 27, 0.8)',
   pressedOverlay: 'rgba(17, 24, 39, 0.08)',
 };

@@ -3,6 +3,9 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import CustomerFormScreen from '../screens/customers/CustomerFormScreen';
 import CustomerScreen from '../screens/customers/CustomerScreen';
 import ExportScreen from '../screens/export/ExportScreen';
+import MediaViewerScreen from '../screens/media/MediaViewerScreen';
+import { useUploadQueue } from '../screens/media/useUploadQueue';
+import VideoRecorderScreen from '../screens/media/VideoRecorderScreen';
 import NewOrderScreen from '../screens/newOrder/NewOrderScreen';
 import IntakeFormScreen from '../screens/orders/IntakeFormScreen';
 import OrderScreen from '../screens/orders/OrderScreen';
@@ -21,10 +24,14 @@ import DrawerNavigator from './DrawerNavigator';
 
 const Stack = createNativeStackNavigator();
 
+// The back swipe of iOS would compete with the viewer's paging and panning.
+const FULL_SCREEN_OPTIONS = { animation: 'fade', gestureEnabled: false };
+
 export default function ShopNavigator() {
   usePurchaseWatcher();
 
   useRejectionToasts();
+  useUploadQueue();
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="Drawer" component={DrawerNavigator} />
@@ -34,6 +41,7 @@ export default function ShopNavigator() {
       <Stack.Screen name="Export" component={ExportScreen} />
       <Stack.Screen name="IntakeForm" component={IntakeFormScreen} />
       <Stack.Screen name="IssueReceipt" component={IssueReceiptScreen} />
+      <Stack.Screen name="MediaViewer" component={MediaViewerScreen} options={FULL_SCREEN_OPTIONS} />
       <Stack.Screen name="NewOrder" component={NewOrderScreen} />
       <Stack.Screen name="OpenOrders" component={OpenOrdersScreen} />
       <Stack.Screen name="Order" component={OrderScreen} />
@@ -43,6 +51,7 @@ export default function ShopNavigator() {
       <Stack.Screen name="Sync" component={SyncScreen} />
       <Stack.Screen name="Vehicle" component={VehicleScreen} />
       <Stack.Screen name="VehicleForm" component={VehicleFormScreen} />
+      <Stack.Screen name="VideoRecorder" component={VideoRecorderScreen} options={FULL_SCREEN_OPTIONS} />
     </Stack.Navigator>
   );
 }

@@ -1,25 +1,37 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { billing } from './billing';
+import { camera } from './camera';
 import { csvFiles } from './csvFiles';
 import DateTimePicker from './DateTimePicker';
+import { imageCache } from './imageCache';
+import { mediaEncoder } from './mediaEncoder';
+import { mediaFiles } from './mediaFiles';
 import { createNetwork } from './network';
 import { createNotifications } from './notifications';
 import { pdf } from './pdf';
 import { tokenStorage } from './tokenStorage';
+import VideoCamera from './VideoCamera';
+import VideoPlayer from './VideoPlayer';
 
 /** Creates the `services` that `App` takes, on the phone's own APIs. */
 export function createDeviceServices({ apiUrl }) {
   return {
     apiUrl,
     billing,
+    camera,
     clock: Date,
     csvFiles,
     DateTimePicker,
+    imageCache,
+    mediaEncoder,
+    mediaFiles,
     network: createNetwork(apiUrl),
     notifications: createNotifications(),
     pdf,
     storage: AsyncStorage,
     tokenStorage,
+    VideoCamera,
+    VideoPlayer,
   };
 }

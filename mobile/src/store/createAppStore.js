@@ -9,8 +9,9 @@ import { cacheSlice } from './cacheSlice';
 import { connectionChanged, connectionSlice } from './connectionSlice';
 import { outboxSlice } from './outboxSlice';
 import { sessionSlice } from './sessionSlice';
+import { uploadsSlice } from './uploadsSlice';
 
-const reducer = combineSlices(cacheSlice, connectionSlice, outboxSlice, sessionSlice);
+const reducer = combineSlices(cacheSlice, connectionSlice, outboxSlice, sessionSlice, uploadsSlice);
 
 /** Thunks get `dependencies` as their third argument. */
 export function createAppStore(services) {

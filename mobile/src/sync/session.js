@@ -2,6 +2,7 @@ import { buildCacheKey, createEmptyCache } from '../store/cacheSlice';
 import { selectUserId } from '../store/sessionSelectors';
 import { accountReceived, sessionClosed, sessionOpened } from '../store/sessionSlice';
 import { restoreClockOffset } from './clockOffset';
+import { deleteUserMedia, readUploads } from './media/uploadStorage';
 import { readEntries } from './outboxStorage';
 import { readOptionalValue, serializeValue } from './storedValues';
 
@@ -13,8 +14,10 @@ function openSession(session) {
     const { user, companyId } = session;
     const cacheKey = buildCacheKey({ userId: user.id, companyId });
     const cache = companyId ? await cacheStorage.loadCache(cacheKey) : createEmptyCache();
-    const entries = selectUserId(getState()) === user.id ? undefined : await readEntries(storage, user.id);
-    dispatch(sessionOpened({ session, cache, entries }));
+    const isSameUser = selectUserId(getState()) === user.id;
+    const entries = isSameUser ? undefined : await readEntries(storage, user.id);
+    const uploads = isSameUser ? undefined : await readUploads(storage, user.id);
+    dispatch(sessionOpened({ session, cache, entries, uploads }));
   };
 }
 
@@ -87,20 +90,23 @@ function closeSession(keyPrefix, expiredSession) {
 
 /** Removes all of the user's data from the phone, including waiting changes. It also works offline. */
 export function signOut() {
-  return async (dispatch, getState, { api }) => {
+  return async (dispatch, getState, { api, services }) => {
+    const userId = selectUserId(getState());
     const tokens = await dispatch(closeSession(''));
     // When this request fails, the deleted refresh token expires on the server without being used.
     const data = { refreshToken: tokens?.refreshToken };
     api.sendPublicRequest({ method: 'DELETE', url: '/auth/session', data, retryCount: 0 }).catch(() => {});
+    await deleteUserMedia(services, userId);
   };
 }
 
-/** Signs out because the server refused the session. The outbox stays for this user's next sign-in. */
+/** Signs out because the server refused the session. The outbox and uploads stay for this user's next sign-in. */
 export function expireSession() {
   return async (dispatch, getState) => {
-    const { session, outbox } = getState();
+    const { session, outbox, uploads } = getState();
     if (session.user) {
-      await dispatch(closeSession('cache/', { email: session.user.email, unsyncedCount: outbox.length }));
+      const unsyncedCount = outbox.length + uploads.length;
+      await dispatch(closeSession('cache/', { email: session.user.email, unsyncedCount }));
     }
   };
 }

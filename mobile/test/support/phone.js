@@ -4,6 +4,7 @@ import { createAppStore } from '../../src/store/createAppStore';
 import { refreshAccount, restoreSession } from '../../src/sync/session';
 import { synchronize } from '../../src/sync/synchronize';
 import { createConnection } from './connection';
+import { createMediaServices } from './mediaServices';
 import { createMemoryStorage, createMemoryTokenStorage } from './memoryStorage';
 
 /** Resolves to the `services` of one phone. Its storage lasts across launches, and `network.setOnline` cuts it off. */
@@ -19,6 +20,7 @@ export async function createPhone(serviceOverrides) {
     pdf: { sharePdf: jest.fn(), previewPdf: jest.fn() },
     storage,
     tokenStorage: createMemoryTokenStorage(),
+    ...createMediaServices(),
     ...serviceOverrides,
   };
 }

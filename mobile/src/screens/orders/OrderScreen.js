@@ -13,6 +13,7 @@ import { countDaysInShop } from '../../utils/orderTiming';
 import { formatOrderTitle, joinDetails } from '../../utils/textFormat';
 import RepeatJobButton from '../history/RepeatJobButton';
 import LinesCard from '../lines/LinesCard';
+import MediaCard from '../media/MediaCard';
 import NotesCard from '../notes/NotesCard';
 import BalanceNotice from '../payments/BalanceNotice';
 import PaymentsCard from '../payments/PaymentsCard';
@@ -53,6 +54,7 @@ export default function OrderScreen({ route }) {
         <BalanceNotice order={order} />
         {!isOrderOpen(order) && <RemindersCard order={order} />}
         <LinesCard order={order} />
+        <MediaCard order={order} />
         <QuotesCard order={order} />
         <PaymentsCard order={order} />
         <NotesCard order={order} />

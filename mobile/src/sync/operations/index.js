@@ -9,6 +9,7 @@
 
 import { customerOperations } from './customerOperations';
 import { lineOperations } from './lineOperations';
+import { mediaOperations } from './mediaOperations';
 import { noteOperations } from './noteOperations';
 import { orderOperations } from './orderOperations';
 import { paymentOperations } from './paymentOperations';
@@ -19,6 +20,7 @@ import { vehicleOperations } from './vehicleOperations';
 export const OPERATIONS = {
   ...customerOperations,
   ...lineOperations,
+  ...mediaOperations,
   ...noteOperations,
   ...orderOperations,
   ...paymentOperations,

@@ -1,0 +1,35 @@
+import { AppError } from '@hoistbook/mobile/src/utils/AppError';
+
+import { loadVideo } from './mediaEncoder.js';
+
+async function convertToAsset(file) {
+  const uri = URL.createObjectURL(file);
+  return file.type.startsWith('video/')
+    ? { kind: 'video', uri, contentType: file.type, durationSec: (await loadVideo(uri)).duration }
+    : { kind: 'photo', uri };
+}
+
+async function chooseAssets(inputProperties) {
+  const input = Object.assign(document.createElement('input'), { type: 'file', ...inputProperties });
+  await new Promise((resolve) => Object.assign(input, { onchange: resolve, oncancel: resolve }).click());
+  return Promise.all([...input.files].map(convertToAsset));
+}
+
+/** A file dialog replaces both the photo camera and the library. */
+export const camera = {
+  takePhoto: () => chooseAssets({ accept: 'image/*' }),
+
+  pickFromLibrary: ({ allowsVideo }) =>
+    chooseAssets({ accept: allowsVideo ? 'image/*,video/*' : 'image/*', multiple: true }),
+
+  getPendingAssets: async () => [],
+
+  async requireRecordingPermissions() {
+    const stream = await navigator.mediaDevices.getUserMedia({ video: true, audio: true }).catch((error) => {
+      throw new AppError('permission_denied', error.message, { device: 'camera' });
+    });
+    stream.getTracks().forEach((track) => track.stop());
+  },
+
+  openSettings: async () => window.alert('Allow the camera and the microphone in this browser’s site settings.'),
+};

@@ -1,0 +1,38 @@
+import assert from 'node:assert/strict';
+import { execFile } from 'node:child_process';
+import path from 'node:path';
+import { test } from 'node:test';
+import { promisify } from 'node:util';
+
+// Introspection runs the config plugins of the production app, as a native build does.
+const { stdout } = await promisify(execFile)('npx', ['expo', 'config', '--type', 'introspect', '--json'], {
+  cwd: path.join(import.meta.dirname, '../../mobile'),
+  env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+});
+const { ios, android } = JSON.parse(stdout)._internal.modResults;
+
+test('iOS has the app’s own text for the camera, the microphone and photos, and no other permission text', () => {
+  const texts = Object.entries(ios.infoPlist).filter(([key]) => key.endsWith('UsageDescription'));
+
+  assert.deepEqual(Object.fromEntries(texts), {
+    NSCameraUsageDescription: 'Hoistbook uses the camera to add photos and videos of a vehicle to its order.',
+    NSMicrophoneUsageDescription: 'Hoistbook uses the microphone to record the sound of a vehicle in your videos.',
+    NSPhotoLibraryUsageDescription:
+      'Hoistbook uses the photos and videos that you choose for an order or as your shop’s logo.',
+  });
+});
+
+test('Android declares only the permissions that the app uses', () => {
+  const names = android.manifest.manifest['uses-permission']
+    .filter(({ $: attributes }) => attributes['tools:node'] !== 'remove')
+    .map(({ $: attributes }) => attributes['android:name'].replace('android.permission.', ''));
+
+  assert.deepEqual(names.sort(), [
+    'CAMERA',
+    'INTERNET',
+    'RECORD_AUDIO',
+    'SCHEDULE_EXACT_ALARM', // Reminders
+    'VIBRATE', // Reminders
+    'WRITE_EXTERNAL_STORAGE', // The photo camera on Android 9 and older
+  ]);
+});

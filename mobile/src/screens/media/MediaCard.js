@@ -1,0 +1,31 @@
+import { canAttachToOrder } from '@hoistbook/domain';
+import { useSelector } from 'react-redux';
+
+import Card from '../../components/Card';
+import MessageRow from '../../components/lists/MessageRow';
+import { selectOrderMedia } from '../../store/mediaSelectors';
+import { selectViewer } from '../../store/sessionSelectors';
+import MediaGrid from './MediaGrid';
+import { useAddMedia } from './useAddMedia';
+
+export default function MediaCard({ order }) {
+  const items = useSelector((state) => selectOrderMedia(state, order.id));
+  const canAdd = canAttachToOrder(useSelector(selectViewer), order);
+  const { openAddMenu, preparingCount } = useAddMedia(order.id);
+  const isEmpty = items.length + preparingCount === 0;
+
+  return (
+    <Card
+      title="Photos and videos"
+      icon="camera-outline"
+      isList={isEmpty}
+      action={canAdd && { label: '+ Add', name: 'Add photo or video', onPress: openAddMenu }}
+    >
+      {isEmpty ? (
+        <MessageRow>{canAdd ? 'Record the vehicle’s condition and what you find.' : 'None were added.'}</MessageRow>
+      ) : (
+        <MediaGrid items={items} preparingCount={preparingCount} />
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,49 @@
+import { useEffect, useRef, useState } from 'react';
+import { useSelector } from 'react-redux';
+
+import { selectOrderMedia } from '../../store/mediaSelectors';
+import { selectOrder } from '../../store/recordSelectors';
+import { capitalizeText, formatOrderTitle } from '../../utils/textFormat';
+import DarkScreen from './DarkScreen';
+import FailedUploadsNotice from './FailedUploadsNotice';
+import MediaPager from './MediaPager';
+import ViewerActions from './ViewerActions';
+import ViewerCaption from './ViewerCaption';
+
+export default function MediaViewerScreen({ navigation, route }) {
+  const { orderId, mediaId } = route.params;
+  const order = useSelector((state) => selectOrder(state, orderId));
+  const items = useSelector((state) => selectOrderMedia(state, orderId));
+  const pagerRef = useRef(null);
+  const [scrolledIndex, setScrolledIndex] = useState(() => items.findIndex(({ id }) => id === mediaId));
+  const index = Math.max(Math.min(scrolledIndex, items.length - 1), 0);
+  const item = items[index];
+  const isEmpty = !item;
+  const createPageHandler = (pageIndex) =>
+    items[pageIndex] && (() => pagerRef.current.scrollToIndex({ index: pageIndex }));
+
+  useEffect(() => {
+    if (isEmpty) {
+      navigation.goBack();
+    }
+  }, [isEmpty, navigation]);
+
+  if (isEmpty) {
+    return <DarkScreen />;
+  }
+  return (
+    <DarkScreen
+      title={`${capitalizeText(item.kind)} ${index + 1} of ${items.length}`}
+      subtitle={order && formatOrderTitle(order)}
+      actions={<ViewerActions item={item} index={index} />}
+      footer={
+        <>
+          <FailedUploadsNotice items={[item]} />
+          <ViewerCaption item={item} onPrevious={createPageHandler(index - 1)} onNext={createPageHandler(index + 1)} />
+        </>
+      }
+    >
+      <MediaPager ref={pagerRef} items={items} activeIndex={index} onIndexChange={setScrolledIndex} />
+    </DarkScreen>
+  );
+}

@@ -1,0 +1,82 @@
+import { MEDIA_LIMITS } from '@hoistbook/domain';
+import { usePreventRemove } from '@react-navigation/native';
+import { useEffect, useRef, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { useStore } from 'react-redux';
+
+import IconButton from '../../components/IconButton';
+import { useServices } from '../../context/ServicesContext';
+import { useAction } from '../../hooks/useAction';
+import { queueAssets, selectCaptureTarget } from '../../sync/media/queueAssets';
+import DarkMessage from './DarkMessage';
+import DarkScreen from './DarkScreen';
+import RecordButton from './RecordButton';
+import RecordingCountdown, { getRecordedSeconds } from './RecordingCountdown';
+
+export default function VideoRecorderScreen({ navigation, route }) {
+  const store = useStore();
+  const { VideoCamera } = useServices();
+  const cameraRef = useRef(null);
+  const [cameraState, setCameraState] = useState('starting');
+  const [isLightOn, setIsLightOn] = useState(false);
+  const [recordingStartedAt, setRecordingStartedAt] = useState(null);
+  const [isSaved, setIsSaved] = useState(false);
+  const isRecording = recordingStartedAt !== null;
+
+  const [handleRecord, hasUnsavedVideo] = useAction(async () => {
+    const target = selectCaptureTarget(store.getState(), route.params.orderId);
+    const startedAt = Date.now();
+    setRecordingStartedAt(startedAt);
+    const video = await cameraRef.current.recordVideo().finally(() => setRecordingStartedAt(null));
+    await store.dispatch(
+      queueAssets(target, [{ ...video, kind: 'video', durationSec: getRecordedSeconds(startedAt) }]),
+    );
+    setIsSaved(true);
+  });
+  const handleStop = () => cameraRef.current.stopRecording();
+
+  // Leaving stops the recording, and the screen closes once the video is saved.
+  usePreventRemove(hasUnsavedVideo && !isSaved, handleStop);
+  useEffect(() => {
+    if (isSaved) {
+      navigation.goBack();
+    }
+  }, [isSaved, navigation]);
+
+  return (
+    <DarkScreen
+      title="Record video"
+      subtitle={`Up to ${MEDIA_LIMITS.videoSeconds} seconds`}
+      actions={
+        <IconButton
+          icon={isLightOn ? 'flashlight' : 'flashlight-off'}
+          label={isLightOn ? 'Turn light off' : 'Turn light on'}
+          onPress={() => setIsLightOn(!isLightOn)}
+        />
+      }
+      footer={
+        cameraState !== 'failed' && (
+          <RecordButton
+            isRecording={isRecording}
+            isBusy={cameraState === 'starting' || (hasUnsavedVideo && !isRecording)}
+            onPress={isRecording ? handleStop : handleRecord}
+          />
+        )
+      }
+    >
+      <VideoCamera
+        ref={cameraRef}
+        isLightOn={isLightOn}
+        style={StyleSheet.absoluteFill}
+        onReady={() => setCameraState('ready')}
+        onError={() => setCameraState('failed')}
+      />
+      {isRecording && <RecordingCountdown startedAt={recordingStartedAt} />}
+      {cameraState === 'failed' && (
+        <DarkMessage icon="camera-off-outline">
+          The camera didn’t start. Close any other app that’s using it and try again.
+        </DarkMessage>
+      )}
+    </DarkScreen>
+  );
+}

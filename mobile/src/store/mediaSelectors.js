@@ -1,0 +1,28 @@
+import { createSelector } from '@reduxjs/toolkit';
+
+import { selectOrder } from './recordSelectors';
+
+export const selectUploads = (state) => state.uploads;
+
+/** Returns the order's media and this phone's uploads for it, oldest first. An upload has `isLocal`. */
+export const selectOrderMedia = createSelector(
+  [(state, orderId) => selectOrder(state, orderId)?.media, selectUploads, (state, orderId) => orderId],
+  (serverItems = [], uploads, orderId) => {
+    const localItems = uploads.filter((upload) => upload.orderId === orderId);
+    const remoteItems = serverItems.filter((item) => !localItems.some(({ id }) => id === item.id));
+    return [...remoteItems, ...localItems].sort((left, right) => left.createdAt.localeCompare(right.createdAt));
+  },
+);
+
+/** The outbox gets the connection first. An upload also waits while the creation of its order is rejected. */
+function isBlockedByOutbox(upload, entries) {
+  return entries.some(
+    ({ rejection, type, payload }) => !rejection || (type === 'createOrder' && payload.id === upload.orderId),
+  );
+}
+
+export function selectNextUpload({ connection, outbox, uploads }) {
+  return connection.isOffline
+    ? undefined
+    : uploads.find((upload) => upload.uploadState === 'queued' && !isBlockedByOutbox(upload, outbox));
+}

@@ -1,0 +1,80 @@
+import { isTransientStatus } from '../../api/createHttpClient';
+import { buildCacheKey } from '../../store/cacheSlice';
+import { uploadFailed, uploadProgressed, uploadRequeued } from '../../store/uploadsSlice';
+import { showWarningToast } from '../../utils/toast';
+import { cacheRecords } from '../cacheUpdates';
+import { synchronize } from '../synchronize';
+import { cacheUploadedImages, resolveSignedUrl } from './mediaSources';
+import { getFilePath, getThumbnailPath, removeUpload } from './uploadStorage';
+
+const RETRY_DELAYS_MS = [1000, 2000, 4000];
+
+function putFiles(upload, { uploadUrl, thumbnailUploadUrl }, signal) {
+  return async (dispatch, getState, { services: { apiUrl, mediaFiles } }) => {
+    if (upload.hasThumbnail) {
+      const url = resolveSignedUrl(apiUrl, thumbnailUploadUrl);
+      await mediaFiles.uploadFile({ filePath: getThumbnailPath(upload), url, contentType: 'image/jpeg', signal });
+    }
+    await mediaFiles.uploadFile({
+      filePath: getFilePath(upload),
+      url: resolveSignedUrl(apiUrl, uploadUrl),
+      contentType: upload.contentType,
+      signal,
+      onProgress: (fraction) => dispatch(uploadProgressed({ id: upload.id, percent: Math.floor(fraction * 100) })),
+    });
+  };
+}
+
+/** `order` is missing when the user can no longer see it. */
+function cacheOrder({ companyId, createdBy }, order) {
+  const cacheKey = buildCacheKey({ userId: createdBy, companyId });
+  return cacheRecords({ cacheKey, tableName: 'orders', records: order ? [order] : [] });
+}
+
+/** Every step can be repeated: the server keeps one slot for the upload's id. */
+function attemptUpload(upload, signal) {
+  return async (dispatch, getState, { api, services }) => {
+    const { id, companyId, orderId, kind, contentType, sizeBytes, durationSec, createdAt } = upload;
+    const sendPost = (url, data) => api.sendRequest({ method: 'POST', url, data, companyId, retryCount: 0 });
+
+    dispatch(uploadProgressed({ id, percent: 0 }));
+    const fields = { id, kind, contentType, sizeBytes, durationSec, updatedAt: createdAt };
+    const target = await sendPost(`/orders/${orderId}/media`, fields);
+    await dispatch(cacheOrder(upload, target.order));
+    if (target.media.uploadState !== 'done') {
+      await dispatch(putFiles(upload, target, signal));
+    }
+    await dispatch(cacheOrder(upload, await sendPost(`/media/${id}/done`)));
+    await cacheUploadedImages(services, upload);
+    await dispatch(removeUpload(upload));
+  };
+}
+
+/** A transfer can also break while the server is reachable. A sync tells the two cases apart. */
+function isConnectionLost(error) {
+  return async (dispatch) => error.code === 'offline' && (await dispatch(synchronize())).error?.code === 'offline';
+}
+
+/** Sends one upload, with retries. Never rejects: the upload ends up removed, queued again, or failed. */
+export function sendUpload(upload, signal) {
+  return async (dispatch) => {
+    const retryDelaysMs = [...RETRY_DELAYS_MS];
+    while (!signal.aborted) {
+      try {
+        await dispatch(attemptUpload(upload, signal));
+        return;
+      } catch (error) {
+        if (signal.aborted || (await dispatch(isConnectionLost(error)))) {
+          break;
+        }
+        if (retryDelaysMs.length === 0 || !isTransientStatus(error.details?.status)) {
+          dispatch(uploadFailed({ id: upload.id, error: { code: error.code, details: error.details } }));
+          showWarningToast(`A ${upload.kind} didn’t upload. It’s still on this phone.`);
+          return;
+        }
+        await new Promise((resolve) => setTimeout(resolve, retryDelaysMs.shift()));
+      }
+    }
+    dispatch(uploadRequeued({ id: upload.id }));
+  };
+}

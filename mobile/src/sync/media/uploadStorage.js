@@ -1,0 +1,52 @@
+// An upload is stored under `<userId>/uploads/<id>`, which is both its storage key and the directory of its files.
+
+import { MEDIA_TYPES } from '@hoistbook/domain';
+
+import { uploadAdded, uploadRemoved } from '../../store/uploadsSlice';
+import { AppError } from '../../utils/AppError';
+import { listKeys, parseValue, serializeValue } from '../storedValues';
+
+const getUserPath = (userId) => `${userId}/uploads`;
+const getUploadPath = (upload) => `${getUserPath(upload.createdBy)}/${upload.id}`;
+
+export const getFilePath = (upload) => `${getUploadPath(upload)}/file.${MEDIA_TYPES[upload.contentType].extension}`;
+export const getThumbnailPath = (upload) => `${getUploadPath(upload)}/thumbnail.jpg`;
+
+export async function readUploads(storage, userId) {
+  const pairs = await storage.multiGet(await listKeys(storage, getUserPath(userId)));
+  return pairs.map(([, text]) => parseValue(text)).sort((left, right) => left.createdAt.localeCompare(right.createdAt));
+}
+
+/** The upload reaches the store only after its files and its record are safe from a restart. */
+export function saveUpload(upload, { uri, thumbnailUri }) {
+  return async (dispatch, getState, { services: { mediaFiles, storage } }) => {
+    try {
+      await mediaFiles.keepFile(uri, getFilePath(upload));
+      if (upload.hasThumbnail) {
+        await mediaFiles.keepFile(thumbnailUri, getThumbnailPath(upload));
+      }
+      await storage.setItem(getUploadPath(upload), serializeValue(upload));
+    } catch (error) {
+      await mediaFiles.deleteDirectory(getUploadPath(upload));
+      throw new AppError('storage_failed', `cannot store upload ${upload.id}: ${error.message}`);
+    }
+    dispatch(uploadAdded(upload));
+  };
+}
+
+export function removeUpload(upload) {
+  return async (dispatch, getState, { services: { mediaFiles, storage } }) => {
+    await storage.removeItem(getUploadPath(upload));
+    dispatch(uploadRemoved({ id: upload.id }));
+    await mediaFiles.deleteDirectory(getUploadPath(upload));
+  };
+}
+
+/** For sign-out: deletes the files of the user's uploads, the copies made for sharing, and the cached images. */
+export async function deleteUserMedia({ imageCache, mediaFiles }, userId) {
+  await Promise.all([
+    mediaFiles.deleteDirectory(getUserPath(userId)),
+    mediaFiles.deleteSharedCopies(),
+    imageCache.deleteImages(),
+  ]);
+}
