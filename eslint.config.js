@@ -19,7 +19,11 @@ export default defineConfig([
   globalIgnores(['**/dist', '**/.expo', 'e2e/results']),
   { ignores: REACT_FILES, extends: [js.configs.recommended], languageOptions: { globals: globals.nodeBuiltin } },
   { files: ['e2e/**/*.js'], languageOptions: { globals: globals.browser } },
-  { files: REACT_FILES.map((pattern) => [pattern, '**/*.js']), extends: [js.configs.recommended, expoConfig] },
+  {
+    files: REACT_FILES.map((pattern) => [pattern, '**/*.js']),
+    extends: [js.configs.recommended, expoConfig],
+    rules: { 'import/named': 'error' },
+  },
   {
     files: ['mobile/test/**/*.js', 'mobile/*.config.js'],
     languageOptions: { globals: { ...globals.jest, ...globals.node } },

@@ -13,12 +13,6 @@ import VideoPlayer from './VideoPlayer.js';
 
 /** Stand-ins for the device services that a browser lacks. */
 export const browserServices = {
-  csvFiles,
-  DateTimePicker,
-  network,
-  notifications: createBrowserNotifications(),
-  pdf,
-  tokenStorage,
   camera,
   csvFiles,
   DateTimePicker,
@@ -26,6 +20,7 @@ export const browserServices = {
   mediaEncoder,
   mediaFiles,
   network,
+  notifications: createBrowserNotifications(),
   pdf,
   tokenStorage,
   VideoCamera,

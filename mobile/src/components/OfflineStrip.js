@@ -4,6 +4,7 @@ import { useSelector } from 'react-redux';
 
 import { SPACING, TONES, TOUCH_SIZE } from '../constants/theme';
 import { useIsSyncDelayed } from '../hooks/useIsSyncDelayed';
+import { selectFailedUploads, selectUploads } from '../store/mediaSelectors';
 import { selectRejectedEntries, selectUnsyncedEntries } from '../store/outboxSelectors';
 import { selectCompanyId } from '../store/sessionSelectors';
 import { formatCount } from '../utils/numberFormat';
@@ -40,10 +41,16 @@ export default function OfflineStrip() {
   const connection = useSelector((state) => state.connection);
   const rejectedCount = useSelector((state) => selectRejectedEntries(state).length);
   const waitingCount = useSelector((state) => selectUnsyncedEntries(state).length) - rejectedCount;
+  const uploadCount = useSelector((state) => selectUploads(state).length);
+  const failedUploadCount = useSelector((state) => selectFailedUploads(state).length);
   const isDelayed = useIsSyncDelayed(waitingCount > 0);
+  const counts = {
+    rejectedCount: rejectedCount + failedUploadCount,
+    waitingCount: waitingCount + uploadCount - failedUploadCount,
+  };
   // Without a company, nothing syncs and there is no Sync screen.
   const syncState = describeSyncState(
-    hasCompany ? { ...connection, rejectedCount, waitingCount, isDelayed } : { isOffline: connection.isOffline },
+    hasCompany ? { ...connection, ...counts, isDelayed } : { isOffline: connection.isOffline },
   );
   if (!syncState || route.name === 'Sync') {
     return null;

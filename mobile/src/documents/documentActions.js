@@ -2,23 +2,24 @@ import { loadLogoDataUrl } from '../sync/logos';
 import { AppError } from '../utils/AppError';
 import { buildBillingDocument } from './billingDocument';
 
-/** A logo that never reached this phone does not block sharing offline: the shop's initials replace it. */
-function ignoreOfflineError(error) {
-  if (error.code !== 'offline') {
-    throw error;
-  }
-}
-
-function presentBillingDocument(kind, record, methodName) {
+/** Passes the result of `buildDocument(logoDataUrl)` to the pdf service's "sharePdf" or "previewPdf". */
+export function presentDocument({ methodName, logoStorageKey, buildDocument }) {
   return async (dispatch, getState, { services }) => {
-    const logoDataUrl = await dispatch(loadLogoDataUrl(record.snapshot.shop.logoStorageKey)).catch(ignoreOfflineError);
-    const document = buildBillingDocument({ kind, record, logoDataUrl });
+    const document = buildDocument(await dispatch(loadLogoDataUrl(logoStorageKey)));
     try {
       await services.pdf[methodName](document);
     } catch (error) {
       throw new AppError('pdf_failed', `${methodName} failed for ${document.fileName}: ${error.message}`);
     }
   };
+}
+
+function presentBillingDocument(kind, record, methodName) {
+  return presentDocument({
+    methodName,
+    logoStorageKey: record.snapshot.shop.logoStorageKey,
+    buildDocument: (logoDataUrl) => buildBillingDocument({ kind, record, logoDataUrl }),
+  });
 }
 
 /** Opens the share sheet with the PDF of `record`. `kind` is "quote" or "receipt". */

@@ -2,6 +2,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 import DeleteAccountScreen from '../screens/account/DeleteAccountScreen';
 import CreateCompanyScreen from '../screens/company/CreateCompanyScreen';
+import AcceptInviteScreen from '../screens/team/AcceptInviteScreen';
 
 const Stack = createNativeStackNavigator();
 
@@ -10,6 +11,7 @@ export default function OnboardingNavigator() {
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="CreateCompany" component={CreateCompanyScreen} />
+      <Stack.Screen name="AcceptInvite" component={AcceptInviteScreen} />
       <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
     </Stack.Navigator>
   );

@@ -1,5 +1,9 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
+import DeleteAccountScreen from '../screens/account/DeleteAccountScreen';
+import BusinessDetailsScreen from '../screens/company/BusinessDetailsScreen';
+import CreateCompanyScreen from '../screens/company/CreateCompanyScreen';
+import { useLogoPrefetch } from '../screens/company/useLogos';
 import CustomerFormScreen from '../screens/customers/CustomerFormScreen';
 import CustomerScreen from '../screens/customers/CustomerScreen';
 import ExportScreen from '../screens/export/ExportScreen';
@@ -13,11 +17,11 @@ import { usePurchaseWatcher } from '../screens/plan/usePurchaseWatcher';
 import QuoteScreen from '../screens/quotes/QuoteScreen';
 import IssueReceiptScreen from '../screens/receipts/IssueReceiptScreen';
 import ReceiptScreen from '../screens/receipts/ReceiptScreen';
-import AcceptInviteScreen from '../screens/team/AcceptInviteScreen';
 import OpenOrdersScreen from '../screens/reports/OpenOrdersScreen';
 import UnpaidOrdersScreen from '../screens/reports/UnpaidOrdersScreen';
 import SyncScreen from '../screens/sync/SyncScreen';
 import { useRejectionToasts } from '../screens/sync/useRejectionToasts';
+import AcceptInviteScreen from '../screens/team/AcceptInviteScreen';
 import VehicleFormScreen from '../screens/vehicles/VehicleFormScreen';
 import VehicleScreen from '../screens/vehicles/VehicleScreen';
 import DrawerNavigator from './DrawerNavigator';
@@ -28,16 +32,20 @@ const Stack = createNativeStackNavigator();
 const FULL_SCREEN_OPTIONS = { animation: 'fade', gestureEnabled: false };
 
 export default function ShopNavigator() {
+  useLogoPrefetch();
   usePurchaseWatcher();
-
   useRejectionToasts();
   useUploadQueue();
+
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="Drawer" component={DrawerNavigator} />
       <Stack.Screen name="AcceptInvite" component={AcceptInviteScreen} />
+      <Stack.Screen name="BusinessDetails" component={BusinessDetailsScreen} />
+      <Stack.Screen name="CreateCompany" component={CreateCompanyScreen} />
       <Stack.Screen name="Customer" component={CustomerScreen} />
       <Stack.Screen name="CustomerForm" component={CustomerFormScreen} />
+      <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
       <Stack.Screen name="Export" component={ExportScreen} />
       <Stack.Screen name="IntakeForm" component={IntakeFormScreen} />
       <Stack.Screen name="IssueReceipt" component={IssueReceiptScreen} />
@@ -47,8 +55,8 @@ export default function ShopNavigator() {
       <Stack.Screen name="Order" component={OrderScreen} />
       <Stack.Screen name="Quote" component={QuoteScreen} />
       <Stack.Screen name="Receipt" component={ReceiptScreen} />
-      <Stack.Screen name="UnpaidOrders" component={UnpaidOrdersScreen} />
       <Stack.Screen name="Sync" component={SyncScreen} />
+      <Stack.Screen name="UnpaidOrders" component={UnpaidOrdersScreen} />
       <Stack.Screen name="Vehicle" component={VehicleScreen} />
       <Stack.Screen name="VehicleForm" component={VehicleFormScreen} />
       <Stack.Screen name="VideoRecorder" component={VideoRecorderScreen} options={FULL_SCREEN_OPTIONS} />

@@ -1,10 +1,11 @@
 import BoardScreen from '../screens/board/BoardScreen';
 import CustomersScreen from '../screens/customers/CustomersScreen';
-import PlanScreen from '../screens/plan/PlanScreen';
 import HistoryScreen from '../screens/history/HistoryScreen';
+import PlanScreen from '../screens/plan/PlanScreen';
 import QuotesScreen from '../screens/quotes/QuotesScreen';
-import ReportsScreen from '../screens/reports/ReportsScreen';
 import RemindersScreen from '../screens/reminders/RemindersScreen';
+import ReportsScreen from '../screens/reports/ReportsScreen';
+import SettingsScreen from '../screens/settings/SettingsScreen';
 import TeamScreen from '../screens/team/TeamScreen';
 
 export const DRAWER_ITEMS = [
@@ -29,8 +30,20 @@ export const DRAWER_ITEMS = [
     permission: 'manageDocuments',
     component: QuotesScreen,
   },
-  { name: 'History', label: 'History', icon: 'history', permission: 'viewReports', component: HistoryScreen },
-  { name: 'Reports', label: 'Reports', icon: 'chart-donut', permission: 'viewReports', component: ReportsScreen },
+  {
+    name: 'History',
+    label: 'History',
+    icon: 'history',
+    permission: 'viewReports',
+    component: HistoryScreen,
+  },
+  {
+    name: 'Reports',
+    label: 'Reports',
+    icon: 'chart-donut',
+    permission: 'viewReports',
+    component: ReportsScreen,
+  },
   {
     name: 'Reminders',
     label: 'Reminders',
@@ -51,5 +64,12 @@ export const DRAWER_ITEMS = [
     icon: 'credit-card-outline',
     permission: 'managePlan',
     component: PlanScreen,
+  },
+  {
+    name: 'Settings',
+    label: 'Settings',
+    icon: 'cog-outline',
+    permission: 'viewShop',
+    component: SettingsScreen,
   },
 ];

@@ -5,6 +5,7 @@ import { camera } from './camera';
 import { csvFiles } from './csvFiles';
 import DateTimePicker from './DateTimePicker';
 import { imageCache } from './imageCache';
+import { logoPicker } from './logoPicker';
 import { mediaEncoder } from './mediaEncoder';
 import { mediaFiles } from './mediaFiles';
 import { createNetwork } from './network';
@@ -24,6 +25,7 @@ export function createDeviceServices({ apiUrl }) {
     csvFiles,
     DateTimePicker,
     imageCache,
+    logoPicker,
     mediaEncoder,
     mediaFiles,
     network: createNetwork(apiUrl),

@@ -1,12 +1,13 @@
-import { File, Paths } from 'expo-file-system';
+import { File } from 'expo-file-system';
 import * as Sharing from 'expo-sharing';
 
 import { AppError } from '../utils/AppError';
+import { prepareSharedFile } from './sharedFiles';
 
 export const csvFiles = {
   /** Streams `url` to a file, without passing it through JavaScript, and opens the share sheet with that file. */
   async downloadAndShare({ url, headers, fileName }) {
-    const file = new File(Paths.cache, fileName);
+    const file = prepareSharedFile(fileName);
     await File.downloadFileAsync(url, file, { headers, idempotent: true }).catch((error) => {
       throw new AppError('download_failed', error.message);
     });

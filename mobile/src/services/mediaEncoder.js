@@ -1,30 +1,14 @@
-import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import { SaveFormat } from 'expo-image-manipulator';
 import { createVideoPlayer } from 'expo-video';
+
+import { saveResizedImage } from './saveResizedImage';
 
 const PHOTO_FORMAT = { maxSide: 1920, compress: 0.8 };
 const THUMBNAIL_FORMAT = { maxSide: 360, compress: 0.7 };
 const VIDEO_LOAD_TIMEOUT_MS = 5000;
 
-/** Resolves to a native image, which the caller must release. `source` is a file URI or a native image. */
-async function renderImage(source, size) {
-  const context = ImageManipulator.manipulate(source);
-  try {
-    if (size) {
-      context.resize(size);
-    }
-    return await context.renderAsync();
-  } finally {
-    context.release();
-  }
-}
-
-/** Measures the decoded image, because a picker can report the size before EXIF rotation. It never enlarges. */
-async function saveJpeg(source, { maxSide, compress }) {
-  const original = await renderImage(source);
-  const longSide = original.width >= original.height ? 'width' : 'height';
-  const size = { [longSide]: Math.min(original[longSide], maxSide) };
-  const image = await renderImage(original, size).finally(() => original.release());
-  const { uri } = await image.saveAsync({ format: SaveFormat.JPEG, compress }).finally(() => image.release());
+async function saveJpeg(source, options) {
+  const { uri } = await saveResizedImage(source, { ...options, format: SaveFormat.JPEG });
   return uri;
 }
 

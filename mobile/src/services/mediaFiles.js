@@ -4,9 +4,9 @@ import { Directory, File, Paths } from 'expo-file-system';
 import * as Sharing from 'expo-sharing';
 
 import { convertToAppError } from '../api/createHttpClient';
+import { getSharingDirectory, prepareSharedFile } from './sharedFiles';
 
 const getFile = (filePath) => new File(Paths.document, filePath);
-const getSharingDirectory = () => new Directory(Paths.cache, 'shared-media');
 
 /** `delete()` throws for a missing file or directory. */
 function deleteIfExists(fileOrDirectory) {
@@ -61,9 +61,7 @@ export const mediaFiles = {
 
   /** Opens the share sheet for a copy named `fileName`. `uri` is a file URI or a signed URL. */
   async shareFile({ uri, fileName, contentType }) {
-    const directory = getSharingDirectory();
-    directory.create({ idempotent: true });
-    const copy = new File(directory, fileName);
+    const copy = prepareSharedFile(fileName);
     if (uri.startsWith('file:')) {
       await new File(uri).copy(copy, { overwrite: true });
     } else {

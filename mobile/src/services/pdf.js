@@ -1,9 +1,11 @@
 // A document is `{ html, fileName, page: { width, height, margin } }`, with lengths in points.
 
-import { File, Paths } from 'expo-file-system';
+import { File } from 'expo-file-system';
 import * as Print from 'expo-print';
 import * as Sharing from 'expo-sharing';
 import { Platform } from 'react-native';
+
+import { prepareSharedFile } from './sharedFiles';
 
 // iOS rejects when the user closes the print preview, and Android when a share sheet is already open.
 const IGNORED_ERROR_CODES = ['ERR_PRINT_INCOMPLETE', 'ERR_SHARING_IN_PROGRESS'];
@@ -28,7 +30,7 @@ async function renderFile(document) {
   isRendering = true;
   try {
     const { uri } = await Print.printToFileAsync(buildPrintOptions(document));
-    const namedFile = new File(Paths.cache, document.fileName);
+    const namedFile = prepareSharedFile(document.fileName);
     await new File(uri).move(namedFile, { overwrite: true });
     return namedFile.uri;
   } finally {

@@ -4,6 +4,8 @@ import { selectOrder } from './recordSelectors';
 
 export const selectUploads = (state) => state.uploads;
 
+export const selectFailedUploads = (state) => state.uploads.filter((upload) => upload.uploadState === 'failed');
+
 /** Returns the order's media and this phone's uploads for it, oldest first. An upload has `isLocal`. */
 export const selectOrderMedia = createSelector(
   [(state, orderId) => selectOrder(state, orderId)?.media, selectUploads, (state, orderId) => orderId],

@@ -16,6 +16,9 @@ export const selectRejectedEntries = createSelector([selectUnsyncedEntries], (en
   entries.filter((entry) => entry.rejection),
 );
 
+/** The number of changes, photos and videos that exist only on this phone. */
+export const selectUnsyncedCount = (state) => selectUnsyncedEntries(state).length + state.uploads.length;
+
 export function selectHasUnsyncedCreate(state, recordId) {
   return selectUnsyncedEntries(state).some((entry) => isCreate(entry) && entry.payload.id === recordId);
 }

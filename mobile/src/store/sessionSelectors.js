@@ -1,12 +1,18 @@
 import { createSelector } from '@reduxjs/toolkit';
 
+import { applyCompanyEntries } from '../sync/operations/companyOperations';
 import { listRecords } from './recordTable';
 
 export const selectUser = (state) => state.session.user;
 export const selectUserId = (state) => state.session.user?.id;
 export const selectCompanyId = (state) => state.session.companyId;
-export const selectCompany = (state) => state.cache.company;
 export const selectIsOffline = (state) => state.connection.isOffline;
+
+/** The open company, with its waiting writes applied. */
+export const selectCompany = createSelector(
+  [(state) => state.cache.company, (state) => state.outbox],
+  applyCompanyEntries,
+);
 
 /** Includes removed members, whose names old notes and events still show. */
 export const selectMembers = createSelector([(state) => state.cache.tables.members], (members) =>

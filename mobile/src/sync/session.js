@@ -1,8 +1,10 @@
 import { buildCacheKey, createEmptyCache } from '../store/cacheSlice';
-import { selectUserId } from '../store/sessionSelectors';
+import { selectUnsyncedCount } from '../store/outboxSelectors';
+import { selectUser, selectUserId } from '../store/sessionSelectors';
 import { accountReceived, sessionClosed, sessionOpened } from '../store/sessionSlice';
+import { deleteCachedFiles } from './cachedFiles';
 import { restoreClockOffset } from './clockOffset';
-import { deleteUserMedia, readUploads } from './media/uploadStorage';
+import { deleteUploadFiles, readUploads } from './media/uploadStorage';
 import { readEntries } from './outboxStorage';
 import { readOptionalValue, serializeValue } from './storedValues';
 
@@ -35,7 +37,7 @@ export function restoreSession() {
  * otherwise the user's first company. Deletes the caches of companies that the user has left.
  */
 export function applyAccount({ user, memberships }, preferredCompanyId) {
-  return async (dispatch, getState, { services: { storage }, cacheStorage }) => {
+  return async (dispatch, getState, { services, cacheStorage }) => {
     const currentSession = getState().session;
     const companyIds = memberships.map((membership) => membership.companyId);
     const companyId = [preferredCompanyId, currentSession.companyId, companyIds[0]].find((id) =>
@@ -44,11 +46,12 @@ export function applyAccount({ user, memberships }, preferredCompanyId) {
     const session = { user, memberships, companyId: companyId ?? null };
     const isAlreadyOpen = currentSession.user?.id === user.id && currentSession.companyId === session.companyId;
 
-    await storage.setItem(SESSION_KEY, serializeValue(session));
+    await services.storage.setItem(SESSION_KEY, serializeValue(session));
     await dispatch(isAlreadyOpen ? accountReceived(session) : openSession(session));
     for (const membership of currentSession.memberships) {
       if (!companyIds.includes(membership.companyId)) {
         await cacheStorage.deleteValues(buildCacheKey(membership));
+        await deleteCachedFiles(services);
       }
     }
   };
@@ -73,40 +76,39 @@ export function signIn({ email, code }) {
   };
 }
 
-/** Ends the session, and deletes the user's stored values whose keys continue with `keyPrefix`. */
+/** Ends the session, and deletes the stored values whose keys start with `keyPrefix`. */
 function closeSession(keyPrefix, expiredSession) {
-  return async (dispatch, getState, { api, services: { storage }, cacheStorage, enqueueOutboxTask }) => {
-    const userId = selectUserId(getState());
+  return async (dispatch, getState, { api, services, cacheStorage, enqueueOutboxTask }) => {
     dispatch(sessionClosed(expiredSession));
     // Each deletion runs even if another fails. The last one waits for an outbox write that is in progress.
     const [tokens] = await Promise.all([
       api.clearTokens(),
-      storage.removeItem(SESSION_KEY),
-      enqueueOutboxTask(() => cacheStorage.deleteValues(`${userId}/${keyPrefix}`)),
+      services.storage.removeItem(SESSION_KEY),
+      deleteCachedFiles(services),
+      enqueueOutboxTask(() => cacheStorage.deleteValues(keyPrefix)),
     ]);
     return tokens;
   };
 }
 
 /** Removes all of the user's data from the phone, including waiting changes. It also works offline. */
-export function signOut() {
+export function signOut(userId) {
   return async (dispatch, getState, { api, services }) => {
-    const userId = selectUserId(getState());
-    const tokens = await dispatch(closeSession(''));
+    const tokens = await dispatch(closeSession(`${userId}/`));
     // When this request fails, the deleted refresh token expires on the server without being used.
     const data = { refreshToken: tokens?.refreshToken };
     api.sendPublicRequest({ method: 'DELETE', url: '/auth/session', data, retryCount: 0 }).catch(() => {});
-    await deleteUserMedia(services, userId);
+    await deleteUploadFiles(services, userId);
   };
 }
 
 /** Signs out because the server refused the session. The outbox and uploads stay for this user's next sign-in. */
 export function expireSession() {
   return async (dispatch, getState) => {
-    const { session, outbox, uploads } = getState();
-    if (session.user) {
-      const unsyncedCount = outbox.length + uploads.length;
-      await dispatch(closeSession('cache/', { email: session.user.email, unsyncedCount }));
+    const user = selectUser(getState());
+    if (user) {
+      const unsyncedCount = selectUnsyncedCount(getState());
+      await dispatch(closeSession(`${user.id}/cache/`, { email: user.email, unsyncedCount }));
     }
   };
 }

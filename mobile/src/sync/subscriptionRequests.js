@@ -4,6 +4,7 @@ import { buildCacheKey, companyReceived } from '../store/cacheSlice';
 import { selectCompanyId, selectUserId } from '../store/sessionSelectors';
 import { updateCache } from './cacheUpdates';
 import { sendRequest } from './directRequests';
+import { synchronize } from './synchronize';
 
 function listOwnedCompanyIds({ session }) {
   return session.memberships.filter(({ role }) => role === 'owner').map(({ companyId }) => companyId);
@@ -33,5 +34,12 @@ export function chooseBasicCompany(basicCompanyId) {
 }
 
 export function verifyPurchase(purchase) {
-  return sendSubscriptionRequest({ method: 'POST', url: '/subscription/verify', data: purchase });
+  return async (dispatch) => {
+    const subscription = await dispatch(
+      sendSubscriptionRequest({ method: 'POST', url: '/subscription/verify', data: purchase }),
+    );
+    // Sends the writes that were refused while the company was read-only.
+    dispatch(synchronize());
+    return subscription;
+  };
 }

@@ -2,11 +2,13 @@ import { syncPageReceived } from '../store/cacheSlice';
 import { connectionChanged } from '../store/connectionSlice';
 import { selectCompanyId } from '../store/sessionSelectors';
 import { AppError } from '../utils/AppError';
+import { deleteCachedFiles } from './cachedFiles';
 import { updateCache } from './cacheUpdates';
 import { correctClockOffset } from './clockOffset';
 import { flushOutbox, selectNextEntry } from './flushOutbox';
 import { requeueAfterRenewal } from './requeueEntries';
 import { refreshAccount } from './session';
+import { removeKeysWithPrefix } from './storedValues';
 
 /** For work that no screen awaits. An AppError is an expected failure; anything else is a defect. */
 export function logUnexpectedError(error) {
@@ -17,12 +19,17 @@ export function logUnexpectedError(error) {
 
 /** Caches the next page of `GET /sync`, and resolves to that page. */
 function pullPage() {
-  return async (dispatch, getState, { api, services: { clock } }) => {
+  return async (dispatch, getState, { api, services }) => {
+    const { clock, storage } = services;
     const companyId = selectCompanyId(getState());
     const { cacheKey, cursor } = getState().cache;
     const sentAt = clock.now();
     const page = await api.sendRequest({ url: '/sync', params: { cursor }, companyId, retryCount: 0 });
     await dispatch(correctClockOffset({ sentAt, receivedAt: clock.now(), serverTime: page.serverTime }));
+    if (page.reset) {
+      // The values that are stored beside the cache, such as report figures, may be hidden from the new role.
+      await Promise.all([removeKeysWithPrefix(storage, `${cacheKey}:`), deleteCachedFiles(services)]);
+    }
     // A full page changes almost every shard, so the cache is stored once, after the last page.
     const action = syncPageReceived({ cacheKey, cursor, page });
     await dispatch(page.hasMore ? action : updateCache(action));

@@ -1,6 +1,7 @@
 // An `instant` is a Date, an ISO string or epoch milliseconds. It is shown in the device's locale and time zone.
 
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { formatISO } from 'date-fns/formatISO';
 import { isSameYear } from 'date-fns/isSameYear';
 import { parseISO } from 'date-fns/parseISO';
 
@@ -29,6 +30,11 @@ export function formatMonth(instant) {
 /** Converts `YYYY-MM-DD` to an instant that the other functions show as that date in every time zone. */
 export function parseLocalDate(localDate) {
   return parseISO(localDate);
+}
+
+/** The inverse of `parseLocalDate`. */
+export function convertToLocalDate(date) {
+  return formatISO(date, { representation: 'date' });
 }
 
 /** "9:41 AM" or "5 PM" */

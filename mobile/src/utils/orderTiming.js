@@ -1,6 +1,8 @@
-import { isOrderOpen } from '@hoistbook/domain';
+import { DAY_MS, isOrderOpen } from '@hoistbook/domain';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { isSameDay } from 'date-fns/isSameDay';
+
+const RECENT_DELIVERY_MS = 30 * DAY_MS;
 
 /** The promised time no longer applies once the vehicle is ready. */
 function hasOpenDeadline(order) {
@@ -13,6 +15,10 @@ export function isOrderLate(order, now) {
 
 export function isOrderDueToday(order, now) {
   return hasOpenDeadline(order) && isSameDay(order.promisedAt, now);
+}
+
+export function isRecentlyDelivered(order, now) {
+  return order.status === 'delivered' && now - Date.parse(order.closedAt) < RECENT_DELIVERY_MS;
 }
 
 export function countDaysInShop(order, now) {

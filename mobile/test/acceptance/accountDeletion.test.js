@@ -1,9 +1,9 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { Linking, Platform } from 'react-native';
 
 import { createOrder, createShop, getSignInCode } from '../../../dev/testing/factories';
 import { uploadLogo } from '../../../dev/testing/logoImages';
-import { fillFields, findHeading, openBoard, openDrawerItem, pressButton, pressText } from '../support/app';
+import { fillFields, findHeading, openBoard, openDrawerItem, pressButton, pressText, setOnline } from '../support/app';
 
 async function openDeleteAccount() {
   const shop = await createShop();
@@ -48,7 +48,7 @@ test('account deletion wipes the phone, even when the response is lost', async (
 
 test('account deletion without a connection says so and keeps the user signed in', async () => {
   const { phone } = await openDeleteAccount();
-  await act(async () => phone.network.setOnline(false));
+  await setOnline(phone, false);
 
   await fillFields({ 'Type DELETE': 'DELETE' });
   await pressButton('Delete my account');

@@ -1,8 +1,8 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { createOrder, createShop, getOrder } from '../../../dev/testing/factories';
 import { addPhotos, MEDIA_FIXTURES, requestSignedUrl } from '../../../dev/testing/mediaFactories';
-import { findHeading, openOrder, pressButton, pressText } from '../support/app';
+import { findHeading, openOrder, pressButton, pressText, setOnline } from '../support/app';
 
 test('Basic media limit: a sixth photo opens the upgrade prompt and adds nothing', async () => {
   const shop = await createShop({ plan: 'basic' });
@@ -12,7 +12,7 @@ test('Basic media limit: a sixth photo opens the upgrade prompt and adds nothing
 
   await pressButton('Add photo or video');
 
-  expect(await findHeading(/^Upgrade/)).toBeVisible();
+  expect(await findHeading('Photo limit reached')).toBeVisible();
   expect(phone.camera.takePhoto).not.toHaveBeenCalled();
   expect((await getOrder(shop.client, order)).media).toHaveLength(5);
 });
@@ -21,14 +21,14 @@ test('offline upload: a 20 s video is queued, and after reconnecting it is done 
   const shop = await createShop({ plan: 'pro' });
   const order = await createOrder(shop.client);
   const phone = await openOrder(shop, order);
-  act(() => phone.network.setOnline(false));
+  await setOnline(phone, false);
 
   await pressButton('Add photo or video');
   await pressText('Record video');
   await pressButton('Start recording');
   await pressButton('Stop recording');
   expect(await screen.findByRole('button', { name: 'Video 1, queued' })).toBeVisible();
-  act(() => phone.network.setOnline(true));
+  await setOnline(phone, true);
   await pressButton('Video 1, uploaded');
 
   const player = await screen.findByTestId('videoPlayer');

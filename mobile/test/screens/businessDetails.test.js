@@ -1,10 +1,10 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { readBody } from '../../../dev/testing/apiClient';
 import { addMember, addPayment, createOrderInStatus, createShop, sendQuote } from '../../../dev/testing/factories';
 import { BLUE_LOGO_DATA_URL, RED_LOGO_DATA_URL, uploadLogo } from '../../../dev/testing/logoImages';
 import { loadLogoDataUrl } from '../../src/sync/logos';
-import { fillFields, findHeading, openBoard, openDrawerItem, pressButton, pressText } from '../support/app';
+import { fillFields, findHeading, openBoard, openDrawerItem, pressButton, pressText, setOnline } from '../support/app';
 import { launchStore } from '../support/phone';
 
 async function openBusinessDetails(shop, pickLogo = async () => RED_LOGO_DATA_URL) {
@@ -52,7 +52,7 @@ test('a new labor line takes the rates that were saved offline', async () => {
   const shop = await createShop({ laborRate: '90' });
   const order = await createOrderInStatus(shop.client, 'received');
   const phone = await openBusinessDetails(shop);
-  await act(async () => phone.network.setOnline(false));
+  await setOnline(phone, false);
   await fillFields({ 'Labor rate': '125', 'Tax on labor': '5' });
   await pressButton('Save');
 
@@ -68,13 +68,13 @@ test('a new labor line takes the rates that were saved offline', async () => {
 test('a name and a logo saved offline reach the server after reconnecting', async () => {
   const shop = await createShop();
   const phone = await openBusinessDetails(shop);
-  await act(async () => phone.network.setOnline(false));
+  await setOnline(phone, false);
   await fillFields({ 'Shop name': 'Northside Auto' });
   await pressButton('Add logo');
   await pressButton('Save');
   await screen.findByText('Pending sync');
 
-  await act(async () => phone.network.setOnline(true));
+  await setOnline(phone, true);
 
   await waitForCompany(shop, { name: 'Northside Auto', logoUrl: expect.any(String) });
   const { logoUrl } = await getCompany(shop);
@@ -110,7 +110,7 @@ test('the current logo and that of an earlier quote are stored before a PDF need
   const phone = await openBoard(shop);
   await waitFor(() => expect([...phone.storage.values.keys()].filter((key) => key.includes(':logo:'))).toHaveLength(2));
 
-  await act(async () => phone.network.setOnline(false));
+  await setOnline(phone, false);
   const { dispatch } = await launchStore(phone);
 
   expect(await dispatch(loadLogoDataUrl(earlier.logoStorageKey))).toBe(RED_LOGO_DATA_URL);
@@ -169,7 +169,7 @@ test('a locked currency says why', async () => {
 test('a currency that the server refuses does not hold back the other fields', async () => {
   const shop = await createShop();
   const phone = await openBusinessDetails(shop);
-  await act(async () => phone.network.setOnline(false));
+  await setOnline(phone, false);
   await fillFields({ Address: '9 Birch Road' });
   await pressButton('Currency: USD');
   await fillFields({ 'Name or code': 'eur' });
@@ -177,7 +177,7 @@ test('a currency that the server refuses does not hold back the other fields', a
   await pressButton('Save');
   await addPayment(shop.client, await createOrderInStatus(shop.client, 'received'));
 
-  await act(async () => phone.network.setOnline(true));
+  await setOnline(phone, true);
 
   await waitForCompany(shop, { address: '9 Birch Road', currency: 'USD' });
 });

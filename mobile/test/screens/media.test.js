@@ -1,10 +1,10 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 
 import { addMember, createOrder, createShop, getOrder } from '../../../dev/testing/factories';
 import { addMedia, addPhotos, MEDIA_FIXTURES } from '../../../dev/testing/mediaFactories';
 import { AppError } from '../../src/utils/AppError';
-import { findHeading, openOrder, pressButton, pressText } from '../support/app';
+import { findHeading, openOrder, pressButton, pressText, setOnline } from '../support/app';
 
 const { photo, video20s, silentVideo62s } = MEDIA_FIXTURES;
 
@@ -70,7 +70,7 @@ test('a picked video past the limit is refused with the limit named, and the oth
 
 test('on Basic, the library offers only photos, and queued photos count against the limit', async () => {
   const { phone } = await openOrderWithMedia({ plan: 'basic', files: [photo] });
-  act(() => phone.network.setOnline(false));
+  await setOnline(phone, false);
   await chooseSource('Take photo');
   await findTile('Photo 2, queued');
 
@@ -84,7 +84,7 @@ test('on Basic, Record video opens the upgrade prompt before any permission requ
 
   await chooseSource('Record video');
 
-  expect(await findHeading(/^Upgrade/)).toBeVisible();
+  expect(await findHeading('Videos are part of Pro')).toBeVisible();
   expect(phone.camera.requireRecordingPermissions).not.toHaveBeenCalled();
 });
 
@@ -118,8 +118,11 @@ test('a swipe in the viewer moves from a photo to a video and starts its player'
   await pressButton('Photo 1, uploaded');
   await findHeading('Photo 1 of 2');
   const { width, height } = Dimensions.get('window');
+  const pager = screen.getByTestId('mediaPager');
+  fireEvent(pager, 'layout', { nativeEvent: { layout: { width, height } } });
+  fireEvent(pager, 'contentSizeChange', 2 * width, height);
 
-  fireEvent.scroll(screen.getByTestId('mediaPager'), {
+  fireEvent.scroll(pager, {
     nativeEvent: {
       contentOffset: { x: width, y: 0 },
       contentSize: { width: 2 * width, height },
@@ -133,11 +136,11 @@ test('a swipe in the viewer moves from a photo to a video and starts its player'
 
 test('a video from the server asks for a connection, and plays when that returns', async () => {
   const { phone } = await openOrderWithMedia({ files: [video20s] });
-  act(() => phone.network.setOnline(false));
+  await setOnline(phone, false);
   await pressButton('Video 1, uploaded');
   await screen.findByText('Connect to see this video.');
 
-  act(() => phone.network.setOnline(true));
+  await setOnline(phone, true);
 
   expect(await screen.findByTestId('videoPlayer')).toBeOnTheScreen();
 });
@@ -159,14 +162,14 @@ test('Share passes the file to the share sheet under the order’s number', asyn
 
 test('deleting the last photo offline closes the viewer, and reaches the server later', async () => {
   const { phone, listServerMedia } = await openOrderWithMedia({ files: [photo] });
-  act(() => phone.network.setOnline(false));
+  await setOnline(phone, false);
   await pressButton('Photo 1, uploaded');
 
   await pressButton('Delete photo');
   await pressButton('Delete');
 
   expect(await screen.findByText('Record the vehicle’s condition and what you find.')).toBeVisible();
-  act(() => phone.network.setOnline(true));
+  await setOnline(phone, true);
   await waitFor(async () => expect(await listServerMedia()).toEqual([]));
 });
 

@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import {
   addMember,
@@ -9,7 +9,7 @@ import {
   getOrder,
   issueReceipt,
 } from '../../../dev/testing/factories';
-import { fillFields, openBoard, openDrawerItem, openOrder, pressButton, pressText } from '../support/app';
+import { fillFields, openBoard, openDrawerItem, openOrder, pressButton, pressText, setOnline } from '../support/app';
 
 /** Opens an order in `status` with a total of 100.00 and a cash payment of `amount`. */
 async function openPaidOrder(status, amount) {
@@ -32,7 +32,7 @@ test('a deposit taken offline lowers the balance at once and syncs later', async
   const shop = await createShop();
   const order = await createOrderInStatus(shop.client, 'diagnosing');
   const phone = await openOrder(shop, order);
-  act(() => phone.network.setOnline(false));
+  await setOnline(phone, false);
 
   await pressButton('Add payment');
   await fillFields({ 'Amount paid': '15,65' });
@@ -40,7 +40,7 @@ test('a deposit taken offline lowers the balance at once and syncs later', async
 
   expect(await screen.findByLabelText('Balance due $84.35')).toBeVisible();
   expect(screen.getByRole('button', { name: /Card payment/ })).toHaveTextContent(/Pending sync/);
-  act(() => phone.network.setOnline(true));
+  await setOnline(phone, true);
   await waitForServerOrder(shop.client, order, { payments: [{ amount: '15.65', paymentMethod: 'card' }] });
 });
 

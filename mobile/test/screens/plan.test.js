@@ -1,9 +1,9 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { Linking, Platform } from 'react-native';
 
 import { readBody } from '../../../dev/testing/apiClient';
 import { addMember, createShop, setPlan } from '../../../dev/testing/factories';
-import { findHeading, openBoard, openDrawerItem, pressButton, pressText } from '../support/app';
+import { findHeading, openBoard, openDrawerItem, pressButton, pressText, setOnline } from '../support/app';
 
 async function openPlan(shop) {
   const phone = await openBoard(shop);
@@ -99,7 +99,7 @@ describe('Plan screen', () => {
   test('the last known plan stays when the store and the server are unreachable', async () => {
     const { billing, network } = await openBoard(await createShop({ plan: 'pro' }));
     await billing.setOutcome('unreachable');
-    await act(async () => network.setOnline(false));
+    await setOnline({ network }, false);
 
     await openDrawerItem('Plan');
 

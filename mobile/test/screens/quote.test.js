@@ -1,5 +1,5 @@
 import { DAY_MS } from '@hoistbook/domain';
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import {
   addLine,
@@ -12,7 +12,7 @@ import {
 } from '../../../dev/testing/factories';
 import { createDraft, createQuotedOrder, createTwoLineOrder, WIPER_LINE } from '../../../dev/testing/quoteFactories';
 import Button from '../../src/components/Button';
-import { fillFields, findHeading, openOrder, pressButton, pressText } from '../support/app';
+import { fillFields, findHeading, openOrder, pressButton, pressText, setOnline } from '../support/app';
 
 afterEach(() => jest.restoreAllMocks());
 
@@ -22,10 +22,6 @@ function waitForServerOrder(shop, order, expectedFields) {
 
 function listSharedFileNames(phone) {
   return phone.pdf.sharePdf.mock.calls.map(([document]) => document.fileName);
-}
-
-function setOnline(phone, isOnline) {
-  return act(async () => phone.network.setOnline(isOnline));
 }
 
 describe('a draft', () => {

@@ -1,8 +1,7 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import {
   addLine,
-  addPayment,
   changeStatus,
   createOrderInStatus,
   createShop,
@@ -10,7 +9,16 @@ import {
   issueReceipt,
   setPlan,
 } from '../../../dev/testing/factories';
-import { fillFields, findHeading, openBoard, openDrawerItem, openOrder, pressButton, pressText } from '../support/app';
+import {
+  fillFields,
+  findHeading,
+  openBoard,
+  openDrawerItem,
+  openOrder,
+  pressButton,
+  pressText,
+  setOnline,
+} from '../support/app';
 
 /** Opens Issue receipt for a ready order with a total of 100.00. */
 async function openIssueReceipt() {
@@ -91,7 +99,7 @@ test('the form warns of a total above the approved one, with tax rounded as on t
 test('issuing waits for a connection', async () => {
   const { phone } = await openIssueReceipt();
 
-  act(() => phone.network.setOnline(false));
+  await setOnline(phone, false);
 
   expect(await screen.findByRole('button', { name: 'Connect to issue' })).toBeDisabled();
 });
@@ -125,7 +133,7 @@ test('a receipt is shared offline in a read-only company', async () => {
   const order = await createReceiptedOrder(shop);
   await setPlan(shop, 'basic', 'expired');
   const phone = await openReceipt(shop, order);
-  act(() => phone.network.setOnline(false));
+  await setOnline(phone, false);
 
   await pressButton('Share PDF');
 

@@ -1,11 +1,20 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { getCalendars, getLocales } from 'expo-localization';
 
 import { readBody } from '../../../dev/testing/apiClient';
 import { addMember, createShop, createUser } from '../../../dev/testing/factories';
 import { RED_LOGO_DATA_URL } from '../../../dev/testing/logoImages';
 import { getDeviceDefaults } from '../../src/screens/company/deviceDefaults';
-import { fillFields, findHeading, launchApp, openBoard, openDrawerItem, pressButton, pressText } from '../support/app';
+import {
+  fillFields,
+  findHeading,
+  launchApp,
+  openBoard,
+  openDrawerItem,
+  pressButton,
+  pressText,
+  setOnline,
+} from '../support/app';
 import { createSignedInPhone } from '../support/phone';
 
 async function openSettings(shop) {
@@ -124,14 +133,14 @@ test('switching works offline, and a waiting change goes to the company that it 
   await readBody(shop.client.post('/companies', { name: 'Second Garage' }));
   const phone = await openSettings(shop);
   await switchToCompany('Second Garage');
-  await act(async () => phone.network.setOnline(false));
+  await setOnline(phone, false);
   await pressText('Business details');
   await fillFields({ 'Shop name': 'Southside Auto' });
   await pressButton('Save');
 
   await switchToCompany('Test Motors');
   await screen.findByText('Owner · 1 change to sync');
-  await act(async () => phone.network.setOnline(true));
+  await setOnline(phone, true);
 
   await waitFor(async () => expect(await listCompanyNames(shop)).toEqual(['Test Motors', 'Southside Auto']));
 });

@@ -42,7 +42,7 @@ test('the share sheet gets a PDF under the name of the document', async () => {
   await pdf.sharePdf(DOCUMENT);
 
   expect(Sharing.shareAsync).toHaveBeenCalledWith(
-    new File(Paths.cache, 'R-000001.pdf').uri,
+    new File(Paths.cache, 'shared/R-000001.pdf').uri,
     expect.objectContaining({ mimeType: 'application/pdf' }),
   );
 });
@@ -52,7 +52,7 @@ test('sharing again replaces the earlier file', async () => {
 
   await pdf.sharePdf({ ...DOCUMENT, html: '<p>VOID</p>' });
 
-  expect(await new File(Paths.cache, 'R-000001.pdf').text()).toContain('<p>VOID</p>');
+  expect(await new File(Paths.cache, 'shared/R-000001.pdf').text()).toContain('<p>VOID</p>');
 });
 
 test('a second share during rendering opens no second share sheet', async () => {
@@ -79,7 +79,7 @@ test('a rendering failure rejects, and the next share works', async () => {
 test('the print preview gets the rendered file', async () => {
   await pdf.previewPdf(DOCUMENT);
 
-  expect(Print.printAsync).toHaveBeenCalledWith({ uri: new File(Paths.cache, 'R-000001.pdf').uri });
+  expect(Print.printAsync).toHaveBeenCalledWith({ uri: new File(Paths.cache, 'shared/R-000001.pdf').uri });
 });
 
 test('closing the print preview is no error', async () => {

@@ -29,7 +29,11 @@ function indexState({ customers, vehicles, orders }) {
 
 export async function expectPhoneToEqualServer({ store, member }) {
   const state = store.getState();
-  const phoneState = { customers: selectCustomers(state), vehicles: selectVehicles(state), orders: selectOrders(state) };
+  const phoneState = {
+    customers: selectCustomers(state),
+    vehicles: selectVehicles(state),
+    orders: selectOrders(state),
+  };
   expect(indexState(phoneState)).toEqual(indexState(await fetchServerState(member)));
 }
 

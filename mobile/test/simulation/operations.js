@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { readBody } from '../../../dev/testing/apiClient';
 import { selectRejectedEntries } from '../../src/store/outboxSelectors';
@@ -62,7 +62,9 @@ const ACTIONS = {
 
 export const operationArbitrary = fc.record({
   phoneIndex: fc.nat(CLOCK_ERRORS_MS.length - 1),
-  actionName: fc.oneof(...Object.entries(ACTIONS).map(([name, { weight }]) => ({ arbitrary: fc.constant(name), weight }))),
+  actionName: fc.oneof(
+    ...Object.entries(ACTIONS).map(([name, { weight }]) => ({ arbitrary: fc.constant(name), weight })),
+  ),
   writeType: fc.constantFrom(...Object.keys(WRITE_BUILDERS)),
   choice: fc.nat(),
 });

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { addMember, createShop } from '../../../dev/testing/factories';
 import {
@@ -22,7 +22,9 @@ const TIMEOUT_PER_RUN_MS = 180_000;
 async function createShopWithPhones() {
   const shop = await createShop({ plan: 'pro' });
   const members = [shop, await addMember(shop, 'manager'), await addMember(shop, 'manager')];
-  const phones = await Promise.all(members.map((member, index) => createSimulatedPhone(member, CLOCK_ERRORS_MS[index])));
+  const phones = await Promise.all(
+    members.map((member, index) => createSimulatedPhone(member, CLOCK_ERRORS_MS[index])),
+  );
   return { shop, phones };
 }
 

@@ -18,7 +18,8 @@ function defineWrite(selectTargets, buildPayload) {
 }
 
 function createItemSelector(arrayName) {
-  return (state) => selectOrders(state).flatMap((order) => order[arrayName].map(({ id }) => ({ orderId: order.id, id })));
+  return (state) =>
+    selectOrders(state).flatMap((order) => order[arrayName].map(({ id }) => ({ orderId: order.id, id })));
 }
 
 const selectLines = createItemSelector('lines');
@@ -26,7 +27,8 @@ const selectNotes = createItemSelector('notes');
 const buildDeletion = ({ id }) => ({ id });
 
 function buildStatusStep(order, { pickItem }) {
-  const status = order.status === 'received' ? pickItem(['diagnosing', 'diagnosing', 'cancelled']) : getPreviousStatus(order);
+  const status =
+    order.status === 'received' ? pickItem(['diagnosing', 'diagnosing', 'cancelled']) : getPreviousStatus(order);
   return { orderId: order.id, fromStatus: order.status, status };
 }
 

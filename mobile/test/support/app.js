@@ -49,6 +49,11 @@ export async function fillFields(textsByLabel) {
   }
 }
 
+/** Connecting also makes the app sync at once. */
+export async function setOnline(phone, isOnline) {
+  await act(async () => phone.network.setOnline(isOnline));
+}
+
 export async function openDrawerItem(label) {
   await pressButton('Open menu');
   await pressButton(label);

@@ -24,6 +24,7 @@ export async function createConnection() {
   const acceptedKeys = new Set();
   const stubbedResponses = new Map();
   const responseHooks = new Map();
+  const openResponses = new Set();
   let isOnline = true;
 
   function takeResponseHook(requestLine) {
@@ -59,7 +60,11 @@ export async function createConnection() {
         upstreamResponse.pipe(response.writeHead(upstreamResponse.statusCode, upstreamResponse.headers));
       }
     });
-    response.on('close', () => upstreamRequest.destroy());
+    openResponses.add(response);
+    response.on('close', () => {
+      openResponses.delete(response);
+      upstreamRequest.destroy();
+    });
     request.pipe(upstreamRequest).on('error', () => response.destroy());
   });
   proxy.keepAliveTimeout = 0;
@@ -80,6 +85,9 @@ export async function createConnection() {
     removeStub: (requestLine) => stubbedResponses.delete(requestLine),
     setOnline(nextIsOnline) {
       isOnline = nextIsOnline;
+      if (!isOnline) {
+        openResponses.forEach((response) => response.destroy());
+      }
       listeners.forEach((listener) => listener(isOnline));
     },
     addConnectionListener(listener) {

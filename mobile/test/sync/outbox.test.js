@@ -255,7 +255,7 @@ describe('conflicts', () => {
     const { phone, store } = await openStore(shop);
     await readBody(shop.client.patch(`/customers/${id}`, { notes: 'Fleet account' }));
     phone.network.delayNextResponse('GET /sync', () => {
-      phone.network.setOnline(false);
+      phone.network.stubResponse(`PATCH /customers/${id}`, SERVER_ERROR);
       return store.dispatch(queueWrite('updateCustomer', { id, name: 'Marcus Webb Jr.' }));
     });
 

@@ -51,5 +51,8 @@ test('voiding sends a queued delivery first', async () => {
 
   await store.dispatch(voidReceipt(receipt.id, 'Wrong name'));
 
-  expect(await getOrder(client, order)).toMatchObject({ status: 'delivered', receipts: [{ voidReason: 'Wrong name' }] });
+  expect(await getOrder(client, order)).toMatchObject({
+    status: 'delivered',
+    receipts: [{ voidReason: 'Wrong name' }],
+  });
 });

@@ -133,7 +133,7 @@ describe('signing out', () => {
     const app = await openStore(shop);
     await queueOffline(app, buildCustomerWrite());
 
-    await app.store.dispatch(signOut());
+    await app.store.dispatch(signOut(shop.user.id));
 
     expect(listStoredKeys(app.phone, shop.user.id)).toEqual([]);
     expect(await app.phone.tokenStorage.readTokens()).toBeNull();
@@ -144,7 +144,7 @@ describe('signing out', () => {
     const app = await openStore(shop);
     await queueOffline(app, buildCustomerWrite(''));
     let signOutResult;
-    app.phone.network.delayNextResponse(requestLine, () => (signOutResult = app.store.dispatch(signOut())));
+    app.phone.network.delayNextResponse(requestLine, () => (signOutResult = app.store.dispatch(signOut(shop.user.id))));
 
     await reconnectAndSync(app);
     await signOutResult;
@@ -154,10 +154,11 @@ describe('signing out', () => {
   });
 
   test('during a save leaves nothing of that save', async () => {
-    const { phone, store } = await openStore(await createShop());
+    const shop = await createShop();
+    const { phone, store } = await openStore(shop);
     let signOutResult;
     jest.spyOn(phone.storage, 'setItem').mockImplementationOnce(async (key, text) => {
-      signOutResult = store.dispatch(signOut());
+      signOutResult = store.dispatch(signOut(shop.user.id));
       await new Promise(setImmediate);
       phone.storage.values.set(key, text);
     });

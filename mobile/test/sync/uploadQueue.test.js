@@ -2,7 +2,7 @@ import { waitFor } from '@testing-library/react-native';
 import { randomUUID } from 'expo-crypto';
 
 import { readBody } from '../../../dev/testing/apiClient';
-import { createOrder, createShop, createVehicle, getOrder } from '../../../dev/testing/factories';
+import { createOrder, createShop, createUser, createVehicle, getOrder } from '../../../dev/testing/factories';
 import { addPhotos, MEDIA_FIXTURES } from '../../../dev/testing/mediaFactories';
 import { selectOrderMedia, selectUploads } from '../../src/store/mediaSelectors';
 import { loadMediaSource } from '../../src/sync/media/mediaSources';
@@ -240,8 +240,8 @@ test('signing out deletes the uploads, their files and the image cache', async (
   await queueFile(context);
   await imageCache.saveImage('file:///cache/photo', randomUUID());
 
-  await context.store.dispatch(signOut());
-  await signInAgain(context, context.shop);
+  await context.store.dispatch(signOut(context.shop.user.id));
+  await signInAgain(context, await createUser(context.shop.user.email));
 
   expect(listUploads(context.store)).toEqual([]);
   expect([mediaFiles.contentsByUri.size, imageCache.urisByKey.size]).toEqual([0, 0]);

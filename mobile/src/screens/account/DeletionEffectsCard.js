@@ -2,7 +2,7 @@ import { useSelector } from 'react-redux';
 
 import Card from '../../components/Card';
 import ListRow from '../../components/lists/ListRow';
-import { selectUnsyncedEntries } from '../../store/outboxSelectors';
+import { selectUnsyncedCount } from '../../store/outboxSelectors';
 import { selectUser } from '../../store/sessionSelectors';
 import { formatCount } from '../../utils/numberFormat';
 import { selectMemberships } from './accountSelectors';
@@ -24,7 +24,7 @@ function describeEffect({ role, companyName }) {
 export default function DeletionEffectsCard() {
   const { email } = useSelector(selectUser);
   const memberships = useSelector(selectMemberships);
-  const unsyncedCount = useSelector(selectUnsyncedEntries).length;
+  const unsyncedCount = useSelector(selectUnsyncedCount);
 
   return (
     <Card title="What you’ll lose" icon="alert-outline" isList>

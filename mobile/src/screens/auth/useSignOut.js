@@ -2,6 +2,8 @@ import { useDispatch, useSelector } from 'react-redux';
 
 import { useAction } from '../../hooks/useAction';
 import { useConfirm } from '../../hooks/useConfirm';
+import { selectUnsyncedCount } from '../../store/outboxSelectors';
+import { selectUserId } from '../../store/sessionSelectors';
 import { signOut } from '../../sync/session';
 import { formatCount } from '../../utils/numberFormat';
 
@@ -9,7 +11,8 @@ import { formatCount } from '../../utils/numberFormat';
 export function useSignOut() {
   const dispatch = useDispatch();
   const askConfirmation = useConfirm();
-  const unsyncedCount = useSelector((state) => state.outbox.length);
+  const userId = useSelector(selectUserId);
+  const unsyncedCount = useSelector(selectUnsyncedCount);
 
   const [handleSignOut] = useAction(async () => {
     const message =
@@ -17,7 +20,7 @@ export function useSignOut() {
         ? `This phone has ${formatCount(unsyncedCount, 'change')} that didn’t sync yet. Signing out deletes that work.`
         : 'Your shop’s data is removed from this phone. It comes back when you sign in again.';
     if (await askConfirmation({ title: 'Sign out?', message, confirmLabel: 'Sign out' })) {
-      await dispatch(signOut());
+      await dispatch(signOut(userId));
     }
   });
   return handleSignOut;

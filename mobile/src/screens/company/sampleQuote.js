@@ -1,7 +1,7 @@
 import { addDaysToLocalDate, buildQuoteSnapshot, buildRepeatedLine, formatDocumentNumber } from '@hoistbook/domain';
 
 import { buildBillingDocument } from '../../documents/billingDocument';
-import { loadLogoDataUrl } from '../../sync/logos';
+import { presentDocument } from '../../documents/documentActions';
 
 const SAMPLE_CUSTOMER = { name: 'Sample customer' };
 const SAMPLE_VEHICLE = { plate: 'SAMPLE', make: 'Toyota', model: 'RAV4', year: 2019 };
@@ -31,9 +31,10 @@ function buildSampleQuote(company) {
 
 /** Previews a quote of `company`, which can have unsaved values. `pickedLogo` replaces its saved logo. */
 export function previewSampleQuote(company, pickedLogo) {
-  return async (dispatch, getState, { services }) => {
-    const logoDataUrl = pickedLogo ?? (await dispatch(loadLogoDataUrl(company.logoStorageKey)));
-    const record = buildSampleQuote(company);
-    await services.pdf.previewPdf(buildBillingDocument({ kind: 'quote', record, logoDataUrl }));
-  };
+  const record = buildSampleQuote(company);
+  return presentDocument({
+    methodName: 'previewPdf',
+    logoStorageKey: company.logoStorageKey,
+    buildDocument: (savedLogo) => buildBillingDocument({ kind: 'quote', record, logoDataUrl: pickedLogo ?? savedLogo }),
+  });
 }

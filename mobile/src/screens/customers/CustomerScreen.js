@@ -58,5 +58,9 @@ function CustomerDetails({ customer }) {
 
 export default function CustomerScreen({ route }) {
   const customer = useSelector((state) => selectCustomer(state, route.params.customerId));
-  return customer ? <CustomerDetails customer={customer} /> : <MissingRecordScreen title="Customer" recordId={route.params.customerId} />;
+  return customer ? (
+    <CustomerDetails customer={customer} />
+  ) : (
+    <MissingRecordScreen title="Customer" recordId={route.params.customerId} />
+  );
 }

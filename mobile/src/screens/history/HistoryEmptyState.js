@@ -6,6 +6,12 @@ const NO_MATCHES = {
   message: 'Try a plate, a name, a word like “brakes”, or a number like #42 or R-123.',
 };
 
+const NOT_CACHED = {
+  icon: 'cloud-off-outline',
+  title: 'None saved on this phone',
+  message: 'Connect to look through older orders.',
+};
+
 const EMPTY_STATES_BY_FILTER = {
   all: { icon: 'history', title: 'No past orders', message: 'An order moves here once it’s delivered or cancelled.' },
   delivered: { icon: 'history', title: 'Nothing delivered', message: 'An order moves here at pickup.' },
@@ -13,10 +19,12 @@ const EMPTY_STATES_BY_FILTER = {
   unpaid: { icon: 'cash-check', title: 'All paid up', message: 'No past order has a balance.' },
 };
 
-export default function HistoryEmptyState({ isSearching, filterName, onShowAll }) {
+/** Without `isComplete`, the server may have orders that the phone could not fetch. */
+export default function HistoryEmptyState({ isComplete, isSearching, filterName, onShowAll }) {
+  const texts = isSearching ? NO_MATCHES : EMPTY_STATES_BY_FILTER[filterName];
   return (
     <EmptyState
-      {...(isSearching ? NO_MATCHES : EMPTY_STATES_BY_FILTER[filterName])}
+      {...(isComplete ? texts : NOT_CACHED)}
       action={filterName !== 'all' && { label: 'Clear filter', onPress: onShowAll }}
     />
   );

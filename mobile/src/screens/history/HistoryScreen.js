@@ -56,6 +56,7 @@ export default function HistoryScreen() {
         emptyState={
           isLoading ? null : (
             <HistoryEmptyState
+              isComplete={loadState === 'complete'}
               isSearching={search !== ''}
               filterName={filterName}
               onShowAll={() => setFilterName('all')}

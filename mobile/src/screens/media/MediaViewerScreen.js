@@ -19,8 +19,8 @@ export default function MediaViewerScreen({ navigation, route }) {
   const index = Math.max(Math.min(scrolledIndex, items.length - 1), 0);
   const item = items[index];
   const isEmpty = !item;
-  const createPageHandler = (pageIndex) =>
-    items[pageIndex] && (() => pagerRef.current.scrollToIndex({ index: pageIndex }));
+  const handlePrevious = () => pagerRef.current.scrollToIndex({ index: index - 1 });
+  const handleNext = () => pagerRef.current.scrollToIndex({ index: index + 1 });
 
   useEffect(() => {
     if (isEmpty) {
@@ -39,7 +39,11 @@ export default function MediaViewerScreen({ navigation, route }) {
       footer={
         <>
           <FailedUploadsNotice items={[item]} />
-          <ViewerCaption item={item} onPrevious={createPageHandler(index - 1)} onNext={createPageHandler(index + 1)} />
+          <ViewerCaption
+            item={item}
+            onPrevious={index > 0 && handlePrevious}
+            onNext={index < items.length - 1 && handleNext}
+          />
         </>
       }
     >

@@ -109,7 +109,9 @@ export default function NewOrderScreen({ navigation, route: { params } }) {
             <NewOrderCustomerCard form={form} customerId={pickedCustomerId} onChangeCustomerId={setPickedCustomerId} />
           </>
         )}
-        {!isSearching && <IntakeCards form={form} vehicle={vehicle} autoFocus={!isNewVehicle && !repeatedJob.complaint} />}
+        {!isSearching && (
+          <IntakeCards form={form} vehicle={vehicle} autoFocus={!isNewVehicle && !repeatedJob.complaint} />
+        )}
         <RepeatedLinesCard lines={repeatedJob.lines} />
       </ScrollContent>
     </Screen>

@@ -35,9 +35,9 @@ function HistoryTotalRow({ orders }) {
 }
 
 /** `orders` and `loadState` come from `useOrderHistory`. */
-export default function OrderHistoryCard({ title, orders, loadState, showsPlate = false }) {
+export default function OrderHistoryCard({ title, orders, loadState, action, showsPlate = false }) {
   return (
-    <Card title={title} icon="history" isList>
+    <Card title={title} icon="history" action={action} isList>
       {orders.map((order) => (
         <OrderRow key={order.id} order={order} showsPlate={showsPlate} />
       ))}

@@ -46,7 +46,9 @@ export default function OrderScreen({ route }) {
       title={formatOrderTitle(order)}
       subtitle={describeStay(order, now)}
       actions={<OrderMenuButton order={order} />}
-      footer={isOrderOpen(order) ? <NextStepButton order={order} /> : canCreateOrder && <RepeatJobButton order={order} />}
+      footer={
+        isOrderOpen(order) ? <NextStepButton order={order} /> : canCreateOrder && <RepeatJobButton order={order} />
+      }
     >
       <ScrollContent canRefresh>
         <OrderSummaryCard order={order} />

@@ -1,8 +1,8 @@
 import { View } from 'react-native';
 
 import Card from '../../components/Card';
-import Icon from '../../components/Icon';
 import ListRow from '../../components/lists/ListRow';
+import SelectionMark from '../../components/SelectionMark';
 import { formatCount } from '../../utils/numberFormat';
 
 /** The card in which the owner picks one of `companies` for Basic. */
@@ -19,7 +19,7 @@ export default function CompanyChoiceCard({ companies, companyId, onChange }) {
               aria-checked={isSelected}
               title={company.name}
               subtitle={formatCount(company.memberCount, 'team member')}
-              trailing={isSelected ? <Icon name="radiobox-marked" color="primary" /> : <Icon name="radiobox-blank" />}
+              trailing={<SelectionMark isSelected={isSelected} />}
               onPress={() => !isSelected && onChange(company)}
             />
           );

@@ -1,5 +1,4 @@
 import { areLinesLocked, buildQuoteSnapshot, findLatestQuote, getDefaultValidUntil } from '@hoistbook/domain';
-import { formatISO } from 'date-fns/formatISO';
 import { useDispatch, useSelector } from 'react-redux';
 
 import Card from '../../components/Card';
@@ -13,7 +12,7 @@ import { useAction } from '../../hooks/useAction';
 import { useCompany, useCompanyToday } from '../../hooks/useCompany';
 import { useWriteAction } from '../../hooks/useWriteAction';
 import { selectOrderCustomer, selectOrderVehicle } from '../../store/recordSelectors';
-import { parseLocalDate } from '../../utils/dateFormat';
+import { convertToLocalDate, parseLocalDate } from '../../utils/dateFormat';
 import { formatOrderTitle } from '../../utils/textFormat';
 import LinesCard from '../lines/LinesCard';
 import DraftFooter from './DraftFooter';
@@ -49,7 +48,7 @@ export default function DraftQuote({ order, quoteId, storedValidUntil }) {
       minimumDate: parseLocalDate(today),
     });
     if (date) {
-      await dispatch(saveDraft(order, { ...draft, validUntil: formatISO(date, { representation: 'date' }) }));
+      await dispatch(saveDraft(order, { ...draft, validUntil: convertToLocalDate(date) }));
     }
   });
 

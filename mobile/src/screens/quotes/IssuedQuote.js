@@ -11,6 +11,7 @@ import { previewBillingDocument, shareBillingDocument } from '../../documents/do
 import { useAction } from '../../hooks/useAction';
 import { useCompanyToday } from '../../hooks/useCompany';
 import { formatOrderTitle } from '../../utils/textFormat';
+import SuggestedReminderRow from '../reminders/SuggestedReminderRow';
 import ApprovalCard from './ApprovalCard';
 import IssuedQuoteNotice from './IssuedQuoteNotice';
 import { formatQuoteName, getDisplayStatus } from './quoteDisplay';
@@ -42,6 +43,11 @@ export default function IssuedQuote({ order, quote }) {
       <ScrollContent canRefresh>
         <QuoteSummaryCard order={order} quote={quote} status={status} />
         <IssuedQuoteNotice order={order} quote={quote} status={status} />
+        {status === 'sent' && (
+          <Card isList>
+            <SuggestedReminderRow order={order} kind="quoteFollowUp" />
+          </Card>
+        )}
         {status === 'accepted' && <ApprovalCard order={order} quote={quote} />}
         <QuoteLinesCards quote={quote} />
         {isNumbered && (

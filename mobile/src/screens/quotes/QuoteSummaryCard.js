@@ -17,7 +17,12 @@ function describeDates(quote, status) {
 export default function QuoteSummaryCard({ order, quote, status }) {
   const company = useCompany();
   return (
-    <DocumentSummaryCard order={order} snapshot={quote.snapshot} totalText={formatQuoteTotal({ order, quote, company })} status={QUOTE_STATUS_DISPLAY[status]}>
+    <DocumentSummaryCard
+      order={order}
+      snapshot={quote.snapshot}
+      totalText={formatQuoteTotal({ order, quote, company })}
+      status={QUOTE_STATUS_DISPLAY[status]}
+    >
       <Text variant="small" color="secondaryText">
         {describeDates(quote, status)}
       </Text>

@@ -11,14 +11,17 @@ import { shareBillingDocument } from '../../documents/documentActions';
 import { listPaymentRows } from '../../documents/receiptSections';
 import { useAction } from '../../hooks/useAction';
 import { usePermission } from '../../hooks/useCompany';
+import { useNow } from '../../hooks/useNow';
 import { selectOrder } from '../../store/recordSelectors';
 import { formatDayAndTime } from '../../utils/dateFormat';
 import { formatMoney } from '../../utils/numberFormat';
+import { isRecentlyDelivered } from '../../utils/orderTiming';
 import { formatOrderTitle } from '../../utils/textFormat';
 import DocumentSummaryCard from '../orders/DocumentSummaryCard';
 import AmountLine from '../payments/AmountLine';
 import { getReceiptDisplay } from '../payments/balanceDisplay';
 import BalanceNotice from '../payments/BalanceNotice';
+import SuggestedReminderRow from '../reminders/SuggestedReminderRow';
 import ReceiptActionsCard from './ReceiptActionsCard';
 import ReceiptFooterButton from './ReceiptFooterButton';
 import ReceiptLinesCard from './ReceiptLinesCard';
@@ -45,6 +48,7 @@ function ReceiptNotices({ order, receipt }) {
 
 function ReceiptDetails({ order, receipt }) {
   const dispatch = useDispatch();
+  const now = useNow();
   const { snapshot } = receipt;
   const { currency, taxLabel, totals } = snapshot;
   const [handleShare] = useAction(() => dispatch(shareBillingDocument('receipt', receipt)));
@@ -68,6 +72,11 @@ function ReceiptDetails({ order, receipt }) {
             Issued {formatDayAndTime(receipt.issuedAt)}
           </Text>
         </DocumentSummaryCard>
+        {!receipt.voidedAt && isRecentlyDelivered(order, now) && (
+          <Card isList>
+            <SuggestedReminderRow order={order} kind="nextService" />
+          </Card>
+        )}
         <ReceiptLinesCard lines={receipt.lines} totals={totals} currency={currency} taxLabel={taxLabel} />
         <Card title="Payments on this receipt" icon="cash-multiple">
           {listPaymentRows(receipt).map(({ label, amount }, index) => (

@@ -1,4 +1,3 @@
-import { DAY_MS } from '@hoistbook/domain';
 import { useSelector } from 'react-redux';
 
 import Card from '../../components/Card';
@@ -8,16 +7,12 @@ import { usePermission } from '../../hooks/useCompany';
 import { useNow } from '../../hooks/useNow';
 import { useWriteAction } from '../../hooks/useWriteAction';
 import { selectDoneReminders, selectPendingReminders } from '../../store/reminderSelectors';
+import { isRecentlyDelivered } from '../../utils/orderTiming';
 import ReminderRow from './ReminderRow';
 import ReminderSheet from './ReminderSheet';
 import SuggestedReminderRow from './SuggestedReminderRow';
 
 const MAX_DONE_COUNT = 3;
-const SUGGESTION_PERIOD_MS = 30 * DAY_MS;
-
-function isRecentlyDelivered(order, now) {
-  return order.status === 'delivered' && now - Date.parse(order.closedAt) < SUGGESTION_PERIOD_MS;
-}
 
 /** The reminders of `order`, or without it those of `customerId` and of that customer's orders. */
 export default function RemindersCard({ order, customerId = order.customerId }) {

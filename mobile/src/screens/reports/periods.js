@@ -1,5 +1,4 @@
 import { add } from 'date-fns/add';
-import { formatISO } from 'date-fns/formatISO';
 import { getQuarter } from 'date-fns/getQuarter';
 import { startOfDay } from 'date-fns/startOfDay';
 import { startOfISOWeek } from 'date-fns/startOfISOWeek';
@@ -7,7 +6,7 @@ import { startOfMonth } from 'date-fns/startOfMonth';
 import { startOfQuarter } from 'date-fns/startOfQuarter';
 import { startOfYear } from 'date-fns/startOfYear';
 
-import { formatDate, formatMonth, formatShortDate, parseLocalDate } from '../../utils/dateFormat';
+import { convertToLocalDate, formatDate, formatMonth, formatShortDate, parseLocalDate } from '../../utils/dateFormat';
 
 export const PERIOD_LABELS = { day: 'Today', week: 'Week', month: 'Month', quarter: 'Quarter', year: 'Year' };
 
@@ -27,12 +26,10 @@ const PERIOD_UNITS = {
   year: { getStart: startOfYear, months: 12, formatTitle: (start) => String(start.getFullYear()) },
 };
 
-const formatLocalDate = (date) => formatISO(date, { representation: 'date' });
-
 /** Returns the calendar period of `unit` that is `offset` periods after the one containing `today`, a `YYYY-MM-DD`. */
 export function getPeriod({ unit, offset }, today) {
   const { getStart, days = 0, months = 0, formatTitle } = PERIOD_UNITS[unit];
   const start = add(getStart(parseLocalDate(today)), { months: months * offset, days: days * offset });
   const end = add(start, { months, days: days - 1 });
-  return { startDate: formatLocalDate(start), endDate: formatLocalDate(end), title: formatTitle(start, end) };
+  return { startDate: convertToLocalDate(start), endDate: convertToLocalDate(end), title: formatTitle(start, end) };
 }

@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 
 import Button from '../../components/Button';
+import Card from '../../components/Card';
 import EmptyState from '../../components/EmptyState';
 import GroupedList from '../../components/lists/GroupedList';
 import Notice from '../../components/Notice';
@@ -9,8 +10,10 @@ import Screen from '../../components/Screen';
 import { SPACING } from '../../constants/theme';
 import { useAction } from '../../hooks/useAction';
 import { useCompany } from '../../hooks/useCompany';
+import { selectUploads } from '../../store/mediaSelectors';
 import { selectRejectedEntries, selectUnsyncedEntries } from '../../store/outboxSelectors';
 import { synchronize } from '../../sync/synchronize';
+import MediaGrid from '../media/MediaGrid';
 import EntryRow from './EntryRow';
 
 const renderEntry = (entry) => <EntryRow entry={entry} />;
@@ -19,10 +22,10 @@ function buildSection(title, entries) {
   return { key: title, title, count: entries.length, data: entries };
 }
 
-function ConnectionNotices() {
+function ListHeader({ uploads }) {
   const { isOffline, hasSyncFailed, hasCacheSaveFailed } = useSelector((state) => state.connection);
   return (
-    <View style={(isOffline || hasSyncFailed || hasCacheSaveFailed) && styles.notices}>
+    <View style={(isOffline || hasSyncFailed || hasCacheSaveFailed || uploads.length > 0) && styles.header}>
       {isOffline && (
         <Notice tone="dark" icon="cloud-off-outline">
           You’re offline. Keep working: changes are saved on this phone and sync when you’re connected.
@@ -36,6 +39,11 @@ function ConnectionNotices() {
       {hasCacheSaveFailed && (
         <Notice icon="database-alert-outline">This phone is out of space. Free some up to keep working.</Notice>
       )}
+      {uploads.length > 0 && (
+        <Card title="Photos and videos to upload" icon="cloud-upload-outline">
+          <MediaGrid items={uploads} />
+        </Card>
+      )}
     </View>
   );
 }
@@ -43,6 +51,7 @@ function ConnectionNotices() {
 export default function SyncScreen() {
   const dispatch = useDispatch();
   const company = useCompany();
+  const uploads = useSelector(selectUploads);
   const rejectedEntries = useSelector(selectRejectedEntries);
   const waitingEntries = useSelector(selectUnsyncedEntries).filter((entry) => !entry.rejection);
   const [handleSync, isSyncing] = useAction(async () => {
@@ -63,16 +72,18 @@ export default function SyncScreen() {
       }
     >
       <GroupedList
-        header={<ConnectionNotices />}
+        header={<ListHeader uploads={uploads} />}
         sections={[buildSection('Didn’t sync', rejectedEntries), buildSection('Waiting to sync', waitingEntries)]}
         renderRow={renderEntry}
         initialNumToRender={6}
         emptyState={
-          <EmptyState
-            icon="cloud-check-outline"
-            title="Nothing is waiting"
-            message="Every change from this phone has reached your shop."
-          />
+          uploads.length > 0 ? null : (
+            <EmptyState
+              icon="cloud-check-outline"
+              title="Nothing is waiting"
+              message="Every change from this phone has reached your shop."
+            />
+          )
         }
       />
     </Screen>
@@ -80,5 +91,5 @@ export default function SyncScreen() {
 }
 
 const styles = StyleSheet.create({
-  notices: { gap: SPACING.sm, paddingTop: SPACING.md },
+  header: { gap: SPACING.sm, paddingTop: SPACING.md },
 });

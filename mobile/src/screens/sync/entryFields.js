@@ -102,6 +102,9 @@ export const ENTRY_FIELDS = {
   quoteValidityDays: defineTypedField('Days a quote is valid', { kind: 'integer' }),
   quoteTerms: defineTypedField('Quote terms', { multiline: true }),
   receiptTerms: defineTypedField('Receipt terms', { multiline: true }),
+  nextQuoteNo: defineTypedField('Next quote', { kind: 'integer' }),
+  nextReceiptNo: defineTypedField('Next receipt', { kind: 'integer' }),
+  nextOrderNo: defineTypedField('Next order', { kind: 'integer' }),
 };
 
 function listFieldNames({ payload }) {

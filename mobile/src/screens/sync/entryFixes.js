@@ -134,12 +134,6 @@ const unlinkReminder = {
   applyFix: ({ entry, dispatch }) => dispatch(reviseEntry(entry, { orderId: null, customerId: null, kind: null })),
 };
 
-const keepCurrency = {
-  label: 'Keep the current currency',
-  isApplicable: ({ rejection }) => rejection.code === 'currency_locked',
-  applyFix: ({ entry, dispatch }) => dispatch(reviseEntry(entry, { currency: undefined })),
-};
-
 const renewPlan = {
   label: 'Renew the plan',
   isApplicable: ({ rejection }) => rejection.code === 'limit',
@@ -158,7 +152,6 @@ const FIXES = [
   changeCustomer,
   changeOrder,
   unlinkReminder,
-  keepCurrency,
 ];
 
 export function selectEntryFix(state, entry) {

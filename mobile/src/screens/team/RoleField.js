@@ -1,8 +1,8 @@
 import { View } from 'react-native';
 
 import Card from '../../components/Card';
-import Icon from '../../components/Icon';
 import ListRow from '../../components/lists/ListRow';
+import SelectionMark from '../../components/SelectionMark';
 import { ROLE_LABELS } from '../../constants/labels';
 
 const ROLE_OPTIONS = [
@@ -26,7 +26,7 @@ export default function RoleField({ value, onChange }) {
             icon={icon}
             title={ROLE_LABELS[role]}
             subtitle={description}
-            trailing={role === value ? <Icon name="radiobox-marked" color="primary" /> : <Icon name="radiobox-blank" />}
+            trailing={<SelectionMark isSelected={role === value} />}
             onPress={() => onChange(role)}
           />
         ))}

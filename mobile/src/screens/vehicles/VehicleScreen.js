@@ -13,6 +13,7 @@ import { useOrderHistory } from '../../hooks/useOrderHistory';
 import { useWriteAction } from '../../hooks/useWriteAction';
 import { selectCustomer, selectVehicle } from '../../store/recordSelectors';
 import CustomerRow from '../customers/CustomerRow';
+import { useServiceRecordAction } from '../history/useServiceRecordAction';
 import OrderHistoryCard from '../orders/OrderHistoryCard';
 import OrderRow from '../orders/OrderRow';
 import DeclinedWorkCard from '../quotes/DeclinedWorkCard';
@@ -25,6 +26,7 @@ function VehicleDetails({ vehicle }) {
   const customer = useSelector((state) => selectCustomer(state, customerId));
   const canManage = usePermission('manageCustomers');
   const history = useOrderHistory('vehicleId', vehicleId);
+  const serviceRecordAction = useServiceRecordAction(vehicle, history);
   const openOrders = history.orders.filter(isOrderOpen);
   const closedOrders = history.orders.filter((order) => !isOrderOpen(order));
   const [handleEdit] = useWriteAction(() => navigation.navigate('VehicleForm', { vehicleId }));
@@ -64,7 +66,12 @@ function VehicleDetails({ vehicle }) {
           </Card>
         )}
         <DeclinedWorkCard vehicle={vehicle} />
-        <OrderHistoryCard title="Service history" orders={closedOrders} loadState={history.loadState} />
+        <OrderHistoryCard
+          title="Service history"
+          orders={closedOrders}
+          loadState={history.loadState}
+          action={serviceRecordAction}
+        />
       </ScrollContent>
     </Screen>
   );
@@ -72,5 +79,9 @@ function VehicleDetails({ vehicle }) {
 
 export default function VehicleScreen({ route }) {
   const vehicle = useSelector((state) => selectVehicle(state, route.params.vehicleId));
-  return vehicle ? <VehicleDetails vehicle={vehicle} /> : <MissingRecordScreen title="Vehicle" recordId={route.params.vehicleId} />;
+  return vehicle ? (
+    <VehicleDetails vehicle={vehicle} />
+  ) : (
+    <MissingRecordScreen title="Vehicle" recordId={route.params.vehicleId} />
+  );
 }

@@ -3,6 +3,7 @@ import { randomUUID } from 'expo-crypto';
 
 import { selectCompanyId, selectUserId } from '../../store/sessionSelectors';
 import { AppError } from '../../utils/AppError';
+import { getServerTime } from '../clockOffset';
 import { readOptionalValue, serializeValue } from '../storedValues';
 import { saveUpload } from './uploadStorage';
 
@@ -43,7 +44,7 @@ function queueAsset(target, capturedAsset) {
     const asset = capturedAsset.kind === 'photo' ? await encodePhoto(services, capturedAsset) : capturedAsset;
     const fields = await validateAsset(services, asset);
     const thumbnailUri = await createThumbnail(services, asset);
-    const createdAt = new Date(services.clock.now() + getState().connection.clockOffsetMs).toISOString();
+    const createdAt = new Date(getServerTime(getState(), services.clock)).toISOString();
     const upload = { ...target, ...fields, id: randomUUID(), hasThumbnail: Boolean(thumbnailUri), createdAt };
     await dispatch(saveUpload(upload, { uri: asset.uri, thumbnailUri }));
   };

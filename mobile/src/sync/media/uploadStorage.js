@@ -42,11 +42,6 @@ export function removeUpload(upload) {
   };
 }
 
-/** For sign-out: deletes the files of the user's uploads, the copies made for sharing, and the cached images. */
-export async function deleteUserMedia({ imageCache, mediaFiles }, userId) {
-  await Promise.all([
-    mediaFiles.deleteDirectory(getUserPath(userId)),
-    mediaFiles.deleteSharedCopies(),
-    imageCache.deleteImages(),
-  ]);
+export function deleteUploadFiles({ mediaFiles }, userId) {
+  return mediaFiles.deleteDirectory(getUserPath(userId));
 }

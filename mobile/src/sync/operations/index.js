@@ -7,6 +7,7 @@
 //   findEditedRecord(tables, payload)  For an edit or delete: the record whose `updatedAt` the write must not precede.
 // The name of a type that adds, edits or removes a record starts with "create", "update" or "delete".
 
+import { companyOperations } from './companyOperations';
 import { customerOperations } from './customerOperations';
 import { lineOperations } from './lineOperations';
 import { mediaOperations } from './mediaOperations';
@@ -18,6 +19,7 @@ import { reminderOperations } from './reminderOperations';
 import { vehicleOperations } from './vehicleOperations';
 
 export const OPERATIONS = {
+  ...companyOperations,
   ...customerOperations,
   ...lineOperations,
   ...mediaOperations,
