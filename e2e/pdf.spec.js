@@ -35,7 +35,10 @@ async function createJob({ company, customer, vehicle, order, lines = BRAKE_LINE
   const shop = await createShop(company);
   const { client } = shop;
   const customerId = (await createCustomer(client, customer)).id;
-  let currentOrder = await createOrder(client, { ...order, vehicle: await createVehicle(client, { ...vehicle, customerId }) });
+  let currentOrder = await createOrder(client, {
+    ...order,
+    vehicle: await createVehicle(client, { ...vehicle, customerId }),
+  });
   for (const line of lines) {
     currentOrder = await addLine(client, currentOrder, line);
   }
@@ -69,7 +72,13 @@ function buildNumberedLines(lineCount) {
 test.describe('a quote', () => {
   test('prints the shop, customer, vehicle and order', async ({ page }) => {
     const { quotes } = await createQuotedOrder({
-      company: { address: '418 Alder St', phone: '555-0142', email: 'a@shop.example', taxId: '12-34', registrationNumber: 'B7' },
+      company: {
+        address: '418 Alder St',
+        phone: '555-0142',
+        email: 'a@shop.example',
+        taxId: '12-34',
+        registrationNumber: 'B7',
+      },
       customer: { phone: '555-0188', address: '92 Birch Lane', taxId: '98-76' },
       vehicle: { plate: '8XPD917', year: 2019, vin: '2T3W1RFV0KW000000' },
       order: { intakeMileage: 61480 },
@@ -89,14 +98,20 @@ test.describe('a quote', () => {
 
     const { text } = await printQuote(page, quotes[0]);
 
-    expect(text).toContain('Front rotors Part 2 $54.50 8.25% $109.00 Replace pads and rotors Labor 1.5 $110.00 0% $165.00');
-    expect(text).toContain('Parts $177.00 Labor $165.00 Subtotal $342.00 Tax 8.25% on $177.00 $14.60 Total (USD) $356.60');
+    expect(text).toContain(
+      'Front rotors Part 2 $54.50 8.25% $109.00 Replace pads and rotors Labor 1.5 $110.00 0% $165.00',
+    );
+    expect(text).toContain(
+      'Parts $177.00 Labor $165.00 Subtotal $342.00 Tax 8.25% on $177.00 $14.60 Total (USD) $356.60',
+    );
   });
 
   test('prints its terms above a signature line', async ({ page }) => {
     const { quotes } = await createQuotedOrder({ company: { quoteTerms: 'We call before extra work.' } });
 
-    expect((await printQuote(page, quotes[0])).text).toContain('TERMS We call before extra work. Customer approval Date');
+    expect((await printQuote(page, quotes[0])).text).toContain(
+      'TERMS We call before extra work. Customer approval Date',
+    );
   });
 
   test('prints its dates in the shop’s time zone', async ({ page }) => {
@@ -119,7 +134,9 @@ test.describe('a quote', () => {
     ];
     const { quotes } = await createQuotedOrder({ lines });
 
-    expect((await printQuote(page, quotes[0])).text).toContain('Tax 8.875% on $1,000.00 $88.75 Tax 9.975% on $140.00 $13.97');
+    expect((await printQuote(page, quotes[0])).text).toContain(
+      'Tax 8.875% on $1,000.00 $88.75 Tax 9.975% on $140.00 $13.97',
+    );
   });
 
   test('prints the price before a discount', async ({ page }) => {
@@ -205,9 +222,14 @@ test.describe('a receipt', () => {
     const { client, order } = await createJob();
     const answer = { approvedByName: 'Ana Webb', approvalMethod: 'in_person' };
     const approvedOrder = await answerQuote(client, await advanceOrder(client, order, 'awaiting_approval'), answer);
-    const { receipts } = await issueJobReceipt({ client, order: await changeStatus(client, approvedOrder, 'in_progress') });
+    const { receipts } = await issueJobReceipt({
+      client,
+      order: await changeStatus(client, approvedOrder, 'in_progress'),
+    });
 
-    expect((await printReceipt(page, receipts[0])).text).toMatch(/APPROVED BY Ana Webb In person · .+ Quote Q-000001 for \$356\.60/);
+    expect((await printReceipt(page, receipts[0])).text).toMatch(
+      /APPROVED BY Ana Webb In person · .+ Quote Q-000001 for \$356\.60/,
+    );
   });
 
   test('that is void is marked on every page, and not as paid', async ({ page }) => {

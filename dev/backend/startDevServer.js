@@ -25,7 +25,7 @@ function createDevApp(services) {
     await services.database.execute('DELETE FROM rate_limits');
     response.status(204).end();
   });
-  app.use(createApp(services));
+  app.use(createApp({ ...services, allowsPlainHttp: true }));
   return app;
 }
 
@@ -47,6 +47,7 @@ export async function startDevServer({
     logger,
     tokenSecret: 'development-only-token-secret-000000',
     database: createDatabase({ databaseUrl, logger }),
+    legalUrls: { terms: 'https://hoistbook.example/terms', privacy: 'https://hoistbook.example/privacy' },
     mailer: createFakeMailer({ onCode }),
     mediaStorage: createMediaStorage(mediaDirectory),
     purchaseVerifier: fakePurchaseVerifier,

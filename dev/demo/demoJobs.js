@@ -88,7 +88,12 @@ export const DEMO_OPEN_ORDERS = [
   { job: DEMO_JOBS.misfire, status: 'received', openedDay: 0, promisedDay: 2 },
   { job: DEMO_JOBS.brakes, status: 'diagnosing', openedDay: -1, promisedDay: 0 },
   { job: DEMO_JOBS.timingBelt, status: 'awaiting_approval', openedDay: -4, promisedDay: -1 },
-  { job: { ...DEMO_JOBS.airConditioning, revisionLine: buildPart('Receiver drier', '1', '58.00') }, status: 'in_progress', openedDay: -2, promisedDay: 1 },
+  {
+    job: { ...DEMO_JOBS.airConditioning, revisionLine: buildPart('Receiver drier', '1', '58.00') },
+    status: 'in_progress',
+    openedDay: -2,
+    promisedDay: 1,
+  },
   { job: DEMO_JOBS.suspension, status: 'in_progress', openedDay: -1, promisedDay: 0 },
   { job: DEMO_JOBS.wheelBearing, status: 'in_progress', openedDay: -1, promisedDay: 2 },
   { job: DEMO_JOBS.service, status: 'ready', openedDay: -1 },

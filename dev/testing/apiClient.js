@@ -8,13 +8,21 @@ function createForwardedAddress() {
 }
 
 /** Each method returns a supertest request to the test server, which resolves to `{ status, body, headers }`. */
-export function createApiClient({ accessToken, companyId, apiUrl = process.env.TEST_API_URL } = {}) {
+export function createApiClient({
+  accessToken,
+  companyId,
+  extraHeaders,
+  certificate,
+  apiUrl = process.env.TEST_API_URL,
+} = {}) {
   const headers = {
     'X-Forwarded-For': createForwardedAddress(),
+    ...extraHeaders,
     ...(accessToken && { Authorization: `Bearer ${accessToken}` }),
     ...(companyId && { 'X-Company-Id': companyId }),
   };
-  const createMethod = (method) => (path, body) => supertest(apiUrl)[method](path).set(headers).send(body);
+  const createMethod = (method) => (path, body) =>
+    supertest(apiUrl)[method](path).ca(certificate).set(headers).send(body);
   return {
     get: createMethod('get'),
     post: createMethod('post'),

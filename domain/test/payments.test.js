@@ -77,7 +77,10 @@ for (const [description, fields, expectedBlocker] of [
 }
 
 test('cash above the balance is change', () => {
-  const tender = calculateTender(buildPricedOrder({ paidAmounts: ['30.10'] }), { paymentMethod: 'cash', amount: '80.00' });
+  const tender = calculateTender(buildPricedOrder({ paidAmounts: ['30.10'] }), {
+    paymentMethod: 'cash',
+    amount: '80.00',
+  });
 
   assert.deepEqual(tender, { amountPaid: '69.90', change: '10.10', balanceDue: '0.00' });
 });

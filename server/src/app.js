@@ -4,18 +4,22 @@ import express from 'express';
 import helmet from 'helmet';
 
 import { handleError, handleUnknownRoute } from './middleware/errorHandler.js';
+import { requireHttps } from './middleware/requireHttps.js';
 import { routes } from './routes/index.js';
 import { createRateLimiter } from './services/rateLimiter.js';
 import { createTokenService } from './services/tokenService.js';
 
-/** `services` are `database`, `logger`, `mailer`, `mediaStorage` and `purchaseVerifier`. */
-export function createApp({ tokenSecret, ...services }) {
+/** `services` are `database`, `legalUrls`, `logger`, `mailer`, `mediaStorage` and `purchaseVerifier`. */
+export function createApp({ tokenSecret, allowsPlainHttp = false, ...services }) {
   const tokenService = createTokenService(tokenSecret);
   const rateLimiter = createRateLimiter({ database: services.database, tokenService });
 
   const app = express();
   app.locals.services = { ...services, tokenService, rateLimiter };
   app.set('etag', false);
+  if (!allowsPlainHttp) {
+    app.use(requireHttps);
+  }
   app.use(helmet());
   app.use(compression({ threshold: '8kb' }));
   app.use(express.json({ limit: INPUT_LIMITS.jsonBodyBytes }));

@@ -6,6 +6,7 @@ import { createApp } from './app.js';
 import { readConfig } from './config.js';
 import { createDatabase } from './database/database.js';
 import { migrateDatabase } from './database/migrateDatabase.js';
+import { drainHttpServer, startHttpServer } from './httpServer.js';
 import { startJobs } from './jobs/startJobs.js';
 import { createSmtpMailer } from './services/mailer.js';
 import { createMediaStorage } from './services/mediaStorage.js';
@@ -21,6 +22,7 @@ const services = {
   logger,
   tokenSecret: config.TOKEN_SECRET,
   database: createDatabase({ databaseUrl: config.DATABASE_URL, logger }),
+  legalUrls: { terms: config.TERMS_URL, privacy: config.PRIVACY_URL },
   mailer: createSmtpMailer({ smtpUrl: config.SMTP_URL, mailFrom: config.MAIL_FROM }),
   mediaStorage: createMediaStorage(config.MEDIA_DIRECTORY),
   purchaseVerifier: createPurchaseVerifier(createStoreVerifiers(config)),
@@ -29,14 +31,12 @@ const services = {
 const app = createApp(services);
 app.set('trust proxy', config.TRUSTED_PROXIES);
 
-const server = app.listen(config.PORT, config.HOST);
-// Node's default of 5 minutes would end the upload of a 100 MB video on a slow connection.
-server.requestTimeout = 60 * 60 * 1000;
-await once(server, 'listening');
+const stopSignal = once(process, 'SIGTERM');
+const server = await startHttpServer(app, config);
 logger.info(server.address(), 'listening');
 
 const stopJobs = startJobs(services);
 
-await once(process, 'SIGTERM');
-await Promise.all([once(server.close(), 'close'), stopJobs()]);
+await stopSignal;
+await Promise.all([drainHttpServer(server), stopJobs()]);
 await services.database.close();

@@ -37,7 +37,10 @@ test('POST /team answers a 6-character code without look-alike characters', asyn
 });
 
 test('createInvite retries when its code equals that of another invite', async (context) => {
-  const { client, company: { id: companyId } } = await createShop();
+  const {
+    client,
+    company: { id: companyId },
+  } = await createShop();
   const company = await readBody(client.get(`/companies/${companyId}`));
   const tokenService = createTokenService('test-secret');
   const { mock } = context.mock.method(tokenService, 'hashSecret');
@@ -81,7 +84,10 @@ test('a repeated acceptance with the same Idempotency-Key answers the membership
   assert.deepEqual(response.body, membership);
 });
 
-for (const [age, expectedStatus] of [['6 days 22 hours', 200], ['7 days 2 hours', 404]]) {
+for (const [age, expectedStatus] of [
+  ['6 days 22 hours', 200],
+  ['7 days 2 hours', 404],
+]) {
   test(`a code that is ${age} old returns ${expectedStatus}`, async () => {
     const invite = await createInvite(await createShop());
     await advanceInviteAge(invite, age);
@@ -188,7 +194,10 @@ test('a valid code does not count toward the rate limit', async () => {
 
   const responses = await sendWrongCodes(user, 10);
 
-  assert.deepEqual(responses.map(({ status }) => status), Array(10).fill(404));
+  assert.deepEqual(
+    responses.map(({ status }) => status),
+    Array(10).fill(404),
+  );
 });
 
 test('after 100 wrong codes, an IP address gets 429', async () => {

@@ -179,7 +179,10 @@ test('a refused in-person approval takes no number and replaces no quote', async
 
   await patchQuote(client, draft, { ...COUNTER_APPROVAL, declinedLineIds: [randomUUID()] });
 
-  assert.deepEqual((await getOrder(client, order)).quotes.map((quote) => quote.status), ['sent', 'draft']);
+  assert.deepEqual(
+    (await getOrder(client, order)).quotes.map((quote) => quote.status),
+    ['sent', 'draft'],
+  );
   assert.equal((await createQuotedOrder(client)).quotes[0].number, 'Q-000002');
 });
 
@@ -209,7 +212,10 @@ test('the lines of a rejected quote reach other phones on the vehicle', async ()
   await answerQuote(client, order, { status: 'rejected' });
 
   const { vehicles } = await readBody(client.get('/sync').query({ cursor }));
-  assert.deepEqual(vehicles[0].declinedLines.map((line) => line.description), ['Front brake pads', 'Wiper blades']);
+  assert.deepEqual(
+    vehicles[0].declinedLines.map((line) => line.description),
+    ['Front brake pads', 'Wiper blades'],
+  );
 });
 
 test('a declined line stays on the vehicle after its order is delivered', async () => {

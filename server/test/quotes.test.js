@@ -136,7 +136,10 @@ test('repeated sends of one quote take one number', async () => {
 
   const orders = await Promise.all([1, 2, 3].map(() => readBody(shop.client.post(`/quotes/${draft.id}/send`))));
 
-  assert.deepEqual(orders.map((order) => order.quotes[0].number), ['Q-000001', 'Q-000001', 'Q-000001']);
+  assert.deepEqual(
+    orders.map((order) => order.quotes[0].number),
+    ['Q-000001', 'Q-000001', 'Q-000001'],
+  );
   assert.equal(await getNextQuoteNo(shop), 2);
 });
 
@@ -187,7 +190,9 @@ test('no later edit to the shop, customer, vehicle, order or lines changes a sen
   const { client, company } = await createShop({ quoteTerms: 'We call first.' });
   const order = await createQuotedOrder(client);
 
-  await readBody(client.patch(`/companies/${company.id}`, { name: 'Other Motors', currency: 'EUR', quoteTerms: 'No.' }));
+  await readBody(
+    client.patch(`/companies/${company.id}`, { name: 'Other Motors', currency: 'EUR', quoteTerms: 'No.' }),
+  );
   await readBody(client.patch(`/customers/${order.customerId}`, { name: 'Nora Fitzgerald' }));
   await readBody(client.patch(`/vehicles/${order.vehicleId}`, { plate: 'NEW-1' }));
   await readBody(client.patch(`/orders/${order.id}`, { complaint: 'Oil change' }));

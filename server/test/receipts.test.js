@@ -6,7 +6,6 @@ import { readBody } from '../../dev/testing/apiClient.js';
 import {
   addLine,
   addMember,
-  addPayment,
   advanceOrder,
   buildLine,
   changeStatus,

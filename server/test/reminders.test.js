@@ -2,7 +2,14 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import { createApiClient, readBody } from '../../dev/testing/apiClient.js';
-import { addMember, changeStatus, createCustomer, createOrder, createReminder, createShop } from '../../dev/testing/factories.js';
+import {
+  addMember,
+  changeStatus,
+  createCustomer,
+  createOrder,
+  createReminder,
+  createShop,
+} from '../../dev/testing/factories.js';
 import { setUpTestServer } from './support/testServer.js';
 
 const server = await setUpTestServer();
@@ -16,7 +23,10 @@ async function listOwnTitles(client) {
 test('POST /reminders stores a pending reminder of the caller', async () => {
   const { client, user } = await createShop();
 
-  const { title, dueAt, done, createdBy } = await createReminder(client, { title: ' Call Elena ', dueAt: '2090-03-01T09:00:00-05:00' });
+  const { title, dueAt, done, createdBy } = await createReminder(client, {
+    title: ' Call Elena ',
+    dueAt: '2090-03-01T09:00:00-05:00',
+  });
 
   assert.deepEqual([title, dueAt, done, createdBy], ['Call Elena', '2090-03-01T14:00:00.000Z', false, user.id]);
 });
@@ -119,7 +129,10 @@ for (const [recordName, getPath] of Object.entries({
     await readBody(client.delete(getPath(reminder)));
 
     const { removedRecords } = await readBody(client.get('/sync').query({ cursor }));
-    assert.deepEqual(removedRecords.filter(({ type }) => type === 'reminder'), [{ type: 'reminder', id: reminder.id }]);
+    assert.deepEqual(
+      removedRecords.filter(({ type }) => type === 'reminder'),
+      [{ type: 'reminder', id: reminder.id }],
+    );
   });
 }
 

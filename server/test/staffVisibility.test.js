@@ -2,7 +2,16 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import { readBody } from '../../dev/testing/apiClient.js';
-import { addMember, createCustomer, createOrder, createOrderInStatus, createReminder, createShop, createVehicle, issueReceipt } from '../../dev/testing/factories.js';
+import {
+  addMember,
+  createCustomer,
+  createOrder,
+  createOrderInStatus,
+  createReminder,
+  createShop,
+  createVehicle,
+  issueReceipt,
+} from '../../dev/testing/factories.js';
 import { setUpTestServer } from './support/testServer.js';
 
 await setUpTestServer();
@@ -37,7 +46,15 @@ async function createShopWithHistory() {
 // The tests that use this shop only read from it.
 const history = await createShopWithHistory();
 
-const RESTRICTED_TEXTS = [...Object.values(CONTACT_DETAILS), history.shop.user.email, 'Q-00000', 'R-00000', 'paymentMethod', 'Coolant leak', 'Chase the balance'];
+const RESTRICTED_TEXTS = [
+  ...Object.values(CONTACT_DETAILS),
+  history.shop.user.email,
+  'Q-00000',
+  'R-00000',
+  'paymentMethod',
+  'Coolant leak',
+  'Chase the balance',
+];
 
 async function listRestrictedTexts({ client }, path) {
   const json = JSON.stringify(await readBody(client.get(path)));
@@ -81,7 +98,13 @@ for (const [filterName, query] of Object.entries({
   });
 }
 
-for (const path of ['/customers?search=5550188', '/vehicles?search=5550188', '/orders?search=5550188', '/orders?search=coolant', '/orders?search=R-000001']) {
+for (const path of [
+  '/customers?search=5550188',
+  '/vehicles?search=5550188',
+  '/orders?search=5550188',
+  '/orders?search=coolant',
+  '/orders?search=R-000001',
+]) {
   test(`GET ${path} finds records for the owner and none for staff`, async () => {
     assert.notDeepEqual(await listIds(history.shop, path), []);
     assert.deepEqual(await listIds(history.technician, path), []);

@@ -6,19 +6,10 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { test } from 'node:test';
 
+import { PRODUCTION_VARIABLES } from '../../dev/testing/serverProcess.js';
 import { readConfig } from '../src/config.js';
 import { createStoreVerifiers } from '../src/services/stores/createStoreVerifiers.js';
 import { APP_STORE_PRIVATE_KEY } from './support/storeServers.js';
-
-const REQUIRED_VARIABLES = {
-  DATABASE_URL: 'postgres://localhost/hoistbook',
-  TOKEN_SECRET: 'x'.repeat(32),
-  SMTP_URL: 'smtp://localhost',
-  MAIL_FROM: 'codes@shop.example',
-  MEDIA_DIRECTORY: 'media',
-  TERMS_URL: 'https://shop.example/terms',
-  PRIVACY_URL: 'https://shop.example/privacy',
-};
 
 async function writeKeyFile(testContext, content) {
   const directory = await mkdtemp(path.join(tmpdir(), 'hoistbook-key-'));
@@ -29,7 +20,7 @@ async function writeKeyFile(testContext, content) {
 }
 
 function listConfiguredPlatforms(variables) {
-  const verifiers = createStoreVerifiers(readConfig({ ...REQUIRED_VARIABLES, ...variables }));
+  const verifiers = createStoreVerifiers(readConfig({ ...PRODUCTION_VARIABLES, ...variables }));
   return Object.keys(verifiers).filter((platform) => verifiers[platform]);
 }
 

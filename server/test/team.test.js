@@ -21,7 +21,10 @@ test('GET /team lists active members only', async () => {
 
   const { items } = await readBody(shop.client.get('/team'));
 
-  assert.deepEqual(items.map(({ displayName, role }) => `${displayName}: ${role}`), ['Sam Carter: owner', 'Diego Alvarez: staff']);
+  assert.deepEqual(
+    items.map(({ displayName, role }) => `${displayName}: ${role}`),
+    ['Sam Carter: owner', 'Diego Alvarez: staff'],
+  );
 });
 
 test('a role change applies to the member’s next request', async () => {
@@ -79,7 +82,10 @@ test('removal sends the member’s open orders to other phones as unassigned', a
   await readBody(removeMember(shop, member));
 
   const { orders } = await readBody(shop.client.get('/sync').query({ cursor }));
-  assert.deepEqual(orders.map(({ id, assignedTo }) => [id, assignedTo]), [[order.id, null]]);
+  assert.deepEqual(
+    orders.map(({ id, assignedTo }) => [id, assignedTo]),
+    [[order.id, null]],
+  );
 });
 
 test('removal leaves the member on their closed orders', async () => {

@@ -4,7 +4,7 @@ import { COMPANY_DEFAULTS, getLoweredCounterErrors } from '@hoistbook/domain';
 
 import * as companyModel from '../models/companyModel.js';
 import * as membershipModel from '../models/membershipModel.js';
-import { assertWriteIsNewest, requireRecord } from '../utils/assertions.js';
+import { assertWriteIsNewest } from '../utils/assertions.js';
 import { ConflictError, ValidationError } from '../utils/errors.js';
 import { renameUser } from './accountController.js';
 import { applyPlanToNewCompany } from './planCoverage.js';
@@ -13,8 +13,8 @@ export function findVisibleCompany({ db, userId }, companyId) {
   return companyModel.findMemberCompany(db, { companyId, userId });
 }
 
-export async function getCompany(context) {
-  return requireRecord(await findVisibleCompany(context, context.params.id), 'company', context.params.id);
+export function getCompany({ company }) {
+  return company;
 }
 
 export async function createCompany(context) {

@@ -1,4 +1,5 @@
 import * as subscriptionModel from '../models/subscriptionModel.js';
+import * as userModel from '../models/userModel.js';
 import { requireRecord } from '../utils/assertions.js';
 import { ConflictError } from '../utils/errors.js';
 import { updateCoverage } from './planCoverage.js';
@@ -30,7 +31,7 @@ export async function applyPurchase({ database, logger, purchaseVerifier }, { ow
  * It replaces that user's earlier grant. Resolves to the instant at which the grant ends.
  */
 export async function grantPlan(database, { email, plan, lastDate }) {
-  const ownerId = requireRecord(await subscriptionModel.findOwnerId(database, email), 'user', email);
+  const { id: ownerId } = requireRecord(await userModel.findUserByEmail(database, email), 'user', email);
   const [oldestCompany] = await subscriptionModel.listOwnedCompanies(database, ownerId);
   const timeZone = oldestCompany?.timeZone ?? 'UTC';
   const planExpiresAt = await subscriptionModel.getEndOfDay(database, { localDate: lastDate, timeZone });

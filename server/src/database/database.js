@@ -1,5 +1,7 @@
 import pg from 'pg';
 
+import { HttpError } from '../utils/errors.js';
+
 const { builtins, getTypeParser } = pg.types;
 const parseTimestamp = getTypeParser(builtins.TIMESTAMPTZ);
 
@@ -19,10 +21,19 @@ function getStatementName(text) {
   return statementNames.get(text);
 }
 
+// The SQLSTATE classes of a lost connection, exhausted resources, a refused connection and a shutdown.
+const OUTAGE_CODE_PATTERN = /^(08|53|55|57)/;
+
+/** An outage answers 503, which the app retries without limit. It gives up on a write at its fifth 500. */
+function throwQueryError(error) {
+  const isOutage = !(error instanceof pg.DatabaseError) || OUTAGE_CODE_PATTERN.test(error.code);
+  throw isOutage ? new HttpError(503, 'unavailable', `database is unavailable: ${error.code ?? error.message}`) : error;
+}
+
 /** Wraps a pool or a client as the `db` that models take. `text` must not contain request data. */
 function createQueryRunner(connection) {
   async function queryRows(text, values) {
-    const { rows } = await connection.query({ name: getStatementName(text), text, values });
+    const { rows } = await connection.query({ name: getStatementName(text), text, values }).catch(throwQueryError);
     return rows;
   }
 
@@ -42,11 +53,11 @@ export function createDatabase({ databaseUrl, logger }) {
   pool.on('connect', (client) => client.on('error', logConnectionError));
 
   async function runInTransaction(beginStatement, runQueries) {
-    const client = await pool.connect();
+    const client = await pool.connect().catch(throwQueryError);
     try {
-      await client.query(beginStatement);
+      await client.query(beginStatement).catch(throwQueryError);
       const result = await runQueries(createQueryRunner(client));
-      await client.query('COMMIT');
+      await client.query('COMMIT').catch(throwQueryError);
       return result;
     } catch (error) {
       await client.query('ROLLBACK').catch(logConnectionError);

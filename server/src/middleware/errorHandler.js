@@ -25,7 +25,7 @@ export function handleUnknownRoute(request) {
 
 export function handleError(error, request, response, next) {
   const { status, code, message, details } = convertToHttpError(error);
-  if (status === 500) {
+  if (status >= 500) {
     // Only the route pattern and the stack are logged: URLs and pg's error details can hold tokens and customer data.
     const logFields = { method: request.method, route: request.route?.path, code: error.code, stack: error.stack };
     request.app.locals.services.logger.error(logFields, 'request failed');

@@ -93,8 +93,3 @@ export async function getEndOfDay(db, { localDate, timeZone }) {
   ]);
   return instant;
 }
-
-export async function findOwnerId(db, email) {
-  const user = await db.queryRow('SELECT id FROM users WHERE email = $1', [email]);
-  return user?.id;
-}

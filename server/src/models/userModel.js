@@ -35,11 +35,3 @@ export async function deleteUser(db, userId) {
     [userId],
   );
 }
-
-export async function unassignOpenOrders(db, { companyId, userId, syncVersion }) {
-  await db.execute(
-    `UPDATE orders SET assigned_to = NULL, sync_version = $3
-     WHERE company_id = $1 AND assigned_to = $2 AND closed_at IS NULL`,
-    [companyId, userId, syncVersion],
-  );
-}

@@ -5,7 +5,7 @@ import * as z from 'zod';
 import * as companyController from '../controllers/companyController.js';
 import * as logoController from '../controllers/logoController.js';
 import { requireRecord } from '../utils/assertions.js';
-import { defineCompanyRoute, defineCompanyWrite, defineUserRoute, defineUserWrite } from './defineRoute.js';
+import { defineCompanyRoute, defineCompanyWrite, defineUserWrite } from './defineRoute.js';
 
 /** Makes authentication use the path's `id` as the request's company, whatever X-Company-Id names. */
 function selectCompanyFromPath(request, response, next) {
@@ -32,9 +32,11 @@ export const companyRoutes = [
     findRecord: companyController.findVisibleCompany,
     status: 201,
   }),
-  defineUserRoute({
+  defineCompanyRoute({
     method: 'get',
     path: '/companies/:id',
+    middleware: [selectCompanyFromPath],
+    permission: 'viewShop',
     controller: companyController.getCompany,
   }),
   defineCompanyWrite({

@@ -33,7 +33,9 @@ function callController(definition, context) {
   return definition.controller({ ...context, params, query, body, writtenAt });
 }
 
-function defineRoute({ method, path, middleware = [], status = 200 }, getResponseBody) {
+function defineRoute(definition, getResponseBody) {
+  const { middleware = [], status = 200 } = definition;
+
   async function handleRequest(request, response) {
     const { services } = request.app.locals;
     response.status(status).set('Cache-Control', 'no-store');
@@ -47,7 +49,8 @@ function defineRoute({ method, path, middleware = [], status = 200 }, getRespons
       response.json(responseBody);
     }
   }
-  return { method, path, handlers: [...middleware, handleRequest] };
+
+  return { ...definition, handlers: [...middleware, handleRequest] };
 }
 
 export function definePublicRoute(definition) {

@@ -9,6 +9,7 @@ import { mediaRoutes } from './mediaRoutes.js';
 import { noteRoutes } from './noteRoutes.js';
 import { orderListRoutes } from './orderListRoutes.js';
 import { orderRoutes } from './orderRoutes.js';
+import { pageRoutes } from './pageRoutes.js';
 import { paymentRoutes } from './paymentRoutes.js';
 import { quoteRoutes } from './quoteRoutes.js';
 import { receiptRoutes } from './receiptRoutes.js';
@@ -32,6 +33,7 @@ export const routes = [
   ...noteRoutes,
   ...orderListRoutes,
   ...orderRoutes,
+  ...pageRoutes,
   ...paymentRoutes,
   ...quoteRoutes,
   ...receiptRoutes,

@@ -1,0 +1,31 @@
+import { once } from 'node:events';
+import { readFileSync } from 'node:fs';
+import http from 'node:http';
+import https from 'node:https';
+
+const SERVER_OPTIONS = {
+  // Node's default of 5 minutes would end the upload of a 100 MB video on a slow connection.
+  requestTimeout: 60 * 60 * 1000,
+  // Longer than the app's poll interval and a proxy's idle timeout, so that both can reuse a connection.
+  keepAliveTimeout: 75 * 1000,
+};
+
+function createServer(app, { TLS_CERT_FILE, TLS_KEY_FILE }) {
+  return TLS_CERT_FILE
+    ? https.createServer({ ...SERVER_OPTIONS, cert: readFileSync(TLS_CERT_FILE), key: readFileSync(TLS_KEY_FILE) }, app)
+    : http.createServer(SERVER_OPTIONS, app);
+}
+
+export async function startHttpServer(app, config) {
+  const server = createServer(app, config).listen(config.PORT, config.HOST);
+  await once(server, 'listening');
+  return server;
+}
+
+/** Stops accepting connections, and resolves once the requests in progress have finished. */
+export async function drainHttpServer(server) {
+  // `close` ends only the connections that are idle at that moment.
+  const timer = setInterval(() => server.closeIdleConnections(), 100);
+  await once(server.close(), 'close');
+  clearInterval(timer);
+}

@@ -1,0 +1,69 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+
+import { createApiClient, readBody } from '../../dev/testing/apiClient.js';
+import { addMember, createShop } from '../../dev/testing/factories.js';
+import { routes } from '../src/routes/index.js';
+import { createCaseContext, ROUTE_CASES, sendCaseRequest } from './support/routeCases.js';
+import { setUpTestServer } from './support/testServer.js';
+
+await setUpTestServer();
+
+// A "secret" route needs a signed URL or an emailed code, which no access token replaces.
+const EXPECTED_RESULTS = {
+  public: { anonymous: 'ok', otherOwner: 'ok', removedMember: 'ok', staff: 'ok', manager: 'ok', owner: 'ok' },
+  user: { anonymous: 401, otherOwner: 'ok', removedMember: 'ok', staff: 'ok', manager: 'ok', owner: 'ok' },
+  members: { anonymous: 401, otherOwner: 403, removedMember: 403, staff: 'ok', manager: 'ok', owner: 'ok' },
+  managers: { anonymous: 401, otherOwner: 403, removedMember: 403, staff: 403, manager: 'ok', owner: 'ok' },
+  owner: { anonymous: 401, otherOwner: 403, removedMember: 403, staff: 403, manager: 403, owner: 'ok' },
+  secret: { anonymous: 401, otherOwner: 401, removedMember: 401, staff: 401, manager: 401, owner: 401 },
+};
+
+// The routes that name a record of the company, in their path or otherwise.
+const RECORD_ROUTE_PATTERN =
+  /^\w+ \/(?!companies).*:|^POST \/(vehicles|orders|quotes|receipts|payments|reminders)$|\/notes$/;
+
+/** Every client with a token names the company of `shop` in X-Company-Id. */
+async function createClients(shop) {
+  const removedMember = await addMember(shop, 'manager');
+  await readBody(shop.client.delete(`/team/${removedMember.membership.id}`));
+  const { accessToken } = await createShop({ plan: 'pro' });
+  return {
+    anonymous: createApiClient(),
+    otherOwner: createApiClient({ accessToken, companyId: shop.company.id }),
+    removedMember: removedMember.client,
+    staff: shop.technician.client,
+    manager: (await addMember(shop, 'manager')).client,
+    owner: shop.client,
+  };
+}
+
+test('every route has a case', () => {
+  const routeNames = routes.map(({ method, path }) => `${method.toUpperCase()} ${path}`);
+
+  assert.deepEqual(ROUTE_CASES.map(([route]) => route).sort(), routeNames.sort());
+});
+
+for (const [route, access, prepareRequest] of ROUTE_CASES) {
+  test(`${route} has the access "${access}"`, async () => {
+    const shop = await createCaseContext();
+    const results = {};
+
+    for (const [callerName, client] of Object.entries(await createClients(shop))) {
+      const request = { ...(await prepareRequest?.(shop)), ...(access === 'secret' && { query: {} }) };
+      const { status } = await sendCaseRequest(client, route, request);
+      results[callerName] = status < 400 ? 'ok' : status;
+    }
+
+    assert.deepEqual(results, EXPECTED_RESULTS[access]);
+  });
+
+  if (access !== 'secret' && RECORD_ROUTE_PATTERN.test(route)) {
+    test(`${route} returns 404 for a record of another company`, async () => {
+      const request = await prepareRequest(await createCaseContext());
+      const otherShop = await createShop({ plan: 'pro' });
+
+      assert.equal((await sendCaseRequest(otherShop.client, route, request)).status, 404);
+    });
+  }
+}
