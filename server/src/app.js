@@ -1,3 +1,5 @@
+import { constants } from 'node:zlib';
+
 import { INPUT_LIMITS } from '@hoistbook/domain';
 import compression from 'compression';
 import express from 'express';
@@ -8,6 +10,14 @@ import { requireHttps } from './middleware/requireHttps.js';
 import { routes } from './routes/index.js';
 import { createRateLimiter } from './services/rateLimiter.js';
 import { createTokenService } from './services/tokenService.js';
+
+// The fastest levels take half the time of the default ones, for about 15% more bytes.
+const COMPRESSION_OPTIONS = {
+  threshold: '32kb',
+  level: 1,
+  chunkSize: 64 * 1024,
+  brotli: { params: { [constants.BROTLI_PARAM_QUALITY]: 1 } },
+};
 
 /** `services` are `database`, `legalUrls`, `logger`, `mailer`, `mediaStorage` and `purchaseVerifier`. */
 export function createApp({ tokenSecret, allowsPlainHttp = false, ...services }) {
@@ -21,7 +31,7 @@ export function createApp({ tokenSecret, allowsPlainHttp = false, ...services })
     app.use(requireHttps);
   }
   app.use(helmet());
-  app.use(compression({ threshold: '8kb' }));
+  app.use(compression(COMPRESSION_OPTIONS));
   app.use(express.json({ limit: INPUT_LIMITS.jsonBodyBytes }));
   for (const { method, path, handlers } of routes) {
     app[method](path, handlers);

@@ -18,7 +18,6 @@ export async function recordEvent({ db, companyId, userId, writtenAt }, orderId,
 
 /** The last step of a write to an order's status or children: updates its derived fields, and returns `orderId`. */
 export async function restampOrder({ db, companyId, syncVersion }, orderId) {
-  const order = await orderModel.findOrder(db, { companyId, orderId });
-  await orderModel.updateDerivedFields(db, { companyId, order, syncVersion });
+  await orderModel.updateDerivedFields(db, { companyId, orderId, syncVersion });
   return orderId;
 }

@@ -35,18 +35,20 @@ export function listCustomers(db, { companyId, cursor, rowCount }) {
 
 /** The trigram indexes find candidates for the first of `patterns`; each candidate is then matched against all. */
 export function searchCustomers(db, { companyId, patterns, includesPhone, cursor, rowCount }) {
+  const searchColumn = getCustomerSearchColumn(includesPhone);
   return db.queryRows(
-    `SELECT ${CUSTOMER_COLUMNS} FROM customers
-     WHERE company_id = $1 AND deleted_at IS NULL AND (name, id) > ($2, $3)
-       AND id = ANY (ARRAY(
-         SELECT id FROM customers WHERE company_id = $1 AND search_text LIKE $5
-         UNION ALL
-         SELECT customer_id FROM vehicles WHERE company_id = $1 AND search_text LIKE $5
-       ))
-       AND concat_ws(' ', ${getCustomerSearchColumn(includesPhone)}, (
+    `WITH candidates AS MATERIALIZED (
+       SELECT * FROM customers WHERE company_id = $1 AND search_text LIKE $5
+       UNION ALL
+       SELECT * FROM customers WHERE company_id = $1 AND search_text NOT LIKE $5
+         AND id = ANY (ARRAY(SELECT customer_id FROM vehicles WHERE company_id = $1 AND search_text LIKE $5))
+     )
+     SELECT ${CUSTOMER_COLUMNS} FROM candidates AS customers
+     WHERE deleted_at IS NULL AND (name, id) > ($2, $3)
+       AND (${searchColumn} LIKE ALL ($6) OR concat_ws(' ', ${searchColumn}, (
          SELECT string_agg(search_text, ' ') FROM vehicles
          WHERE company_id = $1 AND customer_id = customers.id AND deleted_at IS NULL
-       )) LIKE ALL ($6)
+       )) LIKE ALL ($6))
      ORDER BY name, id LIMIT $4`,
     [companyId, ...(cursor ?? ['', null]), rowCount, patterns[0], patterns],
   );

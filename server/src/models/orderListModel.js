@@ -1,5 +1,5 @@
 import { getCustomerSearchColumn } from './customerModel.js';
-import { ORDER_COLUMNS } from './orderColumns.js';
+import { queryOrders } from './orderQuery.js';
 
 const STATE_CONDITIONS = { open: 'closed_at IS NULL', closed: 'closed_at IS NOT NULL' };
 
@@ -39,9 +39,9 @@ export function listOrders(db, filters) {
     cursor && state !== 'closed' && `number < ${addParameter(cursor[0])}`,
     ...patterns.map((pattern) => buildTermCondition(addParameter(pattern), filters)),
   ];
-  return db.queryRows(
-    `SELECT ${ORDER_COLUMNS} FROM orders
-     WHERE ${conditions.filter(Boolean).join(' AND ')}
+  return queryOrders(
+    db,
+    `WHERE ${conditions.filter(Boolean).join(' AND ')}
      ORDER BY ${state === 'closed' ? 'closed_at DESC, number DESC' : 'number DESC'}
      LIMIT ${addParameter(filters.rowCount)}`,
     values,

@@ -1,9 +1,10 @@
-import { buildOrderSearchText, calculateOrderAmounts } from '@hoistbook/domain';
+import { buildOrderSearchText, calculateOrderAmounts, isOrderOpen } from '@hoistbook/domain';
 
-import { ORDER_COLUMNS } from './orderColumns.js';
+import { CHILDREN_JSON, queryOrders } from './orderQuery.js';
 
-export function findOrder(db, { companyId, orderId }) {
-  return db.queryRow(`SELECT ${ORDER_COLUMNS} FROM orders WHERE company_id = $1 AND id = $2`, [companyId, orderId]);
+export async function findOrder(db, { companyId, orderId }) {
+  const [order] = await queryOrders(db, 'WHERE company_id = $1 AND id = $2', [companyId, orderId]);
+  return order;
 }
 
 /**
@@ -14,9 +15,9 @@ export function listChangedOrders(
   db,
   { companyId, afterVersion, throughVersion, baseVersion, closedAfter, includesBalances },
 ) {
-  return db.queryRows(
-    `SELECT ${ORDER_COLUMNS} FROM orders
-     WHERE company_id = $1 AND sync_version > $2 AND sync_version <= $3
+  return queryOrders(
+    db,
+    `WHERE company_id = $1 AND sync_version > $2 AND sync_version <= $3
        AND (sync_version > $4 OR closed_at IS NULL OR closed_at > $5 OR ($6 AND balance_due <> 0))`,
     [companyId, afterVersion, throughVersion, baseVersion, closedAfter, includesBalances],
   );
@@ -83,13 +84,39 @@ export async function updateStatus(db, { companyId, orderId, status, statusBefor
   );
 }
 
-/** Stores the amounts and the search text, which follow from the order's children. */
-export async function updateDerivedFields(db, { companyId, order, syncVersion }) {
+/** Stores what follows from the order's children: the amounts, the search text, and for an open order their copy. */
+export async function updateDerivedFields(db, { companyId, orderId, syncVersion }) {
+  const { children, ...fields } = await db.queryRow(
+    `SELECT number, complaint, status, ${CHILDREN_JSON} AS children FROM orders WHERE company_id = $1 AND id = $2`,
+    [companyId, orderId],
+  );
+  const order = { ...fields, ...children };
   const { subtotal, taxTotal, total, balanceDue } = calculateOrderAmounts(order);
+  const childrenValues = isOrderOpen(order) ? [children, syncVersion] : [null, null];
   await db.execute(
-    `UPDATE orders SET subtotal = $3, tax_total = $4, total = $5, balance_due = $6, sync_version = $7, search_text = $8
+    `UPDATE orders
+     SET subtotal = $3, tax_total = $4, total = $5, balance_due = $6, sync_version = $7, search_text = $8,
+       children = $9, children_version = $10
      WHERE company_id = $1 AND id = $2`,
-    [companyId, order.id, subtotal, taxTotal, total, balanceDue, syncVersion, buildOrderSearchText(order)],
+    [
+      companyId,
+      orderId,
+      subtotal,
+      taxTotal,
+      total,
+      balanceDue,
+      syncVersion,
+      buildOrderSearchText(order),
+      ...childrenValues,
+    ],
+  );
+}
+
+/** For a change to children that restamps no order. */
+export async function discardChildrenCopies(db, companyId) {
+  await db.execute(
+    'UPDATE orders SET children = NULL, children_version = NULL WHERE company_id = $1 AND closed_at IS NULL',
+    [companyId],
   );
 }
 
@@ -98,10 +125,11 @@ export async function deleteOrder(db, { companyId, orderId }) {
 }
 
 /** Finds the order that has the row `childId` in `childTable`, which must be a constant such as "notes". */
-export function findOrderByChild(db, { companyId, childTable, childId }) {
-  return db.queryRow(
-    `SELECT ${ORDER_COLUMNS} FROM orders
-     WHERE company_id = $1 AND id = (SELECT order_id FROM ${childTable} WHERE company_id = $1 AND id = $2)`,
+export async function findOrderByChild(db, { companyId, childTable, childId }) {
+  const [order] = await queryOrders(
+    db,
+    `WHERE company_id = $1 AND id = (SELECT order_id FROM ${childTable} WHERE company_id = $1 AND id = $2)`,
     [companyId, childId],
   );
+  return order;
 }

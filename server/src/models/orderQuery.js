@@ -13,8 +13,17 @@ function buildChildQuery(table, jsonExpression, sortColumns = 'created_at, posit
   )`;
 }
 
+export const CHILDREN_JSON = `json_build_object(
+  'lines', ${buildChildQuery('order_lines', LINE_JSON)},
+  'notes', ${buildChildQuery('notes', NOTE_JSON)},
+  'media', ${buildChildQuery('media', MEDIA_JSON)},
+  'quotes', ${buildChildQuery('quotes', QUOTE_JSON, 'position')},
+  'receipts', ${buildChildQuery('receipts', RECEIPT_JSON, 'position')},
+  'payments', ${buildChildQuery('payments', PAYMENT_JSON, 'paid_at, position')},
+  'events', ${buildChildQuery('order_events', EVENT_JSON)})`;
+
 /** The select list of a whole order with its children, for a query on `orders`. */
-export const ORDER_COLUMNS = `
+const ORDER_COLUMNS = `
   orders.id, orders.company_id AS "companyId", orders.number, orders.customer_id AS "customerId",
   vehicle_id AS "vehicleId", complaint, intake_mileage AS "intakeMileage", status,
   status_before_cancel AS "statusBeforeCancel", assigned_to AS "assignedTo", promised_at AS "promisedAt",
@@ -28,10 +37,10 @@ export const ORDER_COLUMNS = `
     SELECT json_build_object('id', id, 'plate', plate, 'make', make, 'model', model, 'year', year) FROM vehicles
     WHERE company_id = orders.company_id AND id = orders.vehicle_id
   ) AS vehicle,
-  ${buildChildQuery('order_lines', LINE_JSON)} AS lines,
-  ${buildChildQuery('notes', NOTE_JSON)} AS notes,
-  ${buildChildQuery('media', MEDIA_JSON)} AS media,
-  ${buildChildQuery('quotes', QUOTE_JSON, 'position')} AS quotes,
-  ${buildChildQuery('receipts', RECEIPT_JSON, 'position')} AS receipts,
-  ${buildChildQuery('payments', PAYMENT_JSON, 'paid_at, position')} AS payments,
-  ${buildChildQuery('order_events', EVENT_JSON)} AS events`;
+  CASE WHEN children_version = orders.sync_version THEN children ELSE ${CHILDREN_JSON} END AS children`;
+
+/** Resolves to whole orders. `clauses` is the SQL that follows `FROM orders`. */
+export async function queryOrders(db, clauses, values) {
+  const rows = await db.queryRows(`SELECT ${ORDER_COLUMNS} FROM orders ${clauses}`, values);
+  return rows.map(({ children, ...fields }) => ({ ...fields, ...children }));
+}
