@@ -17,7 +17,7 @@ export default function Button({
   children,
   ...props
 }) {
-  const color = CONTENT_COLORS[variant];
+  const color = disabled ? 'secondaryText' : CONTENT_COLORS[variant];
   return (
     <Touchable
       aria-busy={isLoading}
@@ -53,6 +53,6 @@ const styles = StyleSheet.create({
   primary: { backgroundColor: COLORS.primary },
   secondary: { backgroundColor: COLORS.card, borderWidth: 1, borderColor: COLORS.outline },
   link: { minHeight: TOUCH_SIZE },
-  disabled: { opacity: 0.5 },
+  disabled: { backgroundColor: COLORS.border, borderWidth: 0 },
   label: { flexShrink: 1, textAlign: 'center' },
 });

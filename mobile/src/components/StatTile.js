@@ -18,7 +18,7 @@ export default function StatTile({ value, label, isSelected = false, onPress }) 
       <Text variant="headline" color="white" numberOfLines={1} adjustsFontSizeToFit>
         {value}
       </Text>
-      <Text variant="caption" weight="medium" color="white">
+      <Text variant="caption" weight="medium" color="white" maxFontSizeMultiplier={1.15}>
         {label}
       </Text>
     </Container>
@@ -27,7 +27,10 @@ export default function StatTile({ value, label, isSelected = false, onPress }) 
 
 const styles = StyleSheet.create({
   tile: {
-    flex: 1,
+    // A tile with a longer label gets more width, so that the label stays on one line.
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: 56,
     paddingVertical: SPACING.md,
     paddingLeft: SPACING.md,
     paddingRight: SPACING.xs,

@@ -7,6 +7,9 @@ import { buildPdfDocument, renderLetterhead } from './page';
 import { buildQuoteSections } from './quoteSections';
 import { buildReceiptSections } from './receiptSections';
 
+// Longer terms can go to the next page without the totals.
+const MAX_SHORT_TERMS_LENGTH = 600;
+
 const SECTION_BUILDERS = { quote: buildQuoteSections, receipt: buildReceiptSections };
 
 /**
@@ -18,19 +21,21 @@ export function buildBillingDocument({ kind, record, logoDataUrl }) {
   const { validity, banner, remarks, amountRows, signature } = SECTION_BUILDERS[kind](record);
   const title = record.number ?? 'Draft';
   const subtitle = joinDetails(formatLocalDate(snapshot.issuedOn), validity);
+  const summary = html`<section class="summary">
+    <div class="remarks">${remarks}</div>
+    ${renderAmountTable([...listTotalRows(snapshot), ...amountRows], snapshot.currency)}
+  </section>`;
+  const agreement = html`<section class="agreement">
+    ${snapshot.terms && renderTerms(snapshot.terms)} ${signature}
+  </section>`;
+  const hasLongTerms = snapshot.terms?.length > MAX_SHORT_TERMS_LENGTH;
+
   const body = [
     renderLetterhead({ shop: snapshot.shop, logoDataUrl, label: kind, title, subtitle }),
     banner,
     renderParties(snapshot, { showsPromisedTime: kind === 'quote' }),
-    renderLineTable(record),
-    html`<section class="summary">
-      <div>
-        <div class="remarks">${remarks}</div>
-        ${renderAmountTable([...listTotalRows(snapshot), ...amountRows], snapshot.currency)}
-      </div>
-    </section>`,
-    snapshot.terms && renderTerms(snapshot.terms),
-    signature,
+    renderLineTable(record, [summary, !hasLongTerms && agreement]),
+    hasLongTerms && agreement,
   ];
   return buildPdfDocument({ name: title, paperSize: snapshot.paperSize, styles: BILLING_STYLES, body });
 }

@@ -52,7 +52,7 @@ export function renderParties({ customer, vehicle, order, distanceUnit, timeZone
 
 function renderLine(line, { currency, isDeclined }) {
   const isDiscounted = compareAmounts(line.listUnitPrice ?? 0, line.unitPrice) > 0;
-  return html`<tr class="${isDeclined && 'declined'}">
+  return html`<tr class="line ${isDeclined && 'declined'}">
     <td>${renderText(line.description)} ${isDeclined && html`<h2>Declined</h2>`}</td>
     <td class="kind">${LINE_KIND_LABELS[line.kind]}</td>
     <td class="number">${formatNumber(line.qty)}</td>
@@ -65,7 +65,9 @@ function renderLine(line, { currency, isDeclined }) {
   </tr>`;
 }
 
-export function renderLineTable({ lines, declinedLineIds = [], snapshot: { currency, taxLabel } }) {
+/** `closing` follows the lines, on the same page as the last one. */
+export function renderLineTable({ lines, declinedLineIds = [], snapshot: { currency, taxLabel } }, closing) {
+  const rows = lines.map((line) => renderLine(line, { currency, isDeclined: declinedLineIds.includes(line.id) }));
   return html`<table class="lines">
     <thead>
       <tr>
@@ -78,7 +80,13 @@ export function renderLineTable({ lines, declinedLineIds = [], snapshot: { curre
       </tr>
     </thead>
     <tbody>
-      ${lines.map((line) => renderLine(line, { currency, isDeclined: declinedLineIds.includes(line.id) }))}
+      ${rows.slice(0, -1)}
+    </tbody>
+    <tbody class="last-rows">
+      ${rows.at(-1)}
+      <tr>
+        <td colspan="6" class="closing">${closing}</td>
+      </tr>
     </tbody>
   </table>`;
 }

@@ -10,7 +10,9 @@ export const BILLING_STYLES = html`<style>
     width: 100%;
     border-collapse: collapse;
   }
-  tr {
+  tr,
+  .last-rows,
+  .agreement {
     break-inside: avoid;
   }
   th,
@@ -79,7 +81,7 @@ export const BILLING_STYLES = html`<style>
   .lines th:first-child {
     width: 44%;
   }
-  .lines td {
+  .line td {
     padding: 5pt 7.5pt;
     border-bottom: 1px solid ${COLORS.border};
   }
@@ -89,12 +91,13 @@ export const BILLING_STYLES = html`<style>
     color: ${COLORS.secondaryText};
   }
 
+  /* With no width of its own, the cell does not widen the columns above it. */
+  .closing {
+    max-width: 0;
+    padding: 0;
+  }
   .summary {
     padding: 14pt 7.5pt 0 0;
-    break-before: avoid;
-    break-inside: avoid;
-  }
-  .summary > div {
     display: flex;
     align-items: flex-start;
     gap: 24pt;
@@ -116,7 +119,6 @@ export const BILLING_STYLES = html`<style>
   .amounts {
     width: auto;
     min-width: 46%;
-    break-inside: avoid;
   }
   .amounts td {
     padding: 2.5pt 0;
@@ -141,14 +143,11 @@ export const BILLING_STYLES = html`<style>
 
   .terms {
     margin-top: 12pt;
-    break-before: avoid;
   }
   .signature {
     display: flex;
     gap: 24pt;
     padding-top: 44pt;
-    break-before: avoid;
-    break-inside: avoid;
   }
   .signature > * {
     flex: 3;

@@ -4,6 +4,7 @@ import { isOrderOpen } from '@hoistbook/domain';
 import { createNextState, createSelector } from '@reduxjs/toolkit';
 
 import { OPERATIONS } from '../sync/operations';
+import { createIncrementalSort } from './createIncrementalSort';
 import { getRecord, listRecords } from './recordTable';
 import { selectCompanyId, selectUserId } from './sessionSelectors';
 
@@ -23,7 +24,7 @@ export const selectTables = createSelector(
 
 export const selectCustomerTable = (state) => selectTables(state).customers;
 export const selectVehicleTable = (state) => selectTables(state).vehicles;
-export const selectOrderTable = (state) => selectTables(state).orders;
+const selectOrderTable = (state) => selectTables(state).orders;
 
 export const selectCustomer = (state, customerId) => getRecord(selectCustomerTable(state), customerId);
 export const selectVehicle = (state, vehicleId) => getRecord(selectVehicleTable(state), vehicleId);
@@ -50,20 +51,25 @@ export const selectVehicleOpenOrder = (state, vehicleId) =>
   selectOpenOrders(state).find((order) => order.vehicleId === vehicleId);
 
 /** A search text starts with the normalized name, and comparing it is far cheaper than `localeCompare`. */
-export const selectSortedCustomers = createSelector([selectCustomers], (customers) =>
-  [...customers].sort((left, right) => (left.searchText < right.searchText ? -1 : 1)),
+export const selectSortedCustomers = createSelector(
+  [selectCustomers],
+  createIncrementalSort((left, right) => (left.searchText < right.searchText ? -1 : 1)),
 );
-
-const selectVehiclesByCustomerId = createSelector([selectVehicles], (vehicles) => {
-  const vehiclesByCustomerId = {};
-  for (const vehicle of vehicles) {
-    vehiclesByCustomerId[vehicle.customerId] ??= [];
-    vehiclesByCustomerId[vehicle.customerId].push(vehicle);
-  }
-  return vehiclesByCustomerId;
-});
 
 const NO_VEHICLES = [];
 
-export const selectCustomerVehicles = (state, customerId) =>
-  selectVehiclesByCustomerId(state)[customerId] ?? NO_VEHICLES;
+/** Returns `getVehicles(customerId)`. */
+export const selectVehicleLookup = createSelector([selectVehicles], (vehicles) => {
+  const vehiclesByCustomerId = new Map();
+  for (const vehicle of vehicles) {
+    const customerVehicles = vehiclesByCustomerId.get(vehicle.customerId);
+    if (customerVehicles) {
+      customerVehicles.push(vehicle);
+    } else {
+      vehiclesByCustomerId.set(vehicle.customerId, [vehicle]);
+    }
+  }
+  return (customerId) => vehiclesByCustomerId.get(customerId) ?? NO_VEHICLES;
+});
+
+export const selectCustomerVehicles = (state, customerId) => selectVehicleLookup(state)(customerId);

@@ -1,6 +1,10 @@
 // A table holds the records of one type as `{ [shardKey]: { [id]: record } }`, in up to 256 shards.
 // A change then copies one small shard in memory and rewrites one small value in storage.
 
+import { weakMapMemoize } from '@reduxjs/toolkit';
+
+const listShardRecords = weakMapMemoize(Object.values);
+
 function getShardKey(id) {
   return id.slice(-2);
 }
@@ -10,7 +14,7 @@ export function getRecord(table, id) {
 }
 
 export function listRecords(table) {
-  return [].concat(...Object.values(table).map(Object.values));
+  return [].concat(...Object.values(table).map((shard) => listShardRecords(shard)));
 }
 
 /** `draftTable` is an Immer draft. */

@@ -49,7 +49,7 @@ describe('upgrade prompt', () => {
 
     await pressButton('New order');
 
-    expect(await screen.findByText('Ask the shop’s owner to upgrade the plan.')).toBeVisible();
+    expect(await screen.findByText('Ask the shop’s owner to renew the plan.')).toBeVisible();
     expect(screen.queryByText('Get Pro')).toBeNull();
   });
 });

@@ -20,18 +20,17 @@ import {
   listServerRecords,
   openStore,
   queueOffline,
+  reconnectAndSync,
 } from '../support/syncedStore';
 
-/** Queues `writes` offline, runs `changeServer` as another phone would, reconnects, and waits for the rejections. */
+/** Queues `writes` offline, runs `changeServer` as another phone would, reconnects, and opens the Sync screen. */
 async function launchWithRejectedWrites(shop, writes, changeServer) {
   const app = await openStore(shop);
   await queueOffline(app, ...writes);
   await changeServer();
+  await reconnectAndSync(app);
   launchApp(app.phone);
-  await pressButton(/^Offline/);
-  await setOnline(app.phone, true);
-  await findHeading(/^Didn’t sync/);
-  await screen.findByText('Sync now');
+  await pressButton(/didn’t sync$/);
 }
 
 function waitUntilSynced() {
@@ -53,9 +52,17 @@ describe('the loser of a conflict', () => {
   }
 
   test('gets a toast', async () => {
-    await loseConflict();
+    const shop = await createShop();
+    const { id } = await createCustomer(shop.client);
+    const app = await openStore(shop);
+    await queueOffline(app, { type: 'updateCustomer', payload: { id, phone: '555-0101' } });
+    await readBody(shop.client.patch(`/customers/${id}`, { phone: '555-0202' }));
+    launchApp(app.phone);
+    await findHeading('Shop board');
 
-    expect(screen.getByText(/^Your change to Marcus Webb didn’t sync/)).toBeOnTheScreen();
+    await setOnline(app.phone, true);
+
+    expect(await screen.findByText(/^Your change to Marcus Webb didn’t sync/)).toBeOnTheScreen();
   });
 
   test('sees the typed value beside the winning one', async () => {

@@ -69,6 +69,32 @@ describe('late responses', () => {
   });
 });
 
+describe('a poll that brings nothing', () => {
+  async function openSyncedStore() {
+    const shop = await createShop();
+    await createOrder(shop.client);
+    return openStore(shop);
+  }
+
+  test('leaves the state object as it is, so that nothing renders', async () => {
+    const { store } = await openSyncedStore();
+    const state = store.getState();
+
+    await store.dispatch(synchronize());
+
+    expect(store.getState()).toBe(state);
+  });
+
+  test('writes nothing to storage', async () => {
+    const { phone, store } = await openSyncedStore();
+    const multiSet = jest.spyOn(phone.storage, 'multiSet');
+
+    await store.dispatch(synchronize());
+
+    expect(multiSet).not.toHaveBeenCalled();
+  });
+});
+
 test('a role change rebuilds the stored cache and keeps the outbox', async () => {
   const shop = await createShop();
   const manager = await addMember(shop, 'manager');

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
 import Chip from './Chip';
@@ -8,10 +8,13 @@ export function buildOptions(labelsByValue) {
   return Object.entries(labelsByValue).map(([value, label]) => ({ value, label }));
 }
 
-/** A choice among `options`, each `{ value, label }`. Without `value`, the chips are suggestions and none is selected. */
-export default function ChipGroup({ label, options, value, onChange }) {
+/**
+ * A choice among `options`, each `{ value, label }`. Without `value`, the chips are suggestions and none is selected.
+ * With `isSingleLine`, chips that do not fit scroll instead of wrapping.
+ */
+export default function ChipGroup({ label, options, value, isSingleLine = false, onChange }) {
   const isChoice = value !== undefined;
-  return (
+  const chips = (
     <View role={isChoice ? 'radiogroup' : undefined} aria-label={label} style={styles.group}>
       {options.map((option) => (
         <Chip
@@ -22,6 +25,13 @@ export default function ChipGroup({ label, options, value, onChange }) {
         />
       ))}
     </View>
+  );
+  return isSingleLine ? (
+    <ScrollView horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps="handled">
+      {chips}
+    </ScrollView>
+  ) : (
+    chips
   );
 }
 

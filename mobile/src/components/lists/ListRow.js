@@ -16,13 +16,25 @@ export function RowFrame({ onPress, style, ...props }) {
 /**
  * A row of a list card or GroupedList. It starts with a tinted `icon` or a `leading` element. It ends with a `value`
  * text, a `trailing` element, or else a chevron when it has `onPress`. `children` go below the subtitle.
+ * A `titleLineCount` of 0 shows the whole title.
  */
-export default function ListRow({ icon, leading, title, subtitle, value, trailing, onPress, children, ...props }) {
+export default function ListRow({
+  icon,
+  leading,
+  title,
+  titleLineCount = 3,
+  subtitle,
+  value,
+  trailing,
+  onPress,
+  children,
+  ...props
+}) {
   return (
     <RowFrame onPress={onPress} style={styles.row} {...props}>
       {icon ? <Avatar icon={icon} size={40} /> : leading}
       <Fill>
-        <Text numberOfLines={3}>{title}</Text>
+        <Text numberOfLines={titleLineCount}>{title}</Text>
         {Boolean(subtitle) && (
           <Text variant="small" color="secondaryText" numberOfLines={3}>
             {subtitle}

@@ -94,7 +94,7 @@ export default function BusinessDetailsForm() {
             nextField="laborRate"
           />
         </ShopCard>
-        <PricingCard form={form} savedCurrency={company.currency} />
+        <PricingCard form={form} savedCurrency={company.currency} nextField="quoteValidityDays" />
         <DocumentSettingsCard form={form} />
         <NumberingCard form={form} />
         <Card title="Region" icon="earth">

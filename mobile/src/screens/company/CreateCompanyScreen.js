@@ -1,4 +1,4 @@
-import { createCompanySchema } from '@hoistbook/domain';
+import { COMPANY_DEFAULTS, createCompanySchema } from '@hoistbook/domain';
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
@@ -14,17 +14,23 @@ import ScrollContent from '../../components/ScrollContent';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useForm } from '../../hooks/useForm';
 import { selectCompanyId, selectUser } from '../../store/sessionSelectors';
+import { buildTextValues } from '../../utils/formValues';
 import AccountMenuButton from '../account/AccountMenuButton';
 import JoinCompanyRow from '../settings/JoinCompanyRow';
-import { DISTANCE_UNIT_LABELS, PAPER_SIZE_LABELS } from './companyForm';
+import { DISTANCE_UNIT_LABELS, PAPER_SIZE_LABELS, parsePricingValues } from './companyForm';
 import { createCompany } from './companyWrites';
-import CurrencyField from './CurrencyField';
 import { getDeviceDefaults } from './deviceDefaults';
 import LogoCard from './LogoCard';
+import PricingCard from './PricingCard';
 import ShopCard from './ShopCard';
 import TimeZoneField from './TimeZoneField';
 
-const EMPTY_VALUES = { pickedLogo: null, logoStorageKey: null, name: '', address: '', phone: '', taxId: '' };
+const EMPTY_VALUES = {
+  pickedLogo: null,
+  logoStorageKey: null,
+  ...buildTextValues(undefined, ['name', 'address', 'phone', 'taxId', 'laborRate', 'partTaxRate', 'laborTaxRate']),
+  taxLabel: COMPANY_DEFAULTS.taxLabel,
+};
 
 /** The first screen of a user who has no company. Settings also opens it, to add one. */
 export default function CreateCompanyScreen() {
@@ -36,6 +42,7 @@ export default function CreateCompanyScreen() {
   const form = useForm({
     schema: createCompanySchema,
     initialValues: { ...EMPTY_VALUES, ...(isFirstScreen && { displayName }), ...deviceDefaults },
+    parseValues: parsePricingValues,
     onSubmit: (data) => dispatch(createCompany({ data, pickedLogo: form.values.pickedLogo, idempotencyKey })),
   });
   useDiscardGuard(form.isDirty);
@@ -57,13 +64,13 @@ export default function CreateCompanyScreen() {
           {isFirstScreen && <TextField form={form} name="displayName" label="Your name" kind="name" />}
         </ShopCard>
         <LogoCard form={form} />
+        <PricingCard form={form} />
         <Card title="Region" icon="earth">
+          <TimeZoneField form={form} />
           <Columns>
-            <CurrencyField form={form} />
+            <ChoiceField form={form} name="distanceUnit" label="Mileage in" labelsByValue={DISTANCE_UNIT_LABELS} />
             <ChoiceField form={form} name="paperSize" label="Paper" labelsByValue={PAPER_SIZE_LABELS} />
           </Columns>
-          <TimeZoneField form={form} />
-          <ChoiceField form={form} name="distanceUnit" label="Mileage in" labelsByValue={DISTANCE_UNIT_LABELS} />
         </Card>
         {isFirstScreen && <LegalLinks />}
       </ScrollContent>

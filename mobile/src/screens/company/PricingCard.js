@@ -14,8 +14,9 @@ function selectIsCurrencyLocked(state) {
   return selectOrders(state).some((order) => order.receipts.some(isActive) || order.payments.some(isActive));
 }
 
-export default function PricingCard({ form, savedCurrency }) {
-  const isCurrencyLocked = useSelector(selectIsCurrencyLocked);
+/** `savedCurrency` is undefined for a new company. The return key of the last field moves to `nextField`. */
+export default function PricingCard({ form, savedCurrency, nextField }) {
+  const isCurrencyLocked = useSelector((state) => Boolean(savedCurrency) && selectIsCurrencyLocked(state));
 
   return (
     <Card title="Pricing" icon="cash-multiple">
@@ -23,7 +24,7 @@ export default function PricingCard({ form, savedCurrency }) {
         <CurrencyField form={form} isLocked={isCurrencyLocked} />
         <TextField form={form} name="laborRate" label="Labor rate" kind="decimal" suffix="/h" nextField="partTaxRate" />
       </Columns>
-      {form.values.currency !== savedCurrency && (
+      {savedCurrency && form.values.currency !== savedCurrency && (
         <Notice>Prices aren’t converted. The amounts on your orders stay the same, in the new currency.</Notice>
       )}
       <Columns>
@@ -48,8 +49,12 @@ export default function PricingCard({ form, savedCurrency }) {
         form={form}
         name="taxLabel"
         label="Tax name"
-        hint="New lines take these rates. Existing lines keep theirs."
-        nextField="quoteValidityDays"
+        hint={
+          savedCurrency
+            ? 'New lines take these rates. Existing lines keep theirs.'
+            : 'You can change these later in Settings.'
+        }
+        nextField={nextField}
       />
     </Card>
   );

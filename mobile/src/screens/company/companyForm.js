@@ -31,12 +31,18 @@ function parseCounter(text) {
   return parseTypedInteger(text.replace(/^\s*([qr]\s*-?|#)/i, ''));
 }
 
-export function parseCompanyValues(values) {
+export function parsePricingValues(values) {
   return {
     ...values,
     laborRate: parseDecimalInput(values.laborRate) || '0',
     partTaxRate: parseTypedPercent(values.partTaxRate) || '0',
     laborTaxRate: parseTypedPercent(values.laborTaxRate) || '0',
+  };
+}
+
+export function parseCompanyValues(values) {
+  return {
+    ...parsePricingValues(values),
     quoteValidityDays: parseTypedInteger(values.quoteValidityDays),
     ...Object.fromEntries(COUNTER_FIELD_NAMES.map((name) => [name, parseCounter(values[name])])),
   };

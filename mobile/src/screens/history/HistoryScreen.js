@@ -38,7 +38,7 @@ export default function HistoryScreen() {
     <DrawerScreen title="History">
       <ListToolbar>
         <SearchField placeholder="Plate, customer, number or work" value={query} onChangeText={setQuery} />
-        <ChipGroup label="Show" options={FILTER_OPTIONS} value={filterName} onChange={setFilterName} />
+        <ChipGroup isSingleLine label="Show" options={FILTER_OPTIONS} value={filterName} onChange={setFilterName} />
         {loadState === 'offline' && (
           <Notice icon="cloud-off-outline">Showing only the orders saved on this phone.</Notice>
         )}

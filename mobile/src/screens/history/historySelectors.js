@@ -10,6 +10,7 @@ import {
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 import { isSameMonth } from 'date-fns/isSameMonth';
 
+import { createSearchSelector } from '../../store/recordSearch';
 import { selectCustomerTable, selectOrders, selectVehicleTable } from '../../store/recordSelectors';
 import { getRecord } from '../../store/recordTable';
 import { formatMonth } from '../../utils/dateFormat';
@@ -44,8 +45,8 @@ const selectClosedOrders = createSelector([selectOrders], (orders) =>
 );
 
 /** Returns the cached closed orders that match `query` by the rule of `GET /orders?search=`, newest first. */
-export const selectMatchingClosedOrders = createSelector(
-  [selectClosedOrders, selectVehicleTable, selectCustomerTable, (state, query) => query],
+export const selectMatchingClosedOrders = createSearchSelector(
+  [selectClosedOrders, selectVehicleTable, selectCustomerTable],
   (orders, vehicleTable, customerTable, query) => {
     const terms = parseOrderSearchTerms(query);
 

@@ -16,6 +16,7 @@ export default function LineRow({ line, currency, ...rowProps }) {
   return (
     <ListRow
       title={line.description}
+      titleLineCount={0}
       subtitle={joinDetails(LINE_KIND_LABELS[line.kind], priceText, listPriceText)}
       value={formatMoney(calculateLineAmount(line), currency)}
       {...rowProps}

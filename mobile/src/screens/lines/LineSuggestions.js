@@ -1,4 +1,4 @@
-import { buildRepeatedLine, calculateLineAmount, matchesSearchTerms, parseSearchTerms } from '@hoistbook/domain';
+import { buildRepeatedLine, calculateLineAmount } from '@hoistbook/domain';
 import { useSelector } from 'react-redux';
 
 import Card from '../../components/Card';
@@ -9,7 +9,7 @@ import { useAmountFormat, useCompany } from '../../hooks/useCompany';
 import { formatCount } from '../../utils/numberFormat';
 import { joinDetails } from '../../utils/textFormat';
 import { formatLineQuantity } from './LineRow';
-import { selectLineSuggestions } from './lineSuggestionSelectors';
+import { selectMatchingSuggestions } from './lineSuggestionSelectors';
 
 const MAX_SUGGESTION_COUNT = 3;
 
@@ -17,11 +17,7 @@ const MAX_SUGGESTION_COUNT = 3;
 export default function LineSuggestions({ query, onPick }) {
   const company = useCompany();
   const formatAmount = useAmountFormat();
-  const suggestions = useSelector(selectLineSuggestions);
-  const terms = parseSearchTerms(query);
-  const matches = suggestions
-    .filter(({ searchText }) => matchesSearchTerms(searchText, terms))
-    .slice(0, MAX_SUGGESTION_COUNT);
+  const matches = useSelector((state) => selectMatchingSuggestions(state, query)).slice(0, MAX_SUGGESTION_COUNT);
 
   if (matches.length === 0) {
     return null;
@@ -38,7 +34,7 @@ export default function LineSuggestions({ query, onPick }) {
             title={line.description}
             subtitle={joinDetails(
               LINE_KIND_LABELS[line.kind],
-              showsQuantity && formatLineQuantity(line),
+              showsQuantity && `${formatLineQuantity(line)} × ${formatAmount(line.unitPrice)}`,
               `used ${formatCount(suggestion.useCount, 'time')}`,
             )}
             value={formatAmount(calculateLineAmount(line))}

@@ -1,13 +1,14 @@
-import { normalizeSearchValue } from '@hoistbook/domain';
+import { matchesSearchTerms, normalizeSearchValue, parseSearchTerms } from '@hoistbook/domain';
 import { createSelector } from '@reduxjs/toolkit';
 
+import { createSearchSelector } from '../../store/recordSearch';
 import { selectWaitingEntries } from '../../store/recordSelectors';
 import { listRecords } from '../../store/recordTable';
 
 const getSuggestionKey = ({ kind, searchText }) => `${kind}:${searchText}`;
 
 /** The server's suggestions together with the lines that wait in the outbox, most used first. */
-export const selectLineSuggestions = createSelector(
+const selectLineSuggestions = createSelector(
   [(state) => state.cache.tables.lineSuggestions, selectWaitingEntries],
   (table, entries) => {
     const suggestionsByKey = new Map(
@@ -23,3 +24,8 @@ export const selectLineSuggestions = createSelector(
       .sort((left, right) => right.useCount - left.useCount);
   },
 );
+
+export const selectMatchingSuggestions = createSearchSelector([selectLineSuggestions], (suggestions, query) => {
+  const terms = parseSearchTerms(query);
+  return suggestions.filter(({ searchText }) => matchesSearchTerms(searchText, terms));
+});

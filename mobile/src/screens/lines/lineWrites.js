@@ -1,18 +1,10 @@
 import { INPUT_LIMITS, LINE_LIMIT_MESSAGE } from '@hoistbook/domain';
-import { randomUUID } from 'expo-crypto';
 
 import { selectOrder } from '../../store/recordSelectors';
+import { buildCreateLineWrite } from '../../sync/operations/lineOperations';
 import { queueEdit, queueWrite, queueWrites } from '../../sync/queueWrites';
 import { createFieldError } from '../../utils/AppError';
 import { showErrorToast, showToast } from '../../utils/toast';
-
-/** Returns the write that adds a copy of `line` to an order. */
-export function buildCreateLineWrite(orderId, { kind, description, qty, unitPrice, listUnitPrice, taxRate }) {
-  return {
-    type: 'createLine',
-    payload: { orderId, id: randomUUID(), kind, description, qty, unitPrice, listUnitPrice, taxRate },
-  };
-}
 
 export function addLines(orderId, lines) {
   return async (dispatch, getState) => {

@@ -30,7 +30,7 @@ export default function ZoomablePhoto({ source, pageSize, isZoomed, onZoomChange
     >
       <Image
         source={source}
-        alt="Photo"
+        accessibilityLabel="Photo"
         contentFit="contain"
         allowDownscaling={false}
         style={aspectRatio ? fitContainer(aspectRatio, pageSize) : pageSize}

@@ -3,7 +3,6 @@ import SearchField from '../../components/forms/SearchField';
 import ListRow from '../../components/lists/ListRow';
 import MessageRow from '../../components/lists/MessageRow';
 import { useCustomerSearch, useVehicleSearch } from '../../hooks/useRecordSearch';
-import { formatNumber } from '../../utils/numberFormat';
 import VehicleRow from '../vehicles/VehicleRow';
 
 const MAX_VEHICLE_COUNT = 8;
@@ -15,7 +14,6 @@ export default function VehicleSearchCard({ query, onChangeQuery, onPickVehicle,
   const customers = useCustomerSearch(query);
   const hasQuery = query.trim() !== '';
   const offeredCustomers = hasQuery && customers.length <= MAX_CUSTOMER_COUNT ? customers : [];
-  const hiddenCount = vehicles.length - MAX_VEHICLE_COUNT;
 
   return (
     <>
@@ -32,7 +30,7 @@ export default function VehicleSearchCard({ query, onChangeQuery, onPickVehicle,
         {vehicles.slice(0, MAX_VEHICLE_COUNT).map((vehicle) => (
           <VehicleRow key={vehicle.id} vehicle={vehicle} showsCustomer onPress={() => onPickVehicle(vehicle.id)} />
         ))}
-        {hiddenCount > 0 && <MessageRow>{formatNumber(hiddenCount)} more. Keep typing to narrow the list.</MessageRow>}
+        {vehicles.length > MAX_VEHICLE_COUNT && <MessageRow>More match. Keep typing to narrow the list.</MessageRow>}
         {offeredCustomers.map((customer) => (
           <ListRow
             key={customer.id}

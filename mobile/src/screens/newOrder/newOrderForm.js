@@ -4,8 +4,8 @@
 import { createCustomerSchema, createOrderSchema, createVehicleSchema } from '@hoistbook/domain';
 import { randomUUID } from 'expo-crypto';
 
+import { buildCreateLineWrite } from '../../sync/operations/lineOperations';
 import { buildTextValues } from '../../utils/formValues';
-import { buildCreateLineWrite } from '../lines/lineWrites';
 import { intakeSchema } from '../orders/intakeForm';
 import { VEHICLE_FIELD_NAMES } from '../vehicles/vehicleForm';
 

@@ -6,6 +6,7 @@ const METHOD_OPTIONS = buildOptions(PAYMENT_METHOD_LABELS);
 export default function PaymentMethodChips({ form }) {
   return (
     <ChipGroup
+      isSingleLine
       label="Payment method"
       options={METHOD_OPTIONS}
       value={form.values.paymentMethod}

@@ -46,7 +46,7 @@ export default function UpgradeSheet({ limit, onClose }) {
       <Text>{prompt.message}</Text>
       {hasUpgrade && (
         <Notice tone="info" icon="account-key-outline">
-          Ask the shop’s owner to upgrade the plan.
+          Ask the shop’s owner to {limit === 'read_only' ? 'renew' : 'upgrade'} the plan.
         </Notice>
       )}
     </Sheet>

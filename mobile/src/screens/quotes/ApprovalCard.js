@@ -21,7 +21,7 @@ export default function ApprovalCard({ order, quote }) {
         <LabeledValue label="How" value={APPROVAL_METHOD_LABELS[quote.approvalMethod]} />
       </Columns>
       <Columns>
-        <LabeledValue label="When" value={`${formatDate(quote.approvedAt)}, ${formatTime(quote.approvedAt)}`} />
+        <LabeledValue label="When" value={`${formatDate(quote.approvedAt)}\n${formatTime(quote.approvedAt)}`} />
         <LabeledValue label="Recorded by" value={recorderName} />
       </Columns>
     </Card>

@@ -2,10 +2,10 @@ import { diffLines, findApprovedQuote, getApprovedLines, STATUS_FLOW } from '@ho
 
 import { selectOrder } from '../../store/recordSelectors';
 import { requestOrder, requireSyncedOrder } from '../../sync/directRequests';
+import { buildCreateLineWrite } from '../../sync/operations/lineOperations';
 import { buildStatusWrites } from '../../sync/operations/orderOperations';
 import { queueWrite, queueWrites } from '../../sync/queueWrites';
 import { AppError } from '../../utils/AppError';
-import { buildCreateLineWrite } from '../lines/lineWrites';
 
 /** True for an open order that has not reached `status`. */
 export function isOrderBefore(order, status) {

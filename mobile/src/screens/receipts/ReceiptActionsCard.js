@@ -27,7 +27,7 @@ export default function ReceiptActionsCard({ receipt, onShare }) {
   return (
     <Card isList>
       <ListRow icon="file-pdf-box" title="Share PDF again" onPress={onShare} />
-      <ListRow icon="printer-outline" title="Preview or print" onPress={handlePrint} />
+      <ListRow icon="printer-outline" title="View or print" onPress={handlePrint} />
       {!receipt.voidedAt && (
         <ListRow
           icon="cancel"

@@ -43,7 +43,7 @@ export default function SettingsScreen({ navigation }) {
       <ScrollContent>
         <Card isList>
           <ListRow
-            leading={<Avatar name={user.displayName} size={56} />}
+            leading={<Avatar name={user.displayName} size={40} />}
             title={user.displayName}
             subtitle={user.email}
             accessibilityHint="Changes your name"

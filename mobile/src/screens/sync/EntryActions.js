@@ -41,7 +41,9 @@ export default function EntryActions({ entry, isCompanyOpen }) {
   const askConfirmation = useConfirm();
   const isRejected = Boolean(entry.rejection);
   const fix = useSelector((state) => (isRejected && isCompanyOpen ? selectEntryFix(state, entry) : undefined));
-  const canRetry = useSelector((state) => isRejected && !selectIsBlockedByParent(state, entry));
+  const canRetry = useSelector(
+    (state) => isRejected && entry.rejection.code !== 'conflict' && !selectIsBlockedByParent(state, entry),
+  );
   const recordId = useSelector((state) => selectEntryRecord(state, entry)?.id);
   const route = recordId && ROUTES_BY_TABLE[OPERATIONS[entry.type].tableName];
   const canRevise = isRejected && isCompanyOpen && listTypedFieldNames(entry).length > 0;

@@ -44,13 +44,15 @@ const reapplyStatus = {
 const mergeVehicles = {
   label: 'Use the existing vehicle',
   isApplicable: ({ type, payload, rejection }, state) =>
-    type === 'createVehicle' && rejection.code === 'duplicate_plate' && selectVehicleByPlate(state, payload.plate),
+    type === 'createVehicle' &&
+    rejection.code === 'duplicate_plate' &&
+    selectCustomer(state, selectVehicleByPlate(state, payload.plate)?.customerId),
   applyFix({ entry, state, dispatch, openOverlay }) {
     const vehicle = selectVehicleByPlate(state, entry.payload.plate);
     const owner = selectCustomer(state, vehicle.customerId);
     const typedCustomer = selectCustomer(state, entry.payload.customerId);
     const mergeWithOwner = (customerId) => dispatch(mergeIntoExistingVehicle(entry, { vehicle, customerId }));
-    if (!owner || !typedCustomer || owner === typedCustomer) {
+    if (!typedCustomer || owner === typedCustomer) {
       return mergeWithOwner(vehicle.customerId);
     }
     const buildAction = (customer, origin) => ({

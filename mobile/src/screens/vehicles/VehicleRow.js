@@ -5,19 +5,19 @@ import PendingBadge from '../../components/PendingBadge';
 import PlateBadge from '../../components/PlateBadge';
 import { selectCustomer, selectVehicleOpenOrder } from '../../store/recordSelectors';
 import { formatShortDate } from '../../utils/dateFormat';
-import { capitalizeText, formatVehicleName, joinDetails } from '../../utils/textFormat';
+import { formatVehicleName } from '../../utils/textFormat';
 
 export default function VehicleRow({ vehicle, showsCustomer = false, onPress }) {
   const customerName = useSelector((state) => selectCustomer(state, vehicle.customerId)?.name);
   const isInShop = useSelector((state) => Boolean(selectVehicleOpenOrder(state, vehicle.id)));
-  const lastVisitText = vehicle.lastVisitAt ? `last visit ${formatShortDate(vehicle.lastVisitAt)}` : '';
-  const visitText = isInShop ? 'in the shop now' : lastVisitText;
+  const lastVisitText = vehicle.lastVisitAt ? `Last visit ${formatShortDate(vehicle.lastVisitAt)}` : '';
+  const visitText = isInShop ? 'In the shop now' : lastVisitText;
 
   return (
     <ListRow
       leading={<PlateBadge plate={vehicle.plate} />}
       title={formatVehicleName(vehicle)}
-      subtitle={showsCustomer ? joinDetails(customerName, visitText) : capitalizeText(visitText)}
+      subtitle={[showsCustomer && customerName, visitText].filter(Boolean).join('\n')}
       onPress={onPress}
     >
       <PendingBadge record={vehicle} />

@@ -1,3 +1,5 @@
+import { randomUUID } from 'expo-crypto';
+
 import { defineOrderChildOperations } from './orderChildOperations';
 
 const operations = defineOrderChildOperations({
@@ -11,3 +13,11 @@ export const lineOperations = {
   updateLine: operations.update,
   deleteLine: operations.delete,
 };
+
+/** Returns the write that adds a copy of `line` to an order. */
+export function buildCreateLineWrite(orderId, { kind, description, qty, unitPrice, listUnitPrice, taxRate }) {
+  return {
+    type: 'createLine',
+    payload: { orderId, id: randomUUID(), kind, description, qty, unitPrice, listUnitPrice, taxRate },
+  };
+}
