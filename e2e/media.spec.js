@@ -2,7 +2,7 @@ import { expect, test } from '@playwright/test';
 
 import { createOrder, createShop, getOrder } from '../dev/testing/factories.js';
 import { addMedia, MEDIA_FIXTURES } from '../dev/testing/mediaFactories.js';
-import { getHeading, pressButton, pressRow, signIn } from './support/app.js';
+import { getHeading, pickFromLibrary, pressButton, pressRow, signIn } from './support/app.js';
 
 async function openProOrder(page, files = []) {
   const { client, user } = await createShop({ plan: 'pro' });
@@ -13,13 +13,6 @@ async function openProOrder(page, files = []) {
   await signIn(page, user.email);
   await pressRow(page, order.vehicle.plate);
   return { client, order };
-}
-
-async function pickFromLibrary(page, file) {
-  const chooserPromise = page.waitForEvent('filechooser');
-  await pressButton(page, 'Add photo or video');
-  await pressRow(page, 'Choose from library');
-  await (await chooserPromise).setFiles(file);
 }
 
 test('a 20 s video added offline reaches done and plays from the server', async ({ page, context }) => {

@@ -4,69 +4,20 @@ import { expect, test } from '@playwright/test';
 
 import { readBody } from '../dev/testing/apiClient.js';
 import {
-  addLine,
   addPayment,
   advanceOrder,
   answerQuote,
   changeStatus,
-  createCustomer,
-  createOrder,
-  createShop,
-  createVehicle,
   getOrder,
   issueReceipt,
   sendQuote,
 } from '../dev/testing/factories.js';
 import { RED_LOGO_DATA_URL } from '../dev/testing/logoImages.js';
 import { voidReceipt } from '../dev/testing/receiptFactories.js';
-import { buildBillingDocument } from '../mobile/src/documents/billingDocument.js';
-import { findOverlappingTexts, findTextsInMargin, printHtml } from './support/pdf.js';
-
-const MARGIN = 42;
-const BRAKE_LINES = [
-  { description: 'Front brake pads', unitPrice: '68.00', taxRate: '0.0825' },
-  { description: 'Front rotors', qty: '2', unitPrice: '54.50', taxRate: '0.0825' },
-  { kind: 'labor', description: 'Replace pads and rotors', qty: '1.5', unitPrice: '110.00' },
-];
-const LONG_DESCRIPTION = `${'Replace the worn bushings. '.repeat(22)}Align.`;
-
-/** Creates a shop with one order. Each option has the fields of that record. Resolves to `{ client, company, order }`. */
-async function createJob({ company, customer, vehicle, order, lines = BRAKE_LINES } = {}) {
-  const shop = await createShop(company);
-  const { client } = shop;
-  const customerId = (await createCustomer(client, customer)).id;
-  let currentOrder = await createOrder(client, {
-    ...order,
-    vehicle: await createVehicle(client, { ...vehicle, customerId }),
-  });
-  for (const line of lines) {
-    currentOrder = await addLine(client, currentOrder, line);
-  }
-  return { ...shop, order: currentOrder };
-}
-
-async function createQuotedOrder(jobOptions) {
-  const { client, order } = await createJob(jobOptions);
-  return sendQuote(client, order);
-}
+import { createJob, createQuotedOrder, printQuote, printReceipt } from './support/documents.js';
 
 async function issueJobReceipt({ client, order }) {
   return issueReceipt(client, await advanceOrder(client, order, 'ready'));
-}
-
-function printQuote(page, record, logoDataUrl) {
-  return printHtml(page, buildBillingDocument({ kind: 'quote', record, logoDataUrl }).html);
-}
-
-function printReceipt(page, record) {
-  return printHtml(page, buildBillingDocument({ kind: 'receipt', record }).html);
-}
-
-/** Returns lines named "Item 1." and so on. The 18th, if there is one, has a description of 600 characters. */
-function buildNumberedLines(lineCount) {
-  return Array.from({ length: lineCount }, (_, index) => ({
-    description: index === 17 ? LONG_DESCRIPTION : `Item ${index + 1}.`,
-  }));
 }
 
 test.describe('a quote', () => {
@@ -233,7 +184,7 @@ test.describe('a receipt', () => {
   });
 
   test('that is void is marked on every page, and not as paid', async ({ page }) => {
-    const job = await createJob({ lines: buildNumberedLines(20) });
+    const job = await createJob({ lines: Array(20).fill({}) });
     const { receipts } = await voidReceipt(job.client, await issueJobReceipt(job), 'Wrong name');
 
     const { text, pages } = await printReceipt(page, receipts[0]);
@@ -254,77 +205,3 @@ test.describe('a receipt', () => {
     expect(await printReceipt(page, (await getOrder(client, order)).receipts[0])).toEqual(firstPdf);
   });
 });
-
-test.describe('typed text', () => {
-  test('prints in Latin, Chinese and Arabic script', async ({ page }) => {
-    const { quotes } = await createQuotedOrder({ customer: { name: 'Łukasz 王伟 محمد' } });
-    // A PDF stores right-to-left text in visual order.
-    const visualArabicName = [...'محمد'].reverse().join('');
-
-    expect((await printQuote(page, quotes[0])).text).toContain(`Łukasz 王伟 ${visualArabicName}`);
-  });
-
-  test('that looks like HTML prints as typed in every field', async ({ page }) => {
-    const typedText = 'Pads <front> & rotors';
-    const { quotes } = await createQuotedOrder({
-      company: { name: typedText, taxLabel: typedText, quoteTerms: typedText },
-      customer: { name: typedText },
-      order: { complaint: typedText },
-      lines: [{ description: typedText, taxRate: '0.1' }],
-    });
-
-    expect((await printQuote(page, quotes[0])).text.match(/Pads <front> & rotors/g)).toHaveLength(6);
-  });
-
-  test('of the greatest length without spaces stays inside the margins', async ({ page }) => {
-    const [name, description, longText] = [200, 1000, 5000].map((length) => 'W'.repeat(length));
-    const { quotes } = await createQuotedOrder({
-      company: { name, address: description, taxLabel: name, quoteTerms: longText, paperSize: 'a4' },
-      customer: { name, address: description },
-      order: { complaint: longText },
-      lines: [{ description, unitPrice: '999999999.99', taxRate: '0.099755' }],
-    });
-
-    const { pages } = await printQuote(page, quotes[0]);
-
-    expect(pages.flatMap((pdfPage) => findTextsInMargin(pdfPage, MARGIN))).toEqual([]);
-    expect(pages.flatMap(findOverlappingTexts)).toEqual([]);
-  });
-});
-
-for (const [paperSize, width, height] of [
-  ['letter', 612, 792],
-  ['a4', 595, 842],
-]) {
-  test.describe(`on ${paperSize} paper`, () => {
-    for (const lineCount of [1, 20, 60]) {
-      test(`a quote with a line count of ${lineCount} is complete, with no overlap or blank page`, async ({ page }) => {
-        const lines = buildNumberedLines(lineCount);
-        const { quotes } = await createQuotedOrder({ company: { paperSize }, lines });
-
-        const { text, pages } = await printQuote(page, quotes[0]);
-
-        expect(lines.filter(({ description }) => !text.includes(description))).toEqual([]);
-        expect(text.match(/Total \(USD\)/g)).toHaveLength(1);
-        for (const [index, pdfPage] of pages.entries()) {
-          expect(pdfPage).toMatchObject({ width, height });
-          expect(pdfPage.text).toContain('Description Type Qty Unit price Tax Amount');
-          expect(pdfPage.text).toContain(`Q-000001 · Page ${index + 1} of ${pages.length}`);
-          expect(findOverlappingTexts(pdfPage)).toEqual([]);
-          expect(findTextsInMargin(pdfPage, MARGIN)).toEqual([]);
-        }
-      });
-    }
-
-    test('the last line, the totals and the signature share a page wherever the page ends', async ({ page }) => {
-      const company = { paperSize, quoteTerms: 'We call before extra work.' };
-      const [quote] = (await createQuotedOrder({ company, lines: Array(24).fill({}) })).quotes;
-
-      for (let lineCount = 10; lineCount <= 24; lineCount += 1) {
-        const { pages } = await printQuote(page, { ...quote, lines: quote.lines.slice(0, lineCount) });
-
-        expect(pages.at(-1).text, `${lineCount} lines`).toMatch(/Front brake pads.+Parts.+Total.+Customer approval/);
-      }
-    });
-  });
-}

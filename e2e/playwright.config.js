@@ -1,9 +1,11 @@
+import path from 'node:path';
+
 import { defineConfig } from '@playwright/test';
 
 import { getChromiumOptions } from '../dev/testing/chromium.js';
 
 export default defineConfig({
-  globalSetup: './support/globalSetup.js',
+  globalSetup: path.join(import.meta.dirname, 'support/globalSetup.js'),
   outputDir: './results',
   reporter: 'list',
   timeout: 180_000,

@@ -10,6 +10,20 @@ export function pressRow(page, text) {
   return page.getByRole('button').filter({ hasText: text }).first().click();
 }
 
+/** Presses the chip or radio row whose name starts with `name`. */
+export function pressOption(page, name) {
+  return page.getByRole('radio', { name }).first().click();
+}
+
+/** The browser's stand-in for the share sheet, with the document `fileName`. */
+export function getShareDialog(page, fileName) {
+  return page.getByRole('dialog', { name: fileName });
+}
+
+export function closeShareDialog(page, fileName) {
+  return pressButton(getShareDialog(page, fileName), 'Done');
+}
+
 export function getHeading(page, name) {
   return page.getByRole('heading', { name, exact: true });
 }
@@ -27,6 +41,13 @@ export async function fillFields(page, textsByLabel) {
 export async function openDrawerItem(page, label) {
   await pressButton(page, 'Open menu');
   await pressButton(page, label);
+}
+
+export async function pickFromLibrary(page, file) {
+  const chooserPromise = page.waitForEvent('filechooser');
+  await pressButton(page, 'Add photo or video');
+  await pressRow(page, 'Choose from library');
+  await (await chooserPromise).setFiles(file);
 }
 
 export async function launchApp(page) {

@@ -1,0 +1,78 @@
+import { expect, test } from '@playwright/test';
+
+import { buildEmail } from '../dev/testing/factories.js';
+import {
+  closeShareDialog,
+  fillFields,
+  getHeading,
+  getShareDialog,
+  launchApp,
+  openDrawerItem,
+  pressButton,
+  pressOption,
+  pressRow,
+  signIn,
+} from './support/app.js';
+
+test('a new owner takes a car from check-in to delivery', async ({ page }) => {
+  await test.step('create the company and buy Basic', async () => {
+    await signIn(page, buildEmail());
+    await fillFields(page, { 'Shop name': 'Test Motors' });
+    await pressButton(page, 'Create company');
+    await pressButton(page, 'Create an order');
+    await pressButton(page, 'Get Basic');
+  });
+
+  await test.step('check the car in', async () => {
+    await fillFields(page, { 'Plate, name or phone': 'ab 123' });
+    await pressRow(page, 'New vehicle');
+    await fillFields(page, {
+      Make: 'Toyota',
+      Model: 'RAV4',
+      'Customer name': 'Marcus Webb',
+      'What’s wrong?': 'Grinding noise',
+    });
+    await pressButton(page, 'Create order');
+    await expect(getHeading(page, 'Order #1')).toBeVisible();
+  });
+
+  await test.step('send a quote', async () => {
+    await pressButton(page, 'Add line');
+    await fillFields(page, { Description: 'Front rotors', Quantity: '2', 'Unit price': '50', Tax: '16' });
+    await pressButton(page, 'Save');
+    await pressButton(page, 'Create quote');
+    await pressButton(page, 'Send');
+    await closeShareDialog(page, 'Q-000001.pdf');
+    await pressButton(page, 'Move order');
+  });
+
+  await test.step('record the approval and repair', async () => {
+    await pressButton(page, 'Mark accepted');
+    await pressOption(page, 'By phone');
+    await pressButton(page, 'Record approval');
+    await pressButton(page, 'Start work');
+    await pressButton(page, 'Mark ready');
+  });
+
+  await test.step('issue the receipt and deliver', async () => {
+    await pressButton(page, 'Issue receipt');
+    await pressButton(page, 'Issue and share');
+    await expect(getShareDialog(page, 'R-000001.pdf').frameLocator('iframe').locator('body')).toContainText('$116.00');
+    await closeShareDialog(page, 'R-000001.pdf');
+    await pressButton(page, 'Mark delivered');
+    await pressButton(page, 'Done');
+  });
+
+  await expect(getHeading(page, 'No vehicles in the shop')).toBeVisible();
+  await openDrawerItem(page, 'History');
+  await expect(page.getByRole('button', { name: /AB-123/ })).toContainText('$116.00');
+});
+
+test('the dev panel signs in to the demo shop', async ({ page }) => {
+  await launchApp(page);
+
+  await pressButton(page, 'Open dev panel');
+  await pressButton(page, 'Owner');
+
+  await expect(page.getByRole('button', { name: 'In shop: 10' })).toBeVisible();
+});

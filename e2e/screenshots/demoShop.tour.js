@@ -1,0 +1,136 @@
+// These tours only read, because both screen sizes share the demo shop.
+
+import { test } from '@playwright/test';
+
+import { DEMO_ACCOUNTS } from '../../dev/demo/demoAccounts.js';
+import {
+  closeShareDialog,
+  fillFields,
+  getHeading,
+  openDrawerItem,
+  pressButton,
+  pressOption,
+  pressRow,
+  signIn,
+} from '../support/app.js';
+import { captureScreen, captureSection } from './capture.js';
+
+async function signInAs(page, role) {
+  await signIn(page, DEMO_ACCOUNTS.find((account) => account.role === role).email);
+  await getHeading(page, 'Shop board').waitFor();
+}
+
+for (const role of ['owner', 'manager', 'staff']) {
+  test(`the screens that differ for the role ${role}`, async ({ page }) => {
+    await signInAs(page, role);
+    await captureScreen(page, `${role}-board`);
+    await pressRow(page, '8XPD917');
+    await captureScreen(page, `${role}-order`);
+    await captureSection(page, 'Notes', `${role}-order-notes`);
+    await pressButton(page, 'More actions');
+    await captureScreen(page, `${role}-order-menu`);
+    await pressButton(page, 'Close');
+    await pressRow(page, '2019 Toyota RAV4');
+    await captureScreen(page, `${role}-vehicle`);
+    await pressRow(page, 'Marcus Webb');
+    await captureScreen(page, `${role}-customer`);
+    await page.reload();
+    await pressButton(page, 'Open menu');
+    await captureScreen(page, `${role}-drawer`);
+    await pressButton(page, 'Settings');
+    await captureScreen(page, `${role}-settings`);
+    await pressRow(page, 'Business details');
+    await captureScreen(page, `${role}-business-details`);
+    await pressButton(page, 'Back');
+    await pressRow(page, 'Delete account');
+    await captureScreen(page, `${role}-delete-account`);
+  });
+}
+
+test('check-in and customers', async ({ page }) => {
+  await signInAs(page, 'owner');
+  await pressButton(page, 'Search');
+  await fillFields(page, { 'Plate, customer, phone or order number': 'zzz' });
+  await captureScreen(page, 'board-no-results');
+  await pressButton(page, 'New order');
+  await fillFields(page, { 'Plate, name or phone': 'trk' });
+  await captureScreen(page, 'new-order-search');
+  await pressRow(page, 'TRK-5582');
+  await fillFields(page, { 'What’s wrong?': 'Sliding door sticks' });
+  await captureScreen(page, 'new-order');
+  await fillFields(page, { Mileage: '100' });
+  await pressButton(page, 'Create order');
+  await captureScreen(page, 'new-order-lower-mileage');
+  await pressButton(page, 'Correct it');
+  await pressButton(page, 'Change vehicle');
+  await pressRow(page, 'First time in the shop');
+  await pressButton(page, 'Create order');
+  await captureScreen(page, 'new-order-errors');
+  await page.reload();
+  await openDrawerItem(page, 'Customers');
+  await captureScreen(page, 'customers');
+  await pressRow(page, 'Aisha Rahman');
+  await pressButton(page, 'Edit customer');
+  await captureScreen(page, 'customer-form');
+  await pressButton(page, 'Close');
+  await pressRow(page, 'Volkswagen Jetta');
+  await pressButton(page, 'Share service record');
+  await captureScreen(page, 'vehicle-service-record');
+  await closeShareDialog(page, 'Service-record');
+  await pressButton(page, 'Edit vehicle');
+  await captureScreen(page, 'vehicle-form');
+});
+
+test('quotes, history and reports', async ({ page, context }) => {
+  await signInAs(page, 'owner');
+  await pressRow(page, '6BNA442');
+  await captureScreen(page, 'order-over-approval');
+  await pressButton(page, 'Back');
+  await openDrawerItem(page, 'Quotes');
+  await captureScreen(page, 'quotes');
+  await openDrawerItem(page, 'History');
+  await captureScreen(page, 'history');
+  await fillFields(page, { 'Plate, customer, number or work': 'brakes' });
+  await captureScreen(page, 'history-search');
+  await openDrawerItem(page, 'Reports');
+  await captureScreen(page, 'reports');
+  await pressOption(page, 'Year');
+  await pressButton(page, 'Previous year');
+  await captureSection(page, /^\d{4}$/, 'reports-year');
+  await pressOption(page, 'Month');
+  await captureSection(page, 'Billed by day', 'reports-month');
+  await captureSection(page, 'Unpaid balances', 'reports-unpaid');
+  await pressButton(page, 'See all vehicles');
+  await captureScreen(page, 'reports-open-orders');
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Export');
+  await captureScreen(page, 'export');
+  await pressButton(page, 'Back');
+  await context.setOffline(true);
+  await captureSection(page, /\d{4}$/, 'reports-offline');
+});
+
+test('reminders, team, plan and business details', async ({ page }) => {
+  await signInAs(page, 'owner');
+  await openDrawerItem(page, 'Reminders');
+  await captureScreen(page, 'reminders');
+  await pressButton(page, 'New reminder');
+  await captureScreen(page, 'reminder-form');
+  await pressButton(page, 'Close');
+  await openDrawerItem(page, 'Team');
+  await captureScreen(page, 'team');
+  await pressRow(page, 'technician@');
+  await captureScreen(page, 'team-member');
+  await pressButton(page, 'Close');
+  await openDrawerItem(page, 'Plan');
+  await captureScreen(page, 'plan-pro');
+  await pressButton(page, 'Switch to Basic');
+  await captureScreen(page, 'plan-downgrade');
+  await pressButton(page, 'Not now');
+  await openDrawerItem(page, 'Settings');
+  await pressRow(page, 'Business details');
+  await captureSection(page, 'Pricing', 'business-details-pricing');
+  await captureSection(page, 'Numbering', 'business-details-numbering');
+  await pressButton(page, /^Time zone/);
+  await captureScreen(page, 'business-details-time-zone');
+});
