@@ -4,7 +4,13 @@ export const DAY_MS = 24 * 60 * 60 * 1000;
 
 // Constructing an Intl.DateTimeFormat costs far more than calling it.
 const getDateFormat = memoizeByKey(
-  (timeZone) => new Intl.DateTimeFormat('en-US', { timeZone, year: 'numeric', month: '2-digit', day: '2-digit' }),
+  (timeZone) =>
+    new Intl.DateTimeFormat('en-US', {
+      timeZone: getSupportedTimeZone(timeZone),
+      year: 'numeric',
+      month: '2-digit',
+      day: '2-digit',
+    }),
 );
 
 /** Returns the `YYYY-MM-DD` date of `instant` (a Date, ISO string or epoch milliseconds) in `timeZone`. */
@@ -25,4 +31,9 @@ export function isValidTimeZone(timeZone) {
   } catch {
     return false;
   }
+}
+
+/** An older phone can lack a recently named zone. The result is then undefined, which selects the phone's own zone. */
+export function getSupportedTimeZone(timeZone) {
+  return isValidTimeZone(timeZone) ? timeZone : undefined;
 }

@@ -4,7 +4,7 @@ import { buildWorkKey } from './lines.js';
 import { findApprovedQuote, getApprovedLines } from './quotes.js';
 
 /** Returns the approved lines after the last of `quotes` was answered. */
-function getStandingLines(quotes) {
+function getLatestApprovedLines(quotes) {
   const approvedQuote = findApprovedQuote({ quotes });
   return approvedQuote ? getApprovedLines(approvedQuote) : [];
 }
@@ -18,10 +18,10 @@ function subtractLines(lines, approvedLines) {
 }
 
 /** For each answered quote: the `lines` that it offered beyond the `approvedLines`, and the `time` of the answer. */
-function listRefusals(order) {
+function listDeclinedGroups(order) {
   const quotes = order.quotes.filter(({ status }) => status === 'accepted' || status === 'rejected');
   return quotes.map((quote, index) => {
-    const approvedLines = getStandingLines(quotes.slice(0, index + 1));
+    const approvedLines = getLatestApprovedLines(quotes.slice(0, index + 1));
     return { quote, approvedLines, lines: subtractLines(quote.lines, approvedLines), time: quote.updatedAt };
   });
 }
@@ -50,9 +50,9 @@ function indexLines(lineGroups) {
   return index;
 }
 
-function buildDeclinedLine({ id, kind, description, qty, unitPrice, listUnitPrice }, quote) {
+function buildDeclinedLine({ id, kind, description, qty, unitPrice, listUnitPrice, hasFlatPrice }, quote) {
   const source = { orderId: quote.orderId, quoteId: quote.id, declinedAt: quote.updatedAt };
-  return { id, kind, description, qty, unitPrice, listUnitPrice, ...source };
+  return { id, kind, description, qty, unitPrice, listUnitPrice, hasFlatPrice, ...source };
 }
 
 /**
@@ -60,8 +60,8 @@ function buildDeclinedLine({ id, kind, description, qty, unitPrice, listUnitPric
  * newest first. Work that was declined on several quotes is listed for the newest one.
  */
 export function listDeclinedLines(orders) {
-  const refusals = orders.flatMap(listRefusals).sort((left, right) => (left.time < right.time ? 1 : -1));
-  const index = indexLines([...refusals, ...orders.flatMap(listAgreedWork)]);
+  const declinedGroups = orders.flatMap(listDeclinedGroups).sort((left, right) => (left.time < right.time ? 1 : -1));
+  const index = indexLines([...declinedGroups, ...orders.flatMap(listAgreedWork)]);
 
   // An approved line with the same description, such as the other of two tires, does not settle a declined one.
   const isSettled = (line, { approvedLines, time }) =>
@@ -69,7 +69,7 @@ export function listDeclinedLines(orders) {
       (occurrence) => occurrence.time > time && !approvedLines.some(({ id }) => id === occurrence.id),
     );
 
-  return refusals.flatMap((refusal) =>
-    refusal.lines.filter((line) => !isSettled(line, refusal)).map((line) => buildDeclinedLine(line, refusal.quote)),
+  return declinedGroups.flatMap((group) =>
+    group.lines.filter((line) => !isSettled(line, group)).map((line) => buildDeclinedLine(line, group.quote)),
   );
 }

@@ -1,6 +1,6 @@
 import { getLocalDate } from './dates.js';
 import { getActivePayments } from './payments.js';
-import { calculateApprovedTotal, findApprovedQuote } from './quotes.js';
+import { calculateApprovedTotal, findApprovedQuote, findLatestQuote } from './quotes.js';
 import { calculateTotalsBreakdown, subtractAmounts } from './totals.js';
 
 /** Formats counter value 123 with prefix "Q" as "Q-000123". */
@@ -26,7 +26,8 @@ function buildSnapshot({ company, customer, vehicle, order, issuedAt }) {
 
 /** Freezes what a quote prints besides its lines. `sources` is `{ company, customer, vehicle, order, issuedAt }`. */
 export function buildQuoteSnapshot(sources) {
-  return { ...buildSnapshot(sources), terms: sources.company.quoteTerms };
+  const replacedNumber = findLatestQuote(sources.order)?.number ?? null;
+  return { ...buildSnapshot(sources), terms: sources.company.quoteTerms, replacedNumber };
 }
 
 function buildApprovalSummary(quote) {

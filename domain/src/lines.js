@@ -1,7 +1,7 @@
 import Big from 'big.js';
 
 import { normalizeSearchValue } from './search.js';
-import { compareAmounts, roundAmount } from './totals.js';
+import { calculateTotals, compareAmounts, roundAmount, subtractAmounts } from './totals.js';
 
 const LINE_FIELD_NAMES = ['kind', 'description', 'qty', 'unitPrice', 'listUnitPrice', 'taxRate'];
 
@@ -10,14 +10,24 @@ export function getDefaultTaxRate(company, kind) {
   return kind === 'labor' ? company.laborTaxRate : company.partTaxRate;
 }
 
+export function getUndiscountedPrice(line) {
+  return line.listUnitPrice ?? line.unitPrice;
+}
+
+/** True for labor whose undiscounted price is not the company's hourly rate. */
+export function isFlatPriced(company, line) {
+  const hasLaborRate = compareAmounts(company.laborRate, 0) > 0;
+  return line.kind === 'labor' && hasLaborRate && compareAmounts(getUndiscountedPrice(line), company.laborRate) !== 0;
+}
+
 /**
  * Returns the fields of a new line that repeats `source`, a past line or a suggestion, without its discount and at the
- * company's current tax and labor rates. Labor keeps its own price while the company has no labor rate.
+ * company's current tax and labor rates. Labor keeps a flat price, and any price while there is no labor rate.
  */
 export function buildRepeatedLine(company, source) {
   const { kind, description, qty } = source;
-  const usesLaborRate = kind === 'labor' && compareAmounts(company.laborRate, 0) > 0;
-  const unitPrice = usesLaborRate ? company.laborRate : (source.listUnitPrice ?? source.unitPrice);
+  const usesLaborRate = kind === 'labor' && !source.hasFlatPrice && compareAmounts(company.laborRate, 0) > 0;
+  const unitPrice = usesLaborRate ? company.laborRate : getUndiscountedPrice(source);
   return { kind, description, qty, unitPrice, taxRate: getDefaultTaxRate(company, kind) };
 }
 
@@ -31,9 +41,16 @@ export function buildWorkKey(line) {
  * A discount therefore replaces an earlier one, and a rate of 0 removes it.
  */
 export function calculateDiscountedPrices(line, discountRate) {
-  const listUnitPrice = line.listUnitPrice ?? line.unitPrice;
+  const listUnitPrice = getUndiscountedPrice(line);
   const unitPrice = roundAmount(new Big(1).minus(discountRate).times(listUnitPrice));
   return { unitPrice, listUnitPrice: compareAmounts(unitPrice, listUnitPrice) < 0 ? listUnitPrice : null };
+}
+
+/** Returns the amount before tax that the discounts of `lines` take off. */
+export function calculateDiscountTotal(lines) {
+  const discountedLines = lines.filter((line) => compareAmounts(line.listUnitPrice ?? 0, line.unitPrice) > 0);
+  const undiscountedLines = discountedLines.map((line) => ({ ...line, unitPrice: line.listUnitPrice }));
+  return subtractAmounts(calculateTotals(undiscountedLines).subtotal, calculateTotals(discountedLines).subtotal);
 }
 
 /** Returns what turns `lines` into `targetLines`, matched by id. `changedLines` and `addedLines` are target lines. */

@@ -1,4 +1,4 @@
-import { normalizeSearchValue, parseSearchTerms } from './search.js';
+import { normalizeSearchValue, removePhonePrefix, splitSearchWords } from './search.js';
 
 const ORDER_NUMBER_PATTERN = /^#(\d+)$/;
 const PLURAL_PATTERN = /^(\p{L}{3,}?)(ies|s)$/u;
@@ -15,7 +15,7 @@ function listDocumentNumberTerms(number) {
 
 /** The first line has the order's number and words. The second has its document numbers, which staff cannot read. */
 export function buildOrderSearchText({ number, complaint, lines = [], quotes = [], receipts = [] }) {
-  const words = new Set([complaint, ...lines.map((line) => line.description)].flatMap(parseSearchTerms));
+  const words = new Set([complaint, ...lines.map((line) => line.description)].flatMap(splitSearchWords));
   const orderTerms = number ? [buildOrderNumberTerm(number), ...words] : [...words];
   const documentNumbers = [...quotes, ...receipts].map((document) => document.number).filter(Boolean);
   return `${orderTerms.join(' ')}\n${documentNumbers.flatMap(listDocumentNumberTerms).join(' ')}`;
@@ -28,8 +28,8 @@ function parseOrderSearchTerm(word) {
 
 /** Like `parseSearchTerms`, but "#42" is exactly order 42, and "brakes" also matches "brake". */
 export function parseOrderSearchTerms(query) {
-  return query
-    .replace(/(order\s*)?#\s*/gi, '#')
+  return removePhonePrefix(query)
+    .replace(/(\border\s*#?|#)\s*(?=\d)/gi, '#')
     .split(/\s+/)
     .map(parseOrderSearchTerm)
     .filter(Boolean);

@@ -1,6 +1,6 @@
 import { findActiveReceipt } from './payments.js';
 import { hasPermission } from './permissions.js';
-import { hasSentQuote } from './quotes.js';
+import { findApprovedQuote, hasSentQuote } from './quotes.js';
 
 export const OPEN_STATUSES = ['received', 'diagnosing', 'awaiting_approval', 'in_progress', 'ready'];
 export const STATUS_FLOW = [...OPEN_STATUSES, 'delivered'];
@@ -55,9 +55,12 @@ export function listStatusSteps(order, targetStatus) {
   }));
 }
 
-function findForwardBlocker({ order, status, role, today, overrideReason }) {
+function findForwardBlocker({ order, status, role, today, overrideReason, requiresApproval }) {
   if (status === 'awaiting_approval' && !hasSentQuote(order, today)) {
     return 'quote_required';
+  }
+  if (requiresApproval && !findApprovedQuote(order)) {
+    return 'approval_required';
   }
   if (status === 'delivered' && !findActiveReceipt(order)) {
     if (!overrideReason) {
@@ -69,9 +72,9 @@ function findForwardBlocker({ order, status, role, today, overrideReason }) {
 }
 
 /** Returns the error code that blocks one step of `order` to `status`, or null when the step is allowed. */
-export function findStatusBlocker({ order, status, role, today, overrideReason }) {
+export function findStatusBlocker({ order, status, role, today, overrideReason, requiresApproval }) {
   if (status === getNextStatus(order)) {
-    return findForwardBlocker({ order, status, role, today, overrideReason });
+    return findForwardBlocker({ order, status, role, today, overrideReason, requiresApproval });
   }
   if (status === getPreviousStatus(order)) {
     return hasPermission(role, 'manageOrders') ? null : 'forbidden';

@@ -1,7 +1,8 @@
 // Latin letters that Unicode does not decompose into a base letter and an accent.
 const BASE_LETTERS = { ł: 'l', ø: 'o', đ: 'd', ı: 'i', ß: 'ss', æ: 'ae', œ: 'oe' };
 const ACCENT_PATTERN = /[\u0300-\u036f]/g;
-const SEPARATOR_PATTERN = /[\s\-\u2010-\u2015.,()/+#'’·]/g;
+// Includes the invisible direction marks that a phone number copied from a contact has.
+const SEPARATOR_PATTERN = /[\s\-\u200b-\u2015\u202a-\u202e.,()/+#'’·]/g;
 
 /** Lowercases `text` and removes its accents and separators. */
 export function normalizeSearchValue(text) {
@@ -29,8 +30,18 @@ export function buildVehicleSearchText({ plate }) {
   return buildSearchText([plate]);
 }
 
+export function splitSearchWords(text) {
+  return text.split(/\s+/).map(normalizeSearchValue).filter(Boolean);
+}
+
+/** Shortens a whole phone number to its last 9 digits, which it has with or without a country code or trunk prefix. */
+export function removePhonePrefix(query) {
+  const digits = normalizeSearchValue(query);
+  return /^\d{10,15}$/.test(digits) ? digits.slice(-9) : query;
+}
+
 export function parseSearchTerms(query) {
-  return query.split(/\s+/).map(normalizeSearchValue).filter(Boolean);
+  return splitSearchWords(removePhonePrefix(query));
 }
 
 export function matchesSearchTerms(searchText, searchTerms) {

@@ -3,7 +3,7 @@ import Big from 'big.js';
 // Each parser returns a canonical decimal string. Text that is not a number is returned trimmed and otherwise
 // unchanged, so that the field's schema reports it.
 
-const UNIT_PATTERN = /^[a-z]{0,2}\p{Sc}|(\p{Sc}|%|hours?|hrs?|h|miles|mi|km)$/giu;
+const UNIT_PATTERN = /^[a-z]{0,2}\p{Sc}|(\p{Sc}|%|\/?\s*(hours?|hrs?|h)|miles|mi|km)$/giu;
 const GROUPED_INTEGER_PATTERN = /^[1-9]\d{0,2}([.,'’ ])(\d{2,3}\1)*\d{3}$/;
 const AMBIGUOUS_PATTERN = /^[1-9]\d{0,2}([.,])\d{3}$/;
 const DECIMAL_PATTERN = /^(.*)([.,])(\d*)$/;
@@ -43,5 +43,12 @@ export function parseTypedInteger(text) {
 
 /** Converts a percent to a rate. Both "8,875" and "8.875" are "0.08875", because a percent has no thousands. */
 export function parseTypedPercent(text) {
-  return parseNumber(text.replace(',', '.'), '.')?.div(100).toFixed() ?? text.trim();
+  const percent = /\p{Sc}/u.test(text) ? null : parseNumber(text.replace(',', '.'), '.');
+  return percent?.div(100).toFixed() ?? text.trim();
+}
+
+/** Like `parseTypedDecimal`, and also reads the duration "1:30" as 1.5. */
+export function parseTypedQuantity(text, decimalSeparator) {
+  const [, hours, minutes] = /^(\d+):([0-5]\d)$/.exec(text.trim()) ?? [];
+  return hours ? new Big(minutes).div(60).plus(hours).round(3).toFixed() : parseTypedDecimal(text, decimalSeparator);
 }

@@ -1,7 +1,13 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { amountSchema, parseTypedDecimal, parseTypedInteger, parseTypedPercent } from '../src/index.js';
+import {
+  amountSchema,
+  parseTypedDecimal,
+  parseTypedInteger,
+  parseTypedPercent,
+  parseTypedQuantity,
+} from '../src/index.js';
 
 const parsePrice = (text, decimalSeparator) => amountSchema.safeParse(parseTypedDecimal(text, decimalSeparator));
 
@@ -21,6 +27,7 @@ for (const [text, expected] of [
   ['1,23,456.70', '123456.70'],
   ['.5', '0.50'],
   ['12.', '12.00'],
+  ['$120/hr', '120.00'],
   ['007', '7.00'],
 ]) {
   test(`the typed price ${JSON.stringify(text)} is ${expected} with either decimal separator`, () => {
@@ -56,5 +63,19 @@ for (const text of ['61,480', '61 480', '61.480', '61480 mi', '61,480km']) {
 for (const text of ['8.875', '8,875', '8.875 %']) {
   test(`the typed percent "${text}" is the rate 0.08875`, () => {
     assert.equal(parseTypedPercent(text), '0.08875');
+  });
+}
+
+test('an amount of money is not read as a percent', () => {
+  assert.equal(parseTypedPercent('$20'), '$20');
+});
+
+for (const [text, expected] of [
+  ['1:30', '1.5'],
+  ['0:20', '0.333'],
+  ['1,5 h', '1.5'],
+]) {
+  test(`the typed quantity "${text}" is ${expected}`, () => {
+    assert.equal(parseTypedQuantity(text, '.'), expected);
   });
 }

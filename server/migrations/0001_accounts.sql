@@ -42,14 +42,6 @@ CREATE TABLE rate_limits (
   expire bigint
 );
 
-CREATE TABLE idempotency_keys (
-  user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
-  key text NOT NULL,
-  request_line text NOT NULL,
-  record_id uuid,
-  PRIMARY KEY (user_id, key)
-);
-
 CREATE TABLE companies (
   id uuid PRIMARY KEY,
   owner_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
@@ -105,4 +97,14 @@ CREATE TABLE tombstones (
   record_id uuid NOT NULL,
   sync_version bigint NOT NULL,
   PRIMARY KEY (company_id, sync_version, record_type, record_id)
+);
+
+-- Keys never expire, because a phone can repeat a write after any time offline.
+CREATE TABLE idempotency_keys (
+  user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+  key text NOT NULL,
+  company_id uuid REFERENCES companies ON DELETE CASCADE,
+  request_line text NOT NULL,
+  record_id uuid,
+  PRIMARY KEY (user_id, key)
 );

@@ -92,6 +92,8 @@ CREATE TABLE order_lines (
   qty numeric NOT NULL CHECK (qty > 0),
   unit_price numeric(11, 2) NOT NULL CHECK (unit_price >= 0),
   list_unit_price numeric(11, 2),
+  -- Labor whose price was not the company's hourly rate when it was set.
+  has_flat_price boolean NOT NULL DEFAULT false,
   tax_rate numeric NOT NULL CHECK (tax_rate BETWEEN 0 AND 1),
   created_at timestamptz NOT NULL,
   updated_at timestamptz NOT NULL,
@@ -108,6 +110,7 @@ CREATE TABLE line_suggestions (
   search_text text NOT NULL,
   qty numeric NOT NULL,
   unit_price numeric(11, 2) NOT NULL,
+  has_flat_price boolean NOT NULL,
   use_count integer NOT NULL,
   sync_version bigint NOT NULL,
   PRIMARY KEY (company_id, id)

@@ -10,6 +10,7 @@ import {
   createCustomer,
   createOrder,
   createOrderInStatus,
+  createReminder,
   createShop,
   createUser,
   getOrder,
@@ -28,7 +29,7 @@ const listMediaPaths = () => readdir(mediaDirectory, { recursive: true });
 /** Returns the rows of each table in the catalog. `rate_limits` holds only keyed hashes, which expire within a day. */
 async function dumpTables() {
   const tables = await services.database.queryRows(
-    `SELECT tablename FROM pg_tables WHERE schemaname = 'public' AND tablename NOT IN ('pgmigrations', 'rate_limits')`,
+    `SELECT tablename FROM pg_tables WHERE schemaname = 'public' AND tablename <> 'rate_limits'`,
   );
   const rowsByTable = {};
   for (const { tablename } of tables) {
@@ -46,6 +47,7 @@ async function createShopWithEveryRecordType() {
   await uploadLogo({ client, company: secondCompany });
   const order = await createOrderInStatus(client, 'delivered', { assignedTo: user.id });
   await addMedia(client, order);
+  await createReminder(client, { orderId: order.id });
   await readBody(client.post('/notes', { orderId: order.id, text: 'Pads at 2 mm' }).set('Idempotency-Key', 'note'));
   await readBody(client.post('/team', { role: 'staff' }));
   await readBody(client.delete(`/customers/${(await createCustomer(client)).id}`));

@@ -104,3 +104,14 @@ test('a JSON body over 256 KB returns 413 and names the limit', async () => {
   assert.equal(response.status, 413);
   assert.match(response.body.message, /262144 bytes/);
 });
+
+test('an Idempotency-Key that was used in another company returns 422', async () => {
+  const { client } = await createShop({ plan: 'pro' });
+  const secondCompany = await readBody(client.post('/companies', { name: 'Second Shop' }));
+  const postCustomer = () => client.post('/customers', { name: 'Priya Nair' }).set('Idempotency-Key', 'first');
+  await readBody(postCustomer());
+
+  const response = await postCustomer().set('X-Company-Id', secondCompany.id);
+
+  assert.equal(response.status, 422);
+});

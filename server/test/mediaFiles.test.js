@@ -1,15 +1,10 @@
 import assert from 'node:assert/strict';
-import { existsSync } from 'node:fs';
-import { readdir, stat, utimes, writeFile } from 'node:fs/promises';
+import { stat } from 'node:fs/promises';
 import http from 'node:http';
 import path from 'node:path';
 import { test } from 'node:test';
-import { setTimeout } from 'node:timers/promises';
-
-import { DAY_MS } from '@hoistbook/domain';
 
 import { readBody } from '../../dev/testing/apiClient.js';
-import { createOrder, createShop, getOrder } from '../../dev/testing/factories.js';
 import {
   addMedia,
   MEDIA_FIXTURES,
@@ -17,34 +12,21 @@ import {
   requestSignedUrl,
   reserveUpload,
 } from '../../dev/testing/mediaFactories.js';
-import { cleanUpMedia } from '../src/jobs/cleanUpMedia.js';
+import { createProOrder } from './support/mediaOrder.js';
 import { setUpTestServer } from './support/testServer.js';
+import { waitUntil } from './support/waitUntil.js';
 
 const { services } = await setUpTestServer();
 const { photo, thumbnail, video20s, silentMov3s, silentVideo61s, silentVideo62s } = MEDIA_FIXTURES;
 
-async function createProOrder() {
-  const { client, company } = await createShop({ plan: 'pro' });
-  const directory = services.mediaStorage.getFilePath(`${company.id}/media`);
-  const listFileNames = async () => (existsSync(directory) ? readdir(directory) : []);
-  return { client, company, order: await createOrder(client), directory, listFileNames };
-}
-
 async function createDownload(options) {
-  const { client, order } = await createProOrder();
+  const { client, order } = await createProOrder(services);
   const media = await addMedia(client, order, options);
   return { client, order, media, ...(await readBody(client.get(`/media/${media.id}`))) };
 }
 
 function download(url) {
   return requestSignedUrl('get', url).responseType('blob');
-}
-
-async function waitUntil(isSatisfied) {
-  const signal = AbortSignal.timeout(30_000);
-  while (!(await isSatisfied())) {
-    await setTimeout(10, undefined, { signal });
-  }
 }
 
 /** Sends the first 1,000 bytes of a video, and resolves to the open request once they are in a file. */
@@ -56,12 +38,6 @@ async function startPartialUpload({ directory, listFileNames }, uploadUrl) {
     return fileName && (await stat(path.join(directory, fileName))).size === 1000;
   });
   return request;
-}
-
-function expireReservation(media) {
-  return services.database.execute(`UPDATE media SET reserved_at = now() - interval '25 hours' WHERE id = $1`, [
-    media.id,
-  ]);
 }
 
 for (const [description, file, expectedDuration] of [
@@ -99,7 +75,7 @@ for (const [description, file, expectedErrors] of [
   ],
 ]) {
   test(`PUT returns 422 and stores nothing for ${description}`, async () => {
-    const { client, order, listFileNames } = await createProOrder();
+    const { client, order, listFileNames } = await createProOrder(services);
     const { uploadUrl } = await reserveUpload(client, order, file);
 
     const { status, body } = await putFile(uploadUrl, file.content);
@@ -115,7 +91,7 @@ for (const [description, createBody, expectedStatus] of [
   ['a longer body without Content-Length', () => new Blob([photo.content, 'x']).stream(), 413],
 ]) {
   test(`PUT returns ${expectedStatus} and stores nothing for ${description}`, async () => {
-    const { client, order, listFileNames } = await createProOrder();
+    const { client, order, listFileNames } = await createProOrder(services);
     const { uploadUrl } = await reserveUpload(client, order, photo);
 
     const response = await fetch(uploadUrl, { method: 'PUT', body: createBody(), duplex: 'half' });
@@ -126,7 +102,7 @@ for (const [description, createBody, expectedStatus] of [
 }
 
 test('an interrupted upload leaves no file and cannot be confirmed', async () => {
-  const shop = await createProOrder();
+  const shop = await createProOrder(services);
   const { media, uploadUrl } = await reserveUpload(shop.client, shop.order, video20s);
   const request = await startPartialUpload(shop, uploadUrl);
 
@@ -137,7 +113,7 @@ test('an interrupted upload leaves no file and cannot be confirmed', async () =>
 });
 
 test('an upload in progress does not block the company’s other writes', async (context) => {
-  const shop = await createProOrder();
+  const shop = await createProOrder(services);
   const { uploadUrl } = await reserveUpload(shop.client, shop.order, video20s);
   const request = await startPartialUpload(shop, uploadUrl);
   context.after(() => request.destroy());
@@ -148,7 +124,7 @@ test('an upload in progress does not block the company’s other writes', async 
 });
 
 test('PUT cannot replace the file of an item that is done', async () => {
-  const { client, order } = await createProOrder();
+  const { client, order } = await createProOrder(services);
   const { media, uploadUrl } = await reserveUpload(client, order);
   await putFile(uploadUrl, photo.content);
   await client.post(`/media/${media.id}/done`);
@@ -157,7 +133,7 @@ test('PUT cannot replace the file of an item that is done', async () => {
 });
 
 test('a thumbnail must be a JPEG', async () => {
-  const { client, order } = await createProOrder();
+  const { client, order } = await createProOrder(services);
   const { thumbnailUploadUrl } = await reserveUpload(client, order);
 
   assert.equal((await putFile(thumbnailUploadUrl, silentMov3s.content)).status, 422);
@@ -239,69 +215,4 @@ test('a signed URL stops working when its item is deleted', async () => {
   await client.delete(`/media/${media.id}`);
 
   assert.equal((await download(url)).status, 404);
-});
-
-test('the cleanup removes the files of a deleted item and keeps the others', async () => {
-  const { client, order, listFileNames } = await createProOrder();
-  const keptName = path.basename((await addMedia(client, order, { thumbnail })).storageKey);
-  await client.delete(`/media/${(await addMedia(client, order, { thumbnail })).id}`);
-
-  await cleanUpMedia(services);
-
-  assert.deepEqual(await listFileNames(), [keptName, `${keptName}.thumbnail`]);
-});
-
-test('the cleanup removes the files of a deleted order', async () => {
-  const { client, order, listFileNames } = await createProOrder();
-  await addMedia(client, order);
-  await readBody(client.delete(`/orders/${order.id}`));
-
-  await cleanUpMedia(services);
-
-  assert.deepEqual(await listFileNames(), []);
-});
-
-test('the cleanup removes an abandoned upload, and phones learn of it', async () => {
-  const { client, order, listFileNames } = await createProOrder();
-  const { media, uploadUrl } = await reserveUpload(client, order);
-  await putFile(uploadUrl, photo.content);
-  await expireReservation(media);
-  const { cursor } = await readBody(client.get('/sync'));
-
-  await cleanUpMedia(services);
-
-  assert.deepEqual((await readBody(client.get('/sync').query({ cursor }))).orders[0].media, []);
-  assert.deepEqual(await listFileNames(), []);
-});
-
-test('the cleanup keeps a recent reservation and an old item that is done', async () => {
-  const { client, order } = await createProOrder();
-  await expireReservation(await addMedia(client, order));
-  await reserveUpload(client, order);
-
-  await cleanUpMedia(services);
-
-  assert.equal((await getOrder(client, order)).media.length, 2);
-});
-
-test('the cleanup removes a partial file only after a day', async () => {
-  const { client, order, directory } = await createProOrder();
-  await addMedia(client, order);
-  const [oldPath, recentPath] = ['old.partial', 'recent.partial'].map((name) => path.join(directory, name));
-  await Promise.all([writeFile(oldPath, 'x'), writeFile(recentPath, 'x')]);
-  await utimes(oldPath, new Date(), new Date(Date.now() - 2 * DAY_MS));
-
-  await cleanUpMedia(services);
-
-  assert.deepEqual([existsSync(oldPath), existsSync(recentPath)], [false, true]);
-});
-
-test('the cleanup leaves logos alone', async () => {
-  const { company } = await createProOrder();
-  const logoKey = `${company.id}/logos/logo.jpg`;
-  await services.mediaStorage.saveFile(logoKey, photo.content);
-
-  await cleanUpMedia(services);
-
-  assert.equal(existsSync(services.mediaStorage.getFilePath(logoKey)), true);
 });

@@ -43,6 +43,7 @@ for (const [search, expectedNumbers] of [
   ['jose', [1]],
   ['555 0199', [1]],
   ['order #2', [2]],
+  ['order 2', [2]],
   ['Q-000001', [1]],
   ['r-1', [1]],
   ['grinding', [1]],

@@ -124,3 +124,24 @@ test('DELETE /orders/:id returns 409 for an order with a sent quote', async () =
 
   assert.equal((await client.delete(`/orders/${order.id}`)).body.code, 'has_documents');
 });
+
+test('deleting an order returns its vehicle to the earlier mileage', async () => {
+  const { client } = await createShop();
+  const vehicle = await createVehicle(client, { mileage: 50_000 });
+  const order = await createOrder(client, { vehicle, intakeMileage: 180_000 });
+
+  await readBody(client.delete(`/orders/${order.id}`));
+
+  assert.equal((await readBody(client.get(`/vehicles/${vehicle.id}`))).mileage, 50_000);
+});
+
+test('deleting one of two check-ins with the same mileage keeps that mileage', async () => {
+  const { client } = await createShop();
+  const vehicle = await createVehicle(client, { mileage: 50_000 });
+  const order = await createOrder(client, { vehicle, intakeMileage: 60_000 });
+  await createOrder(client, { vehicle, intakeMileage: 60_000 });
+
+  await readBody(client.delete(`/orders/${order.id}`));
+
+  assert.equal((await readBody(client.get(`/vehicles/${vehicle.id}`))).mileage, 60_000);
+});

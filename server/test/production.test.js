@@ -3,7 +3,6 @@ import { EventEmitter, once } from 'node:events';
 import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { test } from 'node:test';
-import { setTimeout } from 'node:timers/promises';
 
 import { generate as generateCertificate } from 'selfsigned';
 
@@ -14,6 +13,7 @@ import { MEDIA_FIXTURES, putFile, reserveUpload } from '../../dev/testing/mediaF
 import { startServerProcess, startSiblingProcess } from '../../dev/testing/serverProcess.js';
 import { startSmtpServer } from './support/smtpServer.js';
 import { setUpTestServer } from './support/testServer.js';
+import { waitUntil } from './support/waitUntil.js';
 
 const testServer = await setUpTestServer();
 
@@ -48,10 +48,8 @@ async function startTlsServer(testContext, smtpOptions) {
   return { ...server, createClient, signIn };
 }
 
-async function waitUntilRefused(client) {
-  while (await client.get('/health').catch(() => false)) {
-    await setTimeout(10);
-  }
+function waitUntilRefused(client) {
+  return waitUntil(async () => !(await client.get('/health').catch(() => null)));
 }
 
 test('missing settings stop the server and are named', async () => {

@@ -4,9 +4,11 @@ import { test } from 'node:test';
 import { createApiClient, readBody } from '../../dev/testing/apiClient.js';
 import {
   addMember,
+  answerQuote,
   changeStatus,
   createCustomer,
   createOrder,
+  createOrderInStatus,
   createReminder,
   createShop,
 } from '../../dev/testing/factories.js';
@@ -180,4 +182,14 @@ test('GET /account/reminders omits a company in which the user became staff', as
   await readBody(shop.client.patch(`/team/${manager.membership.id}`, { role: 'staff' }));
 
   assert.deepEqual(await listOwnTitles(manager.client), []);
+});
+
+test('answering a quote completes its follow-up reminder', async () => {
+  const { client } = await createShop();
+  const order = await createOrderInStatus(client, 'awaiting_approval');
+  const { id } = await createReminder(client, { orderId: order.id, kind: 'quoteFollowUp' });
+
+  await answerQuote(client, order);
+
+  assert.equal((await client.get(`/reminders/${id}`)).body.done, true);
 });

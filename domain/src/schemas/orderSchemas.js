@@ -39,6 +39,8 @@ export const changeStatusSchema = queuedWriteSchema.extend({
   fromStatus: z.enum(ORDER_STATUSES),
   status: z.enum(ORDER_STATUSES),
   overrideReason: makeOptional(reasonSchema),
+  // Set on a step that is queued together with an approval, so that it fails when the approval does.
+  requiresApproval: z.boolean().optional(),
 });
 
 const lineFields = {

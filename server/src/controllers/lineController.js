@@ -1,6 +1,12 @@
 import { randomUUID } from 'node:crypto';
 
-import { getDefaultTaxRate, INPUT_LIMITS, LINE_LIMIT_MESSAGE } from '@hoistbook/domain';
+import {
+  getDefaultTaxRate,
+  getUndiscountedPrice,
+  INPUT_LIMITS,
+  isFlatPriced,
+  LINE_LIMIT_MESSAGE,
+} from '@hoistbook/domain';
 
 import * as lineModel from '../models/lineModel.js';
 import * as lineSuggestionModel from '../models/lineSuggestionModel.js';
@@ -31,7 +37,13 @@ export async function createLine(context) {
   if (order.lines.length >= INPUT_LIMITS.linesPerOrder) {
     throw new ValidationError({ lines: LINE_LIMIT_MESSAGE });
   }
-  const line = { id: randomUUID(), taxRate: getDefaultTaxRate(company, body.kind), ...body, orderId: order.id };
+  const line = {
+    id: randomUUID(),
+    taxRate: getDefaultTaxRate(company, body.kind),
+    ...body,
+    orderId: order.id,
+    hasFlatPrice: isFlatPriced(company, body),
+  };
   await lineModel.insertLine(db, { companyId, line, writtenAt });
   await lineSuggestionModel.recordLineUse(db, { companyId, line, syncVersion });
   await recordEvent(context, order.id, 'line_added', { description: line.description });
@@ -42,6 +54,9 @@ export async function updateLine(context) {
   const { db, companyId, body, writtenAt, syncVersion } = context;
   const storedLine = await requireEditableLine(context);
   const line = { ...storedLine, ...body };
+  if (line.kind !== storedLine.kind || getUndiscountedPrice(line) !== getUndiscountedPrice(storedLine)) {
+    line.hasFlatPrice = isFlatPriced(context.company, line);
+  }
   await lineModel.updateLine(db, { companyId, line, writtenAt });
   await lineSuggestionModel.revertLineUse(db, { companyId, line: storedLine, syncVersion });
   await lineSuggestionModel.recordLineUse(db, { companyId, line, syncVersion });

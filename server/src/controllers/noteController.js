@@ -1,19 +1,25 @@
 import { randomUUID } from 'node:crypto';
 
-import { canChangeAuthoredItem } from '@hoistbook/domain';
+import { canChangeAuthoredItem, canViewOrder } from '@hoistbook/domain';
 
 import * as noteModel from '../models/noteModel.js';
-import { assertWriteIsNewest } from '../utils/assertions.js';
+import * as orderModel from '../models/orderModel.js';
+import { assertWriteIsNewest, requireRecord } from '../utils/assertions.js';
 import { ForbiddenError } from '../utils/errors.js';
-import { requireOrder, requireOrderChild, requireOrderForAttachment } from './orderAccess.js';
+import { presentOrder, requireOrder, requireOrderForAttachment } from './orderAccess.js';
 import { restampOrder } from './orderChanges.js';
 
+/** An author can still change a note after the order was reassigned, so that a queued correction is not lost. */
 async function requireEditableNote(context) {
-  const { order, child: note } = await requireOrderChild(context, 'notes', context.params.id);
+  const { db, companyId, userId, params, writtenAt } = context;
+  const order = await orderModel.findOrderByChild(db, { companyId, childTable: 'notes', childId: params.id });
+  const note = requireRecord(order, 'note', params.id).notes.find(({ id }) => id === params.id);
+  const visibleOrder = canViewOrder(context, order) ? presentOrder(context, order) : null;
+  requireRecord(visibleOrder || note.authorId === userId, 'note', params.id);
   if (!canChangeAuthoredItem(context, note.authorId)) {
-    throw new ForbiddenError(`user ${context.userId} is not the author of note ${note.id}`);
+    throw new ForbiddenError(`user ${userId} is not the author of note ${note.id}`);
   }
-  assertWriteIsNewest(context.writtenAt, note, order);
+  assertWriteIsNewest(writtenAt, note, visibleOrder);
   return note;
 }
 

@@ -41,7 +41,10 @@ export async function createOrder(context) {
   const order = { id: randomUUID(), ...body, number };
   await orderModel.insertOrder(db, { companyId, order, writtenAt, syncVersion });
   await vehicleModel.copyIntakeMileage(db, { companyId, orderId: order.id, syncVersion });
-  await recordEvent(context, order.id, 'order_created', { assignedTo: order.assignedTo });
+  await recordEvent(context, order.id, 'order_created', {
+    assignedTo: order.assignedTo,
+    previousMileage: vehicle.mileage,
+  });
   return order.id;
 }
 
@@ -66,15 +69,23 @@ export async function updateOrder(context) {
   return order.id;
 }
 
+/** Returns the time of the latest change to the order or one of its children. */
+function getLastChangeTime({ updatedAt, events, notes, media }) {
+  const childTimes = [...events, ...notes, ...media].map((child) => child.updatedAt ?? child.createdAt);
+  return [updatedAt, ...childTimes].sort().at(-1);
+}
+
 export async function deleteOrder(context) {
   const { db, companyId, params, writtenAt, syncVersion } = context;
   const order = await requireOrder(context, params.id);
-  assertWriteIsNewest(writtenAt, order);
+  assertWriteIsNewest(writtenAt, { updatedAt: getLastChangeTime(order) }, order);
   if (!canDeleteOrder(order)) {
     throw new ConflictError('has_documents', `order ${order.id} has a numbered document or a payment`);
   }
   await reminderModel.deleteReminders(db, { companyId, orderId: order.id, syncVersion });
   await orderModel.deleteOrder(db, { companyId, orderId: order.id });
+  const { previousMileage } = order.events.find((event) => event.eventType === 'order_created').eventPayload;
+  await vehicleModel.revertIntakeMileage(db, { companyId, order, previousMileage, syncVersion });
   await vehicleModel.refreshLastVisit(db, { companyId, vehicleId: order.vehicleId, syncVersion });
   await syncModel.insertTombstones(db, { companyId, recordType: 'order', recordIds: [order.id], syncVersion });
 }

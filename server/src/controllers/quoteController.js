@@ -4,6 +4,7 @@ import {
   buildQuoteSnapshot,
   calculateApprovedTotal,
   findAnswerBlocker,
+  findLatestQuote,
   formatDocumentNumber,
   getDefaultValidUntil,
   getLocalDate,
@@ -13,6 +14,7 @@ import {
 import * as companyModel from '../models/companyModel.js';
 import * as lineModel from '../models/lineModel.js';
 import * as quoteModel from '../models/quoteModel.js';
+import * as reminderModel from '../models/reminderModel.js';
 import { assertAmountUnchanged, assertWriteIsNewest } from '../utils/assertions.js';
 import { ConflictError, ValidationError } from '../utils/errors.js';
 import { refreshDeclinedLines } from './declinedLines.js';
@@ -56,6 +58,11 @@ async function issueDraft(context, order, draft) {
   const { lines, total } = order;
   if (lines.length === 0) {
     throw new ConflictError('lines_required', `order ${order.id} has no lines`);
+  }
+  if (findLatestQuote(order)?.updatedAt > writtenAt) {
+    throw new ConflictError('quote_replaced', `order ${order.id} has a quote that changed after ${writtenAt}`, {
+      record: order,
+    });
   }
   assertDateNotPast(context, draft.validUntil);
 
@@ -117,7 +124,7 @@ async function rejectQuote(context, order, quote) {
 
 /** An answer is final. Repeating it leaves the first record of who approved, how and when. */
 export async function answerQuote(context) {
-  const { params, body } = context;
+  const { db, companyId, params, body, syncVersion } = context;
   const { order, child: quote } = await requireOrderChild(context, 'quotes', params.id);
   if (hasSameAnswer(quote, body)) {
     return order.id;
@@ -134,6 +141,7 @@ export async function answerQuote(context) {
   } else {
     await rejectQuote(context, order, quote);
   }
+  await reminderModel.completeQuoteFollowUps(db, { companyId, orderId: order.id, syncVersion });
   await refreshDeclinedLines(context, order.vehicleId);
   return restampOrder(context, order.id);
 }

@@ -1,5 +1,6 @@
 import { buildStatusChanges, findStatusBlocker, getLocalDate, isOrderOpen } from '@hoistbook/domain';
 
+import * as membershipModel from '../models/membershipModel.js';
 import * as orderModel from '../models/orderModel.js';
 import * as vehicleModel from '../models/vehicleModel.js';
 import { ConflictError, ForbiddenError } from '../utils/errors.js';
@@ -10,8 +11,11 @@ import { recordEvent, restampOrder } from './orderChanges.js';
 import { findVisibleVehicle } from './vehicleController.js';
 
 function assertStepIsAllowed({ company, role, body, writtenAt }, order) {
-  if (order.status !== body.fromStatus) {
-    const message = `order ${order.id} has status ${order.status}, expected ${body.fromStatus}`;
+  const hasLeftStatusSince = order.events.some(
+    ({ eventPayload, createdAt }) => eventPayload.fromStatus === body.status && createdAt > writtenAt,
+  );
+  if (order.status !== body.fromStatus || hasLeftStatusSince) {
+    const message = `order ${order.id} moved to ${order.status} before the step from ${body.fromStatus} arrived`;
     throw new ConflictError('conflict', message, { record: order });
   }
   const blocker = findStatusBlocker({ ...body, order, role, today: getLocalDate(writtenAt, company.timeZone) });
@@ -29,6 +33,12 @@ async function assertOrderCanReopen(context, order) {
   }
 }
 
+async function unassignRemovedMember({ db, companyId, syncVersion }, userId) {
+  if (userId && !(await membershipModel.isActiveMember(db, { companyId, userId }))) {
+    await membershipModel.unassignOpenOrders(db, { companyId, userId, syncVersion });
+  }
+}
+
 export async function changeStatus(context) {
   const { db, companyId, params, body, writtenAt, syncVersion } = context;
   const { fromStatus, status, overrideReason } = body;
@@ -42,6 +52,9 @@ export async function changeStatus(context) {
   }
 
   await orderModel.updateStatus(db, { companyId, orderId: order.id, ...buildStatusChanges(order, status, writtenAt) });
+  if (!isOrderOpen(order)) {
+    await unassignRemovedMember(context, order.assignedTo);
+  }
   if (status === 'delivered' || fromStatus === 'delivered') {
     await vehicleModel.refreshLastVisit(db, { companyId, vehicleId: order.vehicleId, syncVersion });
   }

@@ -27,9 +27,9 @@ export async function authenticateUser(context) {
 }
 
 /** Returns `{ userId, role, roleVersion, companyId, companyVersion, company }` for the request's company. */
-export async function authenticateMember(context) {
+export async function authenticateMember(context, knownCompanyId) {
   const sessionId = await readSessionId(context);
-  const { 'x-company-id': companyId } = parseInput(companyHeaderSchema, context.request.headers);
+  const { 'x-company-id': companyId = knownCompanyId } = parseInput(companyHeaderSchema, context.request.headers);
   const rows = await sessionModel.listSessionMemberships(context.db, { sessionId, companyId });
   if (rows.length === 0) {
     throw new UnauthorizedError('session has ended');

@@ -11,7 +11,7 @@ const keyHeaderSchema = z.object({ 'idempotency-key': shortTextSchema.optional()
  * Calls `write` unless the request's Idempotency-Key is stored, and returns the id of the written record.
  * The caller's transaction must hold a lock that serializes requests with the same key.
  */
-export async function writeOnce({ db, request, userId }, write) {
+export async function writeOnce({ db, request, userId, companyId = null }, write) {
   const { 'idempotency-key': key } = parseInput(keyHeaderSchema, request.headers);
   if (!key) {
     return write();
@@ -20,10 +20,10 @@ export async function writeOnce({ db, request, userId }, write) {
   const storedKey = await idempotencyModel.findKey(db, { userId, key });
   if (!storedKey) {
     const recordId = await write();
-    await idempotencyModel.insertKey(db, { userId, key, requestLine, recordId });
+    await idempotencyModel.insertKey(db, { userId, key, companyId, requestLine, recordId });
     return recordId;
   }
-  if (storedKey.requestLine !== requestLine) {
+  if (storedKey.requestLine !== requestLine || storedKey.companyId !== companyId) {
     throw new ValidationError({ 'idempotency-key': `key was already used for ${storedKey.requestLine}` });
   }
   return storedKey.recordId;

@@ -63,6 +63,14 @@ export async function updateReminder(db, write) {
   );
 }
 
+export async function completeQuoteFollowUps(db, { companyId, orderId, syncVersion }) {
+  await db.execute(
+    `UPDATE reminders SET done = true, sync_version = $3
+     WHERE company_id = $1 AND order_id = $2 AND kind = 'quoteFollowUp' AND NOT done`,
+    [companyId, orderId, syncVersion],
+  );
+}
+
 /** Deletes the reminder `reminderId`, or the reminders of `orderId` or `customerId`, and leaves their tombstones. */
 export async function deleteReminders(db, { companyId, reminderId, orderId, customerId, syncVersion }) {
   await db.execute(

@@ -93,6 +93,16 @@ export async function copyIntakeMileage(db, { companyId, orderId, syncVersion })
   );
 }
 
+/** Returns the vehicle of a deleted `order` to `previousMileage`, if only that order supplied its mileage. */
+export async function revertIntakeMileage(db, { companyId, order, previousMileage, syncVersion }) {
+  await db.execute(
+    `UPDATE vehicles SET mileage = $4, sync_version = $5
+     WHERE company_id = $1 AND id = $2 AND mileage = $3
+       AND NOT EXISTS (SELECT FROM orders WHERE company_id = $1 AND vehicle_id = $2 AND intake_mileage = $3)`,
+    [companyId, order.vehicleId, order.intakeMileage, previousMileage, syncVersion],
+  );
+}
+
 /** Sets `lastVisitAt` to the time of the vehicle's latest delivery. */
 export async function refreshLastVisit(db, { companyId, vehicleId, syncVersion }) {
   await db.execute(

@@ -89,13 +89,17 @@ export function defineCompanyRoute(definition) {
 /** An idempotent write in a transaction that locks the company's row. Changed rows take `context.syncVersion`. */
 export function defineCompanyWrite(definition) {
   return defineRoute(definition, async (requestContext) => {
-    const { userId, role, companyId } = await authenticateMember(requestContext);
+    const member = await authenticateMember(requestContext);
+    const { userId, companyId } = member;
     return requestContext.db.runTransaction(async (db) => {
       const { company, syncVersion } = requireRecord(
         await companyModel.lockCompany(db, companyId),
         'company',
         companyId,
       );
+      // A write that committed since the authentication can have changed or removed the caller's role.
+      const isMemberCurrent = syncVersion === member.companyVersion + 1;
+      const { role } = isMemberCurrent ? member : await authenticateMember({ ...requestContext, db }, companyId);
       const context = { ...requestContext, db, userId, role, companyId, company, syncVersion };
       const recordId = await writeOnce(context, () => {
         assertPermission(role, definition.permission);
