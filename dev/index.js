@@ -3,10 +3,11 @@ import { createDeviceServices } from '@hoistbook/mobile/src/services/createDevic
 import { registerRootComponent } from 'expo';
 import Constants from 'expo-constants';
 import { useState } from 'react';
-import { LogBox, Platform, StyleSheet, View } from 'react-native';
+import { LogBox, Platform } from 'react-native';
 
 import { createFakeBilling } from './billing.fake.js';
 import { browserServices } from './browser/browserServices.js';
+import { applyPhoneLayout } from './browser/phoneLayout.js';
 import DevPanel from './panel/DevPanel.js';
 
 LogBox.ignoreLogs(['BackHandler is not supported on web']);
@@ -29,16 +30,14 @@ const services = {
 function DevApp() {
   const [launchCount, setLaunchCount] = useState(0);
   return (
-    <View style={styles.root}>
+    <>
       <App key={launchCount} services={services} />
       <DevPanel services={services} onRelaunch={() => setLaunchCount(launchCount + 1)} />
-    </View>
+    </>
   );
 }
 
-const styles = StyleSheet.create({
-  // A browser would otherwise scroll to the hidden toast below the screen.
-  root: { flex: 1, overflow: isBrowser ? 'clip' : 'visible' },
-});
-
+if (isBrowser) {
+  applyPhoneLayout();
+}
 registerRootComponent(DevApp);

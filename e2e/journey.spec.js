@@ -1,6 +1,6 @@
 import { expect, test } from '@playwright/test';
 
-import { buildEmail } from '../dev/testing/factories.js';
+import { answerQuote, buildEmail, createOrderInStatus, createShop, getOrder } from '../dev/testing/factories.js';
 import {
   closeShareDialog,
   fillFields,
@@ -75,4 +75,16 @@ test('the dev panel signs in to the demo shop', async ({ page }) => {
   await pressButton(page, 'Owner');
 
   await expect(page.getByRole('button', { name: 'In shop: 10' })).toBeVisible();
+});
+
+test('a double tap on the footer takes one step', async ({ page }) => {
+  const { client, user } = await createShop();
+  const order = await answerQuote(client, await createOrderInStatus(client, 'awaiting_approval'));
+  await signIn(page, user.email);
+  await pressRow(page, order.vehicle.plate);
+
+  await page.getByRole('button', { name: 'Start work' }).dblclick({ delay: 50 });
+
+  await expect.poll(async () => (await getOrder(client, order)).status).toBe('in_progress');
+  await expect(page.getByRole('button', { name: 'Mark ready' })).toBeVisible();
 });

@@ -96,6 +96,21 @@ test.describe('a quote', () => {
     expect((await printQuote(page, quotes[0])).text).toContain('$90.00 was $100.00');
   });
 
+  test('prints the sum of its discounts', async ({ page }) => {
+    const { quotes } = await createQuotedOrder({
+      lines: [{ qty: '2', unitPrice: '90.00', listUnitPrice: '100.00' }, {}],
+    });
+
+    expect((await printQuote(page, quotes[0])).text).toContain('Includes a discount of $20.00.');
+  });
+
+  test('that is a revision names the quote that it replaces', async ({ page }) => {
+    const { client, order } = await createJob();
+    const { quotes } = await sendQuote(client, await sendQuote(client, order));
+
+    expect((await printQuote(page, quotes[1])).text).toContain('Replaces quote Q-000001.');
+  });
+
   test('prints the logo instead of the initials', async ({ page }) => {
     const { quotes } = await createQuotedOrder();
 

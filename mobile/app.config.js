@@ -14,6 +14,7 @@ module.exports = {
   ios: {
     bundleIdentifier: 'app.hoistbook',
     infoPlist: {
+      NSPhotoLibraryAddUsageDescription: 'Hoistbook saves the photos and videos that you choose to your library.',
       ITSAppUsesNonExemptEncryption: false,
       NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
     },

@@ -17,6 +17,7 @@ test('iOS has the app’s own text for the camera, the microphone and photos, an
   assert.deepEqual(Object.fromEntries(texts), {
     NSCameraUsageDescription: 'Hoistbook uses the camera to add photos and videos of a vehicle to its order.',
     NSMicrophoneUsageDescription: 'Hoistbook uses the microphone to record the sound of a vehicle in your videos.',
+    NSPhotoLibraryAddUsageDescription: 'Hoistbook saves the photos and videos that you choose to your library.',
     NSPhotoLibraryUsageDescription:
       'Hoistbook uses the photos and videos that you choose for an order or as your shop’s logo.',
   });

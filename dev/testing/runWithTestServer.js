@@ -8,7 +8,8 @@ import { startTestServer } from './startTestServer.js';
 const [command, ...commandArguments] = process.argv.slice(2);
 const server = await startTestServer();
 try {
-  const child = spawn(command, commandArguments, { stdio: 'inherit' });
+  // The tests expect US formats for money and time.
+  const child = spawn(command, commandArguments, { stdio: 'inherit', env: { ...process.env, LC_ALL: 'en_US.UTF-8' } });
   for (const signal of ['SIGINT', 'SIGTERM']) {
     process.on(signal, () => child.kill(signal));
   }

@@ -7,6 +7,9 @@ const TIMEOUT_MS = 15_000;
 const RETRY_COUNT = 2;
 const RETRY_DELAY_FACTOR_MS = 200;
 
+// A firewall or proxy can refuse one request for its content or size. That request must not block the outbox.
+const GATEWAY_REFUSAL_STATUSES = [400, 403, 413];
+
 /** True when repeating the request can succeed: no response arrived, or the server is busy or failing. */
 export function isTransientStatus(status) {
   return status === undefined || status === 408 || status === 429 || status >= 500;
@@ -16,9 +19,13 @@ function isRetryable(error) {
   return !isCancel(error) && error.response?.data?.code !== 'rate_limited' && isTransientStatus(error.response?.status);
 }
 
-/** A response that is not the API's JSON, such as a gateway's error page, counts as no connection. */
+/** Any other response that is not the API's JSON, such as a gateway's error page, counts as no connection. */
 export function convertToAppError(error) {
   if (!error.response?.data?.code) {
+    const status = error.response?.status;
+    if (GATEWAY_REFUSAL_STATUSES.includes(status)) {
+      return new AppError('blocked', error.message, { status });
+    }
     return new AppError(isCancel(error) ? 'cancelled' : 'offline', error.message);
   }
   const { code, message, ...details } = error.response.data;

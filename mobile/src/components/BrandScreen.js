@@ -1,16 +1,17 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { COLORS, RADII, SPACING } from '../constants/theme';
 import AppMark from './AppMark';
+import KeyboardSafeView from './KeyboardSafeView';
 import Text from './Text';
 
 /** The red screen with the app's mark. `title`, `message` and `children` go on a white card below it. */
 export default function BrandScreen({ title, message, children }) {
   return (
     <LinearGradient colors={[COLORS.primary, COLORS.primaryDark]} style={styles.fill}>
-      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+      <KeyboardSafeView style={styles.fill}>
         <SafeAreaView style={styles.fill}>
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
             <View style={styles.brand}>
@@ -35,7 +36,7 @@ export default function BrandScreen({ title, message, children }) {
             )}
           </ScrollView>
         </SafeAreaView>
-      </KeyboardAvoidingView>
+      </KeyboardSafeView>
     </LinearGradient>
   );
 }

@@ -1,6 +1,7 @@
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import { COLORS, RADII, SPACING, TOUCH_SIZE } from '../constants/theme';
+import { lockFooters } from './footerLock';
 import Icon from './Icon';
 import Text from './Text';
 import Touchable from './Touchable';
@@ -15,14 +16,22 @@ export default function Button({
   disabled = false,
   style,
   children,
+  onPress,
   ...props
 }) {
   const color = disabled ? 'secondaryText' : CONTENT_COLORS[variant];
+
+  function handlePress() {
+    lockFooters();
+    return onPress();
+  }
+
   return (
     <Touchable
       aria-busy={isLoading}
       disabled={disabled || isLoading}
       style={[styles.button, styles[variant], disabled && styles.disabled, style]}
+      onPress={handlePress}
       {...props}
     >
       {isLoading ? <ActivityIndicator color={COLORS[color]} /> : icon && <Icon name={icon} color={color} />}

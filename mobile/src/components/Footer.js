@@ -1,13 +1,20 @@
+import { useSyncExternalStore } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { COLORS, SPACING } from '../constants/theme';
-import { useKeyboardVisibility } from '../hooks/useKeyboardVisibility';
+import { useKeyboardHeight } from '../hooks/useKeyboardHeight';
+import { areFootersLocked, subscribeToFooterLock } from './footerLock';
 
 export default function Footer({ children }) {
   const insets = useSafeAreaInsets();
-  const bottomInset = useKeyboardVisibility() ? 0 : insets.bottom;
-  return <View style={[styles.footer, { paddingBottom: bottomInset + SPACING.md }]}>{children}</View>;
+  const bottomInset = useKeyboardHeight() > 0 ? 0 : insets.bottom;
+  const isLocked = useSyncExternalStore(subscribeToFooterLock, areFootersLocked);
+  return (
+    <View style={[styles.footer, isLocked && styles.locked, { paddingBottom: bottomInset + SPACING.md }]}>
+      {children}
+    </View>
+  );
 }
 
 const styles = StyleSheet.create({
@@ -19,4 +26,5 @@ const styles = StyleSheet.create({
     borderTopWidth: 1,
     borderTopColor: COLORS.border,
   },
+  locked: { pointerEvents: 'box-only' },
 });

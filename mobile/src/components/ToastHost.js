@@ -3,6 +3,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 
 import { COLORS, RADII, SPACING, TOUCH_SIZE } from '../constants/theme';
+import { useKeyboardHeight } from '../hooks/useKeyboardHeight';
 import Icon from './Icon';
 import Row from './Row';
 import Text from './Text';
@@ -43,7 +44,9 @@ const TOAST_CONFIG = { success: renderToast, error: renderToast };
 
 export default function ToastHost() {
   const insets = useSafeAreaInsets();
-  return <Toast config={TOAST_CONFIG} position="bottom" bottomOffset={insets.bottom + FOOTER_CLEARANCE} />;
+  // The library avoids the keyboard only on iOS.
+  const bottomOffset = insets.bottom + useKeyboardHeight() + FOOTER_CLEARANCE;
+  return <Toast config={TOAST_CONFIG} position="bottom" bottomOffset={bottomOffset} avoidKeyboard={false} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,6 +1,7 @@
 /** The user's words for each error code of the server and of the app. */
 export const ERROR_MESSAGES = {
   offline: 'No connection. Check your network and try again.',
+  blocked: 'The network didn’t let this through. Try again, or try another network.',
   storage_failed: 'Couldn’t save on this phone. Free up some space and try again.',
   download_failed: 'Couldn’t download the file. Check your connection and free space, then try again.',
   unauthorized: 'Sign in again to continue.',
@@ -17,6 +18,7 @@ export const ERROR_MESSAGES = {
   parent_deleted: 'The customer or vehicle was deleted, so this order can’t be reopened.',
   invalid_transition: 'That step isn’t possible from the current status.',
   quote_required: 'Send a quote first.',
+  approval_required: 'The work didn’t start, because the approval wasn’t recorded.',
   quote_answered: 'This quote already has a different answer.',
   quote_expired: 'This quote has expired. Send a revised one.',
   quote_frozen: 'This quote was already sent, so it can’t change.',

@@ -1,5 +1,12 @@
 import { joinDetails } from '../utils/textFormat';
-import { listTotalRows, renderAmountTable, renderLineTable, renderParties, renderTerms } from './billingSections';
+import {
+  listTotalRows,
+  renderAmountTable,
+  renderDiscountRemark,
+  renderLineTable,
+  renderParties,
+  renderTerms,
+} from './billingSections';
 import { BILLING_STYLES } from './billingStyles';
 import { formatLocalDate } from './documentFormat';
 import { html } from './html';
@@ -22,7 +29,7 @@ export function buildBillingDocument({ kind, record, logoDataUrl }) {
   const title = record.number ?? 'Draft';
   const subtitle = joinDetails(formatLocalDate(snapshot.issuedOn), validity);
   const summary = html`<section class="summary">
-    <div class="remarks">${remarks}</div>
+    <div class="remarks">${renderDiscountRemark(record)} ${remarks}</div>
     ${renderAmountTable([...listTotalRows(snapshot), ...amountRows], snapshot.currency)}
   </section>`;
   const agreement = html`<section class="agreement">

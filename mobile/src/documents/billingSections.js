@@ -1,6 +1,6 @@
 // The sections that quotes and receipts share.
 
-import { calculateLineAmount, compareAmounts } from '@hoistbook/domain';
+import { calculateDiscountTotal, calculateLineAmount, compareAmounts } from '@hoistbook/domain';
 
 import { LINE_KIND_LABELS } from '../constants/labels';
 import { formatMileage, formatMoney, formatNumber, formatPercent } from '../utils/numberFormat';
@@ -124,6 +124,13 @@ export function renderApproval(approval, { timeZone, subject }) {
     name: approval.approvedByName,
     details: [formatApprovalDetails(approval, timeZone), subject],
   });
+}
+
+export function renderDiscountRemark({ lines, snapshot: { currency } }) {
+  const discountTotal = calculateDiscountTotal(lines);
+  return (
+    compareAmounts(discountTotal, 0) > 0 && html`<p>Includes a discount of ${formatMoney(discountTotal, currency)}.</p>`
+  );
 }
 
 export function renderTerms(terms) {

@@ -1,6 +1,6 @@
 // A document shows instants in the shop's time zone, so that it reads the same from every phone.
 
-import { getLocalDate } from '@hoistbook/domain';
+import { getLocalDate, getSupportedTimeZone } from '@hoistbook/domain';
 
 import { APPROVAL_METHOD_LABELS } from '../constants/labels';
 import { formatDate, parseLocalDate } from '../utils/dateFormat';
@@ -17,7 +17,11 @@ export function formatZonedDate(instant, timeZone) {
 
 /** "Jan 8, 2027, 5:00 PM" */
 export function formatZonedDateTime(instant, timeZone) {
-  const timeFormat = new Intl.DateTimeFormat(undefined, { timeZone, hour: 'numeric', minute: '2-digit' });
+  const timeFormat = new Intl.DateTimeFormat(undefined, {
+    timeZone: getSupportedTimeZone(timeZone),
+    hour: 'numeric',
+    minute: '2-digit',
+  });
   return `${formatZonedDate(instant, timeZone)}, ${timeFormat.format(new Date(instant))}`;
 }
 

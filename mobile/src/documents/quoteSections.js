@@ -24,11 +24,15 @@ function listApprovedRows(quote) {
 }
 
 export function buildQuoteSections(quote) {
+  const { replacedNumber, timeZone } = quote.snapshot;
   const banner = BANNERS_BY_STATUS[quote.status];
   return {
     validity: `valid until ${formatLocalDate(quote.validUntil)}`,
     banner,
-    remarks: quote.status === 'accepted' && renderApproval(quote, { timeZone: quote.snapshot.timeZone }),
+    remarks: [
+      replacedNumber && html`<p>Replaces quote ${replacedNumber}.</p>`,
+      quote.status === 'accepted' && renderApproval(quote, { timeZone }),
+    ],
     amountRows: quote.declinedLineIds?.length > 0 ? listApprovedRows(quote) : [],
     signature: !banner && SIGNATURE_LINES,
   };

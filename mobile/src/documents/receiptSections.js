@@ -29,13 +29,17 @@ export function listPaymentRows({ amountPaid, paymentMethod, snapshot: { earlier
     amount: payment.amount,
   }));
   const methodLabel = compareAmounts(amountPaid, 0) > 0 && PAYMENT_METHOD_LABELS[paymentMethod];
+  const paidRow = {
+    label: joinDetails(earlierRows.length > 0 ? 'Amount paid now' : 'Amount paid', methodLabel),
+    amount: amountPaid,
+  };
   const balanceRow =
     compareAmounts(balanceDue, 0) < 0
       ? { label: 'Overpaid', amount: negateAmount(balanceDue) }
       : { label: 'Balance due', amount: balanceDue };
   return [
     ...earlierRows,
-    { label: joinDetails(earlierRows.length > 0 ? 'Amount paid now' : 'Amount paid', methodLabel), amount: amountPaid },
+    ...(methodLabel || earlierRows.length === 0 ? [paidRow] : []),
     { ...balanceRow, className: 'total' },
   ];
 }

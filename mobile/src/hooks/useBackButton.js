@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent } from 'react';
-import { BackHandler } from 'react-native';
+import { BackHandler, Platform } from 'react-native';
 
 /** Handles Android's back button while the component is mounted. The component that mounted last gets the press. */
 export function useBackButton(onPress) {
@@ -9,6 +9,9 @@ export function useBackButton(onPress) {
   });
 
   useEffect(() => {
+    if (Platform.OS !== 'android') {
+      return undefined;
+    }
     const subscription = BackHandler.addEventListener('hardwareBackPress', handlePress);
     return () => subscription.remove();
   }, []);

@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { useSelector } from 'react-redux';
 
-const PROMPT_SYNC_MS = 2000;
+const SYNC_DELAY_THRESHOLD_MS = 2000;
 
 /** True while `isPending`, except in the first moments of a write that the phone can send at once. */
 export function useIsSyncDelayed(isPending) {
@@ -12,7 +12,7 @@ export function useIsSyncDelayed(isPending) {
     if (!isPending) {
       return undefined;
     }
-    const timer = setTimeout(() => setIsOverdue(true), PROMPT_SYNC_MS);
+    const timer = setTimeout(() => setIsOverdue(true), SYNC_DELAY_THRESHOLD_MS);
     return () => {
       clearTimeout(timer);
       setIsOverdue(false);

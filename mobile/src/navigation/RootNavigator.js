@@ -7,6 +7,7 @@ import { OverlayProvider } from '../context/OverlayContext';
 import SignInScreen from '../screens/auth/SignInScreen';
 import FirstSyncScreen from '../screens/sync/FirstSyncScreen';
 import RestoreScreen from '../screens/sync/RestoreScreen';
+import { useRemovalToast } from '../screens/team/useRemovalToast';
 import { selectCompanyId, selectRole } from '../store/sessionSelectors';
 import { startSyncSchedule } from '../sync/syncSchedule';
 import OnboardingNavigator from './OnboardingNavigator';
@@ -40,6 +41,7 @@ export default function RootNavigator() {
   const role = useSelector(selectRole);
   const StageComponent = COMPONENTS_BY_STAGE[stage];
 
+  useRemovalToast();
   useEffect(() => (companyId ? dispatch(startSyncSchedule()) : undefined), [dispatch, companyId]);
 
   // The key discards the screens and overlays of the previous user, company or role.

@@ -70,5 +70,9 @@ export const mediaFiles = {
     await Sharing.shareAsync(copy.uri, { mimeType: contentType, dialogTitle: fileName });
   },
 
-  deleteSharedCopies: async () => deleteIfExists(getSharingDirectory()),
+  /** Also deletes the originals that expo-print keeps of shared PDFs. */
+  async deleteSharedCopies() {
+    deleteIfExists(getSharingDirectory());
+    deleteIfExists(new Directory(Paths.cache, 'Print'));
+  },
 };

@@ -1,6 +1,5 @@
 // A document is `{ html, fileName, page: { width, height, margin } }`, with lengths in points.
 
-import { File } from 'expo-file-system';
 import * as Print from 'expo-print';
 import * as Sharing from 'expo-sharing';
 import { Platform } from 'react-native';
@@ -9,8 +8,6 @@ import { prepareSharedFile } from './sharedFiles';
 
 // iOS rejects when the user closes the print preview, and Android when a share sheet is already open.
 const IGNORED_ERROR_CODES = ['ERR_PRINT_INCOMPLETE', 'ERR_SHARING_IN_PROGRESS'];
-
-let isRendering = false;
 
 function buildPrintOptions({ html, page: { width, height, margin } }) {
   return Platform.select({
@@ -27,22 +24,15 @@ function buildPrintOptions({ html, page: { width, height, margin } }) {
 }
 
 async function renderFile(document) {
-  isRendering = true;
-  try {
-    const { uri } = await Print.printToFileAsync(buildPrintOptions(document));
-    const namedFile = prepareSharedFile(document.fileName);
-    await new File(uri).move(namedFile, { overwrite: true });
-    return namedFile.uri;
-  } finally {
-    isRendering = false;
-  }
+  // The printed file is not moved, because in Expo Go on Android it is outside the directories that the app may use.
+  const { base64 } = await Print.printToFileAsync({ ...buildPrintOptions(document), base64: true });
+  const file = prepareSharedFile(document.fileName);
+  file.write(base64, { encoding: 'base64' });
+  return file.uri;
 }
 
-/** Renders `document` and calls `openFile(uri)`. A call during another one's rendering is a repeated tap, and ignored. */
+/** Renders `document` and calls `openFile(uri)`. */
 async function presentDocument(document, openFile) {
-  if (isRendering) {
-    return;
-  }
   try {
     await openFile(await renderFile(document));
   } catch (error) {

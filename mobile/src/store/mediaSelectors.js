@@ -18,8 +18,8 @@ export const selectOrderMedia = createSelector(
 
 /** The outbox gets the connection first. An upload also waits while the creation of its order is rejected. */
 function isBlockedByOutbox(upload, entries) {
-  return entries.some(
-    ({ rejection, type, payload }) => !rejection || (type === 'createOrder' && payload.id === upload.orderId),
+  return entries.some(({ rejection, isAccepted, type, payload }) =>
+    rejection ? type === 'createOrder' && payload.id === upload.orderId : !isAccepted,
   );
 }
 

@@ -39,16 +39,22 @@ export function fetchAllOrders(params) {
   };
 }
 
+/** Caches an `order` that was requested when the cache was `earlierCache`, or pulls it if that is not safe. */
+export function cacheOrderResponse(order, earlierCache) {
+  return (dispatch, getState) =>
+    dispatch(
+      hasRemovedRecords(getState(), earlierCache)
+        ? synchronize()
+        : cacheRecords({ cacheKey: earlierCache.cacheKey, tableName: 'orders', records: [order] }),
+    );
+}
+
 /** Sends a write that answers with an order, and caches that order. */
 export function requestOrder(request) {
   return async (dispatch, getState) => {
     const { cache } = getState();
     const order = await dispatch(sendRequest(request));
-    await dispatch(
-      hasRemovedRecords(getState(), cache)
-        ? synchronize()
-        : cacheRecords({ cacheKey: cache.cacheKey, tableName: 'orders', records: [order] }),
-    );
+    await dispatch(cacheOrderResponse(order, cache));
     return order;
   };
 }

@@ -8,13 +8,19 @@ export function refersToRecord({ payload }, recordId) {
   return Object.values(payload).includes(recordId);
 }
 
+/** An entry needs the creates of the records that it names. A status step also needs the order's earlier steps and answers. */
 function dependsOnEntry(entry, parentEntry) {
-  return (
-    isCreate(parentEntry) && parentEntry.sequence < entry.sequence && refersToRecord(entry, parentEntry.payload.id)
-  );
+  if (parentEntry.sequence >= entry.sequence) {
+    return false;
+  }
+  if (isCreate(parentEntry)) {
+    return refersToRecord(entry, parentEntry.payload.id);
+  }
+  const isNextStep = entry.type === 'changeStatus' && ['changeStatus', 'answerQuote'].includes(parentEntry.type);
+  return isNextStep && entry.payload.orderId === parentEntry.payload.orderId;
 }
 
-/** True when an earlier one of `entries` creates a record that `entry` needs. */
+/** True when `entry` depends on one of `entries`. */
 export function hasParentEntry(entries, entry) {
   return entries.some((parentEntry) => dependsOnEntry(entry, parentEntry));
 }

@@ -42,11 +42,13 @@ function cacheAnswer({ companyId, type, payload }, record) {
 
 /** Status 404 can also mean that the record's create was rejected, or for staff that its order was reassigned. */
 function isAlreadyDeleted(state, entry, error) {
+  const membership = state.session.memberships.find(({ companyId }) => companyId === entry.companyId);
+  const role = entry.companyId === selectCompanyId(state) ? selectRole(state) : membership?.role;
   return (
     error.code === 'not_found' &&
     entry.type.startsWith('delete') &&
     !hasParentEntry(state.outbox, entry) &&
-    hasPermission(selectRole(state), 'viewAllOrders')
+    hasPermission(role, 'viewAllOrders')
   );
 }
 

@@ -1,6 +1,7 @@
 // Keeps the phone's scheduled alerts equal to the pending reminders that the user created. Those of the open company
 // come from the store. Those of other companies come from the server, and stay scheduled as they are in between.
 
+import { selectUnsyncedEntries } from '../store/outboxSelectors';
 import { compareByDueTime, selectLinkLabel, selectPendingReminders } from '../store/reminderSelectors';
 import { selectCompanyId, selectUserId } from '../store/sessionSelectors';
 import { createSerialQueue } from '../utils/createSerialQueue';
@@ -74,8 +75,10 @@ export function reconcileAlerts(fetchedAlerts) {
 /** Fetches the alerts of the companies that are not open, which do not sync. Never rejects. */
 export function refreshOtherCompanyAlerts() {
   return async (dispatch, getState, { api }) => {
-    const { session, outbox } = getState();
-    const hasUnsentWrites = outbox.some((entry) => entry.companyId !== session.companyId && !entry.rejection);
+    const { session } = getState();
+    const hasUnsentWrites = selectUnsyncedEntries(getState()).some(
+      (entry) => entry.companyId !== session.companyId && !entry.rejection,
+    );
     if (session.memberships.length < 2 || hasUnsentWrites) {
       return;
     }

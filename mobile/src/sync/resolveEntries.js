@@ -4,17 +4,20 @@ import { isCreate, refersToRecord } from './entryLinks';
 import { updateSubject } from './entrySubject';
 import { updateOutbox } from './outboxStorage';
 import { getWriteTime } from './queueWrites';
-import { requeueEntries } from './requeueEntries';
+import { listEntriesToRetry, requeueEntries } from './requeueEntries';
 import { synchronize } from './synchronize';
 
 const OPTIONAL_VEHICLE_FIELD_NAMES = ['vin', 'year', 'color', 'mileage'];
 
-/** Replaces the outbox with `getEntries(state)`, and sends `firstEntry` and the rejected entries after it again. */
+/** Replaces the outbox with `getEntries(state)`, and sends `firstEntry` and its related entries again. */
 function rewriteAndRetry(firstEntry, getEntries) {
   return async (dispatch) => {
     await dispatch(
       updateOutbox((state) => {
-        const nextState = { ...state, outbox: requeueEntries(getEntries(state), firstEntry) };
+        const nextState = {
+          ...state,
+          outbox: requeueEntries(getEntries(state), listEntriesToRetry(state.outbox, firstEntry)),
+        };
         return nextState.outbox.map((entry) => updateSubject(entry, { state, nextState }));
       }),
     );

@@ -3,6 +3,7 @@ import { AppState } from 'react-native';
 import { connectionChanged } from '../store/connectionSlice';
 import { evictOldOrders } from './evictOldOrders';
 import { prefetchBoardHistories } from './orderHistories';
+import { refreshAccount } from './session';
 import { logUnexpectedError, synchronize } from './synchronize';
 import { createSyncRunner } from './syncRunner';
 
@@ -18,7 +19,7 @@ export function startSyncSchedule() {
     let failureCount = 0;
     let isRunning = true;
 
-    async function poll() {
+    async function pollServer() {
       const { error } = await dispatch(synchronize());
       const retryDelayMs = Math.min(FIRST_RETRY_DELAY_MS * 2 ** failureCount, POLL_INTERVAL_MS);
       failureCount = error ? failureCount + 1 : 0;
@@ -26,18 +27,29 @@ export function startSyncSchedule() {
       if (!isRunning || AppState.currentState === 'background') {
         return;
       }
-      timer = setTimeout(poll, error ? retryDelayMs : POLL_INTERVAL_MS);
+      timer = setTimeout(pollServer, error ? retryDelayMs : POLL_INTERVAL_MS);
       if (!error) {
         prefetchRunner.requestRun(() => dispatch(prefetchBoardHistories()).catch(logUnexpectedError));
       }
     }
 
+    /** A pull detects a removal only from the open company. A failed refresh is repeated at the next resume. */
+    function resumePolling() {
+      if (getState().session.memberships.length > 1) {
+        dispatch(refreshAccount()).catch(logUnexpectedError);
+      }
+      pollServer();
+    }
+
     dispatch(evictOldOrders());
-    const appStateSubscription = AppState.addEventListener('change', (appState) => appState === 'active' && poll());
-    const removeConnectionListener = services.network.addConnectionListener((isConnected) =>
-      isConnected ? poll() : dispatch(connectionChanged({ isOffline: true })),
+    const appStateSubscription = AppState.addEventListener(
+      'change',
+      (appState) => appState === 'active' && resumePolling(),
     );
-    poll();
+    const removeConnectionListener = services.network.addConnectionListener((isConnected) =>
+      isConnected ? resumePolling() : dispatch(connectionChanged({ isOffline: true })),
+    );
+    resumePolling();
 
     return () => {
       isRunning = false;

@@ -1,4 +1,4 @@
-import { convertRateToPercent, memoizeByKey, parseTypedDecimal } from '@hoistbook/domain';
+import { convertRateToPercent, memoizeByKey, parseTypedDecimal, parseTypedQuantity } from '@hoistbook/domain';
 
 const numberFormat = new Intl.NumberFormat(undefined, { maximumFractionDigits: 4 });
 const DECIMAL_SEPARATOR = numberFormat.format(0.5).includes(',') ? ',' : '.';
@@ -46,4 +46,8 @@ export function formatPercentInput(rate) {
 
 export function parseDecimalInput(text) {
   return parseTypedDecimal(text, DECIMAL_SEPARATOR);
+}
+
+export function parseQuantityInput(text) {
+  return parseTypedQuantity(text, DECIMAL_SEPARATOR);
 }

@@ -1,5 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { Dimensions } from 'react-native';
+import { initialWindowMetrics } from 'react-native-safe-area-context';
 
 import { addMember, createOrder, createShop, getOrder } from '../../../dev/testing/factories';
 import { addMedia, addPhotos, MEDIA_FIXTURES } from '../../../dev/testing/mediaFactories';
@@ -117,7 +117,7 @@ test('a swipe in the viewer moves from a photo to a video and starts its player'
   await openOrderWithMedia({ files: [photo, video20s] });
   await pressButton('Photo 1, uploaded');
   await findHeading('Photo 1 of 2');
-  const { width, height } = Dimensions.get('window');
+  const { width, height } = initialWindowMetrics.frame;
   const pager = screen.getByTestId('mediaPager');
   fireEvent(pager, 'layout', { nativeEvent: { layout: { width, height } } });
   fireEvent(pager, 'contentSizeChange', 2 * width, height);

@@ -1,8 +1,9 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { readBody } from '../../../dev/testing/apiClient';
 import { createCustomer, createOrder, createShop, createVehicle } from '../../../dev/testing/factories';
 import { fillFields, findHeading, openBoard, pressButton, pressText } from '../support/app';
+import { listServerRecords } from '../support/syncedStore';
 
 async function openNewOrder(shop, query) {
   await openBoard(shop);
@@ -113,4 +114,36 @@ test('makes are suggested, and then the models that the shop has seen', async ()
   await pressButton('Outback');
 
   expect(screen.getByLabelText('Model')).toHaveDisplayValue('Outback');
+});
+
+test('a sold vehicle is checked in for a new customer', async () => {
+  const shop = await createShop();
+  await createVehicle(shop.client, { plate: 'AB-123' });
+  await openBoard(shop);
+  await pressButton('New order');
+  await fillFields({ 'Plate, name or phone': 'ab1' });
+  await pressText('AB-123');
+
+  await pressButton('Move to another customer');
+  await fillFields({ 'Name, phone or plate': 'Priya Nair' });
+  await pressText('Add “Priya Nair” as a new customer');
+  await pressButton('Move');
+  await fillFields({ 'What’s wrong?': 'Squeal' });
+  await pressButton('Create order');
+
+  await waitFor(async () =>
+    expect(await listServerRecords(shop, '/orders')).toMatchObject([{ customer: { name: 'Priya Nair' } }]),
+  );
+});
+
+test('a plate that differs from a known one only in its separators gets a hint', async () => {
+  const shop = await createShop();
+  await createVehicle(shop.client, { plate: 'AB-123' });
+  await openBoard(shop);
+  await pressButton('New order');
+  await pressText('New vehicle');
+
+  await fillFields({ Plate: 'ab123' });
+
+  expect(screen.getByText('A similar plate is on file: AB-123, Toyota RAV4.')).toBeVisible();
 });

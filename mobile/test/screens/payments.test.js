@@ -110,3 +110,14 @@ test('staff see no receipt, payment or balance on their order', async () => {
 
   expect(screen.queryAllByText(/R-000001|payment|balance|still due/i)).toEqual([]);
 });
+
+test('a card payment above a final balance asks first', async () => {
+  const shop = await createShop();
+  await openOrder(shop, await createOrderInStatus(shop.client, 'ready'));
+
+  await pressButton('Add payment');
+  await fillFields({ 'Amount paid': '10000' });
+  await pressButton('Save');
+
+  expect(await screen.findByText('The order will be overpaid by $9,900.00.')).toBeOnTheScreen();
+});

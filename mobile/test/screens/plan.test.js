@@ -83,7 +83,7 @@ describe('Plan screen', () => {
     await pressText('Second Motors');
     await pressButton('Continue');
 
-    await screen.findByLabelText('Companies: 2 of 1');
+    await screen.findByLabelText('Companies: 2, over the limit of 1');
     expect((await readBody(shop.client.get(`/companies/${id}`))).plan).toBe('basic');
   });
 

@@ -1,6 +1,14 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { addLine, addMember, createOrderInStatus, createShop, getOrder } from '../../../dev/testing/factories';
+import { readBody } from '../../../dev/testing/apiClient';
+import {
+  addLine,
+  addMember,
+  createOrderInStatus,
+  createShop,
+  getOrder,
+  sendQuote,
+} from '../../../dev/testing/factories';
 import {
   createOrderWithDeclinedWipers,
   createQuotedOrder,
@@ -104,4 +112,26 @@ test('staff see no quotes on their order and no Quotes screen', async () => {
   await openOrder(staff, order);
 
   expect(screen.queryByText(/quote|approved|discount/i, { includeHiddenElements: true })).toBeNull();
+});
+
+test('work that replaces an approved line at the same price is marked as unapproved', async () => {
+  const shop = await createShop();
+  const order = await createOrderInStatus(shop.client, 'in_progress');
+  await readBody(shop.client.patch(`/orders/${order.id}/lines/${order.lines[0].id}`, { description: 'Flush' }));
+
+  await openOrder(shop, order);
+
+  expect(screen.getByText('“Flush” isn’t on the approved quote.')).toBeVisible();
+});
+
+test('on a revision, only the lines that were not approved before can be declined', async () => {
+  const shop = await createShop();
+  const order = await createOrderInStatus(shop.client, 'in_progress');
+  await addLine(shop.client, order, { description: 'Caliper' });
+  await openOrder(shop, await sendQuote(shop.client, order));
+
+  await pressButton('Open quote');
+  await pressButton('Mark accepted');
+
+  expect(await screen.findByRole('checkbox')).toHaveTextContent(/Caliper/);
 });

@@ -67,6 +67,31 @@ test('a card amount above the balance is refused beside its field', async () => 
   expect(phone.network.requestLines).not.toContain('POST /receipts');
 });
 
+test('a split payment starts with the method and amount that were entered', async () => {
+  const { client, order } = await openIssueReceipt();
+  await pressText('Cash');
+  await fillFields({ 'Cash received': '40' });
+
+  await pressButton('Split payment');
+  await pressButton('Save');
+  await submitReceipt();
+
+  expect((await getOrder(client, order)).payments).toMatchObject([
+    { paymentMethod: 'cash', amount: '40.00' },
+    { paymentMethod: 'card', amount: '60.00' },
+  ]);
+});
+
+test('the change stays on screen after issuing', async () => {
+  await openIssueReceipt();
+  await pressText('Cash');
+  await fillFields({ 'Cash received': '120' });
+
+  await submitReceipt();
+
+  expect(screen.getByText('Change to give: $20.00')).toBeVisible();
+});
+
 test('the rest of a split payment goes on the receipt', async () => {
   const { client, order } = await openIssueReceipt();
 

@@ -90,7 +90,7 @@ describe('the list', () => {
     await expectServerReminders(shop, [{ title: 'Text Marcus' }]);
   });
 
-  test('a deleted reminder leaves the server', async () => {
+  test('a deleted reminder is deleted on the server', async () => {
     const { shop } = await openReminders();
 
     await pressText('Call Marcus');

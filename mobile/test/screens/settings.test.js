@@ -144,3 +144,14 @@ test('switching works offline, and a waiting change goes to the company that it 
 
   await waitFor(async () => expect(await listCompanyNames(shop)).toEqual(['Test Motors', 'Southside Auto']));
 });
+
+test('after switching offline to a company that never synced, the cached one can be opened again', async () => {
+  const shop = await createShop({ plan: 'pro' });
+  await readBody(shop.client.post('/companies', { name: 'Second Garage' }));
+  await setOnline(await openSettings(shop), false);
+  await pressText('Second Garage');
+
+  await pressButton('Open Test Motors');
+
+  expect(await findHeading('Shop board')).toBeVisible();
+});

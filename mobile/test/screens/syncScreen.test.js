@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { readBody } from '../../../dev/testing/apiClient';
 import {
@@ -101,6 +101,20 @@ describe('a check-in whose plate another phone added first', () => {
     expect(await listServerRecords(shop, '/orders')).toMatchObject([
       { complaint: 'Oil change', vehicle: { make: 'Honda' } },
     ]);
+  });
+
+  test('leaves one customer when both phones entered the same one', async () => {
+    const shop = await createShop();
+    await launchWithRejectedWrites(shop, buildCheckInWrites({ plate: 'AB-123' }), async () => {
+      const customer = await createCustomer(shop.client, { name: 'priya nair' });
+      await createVehicle(shop.client, { plate: 'AB-123', customerId: customer.id });
+    });
+
+    await pressButton('Use the existing vehicle');
+
+    await waitFor(async () =>
+      expect(await listServerRecords(shop, '/customers')).toMatchObject([{ name: 'priya nair' }]),
+    );
   });
 
   test('arrives with its order after the plate is edited', async () => {

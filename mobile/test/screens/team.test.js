@@ -3,6 +3,7 @@ import { Share } from 'react-native';
 
 import { readBody } from '../../../dev/testing/apiClient';
 import { addMember, changeStatus, createOrder, createShop, createUser } from '../../../dev/testing/factories';
+import { refreshAccount } from '../../src/sync/session';
 import {
   fillFields,
   findHeading,
@@ -15,6 +16,7 @@ import {
   setOnline,
 } from '../support/app';
 import { createSignedInPhone } from '../support/phone';
+import { openStore } from '../support/syncedStore';
 
 const getTeam = (shop) => readBody(shop.client.get('/team'));
 const createInvite = (shop) => readBody(shop.client.post('/team', { role: 'staff' }));
@@ -76,7 +78,20 @@ describe('members', () => {
     await readBody(shop.client.delete(`/team/${technician.membership.id}`));
     await setOnline(phone, true);
 
-    await findHeading('Create company');
+    await screen.findByText('You no longer have access to Test Motors.');
+    await waitFor(() => expect([...phone.storage.values.keys()].join()).not.toContain(shop.company.id));
+  });
+
+  test('the phone of a removed member also deletes a shop that is not open', async () => {
+    const shop = await createShop();
+    const technician = await addMember(shop, 'staff');
+    const { phone, store } = await openStore(technician);
+    const ownCompany = await readBody(technician.client.post('/companies', { name: 'Second Shop' }));
+    await store.dispatch(refreshAccount(ownCompany.id));
+
+    await readBody(shop.client.delete(`/team/${technician.membership.id}`));
+    launchApp(phone);
+
     await waitFor(() => expect([...phone.storage.values.keys()].join()).not.toContain(shop.company.id));
   });
 });

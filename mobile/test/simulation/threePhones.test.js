@@ -43,6 +43,7 @@ async function runSimulation(operations) {
   const serverState = await fetchServerState(shop);
   const writes = phones.flatMap((phone) => classifyWrites(phone, serverState));
   const acceptedWrites = writes.filter(({ outcome }) => outcome === 'accepted');
+  expect(acceptedWrites.length).toBeGreaterThan(writes.length / 3);
   await Promise.all(phones.map(expectPhoneToEqualServer));
   expect(writes.filter(({ outcome }) => outcome === 'lost' || outcome === 'acceptedAndListed')).toEqual([]);
   expectRecordsToMatchWrites(serverState, acceptedWrites);

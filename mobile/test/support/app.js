@@ -30,6 +30,8 @@ export function findHeading(name) {
 async function pressElement(element) {
   await act(async () => {
     fireEvent.press(element);
+    // Lets the footer lock end.
+    await new Promise((resolve) => setTimeout(resolve));
   });
 }
 

@@ -14,7 +14,7 @@ afterEach(() => {
 });
 
 /**
- * Starts a loopback proxy to the test server, which plays one phone's network. It is also that phone's `network`
+ * Starts a loopback proxy to the test server, which simulates one phone's network. It is also that phone's `network`
  * service. A request line is a string such as "POST /orders".
  */
 export async function createConnection() {

@@ -93,6 +93,15 @@ describe('requests', () => {
     expect(requests).toHaveLength(1);
   });
 
+  test.each([
+    [403, 'blocked'],
+    [502, 'offline'],
+  ])('a gateway’s page with status %i has the code %s', async (status, code) => {
+    const { api } = await startClient(() => (response) => response.writeHead(status).end('<h1>Error</h1>'));
+
+    await expect(api.sendRequest({ url: '/sync', retryCount: 0 })).rejects.toMatchObject({ code });
+  });
+
   test('a Wi-Fi login page counts as offline', async () => {
     const sendLoginPage = (response) => response.writeHead(200, { 'Content-Type': 'text/html' }).end('<h1>Log in</h1>');
     const { api, onConnectionChange } = await startClient(() => sendLoginPage);

@@ -69,7 +69,7 @@ describe('late responses', () => {
   });
 });
 
-describe('a poll that brings nothing', () => {
+describe('a poll that returns no changes', () => {
   async function openSyncedStore() {
     const shop = await createShop();
     await createOrder(shop.client);
@@ -179,7 +179,7 @@ describe('the bound on old orders', () => {
     expect(selectOrders(state)).toHaveLength(504);
   });
 
-  test('a fetched history outlasts newer orders', async () => {
+  test('a fetched history is evicted after newer orders', async () => {
     const order = buildClosedOrder({ closedAt: getTimeDaysAgo(900) });
 
     const state = await evictFromFullCache([order], [order.vehicleId]);

@@ -2,43 +2,20 @@ import { waitFor } from '@testing-library/react-native';
 import { randomUUID } from 'expo-crypto';
 
 import { readBody } from '../../../dev/testing/apiClient';
-import { createOrder, createShop, createUser, createVehicle, getOrder } from '../../../dev/testing/factories';
+import { createVehicle, getOrder, setPlan } from '../../../dev/testing/factories';
 import { addPhotos, MEDIA_FIXTURES } from '../../../dev/testing/mediaFactories';
-import { selectOrderMedia, selectUploads } from '../../src/store/mediaSelectors';
+import { selectOrderMedia } from '../../src/store/mediaSelectors';
+import { selectOrders } from '../../src/store/recordSelectors';
 import { loadMediaSource } from '../../src/sync/media/mediaSources';
-import { captureAssets, queueAssets, recoverCapture, selectCaptureTarget } from '../../src/sync/media/queueAssets';
-import { deleteMediaItem, startUploadQueue } from '../../src/sync/media/uploadQueue';
+import { captureAssets, recoverCapture, selectCaptureTarget } from '../../src/sync/media/queueAssets';
+import { deleteMediaItem } from '../../src/sync/media/uploadQueue';
 import { queueWrite } from '../../src/sync/queueWrites';
-import { expireSession, refreshAccount, signOut } from '../../src/sync/session';
 import { synchronize } from '../../src/sync/synchronize';
 import { AppError } from '../../src/utils/AppError';
-import { createSignedInPhone, launchStore } from '../support/phone';
+import { launchStore } from '../support/phone';
+import { listUploads, queueFile, runQueueUntil, setUpPhone } from '../support/uploads';
 
 const { photo, video20s } = MEDIA_FIXTURES;
-const stopFunctions = [];
-
-afterEach(() => stopFunctions.splice(0).forEach((stopQueue) => stopQueue()));
-
-async function setUpPhone(plan = 'pro') {
-  const shop = await createShop({ plan });
-  const order = await createOrder(shop.client);
-  const phone = await createSignedInPhone(shop);
-  const listServerMedia = async () => (await getOrder(shop.client, order)).media;
-  return { shop, order, phone, store: await launchStore(phone), listServerMedia };
-}
-
-const listUploads = (store) => selectUploads(store.getState());
-
-function queueFile({ store, phone, order }, file = photo) {
-  const target = selectCaptureTarget(store.getState(), order.id);
-  return store.dispatch(queueAssets(target, [phone.mediaFiles.createAsset(file)]));
-}
-
-/** Starts the queue, and waits until the store's uploads match `expectedUploads`. */
-async function runQueueUntil(store, expectedUploads) {
-  stopFunctions.push(startUploadQueue(store));
-  await waitFor(() => expect(listUploads(store)).toMatchObject(expectedUploads));
-}
 
 /** Queues a photo whose transfer never ends. Resolves to that transfer's AbortSignal. */
 async function startEndlessUpload(context) {
@@ -48,11 +25,6 @@ async function startEndlessUpload(context) {
   await queueFile(context);
   await runQueueUntil(context.store, [{ uploadState: 'uploading' }]);
   return signalPromise;
-}
-
-async function signInAgain({ phone, store }, shop) {
-  await phone.tokenStorage.saveTokens(shop);
-  await store.dispatch(refreshAccount());
 }
 
 test('a queued upload survives a restart', async () => {
@@ -161,6 +133,18 @@ test('an upload fails with the limit when another phone has filled the order', a
   expect(listUploads(context.store)[0].error.details.limit).toBe('media_per_order');
 });
 
+test('an upload that a lapsed plan refused is sent after renewal', async () => {
+  const context = await setUpPhone();
+  await queueFile(context);
+  await setPlan(context.shop, 'pro', 'expired');
+  await runQueueUntil(context.store, [{ uploadState: 'failed' }]);
+
+  await setPlan(context.shop, 'pro');
+  await context.store.dispatch(synchronize());
+
+  await waitFor(async () => expect(await context.listServerMedia()).toMatchObject([{ uploadState: 'done' }]));
+});
+
 test('an upload waits for an order that has not synced', async () => {
   const { shop, phone, store } = await setUpPhone();
   const { id: vehicleId, customerId } = await createVehicle(shop.client);
@@ -180,15 +164,26 @@ test('an upload waits for an order that has not synced', async () => {
   );
 });
 
-test('an upload goes to its own company while another one is open', async () => {
+test('a late confirmation does not bring back a deleted order', async () => {
+  const context = await setUpPhone();
+  const { shop, order, phone, store } = context;
+  await queueFile(context);
+  phone.network.delayNextResponse(`POST /media/${listUploads(store)[0].id}/done`, async () => {
+    await readBody(shop.client.delete(`/orders/${order.id}`));
+    await store.dispatch(synchronize());
+  });
+
+  await runQueueUntil(store, []);
+
+  expect(selectOrders(store.getState())).toEqual([]);
+});
+
+test('a malformed upload record does not block the launch or the other uploads', async () => {
   const context = await setUpPhone();
   await queueFile(context);
-  const otherCompany = await readBody(context.shop.client.post('/companies', { name: 'Second Garage' }));
-  await context.store.dispatch(refreshAccount(otherCompany.id));
+  context.phone.storage.values.set(`${context.shop.user.id}/uploads/malformed`, '{');
 
-  await runQueueUntil(context.store, []);
-
-  expect(await context.listServerMedia()).toMatchObject([{ uploadState: 'done' }]);
+  expect(listUploads(await launchStore(context.phone))).toHaveLength(1);
 });
 
 test('an upload in progress does not delay the outbox', async () => {
@@ -232,39 +227,4 @@ test('a photo taken while Android killed the app is queued for its order at the 
   await restartedStore.dispatch(recoverCapture());
 
   expect(listUploads(restartedStore)).toMatchObject([{ orderId: order.id, kind: 'photo' }]);
-});
-
-test('signing out deletes the uploads, their files and the image cache', async () => {
-  const context = await setUpPhone();
-  const { imageCache, mediaFiles } = context.phone;
-  await queueFile(context);
-  await imageCache.saveImage('file:///cache/photo', randomUUID());
-
-  await context.store.dispatch(signOut(context.shop.user.id));
-  await signInAgain(context, await createUser(context.shop.user.email));
-
-  expect(listUploads(context.store)).toEqual([]);
-  expect([mediaFiles.contentsByUri.size, imageCache.urisByKey.size]).toEqual([0, 0]);
-  expect(mediaFiles.deleteSharedCopies).toHaveBeenCalledTimes(1);
-});
-
-test('a forced sign-out keeps the upload for the same user', async () => {
-  const context = await setUpPhone();
-  await queueFile(context);
-
-  await context.store.dispatch(expireSession());
-  await signInAgain(context, context.shop);
-  await runQueueUntil(context.store, []);
-
-  expect(await context.listServerMedia()).toMatchObject([{ uploadState: 'done' }]);
-});
-
-test('after a forced sign-out, another user does not get the upload', async () => {
-  const context = await setUpPhone();
-  await queueFile(context);
-
-  await context.store.dispatch(expireSession());
-  await signInAgain(context, await createShop());
-
-  expect(listUploads(context.store)).toEqual([]);
 });

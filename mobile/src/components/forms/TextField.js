@@ -1,8 +1,11 @@
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { TextInput } from 'react-native-paper';
 
 import { COLORS, RADII } from '../../constants/theme';
 import FieldMessage from './FieldMessage';
+
+// Android selects the text at the field's next layout, which can come in the middle of typing.
+const selectTextOnFocus = Platform.OS !== 'android';
 
 const KEYBOARD_PROPS = {
   text: { autoCapitalize: 'sentences' },
@@ -10,8 +13,8 @@ const KEYBOARD_PROPS = {
   code: { autoCapitalize: 'characters', autoCorrect: false, autoComplete: 'off' },
   email: { inputMode: 'email', autoCapitalize: 'none', autoCorrect: false },
   phone: { inputMode: 'tel' },
-  integer: { inputMode: 'numeric', selectTextOnFocus: true },
-  decimal: { inputMode: 'decimal', selectTextOnFocus: true },
+  integer: { inputMode: 'numeric', selectTextOnFocus },
+  decimal: { inputMode: 'decimal', selectTextOnFocus },
 };
 
 /**

@@ -1,18 +1,19 @@
-import { KeyboardAvoidingView, Pressable, StyleSheet } from 'react-native';
+import { Pressable, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { COLORS, SPACING } from '../../constants/theme';
 import { useBackButton } from '../../hooks/useBackButton';
+import KeyboardSafeView from '../KeyboardSafeView';
 
 /** Dims the screen behind a sheet. A tap on it and Android's back button call `onDismiss`. */
 export default function Backdrop({ onDismiss, children }) {
   const insets = useSafeAreaInsets();
   useBackButton(onDismiss);
   return (
-    <KeyboardAvoidingView behavior="padding" style={[styles.backdrop, { paddingTop: insets.top + SPACING.sm }]}>
+    <KeyboardSafeView style={[styles.backdrop, { paddingTop: insets.top + SPACING.sm }]}>
       <Pressable accessible={false} onPress={() => onDismiss()} style={StyleSheet.absoluteFill} />
       {children}
-    </KeyboardAvoidingView>
+    </KeyboardSafeView>
   );
 }
 

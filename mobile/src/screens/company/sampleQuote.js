@@ -18,7 +18,7 @@ function buildSampleQuote(company) {
     company,
     customer: SAMPLE_CUSTOMER,
     vehicle: SAMPLE_VEHICLE,
-    order: { ...SAMPLE_INTAKE, number: company.nextOrderNo, lines },
+    order: { ...SAMPLE_INTAKE, number: company.nextOrderNo, lines, quotes: [] },
     issuedAt: Date.now(),
   });
   return {

@@ -1,6 +1,6 @@
-import { createCustomerSchema } from '@hoistbook/domain';
+import { createCustomerSchema, normalizeSearchValue } from '@hoistbook/domain';
 import { randomUUID } from 'expo-crypto';
-import { useDispatch } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
 
 import Card from '../../components/Card';
 import SubmitButton from '../../components/forms/SubmitButton';
@@ -10,9 +10,19 @@ import ScrollContent from '../../components/ScrollContent';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useForm } from '../../hooks/useForm';
 import { useInitialRecord } from '../../hooks/useInitialRecord';
-import { selectCustomer } from '../../store/recordSelectors';
+import { selectCustomer, selectCustomers } from '../../store/recordSelectors';
 import { queueEdit, queueWrite } from '../../sync/queueWrites';
 import { buildTextValues } from '../../utils/formValues';
+
+function selectHasCustomerNamed(state, name) {
+  const nameText = normalizeSearchValue(name);
+  return (
+    nameText !== '' &&
+    selectCustomers(state).some(
+      ({ searchText }) => searchText.startsWith(nameText) && searchText.split(' ')[0] === nameText,
+    )
+  );
+}
 
 /** Edits `route.params.customerId`, or without it creates a customer. */
 export default function CustomerFormScreen({ navigation, route }) {
@@ -23,6 +33,7 @@ export default function CustomerFormScreen({ navigation, route }) {
     initialValues: buildTextValues(customer, ['name', 'phone', 'email', 'address', 'taxId', 'notes']),
     onSubmit: customer ? handleUpdate : handleCreate,
   });
+  const isNameTaken = useSelector((state) => !customer && selectHasCustomerNamed(state, form.values.name));
   const leaveScreen = useDiscardGuard(form.isDirty);
 
   async function handleCreate(data) {
@@ -40,7 +51,15 @@ export default function CustomerFormScreen({ navigation, route }) {
     <Screen title={customer ? 'Edit customer' : 'New customer'} leading="close" footer={<SubmitButton form={form} />}>
       <ScrollContent>
         <Card title="Contact" icon="account-outline">
-          <TextField form={form} name="name" label="Name" kind="name" nextField="phone" autoFocus={!customer} />
+          <TextField
+            form={form}
+            name="name"
+            label="Name"
+            kind="name"
+            hint={isNameTaken ? 'You already have a customer with this name.' : undefined}
+            nextField="phone"
+            autoFocus={!customer}
+          />
           <TextField form={form} name="phone" label="Phone" kind="phone" nextField="email" />
           <TextField form={form} name="email" label="Email" kind="email" nextField="address" />
         </Card>

@@ -1,4 +1,4 @@
-import { isOrderUnpaid } from '@hoistbook/domain';
+import { isOrderOverpaid, isOrderUnpaid, negateAmount } from '@hoistbook/domain';
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
@@ -47,6 +47,9 @@ function HistoryRow({ order }) {
         </Text>
         <PendingBadge record={order} />
         {isOrderUnpaid(order) && <Pill label={`${formatAmount(order.balanceDue)} unpaid`} tone="warning" />}
+        {isOrderOverpaid(order) && (
+          <Pill label={`${formatAmount(negateAmount(order.balanceDue))} overpaid`} tone="info" />
+        )}
       </Row>
     </RowFrame>
   );

@@ -28,7 +28,7 @@ export default function LineSheet({ orderId, line, onClose }) {
   const openOverlay = useOverlay();
   const company = useCompany();
   const formatAmount = useAmountFormat();
-  const [settledDescription, setSettledDescription] = useState(line?.description ?? '');
+  const [selectedDescription, setSelectedDescription] = useState(line?.description ?? '');
   const [addedDescription, setAddedDescription] = useState(null);
   const form = useForm({
     schema: createLineSchema,
@@ -37,7 +37,7 @@ export default function LineSheet({ orderId, line, onClose }) {
     onSubmit: handleSubmit,
   });
   const { kind, description } = form.values;
-  const showsSuggestions = description.trim() !== '' && description !== settledDescription;
+  const showsSuggestions = description.trim() !== '' && description !== selectedDescription;
   const amountFields = amountFieldsSchema.safeParse(parseLineValues(form.values)).data;
   const hasJustAdded = addedDescription !== null && !form.isDirty;
 
@@ -56,7 +56,7 @@ export default function LineSheet({ orderId, line, onClose }) {
   }
 
   function handlePickSuggestion(suggestedLine) {
-    setSettledDescription(suggestedLine.description);
+    setSelectedDescription(suggestedLine.description);
     form.setValues(buildLineValues(suggestedLine));
   }
 

@@ -1,6 +1,11 @@
 import { buildRepeatedLine, compareAmounts, parseTypedPercent } from '@hoistbook/domain';
 
-import { formatDecimalInput, formatPercentInput, parseDecimalInput } from '../../utils/numberFormat';
+import {
+  formatDecimalInput,
+  formatPercentInput,
+  parseDecimalInput,
+  parseQuantityInput,
+} from '../../utils/numberFormat';
 
 export function buildLineValues({ kind, description, qty, unitPrice, taxRate }) {
   return {
@@ -31,7 +36,7 @@ export function changeLineKind(values, company, kind) {
 export function parseLineValues(values) {
   return {
     ...values,
-    qty: parseDecimalInput(values.qty),
+    qty: parseQuantityInput(values.qty),
     unitPrice: parseDecimalInput(values.unitPrice),
     taxRate: parseTypedPercent(values.taxRate) || '0',
   };

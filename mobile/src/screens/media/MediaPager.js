@@ -1,11 +1,12 @@
 import { useState } from 'react';
-import { FlatList, useWindowDimensions } from 'react-native';
+import { FlatList } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import ViewerPage from './ViewerPage';
 
 /** Shows one of `items` at a time, and swipes between them. `ref` is the list's. */
 export default function MediaPager({ ref, items, activeIndex, onIndexChange }) {
-  const { width } = useWindowDimensions();
+  const { width } = useSafeAreaFrame();
   const [height, setHeight] = useState(0);
   const [initialIndex] = useState(activeIndex);
   const [zoomedId, setZoomedId] = useState(null);

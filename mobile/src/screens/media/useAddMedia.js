@@ -32,6 +32,7 @@ export function useAddMedia(orderId) {
   const openOverlay = useOverlay();
   const askConfirmation = useConfirm();
   const { camera } = useServices();
+  const [isPicking, setIsPicking] = useState(false);
   const [preparingCount, setPreparingCount] = useState(0);
 
   // A purchase changes the plan in the middle of a handler, so this reads the store.
@@ -53,7 +54,9 @@ export function useAddMedia(orderId) {
 
   async function addFromPicker(launchPicker) {
     const target = selectCaptureTarget(store.getState(), orderId);
-    const pickedAssets = await store.dispatch(captureAssets(target, launchPicker));
+    // The iOS picker closes first, and resolves only after it has compressed the picked videos.
+    setIsPicking(true);
+    const pickedAssets = await store.dispatch(captureAssets(target, launchPicker)).finally(() => setIsPicking(false));
     // The file picker of older Android versions ignores the selection limit.
     if (pickedAssets.length > getUsage().freeSlotCount) {
       await openOverlay(UpgradeSheet, { limit: 'media_per_order' });
@@ -108,5 +111,5 @@ export function useAddMedia(orderId) {
     }
   });
 
-  return { openAddMenu, preparingCount };
+  return { openAddMenu, preparingCount: preparingCount + (isPicking ? 1 : 0) };
 }

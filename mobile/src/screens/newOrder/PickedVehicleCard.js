@@ -1,12 +1,15 @@
 import { useSelector } from 'react-redux';
 
 import Card from '../../components/Card';
+import IconButton from '../../components/IconButton';
 import Notice from '../../components/Notice';
 import { selectVehicleOpenOrder } from '../../store/recordSelectors';
+import { useMoveVehicle } from '../vehicles/useMoveVehicle';
 import VehicleRow from '../vehicles/VehicleRow';
 
 export default function PickedVehicleCard({ vehicle, onChange, onOpenOrder }) {
   const openOrder = useSelector((state) => selectVehicleOpenOrder(state, vehicle.id));
+  const handleMove = useMoveVehicle(vehicle);
   return (
     <>
       <Card
@@ -15,7 +18,18 @@ export default function PickedVehicleCard({ vehicle, onChange, onOpenOrder }) {
         isList
         action={{ label: 'Change', name: 'Change vehicle', onPress: onChange }}
       >
-        <VehicleRow vehicle={vehicle} showsCustomer />
+        <VehicleRow
+          vehicle={vehicle}
+          showsCustomer
+          trailing={
+            <IconButton
+              variant="plain"
+              icon="account-switch-outline"
+              label="Move to another customer"
+              onPress={handleMove}
+            />
+          }
+        />
       </Card>
       {openOrder && (
         <Notice action={{ label: 'Open order', onPress: () => onOpenOrder(openOrder.id) }}>

@@ -1,4 +1,12 @@
-import { canDeleteOrder, getNextStatus, getPreviousStatus, isOrderOpen } from '@hoistbook/domain';
+import {
+  calculatePaidTotal,
+  canDeleteOrder,
+  compareAmounts,
+  findActiveReceipt,
+  getNextStatus,
+  getPreviousStatus,
+  isOrderOpen,
+} from '@hoistbook/domain';
 import { useSelector } from 'react-redux';
 
 import IconButton from '../../components/IconButton';
@@ -14,12 +22,19 @@ import { selectCustomer, selectVehicle } from '../../store/recordSelectors';
 import { formatOrderTitle } from '../../utils/textFormat';
 import { useMoveOrder } from './useMoveOrder';
 
-const CANCEL_PROMPT = {
-  title: 'Cancel this order?',
-  message: 'It leaves the board. A manager can reopen it from History.',
-  confirmLabel: 'Cancel order',
-  cancelLabel: 'Keep order',
-};
+function buildCancelPrompt(order) {
+  const sentences = [
+    'It leaves the board. A manager can reopen it from History.',
+    findActiveReceipt(order) && 'Its receipt still counts as billed until you void it.',
+    compareAmounts(calculatePaidTotal(order), 0) > 0 && 'What the customer paid stays recorded until you refund it.',
+  ];
+  return {
+    title: 'Cancel this order?',
+    message: sentences.filter(Boolean).join(' '),
+    confirmLabel: 'Cancel order',
+    cancelLabel: 'Keep order',
+  };
+}
 
 export default function OrderMenuButton({ order }) {
   const openOverlay = useOverlay();
@@ -40,7 +55,7 @@ export default function OrderMenuButton({ order }) {
     consequence: 'Everything on it is deleted for good.',
   });
   const [handleCancel] = useWriteAction(async () => {
-    if (await askConfirmation(CANCEL_PROMPT)) {
+    if (await askConfirmation(buildCancelPrompt(order))) {
       await moveOrder('cancelled');
     }
   });

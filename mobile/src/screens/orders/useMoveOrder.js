@@ -1,11 +1,11 @@
-import { findApprovedQuote, findStatusBlocker, listStatusSteps } from '@hoistbook/domain';
+import { findApprovedQuote, findStatusBlocker, hasFinalBalanceDue, listStatusSteps } from '@hoistbook/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useDispatch, useSelector } from 'react-redux';
 
 import ActionSheet from '../../components/overlays/ActionSheet';
 import ReasonSheet from '../../components/overlays/ReasonSheet';
 import { useOverlay } from '../../context/OverlayContext';
-import { useCompanyToday, usePermission } from '../../hooks/useCompany';
+import { useAmountFormat, useCompanyToday, usePermission } from '../../hooks/useCompany';
 import { useConfirm } from '../../hooks/useConfirm';
 import { useWriteAction } from '../../hooks/useWriteAction';
 import { selectRole } from '../../store/sessionSelectors';
@@ -26,6 +26,7 @@ export function useMoveOrder(order) {
   const openOverlay = useOverlay();
   const askConfirmation = useConfirm();
   const role = useSelector(selectRole);
+  const formatAmount = useAmountFormat();
   const today = useCompanyToday();
   const canIssueDocuments = usePermission('manageDocuments');
 
@@ -40,11 +41,14 @@ export function useMoveOrder(order) {
   }
 
   function askOverrideReason() {
+    const balanceWarning = hasFinalBalanceDue(order)
+      ? ` ${formatAmount(order.balanceDue)} stays due. For no charge, first discount all lines by 100%.`
+      : '';
     return openOverlay(ReasonSheet, {
       title: 'Deliver without a receipt',
-      message: 'The reason is saved in the order’s timeline.',
+      message: `The reason is saved in the order’s timeline.${balanceWarning}`,
       confirmLabel: 'Deliver',
-      onSubmit: (overrideReason) => dispatch(queueWrites(buildStatusWrites(order, 'delivered', overrideReason))),
+      onSubmit: (overrideReason) => dispatch(queueWrites(buildStatusWrites(order, 'delivered', { overrideReason }))),
     });
   }
 

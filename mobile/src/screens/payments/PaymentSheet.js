@@ -1,26 +1,52 @@
-import { calculateTender, hasFinalBalanceDue, isTotalFinal, paymentTenderSchema } from '@hoistbook/domain';
+import {
+  calculateTender,
+  hasFinalBalanceDue,
+  isOrderOverpaid,
+  isTotalFinal,
+  negateAmount,
+  paymentTenderSchema,
+} from '@hoistbook/domain';
 import { useDispatch } from 'react-redux';
 
 import SubmitButton from '../../components/forms/SubmitButton';
 import Sheet from '../../components/overlays/Sheet';
 import Text from '../../components/Text';
+import { useAmountFormat } from '../../hooks/useCompany';
+import { useConfirm } from '../../hooks/useConfirm';
 import { queuePayment } from './paymentWrites';
 import TenderFields from './TenderFields';
 import { useTenderForm } from './useTenderForm';
 
-/** Records a deposit or payment, or with `isSplit` one part of a split payment. Closes with true after saving. */
-export default function PaymentSheet({ order, isSplit = false, onClose }) {
+/**
+ * Records a deposit or payment, and closes with its method. With `splitDefaults`, which has `defaultAmount` and
+ * `defaultMethod`, it records the first part of a split payment.
+ */
+export default function PaymentSheet({ order, splitDefaults, onClose }) {
   const dispatch = useDispatch();
+  const askConfirmation = useConfirm();
+  const formatAmount = useAmountFormat();
+  const isSplit = Boolean(splitDefaults);
   const settlesBalance = !isSplit && hasFinalBalanceDue(order);
   const form = useTenderForm({
     order,
     schema: paymentTenderSchema,
     defaultAmount: settlesBalance ? order.balanceDue : '',
-    async onSubmit(tender) {
-      await dispatch(queuePayment(order, { ...tender, amount: calculateTender(order, tender).amountPaid }));
-      onClose(true);
-    },
+    ...splitDefaults,
+    onSubmit: handleSubmit,
   });
+
+  async function handleSubmit(tender) {
+    const { amountPaid, balanceDue } = calculateTender(order, tender);
+    const overpaymentPrompt = {
+      title: 'More than the balance?',
+      message: `The order will be overpaid by ${formatAmount(negateAmount(balanceDue))}.`,
+      confirmLabel: 'Save anyway',
+    };
+    if (!isOrderOverpaid({ ...order, balanceDue }) || (await askConfirmation(overpaymentPrompt))) {
+      await dispatch(queuePayment(order, { ...tender, amount: amountPaid }));
+      onClose(tender.paymentMethod);
+    }
+  }
 
   return (
     <Sheet
@@ -30,7 +56,7 @@ export default function PaymentSheet({ order, isSplit = false, onClose }) {
       footer={<SubmitButton form={form} />}
     >
       {isSplit && <Text color="secondaryText">Enter the first part. The rest goes on the receipt.</Text>}
-      <TenderFields form={form} order={order} autoFocus={!settlesBalance} />
+      <TenderFields form={form} order={order} showsRoundAmounts={!isSplit} autoFocus={!settlesBalance} />
     </Sheet>
   );
 }

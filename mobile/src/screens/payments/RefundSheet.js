@@ -9,6 +9,7 @@ import { useDispatch } from 'react-redux';
 
 import SubmitButton from '../../components/forms/SubmitButton';
 import TextField from '../../components/forms/TextField';
+import Notice from '../../components/Notice';
 import Sheet from '../../components/overlays/Sheet';
 import { ERROR_MESSAGES } from '../../constants/errorMessages';
 import { useAmountFormat, useCompany } from '../../hooks/useCompany';
@@ -55,6 +56,11 @@ export default function RefundSheet({ order, onClose }) {
         autoFocus={!isOrderOverpaid(order)}
       />
       {form.tender && !form.getError('amount') && <TenderOutcome order={order} tender={convertToRefund(form.tender)} />}
+      {!isOrderOverpaid(order) && (
+        <Notice tone="neutral">
+          A refund doesn’t lower the price. To charge less, also discount the lines, after voiding any receipt.
+        </Notice>
+      )}
     </Sheet>
   );
 }

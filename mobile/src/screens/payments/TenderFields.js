@@ -7,7 +7,7 @@ import PaymentMethodChips from './PaymentMethodChips';
 import TenderOutcome from './TenderOutcome';
 
 /** The fields of a `useTenderForm` form for money that the customer pays. `inputProps` go to the amount's field. */
-export default function TenderFields({ form, order, ...inputProps }) {
+export default function TenderFields({ form, order, showsRoundAmounts = true, ...inputProps }) {
   const { currency } = useCompany();
   const formatAmount = useAmountFormat();
   const givesChange = canGiveChange(order, form.values.paymentMethod);
@@ -23,7 +23,7 @@ export default function TenderFields({ form, order, ...inputProps }) {
         suffix={currency}
         {...inputProps}
       />
-      {givesChange && (
+      {givesChange && showsRoundAmounts && (
         <ChipGroup
           label="Round amounts"
           options={listCashSuggestions(order.balanceDue).map((value) => ({ value, label: formatAmount(value) }))}

@@ -9,10 +9,10 @@ const DEFAULT_PAYMENT_METHOD = 'card';
  * Returns the form of a tender, `{ paymentMethod, amount }`, for `order`. The amount follows `defaultAmount` until the
  * user types one. The form also has `hasTypedAmount`, and `tender`: the parsed values, or undefined while invalid.
  */
-export function useTenderForm({ order, schema, defaultAmount, onSubmit }) {
+export function useTenderForm({ order, schema, defaultAmount, defaultMethod, onSubmit }) {
   const getAmountText = (values) => values.amount ?? formatDecimalInput(defaultAmount);
   const parseValues = (values) => ({ ...values, amount: parseDecimalInput(getAmountText(values)) });
-  const paymentMethod = getActivePayments(order).at(-1)?.paymentMethod ?? DEFAULT_PAYMENT_METHOD;
+  const paymentMethod = defaultMethod ?? getActivePayments(order).at(-1)?.paymentMethod ?? DEFAULT_PAYMENT_METHOD;
   const form = useForm({ schema, initialValues: { paymentMethod, amount: null }, parseValues, onSubmit });
 
   return {

@@ -7,7 +7,8 @@ import { COLORS, RADII, SPACING } from '../../constants/theme';
 /** A plan's `limit`. With `count` it also shows how much is used, which can be over the limit after a downgrade. */
 export default function UsageRow({ label, count, limit }) {
   const hasCount = count !== undefined;
-  const value = hasCount ? `${count} of ${limit}` : `Up to ${limit}`;
+  const usageText = count > limit ? `${count}, over the limit of ${limit}` : `${count} of ${limit}`;
+  const value = hasCount ? usageText : `Up to ${limit}`;
   return (
     <View accessible aria-label={`${label}: ${value}`} style={styles.usage}>
       <Row>

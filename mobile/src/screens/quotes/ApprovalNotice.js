@@ -1,4 +1,12 @@
-import { areLinesEqual, areLinesLocked, findApprovedQuote, findLatestQuote, getQuoteStatus } from '@hoistbook/domain';
+import {
+  areLinesEqual,
+  areLinesLocked,
+  buildWorkKey,
+  findApprovedQuote,
+  findLatestQuote,
+  getApprovedLines,
+  getQuoteStatus,
+} from '@hoistbook/domain';
 import { useNavigation } from '@react-navigation/native';
 
 import Notice from '../../components/Notice';
@@ -6,6 +14,15 @@ import { useAmountFormat, useCompanyToday, usePermission } from '../../hooks/use
 import { describeUnapprovedAmount } from './quoteDisplay';
 
 const OUTCOME_TEXTS = { sent: 'is waiting for an answer', expired: 'has expired', rejected: 'was rejected' };
+
+/** Names the first priced line that is not on the approved quote, if there is one. */
+function describeUnapprovedLine(order) {
+  const approvedKeys = getApprovedLines(findApprovedQuote(order)).map(buildWorkKey);
+  const line = order.lines.find(
+    (candidate) => Number(candidate.unitPrice) > 0 && !approvedKeys.includes(buildWorkKey(candidate)),
+  );
+  return line && `“${line.description}” isn’t on the approved quote.`;
+}
 
 /** Returns `{ message, quoteId? }`, or null. Without `quoteId`, the next step is a revised quote. */
 function describeMissingApproval(order, { today, formatAmount }) {
@@ -18,7 +35,7 @@ function describeMissingApproval(order, { today, formatAmount }) {
   const isQuoteCurrent = status !== 'accepted' && areLinesEqual(order.lines, quote.lines);
 
   if (findApprovedQuote(order)) {
-    const excess = describeUnapprovedAmount(order, formatAmount);
+    const excess = describeUnapprovedAmount(order, formatAmount) ?? describeUnapprovedLine(order);
     if (!excess) {
       return null;
     }

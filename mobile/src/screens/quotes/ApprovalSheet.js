@@ -1,4 +1,4 @@
-import { approvalSchema, calculateApprovedTotal } from '@hoistbook/domain';
+import { approvalSchema, calculateApprovedTotal, findApprovedQuote, getApprovedLines } from '@hoistbook/domain';
 import { useSelector } from 'react-redux';
 
 import Button from '../../components/Button';
@@ -28,6 +28,8 @@ export default function ApprovalSheet({ order, quote, onSubmit, onClose }) {
   const customer = useSelector((state) => selectOrderCustomer(state, order));
   const currency = getQuoteCurrency(quote, useCompany());
   const isDraft = quote.status === 'draft';
+  const earlierQuote = findApprovedQuote(order);
+  const earlierLines = earlierQuote ? getApprovedLines(earlierQuote) : [];
   const form = useForm({
     schema: approvalSchema,
     initialValues: { approvedByName: customer.name, approvalMethod: isDraft ? 'in_person' : null, declinedLineIds: [] },
@@ -41,6 +43,10 @@ export default function ApprovalSheet({ order, quote, onSubmit, onClose }) {
   const isAllDeclined = declinedLineIds.length === quote.lines.length;
 
   function renderLine(line) {
+    // Declining it would remove work that can already be done.
+    if (earlierLines.some(({ id }) => id === line.id)) {
+      return <LineRow key={line.id} line={line} currency={currency} leading={<Icon name="lock-check-outline" />} />;
+    }
     const isApproved = !declinedLineIds.includes(line.id);
     const toggledIds = isApproved ? [...declinedLineIds, line.id] : declinedLineIds.filter((id) => id !== line.id);
     return (
@@ -69,7 +75,13 @@ export default function ApprovalSheet({ order, quote, onSubmit, onClose }) {
             </Fill>
             <Text variant="headline">{approvedTotal}</Text>
           </Row>
-          <FieldMessage error={isAllDeclined ? 'Keep at least one line.' : form.getError('approvalMethod')} />
+          <FieldMessage
+            error={
+              isAllDeclined
+                ? 'Keep at least one line.'
+                : form.getError('approvalMethod') && 'Choose In person, By phone or By message above.'
+            }
+          />
           <Button disabled={isAllDeclined} isLoading={form.isSubmitting} onPress={form.submitForm}>
             Record approval
           </Button>
@@ -85,8 +97,12 @@ export default function ApprovalSheet({ order, quote, onSubmit, onClose }) {
           onChange={(method) => form.setValue('approvalMethod', method)}
         />
       )}
+      <FieldMessage error={form.getError('approvalMethod')} />
       <FieldMessage hint="Uncheck any work the customer declined. It leaves the order and is kept for the next visit." />
       <Card isList>{quote.lines.map(renderLine)}</Card>
+      {earlierLines.length > 0 && (
+        <FieldMessage hint="Lines with a lock were approved before. To change one, edit it on the order." />
+      )}
     </Sheet>
   );
 }

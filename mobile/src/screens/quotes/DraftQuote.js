@@ -21,7 +21,7 @@ import { formatValidUntil } from './quoteDisplay';
 import QuoteSummaryCard from './QuoteSummaryCard';
 import { saveDraft } from './quoteWrites';
 
-/** Shows the order's live lines as a quote. A stored validity date that has passed gives way to the default one. */
+/** Shows the order's live lines as a quote. A stored validity date that has passed is replaced by the default one. */
 export default function DraftQuote({ order, quoteId, storedValidUntil }) {
   const dispatch = useDispatch();
   const openOverlay = useOverlay();

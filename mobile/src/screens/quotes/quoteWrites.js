@@ -12,8 +12,8 @@ export function isOrderBefore(order, status) {
   return STATUS_FLOW.slice(0, STATUS_FLOW.indexOf(status)).includes(order.status);
 }
 
-function buildAdvanceWrites(order, status) {
-  return isOrderBefore(order, status) ? buildStatusWrites(order, status) : [];
+function buildAdvanceWrites(order, status, lastStepFields) {
+  return isOrderBefore(order, status) ? buildStatusWrites(order, status, lastStepFields) : [];
 }
 
 /** A draft is stored only when its date is changed or it is issued, so that looking at one leaves no record. */
@@ -59,7 +59,7 @@ export function approveDraft(draft, approval) {
     const writes = [
       ...buildDraftWrites(order, draft),
       buildAcceptWrite(draft, approval),
-      ...buildAdvanceWrites(order, 'in_progress'),
+      ...buildAdvanceWrites(order, 'in_progress', { requiresApproval: true }),
     ];
     await dispatch(queueWrites(writes));
   };
@@ -73,13 +73,12 @@ export function rejectQuote({ orderId, id }) {
   return queueWrite('answerQuote', { orderId, id, status: 'rejected' });
 }
 
-/** Queues the line writes that return the order to its approved quote. A removed line comes back with its old id. */
+/** Queues the line writes that return the order to its approved quote. */
 export function restoreApprovedLines(order) {
   const { removedLines, changedLines, addedLines } = diffLines(order.lines, getApprovedLines(findApprovedQuote(order)));
-  const buildPayload = (line) => ({ ...buildCreateLineWrite(order.id, line).payload, id: line.id });
   return queueWrites([
     ...removedLines.map(({ id }) => ({ type: 'deleteLine', payload: { orderId: order.id, id } })),
-    ...changedLines.map((line) => ({ type: 'updateLine', payload: buildPayload(line) })),
-    ...addedLines.map((line) => ({ type: 'createLine', payload: buildPayload(line) })),
+    ...changedLines.map((line) => ({ ...buildCreateLineWrite(order.id, line), type: 'updateLine' })),
+    ...addedLines.map((line) => buildCreateLineWrite(order.id, line)),
   ]);
 }

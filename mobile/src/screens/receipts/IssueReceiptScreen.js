@@ -1,4 +1,4 @@
-import { calculateUnapprovedAmount, findReceiptBlocker, hasFinalBalanceDue } from '@hoistbook/domain';
+import { calculateUnapprovedAmount, compareAmounts, findReceiptBlocker, hasFinalBalanceDue } from '@hoistbook/domain';
 import { useSelector } from 'react-redux';
 
 import Button from '../../components/Button';
@@ -30,9 +30,23 @@ function IssueReceiptForm({ order }) {
   const blocker = findReceiptBlocker(order);
   const unapprovedAmount = calculateUnapprovedAmount(order);
 
-  async function handleRecordPayment(sheetProps) {
-    if (await openOverlay(PaymentSheet, { order, ...sheetProps })) {
+  async function handleRecordPayment() {
+    if (await openOverlay(PaymentSheet, { order })) {
       form.resetAmount();
+    }
+  }
+
+  /** The first part starts with what was entered here. The rest then starts with another method. */
+  async function handleSplit() {
+    const isPartialAmount = form.tender && compareAmounts(form.tender.amount, order.balanceDue) < 0;
+    const splitDefaults = {
+      defaultAmount: isPartialAmount ? form.tender.amount : '',
+      defaultMethod: form.values.paymentMethod,
+    };
+    const firstMethod = await openOverlay(PaymentSheet, { order, splitDefaults });
+    if (firstMethod) {
+      form.resetAmount();
+      form.setValue('paymentMethod', firstMethod === 'card' ? 'cash' : 'card');
     }
   }
 
@@ -55,7 +69,7 @@ function IssueReceiptForm({ order }) {
       <ScrollContent>
         {blocker && !form.isSubmitting && <Notice>{ERROR_MESSAGES[blocker]}</Notice>}
         {isOffline && hasFinalBalanceDue(order) && (
-          <Notice tone="neutral" action={{ label: 'Record payment', onPress: () => handleRecordPayment() }}>
+          <Notice tone="neutral" action={{ label: 'Record payment', onPress: handleRecordPayment }}>
             You can take the payment now and issue the receipt later.
           </Notice>
         )}
@@ -67,11 +81,7 @@ function IssueReceiptForm({ order }) {
         <BalanceNotice order={order} />
         <AmountDueCard order={order} />
         {(hasFinalBalanceDue(order) || form.hasTypedAmount) && (
-          <Card
-            title="Payment"
-            icon="cash-multiple"
-            action={{ label: 'Split payment', onPress: () => handleRecordPayment({ isSplit: true }) }}
-          >
+          <Card title="Payment" icon="cash-multiple" action={{ label: 'Split payment', onPress: handleSplit }}>
             <TenderFields form={form} order={order} hint="Enter 0 if the customer pays later." />
           </Card>
         )}

@@ -1,3 +1,4 @@
+import { compareAmounts } from '@hoistbook/domain';
 import { useDispatch, useSelector } from 'react-redux';
 
 import Card from '../../components/Card';
@@ -26,7 +27,7 @@ import ReceiptActionsCard from './ReceiptActionsCard';
 import ReceiptFooterButton from './ReceiptFooterButton';
 import ReceiptLinesCard from './ReceiptLinesCard';
 
-function ReceiptNotices({ order, receipt }) {
+function ReceiptNotices({ order, receipt, change = 0 }) {
   if (receipt.voidedAt) {
     return (
       <Notice tone="danger" icon="cancel">
@@ -41,12 +42,22 @@ function ReceiptNotices({ order, receipt }) {
           Vehicle delivered {formatDayAndTime(order.closedAt)}
         </Notice>
       )}
+      {compareAmounts(change, 0) > 0 && (
+        <Notice tone="info" icon="cash">
+          Change to give: {formatMoney(change, receipt.snapshot.currency)}
+        </Notice>
+      )}
       <BalanceNotice order={order} />
+      {order.balanceDue !== receipt.snapshot.balanceDue && (
+        <Notice tone="neutral">
+          Payments have changed since this receipt was issued. For an up-to-date one, void it and issue a new one.
+        </Notice>
+      )}
     </>
   );
 }
 
-function ReceiptDetails({ order, receipt }) {
+function ReceiptDetails({ order, receipt, change }) {
   const dispatch = useDispatch();
   const now = useNow();
   const { snapshot } = receipt;
@@ -61,7 +72,7 @@ function ReceiptDetails({ order, receipt }) {
       footer={<ReceiptFooterButton order={order} receipt={receipt} onShare={handleShare} />}
     >
       <ScrollContent canRefresh>
-        <ReceiptNotices order={order} receipt={receipt} />
+        <ReceiptNotices order={order} receipt={receipt} change={change} />
         <DocumentSummaryCard
           order={order}
           snapshot={snapshot}
@@ -78,7 +89,7 @@ function ReceiptDetails({ order, receipt }) {
           </Card>
         )}
         <ReceiptLinesCard lines={receipt.lines} totals={totals} currency={currency} taxLabel={taxLabel} />
-        <Card title="Payments on this receipt" icon="cash-multiple">
+        <Card title="Payments when issued" icon="cash-multiple">
           {listPaymentRows(receipt).map(({ label, amount }, index) => (
             <AmountLine key={index} label={label} value={formatMoney(amount, currency)} />
           ))}
@@ -89,12 +100,13 @@ function ReceiptDetails({ order, receipt }) {
   );
 }
 
+/** `route.params` has `orderId` and `receiptId`, and right after issuing also the cash `change`. */
 export default function ReceiptScreen({ route: { params } }) {
   const order = useSelector((state) => selectOrder(state, params.orderId));
   const receipt = order?.receipts.find(({ id }) => id === params.receiptId);
   const canView = usePermission('manageDocuments');
   return receipt && canView ? (
-    <ReceiptDetails order={order} receipt={receipt} />
+    <ReceiptDetails order={order} receipt={receipt} change={params.change} />
   ) : (
     <MissingRecordScreen title="Receipt" />
   );

@@ -22,15 +22,17 @@ export function useIssueReceiptForm(order) {
   const navigation = useNavigation();
   const dispatch = useDispatch();
   const [id] = useState(() => randomUUID());
+  const [change, setChange] = useState();
   const form = useTenderForm({
     order,
     schema: receiptTenderSchema,
     defaultAmount: getAmountDue(order),
     async onSubmit(tender) {
-      const { amountPaid } = calculateTender(order, tender);
+      const { amountPaid, change: tenderChange } = calculateTender(order, tender);
       if (exceedsAmountDue(order, amountPaid)) {
         throw createFieldError('amount', OVERPAYMENT_MESSAGE);
       }
+      setChange(tenderChange);
       const receipt = await dispatch(issueReceipt(order, { id, paymentMethod: tender.paymentMethod, amountPaid }));
       await dispatch(shareBillingDocument('receipt', receipt));
     },
@@ -40,7 +42,9 @@ export function useIssueReceiptForm(order) {
   const leaveScreen = useDiscardGuard(form.hasTypedAmount);
   const activeReceiptId = findActiveReceipt(order)?.id;
   const openReceipt = useEffectEvent((receiptId) =>
-    leaveScreen(() => navigation.replace('Receipt', { orderId: order.id, receiptId })),
+    leaveScreen(() =>
+      navigation.replace('Receipt', { orderId: order.id, receiptId, change: receiptId === id ? change : undefined }),
+    ),
   );
   useEffect(() => {
     if (activeReceiptId) {

@@ -9,7 +9,7 @@ import SubmitButton from '../../components/forms/SubmitButton';
 import TextField from '../../components/forms/TextField';
 import Sheet from '../../components/overlays/Sheet';
 import { useForm } from '../../hooks/useForm';
-import { selectMemberName, selectUserId } from '../../store/sessionSelectors';
+import { selectActiveMembers, selectMemberName, selectUserId } from '../../store/sessionSelectors';
 import { queueEdit } from '../../sync/queueWrites';
 import LinkField, { NO_LINK } from './LinkField';
 import { buildDuePresets, formatDueTime, isReminderDue } from './reminderTimes';
@@ -18,6 +18,9 @@ import { addReminder } from './reminderWrites';
 function selectDueHint(state, { dueAt, createdBy = selectUserId(state) }, now) {
   if (isReminderDue({ dueAt }, now)) {
     return `${formatDueTime(dueAt)} has passed. Pick a later time to get an alert.`;
+  }
+  if (!selectActiveMembers(state).some(({ userId }) => userId === createdBy)) {
+    return `${formatDueTime(dueAt)}. No one gets an alert, because whoever made this reminder has left the team.`;
   }
   const recipient = createdBy === selectUserId(state) ? 'you' : selectMemberName(state, createdBy);
   return `${formatDueTime(dueAt)}. The alert goes to ${recipient}.`;

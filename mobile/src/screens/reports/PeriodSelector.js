@@ -15,7 +15,6 @@ export default function PeriodSelector({ selection: { unit, offset }, title, onC
   return (
     <View>
       <ChipGroup
-        isSingleLine
         label="Period"
         options={UNIT_OPTIONS}
         value={unit}

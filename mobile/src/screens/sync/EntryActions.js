@@ -10,6 +10,7 @@ import { useAction } from '../../hooks/useAction';
 import { useConfirm } from '../../hooks/useConfirm';
 import { listEntryWithDependents } from '../../sync/entryLinks';
 import { selectEntryRecord } from '../../sync/entrySubject';
+import { selectNextEntry } from '../../sync/flushOutbox';
 import { OPERATIONS } from '../../sync/operations';
 import { discardEntries, retryEntry } from '../../sync/resolveEntries';
 import { formatCount } from '../../utils/numberFormat';
@@ -25,12 +26,20 @@ const ROUTES_BY_TABLE = {
   orders: { name: 'Order', idParameter: 'orderId' },
 };
 
-function buildDiscardPrompt(dependentCount) {
-  const message =
-    dependentCount > 0
-      ? `This also discards ${formatCount(dependentCount, 'later change')} that can’t sync without it. It can’t be undone.`
-      : 'It won’t be sent to your shop. This can’t be undone.';
-  return { title: 'Discard this change?', message, confirmLabel: 'Discard', cancelLabel: 'Keep' };
+/** The first waiting entry may have been sent, with only its response lost. */
+function buildDiscardPrompt({ dependentCount, mayBeSent }) {
+  const sentences = [
+    dependentCount > 0 &&
+      `This also discards ${formatCount(dependentCount, 'later change')} that can’t sync without it.`,
+    mayBeSent && 'It may have reached your shop already. Check after the next sync before you enter it again.',
+    'This can’t be undone.',
+  ];
+  return {
+    title: 'Discard this change?',
+    message: sentences.filter(Boolean).join(' '),
+    confirmLabel: 'Discard',
+    cancelLabel: 'Keep',
+  };
 }
 
 export default function EntryActions({ entry, isCompanyOpen }) {
@@ -53,7 +62,8 @@ export default function EntryActions({ entry, isCompanyOpen }) {
   const [handleRetry] = useAction(() => dispatch(retryEntry(entry)));
   const [handleDiscard] = useAction(async () => {
     const entries = listEntryWithDependents(store.getState().outbox, entry);
-    if (await askConfirmation(buildDiscardPrompt(entries.length - 1))) {
+    const mayBeSent = selectNextEntry(store.getState())?.id === entry.id;
+    if (await askConfirmation(buildDiscardPrompt({ dependentCount: entries.length - 1, mayBeSent }))) {
       await dispatch(discardEntries(entries));
     }
   });

@@ -1,10 +1,14 @@
 import { View } from 'react-native';
 import { ProgressBar } from 'react-native-paper';
-import { useSelector } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
 
 import BrandScreen from '../../components/BrandScreen';
 import Button from '../../components/Button';
 import Text from '../../components/Text';
+import { useAction } from '../../hooks/useAction';
+import { selectCompanyId } from '../../store/sessionSelectors';
+import { switchCompany } from '../account/accountActions';
+import { selectMemberships } from '../account/accountSelectors';
 import { useSignOut } from '../auth/useSignOut';
 
 function selectMessage({ connection }) {
@@ -19,6 +23,10 @@ function selectMessage({ connection }) {
 export default function FirstSyncScreen() {
   const progress = useSelector((state) => state.cache.firstSyncProgress);
   const message = useSelector(selectMessage);
+  const openCompanyId = useSelector(selectCompanyId);
+  const otherMemberships = useSelector(selectMemberships).filter(({ companyId }) => companyId !== openCompanyId);
+  const dispatch = useDispatch();
+  const [handleSwitch] = useAction((companyId) => dispatch(switchCompany(companyId)));
   const handleSignOut = useSignOut();
 
   return (
@@ -29,6 +37,11 @@ export default function FirstSyncScreen() {
       <Text variant="small" color="secondaryText">
         {Math.floor(progress * 100)}% loaded
       </Text>
+      {otherMemberships.map((membership) => (
+        <Button key={membership.id} variant="secondary" onPress={() => handleSwitch(membership.companyId)}>
+          Open {membership.companyName}
+        </Button>
+      ))}
       <Button variant="link" onPress={handleSignOut}>
         Sign out
       </Button>

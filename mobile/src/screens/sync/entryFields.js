@@ -17,6 +17,7 @@ import {
   formatPercent,
   formatPercentInput,
   parseDecimalInput,
+  parseQuantityInput,
 } from '../../utils/numberFormat';
 import { capitalizeText } from '../../utils/textFormat';
 
@@ -45,7 +46,7 @@ function defineRateField(label) {
   return defineTypedField(label, input, formatPercent);
 }
 
-const QUANTITY_INPUT = { kind: 'decimal', formatText: formatDecimalInput, parseText: parseDecimalInput };
+const QUANTITY_INPUT = { kind: 'decimal', formatText: formatDecimalInput, parseText: parseQuantityInput };
 const formatInstant = (instant) => capitalizeText(formatDayAndTime(instant));
 
 /** The payload fields that the Sync screen shows, in screen order. */

@@ -1,23 +1,17 @@
 // A fix is the main way forward for a rejected entry. `isApplicable(entry, state)` selects it, and
 // `applyFix({ entry, state, dispatch, openOverlay })` runs it.
 
-import { findStatusBlocker, getLocalDate } from '@hoistbook/domain';
+import { findStatusBlocker, getLocalDate, getPreviousStatus } from '@hoistbook/domain';
 
 import ActionSheet from '../../components/overlays/ActionSheet';
 import { selectEditedRecord } from '../../store/outboxSelectors';
-import { selectCustomer, selectOrder, selectVehicle, selectVehicleByPlate } from '../../store/recordSelectors';
+import { selectOrder, selectVehicle } from '../../store/recordSelectors';
 import { selectActiveMembers, selectCompany, selectRole } from '../../store/sessionSelectors';
-import {
-  applyEntryAgain,
-  mergeIntoExistingVehicle,
-  moveEntryToOrder,
-  moveVehicleToCustomer,
-  reviseEntry,
-} from '../../sync/resolveEntries';
-import { joinDetails } from '../../utils/textFormat';
+import { applyEntryAgain, moveEntryToOrder, moveVehicleToCustomer, reviseEntry } from '../../sync/resolveEntries';
 import { showErrorToast } from '../../utils/toast';
 import CustomerPickerSheet from '../customers/CustomerPickerSheet';
 import UpgradeSheet from '../plan/UpgradeSheet';
+import { mergeVehicles } from './mergeVehicles';
 import OrderPickerSheet from './OrderPickerSheet';
 import { selectIsBlockedByParent } from './rejectionMessages';
 import VehiclePickerSheet from './VehiclePickerSheet';
@@ -35,35 +29,11 @@ const reapplyStatus = {
   isApplicable({ type, payload, rejection }, state) {
     const order = type === 'changeStatus' && rejection.code === 'conflict' && selectOrder(state, payload.orderId);
     const today = getLocalDate(Date.now(), selectCompany(state).timeZone);
-    return order && !findStatusBlocker({ ...payload, order, role: selectRole(state), today });
+    const hasPassedStatus = order && payload.status === getPreviousStatus(order);
+    return order && !hasPassedStatus && !findStatusBlocker({ ...payload, order, role: selectRole(state), today });
   },
   applyFix: ({ entry, state, dispatch }) =>
     dispatch(applyEntryAgain(entry, { fromStatus: selectOrder(state, entry.payload.orderId).status })),
-};
-
-const mergeVehicles = {
-  label: 'Use the existing vehicle',
-  isApplicable: ({ type, payload, rejection }, state) =>
-    type === 'createVehicle' &&
-    rejection.code === 'duplicate_plate' &&
-    selectCustomer(state, selectVehicleByPlate(state, payload.plate)?.customerId),
-  applyFix({ entry, state, dispatch, openOverlay }) {
-    const vehicle = selectVehicleByPlate(state, entry.payload.plate);
-    const owner = selectCustomer(state, vehicle.customerId);
-    const typedCustomer = selectCustomer(state, entry.payload.customerId);
-    const mergeWithOwner = (customerId) => dispatch(mergeIntoExistingVehicle(entry, { vehicle, customerId }));
-    if (!typedCustomer || owner === typedCustomer) {
-      return mergeWithOwner(vehicle.customerId);
-    }
-    const buildAction = (customer, origin) => ({
-      icon: 'account-outline',
-      label: `${customer.name} (${origin})`,
-      description: joinDetails(customer.phone, customer.email),
-      onPress: () => mergeWithOwner(customer.id).catch(showErrorToast),
-    });
-    const actions = [buildAction(owner, 'owner on file'), buildAction(typedCustomer, 'as you entered')];
-    return openOverlay(ActionSheet, { title: `Who owns ${vehicle.plate}?`, actions });
-  },
 };
 
 const confirmMileage = {

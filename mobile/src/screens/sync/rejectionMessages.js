@@ -3,7 +3,7 @@ import { selectOrder, selectVehicleByPlate } from '../../store/recordSelectors';
 import { selectCompany } from '../../store/sessionSelectors';
 import { hasParentEntry } from '../../sync/entryLinks';
 import { getErrorMessage } from '../../utils/AppError';
-import { formatMileage } from '../../utils/numberFormat';
+import { formatMileage, formatMoney } from '../../utils/numberFormat';
 import { formatVehicleName } from '../../utils/textFormat';
 
 const MISSING_PARENT_MESSAGES = {
@@ -19,7 +19,7 @@ const MISSING_PARENT_MESSAGES = {
 const DESCRIBERS_BY_CODE = {
   conflict(state, { type, payload }) {
     const order = type === 'changeStatus' && selectOrder(state, payload.orderId);
-    return order && `Someone else changed this order. It’s now in ${ORDER_STATUS_DISPLAY[order.status].label}.`;
+    return order && `Someone else changed this order. Its status is now ${ORDER_STATUS_DISPLAY[order.status].label}.`;
   },
   duplicate_plate(state, { payload }) {
     const vehicle = selectVehicleByPlate(state, payload.plate);
@@ -29,14 +29,18 @@ const DESCRIBERS_BY_CODE = {
     const mileage = formatMileage(rejection.details.recordedMileage, selectCompany(state).distanceUnit);
     return `The mileage is lower than the last one recorded, ${mileage}.`;
   },
+  total_changed(state, { payload }) {
+    const approvedTotal = formatMoney(payload.expectedTotal, selectCompany(state).currency);
+    return `The customer saw ${approvedTotal}, but the lines changed on another phone. Discard this, then record the approval again from the order.`;
+  },
   not_found: (state, { type }) => MISSING_PARENT_MESSAGES[type],
   limit: () => 'The shop’s plan has ended. This syncs as soon as the plan is renewed.',
   internal: () => 'The server couldn’t save this. Retry in a few minutes.',
 };
 
-/** True when the server does not know the entry's record because an earlier change has not synced. */
+/** True when the entry was rejected because an earlier change has not synced. */
 export function selectIsBlockedByParent(state, entry) {
-  return entry.rejection.code === 'not_found' && hasParentEntry(state.outbox, entry);
+  return (entry.rejection.code === 'not_found' || entry.type === 'changeStatus') && hasParentEntry(state.outbox, entry);
 }
 
 export function selectRejectionMessage(state, entry) {

@@ -7,7 +7,7 @@ import { selectCustomer, selectVehicleOpenOrder } from '../../store/recordSelect
 import { formatShortDate } from '../../utils/dateFormat';
 import { formatVehicleName } from '../../utils/textFormat';
 
-export default function VehicleRow({ vehicle, showsCustomer = false, onPress }) {
+export default function VehicleRow({ vehicle, showsCustomer = false, ...rowProps }) {
   const customerName = useSelector((state) => selectCustomer(state, vehicle.customerId)?.name);
   const isInShop = useSelector((state) => Boolean(selectVehicleOpenOrder(state, vehicle.id)));
   const lastVisitText = vehicle.lastVisitAt ? `Last visit ${formatShortDate(vehicle.lastVisitAt)}` : '';
@@ -18,7 +18,7 @@ export default function VehicleRow({ vehicle, showsCustomer = false, onPress }) 
       leading={<PlateBadge plate={vehicle.plate} />}
       title={formatVehicleName(vehicle)}
       subtitle={[showsCustomer && customerName, visitText].filter(Boolean).join('\n')}
-      onPress={onPress}
+      {...rowProps}
     >
       <PendingBadge record={vehicle} />
     </ListRow>

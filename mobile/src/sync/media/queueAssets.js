@@ -32,7 +32,7 @@ async function validateAsset({ mediaFiles }, asset) {
   return result.data;
 }
 
-/** Resolves to null on failure: a missing thumbnail must not cost the user the photo or video. */
+/** Resolves to null on failure: a missing thumbnail must not discard the photo or video. */
 function createThumbnail({ mediaEncoder }, { kind, uri }) {
   const thumbnailPromise =
     kind === 'photo' ? mediaEncoder.createPhotoThumbnail(uri) : mediaEncoder.createVideoThumbnail(uri);

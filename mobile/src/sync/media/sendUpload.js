@@ -1,8 +1,7 @@
 import { isTransientStatus } from '../../api/createHttpClient';
-import { buildCacheKey } from '../../store/cacheSlice';
 import { uploadFailed, uploadProgressed, uploadRequeued } from '../../store/uploadsSlice';
 import { showWarningToast } from '../../utils/toast';
-import { cacheRecords } from '../cacheUpdates';
+import { cacheOrderResponse } from '../directRequests';
 import { synchronize } from '../synchronize';
 import { cacheUploadedImages, resolveSignedUrl } from './mediaSources';
 import { getFilePath, getThumbnailPath, removeUpload } from './uploadStorage';
@@ -25,26 +24,24 @@ function putFiles(upload, { uploadUrl, thumbnailUploadUrl }, signal) {
   };
 }
 
-/** `order` is missing when the user can no longer see it. */
-function cacheOrder({ companyId, createdBy }, order) {
-  const cacheKey = buildCacheKey({ userId: createdBy, companyId });
-  return cacheRecords({ cacheKey, tableName: 'orders', records: order ? [order] : [] });
-}
-
 /** Every step can be repeated: the server keeps one slot for the upload's id. */
 function attemptUpload(upload, signal) {
   return async (dispatch, getState, { api, services }) => {
     const { id, companyId, orderId, kind, contentType, sizeBytes, durationSec, createdAt } = upload;
     const sendPost = (url, data) => api.sendRequest({ method: 'POST', url, data, companyId, retryCount: 0 });
+    const { cache } = getState();
+    // `order` is missing when the user can no longer see it.
+    const cacheOrder = (order) =>
+      order && cache.company?.id === companyId && dispatch(cacheOrderResponse(order, cache));
 
     dispatch(uploadProgressed({ id, percent: 0 }));
     const fields = { id, kind, contentType, sizeBytes, durationSec, updatedAt: createdAt };
     const target = await sendPost(`/orders/${orderId}/media`, fields);
-    await dispatch(cacheOrder(upload, target.order));
+    await cacheOrder(target.order);
     if (target.media.uploadState !== 'done') {
       await dispatch(putFiles(upload, target, signal));
     }
-    await dispatch(cacheOrder(upload, await sendPost(`/media/${id}/done`)));
+    await cacheOrder(await sendPost(`/media/${id}/done`));
     await cacheUploadedImages(services, upload);
     await dispatch(removeUpload(upload));
   };

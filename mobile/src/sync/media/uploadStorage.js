@@ -4,7 +4,7 @@ import { MEDIA_TYPES } from '@hoistbook/domain';
 
 import { uploadAdded, uploadRemoved } from '../../store/uploadsSlice';
 import { AppError } from '../../utils/AppError';
-import { listKeys, parseValue, serializeValue } from '../storedValues';
+import { listKeys, parseOptionalValue, serializeValue } from '../storedValues';
 
 const getUserPath = (userId) => `${userId}/uploads`;
 const getUploadPath = (upload) => `${getUserPath(upload.createdBy)}/${upload.id}`;
@@ -14,7 +14,9 @@ export const getThumbnailPath = (upload) => `${getUploadPath(upload)}/thumbnail.
 
 export async function readUploads(storage, userId) {
   const pairs = await storage.multiGet(await listKeys(storage, getUserPath(userId)));
-  return pairs.map(([, text]) => parseValue(text)).sort((left, right) => left.createdAt.localeCompare(right.createdAt));
+  return pairs
+    .flatMap(([, text]) => parseOptionalValue(text) ?? [])
+    .sort((left, right) => left.createdAt.localeCompare(right.createdAt));
 }
 
 /** The upload reaches the store only after its files and its record are safe from a restart. */

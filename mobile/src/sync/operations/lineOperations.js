@@ -14,10 +14,11 @@ export const lineOperations = {
   deleteLine: operations.delete,
 };
 
-/** Returns the write that adds a copy of `line` to an order. */
-export function buildCreateLineWrite(orderId, { kind, description, qty, unitPrice, listUnitPrice, taxRate }) {
+/** Returns the write that adds a line. A restored line keeps its `id`, by which quotes refer to it. */
+export function buildCreateLineWrite(orderId, line) {
+  const { id = randomUUID(), kind, description, qty, unitPrice, listUnitPrice, taxRate } = line;
   return {
     type: 'createLine',
-    payload: { orderId, id: randomUUID(), kind, description, qty, unitPrice, listUnitPrice, taxRate },
+    payload: { orderId, id, kind, description, qty, unitPrice, listUnitPrice, taxRate },
   };
 }

@@ -64,10 +64,10 @@ export const orderOperations = {
   }),
 };
 
-/** Returns a write for each step from the order's status to `targetStatus`. `overrideReason` applies to delivery. */
-export function buildStatusWrites(order, targetStatus, overrideReason) {
+/** Returns a write for each step from the order's status to `targetStatus`. The last one also gets `lastStepFields`. */
+export function buildStatusWrites(order, targetStatus, lastStepFields) {
   return listStatusSteps(order, targetStatus).map((step) => ({
     type: 'changeStatus',
-    payload: { orderId: order.id, ...step, ...(step.status === 'delivered' && { overrideReason }) },
+    payload: { orderId: order.id, ...step, ...(step.status === targetStatus && lastStepFields) },
   }));
 }

@@ -6,6 +6,7 @@ function subscribeToKeyboard(onChange) {
   return () => subscriptions.forEach((subscription) => subscription.remove());
 }
 
-export function useKeyboardVisibility() {
-  return useSyncExternalStore(subscribeToKeyboard, () => Keyboard.isVisible());
+/** Returns 0 while the keyboard is closed. On Android the height excludes the bottom inset. */
+export function useKeyboardHeight() {
+  return useSyncExternalStore(subscribeToKeyboard, () => (Keyboard.isVisible() ? Keyboard.metrics().height : 0));
 }
