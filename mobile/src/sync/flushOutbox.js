@@ -1,8 +1,6 @@
-import { hasPermission } from '@hoistbook/domain';
-
 import { isTransientStatus } from '../api/createHttpClient';
 import { buildCacheKey, companyReceived, recordRemoved } from '../store/cacheSlice';
-import { selectCompanyId, selectRole, selectUserId } from '../store/sessionSelectors';
+import { selectCompanyId, selectUserId } from '../store/sessionSelectors';
 import { cacheRecords, updateCache } from './cacheUpdates';
 import { hasParentEntry } from './entryLinks';
 import { OPERATIONS } from './operations';
@@ -40,15 +38,13 @@ function cacheAnswer({ companyId, type, payload }, record) {
   };
 }
 
-/** Status 404 can also mean that the record's create was rejected, or for staff that its order was reassigned. */
-function isAlreadyDeleted(state, entry, error) {
-  const membership = state.session.memberships.find(({ companyId }) => companyId === entry.companyId);
-  const role = entry.companyId === selectCompanyId(state) ? selectRole(state) : membership?.role;
+/** Status 404 can also mean that the record's create was rejected, or that the user's role hides the record. */
+function isAlreadyDeleted(state, entry, { code, details }) {
   return (
-    error.code === 'not_found' &&
+    code === 'not_found' &&
     entry.type.startsWith('delete') &&
-    !hasParentEntry(state.outbox, entry) &&
-    hasPermission(role, 'viewAllOrders')
+    !details.mayBeHidden &&
+    !hasParentEntry(state.outbox, entry)
   );
 }
 

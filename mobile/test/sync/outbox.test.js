@@ -156,6 +156,20 @@ describe('deleting', () => {
     expect(listEntryStates(app.store)).toEqual(['validation', 'not_found']);
   });
 
+  test('a manager’s delete that arrives after a demotion is listed, because the note still exists', async () => {
+    const shop = await createShop();
+    const manager = await addMember(shop, 'manager');
+    const { id: orderId } = await createOrder(shop.client);
+    const { notes } = await readBody(shop.client.post('/notes', { orderId, text: 'Pads worn' }));
+    const app = await openStore(manager);
+    await queueOffline(app, { type: 'deleteNote', payload: { orderId, id: notes[0].id } });
+    await readBody(shop.client.patch(`/team/${manager.membership.id}`, { role: 'staff' }));
+
+    await reconnectAndSync(app);
+
+    expect(listEntryStates(app.store)).toEqual(['not_found']);
+  });
+
   test('a technician’s delete on a reassigned order is listed, because the photo still exists', async () => {
     const shop = await createShop();
     const technician = await addMember(shop, 'staff');

@@ -8,14 +8,14 @@
 //   findRecord         For writes: takes the context and that id, and returns the record as the caller may read it.
 //   status             The success status. The default is 200, and an undefined body gives 204.
 
-import { idSchema, isCompanyReadOnly } from '@hoistbook/domain';
+import { hasPermission, idSchema, isCompanyReadOnly } from '@hoistbook/domain';
 
 import { assertPermission, authenticateMember, authenticateUser } from '../middleware/authentication.js';
 import { writeOnce } from '../middleware/idempotency.js';
 import * as companyModel from '../models/companyModel.js';
 import * as userModel from '../models/userModel.js';
 import { parseInput, requireRecord } from '../utils/assertions.js';
-import { PlanLimitError } from '../utils/errors.js';
+import { NotFoundError, PlanLimitError } from '../utils/errors.js';
 
 function parsePathParameters(params) {
   const parseId = (value) => requireRecord(idSchema.safeParse(value).data, 'record', value);
@@ -86,6 +86,23 @@ export function defineCompanyRoute(definition) {
   });
 }
 
+async function runCompanyWrite(definition, context) {
+  const { role, company } = context;
+  assertPermission(role, definition.permission);
+  if (!definition.allowsReadOnly && isCompanyReadOnly(company, Date.now())) {
+    throw new PlanLimitError('read_only', `company ${company.id} has no active plan`);
+  }
+  try {
+    return await callController(definition, context);
+  } catch (error) {
+    if (error instanceof NotFoundError) {
+      // A phone cannot derive this, because the role may have changed since its last sync.
+      error.details.mayBeHidden = !hasPermission(role, 'viewAllOrders');
+    }
+    throw error;
+  }
+}
+
 /** An idempotent write in a transaction that locks the company's row. Changed rows take `context.syncVersion`. */
 export function defineCompanyWrite(definition) {
   return defineRoute(definition, async (requestContext) => {
@@ -101,13 +118,7 @@ export function defineCompanyWrite(definition) {
       const isMemberCurrent = syncVersion === member.companyVersion + 1;
       const { role } = isMemberCurrent ? member : await authenticateMember({ ...requestContext, db }, companyId);
       const context = { ...requestContext, db, userId, role, companyId, company, syncVersion };
-      const recordId = await writeOnce(context, () => {
-        assertPermission(role, definition.permission);
-        if (!definition.allowsReadOnly && isCompanyReadOnly(company, Date.now())) {
-          throw new PlanLimitError('read_only', `company ${companyId} has no active plan`);
-        }
-        return callController(definition, context);
-      });
+      const recordId = await writeOnce(context, () => runCompanyWrite(definition, context));
       return definition.findRecord?.(context, recordId);
     });
   });
