@@ -26,6 +26,8 @@ function createProject(platform, directories) {
 
 module.exports = {
   projects: [createProject('ios', '*'), createProject('android', '{acceptance,services}')],
+  // The default leaves one core to Jest's main process, which means a single worker on two cores.
+  maxWorkers: '100%',
   testTimeout: 90_000,
   workerIdleMemoryLimit: '1500MB',
 };

@@ -42,7 +42,7 @@ export async function listServerRecords({ client }, path) {
   return records;
 }
 
-export function buildCreateWrite(type, fields) {
+function buildCreateWrite(type, fields) {
   return { type, payload: { id: randomUUID(), ...fields } };
 }
 

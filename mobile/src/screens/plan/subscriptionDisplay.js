@@ -9,7 +9,7 @@ export const SUBSCRIPTION_STATE_DISPLAY = {
   expired: { label: 'Expired', tone: 'neutral' },
 };
 
-export function isSubscriptionPaid({ state }) {
+function isSubscriptionPaid({ state }) {
   return state === 'active' || state === 'cancelled';
 }
 
