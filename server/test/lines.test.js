@@ -31,6 +31,20 @@ test('a line without taxRate takes the company’s rate for its kind', async () 
   assert.equal(order.taxTotal, '13.97');
 });
 
+test('a line restored with its createdAt returns to its index', async () => {
+  const { client } = await createShop();
+  const order = await addLine(client, await createOrderInStatus(client, 'received'), { description: 'Front rotors' });
+  const { id, createdAt } = order.lines[0];
+  await readBody(client.delete(getLineUrl(order)));
+
+  const { lines } = await addLine(client, order, { id, createdAt });
+
+  assert.deepEqual(
+    lines.map(({ description }) => description),
+    ['Front brake pads', 'Front rotors'],
+  );
+});
+
 test('editing a line recalculates the order', async () => {
   const { client } = await createShop();
   const order = await createOrderInStatus(client, 'received');

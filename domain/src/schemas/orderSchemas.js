@@ -61,7 +61,8 @@ const lineFields = {
   taxRate: taxRateSchema.optional(),
 };
 
-export const createLineSchema = queuedCreateSchema.extend(lineFields);
+/** Lines are sorted by `createdAt`, so a restored line sends its original one. */
+export const createLineSchema = queuedCreateSchema.extend({ ...lineFields, createdAt: timestampSchema.optional() });
 
 export const updateLineSchema = queuedWriteSchema.extend(lineFields).partial();
 

@@ -105,6 +105,20 @@ test('Undo restores a removed line', async () => {
   expect(await screen.findByLabelText('Total $100.00')).toBeVisible();
 });
 
+test('Undo returns a line to its index, also offline', async () => {
+  const shop = await createShop();
+  const order = await createOrderInStatus(shop.client, 'received');
+  const phone = await openOrder(shop, await addLine(shop.client, order, { description: 'Front rotors' }));
+  phone.network.setOnline(false);
+  await pressText('Front brake pads');
+  await pressButton('Remove');
+
+  await pressButton('Undo');
+
+  await screen.findByLabelText('Total $200.00');
+  expect(screen.getAllByText(/^Front (brake pads|rotors)$/)[0]).toHaveTextContent('Front brake pads');
+});
+
 test('a line that Undo restores is still the line of the sent quote', async () => {
   await openOrderInStatus('awaiting_approval');
   await pressText('Front brake pads');

@@ -11,18 +11,16 @@ function listWriteValues({ companyId, line, writtenAt }) {
 export async function insertLine(db, write) {
   await db.execute(
     `INSERT INTO order_lines (company_id, id, order_id, kind, description, qty, unit_price, list_unit_price, tax_rate,
-       created_at, updated_at,
-        has_flat_price)
-     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $10, $11)`,
-    listWriteValues(write),
+       updated_at, has_flat_price, created_at)
+     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, least($10::timestamptz, $12))`,
+    [...listWriteValues(write), write.line.createdAt],
   );
 }
 
 export async function updateLine(db, write) {
   await db.execute(
     `UPDATE order_lines SET kind = $4, description = $5, qty = $6, unit_price = $7, list_unit_price = $8,
-       tax_rate = $9, updated_at = $10,
-       has_flat_price = $11
+       tax_rate = $9, updated_at = $10, has_flat_price = $11
      WHERE company_id = $1 AND id = $2 AND order_id = $3`,
     listWriteValues(write),
   );

@@ -14,11 +14,15 @@ export const lineOperations = {
   deleteLine: operations.delete,
 };
 
-/** Returns the write that adds a line. A restored line keeps its `id`, by which quotes refer to it. */
+/**
+ * Returns the write that adds a line. A `line` with an `id` is a restored one: it keeps that `id`, by which quotes refer
+ * to it, and the `createdAt` by which it is sorted.
+ */
 export function buildCreateLineWrite(orderId, line) {
-  const { id = randomUUID(), kind, description, qty, unitPrice, listUnitPrice, taxRate } = line;
+  const { id, createdAt, kind, description, qty, unitPrice, listUnitPrice, taxRate } = line;
+  const identity = id ? { id, createdAt } : { id: randomUUID() };
   return {
     type: 'createLine',
-    payload: { orderId, id, kind, description, qty, unitPrice, listUnitPrice, taxRate },
+    payload: { orderId, ...identity, kind, description, qty, unitPrice, listUnitPrice, taxRate },
   };
 }

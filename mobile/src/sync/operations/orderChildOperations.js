@@ -34,10 +34,12 @@ export function defineOrderChildOperations({ arrayName, getUrl, getDefaults }) {
       applyToOrder(order, payload, write) {
         if (!findItem(order, payload.id)) {
           const { updatedAt } = write;
-          order[arrayName].push({
+          const { createdAt = updatedAt } = payload;
+          const index = order[arrayName].findLastIndex((item) => item.createdAt <= createdAt) + 1;
+          order[arrayName].splice(index, 0, {
             ...getDefaults(write),
             ...payload,
-            createdAt: updatedAt,
+            createdAt,
             updatedAt,
             isPending: true,
           });
