@@ -1,5 +1,5 @@
 export const EVENT_JSON = `json_build_object(
-  'id', id, 'orderId', order_id, 'eventType', event_type, 'actorId', actor_id, 'eventPayload', event_payload,
+  'orderId', order_id, 'eventType', event_type, 'actorId', actor_id, 'eventPayload', event_payload,
   'createdAt', format_timestamp(created_at))`;
 
 export async function insertEvent(db, { companyId, orderId, eventType, actorId, eventPayload, createdAt }) {

@@ -42,5 +42,6 @@ const ORDER_COLUMNS = `
 /** Resolves to whole orders. `clauses` is the SQL that follows `FROM orders`. */
 export async function queryOrders(db, clauses, values) {
   const rows = await db.queryRows(`SELECT ${ORDER_COLUMNS} FROM orders ${clauses}`, values);
-  return rows.map(({ children, ...fields }) => ({ ...fields, ...children }));
+  // Copying the rows with rest and spread syntax is slower, and raises the server's peak memory.
+  return rows.map((row) => Object.assign(row, row.children, { children: undefined }));
 }

@@ -33,7 +33,7 @@ export default function TimelineCard({ order }) {
   return (
     <Card title="Timeline" icon="timeline-clock-outline" action={action}>
       {visibleEvents.map((event, index) => (
-        <View key={event.id} accessible style={styles.event}>
+        <View key={index} accessible style={styles.event}>
           <View style={styles.rail}>
             <View style={[styles.dot, index === 0 && styles.latestDot]} />
             {index < visibleEvents.length - 1 && <View style={styles.connector} />}

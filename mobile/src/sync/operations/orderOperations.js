@@ -58,7 +58,7 @@ export const orderOperations = {
     applyToOrder(order, payload, { updatedAt, userId }) {
       if (order.status === 'diagnosing' && !isReadyForQuote(order)) {
         const event = { eventType: 'ready_for_quote', eventPayload: {}, actorId: userId, createdAt: updatedAt };
-        order.events.push({ ...event, id: `pending:${updatedAt}` });
+        order.events.push(event);
       }
     },
   }),
