@@ -30,7 +30,7 @@ const styles = StyleSheet.create({
     // A tile with a longer label gets more width, so that the label stays on one line.
     flexGrow: 1,
     flexShrink: 1,
-    minWidth: 56,
+    minWidth: '22%',
     paddingVertical: SPACING.md,
     paddingLeft: SPACING.md,
     paddingRight: SPACING.xs,

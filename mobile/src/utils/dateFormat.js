@@ -42,8 +42,12 @@ export function formatTime(instant) {
   return timeFormat.format(new Date(instant)).replace(/:00(?=\s[AP]M)/i, '');
 }
 
+/** "today" or "Jan 12" */
+export function formatDay(instant) {
+  return RELATIVE_DAY_NAMES[differenceInCalendarDays(instant, Date.now())] ?? formatShortDate(instant);
+}
+
 /** "today, 5 PM" or "Jan 12, 9:30 AM" */
 export function formatDayAndTime(instant) {
-  const day = RELATIVE_DAY_NAMES[differenceInCalendarDays(instant, Date.now())] ?? formatShortDate(instant);
-  return `${day}, ${formatTime(instant)}`;
+  return `${formatDay(instant)}, ${formatTime(instant)}`;
 }

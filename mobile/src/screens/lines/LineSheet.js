@@ -94,7 +94,7 @@ export default function LineSheet({ orderId, line, onClose }) {
         hint={hasJustAdded ? `Added “${addedDescription}”.` : undefined}
       />
       {showsSuggestions && <LineSuggestions query={description} onPick={handlePickSuggestion} />}
-      <Columns minWidth={88}>
+      <Columns minWidth={100}>
         <TextField
           form={form}
           name="qty"

@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { RowFrame } from '../../components/lists/ListRow';
 import Text from '../../components/Text';
+import { SPACING } from '../../constants/theme';
 import { formatMoney } from '../../utils/numberFormat';
 
 /** `totals` has `subtotal`, `taxTotal` and `total`. */
@@ -25,6 +26,6 @@ export default function TotalsRow({ totals, currency, taxLabel }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.md },
   total: { flexGrow: 1, textAlign: 'right' },
 });

@@ -9,7 +9,7 @@ import {
   isQuoteUnanswered,
 } from '@hoistbook/domain';
 
-import { formatDayAndTime, formatShortDate, parseLocalDate } from '../../utils/dateFormat';
+import { formatDay, formatShortDate, parseLocalDate } from '../../utils/dateFormat';
 import { formatCount, formatMoney } from '../../utils/numberFormat';
 import { joinDetails } from '../../utils/textFormat';
 
@@ -72,12 +72,12 @@ export function describeQuoteTiming(quote, status, today) {
     case 'accepted': {
       const declinedCount = quote.declinedLineIds.length;
       const declinedText = declinedCount > 0 && `${formatCount(declinedCount, 'line')} declined`;
-      return joinDetails(`Approved ${formatDayAndTime(quote.approvedAt)}`, declinedText);
+      return joinDetails(`Approved ${formatDay(quote.approvedAt)}`, declinedText);
     }
     case 'rejected':
-      return `Rejected ${formatDayAndTime(quote.updatedAt)}`;
+      return `Rejected ${formatDay(quote.updatedAt)}`;
     default:
-      return `Sent ${formatDayAndTime(quote.sentAt)}`;
+      return `Sent ${formatDay(quote.sentAt)}`;
   }
 }
 
