@@ -6,6 +6,8 @@ import path from 'node:path';
 import { createInterface } from 'node:readline';
 
 const ENTRY_POINT = path.join(import.meta.dirname, '../../server/src/server.js');
+// The same as in the server's `start` script.
+const NODE_ARGUMENTS = ['--max-old-space-size=512', ENTRY_POINT];
 
 /** Valid settings for a production server behind a proxy on this machine. */
 export const PRODUCTION_VARIABLES = {
@@ -25,7 +27,7 @@ export const PRODUCTION_VARIABLES = {
  * `stop(signal)` resolves to the exit code.
  */
 export async function startServerProcess(variables) {
-  const child = spawn(process.execPath, [ENTRY_POINT], { env: { ...PRODUCTION_VARIABLES, ...variables } });
+  const child = spawn(process.execPath, NODE_ARGUMENTS, { env: { ...PRODUCTION_VARIABLES, ...variables } });
   const exitCodePromise = once(child, 'close').then(([exitCode]) => exitCode);
   let output = '';
   child.stderr.on('data', (chunk) => (output += chunk));
