@@ -28,6 +28,7 @@ module.exports = {
   projects: [createProject('ios', '*'), createProject('android', '{acceptance,services}')],
   // The default leaves one core to Jest's main process, which means a single worker on two cores.
   maxWorkers: '100%',
+  testSequencer: './test/support/PathSequencer.js',
   testTimeout: 90_000,
   workerIdleMemoryLimit: '1500MB',
 };

@@ -1,5 +1,6 @@
 import { execFile } from 'node:child_process';
 import { once } from 'node:events';
+import { availableParallelism } from 'node:os';
 import path from 'node:path';
 import { promisify } from 'node:util';
 
@@ -12,7 +13,8 @@ const DEV_DIRECTORY = path.join(import.meta.dirname, '../../dev');
 
 /** Serves a static export of the dev entry point at TEST_APP_URL, and the API with the demo shop at TEST_API_URL. */
 export default async function startServers() {
-  await promisify(execFile)('npx', ['expo', 'export', '--platform', 'web', '--no-minify'], {
+  const exportOptions = ['--platform', 'web', '--no-minify', '--max-workers', String(availableParallelism())];
+  await promisify(execFile)('npx', ['expo', 'export', ...exportOptions], {
     cwd: DEV_DIRECTORY,
     env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
   });
