@@ -1,6 +1,7 @@
 import js from '@eslint/js';
 import expoConfig from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
+import importPlugin from 'eslint-plugin-import';
 import globals from 'globals';
 
 const REACT_FILES = ['mobile/**', 'dev/index.js', 'dev/billing.fake.js', 'dev/browser/**', 'dev/panel/**'];
@@ -14,6 +15,34 @@ const MISSING_INTL_MEMBERS = [
   'supportedValuesOf',
 ];
 const DEV_IMPORTS = { group: ['**/dev/**', '@hoistbook/dev'], message: 'Product code gets stand-ins as arguments.' };
+
+// A directory can import from its own layer and from the layers after it.
+const APP_LAYERS = [
+  ['navigation'],
+  ['screens', 'services'],
+  ['components', 'context', 'hooks'],
+  ['actions'],
+  ['documents'],
+  ['sync'],
+  ['storage'],
+  ['store'],
+  ['api'],
+  ['config', 'constants', 'utils'],
+];
+const SERVER_LAYERS = [
+  ['commands', 'jobs', 'routes'],
+  ['controllers', 'middleware'],
+  ['models', 'services', 'views'],
+  ['database', 'utils'],
+];
+
+function listLayerZones(sourceDirectory, layers) {
+  const resolvePaths = (names) => names.map((name) => `${import.meta.dirname}/${sourceDirectory}/${name}`);
+  return layers.slice(1).map((layer, index) => ({
+    target: resolvePaths(layer),
+    from: resolvePaths(layers.slice(0, index + 1).flat()),
+  }));
+}
 
 export default defineConfig([
   globalIgnores(['**/dist', '**/.expo', 'e2e/results']),
@@ -60,6 +89,17 @@ export default defineConfig([
   {
     files: ['domain/src/**/*.js', 'server/src/**/*.js', 'mobile/index.js', 'mobile/src/**/*.js'],
     rules: { 'no-restricted-imports': ['error', { patterns: [DEV_IMPORTS] }] },
+  },
+  {
+    files: ['{domain,mobile,server}/src/**/*.js'],
+    plugins: importPlugin.flatConfigs.recommended.plugins,
+    rules: {
+      'import/no-cycle': ['error', { ignoreExternal: true }],
+      'import/no-restricted-paths': [
+        'error',
+        { zones: [...listLayerZones('mobile/src', APP_LAYERS), ...listLayerZones('server/src', SERVER_LAYERS)] },
+      ],
+    },
   },
   {
     files: ['mobile/src/{screens,components,hooks}/**/*.js'],

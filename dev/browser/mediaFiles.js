@@ -10,7 +10,8 @@ export const mediaFiles = {
 
   getUri: async (filePath) => URL.createObjectURL(await readFile(filePath)),
 
-  keepFile: async (uri, filePath) => (await openFileCache()).put(`/${filePath}`, new Response(await readUri(uri))),
+  moveToDocumentDirectory: async (uri, filePath) =>
+    (await openFileCache()).put(`/${filePath}`, new Response(await readUri(uri))),
 
   deleteCacheFile: async (uri) => URL.revokeObjectURL(uri),
 

@@ -1,5 +1,5 @@
-import { createAppStore } from '@hoistbook/mobile/src/store/createAppStore';
-import { requestSignInCode, signIn } from '@hoistbook/mobile/src/sync/session';
+import { createAppStore } from '@hoistbook/mobile/src/createAppStore';
+import { requestSignInCode, signIn } from '@hoistbook/mobile/src/actions/sessionActions';
 
 /** Resolves to `{ email, code }` for `email`, or without it, for the latest request. */
 export async function fetchSignInCode(apiUrl, email) {

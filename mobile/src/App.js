@@ -9,9 +9,9 @@ import ErrorBoundary from './components/ErrorBoundary';
 import ToastHost from './components/ToastHost';
 import { paperTheme } from './constants/theme';
 import { ServicesContext } from './context/ServicesContext';
+import { createAppStore } from './createAppStore';
 import RootNavigator from './navigation/RootNavigator';
 import AlertScheduler from './screens/reminders/AlertScheduler';
-import { createAppStore } from './store/createAppStore';
 
 /** `services` has the shape that `createDeviceServices` returns. */
 export default function App({ services }) {

@@ -18,7 +18,7 @@ import {
 } from '../../dev/testing/factories.js';
 import { uploadLogo } from '../../dev/testing/logoImages.js';
 import { addMedia } from '../../dev/testing/mediaFactories.js';
-import { purgeDeletedCompanyFiles } from '../src/jobs/purgeDeletedCompanyFiles.js';
+import { purgeDeletedCompanyFiles } from '../src/controllers/companyFiles.js';
 import { setUpTestServer } from './support/testServer.js';
 
 const { services, mediaDirectory } = await setUpTestServer();

@@ -30,7 +30,7 @@ function sendWrongCodes(user, attemptCount, headers = {}) {
   return Promise.all(Array.from({ length: attemptCount }, () => acceptInvite(user, WRONG_CODE).set(headers)));
 }
 
-test('POST /team answers a 6-character code without look-alike characters', async () => {
+test('POST /team returns a 6-character code without look-alike characters', async () => {
   const { code } = await createInvite(await createShop());
 
   assert.match(code, /^[A-HJKMNP-Z2-9]{6}$/);
@@ -74,7 +74,7 @@ test('only one of two concurrent users joins with the same code', async () => {
   assert.deepEqual(responses.map(({ status }) => status).sort(), [200, 404]);
 });
 
-test('a repeated acceptance with the same Idempotency-Key answers the membership', async () => {
+test('a repeated acceptance with the same Idempotency-Key returns the membership', async () => {
   const { code } = await createInvite(await createShop());
   const user = await createUser();
   const membership = await readBody(acceptInvite(user, code).set('Idempotency-Key', 'join'));

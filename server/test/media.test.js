@@ -88,7 +88,7 @@ test('a retry with the same id keeps its slot, also the last one of the plan', a
   assert.equal(retry.order.media.length, 5);
 });
 
-test('a repeated Idempotency-Key answers a working uploadUrl for the same slot', async () => {
+test('a repeated Idempotency-Key returns a working uploadUrl for the same slot', async () => {
   const { client, order } = await createShopWithOrder();
   const key = randomUUID();
   const sendRequest = () => client.post(`/orders/${order.id}/media`, buildMedia()).set('Idempotency-Key', key);

@@ -89,7 +89,7 @@ test('of two concurrent receipts on one order, one is issued and paid', async ()
   assert.equal((await getOrder(client, order)).payments.length, 1);
 });
 
-test('a retried request answers the same receipt and takes no number', async () => {
+test('a retried request returns the same receipt and takes no number', async () => {
   const { client, company, order } = await createShopWithReadyOrder();
   const key = randomUUID();
   const firstBody = await readBody(postReceipt(client, order).set('Idempotency-Key', key));

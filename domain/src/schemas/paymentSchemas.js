@@ -25,7 +25,7 @@ export const issueReceiptSchema = z.object({
 /** What the customer hands over when a receipt is issued. It can be nothing. */
 export const receiptTenderSchema = z.object({ paymentMethod: paymentMethodSchema, amount: amountSchema });
 
-/** What changes hands in a payment or refund, without a sign. */
+/** The unsigned `amount` of a payment or refund. */
 export const paymentTenderSchema = receiptTenderSchema.extend({
   amount: createAmountSchema({ min: '0.01', messages: { min: 'Enter an amount above 0.' } }),
 });

@@ -32,7 +32,7 @@ export function convertToAppError(error) {
   return new AppError(code, message, { ...details, status: error.response.status });
 }
 
-/** A Wi-Fi login page answers 200 with HTML. */
+/** A Wi-Fi login page returns 200 with HTML. */
 function assertNotHtml({ config, headers }) {
   if (headers['content-type']?.startsWith('text/html')) {
     throw new Error(`${config.url} returned HTML`);

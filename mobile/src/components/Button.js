@@ -1,6 +1,7 @@
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import { COLORS, RADII, SPACING, TOUCH_SIZE } from '../constants/theme';
+import { useServices } from '../context/ServicesContext';
 import { lockFooters } from './footerLock';
 import Icon from './Icon';
 import Text from './Text';
@@ -19,10 +20,11 @@ export default function Button({
   onPress,
   ...props
 }) {
+  const { timers } = useServices();
   const color = disabled ? 'secondaryText' : CONTENT_COLORS[variant];
 
   function handlePress() {
-    lockFooters();
+    lockFooters(timers);
     return onPress();
   }
 

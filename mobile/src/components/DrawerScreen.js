@@ -1,7 +1,7 @@
 import { useSelector } from 'react-redux';
 
-import PlanBanner from '../screens/plan/PlanBanner';
 import { selectCompany } from '../store/sessionSelectors';
+import PlanBanner from './PlanBanner';
 import Screen from './Screen';
 
 /** A Screen that the drawer opens: it has the menu button, the company's name and the plan's banner. */

@@ -1,7 +1,8 @@
 // A press often puts the next step under the same finger. Footers then ignore touches briefly, so that a double tap
 // takes one step.
 
-import { DOUBLE_TAP_MS } from '../constants/timing';
+/** A second tap within this time is part of a double tap. */
+export const DOUBLE_TAP_MS = 400;
 
 const listeners = new Set();
 let lockCount = 0;
@@ -11,9 +12,9 @@ function changeLockCount(difference) {
   listeners.forEach((listener) => listener());
 }
 
-export function lockFooters() {
+export function lockFooters(timers) {
   changeLockCount(1);
-  setTimeout(() => changeLockCount(-1), DOUBLE_TAP_MS);
+  timers.setTimeout(() => changeLockCount(-1), DOUBLE_TAP_MS);
 }
 
 export function areFootersLocked() {

@@ -10,6 +10,8 @@ export const ORDER_STATUS_DISPLAY = {
 
 export const ROLE_LABELS = { owner: 'Owner', manager: 'Manager', staff: 'Technician' };
 
+export const PLAN_LABELS = { none: 'No plan yet', basic: 'Basic', pro: 'Pro' };
+
 export const LINE_KIND_LABELS = { part: 'Part', labor: 'Labor' };
 
 export const PAYMENT_METHOD_LABELS = { cash: 'Cash', card: 'Card', transfer: 'Transfer', other: 'Other' };

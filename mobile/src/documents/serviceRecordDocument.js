@@ -40,7 +40,7 @@ const STYLES = html`<style>
   }
 </style>`;
 
-function renderFact(label, value) {
+function renderLabeledValue(label, value) {
   return (
     value &&
     html`<div>
@@ -82,9 +82,9 @@ export function buildServiceRecordDocument({ company, vehicle, orders, isComplet
   const subtitle = formatZonedDate(issuedAt, company.timeZone);
   const body = html`${renderLetterhead({ shop: company, logoDataUrl, label: 'Service record', title: vehicle.plate, subtitle })}
     <div class="vehicle">
-      ${renderFact('Vehicle', formatVehicleName(vehicle))} ${renderFact('Color', vehicle.color)}
-      ${renderFact('VIN', vehicle.vin)}
-      ${renderFact('Last mileage', formatMileage(vehicle.mileage, company.distanceUnit))}
+      ${renderLabeledValue('Vehicle', formatVehicleName(vehicle))} ${renderLabeledValue('Color', vehicle.color)}
+      ${renderLabeledValue('VIN', vehicle.vin)}
+      ${renderLabeledValue('Last mileage', formatMileage(vehicle.mileage, company.distanceUnit))}
     </div>
     <table>
       <thead>

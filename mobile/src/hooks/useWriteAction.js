@@ -1,8 +1,9 @@
 import { isCompanyReadOnly } from '@hoistbook/domain';
+import { useContext } from 'react';
 import { useStore } from 'react-redux';
 
 import { useOverlay } from '../context/OverlayContext';
-import UpgradeSheet from '../screens/plan/UpgradeSheet';
+import { UpgradeSheetContext } from '../context/UpgradeSheetContext';
 import { selectCompany } from '../store/sessionSelectors';
 import { useAction } from './useAction';
 
@@ -13,6 +14,7 @@ import { useAction } from './useAction';
 export function useWriteAction(action) {
   const store = useStore();
   const openOverlay = useOverlay();
+  const UpgradeSheet = useContext(UpgradeSheetContext);
   const isReadOnly = () => isCompanyReadOnly(selectCompany(store.getState()), Date.now());
 
   return useAction(async (...actionArguments) => {

@@ -4,7 +4,9 @@ import { useDispatch, useSelector } from 'react-redux';
 
 import { navigationTheme } from '../constants/theme';
 import { OverlayProvider } from '../context/OverlayContext';
+import { UpgradeSheetContext } from '../context/UpgradeSheetContext';
 import SignInScreen from '../screens/auth/SignInScreen';
+import UpgradeSheet from '../screens/plan/UpgradeSheet';
 import FirstSyncScreen from '../screens/sync/FirstSyncScreen';
 import RestoreScreen from '../screens/sync/RestoreScreen';
 import { useRemovalToast } from '../screens/team/useRemovalToast';
@@ -47,9 +49,11 @@ export default function RootNavigator() {
   // The key discards the screens and overlays of the previous user, company or role.
   return (
     <NavigationContainer key={`${stage}:${companyId}:${role}`} theme={navigationTheme}>
-      <OverlayProvider>
-        <StageComponent />
-      </OverlayProvider>
+      <UpgradeSheetContext value={UpgradeSheet}>
+        <OverlayProvider>
+          <StageComponent />
+        </OverlayProvider>
+      </UpgradeSheetContext>
     </NavigationContainer>
   );
 }

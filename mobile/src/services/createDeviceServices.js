@@ -5,12 +5,14 @@ import { camera } from './camera';
 import { csvFiles } from './csvFiles';
 import DateTimePicker from './DateTimePicker';
 import { imageCache } from './imageCache';
+import { logger } from './logger';
 import { logoPicker } from './logoPicker';
 import { mediaEncoder } from './mediaEncoder';
 import { mediaFiles } from './mediaFiles';
 import { createNetwork } from './network';
 import { createNotifications } from './notifications';
 import { pdf } from './pdf';
+import { timers } from './timers';
 import { tokenStorage } from './tokenStorage';
 import VideoCamera from './VideoCamera';
 import VideoPlayer from './VideoPlayer';
@@ -25,6 +27,7 @@ export function createDeviceServices({ apiUrl }) {
     csvFiles,
     DateTimePicker,
     imageCache,
+    logger,
     logoPicker,
     mediaEncoder,
     mediaFiles,
@@ -32,6 +35,7 @@ export function createDeviceServices({ apiUrl }) {
     notifications: createNotifications(),
     pdf,
     storage: AsyncStorage,
+    timers,
     tokenStorage,
     VideoCamera,
     VideoPlayer,

@@ -33,7 +33,7 @@ export const mediaFiles = {
   getUri: async (filePath) => getFile(filePath).uri,
 
   /** Moves the file at `uri` out of the cache, which the OS may purge. */
-  async keepFile(uri, filePath) {
+  async moveToDocumentDirectory(uri, filePath) {
     const destination = getFile(filePath);
     destination.parentDirectory.create({ intermediates: true, idempotent: true });
     await new File(uri).move(destination);

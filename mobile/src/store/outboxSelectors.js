@@ -1,7 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
 
-import { isCreate } from '../sync/entryLinks';
-import { OPERATIONS } from '../sync/operations';
+import { isCreate } from './entryLinks';
+import { OPERATIONS } from './operations';
 import { selectTables } from './recordSelectors';
 import { selectCompany } from './sessionSelectors';
 

@@ -3,8 +3,8 @@
 import { isOrderOpen } from '@hoistbook/domain';
 import { createNextState, createSelector } from '@reduxjs/toolkit';
 
-import { OPERATIONS } from '../sync/operations';
 import { createIncrementalSort } from './createIncrementalSort';
+import { OPERATIONS } from './operations';
 import { getRecord, listRecords } from './recordTable';
 import { selectCompanyId, selectUserId } from './sessionSelectors';
 

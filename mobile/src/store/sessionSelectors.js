@@ -1,6 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
 
-import { applyCompanyEntries } from '../sync/operations/companyOperations';
+import { applyCompanyEntries } from './operations/companyOperations';
 import { listRecords } from './recordTable';
 
 export const selectUser = (state) => state.session.user;

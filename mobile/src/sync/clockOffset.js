@@ -1,5 +1,5 @@
+import { readOptionalValue, serializeValue } from '../storage/storedValues';
 import { connectionChanged } from '../store/connectionSlice';
-import { readOptionalValue, serializeValue } from './storedValues';
 
 const CLOCK_OFFSET_KEY = 'clockOffset';
 

@@ -1,10 +1,10 @@
 // Requests that need a connection and are not queued.
 
+import { OPERATIONS } from '../store/operations';
 import { selectCompanyId } from '../store/sessionSelectors';
 import { AppError } from '../utils/AppError';
 import { cacheRecords } from './cacheUpdates';
-import { OPERATIONS } from './operations';
-import { synchronize } from './synchronize';
+import { synchronizeRecords } from './synchronizeRecords';
 
 /** Sends `request`, an axios config, for the open company. Resolves to the response body. */
 export function sendRequest(request) {
@@ -44,7 +44,7 @@ export function cacheOrderResponse(order, earlierCache) {
   return (dispatch, getState) =>
     dispatch(
       hasRemovedRecords(getState(), earlierCache)
-        ? synchronize()
+        ? synchronizeRecords()
         : cacheRecords({ cacheKey: earlierCache.cacheKey, tableName: 'orders', records: [order] }),
     );
 }
@@ -62,7 +62,7 @@ export function requestOrder(request) {
 /** Syncs, and rejects while the order has waiting or rejected entries. Call it before numbering a document. */
 export function requireSyncedOrder(orderId) {
   return async (dispatch, getState) => {
-    const { error } = await dispatch(synchronize());
+    const { error } = await dispatch(synchronizeRecords());
     if (error) {
       throw error;
     }

@@ -1,8 +1,8 @@
+import { OPERATIONS } from '../store/operations';
 import { selectEditedRecord } from '../store/outboxSelectors';
 import { selectOrderVehicle, selectTables } from '../store/recordSelectors';
 import { getRecord } from '../store/recordTable';
 import { formatOrderTitle, joinDetails } from '../utils/textFormat';
-import { OPERATIONS } from './operations';
 
 /** Returns the customer, vehicle, order or reminder that a write changes. */
 export function selectEntryRecord(state, { type, payload }) {

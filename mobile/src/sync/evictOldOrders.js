@@ -1,10 +1,10 @@
 import { CACHED_ORDER_DAYS, compareAmounts, DAY_MS, isOrderOpen } from '@hoistbook/domain';
 
 import { historyTrimmed } from '../store/cacheSlice';
+import { refersToRecord } from '../store/entryLinks';
 import { selectOpenOrders, selectOrders } from '../store/recordSelectors';
 import { updateCache } from './cacheUpdates';
 import { getServerTime } from './clockOffset';
-import { refersToRecord } from './entryLinks';
 
 const MAX_OLD_ORDER_COUNT = 500;
 const MAX_HISTORY_COUNT = 500;

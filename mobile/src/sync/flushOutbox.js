@@ -1,10 +1,10 @@
 import { isTransientStatus } from '../api/createHttpClient';
+import { updateOutbox } from '../storage/outboxStorage';
 import { buildCacheKey, companyReceived, recordRemoved } from '../store/cacheSlice';
+import { hasParentEntry } from '../store/entryLinks';
+import { OPERATIONS } from '../store/operations';
 import { selectCompanyId, selectUserId } from '../store/sessionSelectors';
 import { cacheRecords, updateCache } from './cacheUpdates';
-import { hasParentEntry } from './entryLinks';
-import { OPERATIONS } from './operations';
-import { updateOutbox } from './outboxStorage';
 
 const MAX_SERVER_ERROR_COUNT = 5;
 
@@ -24,7 +24,7 @@ function removeEntry({ id }) {
 }
 
 /** Caches the `record` that the server answered `entry` with. Without one, the record is deleted or hidden. */
-function cacheAnswer({ companyId, type, payload }, record) {
+function cacheResponseRecord({ companyId, type, payload }, record) {
   return (dispatch, getState) => {
     const { tableName, getRecordId } = OPERATIONS[type];
     const cacheKey = buildCacheKey({ userId: selectUserId(getState()), companyId });
@@ -51,7 +51,7 @@ function isAlreadyDeleted(state, entry, { code, details }) {
 function rejectEntry(entry, { code, details: { record, ...details } }) {
   return async (dispatch) => {
     if (record) {
-      await dispatch(cacheAnswer(entry, record));
+      await dispatch(cacheResponseRecord(entry, record));
     }
     await dispatch(changeEntry(entry, { rejection: { code, details } }));
   };
@@ -79,7 +79,7 @@ function handleFailure(entry, error) {
 function handleSuccess(entry, record) {
   return async (dispatch, getState) => {
     if (entry.companyId === selectCompanyId(getState())) {
-      await dispatch(cacheAnswer(entry, record));
+      await dispatch(cacheResponseRecord(entry, record));
       await dispatch(removeEntry(entry));
     } else {
       await dispatch(changeEntry(entry, { isAccepted: true }));

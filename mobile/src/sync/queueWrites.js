@@ -1,12 +1,12 @@
 import { randomUUID } from 'expo-crypto';
 
+import { updateOutbox } from '../storage/outboxStorage';
 import { selectEditedRecord } from '../store/outboxSelectors';
 import { selectCompanyId } from '../store/sessionSelectors';
 import { getChangedFields } from '../utils/formValues';
 import { getServerTime } from './clockOffset';
 import { updateSubject } from './entrySubject';
-import { updateOutbox } from './outboxStorage';
-import { synchronize } from './synchronize';
+import { synchronizeRecords } from './synchronizeRecords';
 
 /** Returns the server's current time, but never one before that of the record which `write` edits. */
 export function getWriteTime(state, write, clock) {
@@ -42,7 +42,7 @@ export function queueWrites(writes) {
   return async (dispatch, getState, { services: { clock } }) => {
     const companyId = selectCompanyId(getState());
     await dispatch(updateOutbox((state) => [...state.outbox, ...buildEntries(state, { writes, companyId, clock })]));
-    dispatch(synchronize());
+    dispatch(synchronizeRecords());
   };
 }
 

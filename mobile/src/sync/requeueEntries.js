@@ -1,8 +1,8 @@
 import { isCompanyReadOnly } from '@hoistbook/domain';
 
+import { updateOutbox } from '../storage/outboxStorage';
+import { isCreate, listEntryWithDependents } from '../store/entryLinks';
 import { uploadRequeued } from '../store/uploadsSlice';
-import { isCreate, listEntryWithDependents } from './entryLinks';
-import { updateOutbox } from './outboxStorage';
 
 // These causes reject many entries at once, whatever their content.
 const SHARED_CAUSE_CODES = ['internal', 'blocked', 'limit'];

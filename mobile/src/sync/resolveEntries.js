@@ -1,11 +1,11 @@
 // What the user can do with outbox entries on the Sync screen. An entry keeps its id, so none of these can double a write.
 
-import { isCreate, refersToRecord } from './entryLinks';
+import { updateOutbox } from '../storage/outboxStorage';
+import { isCreate, refersToRecord } from '../store/entryLinks';
 import { updateSubject } from './entrySubject';
-import { updateOutbox } from './outboxStorage';
 import { getWriteTime } from './queueWrites';
 import { listEntriesToRetry, requeueEntries } from './requeueEntries';
-import { synchronize } from './synchronize';
+import { synchronizeRecords } from './synchronizeRecords';
 
 const OPTIONAL_VEHICLE_FIELD_NAMES = ['vin', 'year', 'color', 'mileage'];
 
@@ -21,7 +21,7 @@ function rewriteAndRetry(firstEntry, getEntries) {
         return nextState.outbox.map((entry) => updateSubject(entry, { state, nextState }));
       }),
     );
-    dispatch(synchronize());
+    dispatch(synchronizeRecords());
   };
 }
 

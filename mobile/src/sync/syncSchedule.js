@@ -1,10 +1,10 @@
 import { AppState } from 'react-native';
 
 import { connectionChanged } from '../store/connectionSlice';
+import { refreshAccount } from './account';
 import { evictOldOrders } from './evictOldOrders';
 import { prefetchBoardHistories } from './orderHistories';
-import { refreshAccount } from './session';
-import { logUnexpectedError, synchronize } from './synchronize';
+import { logUnexpectedError, synchronizeRecords } from './synchronizeRecords';
 import { createSyncRunner } from './syncRunner';
 
 const POLL_INTERVAL_MS = 10_000;
@@ -20,7 +20,7 @@ export function startSyncSchedule() {
     let isRunning = true;
 
     async function pollServer() {
-      const { error } = await dispatch(synchronize());
+      const { error } = await dispatch(synchronizeRecords());
       const retryDelayMs = Math.min(FIRST_RETRY_DELAY_MS * 2 ** failureCount, POLL_INTERVAL_MS);
       failureCount = error ? failureCount + 1 : 0;
       clearTimeout(timer);

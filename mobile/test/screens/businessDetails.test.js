@@ -3,7 +3,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { readBody } from '../../../dev/testing/apiClient';
 import { addMember, addPayment, createOrderInStatus, createShop, sendQuote } from '../../../dev/testing/factories';
 import { BLUE_LOGO_DATA_URL, RED_LOGO_DATA_URL, uploadLogo } from '../../../dev/testing/logoImages';
-import { loadLogoDataUrl } from '../../src/sync/logos';
+import { loadLogoDataUrl } from '../../src/actions/logoActions';
 import { fillFields, findHeading, openBoard, openDrawerItem, pressButton, pressText, setOnline } from '../support/app';
 import { launchStore } from '../support/phone';
 

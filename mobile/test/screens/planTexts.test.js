@@ -1,4 +1,4 @@
-import { getPlanBanner } from '../../src/screens/plan/planBanners';
+import { getPlanBanner } from '../../src/components/planBanners';
 import { describePeriodEnd, getOfferLabel } from '../../src/screens/plan/subscriptionDisplay';
 import { getUpgradePrompt } from '../../src/screens/plan/upgradePrompts';
 

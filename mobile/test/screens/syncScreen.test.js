@@ -11,7 +11,7 @@ import {
   setPlan,
 } from '../../../dev/testing/factories';
 import { ENTRY_TYPES } from '../../src/screens/sync/entryTypes';
-import { OPERATIONS } from '../../src/sync/operations';
+import { OPERATIONS } from '../../src/store/operations';
 import { fillFields, findHeading, launchApp, pressButton, pressText, setOnline } from '../support/app';
 import {
   buildCheckInWrites,

@@ -3,7 +3,7 @@ import { Share } from 'react-native';
 
 import { readBody } from '../../../dev/testing/apiClient';
 import { addMember, changeStatus, createOrder, createShop, createUser } from '../../../dev/testing/factories';
-import { refreshAccount } from '../../src/sync/session';
+import { refreshAccount } from '../../src/sync/account';
 import {
   fillFields,
   findHeading,

@@ -27,23 +27,23 @@ test('getSizeBytes measures the file', async () => {
   expect(await mediaFiles.getSizeBytes(createCacheFile())).toBe(5);
 });
 
-test('keepFile moves a file from the cache to the document directory', async () => {
+test('moveToDocumentDirectory moves a file from the cache to the document directory', async () => {
   const uri = createCacheFile();
 
-  await mediaFiles.keepFile(uri, 'user/uploads/moved/file.jpg');
+  await mediaFiles.moveToDocumentDirectory(uri, 'user/uploads/moved/file.jpg');
 
   expect(new File(uri).exists).toBe(false);
   expect(await new File(Paths.document, 'user/uploads/moved/file.jpg').text()).toBe('12345');
 });
 
-test('keepFile rejects when the asynchronous move fails', async () => {
+test('moveToDocumentDirectory rejects when the asynchronous move fails', async () => {
   jest.spyOn(File.prototype, 'move').mockRejectedValue(new Error('disk full'));
 
-  await expect(mediaFiles.keepFile(createCacheFile(), UPLOAD.filePath)).rejects.toThrow('disk full');
+  await expect(mediaFiles.moveToDocumentDirectory(createCacheFile(), UPLOAD.filePath)).rejects.toThrow('disk full');
 });
 
 test('deleteDirectory deletes its files, and can be repeated', async () => {
-  await mediaFiles.keepFile(createCacheFile(), UPLOAD.filePath);
+  await mediaFiles.moveToDocumentDirectory(createCacheFile(), UPLOAD.filePath);
 
   await mediaFiles.deleteDirectory('user/uploads');
   await mediaFiles.deleteDirectory('user/uploads');

@@ -4,7 +4,7 @@ import { readBody } from '../../../dev/testing/apiClient';
 import { selectRejectedEntries } from '../../src/store/outboxSelectors';
 import { queueWrite } from '../../src/sync/queueWrites';
 import { applyEntryAgain, discardEntries, retryEntry } from '../../src/sync/resolveEntries';
-import { synchronize } from '../../src/sync/synchronize';
+import { synchronizeRecords } from '../../src/sync/synchronizeRecords';
 import { restartApp } from './simulatedPhone';
 import { WRITE_BUILDERS } from './writeBuilders';
 
@@ -48,7 +48,7 @@ function changeRole({ shop, phones, pickItem }) {
 
 const ACTIONS = {
   write: { weight: 60, runAction: queueRandomWrite },
-  sync: { weight: 12, runAction: ({ phone }) => phone.store.dispatch(synchronize()) },
+  sync: { weight: 12, runAction: ({ phone }) => phone.store.dispatch(synchronizeRecords()) },
   disconnect: { weight: 4, runAction: ({ phone }) => phone.services.network.setOnline(false) },
   reconnect: { weight: 6, runAction: ({ phone }) => phone.services.network.setOnline(true) },
   loseResponse: { weight: 6, runAction: ({ phone }) => phone.services.network.loseNextResponse() },

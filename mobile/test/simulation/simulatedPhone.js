@@ -1,4 +1,4 @@
-import { synchronize } from '../../src/sync/synchronize';
+import { synchronizeRecords } from '../../src/sync/synchronizeRecords';
 import { createSignedInPhone, launchStore } from '../support/phone';
 
 /**
@@ -43,6 +43,6 @@ export async function createSimulatedPhone(member, clockErrorMs) {
 export async function recoverAndSync({ services, store }) {
   services.network.setOnline(true);
   services.storage.isFull = false;
-  await store.dispatch(synchronize());
-  expect(await store.dispatch(synchronize())).toEqual({ error: null });
+  await store.dispatch(synchronizeRecords());
+  expect(await store.dispatch(synchronizeRecords())).toEqual({ error: null });
 }

@@ -1,7 +1,9 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 
 import App from '../../src/App';
+import { DOUBLE_TAP_MS } from '../../src/components/footerLock';
 import { createSignedInPhone } from './phone';
+import { skipDelays } from './timers';
 
 export function launchApp(phone) {
   render(<App services={phone} />);
@@ -30,7 +32,8 @@ export function findHeading(name) {
 async function pressElement(element) {
   await act(async () => {
     fireEvent.press(element);
-    // Lets the footer lock end.
+    skipDelays(DOUBLE_TAP_MS);
+    // Lets the handler's promises settle.
     await new Promise((resolve) => setTimeout(resolve));
   });
 }

@@ -20,7 +20,7 @@ function createMemoryFiles() {
     },
     getSizeBytes: async (uri) => contentsByUri.get(uri).length,
     getUri: async (filePath) => buildUri(filePath),
-    async keepFile(uri, filePath) {
+    async moveToDocumentDirectory(uri, filePath) {
       contentsByUri.set(buildUri(filePath), contentsByUri.get(uri));
       contentsByUri.delete(uri);
     },

@@ -1,11 +1,13 @@
 import { createFakeBilling } from '../../../dev/billing.fake';
 import { createFakeNotifications } from '../../../dev/notifications.fake';
-import { createAppStore } from '../../src/store/createAppStore';
-import { refreshAccount, restoreSession } from '../../src/sync/session';
-import { synchronize } from '../../src/sync/synchronize';
+import { restoreSession } from '../../src/actions/sessionActions';
+import { createAppStore } from '../../src/createAppStore';
+import { refreshAccount } from '../../src/sync/account';
+import { synchronizeRecords } from '../../src/sync/synchronizeRecords';
 import { createConnection } from './connection';
 import { createMediaServices } from './mediaServices';
 import { createMemoryStorage, createMemoryTokenStorage } from './memoryStorage';
+import { timers } from './timers';
 
 /** Resolves to the `services` of one phone. Its storage lasts across launches, and `network.setOnline` cuts it off. */
 export async function createPhone(serviceOverrides) {
@@ -15,10 +17,12 @@ export async function createPhone(serviceOverrides) {
     apiUrl: network.url,
     billing: createFakeBilling(storage),
     clock: Date,
+    logger: { logError: jest.fn() },
     network,
     notifications: createFakeNotifications(),
     pdf: { sharePdf: jest.fn(), previewPdf: jest.fn() },
     storage,
+    timers,
     tokenStorage: createMemoryTokenStorage(),
     ...createMediaServices(),
     ...serviceOverrides,
@@ -31,7 +35,7 @@ export async function createSignedInPhone(shop, serviceOverrides) {
   await phone.tokenStorage.saveTokens({ accessToken: shop.accessToken, refreshToken: shop.refreshToken });
   const store = createAppStore(phone);
   await store.dispatch(refreshAccount(shop.company?.id));
-  await store.dispatch(synchronize());
+  await store.dispatch(synchronizeRecords());
   return phone;
 }
 

@@ -5,7 +5,7 @@ import { randomUUID } from 'node:crypto';
 import { readBody } from '../../../dev/testing/apiClient';
 import { buildLine, buildVehicle } from '../../../dev/testing/factories';
 import { queueWrites } from '../../src/sync/queueWrites';
-import { synchronize } from '../../src/sync/synchronize';
+import { synchronizeRecords } from '../../src/sync/synchronizeRecords';
 import { createSignedInPhone, launchStore } from './phone';
 
 /** Resolves to `{ phone, store }` for the user of `shop`, after a first sync. */
@@ -18,12 +18,12 @@ export async function openStore(shop, serviceOverrides) {
 export async function queueOffline({ phone, store }, ...writes) {
   phone.network.setOnline(false);
   await store.dispatch(queueWrites(writes));
-  await store.dispatch(synchronize());
+  await store.dispatch(synchronizeRecords());
 }
 
 export function reconnectAndSync({ phone, store }) {
   phone.network.setOnline(true);
-  return store.dispatch(synchronize());
+  return store.dispatch(synchronizeRecords());
 }
 
 /** Returns the rejection code of each outbox entry, or "waiting". */

@@ -2,8 +2,8 @@ import { waitFor } from '@testing-library/react-native';
 
 import { createOrder, createShop, getOrder } from '../../../dev/testing/factories';
 import { MEDIA_FIXTURES } from '../../../dev/testing/mediaFactories';
+import { queueAssets, selectCaptureTarget } from '../../src/actions/captureActions';
 import { selectUploads } from '../../src/store/mediaSelectors';
-import { queueAssets, selectCaptureTarget } from '../../src/sync/media/queueAssets';
 import { startUploadQueue } from '../../src/sync/media/uploadQueue';
 import { createSignedInPhone, launchStore } from './phone';
 

@@ -7,13 +7,13 @@ import { addMember, changeStatus, createOrder, createShop } from '../../../dev/t
 import { insertCustomersAndVehicles } from '../../../dev/testing/largeShop';
 import { historyCompleted } from '../../src/store/cacheSlice';
 import { selectCustomers, selectOrder, selectOrders, selectVehicles } from '../../src/store/recordSelectors';
+import { refreshAccount } from '../../src/sync/account';
 import { cacheRecords } from '../../src/sync/cacheUpdates';
 import { fetchOrders, requestOrder } from '../../src/sync/directRequests';
 import { evictOldOrders } from '../../src/sync/evictOldOrders';
 import { prefetchBoardHistories, selectIsHistoryComplete } from '../../src/sync/orderHistories';
 import { queueWrite } from '../../src/sync/queueWrites';
-import { refreshAccount } from '../../src/sync/session';
-import { synchronize } from '../../src/sync/synchronize';
+import { synchronizeRecords } from '../../src/sync/synchronizeRecords';
 import { createPhone, launchStore } from '../support/phone';
 import { buildCustomerWrite, listEntryStates, openStore, queueOffline, reconnectAndSync } from '../support/syncedStore';
 
@@ -35,7 +35,7 @@ describe('late responses', () => {
     const { phone, store } = await openStore(shop);
     phone.network.delayNextResponse(requestLine, async () => {
       await readBody(shop.client.delete(`/orders/${order.id}`));
-      await store.dispatch(synchronize());
+      await store.dispatch(synchronizeRecords());
     });
     return { store, order };
   }
@@ -80,7 +80,7 @@ describe('a poll that returns no changes', () => {
     const { store } = await openSyncedStore();
     const state = store.getState();
 
-    await store.dispatch(synchronize());
+    await store.dispatch(synchronizeRecords());
 
     expect(store.getState()).toBe(state);
   });
@@ -89,7 +89,7 @@ describe('a poll that returns no changes', () => {
     const { phone, store } = await openSyncedStore();
     const multiSet = jest.spyOn(phone.storage, 'multiSet');
 
-    await store.dispatch(synchronize());
+    await store.dispatch(synchronizeRecords());
 
     expect(multiSet).not.toHaveBeenCalled();
   });
@@ -209,11 +209,11 @@ describe('with 20,000 customers and 25,000 vehicles', () => {
     const { store } = app;
     phone = app.phone;
     store.subscribe(() => progressValues.add(store.getState().cache.firstSyncProgress));
-    await store.dispatch(synchronize());
+    await store.dispatch(synchronizeRecords());
 
     const multiSet = jest.spyOn(phone.storage, 'multiSet');
     await store.dispatch(queueWrite('updateVehicle', { id: selectVehicles(store.getState())[0].id, color: 'Red' }));
-    await store.dispatch(synchronize());
+    await store.dispatch(synchronizeRecords());
     writtenByteCount = Buffer.byteLength(multiSet.mock.calls.flat(3).join(''));
   });
 

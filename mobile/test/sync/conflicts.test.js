@@ -11,7 +11,7 @@ import {
 import { selectCustomer, selectCustomers } from '../../src/store/recordSelectors';
 import { queueWrite } from '../../src/sync/queueWrites';
 import { applyEntryAgain, mergeIntoExistingVehicle, retryEntry } from '../../src/sync/resolveEntries';
-import { synchronize } from '../../src/sync/synchronize';
+import { synchronizeRecords } from '../../src/sync/synchronizeRecords';
 import {
   buildCheckInWrites,
   buildCustomerWrite,
@@ -44,7 +44,7 @@ describe('clocks', () => {
     const { phone, store } = await openStore(await createShop(), { clock: { now: () => Date.now() + suspendedMs } });
     phone.network.delayNextResponse('GET /sync', () => (suspendedMs = HOUR_MS));
 
-    await store.dispatch(synchronize());
+    await store.dispatch(synchronizeRecords());
 
     expect(Math.abs(store.getState().connection.clockOffsetMs)).toBeLessThan(MINUTE_MS);
   });
@@ -104,7 +104,7 @@ describe('conflicts', () => {
       return store.dispatch(queueWrite('updateCustomer', { id, name: 'Marcus Webb Jr.' }));
     });
 
-    await store.dispatch(synchronize());
+    await store.dispatch(synchronizeRecords());
 
     expect(selectCustomer(store.getState(), id)).toMatchObject({ name: 'Marcus Webb Jr.', notes: 'Fleet account' });
   });
@@ -120,7 +120,7 @@ describe('rejected writes', () => {
     app.phone.network.removeStub('POST /customers');
 
     await app.store.dispatch(retryEntry(app.store.getState().outbox[0]));
-    await app.store.dispatch(synchronize());
+    await app.store.dispatch(synchronizeRecords());
 
     expect(await listServerRecords(shop, '/orders')).toHaveLength(1);
   });
@@ -137,7 +137,7 @@ describe('rejected writes', () => {
     await changeStatus(shop.client, await getOrder(shop.client, orders[1]), 'received');
 
     await app.store.dispatch(retryEntry(app.store.getState().outbox[0]));
-    await app.store.dispatch(synchronize());
+    await app.store.dispatch(synchronizeRecords());
 
     expect((await getOrder(shop.client, orders[1])).lines).toEqual([]);
   });
@@ -151,7 +151,7 @@ describe('rejected writes', () => {
     expect(listEntryStates(app.store)).toEqual(['limit', 'limit', 'limit']);
 
     await setPlan(shop, 'basic');
-    await app.store.dispatch(synchronize());
+    await app.store.dispatch(synchronizeRecords());
 
     expect(await listServerRecords(shop, '/orders')).toHaveLength(1);
     expect(listEntryStates(app.store)).toEqual([]);
@@ -166,7 +166,7 @@ describe('rejected writes', () => {
     await queueOffline(app, vehicleWrite, buildLaterWrite(vehicleWrite.payload));
     await reconnectAndSync(app);
     await app.store.dispatch(mergeIntoExistingVehicle(app.store.getState().outbox[0], { vehicle, customerId }));
-    await app.store.dispatch(synchronize());
+    await app.store.dispatch(synchronizeRecords());
     return shop;
   }
 

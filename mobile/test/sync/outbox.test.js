@@ -3,7 +3,7 @@ import { addLine, addMember, createCustomer, createOrder, createShop, getOrder }
 import { addMedia } from '../../../dev/testing/mediaFactories';
 import { selectCustomers, selectOpenOrders } from '../../src/store/recordSelectors';
 import { queueWrites } from '../../src/sync/queueWrites';
-import { synchronize } from '../../src/sync/synchronize';
+import { synchronizeRecords } from '../../src/sync/synchronizeRecords';
 import { launchStore } from '../support/phone';
 import {
   buildCheckInWrites,
@@ -20,7 +20,7 @@ const SERVER_ERROR = { status: 500, body: { code: 'internal', message: 'internal
 
 async function synchronizeRepeatedly(store, runCount) {
   for (let runIndex = 0; runIndex < runCount; runIndex++) {
-    await store.dispatch(synchronize());
+    await store.dispatch(synchronizeRecords());
   }
 }
 
@@ -92,7 +92,7 @@ describe('sending', () => {
 
     await synchronizeRepeatedly(app.store, 4);
     expect(listEntryStates(app.store)).toEqual(['waiting']);
-    await app.store.dispatch(synchronize());
+    await app.store.dispatch(synchronizeRecords());
     expect(listEntryStates(app.store)).toEqual(['internal']);
   });
 
@@ -112,7 +112,7 @@ describe('sending', () => {
     const logError = jest.spyOn(console, 'error').mockImplementationOnce(() => {});
     phone.network.stubResponse('GET /sync', { status: 200, body: { serverTime: new Date().toISOString() } });
 
-    const { error } = await store.dispatch(synchronize());
+    const { error } = await store.dispatch(synchronizeRecords());
 
     expect(logError).toHaveBeenCalledWith(error);
     expect(store.getState().connection).toMatchObject({ isOffline: false, hasSyncFailed: true });

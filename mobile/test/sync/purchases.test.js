@@ -2,10 +2,15 @@ import { waitFor } from '@testing-library/react-native';
 
 import { readBody } from '../../../dev/testing/apiClient';
 import { createShop } from '../../../dev/testing/factories';
+import {
+  purchaseProduct,
+  restorePurchases,
+  verifyStoredPurchase,
+  watchPurchases,
+} from '../../src/actions/purchaseActions';
+import { fetchSubscription } from '../../src/actions/subscriptionActions';
 import { billing as unboundBilling } from '../../src/services/billing';
 import { selectCompany } from '../../src/store/sessionSelectors';
-import { purchaseProduct, restorePurchases, verifyStoredPurchase, watchPurchases } from '../../src/sync/purchases';
-import { fetchSubscription } from '../../src/sync/subscriptionRequests';
 import { createSignedInPhone, launchStore } from '../support/phone';
 
 const PRO_PRODUCT = { platform: 'ios', productId: 'hoistbook_pro' };

@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 
 import { addLine, addPayment, createOrderInStatus, createShop, getOrder } from '../../../dev/testing/factories';
-import { buildStatusWrites } from '../../src/sync/operations/orderOperations';
+import { issueReceipt, voidReceipt } from '../../src/actions/receiptActions';
+import { buildStatusWrites } from '../../src/store/operations/orderOperations';
 import { queueWrite, queueWrites } from '../../src/sync/queueWrites';
-import { issueReceipt, voidReceipt } from '../../src/sync/receiptRequests';
-import { synchronize } from '../../src/sync/synchronize';
+import { synchronizeRecords } from '../../src/sync/synchronizeRecords';
 import { createSignedInPhone, launchStore } from '../support/phone';
 
 /** `receiptFields` pay the total of `order`, which is ready. */
@@ -46,7 +46,7 @@ test('voiding sends a queued delivery first', async () => {
   const receipt = await store.dispatch(issueReceipt(order, receiptFields));
   phone.network.setOnline(false);
   await store.dispatch(queueWrites(buildStatusWrites(order, 'delivered')));
-  await store.dispatch(synchronize());
+  await store.dispatch(synchronizeRecords());
   phone.network.setOnline(true);
 
   await store.dispatch(voidReceipt(receipt.id, 'Wrong name'));

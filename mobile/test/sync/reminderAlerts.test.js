@@ -1,12 +1,12 @@
 import { createApiClient, readBody } from '../../../dev/testing/apiClient';
 import { addMember, createReminder, createShop } from '../../../dev/testing/factories';
-import { reconcileAlerts, refreshOtherCompanyAlerts } from '../../src/sync/reminderAlerts';
-import { signOut } from '../../src/sync/session';
-import { synchronize } from '../../src/sync/synchronize';
+import { reconcileAlerts, refreshOtherCompanyAlerts } from '../../src/actions/alertActions';
+import { signOut } from '../../src/actions/sessionActions';
+import { synchronizeRecords } from '../../src/sync/synchronizeRecords';
 import { openStore } from '../support/syncedStore';
 
 async function syncAndListAlerts({ phone, store }) {
-  await store.dispatch(synchronize());
+  await store.dispatch(synchronizeRecords());
   await store.dispatch(reconcileAlerts());
   return phone.notifications.listScheduledAlerts();
 }

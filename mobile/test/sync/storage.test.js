@@ -1,10 +1,11 @@
 import { readBody } from '../../../dev/testing/apiClient';
 import { addMember, createCustomer, createShop, getSignInCode } from '../../../dev/testing/factories';
+import { requestSignInCode, signIn, signOut } from '../../src/actions/sessionActions';
 import { selectUnsyncedEntries } from '../../src/store/outboxSelectors';
 import { selectCustomers } from '../../src/store/recordSelectors';
+import { applyAccount, refreshAccount } from '../../src/sync/account';
 import { queueWrites } from '../../src/sync/queueWrites';
-import { applyAccount, refreshAccount, requestSignInCode, signIn, signOut } from '../../src/sync/session';
-import { synchronize } from '../../src/sync/synchronize';
+import { synchronizeRecords } from '../../src/sync/synchronizeRecords';
 import { launchStore } from '../support/phone';
 import {
   buildCheckInWrites,
@@ -40,7 +41,7 @@ function fillDiskAfterOneValue({ storage }) {
 async function signInAs(store, { user: { email } }) {
   await store.dispatch(requestSignInCode(email));
   await store.dispatch(signIn({ email, code: await getSignInCode(email) }));
-  await store.dispatch(synchronize());
+  await store.dispatch(synchronizeRecords());
 }
 
 describe('a full disk', () => {
@@ -79,11 +80,11 @@ describe('a full disk', () => {
     await createCustomer(shop.client, { id: '00000000-0000-4000-8000-000000000001', name: 'Ana' });
     await createCustomer(shop.client, { id: '00000000-0000-4000-8000-000000000002', name: 'Ben' });
     fillDiskAfterOneValue(phone);
-    await store.dispatch(synchronize());
+    await store.dispatch(synchronizeRecords());
     phone.storage.isFull = false;
 
     const restartedStore = await launchStore(phone);
-    await restartedStore.dispatch(synchronize());
+    await restartedStore.dispatch(synchronizeRecords());
 
     expect(listCustomerNames(restartedStore)).toEqual(['Ana', 'Ben']);
   });
@@ -216,7 +217,7 @@ describe('switching company', () => {
     await createCustomer(shop.client);
     app.phone.network.delayNextResponse('GET /sync', switchCompany);
 
-    await app.store.dispatch(synchronize());
+    await app.store.dispatch(synchronizeRecords());
 
     expect(listCustomerNames(app.store)).toEqual([]);
   });
@@ -241,7 +242,7 @@ describe('switching company', () => {
     await app.store.dispatch(applyAccount(app.store.getState().session, shop.company.id));
     expect(listCustomerNames(app.store)).toEqual(['Priya Nair']);
 
-    await app.store.dispatch(synchronize());
+    await app.store.dispatch(synchronizeRecords());
     expect(await listServerRecords(shop, '/customers')).toHaveLength(1);
     expect(listEntryStates(app.store)).toEqual([]);
   });

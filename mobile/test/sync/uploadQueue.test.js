@@ -4,13 +4,12 @@ import { randomUUID } from 'expo-crypto';
 import { readBody } from '../../../dev/testing/apiClient';
 import { createVehicle, getOrder, setPlan } from '../../../dev/testing/factories';
 import { addPhotos, MEDIA_FIXTURES } from '../../../dev/testing/mediaFactories';
+import { captureAssets, recoverCapture, selectCaptureTarget } from '../../src/actions/captureActions';
+import { deleteMediaItem, loadMediaSource } from '../../src/actions/mediaActions';
 import { selectOrderMedia } from '../../src/store/mediaSelectors';
 import { selectOrders } from '../../src/store/recordSelectors';
-import { loadMediaSource } from '../../src/sync/media/mediaSources';
-import { captureAssets, recoverCapture, selectCaptureTarget } from '../../src/sync/media/queueAssets';
-import { deleteMediaItem } from '../../src/sync/media/uploadQueue';
 import { queueWrite } from '../../src/sync/queueWrites';
-import { synchronize } from '../../src/sync/synchronize';
+import { synchronizeRecords } from '../../src/sync/synchronizeRecords';
 import { AppError } from '../../src/utils/AppError';
 import { launchStore } from '../support/phone';
 import { listUploads, queueFile, runQueueUntil, setUpPhone } from '../support/uploads';
@@ -18,7 +17,7 @@ import { listUploads, queueFile, runQueueUntil, setUpPhone } from '../support/up
 const { photo, video20s } = MEDIA_FIXTURES;
 
 /** Queues a photo whose transfer never ends. Resolves to that transfer's AbortSignal. */
-async function startEndlessUpload(context) {
+async function startStalledUpload(context) {
   const signalPromise = new Promise((resolve) =>
     context.phone.mediaFiles.uploadFile.mockImplementation(({ signal }) => new Promise(() => resolve(signal))),
   );
@@ -57,7 +56,7 @@ test('a video whose thumbnail fails is still uploaded', async () => {
   expect(await context.listServerMedia()).toMatchObject([{ uploadState: 'done', hasThumbnail: false }]);
 });
 
-test('a confirmed upload leaves no file behind', async () => {
+test('a confirmed upload deletes its files', async () => {
   const context = await setUpPhone();
   await queueFile(context);
 
@@ -86,7 +85,7 @@ test('a lost connection puts the upload back in the queue at once', async () => 
   await runQueueUntil(context.store, [{ uploadState: 'queued' }]);
 
   context.phone.network.setOnline(true);
-  await context.store.dispatch(synchronize());
+  await context.store.dispatch(synchronizeRecords());
 
   await waitFor(async () => expect(await context.listServerMedia()).toMatchObject([{ uploadState: 'done' }]));
 });
@@ -140,7 +139,7 @@ test('an upload that a lapsed plan refused is sent after renewal', async () => {
   await runQueueUntil(context.store, [{ uploadState: 'failed' }]);
 
   await setPlan(context.shop, 'pro');
-  await context.store.dispatch(synchronize());
+  await context.store.dispatch(synchronizeRecords());
 
   await waitFor(async () => expect(await context.listServerMedia()).toMatchObject([{ uploadState: 'done' }]));
 });
@@ -151,13 +150,13 @@ test('an upload waits for an order that has not synced', async () => {
   const order = { id: randomUUID(), customerId, vehicleId, complaint: 'Dent' };
   phone.network.setOnline(false);
   await store.dispatch(queueWrite('createOrder', order));
-  await store.dispatch(synchronize());
+  await store.dispatch(synchronizeRecords());
   await queueFile({ store, phone, order });
   phone.network.setOnline(true);
   const restartedStore = await launchStore(phone);
   await runQueueUntil(restartedStore, [{ uploadState: 'queued' }]);
 
-  await restartedStore.dispatch(synchronize());
+  await restartedStore.dispatch(synchronizeRecords());
 
   await waitFor(async () =>
     expect((await getOrder(shop.client, order)).media).toMatchObject([{ uploadState: 'done' }]),
@@ -170,7 +169,7 @@ test('a late confirmation does not bring back a deleted order', async () => {
   await queueFile(context);
   phone.network.delayNextResponse(`POST /media/${listUploads(store)[0].id}/done`, async () => {
     await readBody(shop.client.delete(`/orders/${order.id}`));
-    await store.dispatch(synchronize());
+    await store.dispatch(synchronizeRecords());
   });
 
   await runQueueUntil(store, []);
@@ -189,20 +188,20 @@ test('a malformed upload record does not block the launch or the other uploads',
 test('an upload in progress does not delay the outbox', async () => {
   const context = await setUpPhone();
   const { shop, order, store } = context;
-  await startEndlessUpload(context);
+  await startStalledUpload(context);
 
   await store.dispatch(queueWrite('createNote', { id: randomUUID(), orderId: order.id, text: 'Pads at 2 mm' }));
-  await store.dispatch(synchronize());
+  await store.dispatch(synchronizeRecords());
 
   expect((await getOrder(shop.client, order)).notes).toHaveLength(1);
 });
 
 test('deleting an upload in progress aborts it and frees its slot', async () => {
   const context = await setUpPhone();
-  const signal = await startEndlessUpload(context);
+  const signal = await startStalledUpload(context);
 
   await context.store.dispatch(deleteMediaItem(listUploads(context.store)[0]));
-  await context.store.dispatch(synchronize());
+  await context.store.dispatch(synchronizeRecords());
 
   expect(signal.aborted).toBe(true);
   expect(await context.listServerMedia()).toEqual([]);

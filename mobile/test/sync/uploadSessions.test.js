@@ -2,8 +2,9 @@ import { randomUUID } from 'expo-crypto';
 
 import { readBody } from '../../../dev/testing/apiClient';
 import { createShop, createUser } from '../../../dev/testing/factories';
-import { expireSession, refreshAccount, signOut } from '../../src/sync/session';
-import { synchronize } from '../../src/sync/synchronize';
+import { expireSession, signOut } from '../../src/actions/sessionActions';
+import { refreshAccount } from '../../src/sync/account';
+import { synchronizeRecords } from '../../src/sync/synchronizeRecords';
 import { buildCustomerWrite, queueOffline } from '../support/syncedStore';
 import { listUploads, queueFile, runQueueUntil, setUpPhone } from '../support/uploads';
 
@@ -30,7 +31,7 @@ test('a write that was sent for a company that is not open does not block upload
   await queueOffline(context, buildCustomerWrite());
   context.phone.network.setOnline(true);
   await context.store.dispatch(refreshAccount(otherCompany.id));
-  await context.store.dispatch(synchronize());
+  await context.store.dispatch(synchronizeRecords());
 
   await runQueueUntil(context.store, []);
 

@@ -14,7 +14,7 @@ export async function renameUser({ db, userId }, displayName) {
   await userModel.updateDisplayName(db, { userId, displayName });
   for (const { companyId } of await membershipModel.listUserMemberships(db, userId)) {
     const { syncVersion } = await companyModel.lockCompany(db, companyId);
-    await membershipModel.restampMembership(db, { companyId, userId, syncVersion });
+    await membershipModel.updateSyncVersion(db, { companyId, userId, syncVersion });
   }
 }
 

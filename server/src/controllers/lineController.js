@@ -13,7 +13,7 @@ import * as lineSuggestionModel from '../models/lineSuggestionModel.js';
 import { assertWriteIsNewest, requireRecord } from '../utils/assertions.js';
 import { ValidationError } from '../utils/errors.js';
 import { requireOrder } from './orderAccess.js';
-import { assertLinesUnlocked, recordEvent, restampOrder } from './orderChanges.js';
+import { assertLinesUnlocked, recordEvent, recalculateOrder } from './orderChanges.js';
 
 async function requireEditableLine(context) {
   const { params, writtenAt } = context;
@@ -47,7 +47,7 @@ export async function createLine(context) {
   await lineModel.insertLine(db, { companyId, line, writtenAt });
   await lineSuggestionModel.recordLineUse(db, { companyId, line, syncVersion });
   await recordEvent(context, order.id, 'line_added', { description: line.description });
-  return restampOrder(context, order.id);
+  return recalculateOrder(context, order.id);
 }
 
 export async function updateLine(context) {
@@ -61,7 +61,7 @@ export async function updateLine(context) {
   await lineSuggestionModel.revertLineUse(db, { companyId, line: storedLine, syncVersion });
   await lineSuggestionModel.recordLineUse(db, { companyId, line, syncVersion });
   await recordEvent(context, line.orderId, 'line_updated', { description: line.description });
-  return restampOrder(context, line.orderId);
+  return recalculateOrder(context, line.orderId);
 }
 
 export async function deleteLine(context) {
@@ -70,5 +70,5 @@ export async function deleteLine(context) {
   await lineModel.deleteLines(db, { companyId, orderId: line.orderId, lineIds: [line.id] });
   await lineSuggestionModel.revertLineUse(db, { companyId, line, syncVersion });
   await recordEvent(context, line.orderId, 'line_removed', { description: line.description });
-  return restampOrder(context, line.orderId);
+  return recalculateOrder(context, line.orderId);
 }

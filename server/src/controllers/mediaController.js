@@ -8,7 +8,7 @@ import { ConflictError, ForbiddenError, PlanLimitError } from '../utils/errors.j
 import { createMediaKey } from '../utils/mediaKeys.js';
 import { signDownloadUrls, signUploadUrls } from './mediaUrls.js';
 import { findVisibleOrder, requireOrderChild, requireOrderForAttachment } from './orderAccess.js';
-import { restampOrder } from './orderChanges.js';
+import { recalculateOrder } from './orderChanges.js';
 
 function assertWithinPlan(company, order, kind) {
   const plan = getEffectivePlan(company, Date.now());
@@ -37,7 +37,7 @@ export async function reserveUpload(context) {
   const storageKey = createMediaKey(companyId);
   const media = { id: randomUUID(), ...body, orderId: order.id, storageKey, createdBy: userId };
   await mediaModel.insertMedia(db, { companyId, media, writtenAt });
-  await restampOrder(context, order.id);
+  await recalculateOrder(context, order.id);
   return media.id;
 }
 
@@ -58,7 +58,7 @@ export async function confirmUpload(context) {
   if (!(await mediaModel.markUploadDone(db, { companyId, mediaId: media.id }))) {
     throw new ConflictError('upload_incomplete', `media ${media.id} has no stored file`);
   }
-  return restampOrder(context, media.orderId);
+  return recalculateOrder(context, media.orderId);
 }
 
 export async function getDownloadUrls(context) {
@@ -74,5 +74,5 @@ export async function deleteMedia(context) {
   const { child: media } = await requireOrderChild(context, 'media', context.params.id);
   assertCanChangeMedia(context, media);
   await mediaModel.deleteMedia(context.db, { companyId: context.companyId, mediaId: media.id });
-  return restampOrder(context, media.orderId);
+  return recalculateOrder(context, media.orderId);
 }

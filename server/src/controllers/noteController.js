@@ -7,7 +7,7 @@ import * as orderModel from '../models/orderModel.js';
 import { assertWriteIsNewest, requireRecord } from '../utils/assertions.js';
 import { ForbiddenError } from '../utils/errors.js';
 import { presentOrder, requireOrder, requireOrderForAttachment } from './orderAccess.js';
-import { restampOrder } from './orderChanges.js';
+import { recalculateOrder } from './orderChanges.js';
 
 /** An author can still change a note after the order was reassigned, so that a queued correction is not lost. */
 async function requireEditableNote(context) {
@@ -32,18 +32,18 @@ export async function createNote(context) {
   const { db, companyId, userId, body, writtenAt } = context;
   const order = await requireOrderForAttachment(context, body.orderId);
   await noteModel.insertNote(db, { companyId, note: { id: randomUUID(), ...body, authorId: userId }, writtenAt });
-  return restampOrder(context, order.id);
+  return recalculateOrder(context, order.id);
 }
 
 export async function updateNote(context) {
   const { db, companyId, body, writtenAt } = context;
   const note = await requireEditableNote(context);
   await noteModel.updateNote(db, { companyId, noteId: note.id, text: body.text, writtenAt });
-  return restampOrder(context, note.orderId);
+  return recalculateOrder(context, note.orderId);
 }
 
 export async function deleteNote(context) {
   const note = await requireEditableNote(context);
   await noteModel.deleteNote(context.db, { companyId: context.companyId, noteId: note.id });
-  return restampOrder(context, note.orderId);
+  return recalculateOrder(context, note.orderId);
 }

@@ -17,7 +17,7 @@ export async function recordEvent({ db, companyId, userId, writtenAt }, orderId,
 }
 
 /** The last step of a write to an order's status or children: updates its derived fields, and returns `orderId`. */
-export async function restampOrder({ db, companyId, syncVersion }, orderId) {
+export async function recalculateOrder({ db, companyId, syncVersion }, orderId) {
   await orderModel.updateDerivedFields(db, { companyId, orderId, syncVersion });
   return orderId;
 }

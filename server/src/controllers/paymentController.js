@@ -5,7 +5,7 @@ import { canRecordPayment, canVoidPayment } from '@hoistbook/domain';
 import * as paymentModel from '../models/paymentModel.js';
 import { ConflictError } from '../utils/errors.js';
 import { requireOrder, requireOrderChild } from './orderAccess.js';
-import { recordEvent, restampOrder } from './orderChanges.js';
+import { recordEvent, recalculateOrder } from './orderChanges.js';
 
 export async function recordPayment(context, { id = randomUUID(), orderId, amount, paymentMethod }) {
   const { db, companyId, writtenAt } = context;
@@ -22,7 +22,7 @@ export async function createPayment(context) {
     throw new ConflictError('refund_exceeds_paid', `amount ${body.amount} exceeds the paid total of order ${order.id}`);
   }
   await recordPayment(context, body);
-  return restampOrder(context, order.id);
+  return recalculateOrder(context, order.id);
 }
 
 export async function voidPayment(context) {
@@ -37,5 +37,5 @@ export async function voidPayment(context) {
   const { amount, paymentMethod } = payment;
   await paymentModel.voidPayment(db, { companyId, paymentId: payment.id, voidedAt: writtenAt });
   await recordEvent(context, order.id, 'payment_voided', { amount, paymentMethod });
-  return restampOrder(context, order.id);
+  return recalculateOrder(context, order.id);
 }

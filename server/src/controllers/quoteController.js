@@ -19,7 +19,7 @@ import { assertAmountUnchanged, assertWriteIsNewest } from '../utils/assertions.
 import { ConflictError, ValidationError } from '../utils/errors.js';
 import { refreshDeclinedLines } from './declinedLines.js';
 import { requireOrder, requireOrderChild } from './orderAccess.js';
-import { assertLinesUnlocked, recordEvent, restampOrder } from './orderChanges.js';
+import { assertLinesUnlocked, recordEvent, recalculateOrder } from './orderChanges.js';
 import { loadSnapshotSources } from './snapshotSources.js';
 
 /** A queued write is judged by the company's date when the user made it. */
@@ -49,7 +49,7 @@ export async function createQuote(context) {
   const quote = { id: randomUUID(), validUntil: getDefaultValidUntil(company, getWriteDate(context)), ...body };
   assertDateNotPast(context, quote.validUntil);
   await quoteModel.insertDraft(db, { companyId, quote, writtenAt });
-  return restampOrder(context, order.id);
+  return recalculateOrder(context, order.id);
 }
 
 /** Numbers and freezes `draft`, which replaces the order's unanswered quote. Returns the number. */
@@ -93,7 +93,7 @@ export async function sendQuote(context) {
 
   const number = await issueDraft(context, order, quote);
   await recordEvent(context, order.id, 'quote_sent', { number, total: order.total });
-  return restampOrder(context, order.id);
+  return recalculateOrder(context, order.id);
 }
 
 /** Accepting a draft also numbers it. */
@@ -143,7 +143,7 @@ export async function answerQuote(context) {
   }
   await reminderModel.completeQuoteFollowUps(db, { companyId, orderId: order.id, syncVersion });
   await refreshDeclinedLines(context, order.vehicleId);
-  return restampOrder(context, order.id);
+  return recalculateOrder(context, order.id);
 }
 
 async function changeValidUntil(context) {
@@ -157,7 +157,7 @@ async function changeValidUntil(context) {
   assertWriteIsNewest(writtenAt, quote, order);
   assertDateNotPast(context, body.validUntil);
   await quoteModel.updateValidUntil(db, { companyId, quoteId: quote.id, validUntil: body.validUntil, writtenAt });
-  return restampOrder(context, order.id);
+  return recalculateOrder(context, order.id);
 }
 
 export function updateQuote(context) {

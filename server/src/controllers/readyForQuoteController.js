@@ -2,7 +2,7 @@ import { isReadyForQuote } from '@hoistbook/domain';
 
 import { ConflictError } from '../utils/errors.js';
 import { requireOrder } from './orderAccess.js';
-import { recordEvent, restampOrder } from './orderChanges.js';
+import { recordEvent, recalculateOrder } from './orderChanges.js';
 
 /** A queued request can arrive after the order has left diagnosing. It then succeeds and changes nothing. */
 export async function markReadyForQuote(context) {
@@ -14,5 +14,5 @@ export async function markReadyForQuote(context) {
     return order.id;
   }
   await recordEvent(context, order.id, 'ready_for_quote', {});
-  return restampOrder(context, order.id);
+  return recalculateOrder(context, order.id);
 }

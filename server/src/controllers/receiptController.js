@@ -14,7 +14,7 @@ import * as receiptModel from '../models/receiptModel.js';
 import { assertAmountUnchanged } from '../utils/assertions.js';
 import { ConflictError, ValidationError } from '../utils/errors.js';
 import { requireOrder, requireOrderChild } from './orderAccess.js';
-import { recordEvent, restampOrder } from './orderChanges.js';
+import { recordEvent, recalculateOrder } from './orderChanges.js';
 import { recordPayment } from './paymentController.js';
 import { loadSnapshotSources } from './snapshotSources.js';
 
@@ -45,7 +45,7 @@ export async function issueReceipt(context) {
     await recordPayment(context, { orderId: order.id, amount: body.amountPaid, paymentMethod: body.paymentMethod });
   }
   await recordEvent(context, order.id, 'receipt_issued', { number, total });
-  return restampOrder(context, order.id);
+  return recalculateOrder(context, order.id);
 }
 
 /** The receipt's payment stays recorded. */
@@ -57,5 +57,5 @@ export async function voidReceipt(context) {
   }
   await receiptModel.voidReceipt(db, { companyId, receiptId: receipt.id, reason: body.reason, voidedAt: writtenAt });
   await recordEvent(context, order.id, 'receipt_voided', { number: receipt.number, reason: body.reason });
-  return restampOrder(context, order.id);
+  return recalculateOrder(context, order.id);
 }

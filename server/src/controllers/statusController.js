@@ -7,7 +7,7 @@ import { ConflictError, ForbiddenError } from '../utils/errors.js';
 import { findVisibleCustomer } from './customerController.js';
 import { refreshDeclinedLines } from './declinedLines.js';
 import { requireOrder } from './orderAccess.js';
-import { recordEvent, restampOrder } from './orderChanges.js';
+import { recordEvent, recalculateOrder } from './orderChanges.js';
 import { findVisibleVehicle } from './vehicleController.js';
 
 function assertStepIsAllowed({ company, role, body, writtenAt }, order) {
@@ -62,5 +62,5 @@ export async function changeStatus(context) {
     await refreshDeclinedLines(context, order.vehicleId);
   }
   await recordEvent(context, order.id, 'status_changed', { fromStatus, status, overrideReason });
-  return restampOrder(context, order.id);
+  return recalculateOrder(context, order.id);
 }

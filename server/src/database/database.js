@@ -24,7 +24,7 @@ function getStatementName(text) {
 // The SQLSTATE classes of a lost connection, exhausted resources, a refused connection and a shutdown.
 const OUTAGE_CODE_PATTERN = /^(08|53|55|57)/;
 
-/** An outage answers 503, which the app retries without limit. It gives up on a write at its fifth 500. */
+/** An outage returns 503, which the app retries without limit. It rejects a write at its fifth 500. */
 function throwQueryError(error) {
   const isOutage = !(error instanceof pg.DatabaseError) || OUTAGE_CODE_PATTERN.test(error.code);
   throw isOutage ? new HttpError(503, 'unavailable', `database is unavailable: ${error.code ?? error.message}`) : error;

@@ -1,6 +1,6 @@
 import { DAY_MS } from '@hoistbook/domain';
 
-import { restampOrder } from '../controllers/orderChanges.js';
+import { recalculateOrder } from '../controllers/orderChanges.js';
 import * as companyModel from '../models/companyModel.js';
 import * as mediaModel from '../models/mediaModel.js';
 import { getMediaDirectoryKey, getThumbnailKey } from '../utils/mediaKeys.js';
@@ -11,7 +11,7 @@ function deleteAbandonedUploads(database, { companyId, reservedBefore }) {
     const lock = await companyModel.lockCompany(db, companyId);
     const orderIds = await mediaModel.deleteAbandonedUploads(db, { companyId, reservedBefore });
     for (const orderId of new Set(orderIds)) {
-      await restampOrder({ db, companyId, ...lock }, orderId);
+      await recalculateOrder({ db, companyId, ...lock }, orderId);
     }
   });
 }

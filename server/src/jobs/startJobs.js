@@ -1,6 +1,6 @@
+import { purgeDeletedCompanyFiles } from '../controllers/companyFiles.js';
 import { cleanUpMedia } from './cleanUpMedia.js';
 import { deleteExpiredCredentials } from './deleteExpiredCredentials.js';
-import { purgeDeletedCompanyFiles } from './purgeDeletedCompanyFiles.js';
 import { recheckSubscriptions } from './recheckSubscriptions.js';
 
 const JOB_INTERVAL_MS = 60 * 60 * 1000;

@@ -86,7 +86,7 @@ export function unassignOpenOrders(db, { companyId, userId, syncVersion }) {
   );
 }
 
-export async function restampMembership(db, { companyId, userId, syncVersion }) {
+export async function updateSyncVersion(db, { companyId, userId, syncVersion }) {
   await db.execute(
     `UPDATE memberships SET sync_version = $3
      WHERE company_id = $1 AND user_id = $2`,

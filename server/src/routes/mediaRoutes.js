@@ -6,7 +6,7 @@ import * as mediaFileController from '../controllers/mediaFileController.js';
 import { findVisibleOrder } from '../controllers/orderAccess.js';
 import { defineCompanyRoute, defineCompanyWrite, definePublicRoute } from './defineRoute.js';
 
-// A missing token fails verification, and so answers 401 like a wrong one.
+// A missing token fails verification, and so returns 401 like a wrong one.
 const signedQuerySchema = z.object({ token: z.string().catch('') });
 
 export const mediaRoutes = [

@@ -1,6 +1,7 @@
 import { deleteAccountSchema } from '@hoistbook/domain';
 import { useDispatch, useSelector } from 'react-redux';
 
+import { deleteAccount } from '../../actions/accountActions';
 import Card from '../../components/Card';
 import SubmitButton from '../../components/forms/SubmitButton';
 import TextField from '../../components/forms/TextField';
@@ -10,11 +11,10 @@ import Screen from '../../components/Screen';
 import ScrollContent from '../../components/ScrollContent';
 import { usePermission } from '../../hooks/useCompany';
 import { useForm } from '../../hooks/useForm';
+import { selectOwnerMemberships } from '../../store/accountSelectors';
 import { showToast } from '../../utils/toast';
 import { openSubscriptionPage } from '../plan/storeLinks';
 import ExportRow from '../settings/ExportRow';
-import { deleteAccount } from './accountActions';
-import { selectOwnerMemberships } from './accountSelectors';
 import DeletionEffectsCard from './DeletionEffectsCard';
 
 /** Also works for a user who has no company. */

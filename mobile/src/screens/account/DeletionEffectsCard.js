@@ -2,10 +2,10 @@ import { useSelector } from 'react-redux';
 
 import Card from '../../components/Card';
 import ListRow from '../../components/lists/ListRow';
+import { selectMemberships } from '../../store/accountSelectors';
 import { selectUnsyncedCount } from '../../store/outboxSelectors';
 import { selectUser } from '../../store/sessionSelectors';
 import { formatCount } from '../../utils/numberFormat';
-import { selectMemberships } from './accountSelectors';
 
 function describeEffect({ role, companyName }) {
   return role === 'owner'

@@ -1,11 +1,11 @@
 import { updateAccountSchema } from '@hoistbook/domain';
 import { useDispatch } from 'react-redux';
 
+import { renameUser } from '../../actions/accountActions';
 import SubmitButton from '../../components/forms/SubmitButton';
 import TextField from '../../components/forms/TextField';
 import Sheet from '../../components/overlays/Sheet';
 import { useForm } from '../../hooks/useForm';
-import { renameUser } from './accountActions';
 
 export default function NameSheet({ initialName, onClose }) {
   const dispatch = useDispatch();

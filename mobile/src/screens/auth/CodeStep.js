@@ -2,6 +2,7 @@ import { signInCodeSchema } from '@hoistbook/domain';
 import { useDispatch } from 'react-redux';
 import * as z from 'zod';
 
+import { requestSignInCode, signIn } from '../../actions/sessionActions';
 import BrandScreen from '../../components/BrandScreen';
 import Button from '../../components/Button';
 import Columns from '../../components/Columns';
@@ -10,7 +11,6 @@ import TextField from '../../components/forms/TextField';
 import { useAction } from '../../hooks/useAction';
 import { useBackButton } from '../../hooks/useBackButton';
 import { useForm } from '../../hooks/useForm';
-import { requestSignInCode, signIn } from '../../sync/session';
 import { createFieldError } from '../../utils/AppError';
 import { showToast } from '../../utils/toast';
 

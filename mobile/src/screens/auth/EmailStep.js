@@ -1,12 +1,12 @@
 import { createSessionSchema } from '@hoistbook/domain';
 import { useDispatch } from 'react-redux';
 
+import { requestSignInCode } from '../../actions/sessionActions';
 import BrandScreen from '../../components/BrandScreen';
 import SubmitButton from '../../components/forms/SubmitButton';
 import TextField from '../../components/forms/TextField';
 import Notice from '../../components/Notice';
 import { useForm } from '../../hooks/useForm';
-import { requestSignInCode } from '../../sync/session';
 import { formatCount } from '../../utils/numberFormat';
 
 function describeExpiredSession({ email, unsyncedCount }) {

@@ -1,10 +1,10 @@
 import { useDispatch, useSelector } from 'react-redux';
 
+import { signOut } from '../../actions/sessionActions';
 import { useAction } from '../../hooks/useAction';
 import { useConfirm } from '../../hooks/useConfirm';
 import { selectUnsyncedCount } from '../../store/outboxSelectors';
 import { selectUserId } from '../../store/sessionSelectors';
-import { signOut } from '../../sync/session';
 import { formatCount } from '../../utils/numberFormat';
 
 /** Returns a handler that confirms, warning about changes that the server does not have, and then signs out. */

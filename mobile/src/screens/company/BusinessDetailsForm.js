@@ -2,6 +2,7 @@ import { formatDocumentNumber } from '@hoistbook/domain';
 import { useMemo } from 'react';
 import { useDispatch } from 'react-redux';
 
+import { saveBusinessDetails } from '../../actions/companyActions';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
 import Columns from '../../components/Columns';
@@ -18,7 +19,6 @@ import { selectCompany } from '../../store/sessionSelectors';
 import { getChangedFields } from '../../utils/formValues';
 import { showToast } from '../../utils/toast';
 import { buildCompanyValues, createCompanyFormSchema, DISTANCE_UNIT_LABELS, parseCompanyValues } from './companyForm';
-import { saveBusinessDetails } from './companyWrites';
 import DocumentSettingsCard from './DocumentSettingsCard';
 import LogoCard from './LogoCard';
 import NumberingCard from './NumberingCard';

@@ -3,6 +3,7 @@ import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 
+import { createCompany } from '../../actions/companyActions';
 import Card from '../../components/Card';
 import Columns from '../../components/Columns';
 import ChoiceField from '../../components/forms/ChoiceField';
@@ -18,7 +19,6 @@ import { buildTextValues } from '../../utils/formValues';
 import AccountMenuButton from '../account/AccountMenuButton';
 import JoinCompanyRow from '../settings/JoinCompanyRow';
 import { DISTANCE_UNIT_LABELS, PAPER_SIZE_LABELS, parsePricingValues } from './companyForm';
-import { createCompany } from './companyWrites';
 import { getDeviceDefaults } from './deviceDefaults';
 import LogoCard from './LogoCard';
 import PricingCard from './PricingCard';

@@ -1,7 +1,7 @@
 import { addDaysToLocalDate, buildQuoteSnapshot, buildRepeatedLine, formatDocumentNumber } from '@hoistbook/domain';
 
+import { presentDocument } from '../../actions/documentActions';
 import { buildBillingDocument } from '../../documents/billingDocument';
-import { presentDocument } from '../../documents/documentActions';
 
 const SAMPLE_CUSTOMER = { name: 'Sample customer' };
 const SAMPLE_VEHICLE = { plate: 'SAMPLE', make: 'Toyota', model: 'RAV4', year: 2019 };

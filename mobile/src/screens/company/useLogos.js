@@ -2,9 +2,9 @@ import { createSelector } from '@reduxjs/toolkit';
 import { useEffect, useState } from 'react';
 import { shallowEqual, useDispatch, useSelector } from 'react-redux';
 
+import { loadLogoDataUrl } from '../../actions/logoActions';
 import { listRecords } from '../../store/recordTable';
 import { selectCompany, selectIsOffline } from '../../store/sessionSelectors';
-import { loadLogoDataUrl } from '../../sync/logos';
 
 /** The current logo, and the earlier ones that cached quotes and receipts print. */
 const selectLogoStorageKeys = createSelector(

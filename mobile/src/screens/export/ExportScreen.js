@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 
+import { shareExport } from '../../actions/exportActions';
 import Card from '../../components/Card';
 import Icon from '../../components/Icon';
 import ListRow from '../../components/lists/ListRow';
@@ -12,7 +13,6 @@ import Text from '../../components/Text';
 import { COLORS } from '../../constants/theme';
 import { useAction } from '../../hooks/useAction';
 import { selectCompany, selectIsOffline } from '../../store/sessionSelectors';
-import { shareExport } from '../../sync/exports';
 
 const EXPORTS = [
   { name: 'customers', title: 'Customers', subtitle: 'Contact details and notes', icon: 'account-multiple-outline' },

@@ -1,21 +1,10 @@
-import { CACHED_ORDER_DAYS, DAY_MS } from '@hoistbook/domain';
 import { useEffect, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 
+import { fetchOlderOrders } from '../../actions/historyActions';
 import { selectIsOffline } from '../../store/sessionSelectors';
-import { getServerTime } from '../../sync/clockOffset';
-import { fetchOrders } from '../../sync/directRequests';
 
 const SEARCH_DEBOUNCE_MS = 200;
-
-/** Skips the orders that sync keeps in the cache, apart from one day of overlap. */
-function fetchOlderOrders(params) {
-  return (dispatch, getState, { services: { clock } }) => {
-    const serverTime = getServerTime(getState(), clock);
-    const closedBefore = new Date(serverTime - (CACHED_ORDER_DAYS - 1) * DAY_MS).toISOString();
-    return dispatch(fetchOrders({ ...params, state: 'closed', closedBefore }));
-  };
-}
 
 function createPaging(params) {
   return { params, loadState: params ? 'loading' : 'complete' };

@@ -1,6 +1,6 @@
 import { useDispatch } from 'react-redux';
 
-import { presentDocument } from '../../documents/documentActions';
+import { presentDocument } from '../../actions/documentActions';
 import { buildServiceRecordDocument } from '../../documents/serviceRecordDocument';
 import { useAction } from '../../hooks/useAction';
 import { useCompany } from '../../hooks/useCompany';

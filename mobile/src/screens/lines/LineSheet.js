@@ -2,6 +2,7 @@ import { calculateLineAmount, createLineSchema } from '@hoistbook/domain';
 import { useState } from 'react';
 import { useDispatch } from 'react-redux';
 
+import { addLines, editLine, removeLineWithUndo } from '../../actions/lineActions';
 import Button from '../../components/Button';
 import Columns from '../../components/Columns';
 import ChipGroup, { buildOptions } from '../../components/forms/ChipGroup';
@@ -17,7 +18,6 @@ import { useForm } from '../../hooks/useForm';
 import DiscountSheet from './DiscountSheet';
 import { buildEmptyLineValues, buildLineValues, changeLineKind, parseLineValues } from './lineForm';
 import LineSuggestions from './LineSuggestions';
-import { addLines, editLine, removeLineWithUndo } from './lineWrites';
 
 const KIND_OPTIONS = buildOptions(LINE_KIND_LABELS);
 const amountFieldsSchema = createLineSchema.pick({ qty: true, unitPrice: true });

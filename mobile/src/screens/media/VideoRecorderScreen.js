@@ -4,10 +4,10 @@ import { useEffect, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'react-redux';
 
+import { queueAssets, selectCaptureTarget } from '../../actions/captureActions';
 import IconButton from '../../components/IconButton';
 import { useServices } from '../../context/ServicesContext';
 import { useAction } from '../../hooks/useAction';
-import { queueAssets, selectCaptureTarget } from '../../sync/media/queueAssets';
 import DarkMessage from './DarkMessage';
 import DarkScreen from './DarkScreen';
 import RecordButton from './RecordButton';

@@ -2,6 +2,7 @@ import { canChangeAuthoredItem, MEDIA_TYPES } from '@hoistbook/domain';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 
+import { deleteMediaItem, loadMediaSource } from '../../actions/mediaActions';
 import IconButton from '../../components/IconButton';
 import { COLORS, TOUCH_SIZE } from '../../constants/theme';
 import { useServices } from '../../context/ServicesContext';
@@ -10,8 +11,6 @@ import { useConfirm } from '../../hooks/useConfirm';
 import { useWriteAction } from '../../hooks/useWriteAction';
 import { selectOrder } from '../../store/recordSelectors';
 import { selectViewer } from '../../store/sessionSelectors';
-import { loadMediaSource } from '../../sync/media/mediaSources';
-import { deleteMediaItem } from '../../sync/media/uploadQueue';
 import { isViewable } from './mediaLabels';
 
 /** "Order-1042-photo-3.jpg" */

@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useStore } from 'react-redux';
 
+import { captureAssets, queueAssets, selectCaptureTarget } from '../../actions/captureActions';
 import ActionSheet from '../../components/overlays/ActionSheet';
 import { useOverlay } from '../../context/OverlayContext';
 import { useServices } from '../../context/ServicesContext';
@@ -10,7 +11,6 @@ import { useAction } from '../../hooks/useAction';
 import { useConfirm } from '../../hooks/useConfirm';
 import { selectOrderMedia } from '../../store/mediaSelectors';
 import { selectCompany } from '../../store/sessionSelectors';
-import { captureAssets, queueAssets, selectCaptureTarget } from '../../sync/media/queueAssets';
 import { showErrorToast } from '../../utils/toast';
 import UpgradeSheet from '../plan/UpgradeSheet';
 

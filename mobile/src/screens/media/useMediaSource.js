@@ -1,8 +1,8 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 
+import { loadMediaSource } from '../../actions/mediaActions';
 import { selectIsOffline } from '../../store/sessionSelectors';
-import { loadMediaSource } from '../../sync/media/mediaSources';
 
 /**
  * Returns `{ source, hasFailed, reportFailure, reload }` for the "file" or "thumbnail" of a viewable item. `source` is

@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { useStore } from 'react-redux';
 
-import { recoverCapture } from '../../sync/media/queueAssets';
+import { recoverCapture } from '../../actions/captureActions';
 import { startUploadQueue } from '../../sync/media/uploadQueue';
 import { showErrorToast, showToast } from '../../utils/toast';
 

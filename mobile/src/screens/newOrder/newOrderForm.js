@@ -4,7 +4,7 @@
 import { createCustomerSchema, createOrderSchema, createVehicleSchema } from '@hoistbook/domain';
 import { randomUUID } from 'expo-crypto';
 
-import { buildCreateLineWrite } from '../../sync/operations/lineOperations';
+import { buildCreateLineWrite } from '../../store/operations/lineOperations';
 import { buildTextValues } from '../../utils/formValues';
 import { intakeSchema } from '../orders/intakeForm';
 import { VEHICLE_FIELD_NAMES } from '../vehicles/vehicleForm';

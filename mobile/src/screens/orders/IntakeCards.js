@@ -13,7 +13,7 @@ import { formatMileage } from '../../utils/numberFormat';
 const CLOSING_HOUR = 17;
 
 /** Offers closing time today, unless it has passed, and tomorrow. */
-function buildPromisePresets(now) {
+function buildDueTimePresets(now) {
   const closingTimes = [0, 1].map((dayOffset) => addDays(now, dayOffset).setHours(CLOSING_HOUR, 0, 0, 0));
   const presets = closingTimes.filter((time) => time > now).map((time) => ({ value: new Date(time).toISOString() }));
   return [{ value: null, label: 'No date' }, ...presets];
@@ -60,7 +60,7 @@ export default function IntakeCards({ form, vehicle, autoFocus = false }) {
       <Card title="Promised for" icon="calendar-clock-outline">
         <DateTimeChips
           label="Promised for"
-          presets={buildPromisePresets(now)}
+          presets={buildDueTimePresets(now)}
           value={form.values.promisedAt}
           onChange={(promisedAt) => form.setValue('promisedAt', promisedAt)}
         />

@@ -8,8 +8,8 @@ import { useOverlay } from '../../context/OverlayContext';
 import { useAmountFormat, useCompanyToday, usePermission } from '../../hooks/useCompany';
 import { useConfirm } from '../../hooks/useConfirm';
 import { useWriteAction } from '../../hooks/useWriteAction';
+import { buildStatusWrites } from '../../store/operations/orderOperations';
 import { selectRole } from '../../store/sessionSelectors';
-import { buildStatusWrites } from '../../sync/operations/orderOperations';
 import { queueWrites } from '../../sync/queueWrites';
 import { AppError } from '../../utils/AppError';
 

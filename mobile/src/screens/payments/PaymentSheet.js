@@ -8,12 +8,12 @@ import {
 } from '@hoistbook/domain';
 import { useDispatch } from 'react-redux';
 
+import { queuePayment } from '../../actions/paymentActions';
 import SubmitButton from '../../components/forms/SubmitButton';
 import Sheet from '../../components/overlays/Sheet';
 import Text from '../../components/Text';
 import { useAmountFormat } from '../../hooks/useCompany';
 import { useConfirm } from '../../hooks/useConfirm';
-import { queuePayment } from './paymentWrites';
 import TenderFields from './TenderFields';
 import { useTenderForm } from './useTenderForm';
 

@@ -7,6 +7,7 @@ import {
 } from '@hoistbook/domain';
 import { useDispatch } from 'react-redux';
 
+import { queuePayment } from '../../actions/paymentActions';
 import SubmitButton from '../../components/forms/SubmitButton';
 import TextField from '../../components/forms/TextField';
 import Notice from '../../components/Notice';
@@ -15,7 +16,6 @@ import { ERROR_MESSAGES } from '../../constants/errorMessages';
 import { useAmountFormat, useCompany } from '../../hooks/useCompany';
 import { createFieldError } from '../../utils/AppError';
 import PaymentMethodChips from './PaymentMethodChips';
-import { queuePayment } from './paymentWrites';
 import TenderOutcome from './TenderOutcome';
 import { useTenderForm } from './useTenderForm';
 

@@ -1,8 +1,8 @@
 import { useDispatch } from 'react-redux';
 
+import { chooseBasicCompany } from '../../actions/subscriptionActions';
 import { useAction } from '../../hooks/useAction';
 import { useConfirm } from '../../hooks/useConfirm';
-import { chooseBasicCompany } from '../../sync/subscriptionRequests';
 import CompanyChoiceCard from './CompanyChoiceCard';
 
 /** Lets an owner with several companies move Basic to another. `onChange` gets the updated subscription. */

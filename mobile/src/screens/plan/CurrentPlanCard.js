@@ -5,9 +5,9 @@ import Card from '../../components/Card';
 import Pill from '../../components/Pill';
 import Row, { Fill } from '../../components/Row';
 import Text from '../../components/Text';
+import { PLAN_LABELS } from '../../constants/labels';
+import { selectOwnedCompanyCount } from '../../store/accountSelectors';
 import { selectActiveMembers } from '../../store/sessionSelectors';
-import { selectOwnedCompanyCount } from '../../sync/subscriptionRequests';
-import { PLAN_LABELS } from './planDisplay';
 import { describePeriodEnd, SUBSCRIPTION_STATE_DISPLAY } from './subscriptionDisplay';
 import UsageRow from './UsageRow';
 

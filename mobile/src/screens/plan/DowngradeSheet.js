@@ -2,6 +2,7 @@ import { GRACE_PERIOD_DAYS, PLAN_LIMITS } from '@hoistbook/domain';
 import { useState } from 'react';
 import { useDispatch } from 'react-redux';
 
+import { chooseBasicCompany } from '../../actions/subscriptionActions';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
 import Columns from '../../components/Columns';
@@ -9,7 +10,6 @@ import ListRow from '../../components/lists/ListRow';
 import Sheet from '../../components/overlays/Sheet';
 import Text from '../../components/Text';
 import { useAction } from '../../hooks/useAction';
-import { chooseBasicCompany } from '../../sync/subscriptionRequests';
 import CompanyChoiceCard from './CompanyChoiceCard';
 
 const { basic } = PLAN_LIMITS;

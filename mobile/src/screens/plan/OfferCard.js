@@ -4,8 +4,9 @@ import Card from '../../components/Card';
 import Icon from '../../components/Icon';
 import Row, { Fill } from '../../components/Row';
 import Text from '../../components/Text';
+import { PLAN_LABELS } from '../../constants/labels';
 import { COLORS } from '../../constants/theme';
-import { PLAN_FEATURES, PLAN_LABELS } from './planDisplay';
+import { PLAN_FEATURES } from './planDisplay';
 
 /** A plan's features, with the title and price of `product` once the store has answered. `children` go below them. */
 export default function OfferCard({ plan, product, children }) {

@@ -1,11 +1,11 @@
 import { ActivityIndicator } from 'react-native';
 import { useDispatch } from 'react-redux';
 
+import { restorePurchases } from '../../actions/purchaseActions';
 import Card from '../../components/Card';
 import ListRow from '../../components/lists/ListRow';
 import { COLORS } from '../../constants/theme';
 import { useAction } from '../../hooks/useAction';
-import { restorePurchases } from '../../sync/purchases';
 import { showWarningToast } from '../../utils/toast';
 import { openSubscriptionPage } from './storeLinks';
 import { showSubscriptionToast } from './subscriptionDisplay';

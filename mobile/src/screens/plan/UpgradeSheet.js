@@ -7,7 +7,7 @@ import Sheet from '../../components/overlays/Sheet';
 import Text from '../../components/Text';
 import { useCompany, usePermission } from '../../hooks/useCompany';
 import { useNow } from '../../hooks/useNow';
-import { selectOwnedCompanyCount } from '../../sync/subscriptionRequests';
+import { selectOwnedCompanyCount } from '../../store/accountSelectors';
 import OffersSheet from './OffersSheet';
 import { findOtherBasicCompany } from './subscriptionDisplay';
 import { getUpgradePrompt } from './upgradePrompts';

@@ -2,8 +2,6 @@ import { MEDIA_LIMITS, PLAN_LIMITS } from '@hoistbook/domain';
 
 const { basic, pro } = PLAN_LIMITS;
 
-export const PLAN_LABELS = { none: 'No plan yet', basic: 'Basic', pro: 'Pro' };
-
 export const PLAN_FEATURES = {
   basic: [
     'Orders, quotes, receipts and reminders',

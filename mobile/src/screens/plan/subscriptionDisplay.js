@@ -1,6 +1,6 @@
+import { PLAN_LABELS } from '../../constants/labels';
 import { formatDate } from '../../utils/dateFormat';
 import { showToast, showWarningToast } from '../../utils/toast';
-import { PLAN_LABELS } from './planDisplay';
 
 export const SUBSCRIPTION_STATE_DISPLAY = {
   active: { label: 'Active', tone: 'success' },

@@ -2,8 +2,8 @@
 
 import { getEffectivePlan, PAID_PLANS, PLAN_LIMITS } from '@hoistbook/domain';
 
+import { PLAN_LABELS } from '../../constants/labels';
 import { formatDate } from '../../utils/dateFormat';
-import { PLAN_LABELS } from './planDisplay';
 
 const { basic, pro } = PLAN_LIMITS;
 

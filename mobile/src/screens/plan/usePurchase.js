@@ -2,10 +2,10 @@ import { PRODUCT_IDS } from '@hoistbook/domain';
 import { useState } from 'react';
 import { useDispatch } from 'react-redux';
 
+import { purchaseProduct, verifyStoredPurchase } from '../../actions/purchaseActions';
+import { fetchSubscription } from '../../actions/subscriptionActions';
 import { useOverlay } from '../../context/OverlayContext';
 import { useAction } from '../../hooks/useAction';
-import { purchaseProduct, verifyStoredPurchase } from '../../sync/purchases';
-import { fetchSubscription } from '../../sync/subscriptionRequests';
 import DowngradeSheet from './DowngradeSheet';
 import { showSubscriptionToast } from './subscriptionDisplay';
 

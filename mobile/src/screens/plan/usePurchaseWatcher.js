@@ -1,8 +1,8 @@
 import { useEffect } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 
-import { watchPurchases } from '../../sync/purchases';
-import { selectOwnedCompanyCount } from '../../sync/subscriptionRequests';
+import { watchPurchases } from '../../actions/purchaseActions';
+import { selectOwnedCompanyCount } from '../../store/accountSelectors';
 
 /** While the user owns a company, sends the server each purchase that changes outside the app or is still unverified. */
 export function usePurchaseWatcher() {

@@ -1,8 +1,8 @@
 import { useCallback, useEffect, useState } from 'react';
 import { useDispatch } from 'react-redux';
 
+import { fetchSubscription } from '../../actions/subscriptionActions';
 import { useCompany } from '../../hooks/useCompany';
-import { fetchSubscription } from '../../sync/subscriptionRequests';
 
 /**
  * Fetches the owner's subscription while `isEnabled`, and again when the company's plan changes. `subscription` is

@@ -1,16 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import { useDispatch, useSelector } from 'react-redux';
 
+import { shareBillingDocument } from '../../actions/documentActions';
+import { advanceOrder, approveDraft, isOrderBefore, sendDraft } from '../../actions/quoteActions';
 import Button from '../../components/Button';
 import Columns from '../../components/Columns';
 import { useOverlay } from '../../context/OverlayContext';
-import { shareBillingDocument } from '../../documents/documentActions';
 import { useConfirm } from '../../hooks/useConfirm';
 import { useWriteAction } from '../../hooks/useWriteAction';
 import { selectIsOffline } from '../../store/sessionSelectors';
 import { showToast } from '../../utils/toast';
 import ApprovalSheet from './ApprovalSheet';
-import { advanceOrder, approveDraft, isOrderBefore, sendDraft } from './quoteWrites';
 
 export default function DraftFooter({ order, draft }) {
   const navigation = useNavigation();

@@ -1,13 +1,14 @@
 import { areLinesLocked, buildQuoteSnapshot, findLatestQuote, getDefaultValidUntil } from '@hoistbook/domain';
 import { useDispatch, useSelector } from 'react-redux';
 
+import { previewBillingDocument } from '../../actions/documentActions';
+import { saveDraft } from '../../actions/quoteActions';
 import Card from '../../components/Card';
 import ListRow from '../../components/lists/ListRow';
 import Screen from '../../components/Screen';
 import ScrollContent from '../../components/ScrollContent';
 import { useOverlay } from '../../context/OverlayContext';
 import { useServices } from '../../context/ServicesContext';
-import { previewBillingDocument } from '../../documents/documentActions';
 import { useAction } from '../../hooks/useAction';
 import { useCompany, useCompanyToday } from '../../hooks/useCompany';
 import { useWriteAction } from '../../hooks/useWriteAction';
@@ -19,7 +20,6 @@ import DraftFooter from './DraftFooter';
 import DraftNotice from './DraftNotice';
 import { formatValidUntil } from './quoteDisplay';
 import QuoteSummaryCard from './QuoteSummaryCard';
-import { saveDraft } from './quoteWrites';
 
 /** Shows the order's live lines as a quote. A stored validity date that has passed is replaced by the default one. */
 export default function DraftQuote({ order, quoteId, storedValidUntil }) {

@@ -1,5 +1,6 @@
 import { useDispatch } from 'react-redux';
 
+import { previewBillingDocument, shareBillingDocument } from '../../actions/documentActions';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
 import Columns from '../../components/Columns';
@@ -7,7 +8,6 @@ import IconButton from '../../components/IconButton';
 import ListRow from '../../components/lists/ListRow';
 import Screen from '../../components/Screen';
 import ScrollContent from '../../components/ScrollContent';
-import { previewBillingDocument, shareBillingDocument } from '../../documents/documentActions';
 import { useAction } from '../../hooks/useAction';
 import { useCompanyToday } from '../../hooks/useCompany';
 import { formatOrderTitle } from '../../utils/textFormat';

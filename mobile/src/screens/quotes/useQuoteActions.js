@@ -2,6 +2,7 @@ import { areLinesEqual, areLinesLocked, findApprovedQuote, findLatestQuote, getA
 import { useNavigation } from '@react-navigation/native';
 import { useDispatch } from 'react-redux';
 
+import { acceptQuote, isOrderBefore, rejectQuote, restoreApprovedLines } from '../../actions/quoteActions';
 import { useOverlay } from '../../context/OverlayContext';
 import { useCompany } from '../../hooks/useCompany';
 import { useConfirm } from '../../hooks/useConfirm';
@@ -9,7 +10,6 @@ import { useWriteAction } from '../../hooks/useWriteAction';
 import { useMoveOrder } from '../orders/useMoveOrder';
 import ApprovalSheet from './ApprovalSheet';
 import { formatQuoteTotal } from './quoteDisplay';
-import { acceptQuote, isOrderBefore, rejectQuote, restoreApprovedLines } from './quoteWrites';
 
 const REJECT_PROMPT = {
   title: 'Did the customer say no?',

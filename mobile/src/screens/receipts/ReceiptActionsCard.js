@@ -1,14 +1,14 @@
 import { useDispatch, useSelector } from 'react-redux';
 
+import { previewBillingDocument } from '../../actions/documentActions';
+import { voidReceipt } from '../../actions/receiptActions';
 import Card from '../../components/Card';
 import ListRow from '../../components/lists/ListRow';
 import ReasonSheet from '../../components/overlays/ReasonSheet';
 import { useOverlay } from '../../context/OverlayContext';
-import { previewBillingDocument } from '../../documents/documentActions';
 import { useAction } from '../../hooks/useAction';
 import { useWriteAction } from '../../hooks/useWriteAction';
 import { selectIsOffline } from '../../store/sessionSelectors';
-import { voidReceipt } from '../../sync/receiptRequests';
 
 export default function ReceiptActionsCard({ receipt, onShare }) {
   const dispatch = useDispatch();

@@ -1,6 +1,7 @@
 import { compareAmounts } from '@hoistbook/domain';
 import { useDispatch, useSelector } from 'react-redux';
 
+import { shareBillingDocument } from '../../actions/documentActions';
 import Card from '../../components/Card';
 import IconButton from '../../components/IconButton';
 import MissingRecordScreen from '../../components/MissingRecordScreen';
@@ -8,7 +9,6 @@ import Notice from '../../components/Notice';
 import Screen from '../../components/Screen';
 import ScrollContent from '../../components/ScrollContent';
 import Text from '../../components/Text';
-import { shareBillingDocument } from '../../documents/documentActions';
 import { listPaymentRows } from '../../documents/receiptSections';
 import { useAction } from '../../hooks/useAction';
 import { usePermission } from '../../hooks/useCompany';

@@ -11,9 +11,9 @@ import { randomUUID } from 'expo-crypto';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useDispatch } from 'react-redux';
 
-import { shareBillingDocument } from '../../documents/documentActions';
+import { shareBillingDocument } from '../../actions/documentActions';
+import { issueReceipt } from '../../actions/receiptActions';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
-import { issueReceipt } from '../../sync/receiptRequests';
 import { createFieldError } from '../../utils/AppError';
 import { useTenderForm } from '../payments/useTenderForm';
 

@@ -2,9 +2,9 @@ import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 
+import { reconcileAlerts, refreshOtherCompanyAlerts, selectLoadedCompanyId } from '../../actions/alertActions';
 import { useNow } from '../../hooks/useNow';
 import { selectPendingReminders } from '../../store/reminderSelectors';
-import { reconcileAlerts, refreshOtherCompanyAlerts, selectLoadedCompanyId } from '../../sync/reminderAlerts';
 
 /** Updates the scheduled alerts at launch, on foreground, and when the reminders or the session change. */
 export default function AlertScheduler() {

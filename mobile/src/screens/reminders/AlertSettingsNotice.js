@@ -1,11 +1,11 @@
 import { useEffect, useState } from 'react';
 import { useDispatch } from 'react-redux';
 
+import { enableAlerts } from '../../actions/alertActions';
 import Notice from '../../components/Notice';
 import { useServices } from '../../context/ServicesContext';
 import { useAction } from '../../hooks/useAction';
 import { useNow } from '../../hooks/useNow';
-import { enableAlerts } from '../../sync/reminderAlerts';
 
 /** Links to the system setting that blocks or delays alerts. */
 export default function AlertSettingsNotice() {

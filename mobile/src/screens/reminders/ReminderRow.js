@@ -2,6 +2,7 @@ import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 
+import { changeReminder } from '../../actions/reminderActions';
 import Icon from '../../components/Icon';
 import { RowFrame } from '../../components/lists/ListRow';
 import PendingBadge from '../../components/PendingBadge';
@@ -13,7 +14,6 @@ import { useWriteAction } from '../../hooks/useWriteAction';
 import { selectLinkLabel } from '../../store/reminderSelectors';
 import { joinDetails } from '../../utils/textFormat';
 import { formatDueTime, isReminderDue } from './reminderTimes';
-import { changeReminder } from './reminderWrites';
 import { useReminderMenu } from './useReminderMenu';
 
 /** `parentType` is "order" or "customer" on that record's own screen, where the row leaves out the link to it. */

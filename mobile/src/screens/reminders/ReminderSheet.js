@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 
+import { addReminder } from '../../actions/reminderActions';
 import DateTimeChips from '../../components/forms/DateTimeChips';
 import FieldMessage from '../../components/forms/FieldMessage';
 import SubmitButton from '../../components/forms/SubmitButton';
@@ -13,7 +14,6 @@ import { selectActiveMembers, selectMemberName, selectUserId } from '../../store
 import { queueEdit } from '../../sync/queueWrites';
 import LinkField, { NO_LINK } from './LinkField';
 import { buildDuePresets, formatDueTime, isReminderDue } from './reminderTimes';
-import { addReminder } from './reminderWrites';
 
 function selectDueHint(state, { dueAt, createdBy = selectUserId(state) }, now) {
   if (isReminderDue({ dueAt }, now)) {

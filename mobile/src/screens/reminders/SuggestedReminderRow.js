@@ -2,6 +2,7 @@ import { addDays } from 'date-fns/addDays';
 import { addMonths } from 'date-fns/addMonths';
 import { useDispatch, useSelector } from 'react-redux';
 
+import { addReminder } from '../../actions/reminderActions';
 import Icon from '../../components/Icon';
 import ListRow from '../../components/lists/ListRow';
 import { useNow } from '../../hooks/useNow';
@@ -11,7 +12,6 @@ import { selectPendingReminders } from '../../store/reminderSelectors';
 import { joinDetails } from '../../utils/textFormat';
 import ReminderRow from './ReminderRow';
 import { formatDueTime, getMorningTime } from './reminderTimes';
-import { addReminder } from './reminderWrites';
 
 const SUGGESTIONS = {
   quoteFollowUp: {

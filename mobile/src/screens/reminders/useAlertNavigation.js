@@ -5,7 +5,7 @@ import { useStore } from 'react-redux';
 import { useServices } from '../../context/ServicesContext';
 import { useAction } from '../../hooks/useAction';
 import { useConfirm } from '../../hooks/useConfirm';
-import { applyAccount } from '../../sync/session';
+import { applyAccount } from '../../sync/account';
 import { useOpenLink } from './useOpenLink';
 
 /**

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useStore } from 'react-redux';
 
+import { fetchOrder } from '../../actions/historyActions';
 import { useAction } from '../../hooks/useAction';
 import { selectOrder } from '../../store/recordSelectors';
-import { requestOrder } from '../../sync/directRequests';
 import { showErrorToast } from '../../utils/toast';
 
 /**
@@ -17,7 +17,7 @@ export function useOpenLink() {
 
   const [openLink] = useAction(async ({ orderId, customerId }) => {
     if (orderId && !isOrderCached(orderId)) {
-      await store.dispatch(requestOrder({ url: `/orders/${orderId}`, retryCount: 0 })).catch(showErrorToast);
+      await store.dispatch(fetchOrder(orderId)).catch(showErrorToast);
     }
     if (isOrderCached(orderId)) {
       navigation.navigate('Order', { orderId });

@@ -1,5 +1,6 @@
 import { useDispatch } from 'react-redux';
 
+import { changeReminder } from '../../actions/reminderActions';
 import ActionSheet from '../../components/overlays/ActionSheet';
 import { useOverlay } from '../../context/OverlayContext';
 import { useConfirm } from '../../hooks/useConfirm';
@@ -8,7 +9,6 @@ import { queueWrite } from '../../sync/queueWrites';
 import { formatDayAndTime } from '../../utils/dateFormat';
 import ReminderSheet from './ReminderSheet';
 import { buildDuePresets, formatDueTime } from './reminderTimes';
-import { changeReminder } from './reminderWrites';
 import { useOpenLink } from './useOpenLink';
 
 /** Returns a handler that opens the actions of `reminder`. `link` has the `orderId` and `customerId` to offer. */

@@ -2,8 +2,8 @@ import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useEffect, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 
+import { isSamePeriod, readStoredSummaries, refreshSummary } from '../../actions/reportActions';
 import { selectIsOffline } from '../../store/sessionSelectors';
-import { isSamePeriod, readStoredSummaries, refreshSummary } from '../../sync/reportSummaries';
 
 /** Returns the last fetched `summary` of `period`, if any. While the screen shows, each synced change refreshes it. */
 export function useReportSummary(period) {

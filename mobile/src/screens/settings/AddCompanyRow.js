@@ -2,12 +2,12 @@ import { getEffectivePlan, PLAN_LIMITS } from '@hoistbook/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useDispatch, useSelector } from 'react-redux';
 
+import { fetchCompany } from '../../actions/companyActions';
 import ListRow from '../../components/lists/ListRow';
 import { useOverlay } from '../../context/OverlayContext';
 import { useAction } from '../../hooks/useAction';
 import { useCompany, usePermission } from '../../hooks/useCompany';
-import { sendRequest } from '../../sync/directRequests';
-import { selectOwnerMemberships } from '../account/accountSelectors';
+import { selectOwnerMemberships } from '../../store/accountSelectors';
 import UpgradeSheet from '../plan/UpgradeSheet';
 
 function getCompanyLimit(ownedCompany) {
@@ -24,9 +24,7 @@ export default function AddCompanyRow() {
   const ownsCompany = ownerMemberships.length > 0;
 
   async function isAtCompanyLimit() {
-    const ownedCompany = ownsOpenCompany
-      ? company
-      : await dispatch(sendRequest({ url: `/companies/${ownerMemberships[0].companyId}` }));
+    const ownedCompany = ownsOpenCompany ? company : await dispatch(fetchCompany(ownerMemberships[0].companyId));
     return ownerMemberships.length >= getCompanyLimit(ownedCompany);
   }
 

@@ -1,16 +1,16 @@
 import { useDispatch, useSelector } from 'react-redux';
 
+import { switchCompany } from '../../actions/accountActions';
 import Avatar from '../../components/Avatar';
 import ListRow from '../../components/lists/ListRow';
 import SelectionMark from '../../components/SelectionMark';
 import { ROLE_LABELS } from '../../constants/labels';
 import { useAction } from '../../hooks/useAction';
+import { selectMemberships } from '../../store/accountSelectors';
 import { selectUnsyncedEntries } from '../../store/outboxSelectors';
 import { selectCompanyId } from '../../store/sessionSelectors';
 import { formatCount } from '../../utils/numberFormat';
 import { joinDetails } from '../../utils/textFormat';
-import { switchCompany } from '../account/accountActions';
-import { selectMemberships } from '../account/accountSelectors';
 
 /** The company switcher, as rows of a list card. It renders nothing for a user with one membership. */
 export default function CompanyRows() {

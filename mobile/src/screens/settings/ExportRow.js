@@ -3,7 +3,7 @@ import { useSelector } from 'react-redux';
 
 import ListRow from '../../components/lists/ListRow';
 import { useCompany } from '../../hooks/useCompany';
-import { selectMemberships } from '../account/accountSelectors';
+import { selectMemberships } from '../../store/accountSelectors';
 
 export default function ExportRow() {
   const navigation = useNavigation();

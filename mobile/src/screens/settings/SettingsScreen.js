@@ -13,7 +13,7 @@ import ScrollContent from '../../components/ScrollContent';
 import { useOverlay } from '../../context/OverlayContext';
 import { useCompany, usePermission } from '../../hooks/useCompany';
 import { selectUser } from '../../store/sessionSelectors';
-import { refreshAccount } from '../../sync/session';
+import { refreshAccount } from '../../sync/account';
 import NameSheet from '../account/NameSheet';
 import { useSignOut } from '../auth/useSignOut';
 import ShopLogo from '../company/ShopLogo';

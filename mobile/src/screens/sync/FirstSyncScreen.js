@@ -2,13 +2,13 @@ import { View } from 'react-native';
 import { ProgressBar } from 'react-native-paper';
 import { useDispatch, useSelector } from 'react-redux';
 
+import { switchCompany } from '../../actions/accountActions';
 import BrandScreen from '../../components/BrandScreen';
 import Button from '../../components/Button';
 import Text from '../../components/Text';
 import { useAction } from '../../hooks/useAction';
+import { selectMemberships } from '../../store/accountSelectors';
 import { selectCompanyId } from '../../store/sessionSelectors';
-import { switchCompany } from '../account/accountActions';
-import { selectMemberships } from '../account/accountSelectors';
 import { useSignOut } from '../auth/useSignOut';
 
 function selectMessage({ connection }) {

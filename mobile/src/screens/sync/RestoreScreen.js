@@ -1,9 +1,9 @@
 import { useEffect, useState } from 'react';
 import { useDispatch } from 'react-redux';
 
+import { restoreSession } from '../../actions/sessionActions';
 import BrandScreen from '../../components/BrandScreen';
 import Button from '../../components/Button';
-import { restoreSession } from '../../sync/session';
 
 /** Reads the stored session at launch. The app does not start without its outbox, or writes would be sent out of order. */
 export default function RestoreScreen() {

@@ -12,7 +12,7 @@ import { useAction } from '../../hooks/useAction';
 import { useCompany } from '../../hooks/useCompany';
 import { selectUploads } from '../../store/mediaSelectors';
 import { selectRejectedEntries, selectUnsyncedEntries } from '../../store/outboxSelectors';
-import { synchronize } from '../../sync/synchronize';
+import { synchronizeRecords } from '../../sync/synchronizeRecords';
 import MediaGrid from '../media/MediaGrid';
 import EntryRow from './EntryRow';
 
@@ -55,7 +55,7 @@ export default function SyncScreen() {
   const rejectedEntries = useSelector(selectRejectedEntries);
   const waitingEntries = useSelector(selectUnsyncedEntries).filter((entry) => !entry.rejection);
   const [handleSync, isSyncing] = useAction(async () => {
-    const { error } = await dispatch(synchronize());
+    const { error } = await dispatch(synchronizeRecords());
     if (error) {
       throw error;
     }

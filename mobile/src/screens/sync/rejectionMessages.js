@@ -1,7 +1,7 @@
 import { ORDER_STATUS_DISPLAY } from '../../constants/labels';
+import { hasParentEntry } from '../../store/entryLinks';
 import { selectOrder, selectVehicleByPlate } from '../../store/recordSelectors';
 import { selectCompany } from '../../store/sessionSelectors';
-import { hasParentEntry } from '../../sync/entryLinks';
 import { getErrorMessage } from '../../utils/AppError';
 import { formatMileage, formatMoney } from '../../utils/numberFormat';
 import { formatVehicleName } from '../../utils/textFormat';

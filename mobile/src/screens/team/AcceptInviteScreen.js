@@ -3,6 +3,7 @@ import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 
+import { joinCompany } from '../../actions/teamActions';
 import Card from '../../components/Card';
 import SubmitButton from '../../components/forms/SubmitButton';
 import TextField from '../../components/forms/TextField';
@@ -12,8 +13,7 @@ import Text from '../../components/Text';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useForm } from '../../hooks/useForm';
 import { selectCompanyId, selectUser } from '../../store/sessionSelectors';
-import { sendRequest } from '../../sync/directRequests';
-import { refreshAccount } from '../../sync/session';
+import { refreshAccount } from '../../sync/account';
 import { createFieldError } from '../../utils/AppError';
 
 /** Keyed by the error's `code`, or for a plan limit by its `limit`. */
@@ -42,7 +42,7 @@ export default function AcceptInviteScreen() {
     // A code works once, so submitting it again after a lost response must repeat the key.
     const idempotencyKey = `${formId}:${data.code}`;
     try {
-      const membership = await dispatch(sendRequest({ method: 'POST', url: '/invites/accept', data, idempotencyKey }));
+      const membership = await dispatch(joinCompany({ data, idempotencyKey }));
       return membership.companyId;
     } catch (error) {
       if (error.code === 'already_member' && error.details.companyId !== openCompanyId) {

@@ -1,6 +1,7 @@
 import { Share, StyleSheet, View } from 'react-native';
 import { useDispatch } from 'react-redux';
 
+import { revokeInvite } from '../../actions/teamActions';
 import Button from '../../components/Button';
 import Columns from '../../components/Columns';
 import Sheet from '../../components/overlays/Sheet';
@@ -10,7 +11,6 @@ import { COLORS, RADII, SPACING } from '../../constants/theme';
 import { useAction } from '../../hooks/useAction';
 import { useCompany } from '../../hooks/useCompany';
 import { useConfirm } from '../../hooks/useConfirm';
-import { revokeInvite } from '../../sync/teamRequests';
 import { formatDayAndTime, formatShortDate } from '../../utils/dateFormat';
 
 const REVOKE_PROMPT = {

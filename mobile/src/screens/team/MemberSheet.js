@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 
+import { changeMemberRole, removeMember } from '../../actions/teamActions';
 import Button from '../../components/Button';
 import Columns from '../../components/Columns';
 import Notice from '../../components/Notice';
@@ -11,7 +12,6 @@ import { useAction } from '../../hooks/useAction';
 import { useConfirm } from '../../hooks/useConfirm';
 import { useWriteAction } from '../../hooks/useWriteAction';
 import { selectUserId } from '../../store/sessionSelectors';
-import { changeMemberRole, removeMember } from '../../sync/teamRequests';
 import { showToast } from '../../utils/toast';
 import RoleField from './RoleField';
 

@@ -1,12 +1,12 @@
 import { useState } from 'react';
 import { useDispatch } from 'react-redux';
 
+import { createInvite } from '../../actions/teamActions';
 import Button from '../../components/Button';
 import Sheet from '../../components/overlays/Sheet';
 import Text from '../../components/Text';
 import { useOverlay } from '../../context/OverlayContext';
 import { useAction } from '../../hooks/useAction';
-import { createInvite } from '../../sync/teamRequests';
 import UpgradeSheet from '../plan/UpgradeSheet';
 import RoleField from './RoleField';
 

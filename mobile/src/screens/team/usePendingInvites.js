@@ -2,8 +2,8 @@ import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useEffect, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 
+import { fetchInvites } from '../../actions/teamActions';
 import { selectActiveMembers, selectIsOffline } from '../../store/sessionSelectors';
-import { fetchInvites } from '../../sync/teamRequests';
 
 /**
  * Fetches the pending invites on focus, on reconnect and when the members change. Their codes grant access, so they are

@@ -1,8 +1,7 @@
-import { sendRequest } from '../directRequests';
-import { getFilePath, getThumbnailPath } from './uploadStorage';
+import { getFilePath, getThumbnailPath } from '../../storage/uploadStorage';
 
 // Signed URLs change, so the image cache is keyed by the media id.
-const VARIANTS = {
+export const MEDIA_VARIANTS = {
   file: { getLocalPath: getFilePath, getCacheKey: (item) => item.id, urlField: 'url' },
   thumbnail: {
     getLocalPath: getThumbnailPath,
@@ -17,29 +16,9 @@ export function resolveSignedUrl(apiUrl, signedUrl) {
   return `${apiUrl}${pathname}${search}`;
 }
 
-/**
- * Resolves to `{ uri, cacheKey? }` for the "file" or "thumbnail" of a media item. It asks the server only when the
- * phone has no copy.
- */
-export function loadMediaSource(item, variant) {
-  return async (dispatch, getState, { services: { apiUrl, imageCache, mediaFiles } }) => {
-    const { getLocalPath, getCacheKey, urlField } = VARIANTS[variant];
-    if (item.isLocal) {
-      return { uri: await mediaFiles.getUri(getLocalPath(item)) };
-    }
-    const cacheKey = getCacheKey(item);
-    const cachedUri = await imageCache.findImageUri(cacheKey);
-    if (cachedUri) {
-      return { uri: cachedUri };
-    }
-    const urls = await dispatch(sendRequest({ url: `/media/${item.id}` }));
-    return { uri: resolveSignedUrl(apiUrl, urls[urlField]), cacheKey };
-  };
-}
-
 /** Copies the images of a confirmed upload to the image cache, so that this phone need not download them. */
 export async function cacheUploadedImages({ imageCache, mediaFiles }, upload) {
-  const variants = [upload.kind === 'photo' && VARIANTS.file, upload.hasThumbnail && VARIANTS.thumbnail];
+  const variants = [upload.kind === 'photo' && MEDIA_VARIANTS.file, upload.hasThumbnail && MEDIA_VARIANTS.thumbnail];
   const saveVariant = async ({ getLocalPath, getCacheKey }) =>
     imageCache.saveImage(await mediaFiles.getUri(getLocalPath(upload)), getCacheKey(upload));
   // An image that is not cached is downloaded when it is shown.

@@ -1,10 +1,10 @@
 import { isTransientStatus } from '../../api/createHttpClient';
+import { getFilePath, getThumbnailPath, removeUpload } from '../../storage/uploadStorage';
 import { uploadFailed, uploadProgressed, uploadRequeued } from '../../store/uploadsSlice';
 import { showWarningToast } from '../../utils/toast';
 import { cacheOrderResponse } from '../directRequests';
-import { synchronize } from '../synchronize';
+import { synchronizeRecords } from '../synchronizeRecords';
 import { cacheUploadedImages, resolveSignedUrl } from './mediaSources';
-import { getFilePath, getThumbnailPath, removeUpload } from './uploadStorage';
 
 const RETRY_DELAYS_MS = [1000, 2000, 4000];
 
@@ -49,7 +49,8 @@ function attemptUpload(upload, signal) {
 
 /** A transfer can also break while the server is reachable. A sync tells the two cases apart. */
 function isConnectionLost(error) {
-  return async (dispatch) => error.code === 'offline' && (await dispatch(synchronize())).error?.code === 'offline';
+  return async (dispatch) =>
+    error.code === 'offline' && (await dispatch(synchronizeRecords())).error?.code === 'offline';
 }
 
 /** Sends one upload, with retries. Never rejects: the upload ends up removed, queued again, or failed. */

@@ -1,8 +1,5 @@
 import { selectNextUpload, selectUploads } from '../../store/mediaSelectors';
-import { selectOrder } from '../../store/recordSelectors';
-import { queueWrite } from '../queueWrites';
 import { sendUpload } from './sendUpload';
-import { removeUpload } from './uploadStorage';
 
 /** Sends the store's uploads one at a time, as each becomes ready. Returns a function that stops it. */
 export function startUploadQueue(store) {
@@ -34,18 +31,5 @@ export function startUploadQueue(store) {
     isStopped = true;
     unsubscribe();
     transfer?.controller.abort();
-  };
-}
-
-/** Deletes an item of `selectOrderMedia`: its upload on this phone, and its record on the server. */
-export function deleteMediaItem({ id, orderId, kind }) {
-  return async (dispatch, getState) => {
-    const upload = selectUploads(getState()).find((candidate) => candidate.id === id);
-    if (upload) {
-      await dispatch(removeUpload(upload));
-    }
-    if (selectOrder(getState(), orderId)?.media.some((media) => media.id === id)) {
-      await dispatch(queueWrite('deleteMedia', { orderId, id, kind }));
-    }
   };
 }

@@ -46,7 +46,7 @@ export function createAppStoreVerifier({ productionUrl, sandboxUrl, bundleId, is
     return sendStoreRequest(url, { headers: { Authorization: `Bearer ${token}` } });
   }
 
-  /** App Review and TestFlight buy in the sandbox. Production answers 401 until the app's first release. */
+  /** App Review and TestFlight buy in the sandbox. Production returns 401 until the app's first release. */
   async function findStatuses(transactionId) {
     const response = await requestStatuses(productionUrl, transactionId);
     const mayBeInSandbox = response.status === 401 || response.body?.errorCode === TRANSACTION_NOT_FOUND;
@@ -60,7 +60,7 @@ export function createAppStoreVerifier({ productionUrl, sandboxUrl, bundleId, is
         throw new UnknownPurchaseError();
       }
       if (!ok) {
-        throw new StoreUnavailableError(`the App Store answered status ${status}, errorCode ${body?.errorCode}`);
+        throw new StoreUnavailableError(`the App Store returned status ${status}, errorCode ${body?.errorCode}`);
       }
       const subscriptions = body.data
         .flatMap((group) => group.lastTransactions)

@@ -42,7 +42,7 @@ export function createGooglePlayVerifier({ apiUrl, packageName, authClient }) {
       throw new UnknownPurchaseError();
     }
     if (!ok) {
-      throw new StoreUnavailableError(`Google Play answered status ${status}`);
+      throw new StoreUnavailableError(`Google Play returned status ${status}`);
     }
     return body;
   }

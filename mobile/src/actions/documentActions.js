@@ -1,6 +1,6 @@
-import { loadLogoDataUrl } from '../sync/logos';
+import { buildBillingDocument } from '../documents/billingDocument';
 import { AppError } from '../utils/AppError';
-import { buildBillingDocument } from './billingDocument';
+import { loadLogoDataUrl } from './logoActions';
 
 /** Passes the result of `buildDocument(logoDataUrl)` to the pdf service's "sharePdf" or "previewPdf". */
 export function presentDocument({ methodName, logoStorageKey, buildDocument }) {

@@ -1,22 +1,17 @@
 // Each request resolves to the owner's subscription as `GET /subscription` returns it.
 
+import { selectOwnerMemberships } from '../store/accountSelectors';
 import { buildCacheKey, companyReceived } from '../store/cacheSlice';
 import { selectCompanyId, selectUserId } from '../store/sessionSelectors';
-import { updateCache } from './cacheUpdates';
-import { sendRequest } from './directRequests';
-import { synchronize } from './synchronize';
-
-function listOwnedCompanyIds({ session }) {
-  return session.memberships.filter(({ role }) => role === 'owner').map(({ companyId }) => companyId);
-}
-
-export const selectOwnedCompanyCount = (state) => listOwnedCompanyIds(state).length;
+import { updateCache } from '../sync/cacheUpdates';
+import { sendRequest } from '../sync/directRequests';
+import { synchronizeRecords } from '../sync/synchronizeRecords';
 
 /** The server takes these requests only for a company that the user owns, which the open one may not be. */
 function sendSubscriptionRequest(request) {
   return async (dispatch, getState) => {
     const state = getState();
-    const ownedIds = listOwnedCompanyIds(state);
+    const ownedIds = selectOwnerMemberships(state).map((membership) => membership.companyId);
     const companyId = ownedIds.includes(selectCompanyId(state)) ? selectCompanyId(state) : ownedIds[0];
     const subscription = await dispatch(sendRequest({ ...request, companyId }));
     const cacheKey = buildCacheKey({ userId: selectUserId(state), companyId });
@@ -39,7 +34,7 @@ export function verifyPurchase(purchase) {
       sendSubscriptionRequest({ method: 'POST', url: '/subscription/verify', data: purchase }),
     );
     // Sends the writes that were refused while the company was read-only.
-    dispatch(synchronize());
+    dispatch(synchronizeRecords());
     return subscription;
   };
 }

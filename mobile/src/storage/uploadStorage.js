@@ -2,9 +2,9 @@
 
 import { MEDIA_TYPES } from '@hoistbook/domain';
 
-import { uploadAdded, uploadRemoved } from '../../store/uploadsSlice';
-import { AppError } from '../../utils/AppError';
-import { listKeys, parseOptionalValue, serializeValue } from '../storedValues';
+import { uploadAdded, uploadRemoved } from '../store/uploadsSlice';
+import { AppError } from '../utils/AppError';
+import { listKeys, parseOptionalValue, serializeValue } from './storedValues';
 
 const getUserPath = (userId) => `${userId}/uploads`;
 const getUploadPath = (upload) => `${getUserPath(upload.createdBy)}/${upload.id}`;
@@ -23,9 +23,9 @@ export async function readUploads(storage, userId) {
 export function saveUpload(upload, { uri, thumbnailUri }) {
   return async (dispatch, getState, { services: { mediaFiles, storage } }) => {
     try {
-      await mediaFiles.keepFile(uri, getFilePath(upload));
+      await mediaFiles.moveToDocumentDirectory(uri, getFilePath(upload));
       if (upload.hasThumbnail) {
-        await mediaFiles.keepFile(thumbnailUri, getThumbnailPath(upload));
+        await mediaFiles.moveToDocumentDirectory(thumbnailUri, getThumbnailPath(upload));
       }
       await storage.setItem(getUploadPath(upload), serializeValue(upload));
     } catch (error) {

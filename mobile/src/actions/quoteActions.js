@@ -1,11 +1,11 @@
 import { diffLines, findApprovedQuote, getApprovedLines, STATUS_FLOW } from '@hoistbook/domain';
 
-import { selectOrder } from '../../store/recordSelectors';
-import { requestOrder, requireSyncedOrder } from '../../sync/directRequests';
-import { buildCreateLineWrite } from '../../sync/operations/lineOperations';
-import { buildStatusWrites } from '../../sync/operations/orderOperations';
-import { queueWrite, queueWrites } from '../../sync/queueWrites';
-import { AppError } from '../../utils/AppError';
+import { buildCreateLineWrite } from '../store/operations/lineOperations';
+import { buildStatusWrites } from '../store/operations/orderOperations';
+import { selectOrder } from '../store/recordSelectors';
+import { requestOrder, requireSyncedOrder } from '../sync/directRequests';
+import { queueWrite, queueWrites } from '../sync/queueWrites';
+import { AppError } from '../utils/AppError';
 
 /** True for an open order that has not reached `status`. */
 export function isOrderBefore(order, status) {

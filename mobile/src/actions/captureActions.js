@@ -1,11 +1,11 @@
 import { createMediaSchema, getFieldErrors } from '@hoistbook/domain';
 import { randomUUID } from 'expo-crypto';
 
-import { selectCompanyId, selectUserId } from '../../store/sessionSelectors';
-import { AppError } from '../../utils/AppError';
-import { getServerTime } from '../clockOffset';
-import { readOptionalValue, serializeValue } from '../storedValues';
-import { saveUpload } from './uploadStorage';
+import { readOptionalValue, serializeValue } from '../storage/storedValues';
+import { saveUpload } from '../storage/uploadStorage';
+import { selectCompanyId, selectUserId } from '../store/sessionSelectors';
+import { getServerTime } from '../sync/clockOffset';
+import { AppError } from '../utils/AppError';
 
 const getCaptureTargetKey = (state) => `${selectUserId(state)}/captureTarget`;
 

@@ -1,7 +1,7 @@
 // The most recently fetched report summaries stay on the phone, so that Reports shows figures at once and offline.
 
-import { sendRequest } from './directRequests';
-import { readOptionalValue, serializeValue } from './storedValues';
+import { readOptionalValue, serializeValue } from '../storage/storedValues';
+import { sendRequest } from '../sync/directRequests';
 
 const MAX_STORED_SUMMARY_COUNT = 20;
 

@@ -1,10 +1,10 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
-import Notice from '../../components/Notice';
-import { SPACING, TONES } from '../../constants/theme';
-import { useCompany, usePermission } from '../../hooks/useCompany';
-import { useNow } from '../../hooks/useNow';
+import { SPACING, TONES } from '../constants/theme';
+import { useCompany, usePermission } from '../hooks/useCompany';
+import { useNow } from '../hooks/useNow';
+import Notice from './Notice';
 import { getPlanBanner } from './planBanners';
 
 /** The strip on drawer screens that welcomes a new company, counts down the grace period, or explains read-only. */

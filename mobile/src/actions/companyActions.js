@@ -1,10 +1,10 @@
 import { buildLogoStorageKey, COUNTER_FIELD_NAMES } from '@hoistbook/domain';
 import { randomUUID } from 'expo-crypto';
 
-import { sendRequest } from '../../sync/directRequests';
-import { storeLogo } from '../../sync/logos';
-import { queueWrite, queueWrites } from '../../sync/queueWrites';
-import { refreshAccount } from '../../sync/session';
+import { refreshAccount } from '../sync/account';
+import { sendRequest } from '../sync/directRequests';
+import { queueWrite, queueWrites } from '../sync/queueWrites';
+import { storeLogo } from './logoActions';
 
 // The server can refuse these because of work on another phone. Each gets its own write, so that the rest still saves.
 const GUARDED_FIELD_NAMES = ['currency', ...COUNTER_FIELD_NAMES];
@@ -49,4 +49,8 @@ export function createCompany({ data, pickedLogo, idempotencyKey }) {
       await dispatch(queueLogo(company.id, pickedLogo));
     }
   };
+}
+
+export function fetchCompany(companyId) {
+  return sendRequest({ url: `/companies/${companyId}` });
 }

@@ -1,5 +1,5 @@
-import { requestOrder, requireSyncedOrder } from './directRequests';
-import { synchronize } from './synchronize';
+import { requestOrder, requireSyncedOrder } from '../sync/directRequests';
+import { synchronizeRecords } from '../sync/synchronizeRecords';
 
 /**
  * Issues the receipt `id` for the amounts of `order` that the user saw, and resolves to it. The id is also the
@@ -18,7 +18,7 @@ export function issueReceipt(order, { id, paymentMethod, amountPaid }) {
 export function voidReceipt(receiptId, reason) {
   return async (dispatch) => {
     // A queued delivery needs the receipt, so it must reach the server first.
-    const { error } = await dispatch(synchronize());
+    const { error } = await dispatch(synchronizeRecords());
     if (error) {
       throw error;
     }

@@ -1,6 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
 
-import { selectCompany } from '../../store/sessionSelectors';
+import { selectCompany } from './sessionSelectors';
 
 /** The user's memberships, in which the open company has its current name. */
 export const selectMemberships = createSelector(
@@ -14,3 +14,5 @@ export const selectMemberships = createSelector(
 export const selectOwnerMemberships = createSelector([selectMemberships], (memberships) =>
   memberships.filter(({ role }) => role === 'owner'),
 );
+
+export const selectOwnedCompanyCount = (state) => selectOwnerMemberships(state).length;

@@ -1,7 +1,7 @@
 // Changes to the team need a connection.
 
-import { sendRequest } from './directRequests';
-import { synchronize } from './synchronize';
+import { sendRequest } from '../sync/directRequests';
+import { synchronizeRecords } from '../sync/synchronizeRecords';
 
 export function fetchInvites() {
   return async (dispatch) => {
@@ -21,13 +21,18 @@ export function revokeInvite(invite) {
 export function changeMemberRole(member, role) {
   return async (dispatch) => {
     await dispatch(sendRequest({ method: 'PATCH', url: `/team/${member.id}`, data: { role } }));
-    await dispatch(synchronize());
+    await dispatch(synchronizeRecords());
   };
 }
 
 export function removeMember(member) {
   return async (dispatch) => {
     await dispatch(sendRequest({ method: 'DELETE', url: `/team/${member.id}` }));
-    await dispatch(synchronize());
+    await dispatch(synchronizeRecords());
   };
+}
+
+/** Accepts an invite, and resolves to the membership. */
+export function joinCompany({ data, idempotencyKey }) {
+  return sendRequest({ method: 'POST', url: '/invites/accept', data, idempotencyKey });
 }

@@ -1,9 +1,9 @@
 import { randomUUID } from 'expo-crypto';
 
-import { queueWrite } from '../../sync/queueWrites';
-import { enableAlerts } from '../../sync/reminderAlerts';
-import { formatDayAndTime } from '../../utils/dateFormat';
-import { showErrorToast, showToast } from '../../utils/toast';
+import { queueWrite } from '../sync/queueWrites';
+import { formatDayAndTime } from '../utils/dateFormat';
+import { showErrorToast, showToast } from '../utils/toast';
+import { enableAlerts } from './alertActions';
 
 /** Queues a new reminder, and then asks for the notification permission. It does not wait for the answer. */
 export function addReminder(fields) {

@@ -1,14 +1,14 @@
+import { deleteCachedFiles } from '../storage/cachedFiles';
+import { removeKeysWithPrefix } from '../storage/storedValues';
 import { syncPageReceived } from '../store/cacheSlice';
 import { connectionChanged } from '../store/connectionSlice';
 import { selectCompanyId } from '../store/sessionSelectors';
 import { AppError } from '../utils/AppError';
-import { deleteCachedFiles } from './cachedFiles';
+import { refreshAccount } from './account';
 import { updateCache } from './cacheUpdates';
 import { correctClockOffset } from './clockOffset';
 import { flushOutbox, selectNextEntry } from './flushOutbox';
 import { requeueAfterRenewal } from './requeueEntries';
-import { refreshAccount } from './session';
-import { removeKeysWithPrefix } from './storedValues';
 
 /** For work that no screen awaits. An AppError is an expected failure; anything else is a defect. */
 export function logUnexpectedError(error) {
@@ -52,7 +52,7 @@ function exchangeChanges() {
 }
 
 /** Sends the outbox, then pulls the server's changes. Never rejects: resolves to `{ error }`, null on success. */
-export function synchronize() {
+export function synchronizeRecords() {
   return (dispatch, getState, { syncRunner }) =>
     syncRunner.requestRun(async () => {
       try {

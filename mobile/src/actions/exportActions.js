@@ -1,14 +1,14 @@
 import { getLocalDate } from '@hoistbook/domain';
 
 import { selectCompany } from '../store/sessionSelectors';
-import { synchronize } from './synchronize';
+import { synchronizeRecords } from '../sync/synchronizeRecords';
 
 /** Opens the share sheet with `GET /exports/<exportName>.csv`. */
 export function shareExport(exportName) {
   return async (dispatch, getState, { api, services }) => {
     const company = selectCompany(getState());
     // The sync puts this phone's waiting changes in the file, and refreshes an expired access token.
-    const { error } = await dispatch(synchronize());
+    const { error } = await dispatch(synchronizeRecords());
     if (error) {
       throw error;
     }

@@ -1,15 +1,15 @@
 import { combineSlices, configureStore } from '@reduxjs/toolkit';
 
-import { createApiClient } from '../api/createApiClient';
-import { createCacheStorage } from '../sync/cacheStorage';
-import { expireSession } from '../sync/session';
-import { createSyncRunner } from '../sync/syncRunner';
-import { createSerialQueue } from '../utils/createSerialQueue';
-import { cacheSlice } from './cacheSlice';
-import { connectionChanged, connectionSlice } from './connectionSlice';
-import { outboxSlice } from './outboxSlice';
-import { sessionSlice } from './sessionSlice';
-import { uploadsSlice } from './uploadsSlice';
+import { expireSession } from './actions/sessionActions';
+import { createApiClient } from './api/createApiClient';
+import { createCacheStorage } from './storage/cacheStorage';
+import { cacheSlice } from './store/cacheSlice';
+import { connectionChanged, connectionSlice } from './store/connectionSlice';
+import { outboxSlice } from './store/outboxSlice';
+import { sessionSlice } from './store/sessionSlice';
+import { uploadsSlice } from './store/uploadsSlice';
+import { createSyncRunner } from './sync/syncRunner';
+import { createSerialQueue } from './utils/createSerialQueue';
 
 const reducer = combineSlices(cacheSlice, connectionSlice, outboxSlice, sessionSlice, uploadsSlice);
 

@@ -1,6 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 
-import { queueWrite } from '../../sync/queueWrites';
+import { queueWrite } from '../sync/queueWrites';
 
 /** A negative `amount` is a refund. */
 export function queuePayment(order, { paymentMethod, amount }) {

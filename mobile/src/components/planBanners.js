@@ -1,7 +1,7 @@
 import { DAY_MS, getGraceEndTime, getPlanState } from '@hoistbook/domain';
 
-import { formatCount } from '../../utils/numberFormat';
-import { PLAN_LABELS } from './planDisplay';
+import { PLAN_LABELS } from '../constants/labels';
+import { formatCount } from '../utils/numberFormat';
 
 /** The server learns of a renewal at its next hourly check. Until then, a plan that renewed looks as if it had ended. */
 const RENEWAL_CHECK_DELAY_MS = 2 * 60 * 60 * 1000;

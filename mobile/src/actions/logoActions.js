@@ -1,9 +1,9 @@
 // A logo file never changes, so each one is downloaded once and then read from the phone.
 
+import { readOptionalValue, serializeValue } from '../storage/storedValues';
 import { buildCacheKey } from '../store/cacheSlice';
 import { selectUserId } from '../store/sessionSelectors';
-import { sendRequest } from './directRequests';
-import { readOptionalValue, serializeValue } from './storedValues';
+import { sendRequest } from '../sync/directRequests';
 
 /** The key starts with the cache's key, so that the logo is deleted together with its company's cache. */
 function buildValueKey(state, logoStorageKey) {

@@ -1,10 +1,10 @@
 import { INPUT_LIMITS, LINE_LIMIT_MESSAGE } from '@hoistbook/domain';
 
-import { selectOrder } from '../../store/recordSelectors';
-import { buildCreateLineWrite } from '../../sync/operations/lineOperations';
-import { queueEdit, queueWrite, queueWrites } from '../../sync/queueWrites';
-import { createFieldError } from '../../utils/AppError';
-import { showErrorToast, showToast } from '../../utils/toast';
+import { buildCreateLineWrite } from '../store/operations/lineOperations';
+import { selectOrder } from '../store/recordSelectors';
+import { queueEdit, queueWrite, queueWrites } from '../sync/queueWrites';
+import { createFieldError } from '../utils/AppError';
+import { showErrorToast, showToast } from '../utils/toast';
 
 export function addLines(orderId, lines) {
   return async (dispatch, getState) => {

@@ -1,10 +1,10 @@
 // A purchase is stored on the phone until the server has answered for it, so a lost connection loses no payment.
 
 import { isTransientStatus } from '../api/createHttpClient';
+import { readOptionalValue, serializeValue } from '../storage/storedValues';
 import { selectUserId } from '../store/sessionSelectors';
 import { AppError } from '../utils/AppError';
-import { readOptionalValue, serializeValue } from './storedValues';
-import { verifyPurchase } from './subscriptionRequests';
+import { verifyPurchase } from './subscriptionActions';
 
 const RETRY_INTERVAL_MS = 5 * 60_000;
 

@@ -1,14 +1,15 @@
-import { selectUser } from '../../store/sessionSelectors';
-import { sendRequest } from '../../sync/directRequests';
-import { applyAccount, signOut } from '../../sync/session';
-import { synchronize } from '../../sync/synchronize';
-import { selectMemberships } from './accountSelectors';
+import { selectMemberships } from '../store/accountSelectors';
+import { selectUser } from '../store/sessionSelectors';
+import { applyAccount } from '../sync/account';
+import { sendRequest } from '../sync/directRequests';
+import { synchronizeRecords } from '../sync/synchronizeRecords';
+import { signOut } from './sessionActions';
 
 export function renameUser(displayName) {
   return async (dispatch) => {
     const account = await dispatch(sendRequest({ method: 'PATCH', url: '/account', data: { displayName } }));
     await dispatch(applyAccount(account));
-    dispatch(synchronize());
+    dispatch(synchronizeRecords());
   };
 }
 

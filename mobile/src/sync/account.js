@@ -1,0 +1,53 @@
+import { deleteCachedFiles } from '../storage/cachedFiles';
+import { readEntries } from '../storage/outboxStorage';
+import { serializeValue } from '../storage/storedValues';
+import { readUploads } from '../storage/uploadStorage';
+import { buildCacheKey, createEmptyCache } from '../store/cacheSlice';
+import { selectUserId } from '../store/sessionSelectors';
+import { accountReceived, sessionOpened } from '../store/sessionSlice';
+
+export const SESSION_KEY = 'session';
+
+/** Loads the stored data of `session`, which is `{ user, memberships, companyId }`, into the store. */
+export function openSession(session) {
+  return async (dispatch, getState, { services: { storage }, cacheStorage }) => {
+    const { user, companyId } = session;
+    const cacheKey = buildCacheKey({ userId: user.id, companyId });
+    const cache = companyId ? await cacheStorage.loadCache(cacheKey) : createEmptyCache();
+    const isSameUser = selectUserId(getState()) === user.id;
+    const entries = isSameUser ? undefined : await readEntries(storage, user.id);
+    const uploads = isSameUser ? undefined : await readUploads(storage, user.id);
+    dispatch(sessionOpened({ session, cache, entries, uploads }));
+  };
+}
+
+/**
+ * Stores an account `{ user, memberships }` from the server. Opens `preferredCompanyId` if the user is its member, and
+ * otherwise the user's first company. Deletes the caches of companies that the user has left.
+ */
+export function applyAccount({ user, memberships }, preferredCompanyId) {
+  return async (dispatch, getState, { services, cacheStorage }) => {
+    const currentSession = getState().session;
+    const companyIds = memberships.map((membership) => membership.companyId);
+    const companyId = [preferredCompanyId, currentSession.companyId, companyIds[0]].find((id) =>
+      companyIds.includes(id),
+    );
+    const session = { user, memberships, companyId: companyId ?? null };
+    const isAlreadyOpen = currentSession.user?.id === user.id && currentSession.companyId === session.companyId;
+
+    await services.storage.setItem(SESSION_KEY, serializeValue(session));
+    await dispatch(isAlreadyOpen ? accountReceived(session) : openSession(session));
+    for (const membership of currentSession.memberships) {
+      if (!companyIds.includes(membership.companyId)) {
+        await cacheStorage.deleteValues(buildCacheKey(membership));
+        await deleteCachedFiles(services);
+      }
+    }
+  };
+}
+
+export function refreshAccount(preferredCompanyId) {
+  return async (dispatch, getState, { api }) => {
+    await dispatch(applyAccount(await api.sendRequest({ url: '/account' }), preferredCompanyId));
+  };
+}
