@@ -1,13 +1,7 @@
 import Big from 'big.js';
 
 import { buildWorkKey } from './lines.js';
-import { findApprovedQuote, getApprovedLines } from './quotes.js';
-
-/** Returns the approved lines after the last of `quotes` was answered. */
-function getLatestApprovedLines(quotes) {
-  const approvedQuote = findApprovedQuote({ quotes });
-  return approvedQuote ? getApprovedLines(approvedQuote) : [];
-}
+import { findApprovedQuote, getApprovedLines, getOrderApprovedLines } from './quotes.js';
 
 /** Returns `lines` without the quantities that `approvedLines` cover. */
 function subtractLines(lines, approvedLines) {
@@ -21,7 +15,7 @@ function subtractLines(lines, approvedLines) {
 function listDeclinedGroups(order) {
   const quotes = order.quotes.filter(({ status }) => status === 'accepted' || status === 'rejected');
   return quotes.map((quote, index) => {
-    const approvedLines = getLatestApprovedLines(quotes.slice(0, index + 1));
+    const approvedLines = getOrderApprovedLines({ quotes: quotes.slice(0, index + 1) });
     return { quote, approvedLines, lines: subtractLines(quote.lines, approvedLines), time: quote.updatedAt };
   });
 }
@@ -50,9 +44,8 @@ function indexLines(lineGroups) {
   return index;
 }
 
-function buildDeclinedLine({ id, kind, description, qty, unitPrice, listUnitPrice, hasFlatPrice }, quote) {
-  const source = { orderId: quote.orderId, quoteId: quote.id, declinedAt: quote.updatedAt };
-  return { id, kind, description, qty, unitPrice, listUnitPrice, hasFlatPrice, ...source };
+function buildDeclinedLine({ createdAt, updatedAt, ...line }, quote) {
+  return { ...line, orderId: quote.orderId, quoteId: quote.id, declinedAt: quote.updatedAt };
 }
 
 /**

@@ -1,15 +1,12 @@
 import { getLocalDate } from './dates.js';
 import { getActivePayments } from './payments.js';
 import { calculateApprovedTotal, findApprovedQuote, findLatestQuote } from './quotes.js';
+import { pickFields } from './records.js';
 import { calculateTotalsBreakdown, subtractAmounts } from './totals.js';
 
 /** Formats counter value 123 with prefix "Q" as "Q-000123". */
 export function formatDocumentNumber(prefix, counterValue) {
   return `${prefix}-${String(counterValue).padStart(6, '0')}`;
-}
-
-function pickFields(record, fieldNames) {
-  return Object.fromEntries(fieldNames.map((fieldName) => [fieldName, record[fieldName] ?? null]));
 }
 
 function buildSnapshot({ company, customer, vehicle, order, issuedAt }) {

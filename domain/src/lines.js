@@ -1,9 +1,9 @@
 import Big from 'big.js';
 
+import { listChangedFieldNames } from './conflicts.js';
+import { buildNewRecord } from './records.js';
 import { normalizeSearchValue } from './search.js';
 import { calculateTotals, compareAmounts, roundAmount, subtractAmounts } from './totals.js';
-
-const LINE_FIELD_NAMES = ['kind', 'description', 'qty', 'unitPrice', 'listUnitPrice', 'taxRate'];
 
 /** Returns the company's current tax rate for a line of `kind`. */
 export function getDefaultTaxRate(company, kind) {
@@ -18,6 +18,28 @@ export function getUndiscountedPrice(line) {
 export function isFlatPriced(company, line) {
   const hasLaborRate = compareAmounts(company.laborRate, 0) > 0;
   return line.kind === 'labor' && hasLaborRate && compareAmounts(getUndiscountedPrice(line), company.laborRate) !== 0;
+}
+
+/** Lines are sorted by `createdAt`, so a restored line keeps its earlier one. */
+export function buildNewLine(company, values, writtenAt) {
+  const { taxRate = getDefaultTaxRate(company, values.kind) } = values;
+  return {
+    ...buildNewRecord('line', { ...values, taxRate }, writtenAt),
+    hasFlatPrice: isFlatPriced(company, values),
+    createdAt: values.createdAt < writtenAt ? values.createdAt : writtenAt,
+  };
+}
+
+/** A `unitPrice` in `changes` replaces the discount in `values`, unless it comes with a `listUnitPrice`. */
+export function mergeLineValues(values, changes) {
+  const replacesDiscount = 'unitPrice' in changes && changes.unitPrice !== values.unitPrice;
+  return { ...values, ...(replacesDiscount && { listUnitPrice: null }), ...changes };
+}
+
+export function applyLineChanges(company, storedLine, changes) {
+  const line = mergeLineValues(storedLine, changes);
+  const isRepriced = line.kind !== storedLine.kind || getUndiscountedPrice(line) !== getUndiscountedPrice(storedLine);
+  return isRepriced ? { ...line, hasFlatPrice: isFlatPriced(company, line) } : line;
 }
 
 /**
@@ -57,8 +79,7 @@ export function calculateDiscountTotal(lines) {
 export function diffLines(lines, targetLines) {
   const linesById = new Map(lines.map((line) => [line.id, line]));
   const targetIds = new Set(targetLines.map((line) => line.id));
-  const isChanged = (target) =>
-    LINE_FIELD_NAMES.some((name) => (target[name] ?? null) !== (linesById.get(target.id)[name] ?? null));
+  const isChanged = (target) => listChangedFieldNames('line', linesById.get(target.id), target).length > 0;
   return {
     removedLines: lines.filter((line) => !targetIds.has(line.id)),
     changedLines: targetLines.filter((target) => linesById.has(target.id) && isChanged(target)),

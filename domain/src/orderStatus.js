@@ -1,10 +1,7 @@
+import { OPEN_STATUSES, STATUS_FLOW } from './enums.js';
 import { findActiveReceipt } from './payments.js';
 import { hasPermission } from './permissions.js';
 import { findApprovedQuote, hasSentQuote } from './quotes.js';
-
-export const OPEN_STATUSES = ['received', 'diagnosing', 'awaiting_approval', 'in_progress', 'ready'];
-export const STATUS_FLOW = [...OPEN_STATUSES, 'delivered'];
-export const ORDER_STATUSES = [...STATUS_FLOW, 'cancelled'];
 
 /** A phone caches every order that was closed within this many days. */
 export const CACHED_ORDER_DAYS = 90;
@@ -30,6 +27,11 @@ export function areLinesLocked(order) {
 /** An order with a numbered document or a payment can be cancelled, but not deleted. */
 export function canDeleteOrder({ quotes, receipts, payments }) {
   return quotes.every((quote) => quote.status === 'draft') && receipts.length === 0 && payments.length === 0;
+}
+
+/** `customer` and `vehicle` are those of a closed order, and undefined once deleted. */
+export function canReopenOrder({ customer, vehicle }) {
+  return Boolean(customer && vehicle);
 }
 
 /** Returns undefined for a closed order. */
@@ -89,4 +91,9 @@ export function buildStatusChanges(order, status, changedAt) {
     statusBeforeCancel: status === 'cancelled' ? order.status : null,
     closedAt: isOrderOpen({ status }) ? null : changedAt,
   };
+}
+
+/** True for an open order that has not reached `status`. */
+export function isOrderBefore(order, status) {
+  return STATUS_FLOW.slice(0, STATUS_FLOW.indexOf(status)).includes(order.status);
 }

@@ -2,8 +2,6 @@ import Big from 'big.js';
 
 import { calculateTotals, compareAmounts, roundAmount, subtractAmounts, sumAmounts } from './totals.js';
 
-export const PAYMENT_METHODS = ['cash', 'card', 'transfer', 'other'];
-
 export const OVERPAYMENT_MESSAGE = 'This is more than the balance due.';
 
 const RECEIPT_STATUSES = ['ready', 'delivered'];

@@ -2,9 +2,8 @@
 // which is final, or "replaced" when a revision is numbered first. An order's numbered quotes are sorted by number.
 
 import { addDaysToLocalDate } from './dates.js';
+import { buildWorkKey } from './lines.js';
 import { calculateTotals, compareAmounts, subtractAmounts } from './totals.js';
-
-export const APPROVAL_METHODS = ['in_person', 'phone', 'message'];
 
 /** True for a sent quote, expired or not, that has neither an answer nor a revision. */
 export function isQuoteUnanswered(quote) {
@@ -48,6 +47,18 @@ export function getApprovedLines(quote) {
   return quote.lines.filter((line) => !quote.declinedLineIds.includes(line.id));
 }
 
+/** Returns the lines of the order's newest accepted quote that were not declined. */
+export function getOrderApprovedLines(order) {
+  const approvedQuote = findApprovedQuote(order);
+  return approvedQuote ? getApprovedLines(approvedQuote) : [];
+}
+
+/** Returns the order's priced lines whose work is not on its approved quote. */
+export function listUnapprovedLines(order) {
+  const approvedKeys = getOrderApprovedLines(order).map(buildWorkKey);
+  return order.lines.filter((line) => Number(line.unitPrice) > 0 && !approvedKeys.includes(buildWorkKey(line)));
+}
+
 export function calculateApprovedTotal(quote) {
   return calculateTotals(getApprovedLines(quote)).total;
 }
@@ -60,27 +71,4 @@ export function calculateUnapprovedAmount(order) {
   }
   const amount = subtractAmounts(order.total, calculateApprovedTotal(quote));
   return compareAmounts(amount, 0) > 0 ? amount : null;
-}
-
-const ANSWER_BLOCKERS = {
-  draft: { accepted: null, rejected: 'quote_required' },
-  sent: { accepted: null, rejected: null },
-  expired: { accepted: 'quote_expired', rejected: null },
-  replaced: { accepted: 'quote_replaced', rejected: 'quote_replaced' },
-  accepted: { accepted: 'quote_answered', rejected: 'quote_answered' },
-  rejected: { accepted: 'quote_answered', rejected: 'quote_answered' },
-};
-
-/** Returns the error code that blocks the answer `status` ("accepted" or "rejected"), or null when it is allowed. */
-export function findAnswerBlocker({ quote, status, today }) {
-  return ANSWER_BLOCKERS[getQuoteStatus(quote, today)][status];
-}
-
-/** True when `quote` already has this outcome. `declinedLineIds` has no duplicates. */
-export function hasSameAnswer(quote, { status, declinedLineIds }) {
-  return (
-    quote.status === status &&
-    quote.declinedLineIds.length === declinedLineIds.length &&
-    declinedLineIds.every((lineId) => quote.declinedLineIds.includes(lineId))
-  );
 }

@@ -1,13 +1,28 @@
-/** Uppercases `plate` and replaces each run of inner spaces and dashes with one dash. */
-export function normalizePlate(plate) {
-  return plate
-    .normalize('NFKC')
-    .trim()
-    .toUpperCase()
-    .replace(/[\s\-\u2010-\u2015]+/g, '-');
-}
+import { findCreationEvent } from './orders.js';
 
 /** A mileage below the vehicle's recorded one needs the user's confirmation. */
 export function isMileageLower(mileage, vehicle) {
   return Number.isInteger(mileage) && Number.isInteger(vehicle.mileage) && mileage < vehicle.mileage;
+}
+
+/**
+ * Returns the mileage of `vehicle` once the intake mileage of `order` becomes `intakeMileage`, which is null when it is
+ * cleared or the order is deleted. `vehicleOrders` are the vehicle's orders, with `id`, `openedAt` and `intakeMileage`.
+ */
+export function calculateVehicleMileage({ vehicle, vehicleOrders, order, intakeMileage }) {
+  const otherOrders = vehicleOrders.filter((other) => other.id !== order.id && other.intakeMileage !== null);
+  if (intakeMileage !== null) {
+    return otherOrders.some((other) => other.openedAt > order.openedAt) ? vehicle.mileage : intakeMileage;
+  }
+  const isFromOrder =
+    order.intakeMileage !== null &&
+    order.intakeMileage === vehicle.mileage &&
+    !otherOrders.some((other) => other.intakeMileage === vehicle.mileage);
+  return isFromOrder ? findCreationEvent(order).eventPayload.previousMileage : vehicle.mileage;
+}
+
+/** Returns the time of the latest delivery among `vehicleOrders`, or null. */
+export function findLastVisitTime(vehicleOrders) {
+  const deliveryTimes = vehicleOrders.filter(({ status }) => status === 'delivered').map(({ closedAt }) => closedAt);
+  return deliveryTimes.sort().at(-1) ?? null;
 }

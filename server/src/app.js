@@ -6,6 +6,7 @@ import express from 'express';
 import helmet from 'helmet';
 
 import { handleError, handleUnknownRoute } from './middleware/errorHandler.js';
+import { requireAppVersion } from './middleware/requireAppVersion.js';
 import { requireHttps } from './middleware/requireHttps.js';
 import { routes } from './routes/index.js';
 import { createRateLimiter } from './services/rateLimiter.js';
@@ -20,7 +21,7 @@ const COMPRESSION_OPTIONS = {
 };
 
 /** `services` are `database`, `legalUrls`, `logger`, `mailer`, `mediaStorage` and `purchaseVerifier`. */
-export function createApp({ tokenSecret, allowsPlainHttp = false, ...services }) {
+export function createApp({ tokenSecret, minimumAppVersion, allowsPlainHttp = false, ...services }) {
   const tokenService = createTokenService(tokenSecret);
   const rateLimiter = createRateLimiter({ database: services.database, tokenService });
 
@@ -31,6 +32,9 @@ export function createApp({ tokenSecret, allowsPlainHttp = false, ...services })
     app.use(requireHttps);
   }
   app.use(helmet());
+  if (minimumAppVersion) {
+    app.use(requireAppVersion(minimumAppVersion));
+  }
   app.use(compression(COMPRESSION_OPTIONS));
   app.use(express.json({ limit: INPUT_LIMITS.jsonBodyBytes }));
   for (const { method, path, handlers } of routes) {

@@ -44,6 +44,10 @@ const environmentSchema = z.object({
   TLS_CERT_FILE: existingPathSchema.optional(),
   TLS_KEY_FILE: existingPathSchema.optional(),
   TRUSTED_PROXIES: proxyListSchema.optional(),
+  MINIMUM_APP_VERSION: z
+    .string()
+    .regex(/^\d+\.\d+\.\d+$/, 'must be a version such as 1.1.0')
+    .optional(),
   STORE_APP_ID: z.string().default('app.hoistbook'),
   APP_STORE_ISSUER_ID: z.string().optional(),
   APP_STORE_KEY_ID: z.string().optional(),

@@ -28,7 +28,7 @@ const services = {
   purchaseVerifier: createPurchaseVerifier(createStoreVerifiers(config)),
 };
 
-const app = createApp(services);
+const app = createApp({ ...services, minimumAppVersion: config.MINIMUM_APP_VERSION });
 app.set('trust proxy', config.TRUSTED_PROXIES);
 
 const stopSignal = once(process, 'SIGTERM');

@@ -85,7 +85,7 @@ test('the /dev routes do not exist', async (testContext) => {
 
   assert.deepEqual(
     responses.map(({ body }) => body.code),
-    ['not_found', 'not_found'],
+    ['route_not_found', 'route_not_found'],
   );
 });
 

@@ -12,7 +12,7 @@ import {
   longTextSchema,
   makeOptional,
   phoneSchema,
-  queuedWriteSchema,
+  queuedEditSchema,
   shortTextSchema,
   taxRateSchema,
 } from './fields.js';
@@ -39,7 +39,7 @@ export const COUNTER_FIELD_NAMES = ['nextQuoteNo', 'nextReceiptNo', 'nextOrderNo
 
 const counterSchema = createIntegerSchema({ min: 1, max: 999_999_999 });
 
-const companyFields = {
+const detailFields = {
   name: createTextSchema({ requiredMessage: 'Enter the shop’s name.' }),
   taxId: makeOptional(shortTextSchema),
   registrationNumber: makeOptional(shortTextSchema),
@@ -64,13 +64,16 @@ const companyFields = {
 };
 
 export const createCompanySchema = z
-  .object({ ...companyFields, id: idSchema, displayName: displayNameSchema })
+  .object({ ...detailFields, id: idSchema, displayName: displayNameSchema })
   .partial()
-  .extend({ name: companyFields.name });
+  .extend({ name: detailFields.name });
 
-export const updateCompanySchema = queuedWriteSchema
-  .extend({ ...companyFields, nextOrderNo: counterSchema, nextQuoteNo: counterSchema, nextReceiptNo: counterSchema })
-  .partial();
+export const companyFields = {
+  ...detailFields,
+  ...Object.fromEntries(COUNTER_FIELD_NAMES.map((fieldName) => [fieldName, counterSchema])),
+};
+
+export const updateCompanySchema = queuedEditSchema.extend(companyFields).partial();
 
 /** Returns a message for each counter that `changes` would lower, because a number must never be used twice. */
 export function getLoweredCounterErrors(company, changes) {

@@ -6,11 +6,11 @@ import {
   makeOptional,
   phoneSchema,
   queuedCreateSchema,
-  queuedWriteSchema,
+  queuedEditSchema,
   shortTextSchema,
 } from './fields.js';
 
-const customerFields = {
+export const customerFields = {
   name: createTextSchema({ requiredMessage: 'Enter the customer’s name.' }),
   phone: makeOptional(phoneSchema),
   email: makeOptional(emailSchema),
@@ -21,4 +21,4 @@ const customerFields = {
 
 export const createCustomerSchema = queuedCreateSchema.extend(customerFields);
 
-export const updateCustomerSchema = queuedWriteSchema.extend(customerFields).partial();
+export const updateCustomerSchema = queuedEditSchema.extend(customerFields).partial();

@@ -113,3 +113,13 @@ export const queuedWriteSchema = z.object({ updatedAt: timestampSchema.optional(
 
 /** Fields that every queued create accepts. */
 export const queuedCreateSchema = queuedWriteSchema.extend({ id: idSchema.optional() });
+
+const fieldValuesSchema = z.record(z.string(), z.unknown());
+
+/** Fields that every queued edit and delete accepts. `baseValues` are the record's values that the user saw. */
+export const queuedEditSchema = queuedWriteSchema.extend({ baseValues: fieldValuesSchema.optional() });
+
+/** For a delete that also deletes other records. `baseChildren` has the values of each one that the user saw, by id. */
+export const queuedDeleteSchema = queuedEditSchema.extend({
+  baseChildren: z.record(z.string(), fieldValuesSchema).optional(),
+});

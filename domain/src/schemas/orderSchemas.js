@@ -1,7 +1,7 @@
 import * as z from 'zod';
 
+import { ORDER_STATUSES } from '../enums.js';
 import { INPUT_LIMITS } from '../inputLimits.js';
-import { ORDER_STATUSES } from '../orderStatus.js';
 import {
   amountSchema,
   createDecimalSchema,
@@ -9,14 +9,15 @@ import {
   idSchema,
   makeOptional,
   queuedCreateSchema,
+  queuedEditSchema,
   queuedWriteSchema,
   reasonSchema,
   taxRateSchema,
   timestampSchema,
 } from './fields.js';
-import { mileageSchema } from './vehicleSchemas.js';
+import { mileageConfirmationFields, mileageSchema } from './vehicleSchemas.js';
 
-const intakeFields = {
+export const orderFields = {
   complaint: createTextSchema({
     maxLength: INPUT_LIMITS.longTextLength,
     requiredMessage: 'Say what the vehicle is in for.',
@@ -24,16 +25,16 @@ const intakeFields = {
   intakeMileage: makeOptional(mileageSchema),
   assignedTo: makeOptional(idSchema),
   promisedAt: makeOptional(timestampSchema),
-  confirmLowerMileage: z.boolean().optional(),
 };
 
 export const createOrderSchema = queuedCreateSchema.extend({
-  ...intakeFields,
+  ...orderFields,
+  ...mileageConfirmationFields,
   customerId: idSchema,
   vehicleId: idSchema,
 });
 
-export const updateOrderSchema = queuedWriteSchema.extend(intakeFields).partial();
+export const updateOrderSchema = queuedEditSchema.extend({ ...orderFields, ...mileageConfirmationFields }).partial();
 
 export const changeStatusSchema = queuedWriteSchema.extend({
   fromStatus: z.enum(ORDER_STATUSES),
@@ -43,7 +44,7 @@ export const changeStatusSchema = queuedWriteSchema.extend({
   requiresApproval: z.boolean().optional(),
 });
 
-const lineFields = {
+export const lineFields = {
   kind: z.enum(['part', 'labor'], 'Choose part or labor.'),
   description: createTextSchema({ maxLength: INPUT_LIMITS.descriptionLength, requiredMessage: 'Enter a description.' }),
   qty: createDecimalSchema({
@@ -64,10 +65,12 @@ const lineFields = {
 /** Lines are sorted by `createdAt`, so a restored line sends its original one. */
 export const createLineSchema = queuedCreateSchema.extend({ ...lineFields, createdAt: timestampSchema.optional() });
 
-export const updateLineSchema = queuedWriteSchema.extend(lineFields).partial();
+export const updateLineSchema = queuedEditSchema.extend(lineFields).partial();
 
-export const updateNoteSchema = queuedWriteSchema.extend({
+export const noteFields = {
   text: createTextSchema({ maxLength: INPUT_LIMITS.longTextLength, requiredMessage: 'Write the note.' }),
-});
+};
 
-export const createNoteSchema = queuedCreateSchema.extend({ ...updateNoteSchema.shape, orderId: idSchema });
+export const createNoteSchema = queuedCreateSchema.extend({ ...noteFields, orderId: idSchema });
+
+export const updateNoteSchema = queuedEditSchema.extend(noteFields).partial();

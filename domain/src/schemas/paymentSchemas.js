@@ -1,7 +1,7 @@
 import * as z from 'zod';
 
+import { PAYMENT_METHODS } from '../enums.js';
 import { INPUT_LIMITS } from '../inputLimits.js';
-import { PAYMENT_METHODS } from '../payments.js';
 import {
   amountSchema,
   createAmountSchema,

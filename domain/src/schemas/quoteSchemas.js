@@ -1,7 +1,7 @@
 import * as z from 'zod';
 
+import { APPROVAL_METHODS } from '../enums.js';
 import { INPUT_LIMITS } from '../inputLimits.js';
-import { APPROVAL_METHODS } from '../quotes.js';
 import {
   createDecimalSchema,
   createTextSchema,
@@ -10,13 +10,12 @@ import {
   localDateSchema,
   makeOptional,
   queuedCreateSchema,
-  queuedWriteSchema,
+  queuedEditSchema,
 } from './fields.js';
 
-export const createQuoteSchema = queuedCreateSchema.extend({
-  orderId: idSchema,
-  validUntil: localDateSchema.optional(),
-});
+export const quoteFields = { validUntil: localDateSchema.optional() };
+
+export const createQuoteSchema = queuedCreateSchema.extend({ ...quoteFields, orderId: idSchema });
 
 export const sendQuoteSchema = z.object({ expectedTotal: expectedAmountSchema });
 
@@ -30,9 +29,9 @@ export const approvalSchema = z.object({
 });
 
 /** Has either a draft's new `validUntil`, or the customer's answer in `status`. */
-export const updateQuoteSchema = queuedWriteSchema
+export const updateQuoteSchema = queuedEditSchema
   .extend({
-    validUntil: localDateSchema.optional(),
+    ...quoteFields,
     status: z.enum(['accepted', 'rejected'], 'Choose accepted or rejected.').optional(),
     approvedByName: makeOptional(approvalSchema.shape.approvedByName),
     approvalMethod: makeOptional(approvalSchema.shape.approvalMethod),

@@ -5,11 +5,11 @@ import {
   idSchema,
   makeOptional,
   queuedCreateSchema,
-  queuedWriteSchema,
+  queuedEditSchema,
   timestampSchema,
 } from './fields.js';
 
-const reminderFields = {
+export const reminderFields = {
   title: createTextSchema({ requiredMessage: 'Say what to remind you of.' }),
   dueAt: timestampSchema,
   orderId: makeOptional(idSchema),
@@ -23,4 +23,4 @@ export const createReminderSchema = queuedCreateSchema.extend({
   kind: makeOptional(z.enum(['quoteFollowUp', 'nextService'])),
 });
 
-export const updateReminderSchema = queuedWriteSchema.extend(reminderFields).partial();
+export const updateReminderSchema = queuedEditSchema.extend(reminderFields).partial();

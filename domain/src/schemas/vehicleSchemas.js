@@ -1,14 +1,14 @@
 import * as z from 'zod';
 
 import { INPUT_LIMITS } from '../inputLimits.js';
-import { normalizePlate } from '../vehicles.js';
+import { normalizePlate } from '../plates.js';
 import {
   createIntegerSchema,
   createTextSchema,
   idSchema,
   makeOptional,
   queuedCreateSchema,
-  queuedWriteSchema,
+  queuedEditSchema,
   shortTextSchema,
 } from './fields.js';
 
@@ -36,7 +36,9 @@ const yearSchema = createIntegerSchema({
 
 export const mileageSchema = createIntegerSchema({ min: 0, max: INPUT_LIMITS.mileage });
 
-const vehicleFields = {
+export const mileageConfirmationFields = { confirmLowerMileage: z.boolean().optional() };
+
+export const vehicleFields = {
   customerId: idSchema,
   plate: plateSchema,
   vin: makeOptional(vinSchema),
@@ -45,9 +47,10 @@ const vehicleFields = {
   year: makeOptional(yearSchema),
   color: makeOptional(shortTextSchema),
   mileage: makeOptional(mileageSchema),
-  confirmLowerMileage: z.boolean().optional(),
 };
 
-export const createVehicleSchema = queuedCreateSchema.extend(vehicleFields);
+export const createVehicleSchema = queuedCreateSchema.extend({ ...vehicleFields, ...mileageConfirmationFields });
 
-export const updateVehicleSchema = queuedWriteSchema.extend(vehicleFields).partial();
+export const updateVehicleSchema = queuedEditSchema
+  .extend({ ...vehicleFields, ...mileageConfirmationFields })
+  .partial();

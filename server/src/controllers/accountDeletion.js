@@ -1,7 +1,6 @@
 import * as companyModel from '../models/companyModel.js';
 import * as fileDeletionModel from '../models/fileDeletionModel.js';
 import * as membershipModel from '../models/membershipModel.js';
-import * as orderModel from '../models/orderModel.js';
 import * as syncModel from '../models/syncModel.js';
 import * as userModel from '../models/userModel.js';
 import { purgeDeletedCompanyFiles } from './companyFiles.js';
@@ -9,7 +8,6 @@ import { purgeDeletedCompanyFiles } from './companyFiles.js';
 /** Makes the company's other phones drop the member, and show the member's open orders as unassigned. */
 async function leaveCompany(db, { companyId, userId, membershipId, syncVersion }) {
   await membershipModel.unassignOpenOrders(db, { companyId, userId, syncVersion });
-  await orderModel.discardChildrenCopies(db, companyId);
   await syncModel.insertTombstones(db, { companyId, recordType: 'member', recordIds: [membershipId], syncVersion });
 }
 

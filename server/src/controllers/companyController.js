@@ -4,17 +4,18 @@ import { COMPANY_DEFAULTS, getLoweredCounterErrors } from '@hoistbook/domain';
 
 import * as companyModel from '../models/companyModel.js';
 import * as membershipModel from '../models/membershipModel.js';
-import { assertWriteIsNewest } from '../utils/assertions.js';
 import { ConflictError, ValidationError } from '../utils/errors.js';
+import { redactCompany } from '../utils/redaction.js';
 import { renameUser } from './accountController.js';
+import { editRecord } from './conflicts.js';
 import { applyPlanToNewCompany } from './planCoverage.js';
 
 export function findVisibleCompany({ db, userId }, companyId) {
   return companyModel.findMemberCompany(db, { companyId, userId });
 }
 
-export function getCompany({ company }) {
-  return company;
+export function getCompany({ company, role }) {
+  return redactCompany(company, role);
 }
 
 export async function createCompany(context) {
@@ -30,8 +31,8 @@ export async function createCompany(context) {
   return companyId;
 }
 
-function assertCountersNotLowered({ company, body }) {
-  const fieldErrors = getLoweredCounterErrors(company, body);
+function assertCountersNotLowered(company, changes) {
+  const fieldErrors = getLoweredCounterErrors(company, changes);
   if (Object.keys(fieldErrors).length > 0) {
     throw new ValidationError(fieldErrors);
   }
@@ -43,14 +44,14 @@ async function assertCurrencyUnlocked({ db, companyId }) {
   }
 }
 
-export async function updateCompany(context) {
-  const { db, company, body, writtenAt } = context;
-  const updatedCompany = { ...company, ...body };
-  assertWriteIsNewest(writtenAt, company);
-  assertCountersNotLowered(context);
-  if (updatedCompany.currency !== company.currency) {
-    await assertCurrencyUnlocked(context);
-  }
-  await companyModel.updateCompany(db, { company: updatedCompany, writtenAt });
-  return company.id;
+export function updateCompany(context) {
+  const { db, company, syncVersion } = context;
+  return editRecord(context, { recordType: 'company', record: company }, async (changes) => {
+    const updatedCompany = { ...company, ...changes };
+    assertCountersNotLowered(company, changes);
+    if (updatedCompany.currency !== company.currency) {
+      await assertCurrencyUnlocked(context);
+    }
+    await companyModel.updateCompany(db, { ...updatedCompany, recordVersion: syncVersion });
+  });
 }

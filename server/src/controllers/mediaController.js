@@ -4,10 +4,10 @@ import { canChangeAuthoredItem, findMediaPlanLimit, getEffectivePlan } from '@ho
 
 import * as mediaModel from '../models/mediaModel.js';
 import { requireRecord } from '../utils/assertions.js';
-import { ConflictError, ForbiddenError, PlanLimitError } from '../utils/errors.js';
+import { ConflictError, ForbiddenError, NotFoundError, PlanLimitError } from '../utils/errors.js';
 import { createMediaKey } from '../utils/mediaKeys.js';
 import { signDownloadUrls, signUploadUrls } from './mediaUrls.js';
-import { findVisibleOrder, requireOrderChild, requireOrderForAttachment } from './orderAccess.js';
+import { findVisibleOrder, requireOrder, requireOrderChild, requireOrderForAttachment } from './orderAccess.js';
 import { recalculateOrder } from './orderChanges.js';
 
 function assertWithinPlan(company, order, kind) {
@@ -36,7 +36,7 @@ export async function reserveUpload(context) {
   assertWithinPlan(company, order, body.kind);
   const storageKey = createMediaKey(companyId);
   const media = { id: randomUUID(), ...body, orderId: order.id, storageKey, createdBy: userId };
-  await mediaModel.insertMedia(db, { companyId, media, writtenAt });
+  await mediaModel.insertMedia(db, { ...media, companyId, createdAt: writtenAt });
   await recalculateOrder(context, order.id);
   return media.id;
 }
@@ -69,10 +69,17 @@ export async function getDownloadUrls(context) {
   return signDownloadUrls(context, media);
 }
 
-/** The cleanup job removes the files. */
+/** An author can still delete an item after the order was reassigned. The cleanup job removes the files. */
 export async function deleteMedia(context) {
-  const { child: media } = await requireOrderChild(context, 'media', context.params.id);
+  const { db, companyId, userId, params } = context;
+  const media = await mediaModel.findMedia(db, { companyId, mediaId: params.id });
+  if (!media) {
+    throw new NotFoundError('media', params.id, { mayBeHidden: false });
+  }
+  if (media.createdBy !== userId) {
+    await requireOrder(context, media.orderId);
+  }
   assertCanChangeMedia(context, media);
-  await mediaModel.deleteMedia(context.db, { companyId: context.companyId, mediaId: media.id });
+  await mediaModel.deleteMedia(db, { companyId, mediaId: media.id });
   return recalculateOrder(context, media.orderId);
 }

@@ -16,8 +16,9 @@ export async function recordEvent({ db, companyId, userId, writtenAt }, orderId,
   await eventModel.insertEvent(db, event);
 }
 
-/** The last step of a write to an order's status or children: updates its derived fields, and returns `orderId`. */
-export async function recalculateOrder({ db, companyId, syncVersion }, orderId) {
-  await orderModel.updateDerivedFields(db, { companyId, orderId, syncVersion });
+/** Call it after a write to an order. Stores optional `changes` and the derived fields, and returns `orderId`. */
+export async function recalculateOrder({ db, companyId, syncVersion }, orderId, changes) {
+  const order = await orderModel.findOrder(db, { companyId, orderId });
+  await orderModel.updateOrder(db, { ...order, ...changes, syncVersion });
   return orderId;
 }

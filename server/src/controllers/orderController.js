@@ -1,21 +1,19 @@
 import { randomUUID } from 'node:crypto';
 
-import { canDeleteOrder } from '@hoistbook/domain';
+import { buildNewOrder, canDeleteOrder, listChangedFieldNames, listOrderChildren, pickFields } from '@hoistbook/domain';
 
 import * as companyModel from '../models/companyModel.js';
 import * as membershipModel from '../models/membershipModel.js';
 import * as orderModel from '../models/orderModel.js';
 import * as reminderModel from '../models/reminderModel.js';
 import * as syncModel from '../models/syncModel.js';
-import * as vehicleModel from '../models/vehicleModel.js';
-import { assertWriteIsNewest } from '../utils/assertions.js';
 import { ConflictError, ValidationError } from '../utils/errors.js';
+import { assertDeletionIsCurrent, editRecord } from './conflicts.js';
 import { requireCustomer } from './customerController.js';
 import { requireOrder } from './orderAccess.js';
 import { recordEvent } from './orderChanges.js';
-import { assertMileageConfirmed, requireVehicle } from './vehicleController.js';
-
-const INTAKE_FIELD_NAMES = ['complaint', 'intakeMileage', 'assignedTo', 'promisedAt'];
+import { assertMileageConfirmed, findVisibleVehicle, requireVehicle } from './vehicleController.js';
+import { updateVehicleHistory, updateVehicleMileage } from './vehicleEffects.js';
 
 async function assertAssigneeIsMember({ db, companyId }, assignedTo) {
   if (assignedTo && !(await membershipModel.isActiveMember(db, { companyId, userId: assignedTo }))) {
@@ -38,9 +36,11 @@ export async function createOrder(context) {
   await assertAssigneeIsMember(context, body.assignedTo);
 
   const number = await companyModel.takeNextNumber(db, { companyId, counter: 'order' });
-  const order = { id: randomUUID(), ...body, number };
-  await orderModel.insertOrder(db, { companyId, order, writtenAt, syncVersion });
-  await vehicleModel.copyIntakeMileage(db, { companyId, orderId: order.id, syncVersion });
+  const order = buildNewOrder({ id: randomUUID(), ...body, number }, writtenAt);
+  await orderModel.insertOrder(db, { ...order, companyId, syncVersion });
+  if (order.intakeMileage !== null) {
+    await updateVehicleMileage(context, { vehicle, order, intakeMileage: order.intakeMileage });
+  }
   await recordEvent(context, order.id, 'order_created', {
     assignedTo: order.assignedTo,
     previousMileage: vehicle.mileage,
@@ -49,43 +49,42 @@ export async function createOrder(context) {
 }
 
 export async function updateOrder(context) {
-  const { db, companyId, params, body, writtenAt, syncVersion } = context;
+  const { db, params, body, syncVersion } = context;
   const order = await requireOrder(context, params.id);
-  assertWriteIsNewest(writtenAt, order);
-  const changes = Object.fromEntries(
-    Object.entries(body).filter(([name, value]) => INTAKE_FIELD_NAMES.includes(name) && value !== order[name]),
-  );
-  await assertAssigneeIsMember(context, changes.assignedTo);
-
-  await orderModel.updateIntake(db, { companyId, order: { ...order, ...changes }, writtenAt, syncVersion });
-  if ('intakeMileage' in changes) {
-    const vehicle = await requireVehicle(context, order.vehicleId);
-    assertMileageConfirmed({ ...body, vehicle, mileage: changes.intakeMileage });
-    await vehicleModel.copyIntakeMileage(db, { companyId, orderId: order.id, syncVersion });
-  }
-  if (Object.keys(changes).length > 0) {
-    await recordEvent(context, order.id, 'order_updated', changes);
-  }
-  return order.id;
-}
-
-/** Returns the time of the latest change to the order or one of its children. */
-function getLastChangeTime({ updatedAt, events, notes, media }) {
-  const childTimes = [...events, ...notes, ...media].map((child) => child.updatedAt ?? child.createdAt);
-  return [updatedAt, ...childTimes].sort().at(-1);
+  return editRecord(context, { recordType: 'order', record: order }, async (changes) => {
+    const newValues = pickFields(changes, listChangedFieldNames('order', order, changes));
+    await assertAssigneeIsMember(context, newValues.assignedTo);
+    if ('intakeMileage' in newValues) {
+      const vehicle = await requireVehicle(context, order.vehicleId);
+      assertMileageConfirmed({ ...body, vehicle, mileage: newValues.intakeMileage });
+      await updateVehicleMileage(context, { vehicle, order, intakeMileage: newValues.intakeMileage });
+    }
+    await orderModel.updateOrder(db, { ...order, ...changes, syncVersion });
+    if (Object.keys(newValues).length > 0) {
+      await recordEvent(context, order.id, 'order_updated', newValues);
+    }
+  });
 }
 
 export async function deleteOrder(context) {
-  const { db, companyId, params, writtenAt, syncVersion } = context;
+  const { db, companyId, params, syncVersion } = context;
   const order = await requireOrder(context, params.id);
-  assertWriteIsNewest(writtenAt, { updatedAt: getLastChangeTime(order) }, order);
   if (!canDeleteOrder(order)) {
     throw new ConflictError('has_documents', `order ${order.id} has a numbered document or a payment`);
   }
+  const reminders = await reminderModel.listLinkedReminders(db, { companyId, orderId: order.id });
+  assertDeletionIsCurrent(context, {
+    recordType: 'order',
+    record: order,
+    children: listOrderChildren(order, reminders),
+  });
+
   await reminderModel.deleteReminders(db, { companyId, orderId: order.id, syncVersion });
   await orderModel.deleteOrder(db, { companyId, orderId: order.id });
-  const { previousMileage } = order.events.find((event) => event.eventType === 'order_created').eventPayload;
-  await vehicleModel.revertIntakeMileage(db, { companyId, order, previousMileage, syncVersion });
-  await vehicleModel.refreshLastVisit(db, { companyId, vehicleId: order.vehicleId, syncVersion });
+  const vehicle = await findVisibleVehicle(context, order.vehicleId);
+  if (vehicle) {
+    await updateVehicleMileage(context, { vehicle, order, intakeMileage: null });
+    await updateVehicleHistory(context, vehicle.id);
+  }
   await syncModel.insertTombstones(db, { companyId, recordType: 'order', recordIds: [order.id], syncVersion });
 }

@@ -10,7 +10,7 @@ import { recordEvent, recalculateOrder } from './orderChanges.js';
 export async function recordPayment(context, { id = randomUUID(), orderId, amount, paymentMethod }) {
   const { db, companyId, writtenAt } = context;
   const payment = { id, orderId, amount, paymentMethod, paidAt: writtenAt };
-  await paymentModel.insertPayment(db, { companyId, payment });
+  await paymentModel.insertPayment(db, { ...payment, companyId });
   await recordEvent(context, orderId, 'payment_recorded', { amount, paymentMethod });
 }
 
@@ -35,7 +35,7 @@ export async function voidPayment(context) {
     throw new ConflictError('payment_refunded', `voiding payment ${payment.id} makes the paid total negative`);
   }
   const { amount, paymentMethod } = payment;
-  await paymentModel.voidPayment(db, { companyId, paymentId: payment.id, voidedAt: writtenAt });
+  await paymentModel.updatePayment(db, { companyId, id: payment.id, voidedAt: writtenAt });
   await recordEvent(context, order.id, 'payment_voided', { amount, paymentMethod });
   return recalculateOrder(context, order.id);
 }

@@ -1,26 +1,33 @@
 import { randomUUID } from 'node:crypto';
 
 import {
+  applyAnswer,
+  buildNewRecord,
   buildQuoteSnapshot,
   calculateApprovedTotal,
+  diffLines,
   findAnswerBlocker,
+  findDeclineError,
   findLatestQuote,
   formatDocumentNumber,
   getDefaultValidUntil,
   getLocalDate,
   hasSameAnswer,
+  issueDraft,
+  listQuoteFollowUps,
 } from '@hoistbook/domain';
 
 import * as companyModel from '../models/companyModel.js';
 import * as lineModel from '../models/lineModel.js';
 import * as quoteModel from '../models/quoteModel.js';
 import * as reminderModel from '../models/reminderModel.js';
-import { assertAmountUnchanged, assertWriteIsNewest } from '../utils/assertions.js';
+import { assertAmountUnchanged } from '../utils/assertions.js';
 import { ConflictError, ValidationError } from '../utils/errors.js';
-import { refreshDeclinedLines } from './declinedLines.js';
+import { editRecord } from './conflicts.js';
 import { requireOrder, requireOrderChild } from './orderAccess.js';
-import { assertLinesUnlocked, recordEvent, recalculateOrder } from './orderChanges.js';
+import { assertLinesUnlocked, recalculateOrder, recordEvent } from './orderChanges.js';
 import { loadSnapshotSources } from './snapshotSources.js';
+import { updateVehicleHistory } from './vehicleEffects.js';
 
 /** A queued write is judged by the company's date when the user made it. */
 function getWriteDate({ company, writtenAt }) {
@@ -33,12 +40,10 @@ function assertDateNotPast(context, validUntil) {
   }
 }
 
-function assertLinesCanBeDeclined(quote, declinedLineIds) {
-  if (!declinedLineIds.every((lineId) => quote.lines.some((line) => line.id === lineId))) {
-    throw new ValidationError({ declinedLineIds: 'A declined line isn’t on this quote.' });
-  }
-  if (declinedLineIds.length === quote.lines.length) {
-    throw new ValidationError({ declinedLineIds: 'Keep at least one line, or mark the quote rejected.' });
+/** Stores the quotes of `nextOrder` that differ from those of `order`. */
+async function saveQuotes({ db, companyId }, order, nextOrder) {
+  for (const quote of nextOrder.quotes.filter((nextQuote) => !order.quotes.includes(nextQuote))) {
+    await quoteModel.updateQuote(db, { ...quote, companyId });
   }
 }
 
@@ -46,17 +51,17 @@ export async function createQuote(context) {
   const { db, companyId, company, body, writtenAt } = context;
   const order = await requireOrder(context, body.orderId);
   assertLinesUnlocked(order);
-  const quote = { id: randomUUID(), validUntil: getDefaultValidUntil(company, getWriteDate(context)), ...body };
+  const validUntil = getDefaultValidUntil(company, getWriteDate(context));
+  const quote = buildNewRecord('quote', { id: randomUUID(), validUntil, ...body }, writtenAt);
   assertDateNotPast(context, quote.validUntil);
-  await quoteModel.insertDraft(db, { companyId, quote, writtenAt });
+  await quoteModel.insertQuote(db, { ...quote, companyId });
   return recalculateOrder(context, order.id);
 }
 
-/** Numbers and freezes `draft`, which replaces the order's unanswered quote. Returns the number. */
-async function issueDraft(context, order, draft) {
+/** Returns `order` in which `draft` is numbered and frozen. The caller stores its quotes. */
+async function numberDraft(context, order, draft) {
   const { db, companyId, writtenAt } = context;
-  const { lines, total } = order;
-  if (lines.length === 0) {
+  if (order.lines.length === 0) {
     throw new ConflictError('lines_required', `order ${order.id} has no lines`);
   }
   if (findLatestQuote(order)?.updatedAt > writtenAt) {
@@ -68,17 +73,8 @@ async function issueDraft(context, order, draft) {
 
   const snapshot = buildQuoteSnapshot(await loadSnapshotSources(context, order));
   const number = formatDocumentNumber('Q', await companyModel.takeNextNumber(db, { companyId, counter: 'quote' }));
-  await quoteModel.replaceUnansweredQuotes(db, { companyId, orderId: order.id, writtenAt });
-  await quoteModel.markQuoteSent(db, {
-    companyId,
-    quoteId: draft.id,
-    number,
-    lines,
-    total,
-    snapshot,
-    sentAt: writtenAt,
-  });
-  return number;
+  await quoteModel.renewPosition(db, { companyId, quoteId: draft.id });
+  return issueDraft(order, draft.id, { number, snapshot, sentAt: writtenAt });
 }
 
 /** A quote that already has a number is left unchanged. */
@@ -91,73 +87,85 @@ export async function sendQuote(context) {
   assertLinesUnlocked(order);
   assertAmountUnchanged(order, 'total', body.expectedTotal);
 
-  const number = await issueDraft(context, order, quote);
-  await recordEvent(context, order.id, 'quote_sent', { number, total: order.total });
+  const sentOrder = await numberDraft(context, order, quote);
+  await saveQuotes(context, order, sentOrder);
+  await recordEvent(context, order.id, 'quote_sent', { number: findLatestQuote(sentOrder).number, total: order.total });
   return recalculateOrder(context, order.id);
 }
 
-/** Accepting a draft also numbers it. */
-async function acceptQuote(context, order, quote) {
-  const { db, companyId, body, writtenAt } = context;
-  const { approvedByName, approvalMethod, declinedLineIds } = body;
-  assertAmountUnchanged(quote, 'total', body.expectedTotal, order);
-  const number = quote.number ?? (await issueDraft(context, order, quote));
-  assertLinesCanBeDeclined(quote, declinedLineIds);
+function assertAnswerIsAllowed(context, order, quote) {
+  const { status, expectedTotal } = context.body;
+  assertLinesUnlocked(order);
+  const blocker = findAnswerBlocker({ quote, status, today: getWriteDate(context) });
+  if (blocker) {
+    const message = `quote ${quote.id} has status ${quote.status} and cannot be ${status}`;
+    throw new ConflictError(blocker, message, { record: order });
+  }
+  if (status === 'accepted') {
+    assertAmountUnchanged(quote, 'total', expectedTotal, order);
+  }
+}
 
-  const answer = { ...body, approvedAt: writtenAt };
-  await quoteModel.saveAnswer(db, { companyId, quoteId: quote.id, answer, writtenAt });
-  await lineModel.deleteLines(db, { companyId, orderId: order.id, lineIds: declinedLineIds });
-  await recordEvent(context, order.id, 'quote_accepted', {
+function recordAnswerEvent(context, quote) {
+  const { orderId, number, approvedByName, approvalMethod, declinedLineIds } = quote;
+  if (quote.status === 'rejected') {
+    return recordEvent(context, orderId, 'quote_rejected', { number });
+  }
+  return recordEvent(context, orderId, 'quote_accepted', {
     number,
     approvedByName,
     approvalMethod,
-    approvedTotal: calculateApprovedTotal({ lines: quote.lines, declinedLineIds }),
+    approvedTotal: calculateApprovedTotal(quote),
     declinedLineCount: declinedLineIds.length,
   });
 }
 
-async function rejectQuote(context, order, quote) {
-  const { db, companyId, writtenAt } = context;
-  await quoteModel.saveAnswer(db, { companyId, quoteId: quote.id, answer: { status: 'rejected' }, writtenAt });
-  await recordEvent(context, order.id, 'quote_rejected', { number: quote.number });
+async function completeFollowUps({ db, companyId, syncVersion }, orderId) {
+  for (const reminder of listQuoteFollowUps(await reminderModel.listLinkedReminders(db, { companyId, orderId }))) {
+    await reminderModel.updateReminder(db, { ...reminder, done: true, syncVersion });
+  }
 }
 
-/** An answer is final. Repeating it leaves the first record of who approved, how and when. */
+/** An answer is final. Repeating it leaves the first record of who approved, how and when. Accepting a draft numbers it. */
 export async function answerQuote(context) {
-  const { db, companyId, params, body, syncVersion } = context;
+  const { db, companyId, params, body, writtenAt } = context;
   const { order, child: quote } = await requireOrderChild(context, 'quotes', params.id);
   if (hasSameAnswer(quote, body)) {
     return order.id;
   }
-  assertLinesUnlocked(order);
-  const blocker = findAnswerBlocker({ quote, status: body.status, today: getWriteDate(context) });
-  if (blocker) {
-    const message = `quote ${quote.id} has status ${quote.status} and cannot be ${body.status}`;
-    throw new ConflictError(blocker, message, { record: order });
+  assertAnswerIsAllowed(context, order, quote);
+  const sentOrder = quote.status === 'draft' ? await numberDraft(context, order, quote) : order;
+  const declineError = findDeclineError({ order, quote, declinedLineIds: body.declinedLineIds });
+  if (declineError) {
+    throw new ValidationError({ declinedLineIds: declineError });
   }
 
-  if (body.status === 'accepted') {
-    await acceptQuote(context, order, quote);
-  } else {
-    await rejectQuote(context, order, quote);
-  }
-  await reminderModel.completeQuoteFollowUps(db, { companyId, orderId: order.id, syncVersion });
-  await refreshDeclinedLines(context, order.vehicleId);
+  const answeredOrder = applyAnswer(sentOrder, quote.id, body, writtenAt);
+  const { removedLines } = diffLines(order.lines, answeredOrder.lines);
+  await saveQuotes(context, order, answeredOrder);
+  await lineModel.deleteLines(db, { companyId, orderId: order.id, lineIds: removedLines.map((line) => line.id) });
+  await recordAnswerEvent(
+    context,
+    answeredOrder.quotes.find(({ id }) => id === quote.id),
+  );
+  await completeFollowUps(context, order.id);
+  await updateVehicleHistory(context, order.vehicleId);
   return recalculateOrder(context, order.id);
 }
 
 async function changeValidUntil(context) {
-  const { db, companyId, params, body, writtenAt } = context;
+  const { db, companyId, params } = context;
   const { order, child: quote } = await requireOrderChild(context, 'quotes', params.id);
   if (quote.status !== 'draft') {
     throw new ConflictError('quote_frozen', `quote ${quote.id} has status ${quote.status}, expected draft`, {
       record: order,
     });
   }
-  assertWriteIsNewest(writtenAt, quote, order);
-  assertDateNotPast(context, body.validUntil);
-  await quoteModel.updateValidUntil(db, { companyId, quoteId: quote.id, validUntil: body.validUntil, writtenAt });
-  return recalculateOrder(context, order.id);
+  return editRecord(context, { recordType: 'quote', record: quote, responseId: order.id }, async (changes) => {
+    assertDateNotPast(context, changes.validUntil);
+    await quoteModel.updateQuote(db, { ...changes, companyId, id: quote.id });
+    await recalculateOrder(context, order.id);
+  });
 }
 
 export function updateQuote(context) {

@@ -40,7 +40,7 @@ export async function issueReceipt(context) {
   const snapshot = buildReceiptSnapshot(await loadSnapshotSources(context, order), body.amountPaid);
   const number = formatDocumentNumber('R', await companyModel.takeNextNumber(db, { companyId, counter: 'receipt' }));
   const receipt = { id: randomUUID(), ...body, number, lines, total, snapshot, issuedAt: writtenAt };
-  await receiptModel.insertReceipt(db, { companyId, receipt });
+  await receiptModel.insertReceipt(db, { ...receipt, companyId });
   if (compareAmounts(body.amountPaid, 0) > 0) {
     await recordPayment(context, { orderId: order.id, amount: body.amountPaid, paymentMethod: body.paymentMethod });
   }
@@ -55,7 +55,7 @@ export async function voidReceipt(context) {
   if (receipt.voidedAt) {
     return order.id;
   }
-  await receiptModel.voidReceipt(db, { companyId, receiptId: receipt.id, reason: body.reason, voidedAt: writtenAt });
+  await receiptModel.updateReceipt(db, { companyId, id: receipt.id, voidReason: body.reason, voidedAt: writtenAt });
   await recordEvent(context, order.id, 'receipt_voided', { number: receipt.number, reason: body.reason });
   return recalculateOrder(context, order.id);
 }

@@ -1,30 +1,31 @@
 import { randomUUID } from 'node:crypto';
 
-import { DAY_MS, hasPermission } from '@hoistbook/domain';
+import { buildNewRecord, DAY_MS, hasPermission, linkReminder } from '@hoistbook/domain';
 
 import * as membershipModel from '../models/membershipModel.js';
 import * as reminderModel from '../models/reminderModel.js';
-import { assertWriteIsNewest, requireRecord } from '../utils/assertions.js';
+import { requireRecord } from '../utils/assertions.js';
 import { ValidationError } from '../utils/errors.js';
 import { buildPage } from '../utils/pagination.js';
+import { assertDeletionIsCurrent, editRecord } from './conflicts.js';
 import { requireCustomer } from './customerController.js';
 import { requireOrder } from './orderAccess.js';
 
 const MAX_OWN_REMINDER_COUNT = 200;
 
-/** Checks that the linked records exist. For a link to an order, returns the `customerId` that it implies. */
-async function resolveLink(context, { orderId, customerId }) {
+/** Checks that the linked records exist. Returns the linked order, if there is one. */
+async function requireLinkedRecords(context, { orderId, customerId }) {
   if (orderId) {
     const order = await requireOrder(context, orderId);
     if (customerId && customerId !== order.customerId) {
       throw new ValidationError({ customerId: 'This order belongs to another customer.' });
     }
-    return { customerId: order.customerId };
+    return order;
   }
   if (customerId) {
     await requireCustomer(context, customerId);
   }
-  return {};
+  return undefined;
 }
 
 export async function findVisibleReminder({ db, companyId, role }, reminderId) {
@@ -58,24 +59,23 @@ export async function listOwnReminders({ db, userId }) {
 
 export async function createReminder(context) {
   const { db, companyId, userId, body, writtenAt, syncVersion } = context;
-  const link = await resolveLink(context, body);
-  const reminder = { id: randomUUID(), done: false, ...body, ...link, createdBy: userId };
-  await reminderModel.insertReminder(db, { companyId, reminder, writtenAt, syncVersion });
+  const order = await requireLinkedRecords(context, body);
+  const reminder = buildNewRecord('reminder', { id: randomUUID(), ...body, createdBy: userId }, writtenAt);
+  await reminderModel.insertReminder(db, { ...linkReminder(reminder, order), companyId, syncVersion });
   return reminder.id;
 }
 
 export async function updateReminder(context) {
-  const { db, companyId, body, writtenAt, syncVersion } = context;
-  const storedReminder = await getReminder(context);
-  assertWriteIsNewest(writtenAt, storedReminder);
-  const link = await resolveLink(context, { orderId: storedReminder.orderId, ...body });
-  const reminder = { ...storedReminder, ...body, ...link };
-  await reminderModel.updateReminder(db, { companyId, reminder, writtenAt, syncVersion });
-  return reminder.id;
+  const { db, syncVersion } = context;
+  const reminder = await getReminder(context);
+  return editRecord(context, { recordType: 'reminder', record: reminder }, async (changes) => {
+    const order = await requireLinkedRecords(context, { orderId: reminder.orderId, ...changes });
+    await reminderModel.updateReminder(db, linkReminder({ ...reminder, ...changes, syncVersion }, order));
+  });
 }
 
 export async function deleteReminder(context) {
-  const { db, companyId, params, writtenAt, syncVersion } = context;
-  assertWriteIsNewest(writtenAt, await getReminder(context));
+  const { db, companyId, params, syncVersion } = context;
+  assertDeletionIsCurrent(context, { recordType: 'reminder', record: await getReminder(context) });
   await reminderModel.deleteReminders(db, { companyId, reminderId: params.id, syncVersion });
 }

@@ -1,14 +1,12 @@
-import { buildStatusChanges, findStatusBlocker, getLocalDate, isOrderOpen } from '@hoistbook/domain';
+import { buildStatusChanges, canReopenOrder, findStatusBlocker, getLocalDate, isOrderOpen } from '@hoistbook/domain';
 
 import * as membershipModel from '../models/membershipModel.js';
-import * as orderModel from '../models/orderModel.js';
-import * as vehicleModel from '../models/vehicleModel.js';
 import { ConflictError, ForbiddenError } from '../utils/errors.js';
 import { findVisibleCustomer } from './customerController.js';
-import { refreshDeclinedLines } from './declinedLines.js';
 import { requireOrder } from './orderAccess.js';
-import { recordEvent, recalculateOrder } from './orderChanges.js';
+import { recalculateOrder, recordEvent } from './orderChanges.js';
 import { findVisibleVehicle } from './vehicleController.js';
+import { updateVehicleHistory } from './vehicleEffects.js';
 
 function assertStepIsAllowed({ company, role, body, writtenAt }, order) {
   const hasLeftStatusSince = order.events.some(
@@ -28,7 +26,7 @@ function assertStepIsAllowed({ company, role, body, writtenAt }, order) {
 async function assertOrderCanReopen(context, order) {
   const customer = await findVisibleCustomer(context, order.customerId);
   const vehicle = await findVisibleVehicle(context, order.vehicleId);
-  if (!customer || !vehicle) {
+  if (!canReopenOrder({ customer, vehicle })) {
     throw new ConflictError('parent_deleted', `the customer or vehicle of order ${order.id} is deleted`);
   }
 }
@@ -40,7 +38,7 @@ async function unassignRemovedMember({ db, companyId, syncVersion }, userId) {
 }
 
 export async function changeStatus(context) {
-  const { db, companyId, params, body, writtenAt, syncVersion } = context;
+  const { params, body, writtenAt } = context;
   const { fromStatus, status, overrideReason } = body;
   const order = await requireOrder(context, params.id);
   if (order.status === status) {
@@ -51,16 +49,13 @@ export async function changeStatus(context) {
     await assertOrderCanReopen(context, order);
   }
 
-  await orderModel.updateStatus(db, { companyId, orderId: order.id, ...buildStatusChanges(order, status, writtenAt) });
+  await recordEvent(context, order.id, 'status_changed', { fromStatus, status, overrideReason });
+  await recalculateOrder(context, order.id, buildStatusChanges(order, status, writtenAt));
   if (!isOrderOpen(order)) {
     await unassignRemovedMember(context, order.assignedTo);
   }
-  if (status === 'delivered' || fromStatus === 'delivered') {
-    await vehicleModel.refreshLastVisit(db, { companyId, vehicleId: order.vehicleId, syncVersion });
-  }
   if (isOrderOpen(order) !== isOrderOpen({ status })) {
-    await refreshDeclinedLines(context, order.vehicleId);
+    await updateVehicleHistory(context, order.vehicleId);
   }
-  await recordEvent(context, order.id, 'status_changed', { fromStatus, status, overrideReason });
-  return recalculateOrder(context, order.id);
+  return order.id;
 }

@@ -1,64 +1,51 @@
-import { CACHED_ORDER_DAYS, canViewOrder, DAY_MS, hasPermission } from '@hoistbook/domain';
+import { hasPermission } from '@hoistbook/domain';
 
 import * as companyModel from '../models/companyModel.js';
-import * as customerModel from '../models/customerModel.js';
-import * as lineSuggestionModel from '../models/lineSuggestionModel.js';
-import * as membershipModel from '../models/membershipModel.js';
-import * as orderModel from '../models/orderModel.js';
-import * as reminderModel from '../models/reminderModel.js';
+import * as lostEditModel from '../models/lostEditModel.js';
 import * as syncModel from '../models/syncModel.js';
-import * as vehicleModel from '../models/vehicleModel.js';
-import { ForbiddenError } from '../utils/errors.js';
-import { redactCustomer, redactMember, redactVehicle } from '../utils/redaction.js';
+import { NotMemberError } from '../utils/errors.js';
+import { redactCompany } from '../utils/redaction.js';
 import { formatSyncCursor } from '../utils/syncCursor.js';
-import { presentOrder } from './orderAccess.js';
+import { SYNCED_TYPES } from './syncedTypes.js';
 
 const PAGE_SIZE = 500;
-const NO_CHANGES = {
-  members: [],
-  customers: [],
-  vehicles: [],
-  orders: [],
-  lineSuggestions: [],
-  reminders: [],
-  removedRecords: [],
-};
+const TABLE_NAMES = Object.values(SYNCED_TYPES).map((syncedType) => syncedType.tableName);
+const NO_CHANGES = Object.fromEntries([...Object.keys(SYNCED_TYPES), 'removedRecords'].map((name) => [name, []]));
+
+/** Resolves to the changed `records` of one type, and the `hiddenRecords` that the client may have cached. */
+async function listTypeChanges(context, syncedType, range) {
+  const { permission, recordType, canViewRecord = () => true, presentRecord } = syncedType;
+  const isPermitted = !permission || hasPermission(context.role, permission);
+  const rows = isPermitted ? await syncedType.listChangedRecords(context.db, range) : [];
+  return {
+    records: rows.filter((row) => canViewRecord(context, row)).map((row) => presentRecord?.(context, row) ?? row),
+    hiddenRecords: rows
+      .filter((row) => !canViewRecord(context, row) && row.syncVersion > range.baseVersion)
+      .map(({ id }) => ({ type: recordType, id })),
+  };
+}
 
 async function listChanges(context, range) {
-  const { db, role } = context;
-  const members = await membershipModel.listChangedMembers(db, range);
-  const customers = await customerModel.listChangedCustomers(db, range);
-  const vehicles = await vehicleModel.listChangedVehicles(db, range);
-  const orders = await orderModel.listChangedOrders(db, {
-    ...range,
-    closedAfter: new Date(Date.now() - CACHED_ORDER_DAYS * DAY_MS),
-    includesBalances: hasPermission(role, 'manageDocuments'),
-  });
-  const hiddenOrders = orders.filter((order) => !canViewOrder(context, order) && order.syncVersion > range.baseVersion);
-  const tombstones = await syncModel.listTombstones(db, range);
-  return {
-    members: members.map((member) => redactMember(member, role)),
-    customers: customers.map((customer) => redactCustomer(customer, role)),
-    vehicles: vehicles.map((vehicle) => redactVehicle(vehicle, role)),
-    orders: orders.filter((order) => canViewOrder(context, order)).map((order) => presentOrder(context, order)),
-    lineSuggestions: hasPermission(role, 'manageOrders')
-      ? await lineSuggestionModel.listChangedSuggestions(db, range)
-      : [],
-    reminders: hasPermission(role, 'manageReminders') ? await reminderModel.listChangedReminders(db, range) : [],
-    removedRecords: [...tombstones, ...hiddenOrders.map((order) => ({ type: 'order', id: order.id }))],
-  };
+  const changes = { removedRecords: await syncModel.listTombstones(context.db, range) };
+  for (const [name, syncedType] of Object.entries(SYNCED_TYPES)) {
+    const { records, hiddenRecords } = await listTypeChanges(context, syncedType, range);
+    changes[name] = records;
+    changes.removedRecords.push(...hiddenRecords);
+  }
+  return changes;
 }
 
 /** `progress` is the fraction of the company's versions that the client has after this page. */
 async function readPage(context, { afterVersion, baseVersion }) {
-  const { db, companyId, userId } = context;
+  const { db, companyId, userId, sessionId, role } = context;
   const company = await companyModel.findMemberCompany(db, { companyId, userId });
   if (!company) {
-    throw new ForbiddenError(`user ${userId} is not a member of ${companyId}`);
+    throw new NotMemberError(userId, companyId);
   }
   const { companyVersion, throughVersion } = await syncModel.findPageEnd(db, {
     companyId,
     afterVersion,
+    tableNames: TABLE_NAMES,
     pageSize: PAGE_SIZE,
   });
   return {
@@ -66,7 +53,7 @@ async function readPage(context, { afterVersion, baseVersion }) {
     hasMore: throughVersion < companyVersion,
     progress: throughVersion / companyVersion,
     company,
-    ...(await listChanges(context, { companyId, afterVersion, throughVersion, baseVersion })),
+    ...(await listChanges(context, { companyId, userId, sessionId, role, afterVersion, throughVersion, baseVersion })),
   };
 }
 
@@ -76,12 +63,23 @@ function isCacheStale({ roleVersion, companyVersion }, { afterVersion, baseVersi
 }
 
 export async function getChanges(context) {
-  const { company, companyVersion, query, services } = context;
+  const { company, companyVersion, role, query, services } = context;
   const reset = Boolean(query.cursor) && isCacheStale(context, query.cursor);
-  const cursor = query.cursor && !reset ? query.cursor : { afterVersion: 0, baseVersion: companyVersion };
+  const knownCursor = query.cursor && !reset ? query.cursor : { afterVersion: 0, baseVersion: companyVersion };
+  const cursor = query.isRefresh ? { ...knownCursor, afterVersion: 0 } : knownCursor;
   const page =
     cursor.afterVersion === companyVersion
       ? { cursor: formatSyncCursor(cursor), hasMore: false, progress: 1, company }
       : await services.database.readSnapshot((db) => readPage({ ...context, db }, cursor));
-  return { ...NO_CHANGES, ...page, reset, serverTime: new Date().toISOString() };
+  return {
+    ...NO_CHANGES,
+    ...page,
+    company: redactCompany(page.company, role),
+    reset,
+    serverTime: new Date().toISOString(),
+  };
+}
+
+export function dismissLostEdit({ db, companyId, userId, params, syncVersion }) {
+  return lostEditModel.dismissLostEdit(db, { companyId, lostEditId: params.id, authorId: userId, syncVersion });
 }

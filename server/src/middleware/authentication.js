@@ -3,7 +3,7 @@ import * as z from 'zod';
 
 import * as sessionModel from '../models/sessionModel.js';
 import { parseInput } from '../utils/assertions.js';
-import { ForbiddenError, UnauthorizedError, ValidationError } from '../utils/errors.js';
+import { ForbiddenError, NotMemberError, UnauthorizedError, ValidationError } from '../utils/errors.js';
 
 const companyHeaderSchema = z.object({ 'x-company-id': idSchema.optional() });
 
@@ -26,7 +26,7 @@ export async function authenticateUser(context) {
   return { userId: session.userId, sessionId };
 }
 
-/** Returns `{ userId, role, roleVersion, companyId, companyVersion, company }` for the request's company. */
+/** Returns `{ userId, sessionId, role, roleVersion, companyId, companyVersion, company }` for the request's company. */
 export async function authenticateMember(context, knownCompanyId) {
   const sessionId = await readSessionId(context);
   const { 'x-company-id': companyId = knownCompanyId } = parseInput(companyHeaderSchema, context.request.headers);
@@ -39,9 +39,9 @@ export async function authenticateMember(context, knownCompanyId) {
   }
   const { userId, role, roleVersion, companyVersion, ...company } = rows[0];
   if (!role) {
-    throw new ForbiddenError(`user ${userId} is not a member of ${companyId ?? 'any company'}`);
+    throw new NotMemberError(userId, companyId);
   }
-  return { userId, role, roleVersion, companyId: company.id, companyVersion, company };
+  return { userId, sessionId, role, roleVersion, companyId: company.id, companyVersion, company };
 }
 
 export function assertPermission(role, permission) {

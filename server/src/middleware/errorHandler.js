@@ -1,4 +1,4 @@
-import { ConflictError, HttpError, NotFoundError } from '../utils/errors.js';
+import { ConflictError, HttpError } from '../utils/errors.js';
 
 const UNIQUE_VIOLATION = '23505';
 
@@ -20,7 +20,7 @@ function convertToHttpError(error) {
 }
 
 export function handleUnknownRoute(request) {
-  throw new NotFoundError('route', `${request.method} ${request.path}`);
+  throw new HttpError(404, 'route_not_found', `route ${request.method} ${request.path} not found`);
 }
 
 export function handleError(error, request, response, next) {

@@ -1,23 +1,34 @@
-import { buildCustomerSearchText } from '@hoistbook/domain';
+import { buildCustomerSearchText, ORDER_SUMMARY_FIELDS } from '@hoistbook/domain';
 
-const CUSTOMER_COLUMNS = `
-  id, company_id AS "companyId", name, phone, email, address, tax_id AS "taxId", notes, search_text AS "searchText",
-  created_at AS "createdAt", updated_at AS "updatedAt", sync_version AS "syncVersion"`;
+import { defineTable } from '../database/defineTable.js';
+
+const customers = defineTable('customers', {
+  fields: {
+    id: 'uuid',
+    companyId: 'uuid',
+    name: 'text',
+    phone: 'text',
+    email: 'text',
+    address: 'text',
+    taxId: 'text',
+    notes: 'text',
+    searchText: 'text',
+    createdAt: 'timestamp',
+    updatedAt: 'timestamp',
+    syncVersion: 'integer',
+  },
+});
+
+export const CUSTOMER_SUMMARY_JSON = customers.buildJsonObject(ORDER_SUMMARY_FIELDS.customer);
 
 /** SQL for the part of a customer's search text that the caller may match. Its first word is the name. */
 export function getCustomerSearchColumn(includesPhone) {
   return includesPhone ? 'customers.search_text' : `split_part(customers.search_text, ' ', 1)`;
 }
 
-function listWriteValues({ companyId, customer, writtenAt, syncVersion }) {
-  const { id, name, phone, email, address, taxId, notes } = customer;
-  const searchText = buildCustomerSearchText(customer);
-  return [companyId, id, name, phone, email, address, taxId, notes, searchText, writtenAt, syncVersion];
-}
-
 export function findCustomer(db, { companyId, customerId }) {
   return db.queryRow(
-    `SELECT ${CUSTOMER_COLUMNS} FROM customers
+    `SELECT ${customers.selectList} FROM customers
      WHERE company_id = $1 AND id = $2 AND deleted_at IS NULL`,
     [companyId, customerId],
   );
@@ -26,7 +37,7 @@ export function findCustomer(db, { companyId, customerId }) {
 /** `cursor` is the `[name, id]` of the previous page's last row. */
 export function listCustomers(db, { companyId, cursor, rowCount }) {
   return db.queryRows(
-    `SELECT ${CUSTOMER_COLUMNS} FROM customers
+    `SELECT ${customers.selectList} FROM customers
      WHERE company_id = $1 AND deleted_at IS NULL AND (name, id) > ($2, $3)
      ORDER BY name, id LIMIT $4`,
     [companyId, ...(cursor ?? ['', null]), rowCount],
@@ -43,7 +54,7 @@ export function searchCustomers(db, { companyId, patterns, includesPhone, cursor
        SELECT * FROM customers WHERE company_id = $1 AND search_text NOT LIKE $5
          AND id = ANY (ARRAY(SELECT customer_id FROM vehicles WHERE company_id = $1 AND search_text LIKE $5))
      )
-     SELECT ${CUSTOMER_COLUMNS} FROM candidates AS customers
+     SELECT ${customers.selectList} FROM candidates AS customers
      WHERE deleted_at IS NULL AND (name, id) > ($2, $3)
        AND (${searchColumn} LIKE ALL ($6) OR concat_ws(' ', ${searchColumn}, (
          SELECT string_agg(search_text, ' ') FROM vehicles
@@ -56,28 +67,18 @@ export function searchCustomers(db, { companyId, patterns, includesPhone, cursor
 
 export function listChangedCustomers(db, { companyId, afterVersion, throughVersion }) {
   return db.queryRows(
-    `SELECT ${CUSTOMER_COLUMNS} FROM customers
+    `SELECT ${customers.selectList} FROM customers
      WHERE company_id = $1 AND sync_version > $2 AND sync_version <= $3 AND deleted_at IS NULL`,
     [companyId, afterVersion, throughVersion],
   );
 }
 
-export async function insertCustomer(db, write) {
-  await db.execute(
-    `INSERT INTO customers (company_id, id, name, phone, email, address, tax_id, notes, search_text,
-       created_at, updated_at, sync_version)
-     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $10, $11)`,
-    listWriteValues(write),
-  );
+export function insertCustomer(db, customer) {
+  return customers.insertRow(db, { ...customer, searchText: buildCustomerSearchText(customer) });
 }
 
-export async function updateCustomer(db, write) {
-  await db.execute(
-    `UPDATE customers SET name = $3, phone = $4, email = $5, address = $6, tax_id = $7, notes = $8,
-       search_text = $9, updated_at = $10, sync_version = $11
-     WHERE company_id = $1 AND id = $2`,
-    listWriteValues(write),
-  );
+export function updateCustomer(db, customer) {
+  return customers.updateRow(db, { ...customer, searchText: buildCustomerSearchText(customer) });
 }
 
 export async function softDeleteCustomer(db, { companyId, customerId }) {

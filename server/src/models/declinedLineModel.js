@@ -30,12 +30,3 @@ export function listOrdersSinceFirstRefusal(db, { companyId, vehicleId }) {
     [companyId, vehicleId],
   );
 }
-
-/** Restamps the vehicle only when `declinedLines` differ from the stored ones. */
-export async function saveDeclinedLines(db, { companyId, vehicleId, declinedLines, syncVersion }) {
-  await db.execute(
-    `UPDATE vehicles SET declined_lines = $3, sync_version = $4
-     WHERE company_id = $1 AND id = $2 AND declined_lines <> $3`,
-    [companyId, vehicleId, JSON.stringify(declinedLines), syncVersion],
-  );
-}

@@ -1,7 +1,22 @@
-export const MEDIA_JSON = `json_build_object(
-  'id', id, 'orderId', order_id, 'kind', kind, 'contentType', content_type, 'storageKey', storage_key,
-  'sizeBytes', size_bytes, 'durationSec', duration_sec, 'uploadState', upload_state, 'hasThumbnail', has_thumbnail,
-  'createdBy', created_by, 'createdAt', format_timestamp(created_at))`;
+import { defineTable } from '../database/defineTable.js';
+
+const media = defineTable('media', {
+  fields: {
+    id: 'uuid',
+    orderId: 'uuid',
+    kind: 'text',
+    contentType: 'text',
+    storageKey: 'text',
+    sizeBytes: 'integer',
+    durationSec: 'integer',
+    uploadState: 'text',
+    hasThumbnail: 'boolean',
+    createdBy: 'uuid',
+    createdAt: 'timestamp',
+  },
+});
+
+export const { jsonObject: MEDIA_JSON, insertRow: insertMedia } = media;
 
 export async function findMedia(db, { companyId, mediaId }) {
   const row = await db.queryRow(
@@ -10,16 +25,6 @@ export async function findMedia(db, { companyId, mediaId }) {
     [companyId, mediaId],
   );
   return row?.media;
-}
-
-export async function insertMedia(db, { companyId, media, writtenAt }) {
-  const { id, orderId, kind, contentType, storageKey, sizeBytes, durationSec, createdBy } = media;
-  await db.execute(
-    `INSERT INTO media (company_id, id, order_id, kind, content_type, storage_key, size_bytes, duration_sec,
-       created_by, created_at)
-     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10)`,
-    [companyId, id, orderId, kind, contentType, storageKey, sizeBytes, durationSec, createdBy, writtenAt],
-  );
 }
 
 export async function renewReservation(db, { companyId, mediaId }) {

@@ -1,3 +1,5 @@
+import { defineTable } from '../database/defineTable.js';
+import { CUSTOMER_SUMMARY_JSON } from './customerModel.js';
 import { EVENT_JSON } from './eventModel.js';
 import { LINE_JSON } from './lineModel.js';
 import { MEDIA_JSON } from './mediaModel.js';
@@ -5,6 +7,7 @@ import { NOTE_JSON } from './noteModel.js';
 import { PAYMENT_JSON } from './paymentModel.js';
 import { QUOTE_JSON } from './quoteModel.js';
 import { RECEIPT_JSON } from './receiptModel.js';
+import { VEHICLE_SUMMARY_JSON } from './vehicleModel.js';
 
 function buildChildQuery(table, jsonExpression, sortColumns = 'created_at, position') {
   return `(
@@ -13,35 +16,51 @@ function buildChildQuery(table, jsonExpression, sortColumns = 'created_at, posit
   )`;
 }
 
-export const CHILDREN_JSON = `json_build_object(
-  'lines', ${buildChildQuery('order_lines', LINE_JSON)},
-  'notes', ${buildChildQuery('notes', NOTE_JSON)},
-  'media', ${buildChildQuery('media', MEDIA_JSON)},
-  'quotes', ${buildChildQuery('quotes', QUOTE_JSON, 'position')},
-  'receipts', ${buildChildQuery('receipts', RECEIPT_JSON, 'position')},
-  'payments', ${buildChildQuery('payments', PAYMENT_JSON, 'paid_at, position')},
-  'events', ${buildChildQuery('order_events', EVENT_JSON)})`;
+export const ordersTable = defineTable('orders', {
+  fields: {
+    id: 'uuid',
+    companyId: 'uuid',
+    number: 'integer',
+    customerId: 'uuid',
+    vehicleId: 'uuid',
+    complaint: 'text',
+    intakeMileage: 'integer',
+    status: 'text',
+    statusBeforeCancel: 'text',
+    assignedTo: 'uuid',
+    promisedAt: 'timestamp',
+    subtotal: 'decimal',
+    taxTotal: 'decimal',
+    total: 'decimal',
+    balanceDue: 'decimal',
+    openedAt: 'timestamp',
+    closedAt: 'timestamp',
+    updatedAt: 'timestamp',
+    syncVersion: 'integer',
+  },
+  hiddenFields: { searchText: 'text' },
+});
 
 /** The select list of a whole order with its children, for a query on `orders`. */
 const ORDER_COLUMNS = `
-  orders.id, orders.company_id AS "companyId", orders.number, orders.customer_id AS "customerId",
-  vehicle_id AS "vehicleId", complaint, intake_mileage AS "intakeMileage", status,
-  status_before_cancel AS "statusBeforeCancel", assigned_to AS "assignedTo", promised_at AS "promisedAt",
-  subtotal, tax_total AS "taxTotal", total, balance_due AS "balanceDue", opened_at AS "openedAt",
-  closed_at AS "closedAt", orders.updated_at AS "updatedAt", orders.sync_version AS "syncVersion",
+  ${ordersTable.selectList},
   (
-    SELECT json_build_object('id', id, 'name', name) FROM customers
+    SELECT ${CUSTOMER_SUMMARY_JSON} FROM customers
     WHERE company_id = orders.company_id AND id = orders.customer_id
   ) AS customer,
   (
-    SELECT json_build_object('id', id, 'plate', plate, 'make', make, 'model', model, 'year', year) FROM vehicles
+    SELECT ${VEHICLE_SUMMARY_JSON} FROM vehicles
     WHERE company_id = orders.company_id AND id = orders.vehicle_id
   ) AS vehicle,
-  CASE WHEN children_version = orders.sync_version THEN children ELSE ${CHILDREN_JSON} END AS children`;
+  ${buildChildQuery('order_lines', LINE_JSON)} AS lines,
+  ${buildChildQuery('notes', NOTE_JSON)} AS notes,
+  ${buildChildQuery('media', MEDIA_JSON)} AS media,
+  ${buildChildQuery('quotes', QUOTE_JSON, 'position')} AS quotes,
+  ${buildChildQuery('receipts', RECEIPT_JSON, 'position')} AS receipts,
+  ${buildChildQuery('payments', PAYMENT_JSON, 'paid_at, position')} AS payments,
+  ${buildChildQuery('order_events', EVENT_JSON)} AS events`;
 
 /** Resolves to whole orders. `clauses` is the SQL that follows `FROM orders`. */
-export async function queryOrders(db, clauses, values) {
-  const rows = await db.queryRows(`SELECT ${ORDER_COLUMNS} FROM orders ${clauses}`, values);
-  // Copying the rows with rest and spread syntax is slower, and raises the server's peak memory.
-  return rows.map((row) => Object.assign(row, row.children, { children: undefined }));
+export function queryOrders(db, clauses, values) {
+  return db.queryRows(`SELECT ${ORDER_COLUMNS} FROM orders ${clauses}`, values);
 }

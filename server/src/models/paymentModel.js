@@ -1,19 +1,14 @@
-export const PAYMENT_JSON = `json_build_object(
-  'id', id, 'orderId', order_id, 'amount', amount::text, 'paymentMethod', payment_method,
-  'paidAt', format_timestamp(paid_at), 'voidedAt', format_timestamp(voided_at))`;
+import { defineTable } from '../database/defineTable.js';
 
-export async function insertPayment(db, { companyId, payment }) {
-  await db.execute(
-    `INSERT INTO payments (company_id, id, order_id, amount, payment_method, paid_at)
-     VALUES ($1, $2, $3, $4, $5, $6)`,
-    [companyId, payment.id, payment.orderId, payment.amount, payment.paymentMethod, payment.paidAt],
-  );
-}
+const payments = defineTable('payments', {
+  fields: {
+    id: 'uuid',
+    orderId: 'uuid',
+    amount: 'decimal',
+    paymentMethod: 'text',
+    paidAt: 'timestamp',
+    voidedAt: 'timestamp',
+  },
+});
 
-export async function voidPayment(db, { companyId, paymentId, voidedAt }) {
-  await db.execute(
-    `UPDATE payments SET voided_at = $3
-     WHERE company_id = $1 AND id = $2`,
-    [companyId, paymentId, voidedAt],
-  );
-}
+export const { jsonObject: PAYMENT_JSON, insertRow: insertPayment, updateRow: updatePayment } = payments;

@@ -1,14 +1,29 @@
+import { defineTable } from '../database/defineTable.js';
+
+const reminders = defineTable('reminders', {
+  fields: {
+    id: 'uuid',
+    companyId: 'uuid',
+    title: 'text',
+    dueAt: 'timestamp',
+    done: 'boolean',
+    orderId: 'uuid',
+    customerId: 'uuid',
+    kind: 'text',
+    createdBy: 'uuid',
+    createdAt: 'timestamp',
+    updatedAt: 'timestamp',
+    syncVersion: 'integer',
+  },
+});
+
 // A phone may not have the linked order or, for another company, the customer. So a reminder names both.
 const REMINDER_COLUMNS = `
-  id, company_id AS "companyId", title, due_at AS "dueAt", done, order_id AS "orderId", customer_id AS "customerId",
-  kind, created_by AS "createdBy", created_at AS "createdAt", updated_at AS "updatedAt", sync_version AS "syncVersion",
+  ${reminders.selectList},
   (SELECT number FROM orders WHERE company_id = reminders.company_id AND id = reminders.order_id) AS "orderNumber",
   (SELECT name FROM customers WHERE company_id = reminders.company_id AND id = reminders.customer_id) AS "customerName"`;
 
-function listWriteValues({ companyId, reminder, writtenAt, syncVersion }) {
-  const { id, title, dueAt, done, orderId, customerId } = reminder;
-  return [companyId, id, title, dueAt, done, orderId, customerId, writtenAt, syncVersion];
-}
+export const { insertRow: insertReminder, updateRow: updateReminder } = reminders;
 
 export function findReminder(db, { companyId, reminderId }) {
   return db.queryRow(
@@ -45,29 +60,11 @@ export function listChangedReminders(db, { companyId, afterVersion, throughVersi
   );
 }
 
-export async function insertReminder(db, write) {
-  await db.execute(
-    `INSERT INTO reminders (company_id, id, title, due_at, done, order_id, customer_id, created_at, updated_at,
-       sync_version, kind, created_by)
-     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $8, $9, $10, $11)`,
-    [...listWriteValues(write), write.reminder.kind, write.reminder.createdBy],
-  );
-}
-
-export async function updateReminder(db, write) {
-  await db.execute(
-    `UPDATE reminders SET title = $3, due_at = $4, done = $5, order_id = $6, customer_id = $7, updated_at = $8,
-       sync_version = $9
-     WHERE company_id = $1 AND id = $2`,
-    listWriteValues(write),
-  );
-}
-
-export async function completeQuoteFollowUps(db, { companyId, orderId, syncVersion }) {
-  await db.execute(
-    `UPDATE reminders SET done = true, sync_version = $3
-     WHERE company_id = $1 AND order_id = $2 AND kind = 'quoteFollowUp' AND NOT done`,
-    [companyId, orderId, syncVersion],
+/** Lists the reminders of `orderId` or of `customerId`. */
+export function listLinkedReminders(db, { companyId, orderId, customerId }) {
+  return db.queryRows(
+    `SELECT ${reminders.selectList} FROM reminders WHERE company_id = $1 AND (order_id = $2 OR customer_id = $3)`,
+    [companyId, orderId, customerId],
   );
 }
 

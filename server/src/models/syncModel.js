@@ -1,19 +1,18 @@
-const PAGED_TABLES = ['customers', 'vehicles', 'orders', 'line_suggestions', 'reminders', 'tombstones'];
-
-const PAGE_END_QUERIES = PAGED_TABLES.map(
-  (table) => `(
-    SELECT sync_version FROM ${table} WHERE company_id = $1 AND sync_version > $2
+function buildPageEndQuery(tableName) {
+  return `(
+    SELECT sync_version FROM ${tableName} WHERE company_id = $1 AND sync_version > $2
     ORDER BY sync_version OFFSET $3 - 1 LIMIT 1
-  )`,
-);
+  )`;
+}
 
 /**
  * Returns the company's version, and the `throughVersion` at which a page ends: where the first table reaches
  * `pageSize` changed rows. The rows of one write share a version, so a page never splits a write.
  */
-export function findPageEnd(db, { companyId, afterVersion, pageSize }) {
+export function findPageEnd(db, { companyId, tableNames, afterVersion, pageSize }) {
   return db.queryRow(
-    `SELECT sync_version AS "companyVersion", LEAST(sync_version, ${PAGE_END_QUERIES.join()}) AS "throughVersion"
+    `SELECT sync_version AS "companyVersion",
+       LEAST(sync_version, ${[...tableNames, 'tombstones'].map(buildPageEndQuery)}) AS "throughVersion"
      FROM companies WHERE id = $1`,
     [companyId, afterVersion, pageSize],
   );

@@ -1,7 +1,7 @@
 import {
   createCustomerSchema,
   idSchema,
-  queuedWriteSchema,
+  queuedDeleteSchema,
   shortTextSchema,
   updateCustomerSchema,
 } from '@hoistbook/domain';
@@ -45,7 +45,7 @@ export const customerRoutes = [
     method: 'delete',
     path: '/customers/:id',
     permission: 'manageCustomers',
-    body: queuedWriteSchema,
+    body: queuedDeleteSchema,
     controller: customerController.deleteCustomer,
   }),
 ];

@@ -15,7 +15,7 @@ import { writeOnce } from '../middleware/idempotency.js';
 import * as companyModel from '../models/companyModel.js';
 import * as userModel from '../models/userModel.js';
 import { parseInput, requireRecord } from '../utils/assertions.js';
-import { NotFoundError, PlanLimitError } from '../utils/errors.js';
+import { FieldConflictError, NotFoundError, PlanLimitError } from '../utils/errors.js';
 
 function parsePathParameters(params) {
   const parseId = (value) => requireRecord(idSchema.safeParse(value).data, 'record', value);
@@ -97,9 +97,22 @@ async function runCompanyWrite(definition, context) {
   } catch (error) {
     if (error instanceof NotFoundError) {
       // A phone cannot derive this, because the role may have changed since its last sync.
-      error.details.mayBeHidden = !hasPermission(role, 'viewAllOrders');
+      error.details.mayBeHidden ??= !hasPermission(role, 'viewAllOrders');
     }
     throw error;
+  }
+}
+
+/** Resolves to `{ record }`, and after a partly applied edit also to its `conflict`, so that the transaction commits. */
+async function writeRecord(definition, context) {
+  try {
+    const recordId = await writeOnce(context, () => runCompanyWrite(definition, context));
+    return { record: await definition.findRecord?.(context, recordId) };
+  } catch (error) {
+    if (!(error instanceof FieldConflictError)) {
+      throw error;
+    }
+    return { record: await definition.findRecord(context, error.responseId), conflict: error };
   }
 }
 
@@ -107,19 +120,18 @@ async function runCompanyWrite(definition, context) {
 export function defineCompanyWrite(definition) {
   return defineRoute(definition, async (requestContext) => {
     const member = await authenticateMember(requestContext);
-    const { userId, companyId } = member;
-    return requestContext.db.runTransaction(async (db) => {
-      const { company, syncVersion } = requireRecord(
-        await companyModel.lockCompany(db, companyId),
-        'company',
-        companyId,
-      );
+    const { userId, sessionId, companyId } = member;
+    const { record, conflict } = await requestContext.db.runTransaction(async (db) => {
+      const lock = requireRecord(await companyModel.lockCompany(db, companyId), 'company', companyId);
       // A write that committed since the authentication can have changed or removed the caller's role.
-      const isMemberCurrent = syncVersion === member.companyVersion + 1;
+      const isMemberCurrent = lock.syncVersion === member.companyVersion + 1;
       const { role } = isMemberCurrent ? member : await authenticateMember({ ...requestContext, db }, companyId);
-      const context = { ...requestContext, db, userId, role, companyId, company, syncVersion };
-      const recordId = await writeOnce(context, () => runCompanyWrite(definition, context));
-      return definition.findRecord?.(context, recordId);
+      return writeRecord(definition, { ...requestContext, ...lock, db, userId, sessionId, role, companyId });
     });
+    if (conflict) {
+      conflict.details.record = record ?? null;
+      throw conflict;
+    }
+    return record;
   });
 }

@@ -1,4 +1,4 @@
-import { createLineSchema, queuedWriteSchema, updateLineSchema } from '@hoistbook/domain';
+import { createLineSchema, queuedEditSchema, updateLineSchema } from '@hoistbook/domain';
 
 import * as lineController from '../controllers/lineController.js';
 import { findVisibleOrder } from '../controllers/orderAccess.js';
@@ -32,7 +32,7 @@ export const lineRoutes = [
     method: 'delete',
     path: '/orders/:id/lines/:lineId',
     permission: 'manageOrders',
-    body: queuedWriteSchema,
+    body: queuedEditSchema,
     controller: lineController.deleteLine,
     findRecord: findVisibleOrder,
   }),

@@ -1,4 +1,4 @@
-import { createNoteSchema, queuedWriteSchema, updateNoteSchema } from '@hoistbook/domain';
+import { createNoteSchema, queuedEditSchema, updateNoteSchema } from '@hoistbook/domain';
 
 import * as noteController from '../controllers/noteController.js';
 import { findVisibleOrder } from '../controllers/orderAccess.js';
@@ -33,7 +33,7 @@ export const noteRoutes = [
     method: 'delete',
     path: '/notes/:id',
     permission: 'workOnOrders',
-    body: queuedWriteSchema,
+    body: queuedEditSchema,
     controller: noteController.deleteNote,
     findRecord: findVisibleOrder,
   }),

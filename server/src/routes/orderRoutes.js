@@ -1,4 +1,10 @@
-import { changeStatusSchema, createOrderSchema, queuedWriteSchema, updateOrderSchema } from '@hoistbook/domain';
+import {
+  changeStatusSchema,
+  createOrderSchema,
+  queuedDeleteSchema,
+  queuedWriteSchema,
+  updateOrderSchema,
+} from '@hoistbook/domain';
 
 import { findVisibleOrder } from '../controllers/orderAccess.js';
 import * as orderController from '../controllers/orderController.js';
@@ -34,7 +40,7 @@ export const orderRoutes = [
     method: 'delete',
     path: '/orders/:id',
     permission: 'manageOrders',
-    body: queuedWriteSchema,
+    body: queuedDeleteSchema,
     controller: orderController.deleteOrder,
   }),
   defineCompanyWrite({

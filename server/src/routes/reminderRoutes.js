@@ -1,7 +1,7 @@
 import {
   createReminderSchema,
   idSchema,
-  queuedWriteSchema,
+  queuedDeleteSchema,
   timestampSchema,
   updateReminderSchema,
 } from '@hoistbook/domain';
@@ -51,7 +51,7 @@ export const reminderRoutes = [
     method: 'delete',
     path: '/reminders/:id',
     permission: 'manageReminders',
-    body: queuedWriteSchema,
+    body: queuedDeleteSchema,
     controller: reminderController.deleteReminder,
   }),
 ];

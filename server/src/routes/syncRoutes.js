@@ -1,6 +1,6 @@
 import * as syncController from '../controllers/syncController.js';
 import { syncQuerySchema } from '../utils/syncCursor.js';
-import { defineCompanyRoute } from './defineRoute.js';
+import { defineCompanyRoute, defineCompanyWrite } from './defineRoute.js';
 
 export const syncRoutes = [
   defineCompanyRoute({
@@ -9,5 +9,12 @@ export const syncRoutes = [
     permission: 'viewShop',
     query: syncQuerySchema,
     controller: syncController.getChanges,
+  }),
+  defineCompanyWrite({
+    method: 'delete',
+    path: '/lost-edits/:id',
+    permission: 'viewShop',
+    allowsReadOnly: true,
+    controller: syncController.dismissLostEdit,
   }),
 ];

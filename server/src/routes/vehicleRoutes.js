@@ -1,4 +1,4 @@
-import { createVehicleSchema, queuedWriteSchema, shortTextSchema, updateVehicleSchema } from '@hoistbook/domain';
+import { createVehicleSchema, queuedDeleteSchema, shortTextSchema, updateVehicleSchema } from '@hoistbook/domain';
 
 import * as vehicleController from '../controllers/vehicleController.js';
 import { createListQuerySchema } from '../utils/pagination.js';
@@ -39,7 +39,7 @@ export const vehicleRoutes = [
     method: 'delete',
     path: '/vehicles/:id',
     permission: 'manageCustomers',
-    body: queuedWriteSchema,
+    body: queuedDeleteSchema,
     controller: vehicleController.deleteVehicle,
   }),
 ];

@@ -19,14 +19,6 @@ export function requireRecord(record, recordType, id) {
   return record;
 }
 
-/** Last write wins. `winningRecord` is the top-level record that contains `storedRecord`. */
-export function assertWriteIsNewest(writtenAt, storedRecord, winningRecord = storedRecord) {
-  if (writtenAt < storedRecord.updatedAt) {
-    const message = `updatedAt ${writtenAt} is older than the stored ${storedRecord.updatedAt}`;
-    throw new ConflictError('conflict', message, { record: winningRecord });
-  }
-}
-
 /** Throws when the displayed `expectedAmount` is no longer `record[fieldName]`. `record` is `order` or its child. */
 export function assertAmountUnchanged(record, fieldName, expectedAmount, order = record) {
   if (expectedAmount !== undefined && expectedAmount !== record[fieldName]) {

@@ -26,15 +26,29 @@ export class ForbiddenError extends HttpError {
   }
 }
 
+export class NotMemberError extends HttpError {
+  constructor(userId, companyId = 'any company') {
+    super(403, 'forbidden', `user ${userId} is not a member of ${companyId}`, { reason: 'not_member' });
+  }
+}
+
 export class NotFoundError extends HttpError {
-  constructor(recordType, id) {
-    super(404, 'not_found', `${recordType} ${id} not found`);
+  constructor(recordType, id, details) {
+    super(404, 'not_found', `${recordType} ${id} not found`, details);
   }
 }
 
 export class ConflictError extends HttpError {
   constructor(code, message, details) {
     super(409, code, message, details);
+  }
+}
+
+/** Some fields of an edit lost a conflict. Its other fields are committed, and the response has record `responseId`. */
+export class FieldConflictError extends ConflictError {
+  constructor({ responseId, refusedFields, winnerId }) {
+    super('conflict', `the stored values of ${refusedFields.join(', ')} are newer`, { refusedFields, winnerId });
+    this.responseId = responseId;
   }
 }
 

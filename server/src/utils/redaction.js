@@ -1,36 +1,68 @@
-import { buildCustomerSearchText, hasPermission, isOrderOpen } from '@hoistbook/domain';
+import {
+  buildCustomerSearchText,
+  EMPTY_ORDER_CHILDREN,
+  hasPermission,
+  isOrderOpen,
+  pickDefinedFields,
+} from '@hoistbook/domain';
 
-const DOCUMENT_EVENT_PATTERN = /^(quote|receipt|payment)_/;
+import { STAFF_EVENT_FIELDS, STAFF_FIELDS } from './staffFields.js';
+
+const pickStaffFields = (recordType, record) => pickDefinedFields(record, STAFF_FIELDS[recordType]);
+
+function redactEvents(events) {
+  return events
+    .filter((event) => event.eventType in STAFF_EVENT_FIELDS)
+    .map((event) => ({
+      ...event,
+      eventPayload: pickDefinedFields(event.eventPayload, STAFF_EVENT_FIELDS[event.eventType]),
+    }));
+}
+
+export function redactCompany(company, role) {
+  return hasPermission(role, 'manageOrders') ? company : pickStaffFields('company', company);
+}
+
+export function redactMember(member, role) {
+  return hasPermission(role, 'manageTeam') ? member : { ...pickStaffFields('member', member), email: null };
+}
 
 export function redactCustomer(customer, role) {
   if (hasPermission(role, 'viewContactDetails')) {
     return customer;
   }
-  const { id, companyId, name, createdAt, updatedAt, syncVersion } = customer;
-  return { id, companyId, name, createdAt, updatedAt, syncVersion, searchText: buildCustomerSearchText({ name }) };
+  const staffCustomer = pickStaffFields('customer', customer);
+  return { ...staffCustomer, searchText: buildCustomerSearchText(staffCustomer) };
 }
 
-/** Of an open order's documents, staff get only the fields that the status guards read. */
+export function redactVehicle(vehicle, role) {
+  return hasPermission(role, 'manageDocuments')
+    ? vehicle
+    : { ...pickStaffFields('vehicle', vehicle), declinedLines: [] };
+}
+
 export function redactOrder(order, role) {
   if (hasPermission(role, 'manageDocuments')) {
     return order;
   }
-  const { quotes, receipts } = isOrderOpen(order) ? order : { quotes: [], receipts: [] };
+  const { quotes, receipts } = isOrderOpen(order) ? order : EMPTY_ORDER_CHILDREN;
   return {
-    ...order,
-    quotes: quotes.map(({ id, status, validUntil }) => ({ id, status, validUntil })),
-    receipts: receipts.map(({ id, voidedAt }) => ({ id, voidedAt })),
-    payments: [],
+    ...pickStaffFields('order', order),
+    ...EMPTY_ORDER_CHILDREN,
     balanceDue: null,
-    events: order.events.filter((event) => !DOCUMENT_EVENT_PATTERN.test(event.eventType)),
+    lines: order.lines.map((line) => pickStaffFields('line', line)),
+    notes: order.notes.map((note) => pickStaffFields('note', note)),
+    media: order.media.map((media) => pickStaffFields('media', media)),
+    quotes: quotes.map((quote) => pickStaffFields('quote', quote)),
+    receipts: receipts.map((receipt) => pickStaffFields('receipt', receipt)),
+    events: redactEvents(order.events),
   };
 }
 
-/** `declinedLines` come from quotes, which staff cannot read. */
-export function redactVehicle(vehicle, role) {
-  return hasPermission(role, 'manageDocuments') ? vehicle : { ...vehicle, declinedLines: [] };
-}
-
-export function redactMember(member, role) {
-  return hasPermission(role, 'manageTeam') ? member : { ...member, email: null };
+/** The author typed `lostValues`, but may since have lost access to the rest of a deleted record. */
+export function redactLostEdit(lostEdit, role) {
+  const { recordType, deletedRecord } = lostEdit;
+  return hasPermission(role, 'manageOrders') || !deletedRecord
+    ? lostEdit
+    : { ...lostEdit, deletedRecord: pickStaffFields(recordType, deletedRecord) };
 }

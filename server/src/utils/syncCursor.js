@@ -20,4 +20,6 @@ export const syncQuerySchema = z.object({
       .regex(/^\d{1,15}-\d{1,15}$/, 'cursor is not a value from GET /sync')
       .transform(parseSyncCursor),
   ),
+  // An updated app sets this to get every record again, with the fields and types that it could not store before.
+  isRefresh: z.stringbool().optional(),
 });

@@ -1,6 +1,8 @@
 // One valid request for each route. A case is `[route, access, prepareRequest?]`. `prepareRequest` takes the result of
 // `createCaseContext`, creates the records that the request needs, and resolves to `{ params, query, body }`.
 
+import { randomUUID } from 'node:crypto';
+
 import { readBody } from '../../../dev/testing/apiClient.js';
 import * as factories from '../../../dev/testing/factories.js';
 import { decodeDataUrl, RED_LOGO_DATA_URL, uploadLogo } from '../../../dev/testing/logoImages.js';
@@ -99,6 +101,7 @@ export const ROUTE_CASES = [
   ['DELETE /companies/:id/logo', 'owner', withRecord(getCompany)],
   ['GET /companies/:id/logos/:logoId', 'members', prepareLogo],
   ['GET /sync', 'members'],
+  ['DELETE /lost-edits/:id', 'members', () => ({ params: [randomUUID()] })],
   ['GET /customers', 'members'],
   ['POST /customers', 'managers', withBody({ name: 'Priya Nair' })],
   ['GET /customers/:id', 'members', withRecord(createCustomer)],

@@ -1,0 +1,33 @@
+import { calculateOrderAmounts } from './payments.js';
+import { buildNewRecord } from './records.js';
+
+export const EMPTY_ORDER_CHILDREN = {
+  lines: [],
+  notes: [],
+  media: [],
+  quotes: [],
+  receipts: [],
+  payments: [],
+  events: [],
+};
+
+/** The fields of its customer and vehicle that an order carries, for when those are deleted. */
+export const ORDER_SUMMARY_FIELDS = { customer: ['id', 'name'], vehicle: ['id', 'plate', 'make', 'model', 'year'] };
+
+/** Returns `order` with the values that follow from its children. A draft quote has the order's current lines. */
+export function deriveOrderFields(order) {
+  const amounts = calculateOrderAmounts(order);
+  const quotes = order.quotes.map((quote) =>
+    quote.status === 'draft' ? { ...quote, lines: order.lines, total: amounts.total } : quote,
+  );
+  return { ...order, ...amounts, quotes };
+}
+
+export function buildNewOrder(values, writtenAt) {
+  const { createdAt, ...order } = buildNewRecord('order', values, writtenAt);
+  return deriveOrderFields({ ...order, ...EMPTY_ORDER_CHILDREN, openedAt: createdAt });
+}
+
+export function findCreationEvent(order) {
+  return order.events.find((event) => event.eventType === 'order_created');
+}

@@ -1,0 +1,3 @@
+-- Up Migration
+
+ALTER TABLE orders DROP COLUMN children, DROP COLUMN children_version;

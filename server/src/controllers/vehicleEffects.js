@@ -1,0 +1,22 @@
+// The changes that a write to an order makes to its vehicle.
+
+import { calculateVehicleMileage, findLastVisitTime, listDeclinedLines } from '@hoistbook/domain';
+
+import * as declinedLineModel from '../models/declinedLineModel.js';
+import * as orderModel from '../models/orderModel.js';
+import * as vehicleModel from '../models/vehicleModel.js';
+
+export async function updateVehicleMileage({ db, companyId, syncVersion }, { vehicle, order, intakeMileage }) {
+  const vehicleOrders = await orderModel.listVehicleVisits(db, { companyId, vehicleId: vehicle.id });
+  const mileage = calculateVehicleMileage({ vehicle, vehicleOrders, order, intakeMileage });
+  await vehicleModel.updateDerivedFields(db, { companyId, id: vehicle.id, mileage, syncVersion });
+}
+
+/** Updates the last visit and the declined work, after an answer to a quote or after an order closes or reopens. */
+export async function updateVehicleHistory({ db, companyId, syncVersion }, vehicleId) {
+  const lastVisitAt = findLastVisitTime(await orderModel.listVehicleVisits(db, { companyId, vehicleId }));
+  const declinedLines = listDeclinedLines(
+    await declinedLineModel.listOrdersSinceFirstRefusal(db, { companyId, vehicleId }),
+  );
+  await vehicleModel.updateDerivedFields(db, { companyId, id: vehicleId, lastVisitAt, declinedLines, syncVersion });
+}

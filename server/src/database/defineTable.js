@@ -1,0 +1,51 @@
+import { memoizeByKey } from '@hoistbook/domain';
+
+// How a column of each type is read inside a JSON object. Other types are read as they are.
+const JSON_READERS = {
+  decimal: (column) => `${column}::text`,
+  timestamp: (column) => `format_timestamp(${column})`,
+};
+
+const getColumnName = memoizeByKey((fieldName) => fieldName.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`));
+
+/**
+ * Builds the column lists of a table from one declaration. `fields` maps each field of the API's record to its type, and
+ * `hiddenFields` those that are written but not returned. A field's column has its name in snake case.
+ */
+export function defineTable(tableName, { fields, hiddenFields, keyNames = ['companyId', 'id'] }) {
+  const types = { ...fields, ...hiddenFields };
+  const writableNames = Object.keys(types).filter((fieldName) => !keyNames.includes(fieldName));
+  const getColumn = (fieldName) => `${tableName}.${getColumnName(fieldName)}`;
+  const getJsonValue = (fieldName) => JSON_READERS[types[fieldName]]?.(getColumn(fieldName)) ?? getColumn(fieldName);
+  const buildJsonObject = (fieldNames) =>
+    `json_build_object(${fieldNames.map((name) => `'${name}', ${getJsonValue(name)}`)})`;
+
+  /** Returns the key columns, and then the columns of the declared fields that `row` has, with their values. */
+  function listColumns(row) {
+    const fieldNames = [...keyNames, ...writableNames.filter((fieldName) => row[fieldName] !== undefined)];
+    const getValue = (name) => (types[name] === 'json' && row[name] !== null ? JSON.stringify(row[name]) : row[name]);
+    return { columns: fieldNames.map(getColumnName), values: fieldNames.map(getValue) };
+  }
+
+  return {
+    selectList: Object.keys(fields)
+      .map((fieldName) => `${getColumn(fieldName)} AS "${fieldName}"`)
+      .join(', '),
+    jsonObject: buildJsonObject(Object.keys(fields)),
+    buildJsonObject,
+
+    async insertRow(db, row) {
+      const { columns, values } = listColumns(row);
+      const parameters = columns.map((column, index) => `$${index + 1}`);
+      await db.execute(`INSERT INTO ${tableName} (${columns}) VALUES (${parameters})`, values);
+    },
+
+    /** Leaves the fields that `row` lacks unchanged. */
+    async updateRow(db, row) {
+      const { columns, values } = listColumns(row);
+      const equations = columns.map((column, index) => `${column} = $${index + 1}`);
+      const keyCondition = equations.slice(0, keyNames.length).join(' AND ');
+      await db.execute(`UPDATE ${tableName} SET ${equations.slice(keyNames.length)} WHERE ${keyCondition}`, values);
+    },
+  };
+}
