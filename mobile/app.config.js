@@ -5,7 +5,7 @@ const BRAND_COLOR = '#DC2626';
 module.exports = {
   name: 'Hoistbook',
   slug: 'hoistbook',
-  version: '1.0.0',
+  version: require('./package.json').version,
   platforms: ['ios', 'android'],
   orientation: 'portrait',
   userInterfaceStyle: 'light',

@@ -24,7 +24,7 @@ export default function App({ services }) {
           <ServicesContext value={services}>
             <PaperProvider theme={paperTheme}>
               <StatusBar style="light" />
-              <ErrorBoundary>
+              <ErrorBoundary logger={services.logger}>
                 <RootNavigator />
                 <AlertScheduler />
               </ErrorBoundary>

@@ -3,18 +3,28 @@ import { combineSlices, configureStore } from '@reduxjs/toolkit';
 import { expireSession } from './actions/sessionActions';
 import { createApiClient } from './api/createApiClient';
 import { createCacheStorage } from './storage/cacheStorage';
+import { logStorageErrors } from './storage/logStorageErrors';
 import { cacheSlice } from './store/cacheSlice';
 import { connectionChanged, connectionSlice } from './store/connectionSlice';
 import { outboxSlice } from './store/outboxSlice';
 import { sessionSlice } from './store/sessionSlice';
+import { unreadableValuesSlice } from './store/unreadableValuesSlice';
 import { uploadsSlice } from './store/uploadsSlice';
 import { createSyncRunner } from './sync/syncRunner';
 import { createSerialQueue } from './utils/createSerialQueue';
 
-const reducer = combineSlices(cacheSlice, connectionSlice, outboxSlice, sessionSlice, uploadsSlice);
+const reducer = combineSlices(
+  cacheSlice,
+  connectionSlice,
+  outboxSlice,
+  sessionSlice,
+  unreadableValuesSlice,
+  uploadsSlice,
+);
 
 /** Thunks get `dependencies` as their third argument. */
-export function createAppStore(services) {
+export function createAppStore(deviceServices) {
+  const services = { ...deviceServices, storage: logStorageErrors(deviceServices) };
   const dependencies = {
     services,
     api: createApiClient({
@@ -22,7 +32,7 @@ export function createAppStore(services) {
       onConnectionChange: (connection) => store.dispatch(connectionChanged(connection)),
       onSessionExpired: () => store.dispatch(expireSession()),
     }),
-    cacheStorage: createCacheStorage(services.storage),
+    cacheStorage: createCacheStorage(services),
     enqueueOutboxTask: createSerialQueue(),
     syncRunner: createSyncRunner(),
   };

@@ -78,9 +78,10 @@ export function captureAssets(target, launchPicker) {
 
 /** Queues the result of a capture during which Android killed the app. Resolves to true when there was one. */
 export function recoverCapture() {
-  return async (dispatch, getState, { services: { camera, storage } }) => {
+  return async (dispatch, getState, { services }) => {
+    const { camera, storage } = services;
     const key = getCaptureTargetKey(getState());
-    const target = await readOptionalValue(storage, key);
+    const target = await readOptionalValue(services, key);
     if (!target) {
       return false;
     }

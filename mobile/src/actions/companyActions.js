@@ -3,7 +3,7 @@ import { randomUUID } from 'expo-crypto';
 
 import { refreshAccount } from '../sync/account';
 import { sendRequest } from '../sync/directRequests';
-import { queueWrite, queueWrites } from '../sync/queueWrites';
+import { buildEditWrite, queueWrite, queueWrites } from '../sync/queueWrites';
 import { storeLogo } from './logoActions';
 
 // The server can refuse these because of work on another phone. Each gets its own write, so that the rest still saves.
@@ -17,20 +17,26 @@ function queueLogo(companyId, dataUrl) {
   };
 }
 
-function buildUpdateWrites(companyId, changes) {
+function buildUpdateWrites(company, changes) {
   const isGuarded = ([name]) => GUARDED_FIELD_NAMES.includes(name);
   const guardedFields = Object.entries(changes).filter(isGuarded);
   const otherFields = Object.entries(changes).filter((field) => !isGuarded(field));
   return [otherFields, ...guardedFields.map((field) => [field])]
     .filter((fields) => fields.length > 0)
-    .map((fields) => ({ type: 'updateCompany', payload: { id: companyId, ...Object.fromEntries(fields) } }));
+    .map((fields) =>
+      buildEditWrite('updateCompany', {
+        ids: { id: company.id },
+        record: company,
+        changes: Object.fromEntries(fields),
+      }),
+    );
 }
 
 /** Queues `changes` to the fields of `company`, and the new or removed logo of the form's values. */
 export function saveBusinessDetails(company, changes, { logoStorageKey, pickedLogo }) {
   return async (dispatch) => {
     if (Object.keys(changes).length > 0) {
-      await dispatch(queueWrites(buildUpdateWrites(company.id, changes)));
+      await dispatch(queueWrites(buildUpdateWrites(company, changes)));
     }
     if (pickedLogo) {
       await dispatch(queueLogo(company.id, pickedLogo));

@@ -2,7 +2,7 @@ import { INPUT_LIMITS, LINE_LIMIT_MESSAGE } from '@hoistbook/domain';
 
 import { buildCreateLineWrite } from '../store/operations/lineOperations';
 import { selectOrder } from '../store/recordSelectors';
-import { queueEdit, queueWrite, queueWrites } from '../sync/queueWrites';
+import { buildDeleteItemWrite, queueEdit, queueWrites } from '../sync/queueWrites';
 import { createFieldError } from '../utils/AppError';
 import { showErrorToast, showToast } from '../utils/toast';
 
@@ -16,15 +16,13 @@ export function addLines(orderId, lines) {
   };
 }
 
-/** A newly typed price replaces the line's discount. */
 export function editLine(orderId, line, data) {
-  const listUnitPrice = data.unitPrice === line.unitPrice ? line.listUnitPrice : null;
-  return queueEdit('updateLine', { ids: { orderId, id: line.id }, record: line, data: { ...data, listUnitPrice } });
+  return queueEdit('updateLine', { ids: { orderId, id: line.id }, record: line, data });
 }
 
 export function removeLineWithUndo(orderId, line) {
   return async (dispatch) => {
-    await dispatch(queueWrite('deleteLine', { orderId, id: line.id }));
+    await dispatch(queueWrites([buildDeleteItemWrite('deleteLine', line)]));
     showToast('Line removed.', {
       label: 'Undo',
       onPress: () => dispatch(addLines(orderId, [line])).catch(showErrorToast),

@@ -31,7 +31,7 @@ export function loadLogoDataUrl(logoStorageKey) {
     if (!logoStorageKey) {
       return null;
     }
-    const storedDataUrl = await readOptionalValue(services.storage, buildValueKey(getState(), logoStorageKey));
+    const storedDataUrl = await readOptionalValue(services, buildValueKey(getState(), logoStorageKey));
     return storedDataUrl ?? dispatch(downloadLogo(logoStorageKey)).catch(() => null);
   };
 }

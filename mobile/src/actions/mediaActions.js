@@ -1,6 +1,6 @@
 import { removeUpload } from '../storage/uploadStorage';
 import { selectUploads } from '../store/mediaSelectors';
-import { selectOrder } from '../store/recordSelectors';
+import { selectCompanyId } from '../store/sessionSelectors';
 import { sendRequest } from '../sync/directRequests';
 import { MEDIA_VARIANTS, resolveSignedUrl } from '../sync/media/mediaSources';
 import { queueWrite } from '../sync/queueWrites';
@@ -25,14 +25,14 @@ export function loadMediaSource(item, variant) {
   };
 }
 
-/** Deletes an item of `selectOrderMedia`: its upload on this phone, and its record on the server. */
+/** Deletes an item of `selectOrderMedia`. The server can have a record of an upload whose response was lost. */
 export function deleteMediaItem({ id, orderId, kind }) {
   return async (dispatch, getState) => {
     const upload = selectUploads(getState()).find((candidate) => candidate.id === id);
     if (upload) {
       await dispatch(removeUpload(upload));
     }
-    if (selectOrder(getState(), orderId)?.media.some((media) => media.id === id)) {
+    if (!upload || upload.companyId === selectCompanyId(getState())) {
       await dispatch(queueWrite('deleteMedia', { orderId, id, kind }));
     }
   };

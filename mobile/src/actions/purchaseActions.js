@@ -3,6 +3,7 @@
 import { isTransientStatus } from '../api/createHttpClient';
 import { readOptionalValue, serializeValue } from '../storage/storedValues';
 import { selectUserId } from '../store/sessionSelectors';
+import { runInBackground } from '../sync/synchronizeRecords';
 import { AppError } from '../utils/AppError';
 import { verifyPurchase } from './subscriptionActions';
 
@@ -16,9 +17,10 @@ function canSucceedLater({ code, details }) {
 
 /** Resolves to the subscription, or to null when no purchase is waiting. */
 export function verifyStoredPurchase() {
-  return async (dispatch, getState, { services: { storage } }) => {
+  return async (dispatch, getState, { services }) => {
+    const { storage } = services;
     const purchaseKey = selectPurchaseKey(getState());
-    const purchase = await readOptionalValue(storage, purchaseKey);
+    const purchase = await readOptionalValue(services, purchaseKey);
     if (!purchase) {
       return null;
     }
@@ -85,10 +87,9 @@ export function restorePurchases() {
  */
 export function watchPurchases() {
   return (dispatch, getState, { services: { billing, network } }) => {
-    const runInBackground = (thunk) => dispatch(thunk).catch(() => {});
-    const retryStoredPurchase = () => runInBackground(verifyStoredPurchase());
+    const retryStoredPurchase = () => dispatch(runInBackground(verifyStoredPurchase()));
 
-    const removeStoreListener = billing.onChange((purchase) => runInBackground(submitPurchase(purchase)));
+    const removeStoreListener = billing.onChange((purchase) => dispatch(runInBackground(submitPurchase(purchase))));
     const removeConnectionListener = network.addConnectionListener(
       (isConnected) => isConnected && retryStoredPurchase(),
     );

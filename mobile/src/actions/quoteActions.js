@@ -1,4 +1,4 @@
-import { diffLines, findApprovedQuote, getApprovedLines, STATUS_FLOW } from '@hoistbook/domain';
+import { diffLines, getOrderApprovedLines, isOrderBefore, pickEditableFields } from '@hoistbook/domain';
 
 import { buildCreateLineWrite } from '../store/operations/lineOperations';
 import { buildStatusWrites } from '../store/operations/orderOperations';
@@ -6,11 +6,6 @@ import { selectOrder } from '../store/recordSelectors';
 import { requestOrder, requireSyncedOrder } from '../sync/directRequests';
 import { queueWrite, queueWrites } from '../sync/queueWrites';
 import { AppError } from '../utils/AppError';
-
-/** True for an open order that has not reached `status`. */
-export function isOrderBefore(order, status) {
-  return STATUS_FLOW.slice(0, STATUS_FLOW.indexOf(status)).includes(order.status);
-}
 
 function buildAdvanceWrites(order, status, lastStepFields) {
   return isOrderBefore(order, status) ? buildStatusWrites(order, status, lastStepFields) : [];
@@ -75,10 +70,13 @@ export function rejectQuote({ orderId, id }) {
 
 /** Queues the line writes that return the order to its approved quote. */
 export function restoreApprovedLines(order) {
-  const { removedLines, changedLines, addedLines } = diffLines(order.lines, getApprovedLines(findApprovedQuote(order)));
+  const { removedLines, changedLines, addedLines } = diffLines(order.lines, getOrderApprovedLines(order));
   return queueWrites([
     ...removedLines.map(({ id }) => ({ type: 'deleteLine', payload: { orderId: order.id, id } })),
-    ...changedLines.map((line) => ({ ...buildCreateLineWrite(order.id, line), type: 'updateLine' })),
+    ...changedLines.map((line) => ({
+      type: 'updateLine',
+      payload: { orderId: order.id, id: line.id, ...pickEditableFields('line', line) },
+    })),
     ...addedLines.map((line) => buildCreateLineWrite(order.id, line)),
   ]);
 }

@@ -14,7 +14,7 @@ export function isSamePeriod(left, right) {
 
 export function readStoredSummaries() {
   return async (dispatch, getState, { services }) =>
-    (await readOptionalValue(services.storage, selectValueKey(getState()))) ?? [];
+    (await readOptionalValue(services, selectValueKey(getState()))) ?? [];
 }
 
 /** Fetches and stores the summary of `period`, which is `{ startDate, endDate }`. Resolves to all stored summaries. */

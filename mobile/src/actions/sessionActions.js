@@ -11,7 +11,7 @@ import { restoreClockOffset } from '../sync/clockOffset';
 export function restoreSession() {
   return async (dispatch, getState, { services }) => {
     await dispatch(restoreClockOffset());
-    const session = await readOptionalValue(services.storage, SESSION_KEY);
+    const session = await readOptionalValue(services, SESSION_KEY, 'session');
     await dispatch(session ? openSession(session) : sessionClosed());
   };
 }

@@ -1,22 +1,27 @@
 import { create as createAxios, isCancel } from 'axios';
 import axiosRetry, { exponentialDelay } from 'axios-retry';
 
+import { APP_VERSION } from '../config/appVersion';
 import { AppError } from '../utils/AppError';
 
-const TIMEOUT_MS = 15_000;
+export const TIMEOUT_MS = 15_000;
 const RETRY_COUNT = 2;
 const RETRY_DELAY_FACTOR_MS = 200;
 
 // A firewall or proxy can refuse one request for its content or size. That request must not block the outbox.
 const GATEWAY_REFUSAL_STATUSES = [400, 403, 413];
 
-/** True when repeating the request can succeed: no response arrived, or the server is busy or failing. */
+/** True when a repeat can succeed: no response arrived, the server is busy or failing, or the app must be updated. */
 export function isTransientStatus(status) {
-  return status === undefined || status === 408 || status === 429 || status >= 500;
+  return status === undefined || [408, 426, 429].includes(status) || status >= 500;
 }
 
 function isRetryable(error) {
-  return !isCancel(error) && error.response?.data?.code !== 'rate_limited' && isTransientStatus(error.response?.status);
+  return (
+    !isCancel(error) &&
+    !['rate_limited', 'update_required'].includes(error.response?.data?.code) &&
+    isTransientStatus(error.response?.status)
+  );
 }
 
 /** Any other response that is not the API's JSON, such as a gateway's error page, counts as no connection. */
@@ -41,10 +46,10 @@ function assertNotHtml({ config, headers }) {
 
 /**
  * Returns `sendRequest(config)`, which takes an axios config with `retryCount`. It resolves to the response body or
- * rejects with an AppError, and reports each outcome to `onConnectionChange({ isOffline })`.
+ * rejects with an AppError, and reports each outcome to `onConnectionChange({ isOffline, isUpdateRequired })`.
  */
 export function createHttpClient({ apiUrl, onConnectionChange }) {
-  const http = createAxios({ baseURL: apiUrl, timeout: TIMEOUT_MS });
+  const http = createAxios({ baseURL: apiUrl, timeout: TIMEOUT_MS, headers: { 'X-App-Version': APP_VERSION } });
   axiosRetry(http, {
     shouldResetTimeout: true,
     retryDelay: (retryNumber) => exponentialDelay(retryNumber, undefined, RETRY_DELAY_FACTOR_MS),
@@ -59,11 +64,15 @@ export function createHttpClient({ apiUrl, onConnectionChange }) {
     } catch (requestError) {
       const error = convertToAppError(requestError);
       if (error.code !== 'cancelled') {
-        onConnectionChange({ isOffline: error.code === 'offline' });
+        onConnectionChange(
+          error.code === 'offline'
+            ? { isOffline: true }
+            : { isOffline: false, isUpdateRequired: error.code === 'update_required' },
+        );
       }
       throw error;
     }
-    onConnectionChange({ isOffline: false });
+    onConnectionChange({ isOffline: false, isUpdateRequired: false });
     return response.status === 204 ? undefined : response.data;
   };
 }

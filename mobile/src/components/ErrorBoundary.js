@@ -9,6 +9,10 @@ export default class ErrorBoundary extends Component {
     return { hasError: true };
   }
 
+  componentDidCatch(error, { componentStack }) {
+    this.props.logger.logError(`render failed${componentStack}`, error);
+  }
+
   render() {
     if (!this.state.hasError) {
       return this.props.children;

@@ -5,7 +5,7 @@ import { useSelector } from 'react-redux';
 import { SPACING, TONES, TOUCH_SIZE } from '../constants/theme';
 import { useIsSyncDelayed } from '../hooks/useIsSyncDelayed';
 import { selectFailedUploads, selectUploads } from '../store/mediaSelectors';
-import { selectRejectedEntries, selectUnsyncedEntries } from '../store/outboxSelectors';
+import { selectRejectedEntries, selectSendableEntries, selectUnreadableValues } from '../store/outboxSelectors';
 import { selectCompanyId } from '../store/sessionSelectors';
 import { formatCount } from '../utils/numberFormat';
 import { joinDetails } from '../utils/textFormat';
@@ -15,8 +15,12 @@ import Text from './Text';
 import Touchable from './Touchable';
 
 /** Returns `{ tone, icon, text }` for the most urgent state, or null when there is nothing to report. */
-function describeSyncState({ isOffline, hasSyncFailed, hasCacheSaveFailed, rejectedCount, waitingCount, isDelayed }) {
+function describeSyncState({ rejectedCount, waitingCount, isDelayed, ...connection }) {
+  const { isOffline, isUpdateRequired, hasSyncFailed, hasCacheSaveFailed } = connection;
   const waitingText = waitingCount > 0 && `${formatCount(waitingCount, 'change')} saved on this phone`;
+  if (isUpdateRequired) {
+    return { tone: 'warning', icon: 'cellphone-arrow-down', text: joinDetails('Update to sync', waitingText) };
+  }
   if (rejectedCount > 0) {
     const rejectedText = `${formatCount(rejectedCount, 'change')} didn’t sync`;
     const text = joinDetails(isOffline && 'Offline', rejectedText, isDelayed && `${waitingCount} waiting`);
@@ -39,8 +43,10 @@ export default function OfflineStrip() {
   const route = useRoute();
   const hasCompany = useSelector(selectCompanyId) !== null;
   const connection = useSelector((state) => state.connection);
-  const rejectedCount = useSelector((state) => selectRejectedEntries(state).length);
-  const waitingCount = useSelector((state) => selectUnsyncedEntries(state).length) - rejectedCount;
+  const rejectedCount = useSelector(
+    (state) => selectRejectedEntries(state).length + selectUnreadableValues(state).length,
+  );
+  const waitingCount = useSelector((state) => selectSendableEntries(state).length);
   const uploadCount = useSelector((state) => selectUploads(state).length);
   const failedUploadCount = useSelector((state) => selectFailedUploads(state).length);
   const isDelayed = useIsSyncDelayed(waitingCount > 0);

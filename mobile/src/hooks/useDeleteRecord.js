@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { useDispatch } from 'react-redux';
+import { useStore } from 'react-redux';
 
+import { selectWriteBase } from '../store/outboxSelectors';
 import { queueWrites } from '../sync/queueWrites';
 import { showToast } from '../utils/toast';
 import { useConfirm } from './useConfirm';
@@ -12,7 +13,7 @@ import { useWriteAction } from './useWriteAction';
  */
 export function useDeleteRecord({ write, name, consequence, openOrder }) {
   const navigation = useNavigation();
-  const dispatch = useDispatch();
+  const store = useStore();
   const askConfirmation = useConfirm();
 
   async function offerOpenOrder() {
@@ -23,9 +24,11 @@ export function useDeleteRecord({ write, name, consequence, openOrder }) {
   }
 
   async function confirmDeletion() {
+    // The user does not see what syncs while the dialog is open.
+    const base = selectWriteBase(store.getState(), write);
     if (await askConfirmation({ title: `Delete ${name}?`, message: consequence, confirmLabel: 'Delete' })) {
       navigation.goBack();
-      await dispatch(queueWrites([write]));
+      await store.dispatch(queueWrites([{ ...write, ...base }]));
       showToast(`Deleted ${name}.`);
     }
   }

@@ -9,6 +9,7 @@ import SignInScreen from '../screens/auth/SignInScreen';
 import UpgradeSheet from '../screens/plan/UpgradeSheet';
 import FirstSyncScreen from '../screens/sync/FirstSyncScreen';
 import RestoreScreen from '../screens/sync/RestoreScreen';
+import UpdatePrompt from '../screens/sync/UpdatePrompt';
 import { useRemovalToast } from '../screens/team/useRemovalToast';
 import { selectCompanyId, selectRole } from '../store/sessionSelectors';
 import { startSyncSchedule } from '../sync/syncSchedule';
@@ -52,6 +53,7 @@ export default function RootNavigator() {
       <UpgradeSheetContext value={UpgradeSheet}>
         <OverlayProvider>
           <StageComponent />
+          <UpdatePrompt />
         </OverlayProvider>
       </UpgradeSheetContext>
     </NavigationContainer>

@@ -13,6 +13,7 @@ import VideoRecorderScreen from '../screens/media/VideoRecorderScreen';
 import NewOrderScreen from '../screens/newOrder/NewOrderScreen';
 import IntakeFormScreen from '../screens/orders/IntakeFormScreen';
 import OrderScreen from '../screens/orders/OrderScreen';
+import { useSecondOrderToasts } from '../screens/orders/useSecondOrderToasts';
 import { usePurchaseWatcher } from '../screens/plan/usePurchaseWatcher';
 import QuoteScreen from '../screens/quotes/QuoteScreen';
 import IssueReceiptScreen from '../screens/receipts/IssueReceiptScreen';
@@ -35,6 +36,7 @@ export default function ShopNavigator() {
   useLogoPrefetch();
   usePurchaseWatcher();
   useRejectionToasts();
+  useSecondOrderToasts();
   useUploadQueue();
 
   return (

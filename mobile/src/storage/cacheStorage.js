@@ -11,7 +11,7 @@ function listChangedShards({ cacheKey, tables }, savedTables) {
     const savedTable = savedTables[tableName];
     return Object.keys({ ...savedTable, ...table })
       .filter((shardKey) => table[shardKey] !== savedTable[shardKey])
-      .map((shardKey) => [`${cacheKey}/${tableName}/${shardKey}`, serializeValue(table[shardKey] ?? {})]);
+      .map((shardKey) => [`${cacheKey}/${tableName}/${shardKey}`, serializeValue(table[shardKey] ?? {}, 'cache')]);
   });
 }
 
@@ -22,23 +22,47 @@ function buildHeader({ tables, ...fields }) {
   return { ...fields, shardPaths };
 }
 
+/** The `syncVersion` of 0 lets the server's copy replace a migrated record. */
+function migrateRecord({ migrateItem }, tableName, record) {
+  return { ...migrateItem(record, tableName), syncVersion: 0 };
+}
+
+function parseShard(text, tableName) {
+  const value = parseValue(text, 'cache');
+  const migrateEntry = ([id, record]) => [id, migrateRecord(value, tableName, record)];
+  return value.isOutdated ? Object.fromEntries(Object.entries(value.data).map(migrateEntry)) : value.data;
+}
+
+function parseHeader(text) {
+  const value = parseValue(text, 'cache');
+  const { company } = value.data;
+  return value.isOutdated
+    ? { ...value.data, company: company && migrateRecord(value, 'company', company), needsRefresh: true }
+    : value.data;
+}
+
 async function readCache(storage, cacheKey) {
-  const { shardPaths, ...fields } = parseValue(await storage.getItem(cacheKey));
+  const headerText = await storage.getItem(cacheKey);
+  if (headerText === null) {
+    return createEmptyCache(cacheKey);
+  }
+  const { shardPaths, ...fields } = parseHeader(headerText);
   const cache = { ...createEmptyCache(cacheKey), ...fields };
   for (const [key, text] of await storage.multiGet(shardPaths.map((shardPath) => `${cacheKey}/${shardPath}`))) {
     const [tableName, shardKey] = key.split('/').slice(-2);
-    cache.tables[tableName][shardKey] = Object.freeze(parseValue(text));
+    cache.tables[tableName][shardKey] = Object.freeze(parseShard(text, tableName));
   }
   return cache;
 }
 
-export function createCacheStorage(storage) {
+export function createCacheStorage({ storage, logger }) {
   const enqueueTask = createSerialQueue();
   const savedCaches = new Map();
 
-  /** A missing or unreadable cache is replaced by an empty one, which the next sync fills. */
+  /** An unreadable cache is replaced by an empty one, which the next sync fills. */
   async function loadCache(cacheKey) {
-    const cache = await readCache(storage, cacheKey).catch(async () => {
+    const cache = await readCache(storage, cacheKey).catch(async (error) => {
+      logger.logError(`cannot read cache ${cacheKey}`, error);
       await removeKeysWithPrefix(storage, cacheKey);
       return createEmptyCache(cacheKey);
     });
@@ -56,7 +80,7 @@ export function createCacheStorage(storage) {
     if (changedShards.length > 0) {
       await storage.multiSet(changedShards);
     }
-    await storage.setItem(cache.cacheKey, serializeValue(buildHeader(cache)));
+    await storage.setItem(cache.cacheKey, serializeValue(buildHeader(cache), 'cache'));
     savedCaches.set(cache.cacheKey, cache);
   }
 

@@ -1,34 +1,56 @@
 // The entries of one batch are one value, at `<userId>/outbox/<batchId>`. So a save is stored whole or not at all.
 
+import * as z from 'zod';
+
+import { OPERATIONS } from '../store/operations';
 import { outboxChanged } from '../store/outboxSlice';
 import { selectUserId } from '../store/sessionSelectors';
 import { AppError } from '../utils/AppError';
-import { listKeys, parseOptionalValue, serializeValue } from './storedValues';
+import { readStoredItems, serializeValue } from './storedValues';
 
 const buildBatchKey = (userId, batchId) => `${userId}/outbox/${batchId}`;
 
-/** A malformed batch stays in storage, and does not block the others. */
-export async function readEntries(storage, userId) {
-  const pairs = await storage.multiGet(await listKeys(storage, buildBatchKey(userId, '')));
-  const entries = pairs.flatMap(([, text]) => parseOptionalValue(text) ?? []);
-  return entries.sort((left, right) => left.sequence - right.sequence);
+const entrySchema = z.looseObject({
+  id: z.string(),
+  sequence: z.number(),
+  type: z.enum(Object.keys(OPERATIONS)),
+  payload: z.looseObject({}),
+  updatedAt: z.iso.datetime(),
+});
+
+/** Resolves to `{ items, unreadableValues }`. An unreadable batch does not block the others. */
+export async function readEntries(services, userId) {
+  const result = await readStoredItems(services, {
+    prefix: buildBatchKey(userId, ''),
+    formatName: 'outbox',
+    itemSchema: entrySchema,
+  });
+  result.items.sort((left, right) => left.sequence - right.sequence);
+  return result;
+}
+
+function subtractEntries(entries, otherEntries) {
+  const otherEntrySet = new Set(otherEntries);
+  return entries.filter((entry) => !otherEntrySet.has(entry));
 }
 
 /** Newest first: after an interruption, a fix to an entry is still listed and can be repeated for the later ones. */
-function listChangedBatchIds(previousEntries, entries) {
-  const changedEntries = [
-    ...previousEntries.filter((entry) => !entries.includes(entry)),
-    ...entries.filter((entry) => !previousEntries.includes(entry)),
-  ];
-  changedEntries.sort((left, right) => right.sequence - left.sequence);
-  return new Set(changedEntries.map((entry) => entry.batchId));
+function listChangedEntries(previousEntries, entries) {
+  // A save only appends, so this comparison by index leaves nothing to subtract.
+  const movedEntries = previousEntries.filter((entry, index) => entry !== entries[index]);
+  const newEntries = entries.filter((entry, index) => entry !== previousEntries[index]);
+  const changedEntries = [...subtractEntries(movedEntries, newEntries), ...subtractEntries(newEntries, movedEntries)];
+  return changedEntries.sort((left, right) => right.sequence - left.sequence);
 }
 
 async function storeEntries(storage, { userId, previousEntries, entries }) {
-  for (const batchId of listChangedBatchIds(previousEntries, entries)) {
+  const batchesById = new Map(listChangedEntries(previousEntries, entries).map(({ batchId }) => [batchId, []]));
+  for (const entry of entries) {
+    batchesById.get(entry.batchId)?.push(entry);
+  }
+  for (const [batchId, batch] of batchesById) {
     const key = buildBatchKey(userId, batchId);
-    const batch = entries.filter((entry) => entry.batchId === batchId);
-    await (batch.length > 0 ? storage.setItem(key, serializeValue(batch)) : storage.removeItem(key));
+    await (batch.length > 0 ? storage.setItem(key, serializeValue(batch, 'outbox')) : storage.removeItem(key));
   }
 }
 
@@ -57,7 +79,8 @@ export function updateOutbox(getEntries, { isStorageOptional = false } = {}) {
         }
       }
       assertUserIsSignedIn();
-      dispatch(outboxChanged(entries));
+      // Immer does not traverse a frozen array.
+      dispatch(outboxChanged(Object.freeze(entries)));
     });
   };
 }

@@ -1,10 +1,11 @@
 // An upload is stored under `<userId>/uploads/<id>`, which is both its storage key and the directory of its files.
 
 import { MEDIA_TYPES } from '@hoistbook/domain';
+import * as z from 'zod';
 
 import { uploadAdded, uploadRemoved } from '../store/uploadsSlice';
 import { AppError } from '../utils/AppError';
-import { listKeys, parseOptionalValue, serializeValue } from './storedValues';
+import { readStoredItems, serializeValue } from './storedValues';
 
 const getUserPath = (userId) => `${userId}/uploads`;
 const getUploadPath = (upload) => `${getUserPath(upload.createdBy)}/${upload.id}`;
@@ -12,23 +13,34 @@ const getUploadPath = (upload) => `${getUserPath(upload.createdBy)}/${upload.id}
 export const getFilePath = (upload) => `${getUploadPath(upload)}/file.${MEDIA_TYPES[upload.contentType].extension}`;
 export const getThumbnailPath = (upload) => `${getUploadPath(upload)}/thumbnail.jpg`;
 
-export async function readUploads(storage, userId) {
-  const pairs = await storage.multiGet(await listKeys(storage, getUserPath(userId)));
-  return pairs
-    .flatMap(([, text]) => parseOptionalValue(text) ?? [])
-    .sort((left, right) => left.createdAt.localeCompare(right.createdAt));
+const uploadSchema = z.looseObject({
+  id: z.string(),
+  contentType: z.enum(Object.keys(MEDIA_TYPES)),
+  createdAt: z.iso.datetime(),
+});
+
+/** Resolves to `{ items, unreadableValues }`. */
+export async function readUploads(services, userId) {
+  const result = await readStoredItems(services, {
+    prefix: getUserPath(userId),
+    formatName: 'uploads',
+    itemSchema: uploadSchema,
+  });
+  result.items.sort((left, right) => left.createdAt.localeCompare(right.createdAt));
+  return result;
 }
 
 /** The upload reaches the store only after its files and its record are safe from a restart. */
 export function saveUpload(upload, { uri, thumbnailUri }) {
-  return async (dispatch, getState, { services: { mediaFiles, storage } }) => {
+  return async (dispatch, getState, { services: { logger, mediaFiles, storage } }) => {
     try {
       await mediaFiles.moveToDocumentDirectory(uri, getFilePath(upload));
       if (upload.hasThumbnail) {
         await mediaFiles.moveToDocumentDirectory(thumbnailUri, getThumbnailPath(upload));
       }
-      await storage.setItem(getUploadPath(upload), serializeValue(upload));
+      await storage.setItem(getUploadPath(upload), serializeValue(upload, 'uploads'));
     } catch (error) {
+      logger.logError(`cannot store upload ${upload.id}`, error);
       await mediaFiles.deleteDirectory(getUploadPath(upload));
       throw new AppError('storage_failed', `cannot store upload ${upload.id}: ${error.message}`);
     }

@@ -6,6 +6,8 @@ export const connectionSlice = createSlice({
   name: 'connection',
   initialState: {
     isOffline: false,
+    /** The server refuses this version of the app. */
+    isUpdateRequired: false,
     /** The last sync failed for a reason other than the connection. */
     hasSyncFailed: false,
     /** The cache in memory is ahead of the stored one, usually because the disk is full. */

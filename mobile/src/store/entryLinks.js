@@ -1,7 +1,9 @@
 // Entries store no dependencies. These functions find them by the ids in the payloads.
 
+import { OPERATIONS } from './operations';
+
 export function isCreate({ type }) {
-  return type.startsWith('create');
+  return OPERATIONS[type].kind === 'create';
 }
 
 export function refersToRecord({ payload }, recordId) {

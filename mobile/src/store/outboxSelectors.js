@@ -1,8 +1,10 @@
+import { buildBaseChildren, pickEditableFields, pickFields } from '@hoistbook/domain';
 import { createSelector } from '@reduxjs/toolkit';
 
 import { isCreate } from './entryLinks';
-import { OPERATIONS } from './operations';
+import { findOperationType, OPERATIONS } from './operations';
 import { selectTables } from './recordSelectors';
+import { listRecords } from './recordTable';
 import { selectCompany } from './sessionSelectors';
 
 const selectOutbox = (state) => state.outbox;
@@ -12,12 +14,48 @@ export const selectUnsyncedEntries = createSelector([selectOutbox], (entries) =>
   entries.filter((entry) => !entry.isAccepted),
 );
 
-export const selectRejectedEntries = createSelector([selectUnsyncedEntries], (entries) =>
-  entries.filter((entry) => entry.rejection),
+export const selectUnreadableValues = (state) => state.unreadableValues;
+
+/** Returns a lost edit in the shape of a rejected entry, whose write restores the lost values. */
+function convertLostEdit(lostEdit, tables) {
+  const { id, companyId, recordType, recordId, orderId, lostValues, deletedRecord, writtenAt, winnerId } = lostEdit;
+  const updateType = findOperationType(recordType, 'update');
+  const { tableName, findEditedRecord } = OPERATIONS[updateType];
+  const ids = { id: recordId, ...(tableName === 'orders' && orderId && { orderId }) };
+  const isDeleted = Boolean(deletedRecord) && !findEditedRecord(tables, ids);
+  return {
+    id,
+    companyId,
+    type: isDeleted ? findOperationType(recordType, 'create') : updateType,
+    payload: { ...ids, ...(isDeleted && deletedRecord), ...lostValues },
+    updatedAt: writtenAt,
+    rejection: { code: 'conflict', details: { winnerId } },
+    isLostEdit: true,
+  };
+}
+
+const selectLostEdits = createSelector([(state) => selectTables(state).lostEdits], (table) =>
+  listRecords(table)
+    .filter(({ recordType, lostValues }) => lostValues && findOperationType(recordType, 'update'))
+    .sort((left, right) => left.writtenAt.localeCompare(right.writtenAt)),
+);
+
+/** The rejected entries of the outbox, and then the open company's edits that another phone replaced unseen. */
+export const selectRejectedEntries = createSelector(
+  [selectOutbox, selectLostEdits, selectTables],
+  (entries, lostEdits, tables) => [
+    ...entries.filter((entry) => entry.rejection),
+    ...lostEdits.map((lostEdit) => convertLostEdit(lostEdit, tables)),
+  ],
+);
+
+export const selectSendableEntries = createSelector([selectUnsyncedEntries], (entries) =>
+  entries.filter((entry) => !entry.rejection),
 );
 
 /** The number of changes, photos and videos that exist only on this phone. */
-export const selectUnsyncedCount = (state) => selectUnsyncedEntries(state).length + state.uploads.length;
+export const selectUnsyncedCount = (state) =>
+  selectUnsyncedEntries(state).length + state.uploads.length + state.unreadableValues.length;
 
 export function selectHasUnsyncedCreate(state, recordId) {
   return selectUnsyncedEntries(state).some((entry) => isCreate(entry) && entry.payload.id === recordId);
@@ -26,4 +64,18 @@ export function selectHasUnsyncedCreate(state, recordId) {
 /** Returns the record or order item that an edit or delete applies to, and undefined for any other write. */
 export function selectEditedRecord(state, { type, payload }) {
   return OPERATIONS[type].findEditedRecord?.({ ...selectTables(state), company: selectCompany(state) }, payload);
+}
+
+/** Returns the `baseValues` and `baseChildren` of `write`: what the phone shows of the records that it replaces. */
+export function selectWriteBase(state, write) {
+  const { kind, recordType, listChildren } = OPERATIONS[write.type];
+  const record = selectEditedRecord(state, write);
+  if (!record || kind === 'action') {
+    return {};
+  }
+  if (kind === 'update') {
+    return { baseValues: pickFields(record, Object.keys(pickEditableFields(recordType, write.payload))) };
+  }
+  const baseChildren = listChildren && buildBaseChildren(listChildren(selectTables(state), record));
+  return { baseValues: pickEditableFields(recordType, record), baseChildren };
 }

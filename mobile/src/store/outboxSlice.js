@@ -3,8 +3,11 @@
 //   batchId           Shared by the entries of one save.
 //   sequence          The position in the outbox.
 //   companyId
+//   company           Its `name`, `currency` and `distanceUnit`, for when it is not open. Null in a migrated entry.
 //   type, payload     The write. `type` is a key of OPERATIONS.
 //   updatedAt         When the user made the write, on the server's clock.
+//   baseValues        For an edit or delete: the values that the user saw. A delete also has `baseChildren`.
+//   parentWrites      For a create: the writes that add its customer and vehicle again, should they be deleted.
 //   subject           The record's name for the Sync screen. The record itself can be deleted by then.
 //   serverErrorCount  The number of responses with status 500.
 //   rejection         Null while the entry waits, and `{ code, details }` once the server has refused it.

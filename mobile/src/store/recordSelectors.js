@@ -1,25 +1,20 @@
 // These selectors return the server's records with the waiting writes applied. Changed records have `isPending`.
 
 import { isOrderOpen } from '@hoistbook/domain';
-import { createNextState, createSelector } from '@reduxjs/toolkit';
+import { createSelector } from '@reduxjs/toolkit';
 
 import { createIncrementalSort } from './createIncrementalSort';
-import { OPERATIONS } from './operations';
+import { createPendingTablesBuilder } from './pendingTables';
 import { getRecord, listRecords } from './recordTable';
-import { selectCompanyId, selectUserId } from './sessionSelectors';
+import { selectCompany, selectCompanyId, selectUserId } from './sessionSelectors';
 
 export const selectWaitingEntries = createSelector([(state) => state.outbox, selectCompanyId], (entries, companyId) =>
   entries.filter((entry) => entry.companyId === companyId && !entry.rejection),
 );
 
 export const selectTables = createSelector(
-  [(state) => state.cache.tables, selectWaitingEntries, selectUserId],
-  (tables, entries, userId) =>
-    createNextState(tables, (draftTables) => {
-      for (const { type, payload, updatedAt } of entries) {
-        OPERATIONS[type].apply(draftTables, payload, { updatedAt, userId });
-      }
-    }),
+  [(state) => state.cache.tables, selectWaitingEntries, selectCompany, selectUserId],
+  createPendingTablesBuilder(),
 );
 
 export const selectCustomerTable = (state) => selectTables(state).customers;
@@ -49,6 +44,10 @@ export const selectVehicleByPlate = (state, plate) => selectVehicles(state).find
 
 export const selectVehicleOpenOrder = (state, vehicleId) =>
   selectOpenOrders(state).find((order) => order.vehicleId === vehicleId);
+
+/** Returns another open order of the same vehicle, which two phones can create without knowing of each other. */
+export const selectOtherOpenOrder = (state, { id, vehicleId }) =>
+  selectOpenOrders(state).find((order) => order.vehicleId === vehicleId && order.id !== id);
 
 /** A search text starts with the normalized name, and comparing it is far cheaper than `localeCompare`. */
 export const selectSortedCustomers = createSelector(

@@ -1,6 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
 
-import { applyCompanyEntries } from './operations/companyOperations';
+import { applyCompanyEntries, companyOperations } from './operations/companyOperations';
+import { areEntriesEqual } from './pendingTables';
 import { listRecords } from './recordTable';
 
 export const selectUser = (state) => state.session.user;
@@ -8,9 +9,16 @@ export const selectUserId = (state) => state.session.user?.id;
 export const selectCompanyId = (state) => state.session.companyId;
 export const selectIsOffline = (state) => state.connection.isOffline;
 
+const selectCompanyEntries = createSelector(
+  [(state) => state.outbox, selectCompanyId],
+  (entries, companyId) =>
+    entries.filter((entry) => entry.type in companyOperations && entry.companyId === companyId && !entry.rejection),
+  { memoizeOptions: { resultEqualityCheck: areEntriesEqual } },
+);
+
 /** The open company, with its waiting writes applied. */
 export const selectCompany = createSelector(
-  [(state) => state.cache.company, (state) => state.outbox],
+  [(state) => state.cache.company, selectCompanyEntries],
   applyCompanyEntries,
 );
 

@@ -6,7 +6,7 @@ export const sessionSlice = createSlice({
   name: 'session',
   initialState: { ...SIGNED_OUT, isRestored: false },
   reducers: {
-    /** The payload is `{ session, cache, entries, uploads }`, so that the slices change together. */
+    /** The payload is `{ session, cache, entries, uploads, unreadableValues }`, so that the slices change together. */
     sessionOpened: (state, { payload }) => ({ ...payload.session, isRestored: true }),
     accountReceived(state, { payload: { user, memberships } }) {
       Object.assign(state, { user, memberships });

@@ -8,16 +8,22 @@ import { accountReceived, sessionOpened } from '../store/sessionSlice';
 
 export const SESSION_KEY = 'session';
 
+async function readQueues(services, userId) {
+  const outbox = await readEntries(services, userId);
+  const uploads = await readUploads(services, userId);
+  const unreadableValues = [...outbox.unreadableValues, ...uploads.unreadableValues];
+  return { entries: outbox.items, uploads: uploads.items, unreadableValues };
+}
+
 /** Loads the stored data of `session`, which is `{ user, memberships, companyId }`, into the store. */
 export function openSession(session) {
-  return async (dispatch, getState, { services: { storage }, cacheStorage }) => {
+  return async (dispatch, getState, { services, cacheStorage }) => {
     const { user, companyId } = session;
     const cacheKey = buildCacheKey({ userId: user.id, companyId });
     const cache = companyId ? await cacheStorage.loadCache(cacheKey) : createEmptyCache();
     const isSameUser = selectUserId(getState()) === user.id;
-    const entries = isSameUser ? undefined : await readEntries(storage, user.id);
-    const uploads = isSameUser ? undefined : await readUploads(storage, user.id);
-    dispatch(sessionOpened({ session, cache, entries, uploads }));
+    const queues = isSameUser ? undefined : await readQueues(services, user.id);
+    dispatch(sessionOpened({ session, cache, ...queues }));
   };
 }
 
@@ -35,7 +41,7 @@ export function applyAccount({ user, memberships }, preferredCompanyId) {
     const session = { user, memberships, companyId: companyId ?? null };
     const isAlreadyOpen = currentSession.user?.id === user.id && currentSession.companyId === session.companyId;
 
-    await services.storage.setItem(SESSION_KEY, serializeValue(session));
+    await services.storage.setItem(SESSION_KEY, serializeValue(session, 'session'));
     await dispatch(isAlreadyOpen ? accountReceived(session) : openSession(session));
     for (const membership of currentSession.memberships) {
       if (!companyIds.includes(membership.companyId)) {

@@ -10,7 +10,7 @@ export function getServerTime(state, clock) {
 
 export function restoreClockOffset() {
   return async (dispatch, getState, { services }) => {
-    const clockOffsetMs = (await readOptionalValue(services.storage, CLOCK_OFFSET_KEY)) ?? 0;
+    const clockOffsetMs = (await readOptionalValue(services, CLOCK_OFFSET_KEY)) ?? 0;
     dispatch(connectionChanged({ clockOffsetMs }));
   };
 }

@@ -10,7 +10,7 @@ export function selectEntryRecord(state, { type, payload }) {
   return tableName === 'company' ? undefined : getRecord(selectTables(state)[tableName], getRecordId(payload));
 }
 
-function findRecordName(state, entry) {
+export function selectRecordName(state, entry) {
   const record = selectEntryRecord(state, entry);
   if (!record) {
     return undefined;
@@ -31,6 +31,6 @@ function findRecordName(state, entry) {
  * is only in the one, and a deleted record only in the other.
  */
 export function updateSubject(entry, { state, nextState }) {
-  const subject = findRecordName(state, entry) ?? findRecordName(nextState, entry) ?? entry.subject;
+  const subject = selectRecordName(state, entry) ?? selectRecordName(nextState, entry) ?? entry.subject;
   return subject === entry.subject ? entry : { ...entry, subject };
 }

@@ -1,8 +1,11 @@
+import { pickEditableFields, pickFields } from '@hoistbook/domain';
 import { randomUUID } from 'expo-crypto';
 
 import { updateOutbox } from '../storage/outboxStorage';
-import { selectEditedRecord } from '../store/outboxSelectors';
-import { selectCompanyId } from '../store/sessionSelectors';
+import { findOperationType, OPERATIONS } from '../store/operations';
+import { selectEditedRecord, selectWriteBase } from '../store/outboxSelectors';
+import { selectTables } from '../store/recordSelectors';
+import { selectCompany, selectCompanyId } from '../store/sessionSelectors';
 import { getChangedFields } from '../utils/formValues';
 import { getServerTime } from './clockOffset';
 import { updateSubject } from './entrySubject';
@@ -15,7 +18,24 @@ export function getWriteTime(state, write, clock) {
   return editedRecord?.updatedAt > now ? editedRecord.updatedAt : now;
 }
 
-function buildEntries(state, { writes, companyId, clock }) {
+function listParentWrites(state, { type, payload }) {
+  return OPERATIONS[type].listParents?.(selectTables(state), payload).map(({ recordType, record }) => ({
+    type: findOperationType(recordType, 'create'),
+    payload: { id: record.id, ...pickEditableFields(recordType, record) },
+  }));
+}
+
+function addSeenRecords(state, write) {
+  return { ...selectWriteBase(state, write), parentWrites: listParentWrites(state, write), ...write };
+}
+
+/** A new company is not cached until its first sync. */
+function selectCompanySummary(state) {
+  const company = selectCompany(state);
+  return company && pickFields(company, ['name', 'currency', 'distanceUnit']);
+}
+
+function buildEntries(state, { writes, companyId, company, clock }) {
   const batchId = randomUUID();
   const lastSequence = state.outbox.at(-1)?.sequence ?? 0;
   const entries = writes.map((write, index) => ({
@@ -24,6 +44,7 @@ function buildEntries(state, { writes, companyId, clock }) {
     batchId,
     sequence: lastSequence + index + 1,
     companyId,
+    company,
     updatedAt: getWriteTime(state, write, clock),
     serverErrorCount: 0,
     rejection: null,
@@ -36,12 +57,18 @@ function buildEntries(state, { writes, companyId, clock }) {
 
 /**
  * Stores `writes`, each `{ type, payload }` with a type from OPERATIONS, and starts sending them.
+ * A write also has `baseValues` when the user saw other values than the current ones, as in a form that was open.
  * Resolves once they are stored on the phone; it never waits for the network.
  */
-export function queueWrites(writes) {
+export function queueWrites(givenWrites) {
   return async (dispatch, getState, { services: { clock } }) => {
+    // A sync can change the records before the outbox is updated.
+    const writes = givenWrites.map((write) => addSeenRecords(getState(), write));
     const companyId = selectCompanyId(getState());
-    await dispatch(updateOutbox((state) => [...state.outbox, ...buildEntries(state, { writes, companyId, clock })]));
+    const company = selectCompanySummary(getState());
+    await dispatch(
+      updateOutbox((state) => [...state.outbox, ...buildEntries(state, { writes, companyId, company, clock })]),
+    );
     dispatch(synchronizeRecords());
   };
 }
@@ -50,12 +77,23 @@ export function queueWrite(type, payload) {
   return queueWrites([{ type, payload }]);
 }
 
-/** Queues the fields of `data` that differ from `record`, or nothing when none do. `ids` identify the record. */
+/** Returns the write that makes `changes` to `record`, as the user saw it. `ids` identify the record. */
+export function buildEditWrite(type, { ids, record, changes }) {
+  return { type, payload: { ...ids, ...changes }, baseValues: pickFields(record, Object.keys(changes)) };
+}
+
+/** Returns the write that deletes an order's `item`, as the user saw it. */
+export function buildDeleteItemWrite(type, item) {
+  const baseValues = pickEditableFields(OPERATIONS[type].recordType, item);
+  return { type, payload: { orderId: item.orderId, id: item.id }, baseValues };
+}
+
+/** Queues the fields of `data` that differ from `record`, or nothing when none do. */
 export function queueEdit(type, { ids, record, data }) {
   return async (dispatch) => {
     const changes = getChangedFields(record, data);
     if (Object.keys(changes).length > 0) {
-      await dispatch(queueWrite(type, { ...ids, ...changes }));
+      await dispatch(queueWrites([buildEditWrite(type, { ids, record, changes })]));
     }
   };
 }

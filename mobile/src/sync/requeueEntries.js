@@ -5,7 +5,7 @@ import { isCreate, listEntryWithDependents } from '../store/entryLinks';
 import { uploadRequeued } from '../store/uploadsSlice';
 
 // These causes reject many entries at once, whatever their content.
-const SHARED_CAUSE_CODES = ['internal', 'blocked', 'limit'];
+const SHARED_CAUSE_CODES = ['internal', 'blocked', 'limit', 'forbidden', 'route_not_found'];
 
 /**
  * Returns `firstEntry` and the later entries that a retry of it also sends. It leaves out a create that was rejected for

@@ -1,9 +1,11 @@
-// What the user can do with outbox entries on the Sync screen. An entry keeps its id, so none of these can double a write.
+// What the user can do with outbox entries on the Sync screen. A retried entry keeps its id, so it cannot double a write.
 
 import { updateOutbox } from '../storage/outboxStorage';
+import { removeUpload } from '../storage/uploadStorage';
 import { isCreate, refersToRecord } from '../store/entryLinks';
+import { unreadableValueRemoved } from '../store/unreadableValuesSlice';
 import { updateSubject } from './entrySubject';
-import { getWriteTime } from './queueWrites';
+import { getWriteTime, queueWrite } from './queueWrites';
 import { listEntriesToRetry, requeueEntries } from './requeueEntries';
 import { synchronizeRecords } from './synchronizeRecords';
 
@@ -40,23 +42,26 @@ export function reviseEntry(rejectedEntry, changes) {
   );
 }
 
-/**
- * Retries the loser of a conflict as a write made now, with optional `changes` to the payload. The user's later
- * waiting edits of the same record get that time too, or they would lose to this one.
- */
+/** Queues the loser of a conflict again, as a write made now by a user who has seen the winner. */
 export function applyEntryAgain(rejectedEntry, changes) {
-  return (dispatch, getState, { services: { clock } }) => {
-    const updatedAt = getWriteTime(getState(), rejectedEntry, clock);
-    const isLaterEdit = ({ sequence, rejection, payload }) =>
-      sequence > rejectedEntry.sequence && !rejection && payload.id && payload.id === rejectedEntry.payload.id;
+  return async (dispatch) => {
+    await dispatch(queueWrite(rejectedEntry.type, { ...rejectedEntry.payload, ...changes }));
+    await dispatch(discardEntries([rejectedEntry]));
+  };
+}
 
-    function restampEntry(entry) {
-      if (entry.id === rejectedEntry.id) {
-        return { ...changePayload(entry, changes), updatedAt };
-      }
-      return isLaterEdit(entry) ? { ...entry, updatedAt } : entry;
-    }
-    return dispatch(rewriteAndRetry(rejectedEntry, ({ outbox }) => outbox.map(restampEntry)));
+/** Retries a refused status step, and the steps after it, from the order's current `fromStatus`. */
+export function repeatStatusStep(rejectedEntry, fromStatus) {
+  return (dispatch, getState, { services: { clock } }) => {
+    const repeatedEntry = {
+      ...changePayload(rejectedEntry, { fromStatus }),
+      updatedAt: getWriteTime(getState(), rejectedEntry, clock),
+    };
+    return dispatch(
+      rewriteAndRetry(rejectedEntry, ({ outbox }) =>
+        outbox.map((entry) => (entry.id === rejectedEntry.id ? repeatedEntry : entry)),
+      ),
+    );
   };
 }
 
@@ -108,7 +113,32 @@ export function mergeIntoExistingVehicle(rejectedEntry, { vehicle, customerId })
   };
 }
 
+/** Returns the uploads of the orders that `entries` create. */
+export function selectDependentUploads(state, entries) {
+  return state.uploads.filter(({ orderId }) =>
+    entries.some((entry) => isCreate(entry) && entry.payload.id === orderId),
+  );
+}
+
+/** Also deletes the uploads that depend on `entries`. A lost edit is on the server, so a write dismisses it. */
 export function discardEntries(entries) {
-  const entryIds = new Set(entries.map((entry) => entry.id));
-  return updateOutbox(({ outbox }) => outbox.filter((entry) => !entryIds.has(entry.id)));
+  return async (dispatch, getState) => {
+    const entryIds = new Set(entries.map((entry) => entry.id));
+    for (const { id } of entries.filter((entry) => entry.isLostEdit)) {
+      await dispatch(queueWrite('dismissLostEdit', { id }));
+    }
+    for (const upload of selectDependentUploads(getState(), entries)) {
+      await dispatch(removeUpload(upload));
+    }
+    await dispatch(updateOutbox(({ outbox }) => outbox.filter((entry) => !entryIds.has(entry.id))));
+  };
+}
+
+/** The key of an upload is also the directory of its files. */
+export function discardUnreadableValue({ key }) {
+  return async (dispatch, getState, { services: { mediaFiles, storage } }) => {
+    await storage.removeItem(key);
+    dispatch(unreadableValueRemoved({ key }));
+    await mediaFiles.deleteDirectory(key);
+  };
 }

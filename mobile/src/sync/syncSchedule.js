@@ -4,7 +4,7 @@ import { connectionChanged } from '../store/connectionSlice';
 import { refreshAccount } from './account';
 import { evictOldOrders } from './evictOldOrders';
 import { prefetchBoardHistories } from './orderHistories';
-import { logUnexpectedError, synchronizeRecords } from './synchronizeRecords';
+import { runInBackground, synchronizeRecords } from './synchronizeRecords';
 import { createSyncRunner } from './syncRunner';
 
 const POLL_INTERVAL_MS = 10_000;
@@ -29,14 +29,14 @@ export function startSyncSchedule() {
       }
       timer = setTimeout(pollServer, error ? retryDelayMs : POLL_INTERVAL_MS);
       if (!error) {
-        prefetchRunner.requestRun(() => dispatch(prefetchBoardHistories()).catch(logUnexpectedError));
+        prefetchRunner.requestRun(() => dispatch(runInBackground(prefetchBoardHistories())));
       }
     }
 
     /** A pull detects a removal only from the open company. A failed refresh is repeated at the next resume. */
     function resumePolling() {
       if (getState().session.memberships.length > 1) {
-        dispatch(refreshAccount()).catch(logUnexpectedError);
+        dispatch(runInBackground(refreshAccount()));
       }
       pollServer();
     }

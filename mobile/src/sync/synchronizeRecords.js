@@ -7,14 +7,19 @@ import { AppError } from '../utils/AppError';
 import { refreshAccount } from './account';
 import { updateCache } from './cacheUpdates';
 import { correctClockOffset } from './clockOffset';
-import { flushOutbox, selectNextEntry } from './flushOutbox';
+import { flushOutbox, selectNextEntries } from './flushOutbox';
 import { requeueAfterRenewal } from './requeueEntries';
 
-/** For work that no screen awaits. An AppError is an expected failure; anything else is a defect. */
-export function logUnexpectedError(error) {
+/** An AppError is an expected failure; anything else is a defect. */
+function logUnexpectedError({ logger }, error) {
   if (!(error instanceof AppError)) {
-    console.error(error);
+    logger.logError('sync failed', error);
   }
+}
+
+/** Runs a `thunk` that no screen awaits. Never rejects. */
+export function runInBackground(thunk) {
+  return (dispatch, getState, { services }) => dispatch(thunk).catch((error) => logUnexpectedError(services, error));
 }
 
 /** Caches the next page of `GET /sync`, and resolves to that page. */
@@ -22,9 +27,10 @@ function pullPage() {
   return async (dispatch, getState, { api, services }) => {
     const { clock, storage } = services;
     const companyId = selectCompanyId(getState());
-    const { cacheKey, cursor } = getState().cache;
+    const { cacheKey, cursor, needsRefresh } = getState().cache;
+    const params = { cursor, isRefresh: needsRefresh || undefined };
     const sentAt = clock.now();
-    const page = await api.sendRequest({ url: '/sync', params: { cursor }, companyId, retryCount: 0 });
+    const page = await api.sendRequest({ url: '/sync', params, companyId, retryCount: 0 });
     await dispatch(correctClockOffset({ sentAt, receivedAt: clock.now(), serverTime: page.serverTime }));
     if (page.reset) {
       // The values that are stored beside the cache, such as report figures, may be hidden from the new role.
@@ -47,24 +53,24 @@ function exchangeChanges() {
       }
       page = await dispatch(pullPage());
       await dispatch(requeueAfterRenewal(page));
-    } while (page.hasMore || selectNextEntry(getState()));
+    } while (page.hasMore || selectNextEntries(getState()).length > 0);
   };
 }
 
 /** Sends the outbox, then pulls the server's changes. Never rejects: resolves to `{ error }`, null on success. */
 export function synchronizeRecords() {
-  return (dispatch, getState, { syncRunner }) =>
+  return (dispatch, getState, { services, syncRunner }) =>
     syncRunner.requestRun(async () => {
       try {
         await dispatch(exchangeChanges());
         dispatch(connectionChanged({ hasSyncFailed: false }));
         return { error: null };
       } catch (error) {
-        logUnexpectedError(error);
+        logUnexpectedError(services, error);
         dispatch(connectionChanged({ hasSyncFailed: error.code !== 'offline' }));
         if (error.code === 'forbidden') {
           // The user was removed from the company. If this request fails too, the next poll repeats it.
-          await dispatch(refreshAccount()).catch(logUnexpectedError);
+          await dispatch(runInBackground(refreshAccount()));
         }
         return { error };
       }

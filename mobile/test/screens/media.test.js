@@ -38,7 +38,9 @@ test('two taps take a photo, and it uploads with a thumbnail', async () => {
 
 test('a tile shows the progress of its upload', async () => {
   const { phone } = await openOrderWithMedia();
-  phone.mediaFiles.uploadFile.mockImplementation(({ onProgress }) => onProgress && new Promise(() => onProgress(0.42)));
+  phone.mediaFiles.uploadFile
+    .mockResolvedValueOnce()
+    .mockImplementation(({ onProgress }) => new Promise(() => onProgress(0.42)));
 
   await chooseSource('Take photo');
 

@@ -2,8 +2,10 @@ import NativeDateTimePicker, { DateTimePickerAndroid } from '@react-native-commu
 import { act, render, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
+import { ServicesContext } from '../../src/context/ServicesContext';
 import DateTimePicker from '../../src/services/DateTimePicker';
 import { pressButton } from '../support/app';
+import { timers } from '../support/timers';
 
 jest.mock('@react-native-community/datetimepicker', () => ({
   __esModule: true,
@@ -37,7 +39,11 @@ const { pickDateAndTime, dismissPicker } = Platform.select({
 /** Returns a promise of the picker's result. */
 function openPicker() {
   return new Promise((resolve) => {
-    render(<DateTimePicker title="When" mode="datetime" value={new Date('2027-03-01T09:00:00Z')} onClose={resolve} />);
+    render(
+      <ServicesContext value={{ timers }}>
+        <DateTimePicker title="When" mode="datetime" value={new Date('2027-03-01T09:00:00Z')} onClose={resolve} />
+      </ServicesContext>,
+    );
   });
 }
 

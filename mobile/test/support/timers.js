@@ -22,3 +22,5 @@ function fireTimer(timer) {
 export function skipDelays(maxDelayMs) {
   [...pendingTimers].filter(({ delayMs }) => delayMs <= maxDelayMs).forEach(fireTimer);
 }
+
+afterAll(() => pendingTimers.forEach(timers.clearTimeout));

@@ -110,11 +110,19 @@ describe('requests', () => {
     expect(onConnectionChange.mock.calls).toEqual([[{ isOffline: true }]]);
   });
 
+  test('a request names the app’s version', async () => {
+    const { api, requests } = await startClient(() => sendSuccess);
+
+    await api.sendRequest({ url: '/orders' });
+
+    expect(requests[0].headers['x-app-version']).toMatch(/^\d+\.\d+\.\d+$/);
+  });
+
   test('a refusal by the server counts as online', async () => {
     const { api, onConnectionChange } = await startClient(() => sendJson(404, { code: 'not_found' }));
 
     await expect(api.sendRequest({ url: '/orders' })).rejects.toMatchObject({ code: 'not_found' });
-    expect(onConnectionChange.mock.calls).toEqual([[{ isOffline: false }]]);
+    expect(onConnectionChange.mock.calls).toEqual([[{ isOffline: false, isUpdateRequired: false }]]);
   });
 });
 

@@ -94,6 +94,31 @@ describe('conflicts', () => {
     expect(await listServerRecords(shop, '/customers')).toMatchObject([{ name: 'Loser', notes: 'Prefers texts' }]);
   });
 
+  test('of two refused edits to one field, only the newer stays', async () => {
+    const shop = await createShop();
+    const { id } = await createCustomer(shop.client);
+    const app = await openStore(shop);
+    await queueOffline(app, { type: 'updateCustomer', payload: { id, notes: 'Texts' } });
+    await queueOffline(app, { type: 'updateCustomer', payload: { id, notes: 'Texts, after 5' } });
+    await readBody(shop.client.patch(`/customers/${id}`, { notes: 'Fleet account' }));
+
+    await reconnectAndSync(app);
+
+    expect(app.store.getState().outbox).toMatchObject([{ payload: { notes: 'Texts, after 5' } }]);
+  });
+
+  test('an edit that loses one of its fields lists only that field', async () => {
+    const shop = await createShop();
+    const { id } = await createCustomer(shop.client);
+    const app = await openStore(shop);
+    await queueOffline(app, { type: 'updateCustomer', payload: { id, phone: '555-0100', notes: 'Texts' } });
+    await readBody(shop.client.patch(`/customers/${id}`, { notes: 'Fleet account' }));
+
+    await reconnectAndSync(app);
+
+    expect(app.store.getState().outbox[0].payload).toEqual({ id, notes: 'Texts' });
+  });
+
   test('a pull that is under way does not overwrite a new edit', async () => {
     const shop = await createShop();
     const { id } = await createCustomer(shop.client);

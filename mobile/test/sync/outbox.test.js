@@ -109,12 +109,11 @@ describe('sending', () => {
 
   test('a defect during sync is logged and reported in the store', async () => {
     const { phone, store } = await openStore(await createShop());
-    const logError = jest.spyOn(console, 'error').mockImplementationOnce(() => {});
     phone.network.stubResponse('GET /sync', { status: 200, body: { serverTime: new Date().toISOString() } });
 
     const { error } = await store.dispatch(synchronizeRecords());
 
-    expect(logError).toHaveBeenCalledWith(error);
+    expect(phone.logger.logError).toHaveBeenCalledWith('sync failed', error);
     expect(store.getState().connection).toMatchObject({ isOffline: false, hasSyncFailed: true });
   });
 });
@@ -170,7 +169,7 @@ describe('deleting', () => {
     expect(listEntryStates(app.store)).toEqual(['not_found']);
   });
 
-  test('a technician’s delete on a reassigned order is listed, because the photo still exists', async () => {
+  test('a technician’s delete of their photo is applied after the order was reassigned', async () => {
     const shop = await createShop();
     const technician = await addMember(shop, 'staff');
     const order = await createOrder(shop.client, { assignedTo: technician.user.id });
@@ -181,6 +180,6 @@ describe('deleting', () => {
 
     await reconnectAndSync(app);
 
-    expect(listEntryStates(app.store)).toEqual(['not_found']);
+    expect((await getOrder(shop.client, order)).media).toEqual([]);
   });
 });

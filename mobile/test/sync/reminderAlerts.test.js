@@ -1,9 +1,9 @@
 import { createApiClient, readBody } from '../../../dev/testing/apiClient';
-import { addMember, createReminder, createShop } from '../../../dev/testing/factories';
+import { addMember, createOrder, createReminder, createShop } from '../../../dev/testing/factories';
 import { reconcileAlerts, refreshOtherCompanyAlerts } from '../../src/actions/alertActions';
 import { signOut } from '../../src/actions/sessionActions';
 import { synchronizeRecords } from '../../src/sync/synchronizeRecords';
-import { openStore } from '../support/syncedStore';
+import { openStore, queueOffline } from '../support/syncedStore';
 
 async function syncAndListAlerts({ phone, store }) {
   await store.dispatch(synchronizeRecords());
@@ -40,6 +40,21 @@ test('deleting on another phone cancels the alert', async () => {
   const app = await openStoreWithAlert();
 
   await readBody(app.shop.client.delete(`/reminders/${app.reminder.id}`));
+
+  expect(await syncAndListAlerts(app)).toEqual([]);
+});
+
+test.each([
+  ['deleteOrder', 'id'],
+  ['deleteCustomer', 'customerId'],
+])('%s while offline cancels the alert of a linked reminder', async (type, idName) => {
+  const shop = await createShop();
+  const order = await createOrder(shop.client);
+  await createReminder(shop.client, { orderId: order.id });
+  const app = await openStore(shop);
+  await syncAndListAlerts(app);
+
+  await queueOffline(app, { type, payload: { id: order[idName] } });
 
   expect(await syncAndListAlerts(app)).toEqual([]);
 });

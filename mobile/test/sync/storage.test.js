@@ -91,18 +91,18 @@ describe('a full disk', () => {
 });
 
 describe('stored data', () => {
-  test('every value carries the format version', async () => {
+  test('every value carries the version of its format', async () => {
     const app = await openStore(await createShop());
     await queueOffline(app, buildCustomerWrite());
 
     const versions = [...app.phone.storage.values.values()].map((text) => JSON.parse(text).formatVersion);
 
-    expect(new Set(versions)).toEqual(new Set([1]));
+    expect(new Set(versions)).toEqual(new Set([1, 2]));
   });
 
   test.each([
     ['malformed', (values, key) => values.set(key, '{"formatVersion":1,"da')],
-    ['of another format version', (values, key) => values.set(key, '{"formatVersion":2,"data":{}}')],
+    ['of another format version', (values, key) => values.set(key, '{"formatVersion":99,"data":{}}')],
     ['missing', (values, key) => values.delete(key)],
   ])('a cache with a shard that is %s is rebuilt, and the outbox is kept', async (description, damageValue) => {
     const shop = await createShop();

@@ -12,6 +12,8 @@ import { queueWrite } from '../../src/sync/queueWrites';
 import { synchronizeRecords } from '../../src/sync/synchronizeRecords';
 import { AppError } from '../../src/utils/AppError';
 import { launchStore } from '../support/phone';
+import { reconnectAndSync } from '../support/syncedStore';
+import { skipDelays } from '../support/timers';
 import { listUploads, queueFile, runQueueUntil, setUpPhone } from '../support/uploads';
 
 const { photo, video20s } = MEDIA_FIXTURES;
@@ -205,6 +207,40 @@ test('deleting an upload in progress aborts it and frees its slot', async () => 
 
   expect(signal.aborted).toBe(true);
   expect(await context.listServerMedia()).toEqual([]);
+});
+
+test('a photo that is deleted after the response to its reservation was lost stays deleted', async () => {
+  const context = await setUpPhone();
+  const { order, phone, store } = context;
+  await queueFile(context);
+  phone.network.delayNextResponse(`POST /orders/${order.id}/media`, () => phone.network.setOnline(false));
+  await runQueueUntil(store, [{ uploadState: 'queued' }]);
+
+  await store.dispatch(deleteMediaItem(listUploads(store)[0]));
+  await reconnectAndSync(context);
+
+  expect(await context.listServerMedia()).toEqual([]);
+  expect(selectOrderMedia(store.getState(), order.id)).toEqual([]);
+});
+
+test('an upload without a response times out 4 times and fails, and the next one is sent', async () => {
+  const context = await setUpPhone();
+  const stallUntilAbort = ({ signal }) => new Promise((resolve, reject) => signal.addEventListener('abort', reject));
+  for (let attemptIndex = 0; attemptIndex < 4; attemptIndex += 1) {
+    context.phone.mediaFiles.uploadFile.mockImplementationOnce(stallUntilAbort);
+  }
+  await queueFile(context);
+  await queueFile(context, video20s);
+  await runQueueUntil(context.store, [{ uploadState: 'uploading' }, {}]);
+
+  await waitFor(() => {
+    if (listUploads(context.store)[0].uploadState === 'uploading') {
+      skipDelays(60_000);
+    }
+    expect(listUploads(context.store)).toMatchObject([
+      { kind: 'photo', uploadState: 'failed', error: { code: 'timeout' } },
+    ]);
+  });
 });
 
 test('a full phone reports the failure and queues nothing', async () => {

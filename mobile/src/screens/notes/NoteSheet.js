@@ -10,7 +10,7 @@ import Sheet from '../../components/overlays/Sheet';
 import { useAction } from '../../hooks/useAction';
 import { useConfirm } from '../../hooks/useConfirm';
 import { useForm } from '../../hooks/useForm';
-import { queueEdit, queueWrite } from '../../sync/queueWrites';
+import { buildDeleteItemWrite, queueEdit, queueWrite, queueWrites } from '../../sync/queueWrites';
 
 const DELETE_PROMPT = { title: 'Delete this note?', message: 'This can’t be undone.', confirmLabel: 'Delete' };
 
@@ -33,7 +33,7 @@ export default function NoteSheet({ orderId, note, onClose }) {
 
   const [handleDelete] = useAction(async () => {
     if (await askConfirmation(DELETE_PROMPT)) {
-      await dispatch(queueWrite('deleteNote', { orderId, id: note.id }));
+      await dispatch(queueWrites([buildDeleteItemWrite('deleteNote', note)]));
       onClose();
     }
   });

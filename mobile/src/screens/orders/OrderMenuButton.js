@@ -1,6 +1,7 @@
 import {
   calculatePaidTotal,
   canDeleteOrder,
+  canReopenOrder,
   compareAmounts,
   findActiveReceipt,
   getNextStatus,
@@ -41,8 +42,11 @@ export default function OrderMenuButton({ order }) {
   const askConfirmation = useConfirm();
   const moveOrder = useMoveOrder(order);
   const canManage = usePermission('manageOrders');
-  const hasParents = useSelector((state) =>
-    Boolean(selectCustomer(state, order.customerId) && selectVehicle(state, order.vehicleId)),
+  const canReopen = useSelector((state) =>
+    canReopenOrder({
+      customer: selectCustomer(state, order.customerId),
+      vehicle: selectVehicle(state, order.vehicleId),
+    }),
   );
   const title = formatOrderTitle(order);
   const isOpen = isOrderOpen(order);
@@ -60,7 +64,7 @@ export default function OrderMenuButton({ order }) {
     }
   });
   const handleReopen = () =>
-    hasParents
+    canReopen
       ? moveOrder(previousStatus)
       : askConfirmation({ title: 'Can’t reopen', message: ERROR_MESSAGES.parent_deleted });
 

@@ -23,6 +23,7 @@ import RemindersCard from '../reminders/RemindersCard';
 import NextStepButton from './NextStepButton';
 import OrderMenuButton from './OrderMenuButton';
 import OrderSummaryCard from './OrderSummaryCard';
+import SecondOrderNotice from './SecondOrderNotice';
 import TimelineCard from './TimelineCard';
 
 function describeStay(order, now) {
@@ -52,6 +53,7 @@ export default function OrderScreen({ route }) {
     >
       <ScrollContent canRefresh>
         <OrderSummaryCard order={order} />
+        <SecondOrderNotice order={order} />
         <ApprovalNotice order={order} />
         <BalanceNotice order={order} />
         {!isOrderOpen(order) && <RemindersCard order={order} />}

@@ -1,11 +1,10 @@
 import {
   areLinesEqual,
   areLinesLocked,
-  buildWorkKey,
   findApprovedQuote,
   findLatestQuote,
-  getApprovedLines,
   getQuoteStatus,
+  listUnapprovedLines,
 } from '@hoistbook/domain';
 import { useNavigation } from '@react-navigation/native';
 
@@ -17,10 +16,7 @@ const OUTCOME_TEXTS = { sent: 'is waiting for an answer', expired: 'has expired'
 
 /** Names the first priced line that is not on the approved quote, if there is one. */
 function describeUnapprovedLine(order) {
-  const approvedKeys = getApprovedLines(findApprovedQuote(order)).map(buildWorkKey);
-  const line = order.lines.find(
-    (candidate) => Number(candidate.unitPrice) > 0 && !approvedKeys.includes(buildWorkKey(candidate)),
-  );
+  const [line] = listUnapprovedLines(order);
   return line && `“${line.description}” isn’t on the approved quote.`;
 }
 

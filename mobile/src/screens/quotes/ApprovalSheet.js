@@ -1,4 +1,4 @@
-import { approvalSchema, calculateApprovedTotal, findApprovedQuote, getApprovedLines } from '@hoistbook/domain';
+import { approvalSchema, calculateApprovedTotal, canDeclineLine } from '@hoistbook/domain';
 import { useSelector } from 'react-redux';
 
 import Button from '../../components/Button';
@@ -28,8 +28,6 @@ export default function ApprovalSheet({ order, quote, onSubmit, onClose }) {
   const customer = useSelector((state) => selectOrderCustomer(state, order));
   const currency = getQuoteCurrency(quote, useCompany());
   const isDraft = quote.status === 'draft';
-  const earlierQuote = findApprovedQuote(order);
-  const earlierLines = earlierQuote ? getApprovedLines(earlierQuote) : [];
   const form = useForm({
     schema: approvalSchema,
     initialValues: { approvedByName: customer.name, approvalMethod: isDraft ? 'in_person' : null, declinedLineIds: [] },
@@ -43,8 +41,7 @@ export default function ApprovalSheet({ order, quote, onSubmit, onClose }) {
   const isAllDeclined = declinedLineIds.length === quote.lines.length;
 
   function renderLine(line) {
-    // Declining it would remove work that can already be done.
-    if (earlierLines.some(({ id }) => id === line.id)) {
+    if (!canDeclineLine(order, line.id)) {
       return <LineRow key={line.id} line={line} currency={currency} leading={<Icon name="lock-check-outline" />} />;
     }
     const isApproved = !declinedLineIds.includes(line.id);
@@ -100,7 +97,7 @@ export default function ApprovalSheet({ order, quote, onSubmit, onClose }) {
       <FieldMessage error={form.getError('approvalMethod')} />
       <FieldMessage hint="Uncheck any work the customer declined. It leaves the order and is kept for the next visit." />
       <Card isList>{quote.lines.map(renderLine)}</Card>
-      {earlierLines.length > 0 && (
+      {quote.lines.some((line) => !canDeclineLine(order, line.id)) && (
         <FieldMessage hint="Lines with a lock were approved before. To change one, edit it on the order." />
       )}
     </Sheet>

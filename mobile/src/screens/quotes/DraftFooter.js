@@ -1,8 +1,9 @@
+import { isOrderBefore } from '@hoistbook/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { shareBillingDocument } from '../../actions/documentActions';
-import { advanceOrder, approveDraft, isOrderBefore, sendDraft } from '../../actions/quoteActions';
+import { advanceOrder, approveDraft, sendDraft } from '../../actions/quoteActions';
 import Button from '../../components/Button';
 import Columns from '../../components/Columns';
 import { useOverlay } from '../../context/OverlayContext';

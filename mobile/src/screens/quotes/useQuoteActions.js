@@ -1,8 +1,15 @@
-import { areLinesEqual, areLinesLocked, findApprovedQuote, findLatestQuote, getApprovedLines } from '@hoistbook/domain';
+import {
+  areLinesEqual,
+  areLinesLocked,
+  findApprovedQuote,
+  findLatestQuote,
+  getApprovedLines,
+  isOrderBefore,
+} from '@hoistbook/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useDispatch } from 'react-redux';
 
-import { acceptQuote, isOrderBefore, rejectQuote, restoreApprovedLines } from '../../actions/quoteActions';
+import { acceptQuote, rejectQuote, restoreApprovedLines } from '../../actions/quoteActions';
 import { useOverlay } from '../../context/OverlayContext';
 import { useCompany } from '../../hooks/useCompany';
 import { useConfirm } from '../../hooks/useConfirm';

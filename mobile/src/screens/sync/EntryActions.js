@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
-import { useDispatch, useSelector, useStore } from 'react-redux';
+import { shallowEqual, useDispatch, useSelector, useStore } from 'react-redux';
 
 import Button from '../../components/Button';
 import Row from '../../components/Row';
@@ -11,13 +11,12 @@ import { useConfirm } from '../../hooks/useConfirm';
 import { listEntryWithDependents } from '../../store/entryLinks';
 import { OPERATIONS } from '../../store/operations';
 import { selectEntryRecord } from '../../sync/entrySubject';
-import { selectNextEntry } from '../../sync/flushOutbox';
 import { discardEntries, retryEntry } from '../../sync/resolveEntries';
-import { formatCount } from '../../utils/numberFormat';
+import { buildDiscardPrompt } from './discardPrompt';
 import EntryEditSheet from './EntryEditSheet';
-import { listTypedFieldNames } from './entryFields';
-import { selectEntryFix } from './entryFixes';
+import { selectEntryFixes } from './entryFixes';
 import { getEntryTitle } from './entryTypes';
+import { listTypedFieldNames } from './entryValues';
 import { selectIsBlockedByParent } from './rejectionMessages';
 
 const ROUTES_BY_TABLE = {
@@ -26,22 +25,6 @@ const ROUTES_BY_TABLE = {
   orders: { name: 'Order', idParameter: 'orderId' },
 };
 
-/** The first waiting entry may have been sent, with only its response lost. */
-function buildDiscardPrompt({ dependentCount, mayBeSent }) {
-  const sentences = [
-    dependentCount > 0 &&
-      `This also discards ${formatCount(dependentCount, 'later change')} that can’t sync without it.`,
-    mayBeSent && 'It may have reached your shop already. Check after the next sync before you enter it again.',
-    'This can’t be undone.',
-  ];
-  return {
-    title: 'Discard this change?',
-    message: sentences.filter(Boolean).join(' '),
-    confirmLabel: 'Discard',
-    cancelLabel: 'Keep',
-  };
-}
-
 export default function EntryActions({ entry, isCompanyOpen }) {
   const navigation = useNavigation();
   const store = useStore();
@@ -49,7 +32,10 @@ export default function EntryActions({ entry, isCompanyOpen }) {
   const openOverlay = useOverlay();
   const askConfirmation = useConfirm();
   const isRejected = Boolean(entry.rejection);
-  const fix = useSelector((state) => (isRejected && isCompanyOpen ? selectEntryFix(state, entry) : undefined));
+  const fixes = useSelector(
+    (state) => (isRejected && isCompanyOpen ? selectEntryFixes(state, entry) : []),
+    shallowEqual,
+  );
   const canRetry = useSelector(
     (state) => isRejected && entry.rejection.code !== 'conflict' && !selectIsBlockedByParent(state, entry),
   );
@@ -58,12 +44,11 @@ export default function EntryActions({ entry, isCompanyOpen }) {
   const canRevise = isRejected && isCompanyOpen && listTypedFieldNames(entry).length > 0;
 
   const handleOpen = () => navigation.navigate(route.name, { [route.idParameter]: recordId });
-  const [handleFix] = useAction(() => fix.applyFix({ entry, state: store.getState(), dispatch, openOverlay }));
+  const [handleFix] = useAction((fix) => fix.applyFix({ entry, state: store.getState(), dispatch, openOverlay }));
   const [handleRetry] = useAction(() => dispatch(retryEntry(entry)));
   const [handleDiscard] = useAction(async () => {
     const entries = listEntryWithDependents(store.getState().outbox, entry);
-    const mayBeSent = selectNextEntry(store.getState())?.id === entry.id;
-    if (await askConfirmation(buildDiscardPrompt({ dependentCount: entries.length - 1, mayBeSent }))) {
+    if (await askConfirmation(buildDiscardPrompt(store.getState(), entries))) {
       await dispatch(discardEntries(entries));
     }
   });
@@ -78,7 +63,11 @@ export default function EntryActions({ entry, isCompanyOpen }) {
 
   return (
     <>
-      {fix && <Button onPress={handleFix}>{fix.label}</Button>}
+      {fixes.map((fix, index) => (
+        <Button key={fix.label} variant={index === 0 ? 'primary' : 'secondary'} onPress={() => handleFix(fix)}>
+          {fix.label}
+        </Button>
+      ))}
       <Row style={styles.links}>
         {links.filter(Boolean).map(({ label, onPress }) => (
           <Button key={label} variant="link" aria-label={`${label}: ${getEntryTitle(entry)}`} onPress={onPress}>

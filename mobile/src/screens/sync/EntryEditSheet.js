@@ -1,3 +1,4 @@
+import { mergeLineValues } from '@hoistbook/domain';
 import { useDispatch } from 'react-redux';
 import * as z from 'zod';
 
@@ -5,10 +6,11 @@ import SubmitButton from '../../components/forms/SubmitButton';
 import TextField from '../../components/forms/TextField';
 import Sheet from '../../components/overlays/Sheet';
 import { useForm } from '../../hooks/useForm';
+import { OPERATIONS } from '../../store/operations';
 import { applyEntryAgain, reviseEntry } from '../../sync/resolveEntries';
-import { getChangedFields } from '../../utils/formValues';
-import { ENTRY_FIELDS, listTypedFieldNames } from './entryFields';
+import { ENTRY_FIELDS } from './entryFields';
 import { ENTRY_TYPES } from './entryTypes';
+import { listTypedFieldNames } from './entryValues';
 
 /** Edits the typed values of a rejected `entry`, and retries it. */
 export default function EntryEditSheet({ entry, onClose }) {
@@ -25,11 +27,7 @@ export default function EntryEditSheet({ entry, onClose }) {
   });
 
   async function handleSubmit(data) {
-    const changes = getChangedFields(payload, data);
-    if (changes.unitPrice) {
-      // A newly typed price replaces the line's discount.
-      changes.listUnitPrice = null;
-    }
+    const changes = OPERATIONS[type].recordType === 'line' ? mergeLineValues(payload, data) : data;
     await dispatch(rejection.code === 'conflict' ? applyEntryAgain(entry, changes) : reviseEntry(entry, changes));
     onClose();
   }

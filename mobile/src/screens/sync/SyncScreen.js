@@ -8,22 +8,25 @@ import GroupedList from '../../components/lists/GroupedList';
 import Notice from '../../components/Notice';
 import Screen from '../../components/Screen';
 import { SPACING } from '../../constants/theme';
+import { useOverlay } from '../../context/OverlayContext';
 import { useAction } from '../../hooks/useAction';
 import { useCompany } from '../../hooks/useCompany';
 import { selectUploads } from '../../store/mediaSelectors';
-import { selectRejectedEntries, selectUnsyncedEntries } from '../../store/outboxSelectors';
+import { selectSendableEntries } from '../../store/outboxSelectors';
 import { synchronizeRecords } from '../../sync/synchronizeRecords';
 import MediaGrid from '../media/MediaGrid';
 import EntryRow from './EntryRow';
+import { selectSyncSections } from './syncSections';
+import UnreadableValueRow from './UnreadableValueRow';
+import UpdateScreen from './UpdateScreen';
 
-const renderEntry = (entry) => <EntryRow entry={entry} />;
-
-function buildSection(title, entries) {
-  return { key: title, title, count: entries.length, data: entries };
+function renderRow(item) {
+  return item.unreadableValue ? <UnreadableValueRow value={item.unreadableValue} /> : <EntryRow entry={item} />;
 }
 
 function ListHeader({ uploads }) {
-  const { isOffline, hasSyncFailed, hasCacheSaveFailed } = useSelector((state) => state.connection);
+  const openOverlay = useOverlay();
+  const { isOffline, isUpdateRequired, hasSyncFailed, hasCacheSaveFailed } = useSelector((state) => state.connection);
   return (
     <View style={(isOffline || hasSyncFailed || hasCacheSaveFailed || uploads.length > 0) && styles.header}>
       {isOffline && (
@@ -31,7 +34,12 @@ function ListHeader({ uploads }) {
           You’re offline. Keep working: changes are saved on this phone and sync when you’re connected.
         </Notice>
       )}
-      {!isOffline && hasSyncFailed && (
+      {!isOffline && isUpdateRequired && (
+        <Notice icon="cellphone-arrow-down" action={{ label: 'Update', onPress: () => openOverlay(UpdateScreen) }}>
+          Changes are saved on this phone, and sync once you update Hoistbook.
+        </Notice>
+      )}
+      {!isOffline && !isUpdateRequired && hasSyncFailed && (
         <Notice icon="sync-alert">
           Syncing isn’t working right now. Changes are saved on this phone, and Hoistbook keeps trying.
         </Notice>
@@ -52,8 +60,8 @@ export default function SyncScreen() {
   const dispatch = useDispatch();
   const company = useCompany();
   const uploads = useSelector(selectUploads);
-  const rejectedEntries = useSelector(selectRejectedEntries);
-  const waitingEntries = useSelector(selectUnsyncedEntries).filter((entry) => !entry.rejection);
+  const sections = useSelector(selectSyncSections);
+  const waitingEntries = useSelector(selectSendableEntries);
   const [handleSync, isSyncing] = useAction(async () => {
     const { error } = await dispatch(synchronizeRecords());
     if (error) {
@@ -73,8 +81,8 @@ export default function SyncScreen() {
     >
       <GroupedList
         header={<ListHeader uploads={uploads} />}
-        sections={[buildSection('Didn’t sync', rejectedEntries), buildSection('Waiting to sync', waitingEntries)]}
-        renderRow={renderEntry}
+        sections={sections}
+        renderRow={renderRow}
         initialNumToRender={6}
         emptyState={
           uploads.length > 0 ? null : (

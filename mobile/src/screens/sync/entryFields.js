@@ -1,12 +1,11 @@
-// A field has a `label` and `formatValue(value, state)`. One that the user typed also has `input`: the TextField's
-// `kind` and `multiline`, `formatText(value)`, and `parseText(text, previousValue)`.
+// A field has a `label` and `formatValue(value, company, state)`. One that the user typed also has `input`:
+// the TextField's `kind` and `multiline`, `formatText(value)`, and `parseText(text, previousValue)`.
 
 import { parseTypedInteger, parseTypedPercent } from '@hoistbook/domain';
 
 import { APPROVAL_METHOD_LABELS, LINE_KIND_LABELS, PAYMENT_METHOD_LABELS } from '../../constants/labels';
-import { selectEditedRecord } from '../../store/outboxSelectors';
 import { selectCustomer } from '../../store/recordSelectors';
-import { selectCompany, selectMemberName } from '../../store/sessionSelectors';
+import { selectMemberName } from '../../store/sessionSelectors';
 import { formatDate, formatDayAndTime, parseLocalDate } from '../../utils/dateFormat';
 import {
   formatCount,
@@ -26,9 +25,11 @@ function defineTypedField(label, input, formatValue = String) {
 }
 
 function defineMileageField(label) {
-  const formatValue = (mileage, state) => formatMileage(mileage, selectCompany(state).distanceUnit);
+  const formatValue = (mileage, company) => formatMileage(mileage, company.distanceUnit);
   return defineTypedField(label, { kind: 'integer', parseText: (text) => parseTypedInteger(text) }, formatValue);
 }
+
+const formatAmount = (amount, company) => formatMoney(amount, company.currency);
 
 /** The decimal keypad has no minus sign, so a refund is typed as a positive amount. */
 function defineAmountField(label) {
@@ -37,7 +38,7 @@ function defineAmountField(label) {
     formatText: (amount) => formatDecimalInput(amount.replace('-', '')),
     parseText: (text, previousAmount) => `${previousAmount.startsWith('-') ? '-' : ''}${parseDecimalInput(text)}`,
   };
-  return defineTypedField(label, input, (amount, state) => formatMoney(amount, selectCompany(state).currency));
+  return defineTypedField(label, input, formatAmount);
 }
 
 function defineRateField(label) {
@@ -49,7 +50,7 @@ function defineRateField(label) {
 const QUANTITY_INPUT = { kind: 'decimal', formatText: formatDecimalInput, parseText: parseQuantityInput };
 const formatInstant = (instant) => capitalizeText(formatDayAndTime(instant));
 
-/** The payload fields that the Sync screen shows, in screen order. */
+/** The payload fields in screen order. A test requires one for each editable field; null hides a field. */
 export const ENTRY_FIELDS = {
   name: defineTypedField('Name', { kind: 'name' }),
   phone: defineTypedField('Phone', { kind: 'phone' }),
@@ -70,10 +71,14 @@ export const ENTRY_FIELDS = {
   dueAt: { label: 'Due', formatValue: formatInstant },
   done: { label: 'Done', formatValue: (isDone) => (isDone ? 'Yes' : 'No') },
 
-  customerId: { label: 'Customer', formatValue: (customerId, state) => selectCustomer(state, customerId)?.name },
+  orderId: null,
+  customerId: {
+    label: 'Customer',
+    formatValue: (customerId, company, state) => selectCustomer(state, customerId)?.name,
+  },
   complaint: defineTypedField('What’s wrong?', { multiline: true }),
   intakeMileage: defineMileageField('Mileage'),
-  assignedTo: { label: 'Assigned to', formatValue: (userId, state) => selectMemberName(state, userId) },
+  assignedTo: { label: 'Assigned to', formatValue: (userId, company, state) => selectMemberName(state, userId) },
   promisedAt: { label: 'Promised for', formatValue: formatInstant },
   overrideReason: { label: 'Reason', formatValue: String },
 
@@ -81,6 +86,7 @@ export const ENTRY_FIELDS = {
   kind: { label: 'Type', formatValue: (kind) => LINE_KIND_LABELS[kind] },
   qty: defineTypedField('Quantity', QUANTITY_INPUT, formatNumber),
   unitPrice: defineAmountField('Unit price'),
+  listUnitPrice: { label: 'List price', formatValue: formatAmount },
   taxRate: defineRateField('Tax'),
   text: defineTypedField('Note', { multiline: true }),
 
@@ -107,27 +113,3 @@ export const ENTRY_FIELDS = {
   nextReceiptNo: defineTypedField('Next receipt', { kind: 'integer' }),
   nextOrderNo: defineTypedField('Next order', { kind: 'integer' }),
 };
-
-function listFieldNames({ payload }) {
-  return Object.keys(ENTRY_FIELDS).filter((name) => payload[name] !== undefined);
-}
-
-export function listTypedFieldNames(entry) {
-  return listFieldNames(entry).filter((name) => ENTRY_FIELDS[name].input);
-}
-
-/** Returns `{ label, text, winningText }` for each value of `entry`. `winningText` is set for the loser of a conflict. */
-export function selectEntryValues(state, entry) {
-  const winningRecord = entry.rejection?.code === 'conflict' ? selectEditedRecord(state, entry) : undefined;
-  const formatField = (record, name) =>
-    (record[name] ?? null) === null ? 'None' : ENTRY_FIELDS[name].formatValue(record[name], state);
-
-  return listFieldNames(entry)
-    .filter((name) => entry.payload[name] !== null || entry.type.startsWith('update'))
-    .map((name) => ({
-      label: ENTRY_FIELDS[name].label,
-      text: formatField(entry.payload, name),
-      winningText: winningRecord && formatField(winningRecord, name),
-    }))
-    .filter(({ text }) => text);
-}

@@ -1,13 +1,23 @@
-// A fix is the main way forward for a rejected entry. `isApplicable(entry, state)` selects it, and
+// A fix is a way forward for a rejected entry. `isApplicable(entry, state)` selects it, and
 // `applyFix({ entry, state, dispatch, openOverlay })` runs it.
 
 import { findStatusBlocker, getLocalDate, getPreviousStatus } from '@hoistbook/domain';
 
 import ActionSheet from '../../components/overlays/ActionSheet';
+import { isCreate } from '../../store/entryLinks';
+import { OPERATIONS } from '../../store/operations';
 import { selectEditedRecord } from '../../store/outboxSelectors';
 import { selectOrder, selectVehicle } from '../../store/recordSelectors';
 import { selectActiveMembers, selectCompany, selectRole } from '../../store/sessionSelectors';
-import { applyEntryAgain, moveEntryToOrder, moveVehicleToCustomer, reviseEntry } from '../../sync/resolveEntries';
+import { selectEntryRecord } from '../../sync/entrySubject';
+import {
+  applyEntryAgain,
+  moveEntryToOrder,
+  moveVehicleToCustomer,
+  repeatStatusStep,
+  reviseEntry,
+} from '../../sync/resolveEntries';
+import { restoreParents, selectMissingParentWrites } from '../../sync/restoreParents';
 import { showErrorToast } from '../../utils/toast';
 import CustomerPickerSheet from '../customers/CustomerPickerSheet';
 import UpgradeSheet from '../plan/UpgradeSheet';
@@ -20,9 +30,28 @@ const ORDER_ITEM_TYPES = ['createLine', 'createNote', 'createPayment'];
 
 const reapplyEdit = {
   label: 'Apply my change again',
-  isApplicable: (entry, state) => entry.rejection.code === 'conflict' && selectEditedRecord(state, entry),
+  isApplicable: (entry, state) =>
+    entry.rejection.code === 'conflict' &&
+    OPERATIONS[entry.type].kind !== 'delete' &&
+    (isCreate(entry) ? selectEntryRecord(state, entry) : selectEditedRecord(state, entry)),
   applyFix: ({ entry, dispatch }) => dispatch(applyEntryAgain(entry)),
 };
+
+const repeatDeletion = {
+  label: 'Delete anyway',
+  isApplicable: (entry, state) =>
+    entry.rejection.code === 'conflict' && OPERATIONS[entry.type].kind === 'delete' && selectEditedRecord(state, entry),
+  applyFix: reapplyEdit.applyFix,
+};
+
+function defineRestoreFix(label, firstType) {
+  return {
+    label,
+    isApplicable: (entry, state) =>
+      entry.rejection.code === 'not_found' && selectMissingParentWrites(state, entry)[0]?.type === firstType,
+    applyFix: ({ entry, dispatch }) => dispatch(restoreParents(entry)),
+  };
+}
 
 const reapplyStatus = {
   label: 'Apply my change again',
@@ -33,7 +62,7 @@ const reapplyStatus = {
     return order && !hasPassedStatus && !findStatusBlocker({ ...payload, order, role: selectRole(state), today });
   },
   applyFix: ({ entry, state, dispatch }) =>
-    dispatch(applyEntryAgain(entry, { fromStatus: selectOrder(state, entry.payload.orderId).status })),
+    dispatch(repeatStatusStep(entry, selectOrder(state, entry.payload.orderId).status)),
 };
 
 const confirmMileage = {
@@ -112,20 +141,24 @@ const renewPlan = {
   applyFix: ({ entry, openOverlay }) => openOverlay(UpgradeSheet, { limit: entry.rejection.details.limit }),
 };
 
+/** The first one that applies is the main action. */
 const FIXES = [
   renewPlan,
   reapplyEdit,
+  repeatDeletion,
   reapplyStatus,
   mergeVehicles,
   confirmMileage,
   changeAssignee,
   followNewOwner,
+  defineRestoreFix('Add the customer again', 'createCustomer'),
+  defineRestoreFix('Add the vehicle again', 'createVehicle'),
   changeVehicle,
   changeCustomer,
   changeOrder,
   unlinkReminder,
 ];
 
-export function selectEntryFix(state, entry) {
-  return selectIsBlockedByParent(state, entry) ? undefined : FIXES.find((fix) => fix.isApplicable(entry, state));
+export function selectEntryFixes(state, entry) {
+  return selectIsBlockedByParent(state, entry) ? [] : FIXES.filter((fix) => fix.isApplicable(entry, state));
 }

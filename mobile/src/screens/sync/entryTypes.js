@@ -10,6 +10,7 @@ import {
 } from '@hoistbook/domain';
 
 import { ORDER_STATUS_DISPLAY } from '../../constants/labels';
+import { findOperationType, OPERATIONS } from '../../store/operations';
 
 const CUSTOMER = { icon: 'account-outline', schema: createCustomerSchema };
 const VEHICLE = { icon: 'car-outline', schema: createVehicleSchema };
@@ -52,11 +53,14 @@ export const ENTRY_TYPES = {
   createReminder: { ...REMINDER, getTitle: () => 'New reminder' },
   updateReminder: { ...REMINDER, getTitle: () => 'Reminder edited' },
   deleteReminder: { ...REMINDER, getTitle: () => 'Reminder deleted' },
+  dismissLostEdit: { icon: 'check', getTitle: () => 'Replaced change reviewed' },
   updateCompany: { ...COMPANY, getTitle: () => 'Business details edited' },
   setLogo: { ...COMPANY, getTitle: () => 'New logo' },
   removeLogo: { ...COMPANY, getTitle: () => 'Logo removed' },
 };
 
-export function getEntryTitle({ type, payload }) {
-  return ENTRY_TYPES[type].getTitle(payload);
+/** A lost edit of a deleted record is restored by a create, but its user made an edit. */
+export function getEntryTitle({ type, payload, isLostEdit }) {
+  const titleType = isLostEdit ? findOperationType(OPERATIONS[type].recordType, 'update') : type;
+  return ENTRY_TYPES[titleType].getTitle(payload);
 }

@@ -4,31 +4,35 @@ import ActionSheet from '../../components/overlays/ActionSheet';
 import {
   selectCustomer,
   selectCustomerVehicles,
+  selectTables,
   selectVehicleByPlate,
   selectVehicleOpenOrder,
 } from '../../store/recordSelectors';
-import { selectPendingReminders } from '../../store/reminderSelectors';
+import { listRecordsByField } from '../../store/recordTable';
 import { queueWrites } from '../../sync/queueWrites';
 import { mergeIntoExistingVehicle } from '../../sync/resolveEntries';
-import { formatOrderTitle, joinDetails } from '../../utils/textFormat';
+import { joinDetails } from '../../utils/textFormat';
 import { showErrorToast, showWarningToast } from '../../utils/toast';
+import { describeSecondOrder } from '../orders/SecondOrderNotice';
 
 const areTextsEqual = (left, right) => normalizeSearchValue(left) === normalizeSearchValue(right);
 
 /** True when `typedCustomer` has the name of `owner`, and nothing else but a phone number that `owner` can take. */
 function isDuplicateCustomer(state, { typedCustomer, owner }) {
   const { id, name, phone, email, address, taxId, notes } = typedCustomer;
-  const hasReminder = selectPendingReminders(state).some(({ customerId }) => customerId === id);
-  const hasOtherData =
-    email || address || taxId || notes || hasReminder || selectCustomerVehicles(state, id).length > 0;
+  const hasOtherData = email || address || taxId || notes || selectCustomerVehicles(state, id).length > 0;
   return (
     !hasOtherData && areTextsEqual(name, owner.name) && (!phone || !owner.phone || areTextsEqual(phone, owner.phone))
   );
 }
 
-function buildCustomerMergeWrites({ typedCustomer: { id, phone }, owner }) {
+function buildCustomerMergeWrites(state, { typedCustomer: { id, phone }, owner }) {
   const phoneWrites = phone && !owner.phone ? [{ type: 'updateCustomer', payload: { id: owner.id, phone } }] : [];
-  return [...phoneWrites, { type: 'deleteCustomer', payload: { id } }];
+  const reminderWrites = listRecordsByField(selectTables(state).reminders, 'customerId', id).map((reminder) => ({
+    type: 'updateReminder',
+    payload: { id: reminder.id, customerId: owner.id },
+  }));
+  return [...phoneWrites, ...reminderWrites, { type: 'deleteCustomer', payload: { id } }];
 }
 
 /** The fix for a new vehicle whose plate another phone added first. */
@@ -48,7 +52,7 @@ export const mergeVehicles = {
     async function mergeWithOwner({ id: customerId }) {
       await dispatch(mergeIntoExistingVehicle(entry, { vehicle, customerId }));
       if (openOrder) {
-        showWarningToast(`${vehicle.plate} is also on the board as ${formatOrderTitle(openOrder)}.`);
+        showWarningToast(describeSecondOrder(vehicle, openOrder));
       }
     }
 
@@ -63,7 +67,7 @@ export const mergeVehicles = {
       await mergeWithOwner(owner);
     } else if (isDuplicateCustomer(state, { typedCustomer, owner })) {
       await mergeWithOwner(owner);
-      await dispatch(queueWrites(buildCustomerMergeWrites({ typedCustomer, owner })));
+      await dispatch(queueWrites(buildCustomerMergeWrites(state, { typedCustomer, owner })));
     } else {
       const actions = [buildAction(owner, 'owner on file'), buildAction(typedCustomer, 'as you entered')];
       await openOverlay(ActionSheet, { title: `Who owns ${vehicle.plate}?`, actions });

@@ -1,33 +1,23 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect } from 'react';
-import { useStore } from 'react-redux';
 
+import { useNewItemListener } from '../../hooks/useNewItemListener';
 import { selectRejectedEntries } from '../../store/outboxSelectors';
+import { selectRecordName } from '../../sync/entrySubject';
 import { showWarningToast } from '../../utils/toast';
 import { selectIsBlockedByParent, selectRejectionMessage } from './rejectionMessages';
 
-/** Shows a toast when the server rejects a change, except on the Sync screen. Changes that only wait for a rejected one get none. */
+/** Shows a toast when a change is rejected or replaced, except on the Sync screen. Its dependent changes get none. */
 export function useRejectionToasts() {
   const navigation = useNavigation();
-  const store = useStore();
-
-  useEffect(() => {
-    let knownEntries = selectRejectedEntries(store.getState());
-    return store.subscribe(() => {
-      const state = store.getState();
-      const entries = selectRejectedEntries(state);
-      if (entries === knownEntries) {
-        return;
-      }
-      const newEntry = entries.find((entry) => !knownEntries.some(({ id }) => id === entry.id));
-      knownEntries = entries;
-      if (newEntry && !selectIsBlockedByParent(state, newEntry) && navigation.getCurrentRoute()?.name !== 'Sync') {
-        const summary = newEntry.subject ? `Your change to ${newEntry.subject}` : 'A change';
-        showWarningToast(`${summary} didn’t sync. ${selectRejectionMessage(state, newEntry)}`, {
-          label: 'Review',
-          onPress: () => navigation.navigate('Sync'),
-        });
-      }
-    });
-  }, [navigation, store]);
+  useNewItemListener(selectRejectedEntries, ({ state, newItems }) => {
+    const entry = newItems.find((newEntry) => !selectIsBlockedByParent(state, newEntry));
+    if (entry && navigation.getCurrentRoute()?.name !== 'Sync') {
+      const subject = entry.subject ?? selectRecordName(state, entry);
+      const summary = `${subject ? `Your change to ${subject}` : 'A change'} ${entry.isLostEdit ? 'was replaced' : 'didn’t sync'}.`;
+      showWarningToast(`${summary} ${selectRejectionMessage(state, entry)}`, {
+        label: 'Review',
+        onPress: () => navigation.navigate('Sync'),
+      });
+    }
+  });
 }

@@ -2,7 +2,7 @@
 
 import { buildLogoStorageKey } from '@hoistbook/domain';
 
-const shared = { tableName: 'company', getRecordId: ({ id }) => id, apply() {} };
+const shared = { kind: 'action', tableName: 'company', getRecordId: ({ id }) => id, applyWrite() {} };
 
 function buildUploadRequest({ id, logoId, dataUrl }) {
   const [, contentType, , base64] = dataUrl.split(/[:;,]/);
@@ -18,6 +18,8 @@ function buildUploadRequest({ id, logoId, dataUrl }) {
 export const companyOperations = {
   updateCompany: {
     ...shared,
+    kind: 'update',
+    recordType: 'company',
     findEditedRecord: ({ company }) => company,
     buildRequest: ({ id, ...data }) => ({ method: 'PATCH', url: `/companies/${id}`, data }),
     getCompanyChanges: ({ payload, updatedAt }) => ({ ...payload, updatedAt }),
@@ -34,10 +36,12 @@ export const companyOperations = {
   },
 };
 
-/** Returns `company` with its waiting writes among `entries` applied, or the same object when there are none. */
+/** Returns `company` with its waiting `entries` applied. It is null until the first sync. */
 export function applyCompanyEntries(company, entries) {
-  return entries
-    .filter(({ type, companyId, rejection }) => type in companyOperations && companyId === company?.id && !rejection)
-    .map((entry) => companyOperations[entry.type].getCompanyChanges(entry))
-    .reduce((result, changes) => ({ ...result, ...changes, isPending: true }), company);
+  const applyEntry = (result, entry) => ({
+    ...result,
+    ...companyOperations[entry.type].getCompanyChanges(entry),
+    isPending: true,
+  });
+  return company && entries.reduce(applyEntry, company);
 }

@@ -1,10 +1,10 @@
-import { buildCustomerSearchText } from '@hoistbook/domain';
-import { current } from '@reduxjs/toolkit';
+import { buildCustomerSearchText, listCustomerChildren } from '@hoistbook/domain';
 
-import { deleteRecord, listRecords } from '../../store/recordTable';
-import { defineRecordOperations } from './recordOperations';
+import { listRecordsByField } from '../recordTable';
+import { defineRecordOperations, deleteChildRecords } from './recordOperations';
 
 const operations = defineRecordOperations({
+  recordType: 'customer',
   tableName: 'customers',
   deriveFields: (customer) => ({ searchText: buildCustomerSearchText(customer) }),
 });
@@ -14,11 +14,15 @@ export const customerOperations = {
   updateCustomer: operations.update,
   deleteCustomer: {
     ...operations.delete,
-    apply(tables, { id }) {
-      deleteRecord(tables.customers, id);
-      for (const vehicle of listRecords(current(tables.vehicles)).filter(({ customerId }) => customerId === id)) {
-        deleteRecord(tables.vehicles, vehicle.id);
-      }
+    listChildren: ({ vehicles, reminders }, { id }) =>
+      listCustomerChildren(
+        listRecordsByField(vehicles, 'customerId', id),
+        listRecordsByField(reminders, 'customerId', id),
+      ),
+    applyWrite(editor, { id }) {
+      editor.deleteRecord('customers', id);
+      deleteChildRecords(editor, 'vehicles', 'customerId', id);
+      deleteChildRecords(editor, 'reminders', 'customerId', id);
     },
   },
 };

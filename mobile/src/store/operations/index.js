@@ -1,15 +1,19 @@
 // An operation describes one type of queued write:
-//   tableName                      The table of the record that the server answers with.
-//   getRecordId(payload)           The id of that record.
-//   buildRequest(payload)          Returns an axios config with JSON `data`, or with `body` for bytes.
-//   apply(tables, payload, write)  Shows the write in an Immer draft of the tables. `write` is `{ updatedAt, userId }`.
-//                                  It must tolerate a missing record, and a record that already has the change.
-//   findEditedRecord(tables, payload)  For an edit or delete: the record whose `updatedAt` the write must not precede.
-// The name of a type that adds, edits or removes a record starts with "create", "update" or "delete".
+//   kind                   "create", "update" or "delete" for a record of `recordType`, and "action" for any other.
+//   tableName              The table of the record that the server returns.
+//   getRecordId(payload)   The id of that record.
+//   buildRequest(payload)  Returns an axios config with JSON `data`, or with `body` for bytes.
+//   applyWrite(editor, payload, { updatedAt, userId, company })
+//                          Makes the server's changes in a tables editor, with the rules of `domain`. It must tolerate
+//                          a missing record, and a record that already has the change.
+//   findEditedRecord(tables, payload)  Optional. The record that the write changes.
+//   listChildren(tables, record)       Optional. The `{ recordType, record }` that a delete also deletes.
+//   listParents(tables, payload)       Optional. The `{ recordType, record }` that a create needs.
 
 import { companyOperations } from './companyOperations';
 import { customerOperations } from './customerOperations';
 import { lineOperations } from './lineOperations';
+import { lostEditOperations } from './lostEditOperations';
 import { mediaOperations } from './mediaOperations';
 import { noteOperations } from './noteOperations';
 import { orderOperations } from './orderOperations';
@@ -22,6 +26,7 @@ export const OPERATIONS = {
   ...companyOperations,
   ...customerOperations,
   ...lineOperations,
+  ...lostEditOperations,
   ...mediaOperations,
   ...noteOperations,
   ...orderOperations,
@@ -30,3 +35,10 @@ export const OPERATIONS = {
   ...reminderOperations,
   ...vehicleOperations,
 };
+
+/** Returns the key of OPERATIONS that has `recordType` and `kind`. */
+export function findOperationType(recordType, kind) {
+  return Object.keys(OPERATIONS).find(
+    (type) => OPERATIONS[type].recordType === recordType && OPERATIONS[type].kind === kind,
+  );
+}

@@ -1,11 +1,14 @@
+import { applyLineChanges, buildNewLine, pickEditableFields } from '@hoistbook/domain';
 import { randomUUID } from 'expo-crypto';
 
 import { defineOrderChildOperations } from './orderChildOperations';
 
 const operations = defineOrderChildOperations({
+  recordType: 'line',
   arrayName: 'lines',
   getUrl: (orderId) => `/orders/${orderId}/lines`,
-  getDefaults: () => ({ listUnitPrice: null }),
+  buildItem: (payload, { company, updatedAt }) => buildNewLine(company, payload, updatedAt),
+  applyChanges: (line, changes, { company }) => applyLineChanges(company, line, changes),
 });
 
 export const lineOperations = {
@@ -19,10 +22,6 @@ export const lineOperations = {
  * to it, and the `createdAt` by which it is sorted.
  */
 export function buildCreateLineWrite(orderId, line) {
-  const { id, createdAt, kind, description, qty, unitPrice, listUnitPrice, taxRate } = line;
-  const identity = id ? { id, createdAt } : { id: randomUUID() };
-  return {
-    type: 'createLine',
-    payload: { orderId, ...identity, kind, description, qty, unitPrice, listUnitPrice, taxRate },
-  };
+  const identity = line.id ? { id: line.id, createdAt: line.createdAt } : { id: randomUUID() };
+  return { type: 'createLine', payload: { orderId, ...identity, ...pickEditableFields('line', line) } };
 }

@@ -1,9 +1,9 @@
 import { defineOrderChildOperations } from './orderChildOperations';
 
 const operations = defineOrderChildOperations({
+  recordType: 'note',
   arrayName: 'notes',
   getUrl: () => '/notes',
-  getDefaults: ({ userId }) => ({ authorId: userId }),
 });
 
 export const noteOperations = {

@@ -1,67 +1,86 @@
-import { calculateOrderAmounts } from '@hoistbook/domain';
+import { buildNewRecord, deriveOrderFields, pickEditableFields } from '@hoistbook/domain';
 
-import { getRecord } from '../../store/recordTable';
+import { getRecord } from '../recordTable';
 
 /**
- * Defines a write that changes an existing order. Its payload has `orderId`.
- * `applyToOrder(order, payload, write)` changes an Immer draft of the order; its amounts are then recalculated.
+ * Defines a write that changes an existing order. Its payload has `orderId`. `changeOrder(order, payload, write, editor)`
+ * returns the changed order, whose amounts are then recalculated.
  */
-export function defineOrderOperation({ applyToOrder, ...operation }) {
+export function defineOrderOperation({ changeOrder, ...operation }) {
   return {
+    kind: 'action',
     tableName: 'orders',
     getRecordId: ({ orderId }) => orderId,
-    apply(tables, payload, write) {
-      const order = getRecord(tables.orders, payload.orderId);
+    applyWrite(editor, payload, write) {
+      const order = editor.getRecord('orders', payload.orderId);
       if (order) {
-        applyToOrder(order, payload, write);
-        const amounts = calculateOrderAmounts(order);
+        const changedOrder = deriveOrderFields(changeOrder(order, payload, write, editor));
         // Staff get no payments, and so no balance.
-        Object.assign(order, amounts, { isPending: true, balanceDue: order.balanceDue && amounts.balanceDue });
+        const balanceDue = order.balanceDue && changedOrder.balanceDue;
+        editor.putRecord('orders', { ...changedOrder, balanceDue, isPending: true });
       }
     },
     ...operation,
   };
 }
 
-/** Defines the operations of the items of `order[arrayName]`. A payload has `orderId`, the item's `id` and its fields. */
-export function defineOrderChildOperations({ arrayName, getUrl, getDefaults }) {
-  const findItem = (order, id) => order?.[arrayName].find((item) => item.id === id);
-  const findEditedRecord = (tables, { orderId, id }) => findItem(getRecord(tables.orders, orderId), id);
+export function findOrderItem(order, arrayName, id) {
+  return order?.[arrayName].find((item) => item.id === id);
+}
+
+/** Returns `order` with the new `item` in `order[arrayName]`, which is sorted by `timeName`. */
+export function addOrderItem(order, arrayName, item, timeName = 'createdAt') {
+  if (findOrderItem(order, arrayName, item.id)) {
+    return order;
+  }
+  const items = [...order[arrayName]];
+  items.splice(items.findLastIndex((other) => other[timeName] <= item[timeName]) + 1, 0, { ...item, isPending: true });
+  return { ...order, [arrayName]: items };
+}
+
+/** Returns `order` in which `changeItem(item)` replaces the item `id` of `order[arrayName]`. */
+export function changeOrderItem(order, arrayName, id, changeItem) {
+  const items = order[arrayName].map((item) => (item.id === id ? { ...changeItem(item), isPending: true } : item));
+  return { ...order, [arrayName]: items };
+}
+
+/**
+ * Defines the operations of the items of `order[arrayName]`. A payload has `orderId`, the item's `id` and its fields.
+ * The optional `buildItem(payload, write)` and `applyChanges(item, changes, write)` return the item after the write.
+ */
+export function defineOrderChildOperations({
+  recordType,
+  arrayName,
+  getUrl,
+  buildItem = (payload, { updatedAt, userId }) =>
+    buildNewRecord(recordType, { ...payload, authorId: userId }, updatedAt),
+  applyChanges = (item, changes) => ({ ...item, ...changes }),
+}) {
+  const findEditedRecord = (tables, { orderId, id }) => findOrderItem(getRecord(tables.orders, orderId), arrayName, id);
 
   return {
     create: defineOrderOperation({
+      kind: 'create',
+      recordType,
       buildRequest: (data) => ({ method: 'POST', url: getUrl(data.orderId), data }),
-      applyToOrder(order, payload, write) {
-        if (!findItem(order, payload.id)) {
-          const { updatedAt } = write;
-          const { createdAt = updatedAt } = payload;
-          const index = order[arrayName].findLastIndex((item) => item.createdAt <= createdAt) + 1;
-          order[arrayName].splice(index, 0, {
-            ...getDefaults(write),
-            ...payload,
-            createdAt,
-            updatedAt,
-            isPending: true,
-          });
-        }
-      },
+      changeOrder: (order, payload, write) => addOrderItem(order, arrayName, buildItem(payload, write)),
     }),
     update: defineOrderOperation({
+      kind: 'update',
+      recordType,
       findEditedRecord,
       buildRequest: ({ orderId, id, ...data }) => ({ method: 'PATCH', url: `${getUrl(orderId)}/${id}`, data }),
-      applyToOrder(order, payload, { updatedAt }) {
-        const item = findItem(order, payload.id);
-        if (item) {
-          Object.assign(item, payload, { updatedAt, isPending: true });
-        }
+      changeOrder(order, payload, write) {
+        const changes = { ...pickEditableFields(recordType, payload), updatedAt: write.updatedAt };
+        return changeOrderItem(order, arrayName, payload.id, (item) => applyChanges(item, changes, write));
       },
     }),
     delete: defineOrderOperation({
+      kind: 'delete',
+      recordType,
       findEditedRecord,
       buildRequest: ({ orderId, id }) => ({ method: 'DELETE', url: `${getUrl(orderId)}/${id}` }),
-      applyToOrder(order, { id }) {
-        order[arrayName] = order[arrayName].filter((item) => item.id !== id);
-      },
+      changeOrder: (order, { id }) => ({ ...order, [arrayName]: order[arrayName].filter((item) => item.id !== id) }),
     }),
   };
 }

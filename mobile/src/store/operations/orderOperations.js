@@ -1,66 +1,92 @@
-import { buildStatusChanges, calculateOrderAmounts, isReadyForQuote, listStatusSteps } from '@hoistbook/domain';
+import {
+  buildNewOrder,
+  buildStatusChanges,
+  isOrderOpen,
+  isReadyForQuote,
+  listOrderChildren,
+  listStatusSteps,
+  ORDER_SUMMARY_FIELDS,
+  pickFields,
+} from '@hoistbook/domain';
 
-import { getRecord, putRecord } from '../../store/recordTable';
+import { listRecordsByField } from '../recordTable';
 import { defineOrderOperation } from './orderChildOperations';
-import { defineRecordOperations } from './recordOperations';
+import { defineRecordOperations, deleteChildRecords, listCustomerAndVehicle } from './recordOperations';
+import { updateVehicleHistory, updateVehicleMileage } from './vehicleEffects';
 
-const operations = defineRecordOperations({ tableName: 'orders' });
+const operations = defineRecordOperations({ recordType: 'order', tableName: 'orders' });
 
-function buildNewOrder({ payload, customer, vehicle, updatedAt }) {
+/** The phone adds only the events that a rule reads. */
+function addEvent(order, eventType, eventPayload, { updatedAt, userId }) {
+  const event = { orderId: order.id, eventType, eventPayload, actorId: userId, createdAt: updatedAt };
+  return { ...order, events: [...order.events, event] };
+}
+
+function createOrder(editor, payload, write) {
+  const customer = editor.getRecord('customers', payload.customerId);
+  const vehicle = editor.getRecord('vehicles', payload.vehicleId);
+  if (!customer || !vehicle || editor.getRecord('orders', payload.id)) {
+    return;
+  }
   const order = {
-    intakeMileage: null,
-    assignedTo: null,
-    promisedAt: null,
-    ...payload,
-    number: null,
-    status: 'received',
-    customer: { id: customer.id, name: customer.name },
-    vehicle: { id: vehicle.id, plate: vehicle.plate, make: vehicle.make, model: vehicle.model, year: vehicle.year },
-    lines: [],
-    notes: [],
-    media: [],
-    quotes: [],
-    receipts: [],
-    payments: [],
-    events: [],
-    openedAt: updatedAt,
-    closedAt: null,
-    updatedAt,
+    ...buildNewOrder(payload, write.updatedAt),
+    customer: pickFields(customer, ORDER_SUMMARY_FIELDS.customer),
+    vehicle: pickFields(vehicle, ORDER_SUMMARY_FIELDS.vehicle),
     isPending: true,
   };
-  return { ...order, ...calculateOrderAmounts(order) };
+  const eventPayload = { assignedTo: order.assignedTo, previousMileage: vehicle.mileage };
+  editor.putRecord('orders', addEvent(order, 'order_created', eventPayload, write));
+  if (order.intakeMileage !== null) {
+    updateVehicleMileage(editor, order, order.intakeMileage);
+  }
+}
+
+function updateOrder(editor, payload, write) {
+  const order = editor.getRecord('orders', payload.id);
+  if (order && 'intakeMileage' in payload) {
+    updateVehicleMileage(editor, order, payload.intakeMileage);
+  }
+  operations.update.applyWrite(editor, payload, write);
+}
+
+function deleteOrder(editor, { id }) {
+  const order = editor.getRecord('orders', id);
+  if (order) {
+    editor.deleteRecord('orders', id);
+    deleteChildRecords(editor, 'reminders', 'orderId', id);
+    updateVehicleMileage(editor, order, null);
+    updateVehicleHistory(editor, order);
+  }
+}
+
+function changeStatus(order, { fromStatus, status }, { updatedAt }, editor) {
+  if (order.status !== fromStatus) {
+    return order;
+  }
+  const changedOrder = { ...order, ...buildStatusChanges(order, status, updatedAt) };
+  if (isOrderOpen(order) !== isOrderOpen(changedOrder)) {
+    updateVehicleHistory(editor, changedOrder);
+  }
+  return changedOrder;
 }
 
 export const orderOperations = {
-  createOrder: {
-    ...operations.create,
-    apply(tables, payload, { updatedAt }) {
-      const customer = getRecord(tables.customers, payload.customerId);
-      const vehicle = getRecord(tables.vehicles, payload.vehicleId);
-      if (customer && vehicle && !getRecord(tables.orders, payload.id)) {
-        putRecord(tables.orders, buildNewOrder({ payload, customer, vehicle, updatedAt }));
-        vehicle.mileage = payload.intakeMileage ?? vehicle.mileage;
-      }
-    },
+  createOrder: { ...operations.create, listParents: listCustomerAndVehicle, applyWrite: createOrder },
+  updateOrder: { ...operations.update, applyWrite: updateOrder },
+  deleteOrder: {
+    ...operations.delete,
+    listChildren: ({ reminders }, order) =>
+      listOrderChildren(order, listRecordsByField(reminders, 'orderId', order.id)),
+    applyWrite: deleteOrder,
   },
-  updateOrder: operations.update,
-  deleteOrder: operations.delete,
   changeStatus: defineOrderOperation({
     buildRequest: ({ orderId, ...data }) => ({ method: 'POST', url: `/orders/${orderId}/status`, data }),
-    applyToOrder(order, { fromStatus, status }, { updatedAt }) {
-      if (order.status === fromStatus) {
-        Object.assign(order, buildStatusChanges(order, status, updatedAt));
-      }
-    },
+    changeOrder: changeStatus,
   }),
   markReadyForQuote: defineOrderOperation({
     buildRequest: ({ orderId }) => ({ method: 'POST', url: `/orders/${orderId}/ready-for-quote` }),
-    applyToOrder(order, payload, { updatedAt, userId }) {
-      if (order.status === 'diagnosing' && !isReadyForQuote(order)) {
-        const event = { eventType: 'ready_for_quote', eventPayload: {}, actorId: userId, createdAt: updatedAt };
-        order.events.push(event);
-      }
-    },
+    changeOrder: (order, payload, write) =>
+      order.status === 'diagnosing' && !isReadyForQuote(order) ? addEvent(order, 'ready_for_quote', {}, write) : order,
   }),
 };
 

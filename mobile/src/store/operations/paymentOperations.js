@@ -1,20 +1,16 @@
-import { defineOrderChildOperations, defineOrderOperation } from './orderChildOperations';
-
-const operations = defineOrderChildOperations({
-  arrayName: 'payments',
-  getUrl: () => '/payments',
-  getDefaults: ({ updatedAt }) => ({ paidAt: updatedAt, voidedAt: null }),
-});
+import { addOrderItem, changeOrderItem, defineOrderOperation } from './orderChildOperations';
 
 export const paymentOperations = {
-  createPayment: operations.create,
+  createPayment: defineOrderOperation({
+    kind: 'create',
+    recordType: 'payment',
+    buildRequest: (data) => ({ method: 'POST', url: '/payments', data }),
+    changeOrder: (order, payload, { updatedAt }) =>
+      addOrderItem(order, 'payments', { ...payload, paidAt: updatedAt, voidedAt: null }, 'paidAt'),
+  }),
   voidPayment: defineOrderOperation({
     buildRequest: ({ id }) => ({ method: 'POST', url: `/payments/${id}/void` }),
-    applyToOrder(order, { id }, { updatedAt }) {
-      const payment = order.payments.find((candidate) => candidate.id === id);
-      if (payment && !payment.voidedAt) {
-        Object.assign(payment, { voidedAt: updatedAt, isPending: true });
-      }
-    },
+    changeOrder: (order, { id }, { updatedAt }) =>
+      changeOrderItem(order, 'payments', id, (payment) => ({ ...payment, voidedAt: payment.voidedAt ?? updatedAt })),
   }),
 };

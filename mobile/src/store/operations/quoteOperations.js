@@ -1,19 +1,29 @@
-import { isQuoteUnanswered } from '@hoistbook/domain';
+import { applyAnswer, isQuoteUnanswered, issueDraft, listQuoteFollowUps } from '@hoistbook/domain';
 
-import { defineOrderChildOperations, defineOrderOperation } from './orderChildOperations';
+import { listRecordsByField } from '../recordTable';
+import {
+  changeOrderItem,
+  defineOrderChildOperations,
+  defineOrderOperation,
+  findOrderItem,
+} from './orderChildOperations';
+import { updateVehicleHistory } from './vehicleEffects';
 
-const operations = defineOrderChildOperations({
-  arrayName: 'quotes',
-  getUrl: () => '/quotes',
-  getDefaults: () => ({ status: 'draft', number: null, snapshot: null, sentAt: null, declinedLineIds: [] }),
-});
+const operations = defineOrderChildOperations({ recordType: 'quote', arrayName: 'quotes', getUrl: () => '/quotes' });
 
-/** The quote's `number` and `snapshot` stay null until the server has the write. */
-function freezeDraft(order, draft, sentAt) {
-  for (const quote of order.quotes.filter(isQuoteUnanswered)) {
-    quote.status = 'replaced';
+/** An accepted draft's `number` and `snapshot` stay null until the server has the write. */
+function answerQuote(order, { id, ...answer }, { updatedAt }, editor) {
+  const quote = findOrderItem(order, 'quotes', id);
+  if (!quote || (quote.status !== 'draft' && !isQuoteUnanswered(quote))) {
+    return order;
   }
-  Object.assign(draft, { lines: order.lines.map((line) => ({ ...line })), total: order.total, sentAt });
+  const sentOrder = quote.status === 'draft' ? issueDraft(order, id, { sentAt: updatedAt }) : order;
+  const answeredOrder = applyAnswer(sentOrder, id, answer, updatedAt);
+  for (const reminder of listQuoteFollowUps(listRecordsByField(editor.tables.reminders, 'orderId', order.id))) {
+    editor.putRecord('reminders', { ...reminder, done: true });
+  }
+  updateVehicleHistory(editor, answeredOrder);
+  return changeOrderItem(answeredOrder, 'quotes', id, (answeredQuote) => answeredQuote);
 }
 
 export const quoteOperations = {
@@ -22,16 +32,6 @@ export const quoteOperations = {
   answerQuote: defineOrderOperation({
     findEditedRecord: operations.update.findEditedRecord,
     buildRequest: operations.update.buildRequest,
-    applyToOrder(order, { id, expectedTotal, ...answer }, { updatedAt }) {
-      const quote = order.quotes.find((candidate) => candidate.id === id);
-      if (quote?.status === 'draft') {
-        freezeDraft(order, quote, updatedAt);
-      } else if (!quote || !isQuoteUnanswered(quote)) {
-        return;
-      }
-      const approvedAt = answer.status === 'accepted' ? updatedAt : null;
-      Object.assign(quote, answer, { approvedAt, updatedAt, isPending: true });
-      order.lines = order.lines.filter((line) => !quote.declinedLineIds.includes(line.id));
-    },
+    changeOrder: answerQuote,
   }),
 };

@@ -1,15 +1,22 @@
+import { linkReminder, omitFields } from '@hoistbook/domain';
+
 import { defineRecordOperations } from './recordOperations';
 
 const operations = defineRecordOperations({
+  recordType: 'reminder',
   tableName: 'reminders',
-  defaults: { done: false, orderId: null, customerId: null },
+  deriveFields: (reminder, editor) => linkReminder(reminder, editor.getRecord('orders', reminder.orderId)),
 });
 
+/** The server takes the customer from the order, whose customer can change while the write waits. */
+function omitImpliedCustomer(operation) {
+  const buildRequest = (payload) =>
+    operation.buildRequest(payload.orderId ? omitFields(payload, ['customerId']) : payload);
+  return { ...operation, buildRequest };
+}
+
 export const reminderOperations = {
-  createReminder: {
-    ...operations.create,
-    apply: (tables, payload, write) => operations.create.apply(tables, { ...payload, createdBy: write.userId }, write),
-  },
-  updateReminder: operations.update,
+  createReminder: omitImpliedCustomer(operations.create),
+  updateReminder: omitImpliedCustomer(operations.update),
   deleteReminder: operations.delete,
 };

@@ -1,15 +1,15 @@
 import { buildVehicleSearchText } from '@hoistbook/domain';
 
-import { defineRecordOperations } from './recordOperations';
+import { defineRecordOperations, listCustomerAndVehicle } from './recordOperations';
 
 const operations = defineRecordOperations({
+  recordType: 'vehicle',
   tableName: 'vehicles',
-  defaults: { mileage: null, lastVisitAt: null, declinedLines: [] },
   deriveFields: (vehicle) => ({ searchText: buildVehicleSearchText(vehicle) }),
 });
 
 export const vehicleOperations = {
-  createVehicle: operations.create,
+  createVehicle: { ...operations.create, listParents: listCustomerAndVehicle },
   updateVehicle: operations.update,
   deleteVehicle: operations.delete,
 };

@@ -1,28 +1,15 @@
 import { isTransientStatus } from '../../api/createHttpClient';
-import { getFilePath, getThumbnailPath, removeUpload } from '../../storage/uploadStorage';
+import { removeUpload } from '../../storage/uploadStorage';
+import { selectUploads } from '../../store/mediaSelectors';
 import { uploadFailed, uploadProgressed, uploadRequeued } from '../../store/uploadsSlice';
 import { showWarningToast } from '../../utils/toast';
 import { cacheOrderResponse } from '../directRequests';
+import { queueWrite } from '../queueWrites';
 import { synchronizeRecords } from '../synchronizeRecords';
-import { cacheUploadedImages, resolveSignedUrl } from './mediaSources';
+import { cacheUploadedImages } from './mediaSources';
+import { putFiles } from './putFiles';
 
 const RETRY_DELAYS_MS = [1000, 2000, 4000];
-
-function putFiles(upload, { uploadUrl, thumbnailUploadUrl }, signal) {
-  return async (dispatch, getState, { services: { apiUrl, mediaFiles } }) => {
-    if (upload.hasThumbnail) {
-      const url = resolveSignedUrl(apiUrl, thumbnailUploadUrl);
-      await mediaFiles.uploadFile({ filePath: getThumbnailPath(upload), url, contentType: 'image/jpeg', signal });
-    }
-    await mediaFiles.uploadFile({
-      filePath: getFilePath(upload),
-      url: resolveSignedUrl(apiUrl, uploadUrl),
-      contentType: upload.contentType,
-      signal,
-      onProgress: (fraction) => dispatch(uploadProgressed({ id: upload.id, percent: Math.floor(fraction * 100) })),
-    });
-  };
-}
 
 /** Every step can be repeated: the server keeps one slot for the upload's id. */
 function attemptUpload(upload, signal) {
@@ -37,6 +24,11 @@ function attemptUpload(upload, signal) {
     dispatch(uploadProgressed({ id, percent: 0 }));
     const fields = { id, kind, contentType, sizeBytes, durationSec, updatedAt: createdAt };
     const target = await sendPost(`/orders/${orderId}/media`, fields);
+    if (!selectUploads(getState()).some((storedUpload) => storedUpload.id === id)) {
+      // The user's delete can have reached the server before this reservation did.
+      await dispatch(queueWrite('deleteMedia', { orderId, id, kind }));
+      return;
+    }
     await cacheOrder(target.order);
     if (target.media.uploadState !== 'done') {
       await dispatch(putFiles(upload, target, signal));
@@ -55,7 +47,7 @@ function isConnectionLost(error) {
 
 /** Sends one upload, with retries. Never rejects: the upload ends up removed, queued again, or failed. */
 export function sendUpload(upload, signal) {
-  return async (dispatch) => {
+  return async (dispatch, getState, { services: { timers } }) => {
     const retryDelaysMs = [...RETRY_DELAYS_MS];
     while (!signal.aborted) {
       try {
@@ -70,7 +62,7 @@ export function sendUpload(upload, signal) {
           showWarningToast(`A ${upload.kind} didn’t upload. It’s still on this phone.`);
           return;
         }
-        await new Promise((resolve) => setTimeout(resolve, retryDelaysMs.shift()));
+        await new Promise((resolve) => timers.setTimeout(resolve, retryDelaysMs.shift()));
       }
     }
     dispatch(uploadRequeued({ id: upload.id }));

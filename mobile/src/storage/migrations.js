@@ -1,0 +1,16 @@
+// The migrations of each stored format, oldest first. A format's version is one more than its number of migrations.
+// They run when a value is read at launch, and the result is stored with the value's next change. So an interrupted
+// launch damages nothing. Never edit or remove a released migration.
+
+export const MIGRATIONS = {
+  /** Takes the session. */
+  session: [],
+  /** Takes a record and its table's name, or the company and "company". */
+  cache: [(record) => record],
+  /** Takes an entry. */
+  outbox: [(entry) => ({ ...entry, company: null })],
+  /** Takes an upload. */
+  uploads: [],
+  /** Takes any other value, such as a logo, a purchase or the clock offset. */
+  other: [],
+};
