@@ -6,6 +6,8 @@ import { areValuesEqual, listEditableFieldNames, pickEditableFields, pickFields 
 const FIELD_GROUPS = [
   ['unitPrice', 'listUnitPrice'],
   ['orderId', 'customerId'],
+  ['plate', 'hasPlate'],
+  ['holdReason', 'holdUntil'],
 ];
 
 function listGroupedNames(fieldName) {

@@ -8,11 +8,15 @@ export const EMPTY_ORDER_CHILDREN = {
   quotes: [],
   receipts: [],
   payments: [],
+  credits: [],
   events: [],
 };
 
 /** The fields of its customer and vehicle that an order carries, for when those are deleted. */
-export const ORDER_SUMMARY_FIELDS = { customer: ['id', 'name'], vehicle: ['id', 'plate', 'make', 'model', 'year'] };
+export const ORDER_SUMMARY_FIELDS = {
+  customer: ['id', 'name'],
+  vehicle: ['id', 'plate', 'hasPlate', 'make', 'model', 'year'],
+};
 
 /** Returns `order` with the values that follow from its children. A draft quote has the order's current lines. */
 export function deriveOrderFields(order) {
@@ -23,8 +27,10 @@ export function deriveOrderFields(order) {
   return { ...order, ...amounts, quotes };
 }
 
+/** The vehicle arrives with the order, unless `arrivedAt` is null, which books it. */
 export function buildNewOrder(values, writtenAt) {
-  const { createdAt, ...order } = buildNewRecord('order', values, writtenAt);
+  const { arrivedAt = writtenAt } = values;
+  const { createdAt, ...order } = buildNewRecord('order', { ...values, arrivedAt }, writtenAt);
   return deriveOrderFields({ ...order, ...EMPTY_ORDER_CHILDREN, openedAt: createdAt });
 }
 

@@ -2,7 +2,10 @@
 
 import { COMPANY_DEFAULTS, companyFields } from './schemas/companySchemas.js';
 import { customerFields } from './schemas/customerSchemas.js';
-import { lineFields, noteFields, orderFields } from './schemas/orderSchemas.js';
+import { lineFields } from './schemas/lineSchemas.js';
+import { mediaFields } from './schemas/mediaSchemas.js';
+import { noteFields } from './schemas/noteSchemas.js';
+import { orderFields } from './schemas/orderSchemas.js';
 import { quoteFields } from './schemas/quoteSchemas.js';
 import { reminderFields } from './schemas/reminderSchemas.js';
 import { vehicleFields } from './schemas/vehicleSchemas.js';
@@ -10,8 +13,8 @@ import { vehicleFields } from './schemas/vehicleSchemas.js';
 /** `defaults` has a new record's values that are not null, and its fields that users do not edit. */
 const RECORD_TYPES = {
   company: { fields: companyFields, defaults: COMPANY_DEFAULTS },
-  customer: { fields: customerFields, defaults: {} },
-  vehicle: { fields: vehicleFields, defaults: { lastVisitAt: null, declinedLines: [] } },
+  customer: { fields: customerFields, defaults: { isTaxExempt: false } },
+  vehicle: { fields: vehicleFields, defaults: { hasPlate: true, lastVisitAt: null, declinedLines: [] } },
   order: {
     fields: orderFields,
     defaults: {
@@ -20,12 +23,20 @@ const RECORD_TYPES = {
       vehicleId: null,
       status: 'received',
       statusBeforeCancel: null,
+      foundWorkAt: null,
+      foundWorkBy: null,
+      hasRemovedSupplies: false,
+      cancellationFee: null,
+      previousDeliveryAt: null,
       closedAt: null,
     },
   },
-  line: { fields: lineFields, defaults: { orderId: null } },
-  note: { fields: noteFields, defaults: { orderId: null, authorId: null } },
-  media: { fields: {}, defaults: {} },
+  line: {
+    fields: lineFields,
+    defaults: { orderId: null, hasFlatPrice: false, hasOwnPrice: false, hasOwnTaxRate: false, isShopSupplies: false },
+  },
+  note: { fields: noteFields, defaults: { orderId: null, authorId: null, isCustomerVisible: false } },
+  media: { fields: mediaFields, defaults: { isCustomerVisible: false } },
   quote: {
     fields: quoteFields,
     defaults: {
@@ -36,6 +47,8 @@ const RECORD_TYPES = {
       sentAt: null,
       approvedByName: null,
       approvalMethod: null,
+      approvalContact: null,
+      signaturePath: null,
       approvedAt: null,
       declinedLineIds: [],
     },

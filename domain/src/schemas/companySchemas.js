@@ -6,6 +6,7 @@ import {
   addressSchema,
   amountSchema,
   createIntegerSchema,
+  createRateSchema,
   createTextSchema,
   emailSchema,
   idSchema,
@@ -35,7 +36,16 @@ export function buildLogoStorageKey(companyId, logoId) {
   return `${companyId}/logos/${logoId}`;
 }
 
-export const COUNTER_FIELD_NAMES = ['nextQuoteNo', 'nextReceiptNo', 'nextOrderNo'];
+export const COUNTER_FIELD_NAMES = ['nextQuoteNo', 'nextReceiptNo', 'nextCreditNo', 'nextOrderNo'];
+
+function isValidLocale(locale) {
+  try {
+    Intl.getCanonicalLocales(locale);
+    return true;
+  } catch {
+    return false;
+  }
+}
 
 const counterSchema = createIntegerSchema({ min: 1, max: 999_999_999 });
 
@@ -51,12 +61,16 @@ const detailFields = {
     .trim()
     .toUpperCase()
     .regex(/^[A-Z]{3}$/, 'Choose a currency.'),
+  locale: makeOptional(shortTextSchema.refine(isValidLocale, 'Choose a region.')),
   timeZone: shortTextSchema.refine(isValidTimeZone, 'Choose a time zone.'),
   distanceUnit: z.enum(['mi', 'km'], 'Choose miles or kilometers.'),
   paperSize: z.enum(['letter', 'a4'], 'Choose Letter or A4.'),
   laborRate: amountSchema,
   laborTaxRate: taxRateSchema,
   partTaxRate: taxRateSchema,
+  partsMarkupRate: createRateSchema({ maxPercent: 1000 }),
+  suppliesRate: createRateSchema({ maxPercent: 100 }),
+  suppliesCap: makeOptional(amountSchema),
   taxLabel: createTextSchema({ requiredMessage: 'Enter the tax’s name, like Tax or VAT.' }),
   quoteValidityDays: createIntegerSchema({ min: 1, max: 365 }),
   quoteTerms: makeOptional(longTextSchema),

@@ -1,5 +1,8 @@
+import * as z from 'zod';
+
 import {
   addressSchema,
+  createIntegerSchema,
   createTextSchema,
   emailSchema,
   longTextSchema,
@@ -17,6 +20,8 @@ export const customerFields = {
   address: makeOptional(addressSchema),
   taxId: makeOptional(shortTextSchema),
   notes: makeOptional(longTextSchema),
+  isTaxExempt: z.boolean().optional(),
+  paymentTermDays: makeOptional(createIntegerSchema({ min: 0, max: 365 })),
 };
 
 export const createCustomerSchema = queuedCreateSchema.extend(customerFields);

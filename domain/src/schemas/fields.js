@@ -89,16 +89,17 @@ export const amountSchema = createAmountSchema();
 /** A total or balance that the client displayed. It is compared and never stored. */
 export const expectedAmountSchema = createAmountSchema({ min: '-1e18', max: '1e18' }).optional();
 
-export const taxRateSchema = createDecimalSchema({
-  min: 0,
-  max: 1,
-  decimalCount: 6,
-  messages: {
+/** A rate is a fraction, which the user types as a percent. */
+export function createRateSchema({ maxPercent }) {
+  const messages = {
     invalid: 'Enter a percent, like 8.25.',
     decimals: 'Use at most four decimals.',
-    max: 'Enter 100% or less.',
-  },
-});
+    max: `Enter ${maxPercent}% or less.`,
+  };
+  return createDecimalSchema({ min: 0, max: maxPercent / 100, decimalCount: 6, messages });
+}
+
+export const taxRateSchema = createRateSchema({ maxPercent: 100 });
 
 /** Outputs UTC with milliseconds, so that timestamps can be compared as strings. */
 export const timestampSchema = z.iso

@@ -1,7 +1,7 @@
 import * as z from 'zod';
 
 import { BYTES_PER_MEGABYTE, MEDIA_LIMITS, MEDIA_TYPES } from '../media.js';
-import { queuedCreateSchema } from './fields.js';
+import { makeOptional, queuedCreateSchema, shortTextSchema } from './fields.js';
 
 const { megabytesByKind, videoSeconds, videoToleranceSeconds } = MEDIA_LIMITS;
 
@@ -20,9 +20,12 @@ function checkLimitsOfKind({ kind, contentType, sizeBytes }, context) {
   }
 }
 
+export const mediaFields = { isCustomerVisible: z.boolean().optional(), caption: makeOptional(shortTextSchema) };
+
 /** Checks what a client declares about a file, and also what the server then reads from that file. */
 export const createMediaSchema = queuedCreateSchema
   .extend({
+    ...mediaFields,
     kind: z.enum(['photo', 'video'], 'Choose a photo or a video.'),
     contentType: z.string('Choose a photo or a video.'),
     sizeBytes: z.int('This file can’t be read.').positive('This file is empty.'),

@@ -3,7 +3,6 @@ import * as z from 'zod';
 import { APPROVAL_METHODS } from '../enums.js';
 import { INPUT_LIMITS } from '../inputLimits.js';
 import {
-  createDecimalSchema,
   createTextSchema,
   expectedAmountSchema,
   idSchema,
@@ -46,16 +45,3 @@ export const updateQuoteSchema = queuedEditSchema
     path: ['declinedLineIds'],
     error: 'Lines can only be declined on an accepted quote.',
   });
-
-export const discountSchema = z.object({
-  discountRate: createDecimalSchema({
-    min: 0,
-    max: 1,
-    decimalCount: 4,
-    messages: {
-      invalid: 'Enter a percent, like 10.',
-      decimals: 'Use at most two decimals.',
-      max: 'Enter 100% or less.',
-    },
-  }),
-});

@@ -41,6 +41,7 @@ export const mileageConfirmationFields = { confirmLowerMileage: z.boolean().opti
 export const vehicleFields = {
   customerId: idSchema,
   plate: plateSchema,
+  hasPlate: z.boolean().optional(),
   vin: makeOptional(vinSchema),
   make: createTextSchema({ requiredMessage: 'Enter the make.' }),
   model: createTextSchema({ requiredMessage: 'Enter the model.' }),

@@ -14,6 +14,8 @@ export const PLAN_LABELS = { none: 'No plan yet', basic: 'Basic', pro: 'Pro' };
 
 export const LINE_KIND_LABELS = { part: 'Part', labor: 'Labor' };
 
+export const PART_CONDITION_LABELS = { new: 'New', used: 'Used', rebuilt: 'Rebuilt' };
+
 export const PAYMENT_METHOD_LABELS = { cash: 'Cash', card: 'Card', transfer: 'Transfer', other: 'Other' };
 
 export const APPROVAL_METHOD_LABELS = { in_person: 'In person', phone: 'By phone', message: 'By message' };

@@ -2,11 +2,13 @@
 // They run when a value is read at launch, and the result is stored with the value's next change. So an interrupted
 // launch damages nothing. Never edit or remove a released migration.
 
+import { migrateRecordToVersion2 } from './cacheVersion2';
+
 export const MIGRATIONS = {
   /** Takes the session. */
   session: [],
   /** Takes a record and its table's name, or the company and "company". */
-  cache: [(record) => record],
+  cache: [migrateRecordToVersion2],
   /** Takes an entry. */
   outbox: [(entry) => ({ ...entry, company: null })],
   /** Takes an upload. */

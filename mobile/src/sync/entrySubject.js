@@ -2,7 +2,7 @@ import { OPERATIONS } from '../store/operations';
 import { selectEditedRecord } from '../store/outboxSelectors';
 import { selectOrderVehicle, selectTables } from '../store/recordSelectors';
 import { getRecord } from '../store/recordTable';
-import { formatOrderTitle, joinDetails } from '../utils/textFormat';
+import { formatOrderTitle, formatPlate, joinDetails } from '../utils/textFormat';
 
 /** Returns the customer, vehicle, order or reminder that a write changes. */
 export function selectEntryRecord(state, { type, payload }) {
@@ -16,12 +16,12 @@ export function selectRecordName(state, entry) {
     return undefined;
   }
   if (OPERATIONS[entry.type].tableName !== 'orders') {
-    return record.name ?? record.plate ?? record.title;
+    return record.name ?? record.title ?? formatPlate(record);
   }
   const lineDescription = selectEditedRecord(state, entry)?.description;
   return joinDetails(
     record.number && formatOrderTitle(record),
-    selectOrderVehicle(state, record).plate,
+    formatPlate(selectOrderVehicle(state, record)),
     lineDescription,
   );
 }

@@ -2,6 +2,7 @@ import { randomUUID } from 'expo-crypto';
 
 import { updateOutbox } from '../storage/outboxStorage';
 import { listEntryWithDependents } from '../store/entryLinks';
+import { formatPlate } from '../utils/textFormat';
 import { selectEntryRecord } from './entrySubject';
 import { requeueEntries } from './requeueEntries';
 import { synchronizeRecords } from './synchronizeRecords';
@@ -29,7 +30,7 @@ export function restoreParents(rejectedEntry) {
         batchId: firstEntry.batchId,
         sequence: firstEntry.sequence - 1 / (index + 2),
         parentWrites: undefined,
-        subject: write.payload.name ?? write.payload.plate,
+        subject: write.payload.name ?? formatPlate(write.payload),
         rejection: null,
       }));
       const retriedEntries = affectedEntries.flatMap((entry) => listEntryWithDependents(outbox, entry));

@@ -22,3 +22,8 @@ export function formatVehicleName({ year, make, model }) {
 export function formatOrderTitle(order) {
   return order.number ? `Order #${order.number}` : 'New order';
 }
+
+/** A vehicle without a plate has a generated one, which is never shown. */
+export function formatPlate({ plate, hasPlate = true }) {
+  return hasPlate ? plate : 'No plate';
+}

@@ -12,12 +12,16 @@ const companies = defineTable('companies', {
     email: 'text',
     logoStorageKey: 'text',
     currency: 'text',
+    locale: 'text',
     timeZone: 'text',
     distanceUnit: 'text',
     paperSize: 'text',
     laborRate: 'decimal',
     laborTaxRate: 'decimal',
     partTaxRate: 'decimal',
+    partsMarkupRate: 'decimal',
+    suppliesRate: 'decimal',
+    suppliesCap: 'decimal',
     taxLabel: 'text',
     quoteValidityDays: 'integer',
     quoteTerms: 'text',
@@ -27,6 +31,7 @@ const companies = defineTable('companies', {
     nextOrderNo: 'integer',
     nextQuoteNo: 'integer',
     nextReceiptNo: 'integer',
+    nextCreditNo: 'integer',
     updatedAt: 'timestamp',
   },
   hiddenFields: { recordVersion: 'integer' },
@@ -38,7 +43,12 @@ export const COMPANY_COLUMNS = `
 
 export const { insertRow: insertCompany, updateRow: updateCompany } = companies;
 
-const COUNTER_COLUMNS = { order: 'next_order_no', quote: 'next_quote_no', receipt: 'next_receipt_no' };
+const COUNTER_COLUMNS = {
+  order: 'next_order_no',
+  quote: 'next_quote_no',
+  receipt: 'next_receipt_no',
+  credit: 'next_credit_no',
+};
 
 export function findMemberCompany(db, { companyId, userId }) {
   return db.queryRow(
@@ -92,7 +102,7 @@ export function listUserCompanies(db, userId) {
   );
 }
 
-/** Returns the next value of `counter` ("order", "quote" or "receipt") and increments it. */
+/** Returns the next value of `counter`, a key of COUNTER_COLUMNS, and increments it. */
 export async function takeNextNumber(db, { companyId, counter }) {
   const column = COUNTER_COLUMNS[counter];
   const { number } = await db.queryRow(

@@ -12,6 +12,8 @@ const customers = defineTable('customers', {
     address: 'text',
     taxId: 'text',
     notes: 'text',
+    isTaxExempt: 'boolean',
+    paymentTermDays: 'integer',
     searchText: 'text',
     createdAt: 'timestamp',
     updatedAt: 'timestamp',

@@ -11,6 +11,8 @@ const media = defineTable('media', {
     durationSec: 'integer',
     uploadState: 'text',
     hasThumbnail: 'boolean',
+    isCustomerVisible: 'boolean',
+    caption: 'text',
     createdBy: 'uuid',
     createdAt: 'timestamp',
   },

@@ -6,6 +6,7 @@ const notes = defineTable('notes', {
     orderId: 'uuid',
     authorId: 'uuid',
     text: 'text',
+    isCustomerVisible: 'boolean',
     createdAt: 'timestamp',
     updatedAt: 'timestamp',
   },

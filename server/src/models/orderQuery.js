@@ -1,4 +1,5 @@
 import { defineTable } from '../database/defineTable.js';
+import { CREDIT_JSON } from './creditModel.js';
 import { CUSTOMER_SUMMARY_JSON } from './customerModel.js';
 import { EVENT_JSON } from './eventModel.js';
 import { LINE_JSON } from './lineModel.js';
@@ -29,6 +30,17 @@ export const ordersTable = defineTable('orders', {
     statusBeforeCancel: 'text',
     assignedTo: 'uuid',
     promisedAt: 'timestamp',
+    bookedFor: 'timestamp',
+    arrivedAt: 'timestamp',
+    holdReason: 'text',
+    holdUntil: 'date',
+    foundWorkAt: 'timestamp',
+    foundWorkBy: 'uuid',
+    purchaseOrderNumber: 'text',
+    exitMileage: 'integer',
+    hasRemovedSupplies: 'boolean',
+    cancellationFee: 'decimal',
+    previousDeliveryAt: 'timestamp',
     subtotal: 'decimal',
     taxTotal: 'decimal',
     total: 'decimal',
@@ -58,6 +70,7 @@ const ORDER_COLUMNS = `
   ${buildChildQuery('quotes', QUOTE_JSON, 'position')} AS quotes,
   ${buildChildQuery('receipts', RECEIPT_JSON, 'position')} AS receipts,
   ${buildChildQuery('payments', PAYMENT_JSON, 'paid_at, position')} AS payments,
+  ${buildChildQuery('credits', CREDIT_JSON, 'position')} AS credits,
   ${buildChildQuery('order_events', EVENT_JSON)} AS events`;
 
 /** Resolves to whole orders. `clauses` is the SQL that follows `FROM orders`. */

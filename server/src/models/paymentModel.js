@@ -6,6 +6,7 @@ const payments = defineTable('payments', {
     orderId: 'uuid',
     amount: 'decimal',
     paymentMethod: 'text',
+    reference: 'text',
     paidAt: 'timestamp',
     voidedAt: 'timestamp',
   },

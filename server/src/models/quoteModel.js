@@ -13,6 +13,8 @@ const quotes = defineTable('quotes', {
     sentAt: 'timestamp',
     approvedByName: 'text',
     approvalMethod: 'text',
+    approvalContact: 'text',
+    signaturePath: 'text',
     approvedAt: 'timestamp',
     declinedLineIds: 'array',
     createdAt: 'timestamp',

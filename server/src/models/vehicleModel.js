@@ -9,6 +9,7 @@ const vehicles = defineTable('vehicles', {
     companyId: 'uuid',
     customerId: 'uuid',
     plate: 'text',
+    hasPlate: 'boolean',
     vin: 'text',
     make: 'text',
     model: 'text',

@@ -14,7 +14,7 @@ import { ORDER_STATUS_DISPLAY } from '../../constants/labels';
 import { selectOrderCustomer, selectOrderVehicle } from '../../store/recordSelectors';
 import { formatCount } from '../../utils/numberFormat';
 import { countDaysInShop, isOrderLate } from '../../utils/orderTiming';
-import { joinDetails } from '../../utils/textFormat';
+import { formatPlate, joinDetails } from '../../utils/textFormat';
 
 const READY_FOR_QUOTE_DISPLAY = { label: 'Ready for quote', tone: 'warning' };
 
@@ -28,7 +28,7 @@ function BoardRow({ order, now }) {
   return (
     <RowFrame onPress={() => navigation.navigate('Order', { orderId: order.id })} style={styles.row}>
       <Row>
-        <PlateBadge plate={vehicle.plate} />
+        <PlateBadge plate={formatPlate(vehicle)} />
         <Fill>
           <Text weight="medium" numberOfLines={1}>
             {vehicle.make} {vehicle.model}

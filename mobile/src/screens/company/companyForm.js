@@ -28,7 +28,7 @@ export function buildCompanyValues(company) {
 
 /** Also reads a number as it is printed, such as "Q-000500" or "#1042". */
 function parseCounter(text) {
-  return parseTypedInteger(text.replace(/^\s*([qr]\s*-?|#)/i, ''));
+  return parseTypedInteger(text.replace(/^\s*([qrc]\s*-?|#)/i, ''));
 }
 
 export function parsePricingValues(values) {

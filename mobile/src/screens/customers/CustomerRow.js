@@ -5,12 +5,12 @@ import ListRow from '../../components/lists/ListRow';
 import PendingBadge from '../../components/PendingBadge';
 import { selectCustomerVehicles } from '../../store/recordSelectors';
 import { formatCount } from '../../utils/numberFormat';
-import { joinDetails } from '../../utils/textFormat';
+import { formatPlate, joinDetails } from '../../utils/textFormat';
 import CustomerBalanceText from '../payments/CustomerBalanceText';
 
 function selectVehicleSummary(state, customerId) {
   const vehicles = selectCustomerVehicles(state, customerId);
-  return vehicles.length > 1 ? formatCount(vehicles.length, 'vehicle') : vehicles[0]?.plate;
+  return vehicles.length > 1 ? formatCount(vehicles.length, 'vehicle') : vehicles.map(formatPlate)[0];
 }
 
 export default function CustomerRow({ customer, onPress }) {

@@ -15,12 +15,12 @@ import { SPACING } from '../../constants/theme';
 import { useAmountFormat } from '../../hooks/useCompany';
 import { selectOrderCustomer, selectOrderVehicle } from '../../store/recordSelectors';
 import { formatShortDate } from '../../utils/dateFormat';
-import { formatOrderTitle, joinDetails } from '../../utils/textFormat';
+import { formatOrderTitle, formatPlate, joinDetails } from '../../utils/textFormat';
 
 function HistoryRow({ order }) {
   const navigation = useNavigation();
   const formatAmount = useAmountFormat();
-  const plate = useSelector((state) => selectOrderVehicle(state, order).plate);
+  const plate = useSelector((state) => formatPlate(selectOrderVehicle(state, order)));
   const customerName = useSelector((state) => selectOrderCustomer(state, order).name);
 
   return (

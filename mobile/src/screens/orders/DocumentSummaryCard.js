@@ -12,7 +12,7 @@ import Touchable from '../../components/Touchable';
 import { SPACING, TOUCH_SIZE } from '../../constants/theme';
 import { selectOrderCustomer, selectOrderVehicle } from '../../store/recordSelectors';
 import { startPhoneCall } from '../../utils/contactLinks';
-import { formatVehicleName } from '../../utils/textFormat';
+import { formatPlate, formatVehicleName } from '../../utils/textFormat';
 
 /**
  * The first card of a quote or receipt: `totalText`, a Pill with the props `status`, `children`, and the customer and
@@ -37,7 +37,7 @@ export default function DocumentSummaryCard({ order, snapshot, totalText, status
           onPress={() => navigation.popTo('Order', { orderId: order.id })}
           style={styles.orderLink}
         >
-          <PlateBadge plate={vehicle.plate} />
+          <PlateBadge plate={formatPlate(vehicle)} />
           <Fill>
             <Text numberOfLines={2}>{formatVehicleName(vehicle)}</Text>
             <Text variant="small" color="secondaryText" numberOfLines={2}>

@@ -13,14 +13,14 @@ import { useAmountFormat, useCompany } from '../../hooks/useCompany';
 import { selectOrderVehicle } from '../../store/recordSelectors';
 import { formatDate } from '../../utils/dateFormat';
 import { formatMileage } from '../../utils/numberFormat';
-import { joinDetails } from '../../utils/textFormat';
+import { formatPlate, joinDetails } from '../../utils/textFormat';
 
 /** An order in the history of a vehicle or, with `showsPlate`, of a customer. */
 export default function OrderRow({ order, showsPlate }) {
   const navigation = useNavigation();
   const { distanceUnit } = useCompany();
   const formatAmount = useAmountFormat();
-  const plate = useSelector((state) => selectOrderVehicle(state, order).plate);
+  const plate = useSelector((state) => formatPlate(selectOrderVehicle(state, order)));
 
   return (
     <ListRow

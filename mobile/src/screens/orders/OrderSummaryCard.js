@@ -22,7 +22,7 @@ import { selectMemberName } from '../../store/sessionSelectors';
 import { formatDayAndTime } from '../../utils/dateFormat';
 import { formatMileage } from '../../utils/numberFormat';
 import { isOrderLate } from '../../utils/orderTiming';
-import { formatVehicleName } from '../../utils/textFormat';
+import { formatPlate, formatVehicleName } from '../../utils/textFormat';
 import ContactButtons from '../customers/ContactButtons';
 import { buildCustomerMessage } from './customerMessage';
 import StatusProgress from './StatusProgress';
@@ -58,7 +58,7 @@ export default function OrderSummaryCard({ order }) {
   return (
     <Card isList>
       <Touchable onPress={() => navigation.navigate('Vehicle', { vehicleId: vehicle.id })} style={styles.vehicle}>
-        <PlateBadge plate={vehicle.plate} />
+        <PlateBadge plate={formatPlate(vehicle)} />
         <Fill>
           <Text variant="heading">{formatVehicleName(vehicle)}</Text>
           {mileage && (

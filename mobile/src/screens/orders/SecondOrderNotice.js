@@ -4,10 +4,10 @@ import { useSelector } from 'react-redux';
 
 import Notice from '../../components/Notice';
 import { selectOrderVehicle, selectOtherOpenOrder } from '../../store/recordSelectors';
-import { formatOrderTitle } from '../../utils/textFormat';
+import { formatOrderTitle, formatPlate } from '../../utils/textFormat';
 
 export function describeSecondOrder(vehicle, otherOrder) {
-  return `${vehicle.plate} is also on the board as ${formatOrderTitle(otherOrder)}.`;
+  return `${formatPlate(vehicle)} is also on the board as ${formatOrderTitle(otherOrder)}.`;
 }
 
 export default function SecondOrderNotice({ order }) {

@@ -5,7 +5,7 @@ import Card from '../../components/Card';
 import ListRow, { RowFrame } from '../../components/lists/ListRow';
 import { useAmountFormat } from '../../hooks/useCompany';
 import { formatShortDate } from '../../utils/dateFormat';
-import { formatOrderTitle, joinDetails } from '../../utils/textFormat';
+import { formatOrderTitle, formatPlate, joinDetails } from '../../utils/textFormat';
 import AmountLine from './AmountLine';
 import { describeBalance, getBalanceDisplay } from './balanceDisplay';
 import { selectCustomerBalanceDue, selectUnsettledOrders } from './balanceSelectors';
@@ -27,7 +27,7 @@ export default function CustomerBalanceCard({ customerId }) {
         <ListRow
           key={order.id}
           title={formatOrderTitle(order)}
-          subtitle={joinDetails(formatShortDate(order.closedAt ?? order.openedAt), order.vehicle.plate)}
+          subtitle={joinDetails(formatShortDate(order.closedAt ?? order.openedAt), formatPlate(order.vehicle))}
           trailing={<RowAmount value={formatAmount(describeBalance(order).amount)} status={getBalanceDisplay(order)} />}
           onPress={() => navigation.navigate('Order', { orderId: order.id })}
         />

@@ -12,7 +12,7 @@ import Text from '../../components/Text';
 import { SPACING } from '../../constants/theme';
 import { useCompany } from '../../hooks/useCompany';
 import { selectOrderCustomer, selectOrderVehicle } from '../../store/recordSelectors';
-import { joinDetails } from '../../utils/textFormat';
+import { formatPlate, joinDetails } from '../../utils/textFormat';
 import {
   describeQuoteTiming,
   formatQuoteName,
@@ -26,7 +26,7 @@ function QuoteRow({ order, quote, today, showsCustomer = false }) {
   const navigation = useNavigation();
   const company = useCompany();
   const customerName = useSelector((state) => selectOrderCustomer(state, order).name);
-  const plate = useSelector((state) => selectOrderVehicle(state, order).plate);
+  const plate = useSelector((state) => formatPlate(selectOrderVehicle(state, order)));
   const status = getDisplayStatus(order, quote, today);
   const name = formatQuoteName(quote);
 

@@ -5,13 +5,13 @@ import ListRow from '../../components/lists/ListRow';
 import SearchSheet from '../../components/overlays/SearchSheet';
 import { useCustomerSearch } from '../../hooks/useRecordSearch';
 import { selectOrderCustomer, selectOrderVehicle } from '../../store/recordSelectors';
-import { formatOrderTitle, joinDetails } from '../../utils/textFormat';
+import { formatOrderTitle, formatPlate, joinDetails } from '../../utils/textFormat';
 import { selectMatchingOpenOrders } from '../board/boardSections';
 import CustomerRow from '../customers/CustomerRow';
 
 function OpenOrderRow({ order, onPress }) {
   const subtitle = useSelector((state) =>
-    joinDetails(selectOrderVehicle(state, order).plate, selectOrderCustomer(state, order).name),
+    joinDetails(formatPlate(selectOrderVehicle(state, order)), selectOrderCustomer(state, order).name),
   );
   return (
     <ListRow icon="clipboard-text-outline" title={formatOrderTitle(order)} subtitle={subtitle} onPress={onPress} />

@@ -9,7 +9,7 @@ import { useNow } from '../../hooks/useNow';
 import { useWriteAction } from '../../hooks/useWriteAction';
 import { selectOrderVehicle } from '../../store/recordSelectors';
 import { selectPendingReminders } from '../../store/reminderSelectors';
-import { joinDetails } from '../../utils/textFormat';
+import { formatPlate, joinDetails } from '../../utils/textFormat';
 import ReminderRow from './ReminderRow';
 import { formatDueTime, getMorningTime } from './reminderTimes';
 
@@ -32,7 +32,7 @@ const SUGGESTIONS = {
 export default function SuggestedReminderRow({ order, kind }) {
   const dispatch = useDispatch();
   const now = useNow();
-  const plate = useSelector((state) => selectOrderVehicle(state, order).plate);
+  const plate = useSelector((state) => formatPlate(selectOrderVehicle(state, order)));
   const reminder = useSelector(selectPendingReminders).find(
     (candidate) => candidate.orderId === order.id && candidate.kind === kind,
   );

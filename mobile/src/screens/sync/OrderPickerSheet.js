@@ -5,7 +5,7 @@ import MessageRow from '../../components/lists/MessageRow';
 import Sheet from '../../components/overlays/Sheet';
 import PlateBadge from '../../components/PlateBadge';
 import { selectOpenOrders } from '../../store/recordSelectors';
-import { formatOrderTitle } from '../../utils/textFormat';
+import { formatOrderTitle, formatPlate } from '../../utils/textFormat';
 
 /** Closes with the picked open order. */
 export default function OrderPickerSheet({ excludedOrderId, onClose }) {
@@ -15,7 +15,7 @@ export default function OrderPickerSheet({ excludedOrderId, onClose }) {
       {orders.map((order) => (
         <ListRow
           key={order.id}
-          leading={<PlateBadge plate={order.vehicle.plate} />}
+          leading={<PlateBadge plate={formatPlate(order.vehicle)} />}
           title={formatOrderTitle(order)}
           subtitle={order.customer.name}
           onPress={() => onClose(order)}

@@ -3,7 +3,12 @@
 
 import { parseTypedInteger, parseTypedPercent } from '@hoistbook/domain';
 
-import { APPROVAL_METHOD_LABELS, LINE_KIND_LABELS, PAYMENT_METHOD_LABELS } from '../../constants/labels';
+import {
+  APPROVAL_METHOD_LABELS,
+  LINE_KIND_LABELS,
+  PART_CONDITION_LABELS,
+  PAYMENT_METHOD_LABELS,
+} from '../../constants/labels';
 import { selectCustomer } from '../../store/recordSelectors';
 import { selectMemberName } from '../../store/sessionSelectors';
 import { formatDate, formatDayAndTime, parseLocalDate } from '../../utils/dateFormat';
@@ -36,7 +41,7 @@ function defineAmountField(label) {
   const input = {
     kind: 'decimal',
     formatText: (amount) => formatDecimalInput(amount.replace('-', '')),
-    parseText: (text, previousAmount) => `${previousAmount.startsWith('-') ? '-' : ''}${parseDecimalInput(text)}`,
+    parseText: (text, previousAmount) => `${previousAmount?.startsWith('-') ? '-' : ''}${parseDecimalInput(text)}`,
   };
   return defineTypedField(label, input, formatAmount);
 }
@@ -47,6 +52,8 @@ function defineRateField(label) {
   return defineTypedField(label, input, formatPercent);
 }
 
+const defineFlagField = (label) => ({ label, formatValue: (isSet) => (isSet ? 'Yes' : 'No') });
+const formatLocalDate = (localDate) => formatDate(parseLocalDate(localDate));
 const QUANTITY_INPUT = { kind: 'decimal', formatText: formatDecimalInput, parseText: parseQuantityInput };
 const formatInstant = (instant) => capitalizeText(formatDayAndTime(instant));
 
@@ -58,7 +65,10 @@ export const ENTRY_FIELDS = {
   address: defineTypedField('Address', { kind: 'name' }),
   taxId: defineTypedField('Tax ID', { kind: 'code' }),
   notes: defineTypedField('Notes', { multiline: true }),
+  isTaxExempt: defineFlagField('Tax exempt'),
+  paymentTermDays: defineTypedField('Days to pay', { kind: 'integer' }),
 
+  hasPlate: null,
   plate: defineTypedField('Plate', { kind: 'code' }),
   make: defineTypedField('Make', { kind: 'name' }),
   model: defineTypedField('Model', { kind: 'name' }),
@@ -69,7 +79,7 @@ export const ENTRY_FIELDS = {
 
   title: defineTypedField('Title'),
   dueAt: { label: 'Due', formatValue: formatInstant },
-  done: { label: 'Done', formatValue: (isDone) => (isDone ? 'Yes' : 'No') },
+  done: defineFlagField('Done'),
 
   orderId: null,
   customerId: {
@@ -80,36 +90,55 @@ export const ENTRY_FIELDS = {
   intakeMileage: defineMileageField('Mileage'),
   assignedTo: { label: 'Assigned to', formatValue: (userId, company, state) => selectMemberName(state, userId) },
   promisedAt: { label: 'Promised for', formatValue: formatInstant },
+  bookedFor: { label: 'Booked for', formatValue: formatInstant },
+  arrivedAt: { label: 'Arrived', formatValue: formatInstant },
+  holdReason: defineTypedField('On hold'),
+  holdUntil: { label: 'On hold until', formatValue: formatLocalDate },
+  purchaseOrderNumber: defineTypedField('PO number', { kind: 'code' }),
+  exitMileage: defineMileageField('Mileage out'),
   overrideReason: { label: 'Reason', formatValue: String },
 
+  jobName: defineTypedField('Job'),
   description: defineTypedField('Description'),
   kind: { label: 'Type', formatValue: (kind) => LINE_KIND_LABELS[kind] },
   qty: defineTypedField('Quantity', QUANTITY_INPUT, formatNumber),
   unitPrice: defineAmountField('Unit price'),
   listUnitPrice: { label: 'List price', formatValue: formatAmount },
   taxRate: defineRateField('Tax'),
-  text: defineTypedField('Note', { multiline: true }),
+  partNumber: defineTypedField('Part number', { kind: 'code' }),
+  partCondition: { label: 'Condition', formatValue: (condition) => PART_CONDITION_LABELS[condition] },
+  unitCost: defineAmountField('Cost'),
 
-  validUntil: { label: 'Valid until', formatValue: (localDate) => formatDate(parseLocalDate(localDate)) },
+  text: defineTypedField('Note', { multiline: true }),
+  caption: defineTypedField('Caption'),
+  isCustomerVisible: defineFlagField('Show to customer'),
+
+  validUntil: { label: 'Valid until', formatValue: formatLocalDate },
   approvedByName: { label: 'Approved by', formatValue: String },
   approvalMethod: { label: 'How', formatValue: (method) => APPROVAL_METHOD_LABELS[method] },
+  approvalContact: { label: 'Contacted at', formatValue: String },
   declinedLineIds: { label: 'Declined', formatValue: (ids) => ids.length > 0 && formatCount(ids.length, 'line') },
   amount: defineAmountField('Amount'),
   paymentMethod: { label: 'Method', formatValue: (method) => PAYMENT_METHOD_LABELS[method] },
 
   registrationNumber: defineTypedField('Registration number', { kind: 'code' }),
   currency: defineTypedField('Currency', { kind: 'code' }),
+  locale: { label: 'Region', formatValue: String },
   timeZone: { label: 'Time zone', formatValue: (timeZone) => timeZone.replaceAll('_', ' ') },
   distanceUnit: { label: 'Distance', formatValue: String },
   paperSize: { label: 'Paper size', formatValue: capitalizeText },
   laborRate: defineAmountField('Labor rate'),
   laborTaxRate: defineRateField('Tax on labor'),
   partTaxRate: defineRateField('Tax on parts'),
+  partsMarkupRate: defineRateField('Parts markup'),
+  suppliesRate: defineRateField('Shop supplies'),
+  suppliesCap: defineAmountField('Supplies limit'),
   taxLabel: defineTypedField('Tax name'),
   quoteValidityDays: defineTypedField('Days a quote is valid', { kind: 'integer' }),
   quoteTerms: defineTypedField('Quote terms', { multiline: true }),
   receiptTerms: defineTypedField('Receipt terms', { multiline: true }),
   nextQuoteNo: defineTypedField('Next quote', { kind: 'integer' }),
   nextReceiptNo: defineTypedField('Next receipt', { kind: 'integer' }),
+  nextCreditNo: defineTypedField('Next credit note', { kind: 'integer' }),
   nextOrderNo: defineTypedField('Next order', { kind: 'integer' }),
 };

@@ -5,7 +5,7 @@ import { selectEditedRecord } from '../../store/outboxSelectors';
 import { selectTables } from '../../store/recordSelectors';
 import { selectCompany, selectCompanyId } from '../../store/sessionSelectors';
 import { formatDayAndTime } from '../../utils/dateFormat';
-import { capitalizeText, formatVehicleName, joinDetails } from '../../utils/textFormat';
+import { capitalizeText, formatPlate, formatVehicleName, joinDetails } from '../../utils/textFormat';
 import { ENTRY_FIELDS } from './entryFields';
 
 const NEW_CHILD_DISPLAY = {
@@ -13,7 +13,7 @@ const NEW_CHILD_DISPLAY = {
   note: ({ text }) => ({ label: 'Note', text }),
   media: ({ kind, createdAt }) => ({ label: capitalizeText(kind), text: `Added ${formatDayAndTime(createdAt)}` }),
   reminder: ({ title }) => ({ label: 'Reminder', text: title }),
-  vehicle: (vehicle) => ({ label: 'Vehicle', text: joinDetails(vehicle.plate, formatVehicleName(vehicle)) }),
+  vehicle: (vehicle) => ({ label: 'Vehicle', text: joinDetails(formatPlate(vehicle), formatVehicleName(vehicle)) }),
 };
 
 // The parts of a stored entry that have values which its user did not type.
@@ -26,8 +26,15 @@ function listFieldNames(values) {
   return Object.keys(ENTRY_FIELDS).filter((name) => ENTRY_FIELDS[name] && values[name] !== undefined);
 }
 
+/** An edit can clear a field, which is then shown. In any other write, an empty field was not entered. */
+function listEnteredNames({ type, payload }) {
+  const isEntered = (name) =>
+    ![null, false].includes(payload[name]) || (OPERATIONS[type].kind === 'update' && name !== 'listUnitPrice');
+  return listFieldNames(payload).filter(isEntered);
+}
+
 export function listTypedFieldNames(entry) {
-  return listFieldNames(entry.payload).filter((name) => ENTRY_FIELDS[name].input);
+  return listEnteredNames(entry).filter((name) => ENTRY_FIELDS[name].input);
 }
 
 /** For a refused delete of `record`: the values and children that its user had not seen. */
@@ -56,13 +63,11 @@ export function selectEntryValues(state, entry) {
   const values =
     kind === 'delete' && winningRecord
       ? listUnseenValues(state, entry, winningRecord, formatField)
-      : listFieldNames(entry.payload)
-          .filter((name) => entry.payload[name] !== null || (kind === 'update' && name !== 'listUnitPrice'))
-          .map((name) => ({
-            label: ENTRY_FIELDS[name].label,
-            text: formatField(entry.payload, name),
-            winningText: winningRecord && formatField(winningRecord, name),
-          }));
+      : listEnteredNames(entry).map((name) => ({
+          label: ENTRY_FIELDS[name].label,
+          text: formatField(entry.payload, name),
+          winningText: winningRecord && formatField(winningRecord, name),
+        }));
   return values.filter(({ text }) => text);
 }
 

@@ -11,7 +11,7 @@ import {
 import { listRecordsByField } from '../../store/recordTable';
 import { queueWrites } from '../../sync/queueWrites';
 import { mergeIntoExistingVehicle } from '../../sync/resolveEntries';
-import { joinDetails } from '../../utils/textFormat';
+import { formatPlate, joinDetails } from '../../utils/textFormat';
 import { showErrorToast, showWarningToast } from '../../utils/toast';
 import { describeSecondOrder } from '../orders/SecondOrderNotice';
 
@@ -70,7 +70,7 @@ export const mergeVehicles = {
       await dispatch(queueWrites(buildCustomerMergeWrites(state, { typedCustomer, owner })));
     } else {
       const actions = [buildAction(owner, 'owner on file'), buildAction(typedCustomer, 'as you entered')];
-      await openOverlay(ActionSheet, { title: `Who owns ${vehicle.plate}?`, actions });
+      await openOverlay(ActionSheet, { title: `Who owns ${formatPlate(vehicle)}?`, actions });
     }
   },
 };

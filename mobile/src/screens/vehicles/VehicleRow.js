@@ -5,7 +5,7 @@ import PendingBadge from '../../components/PendingBadge';
 import PlateBadge from '../../components/PlateBadge';
 import { selectCustomer, selectVehicleOpenOrder } from '../../store/recordSelectors';
 import { formatShortDate } from '../../utils/dateFormat';
-import { formatVehicleName } from '../../utils/textFormat';
+import { formatPlate, formatVehicleName } from '../../utils/textFormat';
 
 export default function VehicleRow({ vehicle, showsCustomer = false, ...rowProps }) {
   const customerName = useSelector((state) => selectCustomer(state, vehicle.customerId)?.name);
@@ -15,7 +15,7 @@ export default function VehicleRow({ vehicle, showsCustomer = false, ...rowProps
 
   return (
     <ListRow
-      leading={<PlateBadge plate={vehicle.plate} />}
+      leading={<PlateBadge plate={formatPlate(vehicle)} />}
       title={formatVehicleName(vehicle)}
       subtitle={[showsCustomer && customerName, visitText].filter(Boolean).join('\n')}
       {...rowProps}

@@ -7,7 +7,7 @@ import Row, { Fill } from '../../components/Row';
 import Text from '../../components/Text';
 import { useCompany } from '../../hooks/useCompany';
 import { formatMileage } from '../../utils/numberFormat';
-import { formatVehicleName } from '../../utils/textFormat';
+import { formatPlate, formatVehicleName } from '../../utils/textFormat';
 
 const NOT_RECORDED = 'Not recorded';
 
@@ -16,7 +16,7 @@ export default function VehicleSummaryCard({ vehicle }) {
   return (
     <Card>
       <Row>
-        <PlateBadge plate={vehicle.plate} />
+        <PlateBadge plate={formatPlate(vehicle)} />
         <Fill>
           <Text variant="title">{formatVehicleName(vehicle)}</Text>
         </Fill>

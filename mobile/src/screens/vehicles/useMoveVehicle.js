@@ -4,6 +4,7 @@ import { useOverlay } from '../../context/OverlayContext';
 import { useConfirm } from '../../hooks/useConfirm';
 import { useWriteAction } from '../../hooks/useWriteAction';
 import { queueWrites } from '../../sync/queueWrites';
+import { formatPlate } from '../../utils/textFormat';
 import CustomerPickerSheet from '../customers/CustomerPickerSheet';
 
 /** Returns a handler that moves `vehicle` to an existing or new customer. */
@@ -18,7 +19,7 @@ export function useMoveVehicle(vehicle) {
       return;
     }
     const { id, name, isNew } = customer;
-    const title = `Move ${vehicle.plate} to ${name}?`;
+    const title = `Move ${formatPlate(vehicle)} to ${name}?`;
     if (
       await askConfirmation({
         title,

@@ -6,7 +6,7 @@ export const paymentOperations = {
     recordType: 'payment',
     buildRequest: (data) => ({ method: 'POST', url: '/payments', data }),
     changeOrder: (order, payload, { updatedAt }) =>
-      addOrderItem(order, 'payments', { ...payload, paidAt: updatedAt, voidedAt: null }, 'paidAt'),
+      addOrderItem(order, 'payments', { reference: null, ...payload, paidAt: updatedAt, voidedAt: null }, 'paidAt'),
   }),
   voidPayment: defineOrderOperation({
     buildRequest: ({ id }) => ({ method: 'POST', url: `/payments/${id}/void` }),
