@@ -1,7 +1,7 @@
 import { diffLines, getOrderApprovedLines, isOrderBefore, pickEditableFields } from '@hoistbook/domain';
 
 import { buildCreateLineWrite } from '../store/operations/lineOperations';
-import { buildStatusWrites } from '../store/operations/orderOperations';
+import { buildStatusWrites } from '../store/operations/statusOperations';
 import { selectOrder } from '../store/recordSelectors';
 import { requestOrder, requireSyncedOrder } from '../sync/directRequests';
 import { queueWrite, queueWrites } from '../sync/queueWrites';

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { addLine, addPayment, createOrderInStatus, createShop, getOrder } from '../../../dev/testing/factories';
 import { issueReceipt, voidReceipt } from '../../src/actions/receiptActions';
-import { buildStatusWrites } from '../../src/store/operations/orderOperations';
+import { buildStatusWrites } from '../../src/store/operations/statusOperations';
 import { queueWrite, queueWrites } from '../../src/sync/queueWrites';
 import { synchronizeRecords } from '../../src/sync/synchronizeRecords';
 import { createSignedInPhone, launchStore } from '../support/phone';

@@ -8,7 +8,7 @@ import { useOverlay } from '../../context/OverlayContext';
 import { useAmountFormat, useCompanyToday, usePermission } from '../../hooks/useCompany';
 import { useConfirm } from '../../hooks/useConfirm';
 import { useWriteAction } from '../../hooks/useWriteAction';
-import { buildStatusWrites } from '../../store/operations/orderOperations';
+import { buildStatusWrites } from '../../store/operations/statusOperations';
 import { selectRole } from '../../store/sessionSelectors';
 import { queueWrites } from '../../sync/queueWrites';
 import { AppError } from '../../utils/AppError';

@@ -20,6 +20,7 @@ import { orderOperations } from './orderOperations';
 import { paymentOperations } from './paymentOperations';
 import { quoteOperations } from './quoteOperations';
 import { reminderOperations } from './reminderOperations';
+import { statusOperations } from './statusOperations';
 import { vehicleOperations } from './vehicleOperations';
 
 export const OPERATIONS = {
@@ -33,6 +34,7 @@ export const OPERATIONS = {
   ...paymentOperations,
   ...quoteOperations,
   ...reminderOperations,
+  ...statusOperations,
   ...vehicleOperations,
 };
 

@@ -1,13 +1,4 @@
-import {
-  buildNewOrder,
-  buildStatusChanges,
-  isOrderOpen,
-  isReadyForQuote,
-  listOrderChildren,
-  listStatusSteps,
-  ORDER_SUMMARY_FIELDS,
-  pickFields,
-} from '@hoistbook/domain';
+import { buildNewOrder, isReadyForQuote, listOrderChildren, ORDER_SUMMARY_FIELDS, pickFields } from '@hoistbook/domain';
 
 import { listRecordsByField } from '../recordTable';
 import { defineOrderOperation } from './orderChildOperations';
@@ -59,17 +50,6 @@ function deleteOrder(editor, { id }) {
   }
 }
 
-function changeStatus(order, { fromStatus, status }, { updatedAt }, editor) {
-  if (order.status !== fromStatus) {
-    return order;
-  }
-  const changedOrder = { ...order, ...buildStatusChanges(order, status, updatedAt) };
-  if (isOrderOpen(order) !== isOrderOpen(changedOrder)) {
-    updateVehicleHistory(editor, changedOrder);
-  }
-  return changedOrder;
-}
-
 export const orderOperations = {
   createOrder: { ...operations.create, listParents: listCustomerAndVehicle, applyWrite: createOrder },
   updateOrder: { ...operations.update, applyWrite: updateOrder },
@@ -79,21 +59,9 @@ export const orderOperations = {
       listOrderChildren(order, listRecordsByField(reminders, 'orderId', order.id)),
     applyWrite: deleteOrder,
   },
-  changeStatus: defineOrderOperation({
-    buildRequest: ({ orderId, ...data }) => ({ method: 'POST', url: `/orders/${orderId}/status`, data }),
-    changeOrder: changeStatus,
-  }),
   markReadyForQuote: defineOrderOperation({
     buildRequest: ({ orderId }) => ({ method: 'POST', url: `/orders/${orderId}/ready-for-quote` }),
     changeOrder: (order, payload, write) =>
       order.status === 'diagnosing' && !isReadyForQuote(order) ? addEvent(order, 'ready_for_quote', {}, write) : order,
   }),
 };
-
-/** Returns a write for each step from the order's status to `targetStatus`. The last one also gets `lastStepFields`. */
-export function buildStatusWrites(order, targetStatus, lastStepFields) {
-  return listStatusSteps(order, targetStatus).map((step) => ({
-    type: 'changeStatus',
-    payload: { orderId: order.id, ...step, ...(step.status === targetStatus && lastStepFields) },
-  }));
-}

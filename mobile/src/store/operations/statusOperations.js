@@ -1,0 +1,30 @@
+import { buildStatusChanges, isOrderOpen, listStatusSteps } from '@hoistbook/domain';
+
+import { defineOrderOperation } from './orderChildOperations';
+import { updateVehicleHistory } from './vehicleEffects';
+
+function changeStatus(order, { fromStatus, status }, { updatedAt }, editor) {
+  if (order.status !== fromStatus) {
+    return order;
+  }
+  const changedOrder = { ...order, ...buildStatusChanges(order, status, updatedAt) };
+  if (isOrderOpen(order) !== isOrderOpen(changedOrder)) {
+    updateVehicleHistory(editor, changedOrder);
+  }
+  return changedOrder;
+}
+
+export const statusOperations = {
+  changeStatus: defineOrderOperation({
+    buildRequest: ({ orderId, ...data }) => ({ method: 'POST', url: `/orders/${orderId}/status`, data }),
+    changeOrder: changeStatus,
+  }),
+};
+
+/** Returns a write for each step from the order's status to `targetStatus`. The last one also gets `lastStepFields`. */
+export function buildStatusWrites(order, targetStatus, lastStepFields) {
+  return listStatusSteps(order, targetStatus).map((step) => ({
+    type: 'changeStatus',
+    payload: { orderId: order.id, ...step, ...(step.status === targetStatus && lastStepFields) },
+  }));
+}
