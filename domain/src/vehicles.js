@@ -1,8 +1,18 @@
+import { DAY_MS } from './dates.js';
 import { findCreationEvent } from './orders.js';
+
+const YEAR_MS = 365 * DAY_MS;
+const MAX_YEARLY_DISTANCE = 50_000;
 
 /** A mileage below the vehicle's recorded one needs the user's confirmation. */
 export function isMileageLower(mileage, vehicle) {
   return Number.isInteger(mileage) && Number.isInteger(vehicle.mileage) && mileage < vehicle.mileage;
+}
+
+/** So does an increase of over MAX_YEARLY_DISTANCE for each started year since the last visit, such as an extra digit. */
+export function isMileageImplausible(mileage, vehicle, now) {
+  const yearCount = Math.max(Math.ceil((now - Date.parse(vehicle.lastVisitAt ?? vehicle.createdAt)) / YEAR_MS), 1);
+  return Number.isInteger(vehicle.mileage) && mileage - vehicle.mileage > yearCount * MAX_YEARLY_DISTANCE;
 }
 
 /**

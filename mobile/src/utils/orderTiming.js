@@ -21,6 +21,7 @@ export function isRecentlyDelivered(order, now) {
   return order.status === 'delivered' && now - Date.parse(order.closedAt) < RECENT_DELIVERY_MS;
 }
 
-export function countDaysInShop(order, now) {
-  return Math.max(differenceInCalendarDays(order.closedAt ?? now, order.openedAt), 0);
+/** Returns 0 until the vehicle has arrived. */
+export function countDaysInShop({ arrivedAt, closedAt }, now) {
+  return arrivedAt ? Math.max(differenceInCalendarDays(closedAt ?? now, arrivedAt), 0) : 0;
 }

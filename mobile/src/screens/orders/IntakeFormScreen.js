@@ -6,11 +6,11 @@ import ScrollContent from '../../components/ScrollContent';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useForm } from '../../hooks/useForm';
 import { useInitialRecord } from '../../hooks/useInitialRecord';
+import { useMileageConfirmation } from '../../hooks/useMileageConfirmation';
 import { selectOrder, selectVehicle } from '../../store/recordSelectors';
 import { queueEdit } from '../../sync/queueWrites';
 import { buildTextValues } from '../../utils/formValues';
 import { formatOrderTitle } from '../../utils/textFormat';
-import { useMileageConfirmation } from '../vehicles/vehicleForm';
 import IntakeCards from './IntakeCards';
 import { intakeSchema, parseIntakeValues } from './intakeForm';
 

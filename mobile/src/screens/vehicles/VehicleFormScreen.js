@@ -11,11 +11,12 @@ import { useCompany } from '../../hooks/useCompany';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useForm } from '../../hooks/useForm';
 import { useInitialRecord } from '../../hooks/useInitialRecord';
+import { useMileageConfirmation } from '../../hooks/useMileageConfirmation';
 import { selectVehicle } from '../../store/recordSelectors';
 import { queueEdit, queueWrite } from '../../sync/queueWrites';
 import { buildTextValues } from '../../utils/formValues';
 import VehicleFields from './VehicleFields';
-import { assertPlateIsUnique, useMileageConfirmation, VEHICLE_FIELD_NAMES } from './vehicleForm';
+import { assertPlateIsUnique, VEHICLE_FIELD_NAMES } from './vehicleForm';
 
 const schema = createVehicleSchema.omit({ customerId: true });
 
