@@ -23,6 +23,7 @@ export * from './search.js';
 export * from './totals.js';
 export * from './typedNumbers.js';
 export * from './vehicles.js';
+export * from './visits.js';
 
 export * from './schemas/accountSchemas.js';
 export * from './schemas/companySchemas.js';
