@@ -17,6 +17,7 @@ export * from './plates.js';
 export * from './quoteAnswers.js';
 export * from './quotes.js';
 export * from './readyForQuote.js';
+export * from './receiptChanges.js';
 export * from './records.js';
 export * from './reminders.js';
 export * from './search.js';

@@ -66,6 +66,9 @@ export function createMediaServices() {
     imageCache: createFakeImageCache(),
     mediaEncoder: {
       encodePhoto: createEncoderMock(MEDIA_FIXTURES.photo),
+      encodeDocumentPhoto: jest.fn(
+        async () => `data:image/jpeg;base64,${MEDIA_FIXTURES.thumbnail.content.toString('base64')}`,
+      ),
       createPhotoThumbnail: createEncoderMock(MEDIA_FIXTURES.thumbnail),
       createVideoThumbnail: createEncoderMock(MEDIA_FIXTURES.thumbnail),
     },
