@@ -10,6 +10,7 @@ export * from './memoize.js';
 export * from './orders.js';
 export * from './orderSearch.js';
 export * from './orderStatus.js';
+export * from './partsCost.js';
 export * from './payments.js';
 export * from './permissions.js';
 export * from './plans.js';
