@@ -33,7 +33,7 @@ test('a new owner takes a car from check-in to delivery', async ({ page }) => {
       'What’s wrong?': 'Grinding noise',
     });
     await pressButton(page, 'Create order');
-    await expect(getHeading(page, 'Order #1')).toBeVisible();
+    await expect(page.getByText('Order #1 · arrived today')).toBeVisible();
   });
 
   await test.step('send a quote', async () => {

@@ -9,7 +9,16 @@ import {
   getOrder,
   getSignInCode,
 } from '../../../dev/testing/factories';
-import { fillFields, findHeading, launchApp, openBoard, openOrder, pressButton, pressText } from '../support/app';
+import {
+  fillFields,
+  findHeading,
+  findOrderScreen,
+  launchApp,
+  openBoard,
+  openOrder,
+  pressButton,
+  pressText,
+} from '../support/app';
 import { createPhone } from '../support/phone';
 
 async function submitOrderForNewVehicle(plate) {
@@ -47,7 +56,7 @@ test('order creation: the plate is stored in upper case and the order is on the 
   await openBoard(shop);
 
   await submitOrderForNewVehicle('ab-123');
-  await findHeading('Order #1');
+  await findOrderScreen(1);
   await pressButton('Back');
 
   expect(await findHeading('Received: 1')).toBeVisible();

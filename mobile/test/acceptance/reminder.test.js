@@ -1,7 +1,7 @@
 import { act, waitFor } from '@testing-library/react-native';
 
 import { createOrder, createShop } from '../../../dev/testing/factories';
-import { fillFields, findHeading, openOrder, pressButton, pressText } from '../support/app';
+import { fillFields, findHeading, findOrderScreen, openOrder, pressButton, pressText } from '../support/app';
 import { createDateTimePicker } from '../support/dateTimePicker';
 
 test('Reminder: one due in 2 minutes fires a notification that opens the linked order', async () => {
@@ -21,5 +21,5 @@ test('Reminder: one due in 2 minutes fires a notification that opens the linked 
   await act(async () => notifications.pressAlert(alert));
 
   expect(alert).toMatchObject({ title: 'Order the rotors', dueAt: dueDate.toISOString() });
-  expect(await findHeading('Order #1')).toBeVisible();
+  expect(await findOrderScreen(1)).toBeVisible();
 });

@@ -2,7 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { readBody } from '../../../dev/testing/apiClient';
 import { createCustomer, createOrder, createShop, createVehicle } from '../../../dev/testing/factories';
-import { fillFields, findHeading, openBoard, pressButton, pressText } from '../support/app';
+import { fillFields, findHeading, findOrderScreen, openBoard, pressButton, pressText } from '../support/app';
 import { listServerRecords } from '../support/syncedStore';
 
 async function openNewOrder(shop, query) {
@@ -30,7 +30,7 @@ test('a returning car is checked in with three taps', async () => {
 
   await pressButton('Create order');
 
-  await findHeading('Order #1');
+  await findOrderScreen(1);
   expect(await listOrders(shop)).toMatchObject([{ complaint: 'Grinding noise', intakeMileage: 61480 }]);
 });
 
@@ -55,7 +55,7 @@ test('a lower mileage is saved after a confirmation', async () => {
 
   await pressButton('Save anyway');
 
-  await findHeading('Order #1');
+  await findOrderScreen(1);
   expect(await listOrders(shop)).toMatchObject([{ intakeMileage: 5000 }]);
 });
 
@@ -86,7 +86,7 @@ test('a vehicle that is on the board offers its open order', async () => {
 
   await pressButton('Open order');
 
-  expect(await findHeading('Order #1')).toBeVisible();
+  expect(await findOrderScreen(1)).toBeVisible();
 });
 
 test('a new vehicle can be added to an existing customer', async () => {
@@ -99,7 +99,7 @@ test('a new vehicle can be added to an existing customer', async () => {
   await pressText('José Ruiz');
   await pressButton('Create order');
 
-  await findHeading('Order #1');
+  await findOrderScreen(1);
   expect(await listOrders(shop)).toMatchObject([{ customerId: customer.id, vehicle: { plate: 'AB-123' } }]);
 });
 

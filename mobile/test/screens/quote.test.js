@@ -12,7 +12,7 @@ import {
 } from '../../../dev/testing/factories';
 import { createDraft, createQuotedOrder, createTwoLineOrder, WIPER_LINE } from '../../../dev/testing/quoteFactories';
 import Button from '../../src/components/Button';
-import { fillFields, findHeading, openOrder, pressButton, pressText, setOnline } from '../support/app';
+import { fillFields, findHeading, findOrderScreen, openOrder, pressButton, pressText, setOnline } from '../support/app';
 
 afterEach(() => jest.restoreAllMocks());
 
@@ -218,7 +218,7 @@ describe('an order that has grown past its approval', () => {
     await pressButton('Go back to approved lines');
     await pressButton('Restore lines');
 
-    await findHeading('Order #1');
+    await findOrderScreen(1);
     expect(screen.getByLabelText('Total $130.00')).toBeVisible();
     await waitForServerOrder(shop, order, { total: '130.00', lines: [{ id: pads.id }, { id: wipers.id }] });
   });

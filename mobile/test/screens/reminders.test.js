@@ -13,6 +13,7 @@ import {
 import {
   fillFields,
   findHeading,
+  findOrderScreen,
   launchApp,
   openBoard,
   openDrawerItem,
@@ -180,6 +181,6 @@ describe('a pressed alert that launches the app', () => {
     phone.notifications.pressAlert({ companyId, orderId: order.id, customerId: order.customerId });
     launchApp(phone);
 
-    expect(await findHeading('Order #1')).toBeVisible();
+    expect(await findOrderScreen(1)).toBeVisible();
   });
 });

@@ -21,12 +21,18 @@ export async function openBoard(shop, serviceOverrides) {
 export async function openOrder(shop, order, serviceOverrides) {
   const phone = await openBoard(shop, serviceOverrides);
   await pressText(order.vehicle.plate);
-  await findHeading(`Order #${order.number}`);
+  await findOrderScreen(order.number);
   return phone;
 }
 
 export function findHeading(name) {
   return screen.findByRole('heading', { name });
+}
+
+/** Waits for the header of an order's screen. Omit `orderNumber` for an order that has not synced. */
+export function findOrderScreen(orderNumber) {
+  const title = orderNumber ? `Order #${orderNumber}` : 'New order';
+  return screen.findByText(new RegExp(`^${title} · (arrived today|booked|closed|.+ in shop)`));
 }
 
 async function pressElement(element) {

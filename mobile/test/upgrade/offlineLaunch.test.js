@@ -2,7 +2,7 @@
 
 import { screen } from '@testing-library/react-native';
 
-import { findHeading, launchApp, openDrawerItem, pressButton, pressText } from '../support/app';
+import { findHeading, findOrderScreen, launchApp, openDrawerItem, pressButton, pressText } from '../support/app';
 import { createReleasedPhone } from './releasedPhone';
 
 async function expectTexts(...texts) {
@@ -27,7 +27,7 @@ test('the board shows the cached orders and a waiting check-in, without the dele
 test('an order shows its cached and waiting notes and payments', async () => {
   await pressText('KLM-482');
 
-  await findHeading('Order #5');
+  await findOrderScreen(5);
   await expectTexts('Sway bar links', 'Both links have play.', 'Alignment can wait', '$500.00', '$75.00', '$108.89');
 });
 
@@ -41,7 +41,7 @@ test('an order shows its uploaded and queued photos', async () => {
 test('an order shows its waiting edits', async () => {
   await pressText('HND-316');
 
-  await findHeading('Order #6');
+  await findOrderScreen(6);
   await expectTexts('Rough idle when cold', 'Iridium spark plugs', 'Misfire on cylinders 2 and 3.', '$64.30');
 });
 

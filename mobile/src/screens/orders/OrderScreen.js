@@ -6,11 +6,11 @@ import Screen from '../../components/Screen';
 import ScrollContent from '../../components/ScrollContent';
 import { usePermission } from '../../hooks/useCompany';
 import { useNow } from '../../hooks/useNow';
-import { selectOrder } from '../../store/recordSelectors';
+import { selectOrder, selectOrderVehicle } from '../../store/recordSelectors';
 import { formatShortDate } from '../../utils/dateFormat';
 import { formatCount } from '../../utils/numberFormat';
 import { countDaysInShop } from '../../utils/orderTiming';
-import { formatOrderTitle, joinDetails } from '../../utils/textFormat';
+import { formatOrderTitle, formatPlate, joinDetails } from '../../utils/textFormat';
 import RepeatJobButton from '../history/RepeatJobButton';
 import LinesCard from '../lines/LinesCard';
 import MediaCard from '../media/MediaCard';
@@ -27,15 +27,16 @@ import SecondOrderNotice from './SecondOrderNotice';
 import TimelineCard from './TimelineCard';
 
 function describeStay(order, now) {
+  if (order.closedAt) {
+    return `closed ${formatShortDate(order.closedAt)}`;
+  }
   const dayCount = countDaysInShop(order, now);
-  const stay = order.closedAt
-    ? `closed ${formatShortDate(order.closedAt)}`
-    : dayCount > 0 && `${formatCount(dayCount, 'day')} in shop`;
-  return joinDetails(`Opened ${formatShortDate(order.openedAt)}`, stay);
+  return dayCount > 0 ? `${formatCount(dayCount, 'day')} in shop` : 'arrived today';
 }
 
 export default function OrderScreen({ route }) {
   const order = useSelector((state) => selectOrder(state, route.params.orderId));
+  const vehicle = useSelector((state) => order && selectOrderVehicle(state, order));
   const now = useNow();
   const canCreateOrder = usePermission('manageOrders');
 
@@ -44,8 +45,8 @@ export default function OrderScreen({ route }) {
   }
   return (
     <Screen
-      title={formatOrderTitle(order)}
-      subtitle={describeStay(order, now)}
+      title={joinDetails(formatPlate(vehicle), `${vehicle.make} ${vehicle.model}`)}
+      subtitle={joinDetails(formatOrderTitle(order), describeStay(order, now))}
       actions={<OrderMenuButton order={order} />}
       footer={
         isOrderOpen(order) ? <NextStepButton order={order} /> : canCreateOrder && <RepeatJobButton order={order} />
