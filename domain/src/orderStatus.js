@@ -1,5 +1,7 @@
 import { OPEN_STATUSES, STATUS_FLOW } from './enums.js';
 import { findActiveReceipt } from './payments.js';
+import { buildVisitChanges } from './visits.js';
+import { getOrderWriteTime } from './writeTimes.js';
 import { hasPermission } from './permissions.js';
 import { findApprovedQuote, hasSentQuote } from './quotes.js';
 
@@ -27,6 +29,11 @@ export function areLinesLocked(order) {
 /** An order with a numbered document or a payment can be cancelled, but not deleted. */
 export function canDeleteOrder({ quotes, receipts, payments }) {
   return quotes.every((quote) => quote.status === 'draft') && receipts.length === 0 && payments.length === 0;
+}
+
+/** Cancelling an order that has a receipt needs a manager. */
+export function canCancelOrder(role, order) {
+  return !findActiveReceipt(order) || hasPermission(role, 'manageOrders');
 }
 
 /** `customer` and `vehicle` are those of a closed order, and undefined once deleted. */
@@ -81,15 +88,26 @@ export function findStatusBlocker({ order, status, role, today, overrideReason, 
   if (status === getPreviousStatus(order)) {
     return hasPermission(role, 'manageOrders') ? null : 'forbidden';
   }
-  return status === 'cancelled' && isOrderOpen(order) ? null : 'invalid_transition';
+  if (status === 'cancelled' && isOrderOpen(order)) {
+    return canCancelOrder(role, order) ? null : 'forbidden';
+  }
+  return 'invalid_transition';
 }
 
-/** Returns the fields of `order` that a step to `status` changes. */
-export function buildStatusChanges(order, status, changedAt) {
+/**
+ * Returns the fields of `order` that a step to `status` changes. A reopened order is delivered again at the time of its
+ * previous delivery, unless the step that reopened it had `hasCarReturned`.
+ */
+export function buildStatusChanges(order, status, writtenAt, { hasCarReturned = false } = {}) {
+  const changedAt = getOrderWriteTime(order, writtenAt);
   return {
     status,
     statusBeforeCancel: status === 'cancelled' ? order.status : null,
     closedAt: isOrderOpen({ status }) ? null : changedAt,
+    ...buildVisitChanges(order, status, changedAt),
+    ...(status === 'delivered' && { closedAt: order.previousDeliveryAt ?? changedAt, previousDeliveryAt: null }),
+    ...(order.status === 'delivered' && { previousDeliveryAt: hasCarReturned ? null : order.closedAt }),
+    ...(order.status === 'cancelled' && { cancellationFee: null }),
   };
 }
 

@@ -1,12 +1,9 @@
-import Big from 'big.js';
-
-import { calculateTotals, compareAmounts, roundAmount, subtractAmounts, sumAmounts } from './totals.js';
+import { calculateTotals, compareAmounts, subtractAmounts, sumAmounts } from './totals.js';
+import { getOrderWriteTime } from './writeTimes.js';
 
 export const OVERPAYMENT_MESSAGE = 'This is more than the balance due.';
 
 const RECEIPT_STATUSES = ['ready', 'delivered'];
-const BANKNOTE_VALUES = [5, 10, 20, 50, 100];
-const CASH_SUGGESTION_COUNT = 3;
 
 /** Returns the order's non-void receipt. There is at most one. */
 export function findActiveReceipt(order) {
@@ -21,11 +18,39 @@ export function calculatePaidTotal(order) {
   return sumAmounts(getActivePayments(order).map((payment) => payment.amount));
 }
 
-/** Returns `subtotal`, `taxTotal`, `total` and `balanceDue`. A cancelled order without a receipt bills nothing. */
+export function getActiveCredits(order) {
+  return order.credits.filter((credit) => !credit.voidedAt);
+}
+
+export function calculateCreditTotal(order) {
+  return sumAmounts(getActiveCredits(order).map((credit) => credit.amount));
+}
+
+export function getLowerAmount(left, right) {
+  return compareAmounts(left, right) < 0 ? left : right;
+}
+
+/** Such an order bills none of its lines. */
+export function isCancelledWithoutReceipt(order) {
+  return order.status === 'cancelled' && !findActiveReceipt(order);
+}
+
+/**
+ * Returns what the customer has to pay in all: the total less credits, and at least 0. A cancellation fee is kept from
+ * the deposit, so it never exceeds the paid total.
+ */
+export function calculateChargedTotal(order) {
+  if (isCancelledWithoutReceipt(order)) {
+    return getLowerAmount(order.cancellationFee ?? '0.00', calculatePaidTotal(order));
+  }
+  return subtractAmounts(order.total, getLowerAmount(calculateCreditTotal(order), order.total));
+}
+
+/** Returns `subtotal`, `taxTotal`, `total` and `balanceDue`. */
 export function calculateOrderAmounts(order) {
   const totals = calculateTotals(order.lines);
-  const billedTotal = order.status === 'cancelled' && !findActiveReceipt(order) ? 0 : totals.total;
-  return { ...totals, balanceDue: subtractAmounts(billedTotal, calculatePaidTotal(order)) };
+  const chargedTotal = calculateChargedTotal({ ...order, ...totals });
+  return { ...totals, balanceDue: subtractAmounts(chargedTotal, calculatePaidTotal(order)) };
 }
 
 /** True for a delivered or receipted order with a positive balance. `balanceDue` is null for staff. */
@@ -42,6 +67,12 @@ export function isTotalFinal(order) {
 /** A deposit above a total that is not final is no overpayment. */
 export function isOrderOverpaid(order) {
   return isTotalFinal(order) && compareAmounts(order.balanceDue ?? 0, 0) < 0;
+}
+
+/** True for an unpaid or overpaid order. Work that is not billed yet, and a deposit for it, are no open balance. */
+export function hasOpenBalance(order) {
+  // Most orders are settled, and comparing the text skips them without decimal arithmetic.
+  return order.balanceDue !== '0.00' && (isOrderUnpaid(order) || isOrderOverpaid(order));
 }
 
 /** Returns `balanceDue`, or "0.00" when it is negative. */
@@ -64,36 +95,15 @@ export function findReceiptBlocker(order) {
   return order.lines.length === 0 ? 'lines_required' : null;
 }
 
+/** True for delivered work that is charged but on no receipt, so that its tax is not reported. False for staff. */
+export function needsReceipt(order) {
+  const isUnreceipted = order.status === 'delivered' && order.balanceDue !== null && !findActiveReceipt(order);
+  return isUnreceipted && compareAmounts(calculateChargedTotal(order), 0) > 0;
+}
+
 /** True when the total is final and part of it is still to be paid. */
 export function hasFinalBalanceDue(order) {
   return isTotalFinal(order) && compareAmounts(order.balanceDue, 0) > 0;
-}
-
-/** A cash deposit gets no change, because the total can still grow. */
-export function canGiveChange(order, paymentMethod) {
-  return paymentMethod === 'cash' && hasFinalBalanceDue(order);
-}
-
-/** Splits the `amount` that the customer hands over into `amountPaid` and `change`, with the resulting `balanceDue`. */
-export function calculateTender(order, { amount, paymentMethod }) {
-  const givesChange = canGiveChange(order, paymentMethod) && exceedsAmountDue(order, amount);
-  const amountPaid = givesChange ? order.balanceDue : amount;
-  return {
-    amountPaid,
-    change: subtractAmounts(amount, amountPaid),
-    balanceDue: subtractAmounts(order.balanceDue, amountPaid),
-  };
-}
-
-/** Returns the round amounts above `amountDue` that a customer is likely to hand over, lowest first. */
-export function listCashSuggestions(amountDue) {
-  const amounts = BANKNOTE_VALUES.map((value) =>
-    roundAmount(new Big(amountDue).div(value).round(0, Big.roundUp).times(value)),
-  );
-  return [...new Set(amounts)]
-    .filter((amount) => compareAmounts(amount, amountDue) > 0)
-    .sort(compareAmounts)
-    .slice(-CASH_SUGGESTION_COUNT);
 }
 
 export function isRefund(payment) {
@@ -113,3 +123,17 @@ export function canRecordPayment(order, amount) {
 export function canVoidPayment(order, payment) {
   return canRecordPayment(order, negateAmount(payment.amount));
 }
+
+/** `paidAt` can precede `writtenAt`, as for a transfer that is recorded days later. */
+export function buildNewPayment(order, { id, amount, paymentMethod, reference = null, paidAt }, writtenAt) {
+  return {
+    id,
+    orderId: order.id,
+    amount,
+    paymentMethod,
+    reference,
+    paidAt: getOrderWriteTime(order, paidAt && paidAt < writtenAt ? paidAt : writtenAt),
+    voidedAt: null,
+  };
+}
+export { calculateTender, canGiveChange, listCashSuggestions } from './tenders.js';

@@ -7,17 +7,24 @@ import {
   createAmountSchema,
   expectedAmountSchema,
   idSchema,
+  makeOptional,
   queuedCreateSchema,
+  queuedWriteSchema,
   reasonSchema,
+  shortTextSchema,
+  timestampSchema,
 } from './fields.js';
 
 const paymentMethodSchema = z.enum(PAYMENT_METHODS, 'Choose a payment method.');
+const positiveAmountSchema = createAmountSchema({ min: '0.01', messages: { min: 'Enter an amount above 0.' } });
+const paymentDetailFields = { reference: makeOptional(shortTextSchema), paidAt: makeOptional(timestampSchema) };
 
 export const issueReceiptSchema = z.object({
   id: idSchema.optional(),
   orderId: idSchema,
   paymentMethod: paymentMethodSchema,
   amountPaid: amountSchema,
+  paymentId: idSchema.optional(),
   expectedTotal: expectedAmountSchema,
   expectedBalanceDue: expectedAmountSchema,
 });
@@ -27,13 +34,20 @@ export const receiptTenderSchema = z.object({ paymentMethod: paymentMethodSchema
 
 /** The unsigned `amount` of a payment or refund. */
 export const paymentTenderSchema = receiptTenderSchema.extend({
-  amount: createAmountSchema({ min: '0.01', messages: { min: 'Enter an amount above 0.' } }),
+  ...paymentDetailFields,
+  amount: positiveAmountSchema,
+});
+
+export const refundTenderSchema = paymentTenderSchema.extend({
+  lowersPrice: z.boolean(),
+  reason: makeOptional(reasonSchema),
 });
 
 export const voidReceiptSchema = z.object({ reason: reasonSchema });
 
 /** A negative `amount` is a refund. */
 export const createPaymentSchema = queuedCreateSchema.extend({
+  ...paymentDetailFields,
   orderId: idSchema,
   paymentMethod: paymentMethodSchema,
   amount: createAmountSchema({ min: `-${INPUT_LIMITS.amount}` }).refine(
@@ -41,3 +55,14 @@ export const createPaymentSchema = queuedCreateSchema.extend({
     'Enter an amount other than 0.',
   ),
 });
+
+export const creditSchema = z.object({ amount: positiveAmountSchema, reason: reasonSchema });
+
+export const createCreditSchema = queuedCreateSchema.extend({
+  ...creditSchema.shape,
+  orderId: idSchema,
+  expectedBalanceDue: expectedAmountSchema,
+});
+
+/** An `amount` of 0 removes the fee. */
+export const cancellationFeeSchema = queuedWriteSchema.extend({ amount: amountSchema });

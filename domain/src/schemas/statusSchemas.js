@@ -7,6 +7,8 @@ export const changeStatusSchema = queuedWriteSchema.extend({
   fromStatus: z.enum(ORDER_STATUSES),
   status: z.enum(ORDER_STATUSES),
   overrideReason: makeOptional(reasonSchema),
-  // Set on a step that is queued together with an approval, so that it fails when the approval does.
+  // Set on a step that relies on an approval, so that it fails when the server has none.
   requiresApproval: z.boolean().optional(),
+  // Set on a step that reopens a delivered order, so that its next delivery gets a new date.
+  hasCarReturned: z.boolean().optional(),
 });

@@ -10,6 +10,7 @@ export function buildOrder(fields) {
     quotes: [],
     receipts: [],
     payments: [],
+    credits: [],
     events: [],
     ...fields,
   };

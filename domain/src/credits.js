@@ -1,0 +1,108 @@
+// A credit lowers an order's price. Against a receipt it is a numbered credit note, and without one a write-off.
+
+import Big from 'big.js';
+
+import {
+  calculateChargedTotal,
+  calculateOrderAmounts,
+  findActiveReceipt,
+  getActiveCredits,
+  getLowerAmount,
+  isCancelledWithoutReceipt,
+  isTotalFinal,
+} from './payments.js';
+import { compareAmounts, roundAmount, subtractAmounts, sumAmounts } from './totals.js';
+import { getOrderWriteTime } from './writeTimes.js';
+
+/** Returns the highest amount that a new credit can have. */
+export function calculateCreditableAmount(order) {
+  return isCancelledWithoutReceipt(order) ? '0.00' : calculateChargedTotal(order);
+}
+
+export function canRecordCredit(order, amount) {
+  return compareAmounts(amount, calculateCreditableAmount(order)) <= 0;
+}
+
+/**
+ * Returns the credit that keeps a refund of the unsigned `amount` from becoming a debt, or null when the refund only
+ * returns an overpayment or a deposit.
+ */
+export function calculateRefundCredit(order, amount) {
+  const amountBeyondOverpayment = sumAmounts([amount, getLowerAmount(order.balanceDue, 0)]);
+  const creditAmount = getLowerAmount(amountBeyondOverpayment, calculateCreditableAmount(order));
+  return isTotalFinal(order) && compareAmounts(creditAmount, 0) > 0 ? creditAmount : null;
+}
+
+/** The server adds the `number` and `snapshot` of a credit note. */
+export function buildNewCredit(order, { id, amount, reason }, writtenAt) {
+  return {
+    id,
+    orderId: order.id,
+    amount,
+    reason,
+    receiptId: findActiveReceipt(order)?.id ?? null,
+    number: null,
+    snapshot: null,
+    issuedAt: getOrderWriteTime(order, writtenAt),
+    voidedAt: null,
+  };
+}
+
+/** Returns `order` with the balance that a new receipt bills, because issuing one voids the earlier credits. */
+export function omitCredits(order) {
+  const uncreditedOrder = { ...order, credits: [] };
+  return { ...uncreditedOrder, ...calculateOrderAmounts(uncreditedOrder) };
+}
+
+/** Splits `amount` in proportion to `weights` by largest remainder, so that the shares sum to it. */
+function splitAmount(amount, weights) {
+  const weightTotal = sumAmounts(weights);
+  if (compareAmounts(weightTotal, 0) === 0) {
+    return weights.map(() => '0.00');
+  }
+  const shares = weights.map((weight) => {
+    const exactShare = new Big(amount).times(weight).div(weightTotal);
+    const share = exactShare.round(2, Big.roundDown);
+    return { share, remainder: exactShare.minus(share) };
+  });
+  const spareCentCount = new Big(amount)
+    .minus(sumAmounts(shares.map(({ share }) => share)))
+    .times(100)
+    .toNumber();
+  const raisedShares = [...shares].sort((left, right) => right.remainder.cmp(left.remainder)).slice(0, spareCentCount);
+  return shares.map((item) => roundAmount(item.share.plus(raisedShares.includes(item) ? '0.01' : 0)));
+}
+
+/**
+ * Returns the totals of a credit note of `amount` against the order's receipt, in the shape of that receipt's totals.
+ * It splits what earlier credit notes have left of each figure, so crediting everything reverses each one exactly.
+ */
+export function splitCredit(order, amount) {
+  const receiptTotals = findActiveReceipt(order).snapshot.totals;
+  const creditedTotals = getActiveCredits(order).map((credit) => credit.snapshot.totals);
+  const getRemaining = (getFigure) =>
+    subtractAmounts(getFigure(receiptTotals), sumAmounts(creditedTotals.map(getFigure)));
+
+  const remainingByRate = receiptTotals.taxes.map((tax, index) => [
+    getRemaining(({ taxes }) => taxes[index].taxableAmount),
+    getRemaining(({ taxes }) => taxes[index].taxAmount),
+  ]);
+  const taxedAmounts = remainingByRate.map(sumAmounts);
+  const untaxedAmount = subtractAmounts(
+    getRemaining(({ total }) => total),
+    sumAmounts(taxedAmounts),
+  );
+  const rateShares = splitAmount(amount, [...taxedAmounts, untaxedAmount]);
+  const taxes = receiptTotals.taxes.map(({ taxRate }, index) => {
+    const [taxableAmount, taxAmount] = splitAmount(rateShares[index], remainingByRate[index]);
+    return { taxRate, taxableAmount, taxAmount };
+  });
+
+  const taxTotal = sumAmounts(taxes.map((tax) => tax.taxAmount));
+  const subtotal = subtractAmounts(amount, taxTotal);
+  const [partsSubtotal, laborSubtotal] = splitAmount(subtotal, [
+    getRemaining((totals) => totals.partsSubtotal),
+    getRemaining((totals) => totals.laborSubtotal),
+  ]);
+  return { subtotal, taxTotal, total: amount, partsSubtotal, laborSubtotal, taxes };
+}
