@@ -66,3 +66,18 @@ export function applyAnswer(order, quoteId, answer, answeredAt) {
     lines: order.lines.filter((line) => !declinedLineIds.includes(line.id)),
   };
 }
+
+export {
+  calculateUnapprovedAmount,
+  compareQuoteLines,
+  getApprovalStates,
+  isQuoteRejected,
+  isSameWork,
+  listApprovals,
+  listApprovedLines,
+  listApprovedLinesAfter,
+  listApprovedLinesBefore,
+  listApprovedWork,
+  listUnapprovedLines,
+  matchQuotedLines,
+} from './approvals.js';

@@ -2,8 +2,7 @@
 // which is final, or "replaced" when a revision is numbered first. An order's numbered quotes are sorted by number.
 
 import { addDaysToLocalDate } from './dates.js';
-import { buildWorkKey } from './lines.js';
-import { calculateTotals, compareAmounts, subtractAmounts } from './totals.js';
+import { calculateTotals } from './totals.js';
 
 /** True for a sent quote, expired or not, that has neither an answer nor a revision. */
 export function isQuoteUnanswered(quote) {
@@ -16,6 +15,12 @@ export function getQuoteStatus(quote, today) {
     return quote.status;
   }
   return quote.validUntil < today ? 'expired' : 'sent';
+}
+
+/** Like `getQuoteStatus`, but an accepted quote is "replaced" once a later one is accepted. */
+export function getQuoteState(order, quote, today) {
+  const isSuperseded = quote.status === 'accepted' && findApprovedQuote(order).id !== quote.id;
+  return isSuperseded ? 'replaced' : getQuoteStatus(quote, today);
 }
 
 export function getDefaultValidUntil(company, today) {
@@ -53,22 +58,6 @@ export function getOrderApprovedLines(order) {
   return approvedQuote ? getApprovedLines(approvedQuote) : [];
 }
 
-/** Returns the order's priced lines whose work is not on its approved quote. */
-export function listUnapprovedLines(order) {
-  const approvedKeys = getOrderApprovedLines(order).map(buildWorkKey);
-  return order.lines.filter((line) => Number(line.unitPrice) > 0 && !approvedKeys.includes(buildWorkKey(line)));
-}
-
 export function calculateApprovedTotal(quote) {
   return calculateTotals(getApprovedLines(quote)).total;
-}
-
-/** Returns the amount by which the order exceeds its approved total, or null when it does not or has no approval. */
-export function calculateUnapprovedAmount(order) {
-  const quote = findApprovedQuote(order);
-  if (!quote) {
-    return null;
-  }
-  const amount = subtractAmounts(order.total, calculateApprovedTotal(quote));
-  return compareAmounts(amount, 0) > 0 ? amount : null;
 }
