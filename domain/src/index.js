@@ -1,4 +1,5 @@
 export * from './conflicts.js';
+export * from './credits.js';
 export * from './dates.js';
 export * from './declinedLines.js';
 export * from './documents.js';
@@ -22,9 +23,12 @@ export * from './receiptChanges.js';
 export * from './records.js';
 export * from './reminders.js';
 export * from './search.js';
+export * from './statements.js';
+export * from './tenders.js';
 export * from './totals.js';
 export * from './typedNumbers.js';
 export * from './vehicles.js';
+export * from './writeTimes.js';
 export * from './visits.js';
 
 export * from './schemas/accountSchemas.js';
