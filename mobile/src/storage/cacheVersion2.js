@@ -30,7 +30,9 @@ function migrateOrder(order) {
     lines: order.lines.map(migrateLine),
     notes: order.notes.map(addDefaults({ isCustomerVisible: false })),
     media: order.media.map(addDefaults({ isCustomerVisible: false, caption: null })),
-    quotes: order.quotes.map(addDefaults({ approvalContact: null, signaturePath: null })),
+    quotes: order.quotes.map(
+      addDefaults({ approvalContact: null, signaturePath: null, suppliesRate: '0', dismissedLineIds: [] }),
+    ),
     payments: order.payments.map(addDefaults({ reference: null })),
     credits: [],
   };

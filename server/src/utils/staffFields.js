@@ -114,8 +114,8 @@ export const STAFF_FIELDS = {
     'createdBy',
     'createdAt',
   ],
-  // The status guards read these.
-  quote: ['id', 'status', 'validUntil'],
+  // The status guards and the approval states read these. A quote also has its lines.
+  quote: ['id', 'status', 'validUntil', 'suppliesRate', 'approvedAt', 'declinedLineIds'],
   receipt: ['id', 'voidedAt'],
 };
 
