@@ -3,7 +3,7 @@ import { findActiveReceipt } from './payments.js';
 import { buildVisitChanges } from './visits.js';
 import { getOrderWriteTime } from './writeTimes.js';
 import { hasPermission } from './permissions.js';
-import { findApprovedQuote, hasSentQuote } from './quotes.js';
+import { findLatestQuote, hasSentQuote } from './quotes.js';
 
 /** A phone caches every order that was closed within this many days. */
 export const CACHED_ORDER_DAYS = 90;
@@ -68,7 +68,7 @@ function findForwardBlocker({ order, status, role, today, overrideReason, requir
   if (status === 'awaiting_approval' && !hasSentQuote(order, today)) {
     return 'quote_required';
   }
-  if (requiresApproval && !findApprovedQuote(order)) {
+  if (requiresApproval && findLatestQuote(order)?.status !== 'accepted') {
     return 'approval_required';
   }
   if (status === 'delivered' && !findActiveReceipt(order)) {

@@ -136,4 +136,3 @@ export function buildNewPayment(order, { id, amount, paymentMethod, reference = 
     voidedAt: null,
   };
 }
-export { calculateTender, canGiveChange, listCashSuggestions } from './tenders.js';

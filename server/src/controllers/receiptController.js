@@ -6,6 +6,8 @@ import {
   exceedsAmountDue,
   findReceiptBlocker,
   formatDocumentNumber,
+  freezeLines,
+  omitCredits,
   OVERPAYMENT_MESSAGE,
 } from '@hoistbook/domain';
 
@@ -13,6 +15,7 @@ import * as companyModel from '../models/companyModel.js';
 import * as receiptModel from '../models/receiptModel.js';
 import { assertAmountUnchanged } from '../utils/assertions.js';
 import { ConflictError, ValidationError } from '../utils/errors.js';
+import { voidActiveCredits } from './creditController.js';
 import { requireOrder, requireOrderChild } from './orderAccess.js';
 import { recordEvent, recalculateOrder } from './orderChanges.js';
 import { recordPayment } from './paymentController.js';
@@ -26,7 +29,7 @@ function assertReceiptCanBeIssued(order, { amountPaid, expectedTotal, expectedBa
   }
   assertAmountUnchanged(order, 'total', expectedTotal);
   assertAmountUnchanged(order, 'balanceDue', expectedBalanceDue);
-  if (exceedsAmountDue(order, amountPaid)) {
+  if (exceedsAmountDue(omitCredits(order), amountPaid)) {
     throw new ValidationError({ amountPaid: OVERPAYMENT_MESSAGE });
   }
 }
@@ -36,25 +39,32 @@ export async function issueReceipt(context) {
   const order = await requireOrder(context, body.orderId);
   assertReceiptCanBeIssued(order, body);
 
-  const { lines, total } = order;
-  const snapshot = buildReceiptSnapshot(await loadSnapshotSources(context, order), body.amountPaid);
+  await voidActiveCredits(context, order);
+  const { total } = order;
+  const lines = freezeLines(order.lines);
+  const snapshot = buildReceiptSnapshot(await loadSnapshotSources(context, omitCredits(order)), body.amountPaid);
   const number = formatDocumentNumber('R', await companyModel.takeNextNumber(db, { companyId, counter: 'receipt' }));
   const receipt = { id: randomUUID(), ...body, number, lines, total, snapshot, issuedAt: writtenAt };
   await receiptModel.insertReceipt(db, { ...receipt, companyId });
   if (compareAmounts(body.amountPaid, 0) > 0) {
-    await recordPayment(context, { orderId: order.id, amount: body.amountPaid, paymentMethod: body.paymentMethod });
+    await recordPayment(context, order, {
+      id: body.paymentId,
+      amount: body.amountPaid,
+      paymentMethod: body.paymentMethod,
+    });
   }
   await recordEvent(context, order.id, 'receipt_issued', { number, total });
   return recalculateOrder(context, order.id);
 }
 
-/** The receipt's payment stays recorded. */
+/** The receipt's credit notes are voided with it. Its payment stays recorded. */
 export async function voidReceipt(context) {
   const { db, companyId, params, body, writtenAt } = context;
   const { order, child: receipt } = await requireOrderChild(context, 'receipts', params.id);
   if (receipt.voidedAt) {
     return order.id;
   }
+  await voidActiveCredits(context, order);
   await receiptModel.updateReceipt(db, { companyId, id: receipt.id, voidReason: body.reason, voidedAt: writtenAt });
   await recordEvent(context, order.id, 'receipt_voided', { number: receipt.number, reason: body.reason });
   return recalculateOrder(context, order.id);

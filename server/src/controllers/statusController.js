@@ -1,4 +1,11 @@
-import { buildStatusChanges, canReopenOrder, findStatusBlocker, getLocalDate, isOrderOpen } from '@hoistbook/domain';
+import {
+  buildStatusChanges,
+  canReopenOrder,
+  findStatusBlocker,
+  getLocalDate,
+  getOrderWriteTime,
+  isOrderOpen,
+} from '@hoistbook/domain';
 
 import * as membershipModel from '../models/membershipModel.js';
 import { ConflictError, ForbiddenError } from '../utils/errors.js';
@@ -16,7 +23,8 @@ function assertStepIsAllowed({ company, role, body, writtenAt }, order) {
     const message = `order ${order.id} moved to ${order.status} before the step from ${body.fromStatus} arrived`;
     throw new ConflictError('conflict', message, { record: order });
   }
-  const blocker = findStatusBlocker({ ...body, order, role, today: getLocalDate(writtenAt, company.timeZone) });
+  const today = getLocalDate(getOrderWriteTime(order, writtenAt), company.timeZone);
+  const blocker = findStatusBlocker({ ...body, order, role, today });
   if (blocker) {
     const message = `role ${role} cannot move order ${order.id} from ${order.status} to ${body.status}: ${blocker}`;
     throw blocker === 'forbidden' ? new ForbiddenError(message) : new ConflictError(blocker, message);
@@ -50,7 +58,7 @@ export async function changeStatus(context) {
   }
 
   await recordEvent(context, order.id, 'status_changed', { fromStatus, status, overrideReason });
-  await recalculateOrder(context, order.id, buildStatusChanges(order, status, writtenAt));
+  await recalculateOrder(context, order.id, buildStatusChanges(order, status, writtenAt, body));
   if (!isOrderOpen(order)) {
     await unassignRemovedMember(context, order.assignedTo);
   }

@@ -14,4 +14,4 @@ const credits = defineTable('credits', {
   },
 });
 
-export const { jsonObject: CREDIT_JSON } = credits;
+export const { jsonObject: CREDIT_JSON, insertRow: insertCredit, updateRow: updateCredit } = credits;

@@ -1,5 +1,6 @@
-import { createPaymentSchema, queuedWriteSchema } from '@hoistbook/domain';
+import { cancellationFeeSchema, createCreditSchema, createPaymentSchema, queuedWriteSchema } from '@hoistbook/domain';
 
+import * as creditController from '../controllers/creditController.js';
 import { findVisibleOrder } from '../controllers/orderAccess.js';
 import * as paymentController from '../controllers/paymentController.js';
 import { defineCompanyWrite } from './defineRoute.js';
@@ -20,6 +21,31 @@ export const paymentRoutes = [
     permission: 'manageDocuments',
     body: queuedWriteSchema,
     controller: paymentController.voidPayment,
+    findRecord: findVisibleOrder,
+  }),
+  defineCompanyWrite({
+    method: 'post',
+    path: '/credits',
+    permission: 'manageDocuments',
+    body: createCreditSchema,
+    controller: creditController.createCredit,
+    findRecord: findVisibleOrder,
+    status: 201,
+  }),
+  defineCompanyWrite({
+    method: 'post',
+    path: '/credits/:id/void',
+    permission: 'manageDocuments',
+    body: queuedWriteSchema,
+    controller: creditController.voidCredit,
+    findRecord: findVisibleOrder,
+  }),
+  defineCompanyWrite({
+    method: 'post',
+    path: '/orders/:id/cancellation-fee',
+    permission: 'manageDocuments',
+    body: cancellationFeeSchema,
+    controller: paymentController.setCancellationFee,
     findRecord: findVisibleOrder,
   }),
 ];
