@@ -35,6 +35,8 @@ export const ERROR_MESSAGES = {
   receipt_required: 'Issue a receipt first.',
   receipt_exists: 'This order already has a receipt.',
   refund_exceeds_paid: 'A refund can’t be more than the customer has paid.',
+  credit_exceeds_total: 'The price can’t go below zero.',
+  fee_exceeds_deposit: 'You can only keep what was paid on a cancelled order.',
   payment_refunded: 'This payment was refunded. Void the refund first.',
   currency_locked: 'The currency can’t change once you have receipts or payments.',
   logo_unreadable: 'Couldn’t read that image. Choose another one.',

@@ -78,6 +78,7 @@ export const STAFF_FIELDS = {
     'total',
     'openedAt',
     'closedAt',
+    'previousDeliveryAt',
     'updatedAt',
     'syncVersion',
   ],

@@ -8,6 +8,7 @@ import * as factories from '../../../dev/testing/factories.js';
 import { decodeDataUrl, RED_LOGO_DATA_URL, uploadLogo } from '../../../dev/testing/logoImages.js';
 import { addMedia, buildMedia, MEDIA_FIXTURES, reserveUpload } from '../../../dev/testing/mediaFactories.js';
 import { createDraft } from '../../../dev/testing/quoteFactories.js';
+import { addCredit } from '../../../dev/testing/receiptFactories.js';
 
 const { photo, thumbnail } = MEDIA_FIXTURES;
 
@@ -29,6 +30,8 @@ const createReadyOrder = (shop) => createOrder(shop, 'ready');
 const createQuote = async (shop) => createDraft(shop.client, await createOrder(shop));
 const createReceipt = async (shop) => (await createOrder(shop, 'delivered')).receipts[0];
 const createPayment = async (shop) => (await createOrder(shop, 'delivered')).payments[0];
+const createCredit = async (shop) => (await addCredit(shop.client, await createOrder(shop))).credits[0];
+const createCancelledOrder = (shop) => createOrder(shop, 'cancelled');
 const createMedia = async (shop) => addMedia(shop.technician.client, await createOrder(shop), { thumbnail });
 
 async function createNote(shop) {
@@ -134,6 +137,9 @@ export const ROUTE_CASES = [
   ['POST /receipts/:id/void', 'managers', withRecord(createReceipt, { reason: 'Wrong name' })],
   ['POST /payments', 'managers', withOrderId({ paymentMethod: 'cash', amount: '10' })],
   ['POST /payments/:id/void', 'managers', withRecord(createPayment)],
+  ['POST /credits', 'managers', withOrderId({ amount: '10', reason: 'Goodwill' })],
+  ['POST /credits/:id/void', 'managers', withRecord(createCredit)],
+  ['POST /orders/:id/cancellation-fee', 'managers', withRecord(createCancelledOrder, { amount: '0' })],
   ['POST /orders/:id/media', 'members', withRecord(createOrder, buildMedia())],
   ['POST /media/:id/done', 'members', withRecord(createMedia)],
   ['GET /media/:id', 'members', withRecord(createMedia)],
