@@ -47,7 +47,7 @@ export async function seedDemoOrder({ company, manager, technician, write }, vis
       await writeAs(manager, answerQuote, quoteId, { status: 'accepted', ...approval });
     },
     async delivered() {
-      const lines = job.lines.map((line) => ({ ...line, taxRate: getDefaultTaxRate(company, line.kind) }));
+      const lines = job.lines.map((line) => ({ ...line, taxRate: getDefaultTaxRate({ company }, line.kind) }));
       const amountPaid = visit.amountPaid ?? calculateTotals(lines).total;
       await writeAs(manager, issueReceipt, null, { orderId, paymentMethod: visit.paymentMethod, amountPaid });
     },

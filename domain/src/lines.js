@@ -1,56 +1,26 @@
 import Big from 'big.js';
 
 import { listChangedFieldNames } from './conflicts.js';
-import { buildNewRecord } from './records.js';
-import { normalizeSearchValue } from './search.js';
-import { calculateTotals, compareAmounts, roundAmount, subtractAmounts } from './totals.js';
-
-/** Returns the company's current tax rate for a line of `kind`. */
-export function getDefaultTaxRate(company, kind) {
-  return kind === 'labor' ? company.laborTaxRate : company.partTaxRate;
-}
+import { omitFields, pickEditableFields } from './records.js';
+import { buildSearchText, normalizeSearchValue } from './search.js';
+import { calculateLineAmount, calculateTotals, compareAmounts, roundAmount, subtractAmounts } from './totals.js';
 
 export function getUndiscountedPrice(line) {
   return line.listUnitPrice ?? line.unitPrice;
 }
 
-/** True for labor whose undiscounted price is not the company's hourly rate. */
-export function isFlatPriced(company, line) {
-  const hasLaborRate = compareAmounts(company.laborRate, 0) > 0;
-  return line.kind === 'labor' && hasLaborRate && compareAmounts(getUndiscountedPrice(line), company.laborRate) !== 0;
+/** Release 1.0.0 also set `hasFlatPrice` for several hours at a price other than the labor rate. */
+export function isFlatLabor(line) {
+  return line.kind === 'labor' && Boolean(line.hasFlatPrice) && compareAmounts(line.qty, 1) === 0;
 }
 
-/** Lines are sorted by `createdAt`, so a restored line keeps its earlier one. */
-export function buildNewLine(company, values, writtenAt) {
-  const { taxRate = getDefaultTaxRate(company, values.kind) } = values;
-  return {
-    ...buildNewRecord('line', { ...values, taxRate }, writtenAt),
-    hasFlatPrice: isFlatPriced(company, values),
-    createdAt: values.createdAt < writtenAt ? values.createdAt : writtenAt,
-  };
+export function isHourlyLabor(line) {
+  return line.kind === 'labor' && !isFlatLabor(line);
 }
 
-/** A `unitPrice` in `changes` replaces the discount in `values`, unless it comes with a `listUnitPrice`. */
-export function mergeLineValues(values, changes) {
-  const replacesDiscount = 'unitPrice' in changes && changes.unitPrice !== values.unitPrice;
-  return { ...values, ...(replacesDiscount && { listUnitPrice: null }), ...changes };
-}
-
-export function applyLineChanges(company, storedLine, changes) {
-  const line = mergeLineValues(storedLine, changes);
-  const isRepriced = line.kind !== storedLine.kind || getUndiscountedPrice(line) !== getUndiscountedPrice(storedLine);
-  return isRepriced ? { ...line, hasFlatPrice: isFlatPriced(company, line) } : line;
-}
-
-/**
- * Returns the fields of a new line that repeats `source`, a past line or a suggestion, without its discount and at the
- * company's current tax and labor rates. Labor keeps a flat price, and any price while there is no labor rate.
- */
-export function buildRepeatedLine(company, source) {
-  const { kind, description, qty } = source;
-  const usesLaborRate = kind === 'labor' && !source.hasFlatPrice && compareAmounts(company.laborRate, 0) > 0;
-  const unitPrice = usesLaborRate ? company.laborRate : getUndiscountedPrice(source);
-  return { kind, description, qty, unitPrice, taxRate: getDefaultTaxRate(company, kind) };
+/** Returns the line amount before its discount. */
+export function calculateListAmount(line) {
+  return calculateLineAmount({ qty: line.qty, unitPrice: getUndiscountedPrice(line) });
 }
 
 /** Lines are the same work when their kind and description are equal, ignoring case, accents and separators. */
@@ -75,6 +45,23 @@ export function calculateDiscountTotal(lines) {
   return subtractAmounts(calculateTotals(undiscountedLines).subtotal, calculateTotals(discountedLines).subtotal);
 }
 
+/** Returns the values that `line` suggests for the next use of its work. */
+export function buildLineSuggestion(line) {
+  return {
+    ...omitFields(pickEditableFields('line', line), ['jobName', 'listUnitPrice']),
+    unitPrice: getUndiscountedPrice(line),
+    lineId: line.id,
+    usedAt: line.createdAt,
+    searchText: buildSearchText([line.description, line.partNumber]),
+  };
+}
+
+/** Returns the `lines` whose work is not among `existingLines`. */
+export function excludeExistingWork(lines, existingLines) {
+  const existingKeys = new Set(existingLines.map(buildWorkKey));
+  return lines.filter((line) => !existingKeys.has(buildWorkKey(line)));
+}
+
 /** Returns what turns `lines` into `targetLines`, matched by id. `changedLines` and `addedLines` are target lines. */
 export function diffLines(lines, targetLines) {
   const linesById = new Map(lines.map((line) => [line.id, line]));
@@ -90,3 +77,8 @@ export function diffLines(lines, targetLines) {
 export function areLinesEqual(lines, otherLines) {
   return Object.values(diffLines(lines, otherLines)).every((differences) => differences.length === 0);
 }
+
+export * from './discounts.js';
+export * from './jobs.js';
+export * from './linePricing.js';
+export * from './shopSupplies.js';

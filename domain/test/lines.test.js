@@ -13,7 +13,7 @@ import {
 import { buildLine } from './support/records.js';
 
 const COMPANY = { laborRate: '120.00', laborTaxRate: '0', partTaxRate: '0.0825' };
-const DISCOUNTED_LINE = buildLine({ unitPrice: '90.00', listUnitPrice: '100.00' });
+const DISCOUNTED_LINE = buildLine({ hasOwnTaxRate: false, unitPrice: '90.00', listUnitPrice: '100.00' });
 
 function parseDiscount(text) {
   return discountSchema.safeParse({ discountRate: parseTypedPercent(text) });
@@ -63,11 +63,14 @@ test('a repeated part takes its undiscounted price and the current tax rate', ()
 });
 
 test('repeated labor takes the current labor rate', () => {
-  assert.equal(buildRepeatedLine(COMPANY, buildLine({ kind: 'labor' })).unitPrice, '120.00');
+  assert.equal(buildRepeatedLine(COMPANY, buildLine({ kind: 'labor', hasOwnPrice: false })).unitPrice, '120.00');
 });
 
 test('repeated labor keeps its price while the company has no labor rate', () => {
-  assert.equal(buildRepeatedLine({ ...COMPANY, laborRate: '0.00' }, buildLine({ kind: 'labor' })).unitPrice, '100.00');
+  assert.equal(
+    buildRepeatedLine({ ...COMPANY, laborRate: '0.00' }, buildLine({ kind: 'labor', hasOwnPrice: false })).unitPrice,
+    '100.00',
+  );
 });
 
 test('diffLines finds the removed, changed and added lines', () => {

@@ -1,6 +1,7 @@
 import * as z from 'zod';
 
 import { INPUT_LIMITS } from '../inputLimits.js';
+import { normalizePrice } from '../totals.js';
 import {
   amountSchema,
   createDecimalSchema,
@@ -12,6 +13,24 @@ import {
   taxRateSchema,
   timestampSchema,
 } from './fields.js';
+
+const PRICE_DECIMALS_MESSAGE = 'Prices have at most two decimals.';
+
+// 8 decimals can express any line amount at the largest quantity.
+const unitPriceSchema = createDecimalSchema({
+  min: 0,
+  max: INPUT_LIMITS.amount,
+  decimalCount: 8,
+  messages: { invalid: 'Enter an amount, like 49.90.', decimals: PRICE_DECIMALS_MESSAGE },
+}).transform(normalizePrice);
+
+/** Only a discounted price, which comes with its `listUnitPrice`, can have more than 2 decimals. */
+function limitPriceDecimals(schema) {
+  const isValid = ({ unitPrice = '', listUnitPrice }) => Boolean(listUnitPrice) || !/\.\d{3}/.test(unitPrice);
+  return schema.refine(isValid, { path: ['unitPrice'], error: PRICE_DECIMALS_MESSAGE });
+}
+
+const flagSchema = z.boolean('Choose yes or no.').optional();
 
 export const lineFields = {
   kind: z.enum(['part', 'labor'], 'Choose part or labor.'),
@@ -26,9 +45,12 @@ export const lineFields = {
       min: 'Enter more than 0.',
     },
   }),
-  unitPrice: amountSchema,
+  unitPrice: unitPriceSchema,
   listUnitPrice: makeOptional(amountSchema),
   taxRate: taxRateSchema.optional(),
+  hasFlatPrice: flagSchema,
+  hasOwnPrice: flagSchema,
+  hasOwnTaxRate: flagSchema,
   jobName: makeOptional(shortTextSchema),
   partNumber: makeOptional(shortTextSchema),
   partCondition: makeOptional(z.enum(['new', 'used', 'rebuilt'], 'Choose new, used or rebuilt.')),
@@ -36,9 +58,14 @@ export const lineFields = {
 };
 
 /** Lines are sorted by `createdAt`, so a restored line sends its original one. */
-export const createLineSchema = queuedCreateSchema.extend({ ...lineFields, createdAt: timestampSchema.optional() });
+export const createLineSchema = limitPriceDecimals(
+  queuedCreateSchema.extend({ ...lineFields, createdAt: timestampSchema.optional() }),
+);
 
-export const updateLineSchema = queuedEditSchema.extend(lineFields).partial();
+export const updateLineSchema = limitPriceDecimals(queuedEditSchema.extend(lineFields).partial());
+
+/** A line without a discount, as a user types it. */
+export const typedLineSchema = z.object({ ...lineFields, unitPrice: amountSchema }).omit({ listUnitPrice: true });
 
 export const discountSchema = z.object({
   discountRate: createDecimalSchema({

@@ -3,18 +3,19 @@ import { randomUUID } from 'node:crypto';
 import {
   applyLineChanges,
   buildNewLine,
+  getSuppliesLineId,
   INPUT_LIMITS,
   LINE_LIMIT_MESSAGE,
   pickEditableFields,
+  SUPPLIES_EDIT_MESSAGE,
 } from '@hoistbook/domain';
 
-import * as lineModel from '../models/lineModel.js';
-import * as lineSuggestionModel from '../models/lineSuggestionModel.js';
 import { requireRecord } from '../utils/assertions.js';
-import { ValidationError } from '../utils/errors.js';
+import { ConflictError, ValidationError } from '../utils/errors.js';
 import { editRecord, recordFieldEdits, resolveItemDeletion } from './conflicts.js';
 import { requireOrder } from './orderAccess.js';
 import { assertLinesUnlocked, recalculateOrder, recordEvent } from './orderChanges.js';
+import { loadPricing, saveOrderLines } from './orderLines.js';
 
 async function requireEditableLine(context) {
   const { params } = context;
@@ -22,7 +23,12 @@ async function requireEditableLine(context) {
   const line = order.lines.find(({ id }) => id === params.lineId);
   requireRecord(line, 'line', params.lineId);
   assertLinesUnlocked(order);
-  return line;
+  return { order, line };
+}
+
+async function setSuppliesRemoved(context, order, hasRemovedSupplies) {
+  await saveOrderLines(context, { ...order, hasRemovedSupplies }, order.lines);
+  return recalculateOrder(context, order.id, { hasRemovedSupplies });
 }
 
 export async function listLines(context) {
@@ -31,43 +37,54 @@ export async function listLines(context) {
 }
 
 export async function createLine(context) {
-  const { db, companyId, company, params, body, writtenAt, syncVersion } = context;
+  const { params, body, writtenAt } = context;
   const order = await requireOrder(context, params.id);
   assertLinesUnlocked(order);
   if (order.lines.length >= INPUT_LIMITS.linesPerOrder) {
     throw new ValidationError({ lines: LINE_LIMIT_MESSAGE });
   }
-  const line = buildNewLine(company, { id: randomUUID(), ...body, orderId: order.id }, writtenAt);
-  await lineModel.insertLine(db, { ...line, companyId });
+  await recordEvent(context, order.id, 'line_added', { description: body.description });
+  if (body.id === getSuppliesLineId(order.id)) {
+    return setSuppliesRemoved(context, order, false);
+  }
+  if (order.lines.some(({ id }) => id === body.id)) {
+    throw new ConflictError('duplicate_id', `order ${order.id} already has line ${body.id}`);
+  }
+  const pricing = await loadPricing(context, order);
+  const line = buildNewLine(pricing, { id: randomUUID(), ...body, orderId: order.id }, writtenAt);
+  await saveOrderLines({ ...context, pricing }, order, [...order.lines, line]);
   if (body.createdAt) {
     // Other phones know a restored line, possibly with other values.
     await recordFieldEdits(context, line.id, pickEditableFields('line', line));
   }
-  await lineSuggestionModel.recordLineUse(db, { companyId, line, syncVersion });
-  await recordEvent(context, order.id, 'line_added', { description: line.description });
   return recalculateOrder(context, order.id);
 }
 
 export async function updateLine(context) {
-  const { db, companyId, company, syncVersion } = context;
-  const storedLine = await requireEditableLine(context);
-  const { orderId } = storedLine;
-  return editRecord(context, { recordType: 'line', record: storedLine, responseId: orderId }, async (changes) => {
-    const line = applyLineChanges(company, storedLine, changes);
-    await lineModel.updateLine(db, { ...line, companyId });
-    await lineSuggestionModel.revertLineUse(db, { companyId, line: storedLine, syncVersion });
-    await lineSuggestionModel.recordLineUse(db, { companyId, line, syncVersion });
-    await recordEvent(context, orderId, 'line_updated', { description: line.description });
-    await recalculateOrder(context, orderId);
+  const { order, line: storedLine } = await requireEditableLine(context);
+  if (storedLine.isShopSupplies) {
+    throw new ValidationError({ unitPrice: SUPPLIES_EDIT_MESSAGE });
+  }
+  return editRecord(context, { recordType: 'line', record: storedLine, responseId: order.id }, async (changes) => {
+    const pricing = await loadPricing(context, order);
+    const changedLine = applyLineChanges(pricing, storedLine, changes);
+    const lines = order.lines.map((line) => (line === storedLine ? changedLine : line));
+    await saveOrderLines({ ...context, pricing }, order, lines);
+    await recordEvent(context, order.id, 'line_updated', { description: changedLine.description });
+    await recalculateOrder(context, order.id);
   });
 }
 
 export async function deleteLine(context) {
-  const { db, companyId, body, syncVersion } = context;
-  const line = await requireEditableLine(context);
-  await resolveItemDeletion(context, { recordType: 'line', record: line, baseValues: body.baseValues });
-  await lineModel.deleteLines(db, { companyId, orderId: line.orderId, lineIds: [line.id] });
-  await lineSuggestionModel.revertLineUse(db, { companyId, line, syncVersion });
-  await recordEvent(context, line.orderId, 'line_removed', { description: line.description });
-  return recalculateOrder(context, line.orderId);
+  const { order, line } = await requireEditableLine(context);
+  if (!line.isShopSupplies) {
+    await resolveItemDeletion(context, { recordType: 'line', record: line, baseValues: context.body.baseValues });
+  }
+  await recordEvent(context, order.id, 'line_removed', { description: line.description });
+  if (line.isShopSupplies) {
+    return setSuppliesRemoved(context, order, true);
+  }
+  const remainingLines = order.lines.filter(({ id }) => id !== line.id);
+  await saveOrderLines(context, order, remainingLines);
+  return recalculateOrder(context, order.id);
 }

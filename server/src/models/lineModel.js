@@ -1,3 +1,7 @@
+import { createHash } from 'node:crypto';
+
+import { buildWorkKey } from '@hoistbook/domain';
+
 import { defineTable } from '../database/defineTable.js';
 
 const lines = defineTable('order_lines', {
@@ -21,9 +25,23 @@ const lines = defineTable('order_lines', {
     createdAt: 'timestamp',
     updatedAt: 'timestamp',
   },
+  hiddenFields: { suggestionId: 'uuid' },
 });
 
-export const { jsonObject: LINE_JSON, insertRow: insertLine, updateRow: updateLine } = lines;
+export const LINE_JSON = lines.jsonObject;
+
+/** Lines with the same work key share a suggestion, whose id is the MD5 hash of that key. Shop supplies have none. */
+export function getSuggestionId(line) {
+  return line.isShopSupplies ? null : createHash('md5').update(buildWorkKey(line)).digest('hex');
+}
+
+export function insertLine(db, line) {
+  return lines.insertRow(db, { ...line, suggestionId: getSuggestionId(line) });
+}
+
+export function updateLine(db, line) {
+  return lines.updateRow(db, { ...line, suggestionId: getSuggestionId(line) });
+}
 
 export async function deleteLines(db, { companyId, orderId, lineIds }) {
   await db.execute(

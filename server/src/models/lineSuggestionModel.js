@@ -1,37 +1,47 @@
-import { buildWorkKey, getUndiscountedPrice, normalizeSearchValue } from '@hoistbook/domain';
+// A suggestion stores only its use count. Its values are read from its newest line, so a removed line leaves no trace.
 
-// Lines with the same work key share a suggestion, whose id is the MD5 hash of that key.
+import { buildLineSuggestion } from '@hoistbook/domain';
 
-/** Counts a use of `line`, and stores its quantity and undiscounted price. */
-export async function recordLineUse(db, { companyId, line, syncVersion }) {
-  const { kind, description, qty, hasFlatPrice } = line;
-  const unitPrice = getUndiscountedPrice(line);
-  const searchText = normalizeSearchValue(description);
+import { getSuggestionId, LINE_JSON } from './lineModel.js';
+
+/** Counts a use for each of `addedLines`, and takes one back for each of `removedLines`. An edited line is in both. */
+export async function countLineUses(db, { companyId, addedLines = [], removedLines = [], syncVersion }) {
+  const suggestionIds = [...addedLines, ...removedLines].map(getSuggestionId);
+  const increments = [...addedLines.map(() => 1), ...removedLines.map(() => -1)];
   await db.execute(
-    `INSERT INTO line_suggestions (company_id, id, kind, description, search_text, qty, unit_price, use_count,
-       sync_version, has_flat_price)
-     VALUES ($1, md5($2)::uuid, $3, $4, $5, $6, $7, 1, $8, $9)
+    `INSERT INTO line_suggestions (company_id, id, use_count, sync_version)
+     SELECT $1, id, sum(increment), $4 FROM unnest($2::uuid[], $3::integer[]) AS uses (id, increment)
+     WHERE id IS NOT NULL GROUP BY id
      ON CONFLICT (company_id, id) DO UPDATE
-     SET description = $4, qty = $6, unit_price = $7, use_count = line_suggestions.use_count + 1, sync_version = $8,
-       has_flat_price = $9`,
-    [companyId, buildWorkKey(line), kind, description, searchText, qty, unitPrice, syncVersion, hasFlatPrice],
+     SET use_count = GREATEST(line_suggestions.use_count + excluded.use_count, 0), sync_version = $4`,
+    [companyId, suggestionIds, increments, syncVersion],
   );
 }
 
-/** Takes back a use of `line`, so that a corrected typing error ends with a `useCount` of 0. */
-export async function revertLineUse(db, { companyId, line, syncVersion }) {
-  await db.execute(
-    `UPDATE line_suggestions SET use_count = GREATEST(use_count - 1, 0), sync_version = $3
-     WHERE company_id = $1 AND id = md5($2)::uuid`,
-    [companyId, buildWorkKey(line), syncVersion],
-  );
+function buildSuggestion({ id, useCount, syncVersion, line, tax }) {
+  return line
+    ? { ...buildLineSuggestion({ ...line, ...tax }), id, useCount, syncVersion }
+    : { id, useCount: 0, syncVersion };
 }
 
-export function listChangedSuggestions(db, { companyId, afterVersion, throughVersion }) {
-  return db.queryRows(
-    `SELECT id, kind, description, search_text AS "searchText", qty, unit_price AS "unitPrice",
-       has_flat_price AS "hasFlatPrice", use_count AS "useCount", sync_version AS "syncVersion"
+/** A tax-exempt customer's line does not show the usual tax of its work, so the tax can come from an earlier line. */
+export async function listChangedSuggestions(db, { companyId, afterVersion, throughVersion }) {
+  const rows = await db.queryRows(
+    `SELECT id, use_count AS "useCount", sync_version AS "syncVersion",
+       (
+         SELECT ${LINE_JSON} FROM order_lines WHERE company_id = $1 AND suggestion_id = line_suggestions.id
+         ORDER BY created_at DESC, position DESC LIMIT 1
+       ) AS line,
+       (
+         SELECT json_build_object('taxRate', tax_rate::text, 'hasOwnTaxRate', has_own_tax_rate) FROM order_lines
+         WHERE company_id = $1 AND suggestion_id = line_suggestions.id AND (has_own_tax_rate OR tax_rate > 0 OR NOT (
+           SELECT is_tax_exempt FROM orders JOIN customers ON customers.company_id = $1 AND customers.id = customer_id
+           WHERE orders.company_id = $1 AND orders.id = order_id
+         ))
+         ORDER BY created_at DESC, position DESC LIMIT 1
+       ) AS tax
      FROM line_suggestions WHERE company_id = $1 AND sync_version > $2 AND sync_version <= $3`,
     [companyId, afterVersion, throughVersion],
   );
+  return rows.map(buildSuggestion);
 }

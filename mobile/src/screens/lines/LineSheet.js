@@ -1,4 +1,4 @@
-import { calculateLineAmount, createLineSchema } from '@hoistbook/domain';
+import { calculateLineAmount, typedLineSchema } from '@hoistbook/domain';
 import { useState } from 'react';
 import { useDispatch } from 'react-redux';
 
@@ -20,7 +20,7 @@ import { buildEmptyLineValues, buildLineValues, changeLineKind, parseLineValues 
 import LineSuggestions from './LineSuggestions';
 
 const KIND_OPTIONS = buildOptions(LINE_KIND_LABELS);
-const amountFieldsSchema = createLineSchema.pick({ qty: true, unitPrice: true });
+const amountFieldsSchema = typedLineSchema.pick({ qty: true, unitPrice: true });
 
 /** Edits `line`, or without it adds lines. */
 export default function LineSheet({ orderId, line, onClose }) {
@@ -31,7 +31,7 @@ export default function LineSheet({ orderId, line, onClose }) {
   const [selectedDescription, setSelectedDescription] = useState(line?.description ?? '');
   const [addedDescription, setAddedDescription] = useState(null);
   const form = useForm({
-    schema: createLineSchema,
+    schema: typedLineSchema,
     initialValues: line ? buildLineValues(line) : buildEmptyLineValues(company, 'part'),
     parseValues: parseLineValues,
     onSubmit: handleSubmit,

@@ -1,4 +1,4 @@
-import { isFlatPriced, matchesSearchTerms, normalizeSearchValue, parseSearchTerms } from '@hoistbook/domain';
+import { completeLineValues, matchesSearchTerms, normalizeSearchValue, parseSearchTerms } from '@hoistbook/domain';
 import { createSelector } from '@reduxjs/toolkit';
 
 import { createSearchSelector } from '../../store/recordSearch';
@@ -18,7 +18,7 @@ const selectLineSuggestions = createSelector(
     for (const { payload } of entries.filter((entry) => entry.type === 'createLine')) {
       const line = { ...payload, searchText: normalizeSearchValue(payload.description) };
       const useCount = (suggestionsByKey.get(getSuggestionKey(line))?.useCount ?? 0) + 1;
-      suggestionsByKey.set(getSuggestionKey(line), { ...line, useCount, hasFlatPrice: isFlatPriced(company, line) });
+      suggestionsByKey.set(getSuggestionKey(line), { ...completeLineValues({ company }, line), useCount });
     }
     return [...suggestionsByKey.values()]
       .filter(({ useCount }) => useCount > 0)
