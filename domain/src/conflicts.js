@@ -4,7 +4,8 @@ import { areValuesEqual, listEditableFieldNames, pickEditableFields, pickFields 
 
 // The fields of a group are only valid together, so they win or lose together.
 const FIELD_GROUPS = [
-  ['unitPrice', 'listUnitPrice'],
+  ['unitPrice', 'listUnitPrice', 'hasFlatPrice', 'hasOwnPrice'],
+  ['taxRate', 'hasOwnTaxRate'],
   ['orderId', 'customerId'],
   ['plate', 'hasPlate'],
   ['holdReason', 'holdUntil'],

@@ -2,9 +2,12 @@ export * from './conflicts.js';
 export * from './credits.js';
 export * from './dates.js';
 export * from './declinedLines.js';
+export * from './discounts.js';
 export * from './documents.js';
 export * from './enums.js';
 export * from './inputLimits.js';
+export * from './jobs.js';
+export * from './linePricing.js';
 export * from './lines.js';
 export * from './media.js';
 export * from './memoize.js';
@@ -23,8 +26,12 @@ export * from './receiptChanges.js';
 export * from './records.js';
 export * from './reminders.js';
 export * from './search.js';
+<<<<<<< Updated upstream
 export * from './statements.js';
 export * from './tenders.js';
+=======
+export * from './shopSupplies.js';
+>>>>>>> Stashed changes
 export * from './totals.js';
 export * from './typedNumbers.js';
 export * from './vehicles.js';
@@ -35,6 +42,7 @@ export * from './schemas/accountSchemas.js';
 export * from './schemas/companySchemas.js';
 export * from './schemas/customerSchemas.js';
 export * from './schemas/fields.js';
+export * from './schemas/jobTemplateSchemas.js';
 export * from './schemas/lineSchemas.js';
 export * from './schemas/mediaSchemas.js';
 export * from './schemas/noteSchemas.js';

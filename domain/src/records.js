@@ -2,6 +2,7 @@
 
 import { COMPANY_DEFAULTS, companyFields } from './schemas/companySchemas.js';
 import { customerFields } from './schemas/customerSchemas.js';
+import { jobTemplateFields } from './schemas/jobTemplateSchemas.js';
 import { lineFields } from './schemas/lineSchemas.js';
 import { mediaFields } from './schemas/mediaSchemas.js';
 import { noteFields } from './schemas/noteSchemas.js';
@@ -35,6 +36,7 @@ const RECORD_TYPES = {
     fields: lineFields,
     defaults: { orderId: null, hasFlatPrice: false, hasOwnPrice: false, hasOwnTaxRate: false, isShopSupplies: false },
   },
+  jobTemplate: { fields: jobTemplateFields, defaults: { useCount: 0 } },
   note: { fields: noteFields, defaults: { orderId: null, authorId: null, isCustomerVisible: false } },
   media: { fields: mediaFields, defaults: { isCustomerVisible: false } },
   quote: {

@@ -105,9 +105,13 @@ export const ENTRY_FIELDS = {
   unitPrice: defineAmountField('Unit price'),
   listUnitPrice: { label: 'List price', formatValue: formatAmount },
   taxRate: defineRateField('Tax'),
+  hasFlatPrice: defineFlagField('Flat price'),
+  hasOwnPrice: null,
+  hasOwnTaxRate: null,
   partNumber: defineTypedField('Part number', { kind: 'code' }),
   partCondition: { label: 'Condition', formatValue: (condition) => PART_CONDITION_LABELS[condition] },
   unitCost: defineAmountField('Cost'),
+  lines: { label: 'Lines', formatValue: (lines) => lines.map((line) => line.description).join(', ') },
 
   text: defineTypedField('Note', { multiline: true }),
   caption: defineTypedField('Caption'),
