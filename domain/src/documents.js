@@ -1,6 +1,7 @@
+import { calculateApprovedTotal } from './approvals.js';
 import { addDaysToLocalDate, getLocalDate } from './dates.js';
 import { getActivePayments } from './payments.js';
-import { calculateApprovedTotal, findApprovedQuote, findLatestQuote } from './quotes.js';
+import { findApprovedQuote, findLatestQuote } from './quotes.js';
 import { omitFields, pickFields } from './records.js';
 import { calculateTotalsBreakdown, compareAmounts, subtractAmounts } from './totals.js';
 
@@ -71,11 +72,11 @@ export function buildQuoteSnapshot(sources) {
   return { ...buildSnapshot(sources), terms: sources.company.quoteTerms, replacedNumber };
 }
 
-function buildApprovalSummary(quote) {
+function buildApprovalSummary(order, quote) {
   return {
     ...pickFields(quote, ['approvedByName', 'approvalMethod', 'approvedAt']),
     quoteNumber: quote.number,
-    approvedTotal: calculateApprovedTotal(quote),
+    approvedTotal: calculateApprovedTotal(order, quote),
   };
 }
 
@@ -90,7 +91,7 @@ export function buildReceiptSnapshot(sources, amountPaid) {
     ...snapshot,
     terms: company.receiptTerms,
     technicianName,
-    approval: approvedQuote ? buildApprovalSummary(approvedQuote) : null,
+    approval: approvedQuote ? buildApprovalSummary(order, approvedQuote) : null,
     earlierPayments: getActivePayments(order).map((payment) =>
       pickFields(payment, ['amount', 'paymentMethod', 'paidAt']),
     ),
