@@ -26,12 +26,9 @@ export * from './receiptChanges.js';
 export * from './records.js';
 export * from './reminders.js';
 export * from './search.js';
-<<<<<<< Updated upstream
 export * from './statements.js';
 export * from './tenders.js';
-=======
 export * from './shopSupplies.js';
->>>>>>> Stashed changes
 export * from './totals.js';
 export * from './typedNumbers.js';
 export * from './vehicles.js';
