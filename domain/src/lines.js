@@ -77,8 +77,3 @@ export function diffLines(lines, targetLines) {
 export function areLinesEqual(lines, otherLines) {
   return Object.values(diffLines(lines, otherLines)).every((differences) => differences.length === 0);
 }
-
-export * from './discounts.js';
-export * from './jobs.js';
-export * from './linePricing.js';
-export * from './shopSupplies.js';
