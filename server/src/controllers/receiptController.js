@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import {
   buildReceiptSnapshot,
+  calculatePartsCost,
   compareAmounts,
   exceedsAmountDue,
   findReceiptBlocker,
@@ -45,7 +46,7 @@ export async function issueReceipt(context) {
   const snapshot = buildReceiptSnapshot(await loadSnapshotSources(context, omitCredits(order)), body.amountPaid);
   const number = formatDocumentNumber('R', await companyModel.takeNextNumber(db, { companyId, counter: 'receipt' }));
   const receipt = { id: randomUUID(), ...body, number, lines, total, snapshot, issuedAt: writtenAt };
-  await receiptModel.insertReceipt(db, { ...receipt, companyId });
+  await receiptModel.insertReceipt(db, { ...receipt, ...calculatePartsCost(order.lines), companyId });
   if (compareAmounts(body.amountPaid, 0) > 0) {
     await recordPayment(context, order, {
       id: body.paymentId,

@@ -14,6 +14,7 @@ const receipts = defineTable('receipts', {
     voidedAt: 'timestamp',
     voidReason: 'text',
   },
+  hiddenFields: { costedPartsSubtotal: 'decimal', partsCost: 'decimal' },
 });
 
 export const { jsonObject: RECEIPT_JSON, insertRow: insertReceipt, updateRow: updateReceipt } = receipts;
