@@ -1,4 +1,5 @@
-import { calculateOrderAmounts } from './payments.js';
+import { isOrderOpen } from './orderStatus.js';
+import { calculateOrderAmounts, findActiveReceipt } from './payments.js';
 import { buildNewRecord } from './records.js';
 
 export const EMPTY_ORDER_CHILDREN = {
@@ -36,4 +37,9 @@ export function buildNewOrder(values, writtenAt) {
 
 export function findCreationEvent(order) {
   return order.events.find((event) => event.eventType === 'order_created');
+}
+
+/** An open order can move to the buyer of its vehicle until it has a receipt. */
+export function canChangeOrderCustomer(order) {
+  return isOrderOpen(order) && !findActiveReceipt(order);
 }

@@ -7,3 +7,10 @@ export function linkReminder(reminder, order) {
 export function listQuoteFollowUps(reminders) {
   return reminders.filter((reminder) => reminder.kind === 'quoteFollowUp' && !reminder.done);
 }
+
+/** Returns `reminder` with `changes`. A new future time reopens it, unless it was completed after `writtenAt`. */
+export function applyReminderChanges(reminder, changes, writtenAt) {
+  const isRescheduled = changes.dueAt !== reminder.dueAt && changes.dueAt > writtenAt;
+  const isReopened = isRescheduled && writtenAt >= reminder.updatedAt;
+  return { ...reminder, ...(isReopened && { done: false }), ...changes };
+}

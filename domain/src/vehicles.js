@@ -1,5 +1,5 @@
 import { DAY_MS } from './dates.js';
-import { findCreationEvent } from './orders.js';
+import { buildPlateKey } from './plates.js';
 
 const YEAR_MS = 365 * DAY_MS;
 const MAX_YEARLY_DISTANCE = 50_000;
@@ -15,20 +15,47 @@ export function isMileageImplausible(mileage, vehicle, now) {
   return Number.isInteger(vehicle.mileage) && mileage - vehicle.mileage > yearCount * MAX_YEARLY_DISTANCE;
 }
 
+/** Returns the last mileage that was read during `order`, or null. */
+export function getOrderMileage({ intakeMileage, exitMileage }) {
+  return exitMileage ?? intakeMileage;
+}
+
+const getVisitTime = ({ arrivedAt, openedAt }) => arrivedAt ?? openedAt;
+
+/** The event of the edit that gives `order` its first mileage keeps that of `vehicle`, so that it can return. */
+export function buildMileageEventPayload(vehicle, order) {
+  return getOrderMileage(order) === null ? { previousMileage: vehicle.mileage } : {};
+}
+
 /**
- * Returns the mileage of `vehicle` once the intake mileage of `order` becomes `intakeMileage`, which is null when it is
- * cleared or the order is deleted. `vehicleOrders` are the vehicle's orders, with `id`, `openedAt` and `intakeMileage`.
+ * Returns the mileage of `vehicle` once `order` becomes `changedOrder`. `order` is undefined for a create, and
+ * `changedOrder` for a delete. `vehicleOrders` are the vehicle's orders, with their ids, times and mileages.
  */
-export function calculateVehicleMileage({ vehicle, vehicleOrders, order, intakeMileage }) {
-  const otherOrders = vehicleOrders.filter((other) => other.id !== order.id && other.intakeMileage !== null);
-  if (intakeMileage !== null) {
-    return otherOrders.some((other) => other.openedAt > order.openedAt) ? vehicle.mileage : intakeMileage;
+export function calculateVehicleMileage({ vehicle, vehicleOrders, order, changedOrder }) {
+  const [oldMileage, newMileage] = [order, changedOrder].map((version) => (version ? getOrderMileage(version) : null));
+  if (oldMileage === newMileage) {
+    return vehicle.mileage;
   }
-  const isFromOrder =
-    order.intakeMileage !== null &&
-    order.intakeMileage === vehicle.mileage &&
-    !otherOrders.some((other) => other.intakeMileage === vehicle.mileage);
-  return isFromOrder ? findCreationEvent(order).eventPayload.previousMileage : vehicle.mileage;
+  const otherVisits = vehicleOrders
+    .filter((other) => other.id !== (order ?? changedOrder).id && getOrderMileage(other) !== null)
+    .sort((left, right) => (getVisitTime(left) < getVisitTime(right) ? -1 : 1));
+  const findVisitAfter = (time) => otherVisits.findLast((visit) => getVisitTime(visit) > time);
+
+  if (newMileage !== null) {
+    return findVisitAfter(getVisitTime(changedOrder)) ? vehicle.mileage : newMileage;
+  }
+  if (oldMileage !== vehicle.mileage) {
+    return vehicle.mileage;
+  }
+  const { createdAt, eventPayload } = order.events.findLast((event) => 'previousMileage' in event.eventPayload);
+  const laterVisit = findVisitAfter(createdAt);
+  return laterVisit ? getOrderMileage(laterVisit) : eventPayload.previousMileage;
+}
+
+/** Returns the one of `vehicles` that has `vin`, or `plate` apart from its dashes. Either can be missing. */
+export function findSimilarVehicle(vehicles, { plate, vin }) {
+  const plateKey = plate && buildPlateKey(plate);
+  return vehicles.find((vehicle) => (vin && vehicle.vin === vin) || buildPlateKey(vehicle.plate) === plateKey);
 }
 
 /** Returns the time of the latest delivery among `vehicleOrders`, or null. */

@@ -1,13 +1,12 @@
 // A booking and a hold are fields beside an order's status.
 
 import { OPEN_STATUSES } from './enums.js';
+import { hasPermission } from './permissions.js';
 
 const BOOKABLE_STATUSES = ['received', 'diagnosing', 'awaiting_approval'];
 const HOLDABLE_STATUSES = [...BOOKABLE_STATUSES, 'in_progress'];
 const BOOKING_GRACE_PERIOD_MS = 60 * 60 * 1000;
-
-/** The fields of an order that its technician can edit. */
-export const HOLD_FIELD_NAMES = ['holdReason', 'holdUntil'];
+const HOLD_FIELD_NAMES = ['holdReason', 'holdUntil'];
 
 /** True for an open order whose vehicle has not arrived. */
 export function isOrderBooked({ status, arrivedAt }) {
@@ -37,6 +36,12 @@ export function canHoldOrder({ status }) {
 
 export function isOrderOnHold(order) {
   return canHoldOrder(order) && order.holdReason !== null;
+}
+
+/** A technician can edit only the hold, and only of their own order. */
+export function canEditOrderFields({ role, userId }, order, fieldNames) {
+  const isOwnHold = order.assignedTo === userId && fieldNames.every((name) => HOLD_FIELD_NAMES.includes(name));
+  return isOwnHold || hasPermission(role, 'manageOrders');
 }
 
 /** Returns the arrival and hold fields of `order` after a step to `status`. Starting work implies the arrival. */

@@ -145,3 +145,45 @@ test('deleting one of two check-ins with the same mileage keeps that mileage', a
 
   assert.equal((await readBody(client.get(`/vehicles/${vehicle.id}`))).mileage, 60_000);
 });
+
+test('clearing the intake mileage returns the vehicle to the earlier mileage', async () => {
+  const { client } = await createShop();
+  const vehicle = await createVehicle(client, { mileage: 62_000 });
+  const order = await createOrder(client, { vehicle, intakeMileage: 620_000 });
+
+  await readBody(client.patch(`/orders/${order.id}`, { intakeMileage: null }));
+
+  assert.equal(await getMileage(client, vehicle), 62_000);
+});
+
+test('clearing the mileage of a booking returns the one that was recorded before its arrival', async () => {
+  const { client } = await createShop();
+  const vehicle = await createVehicle(client, { mileage: 60_000 });
+  const order = await createOrder(client, { vehicle, arrivedAt: null });
+  await readBody(client.patch(`/vehicles/${vehicle.id}`, { mileage: 62_000 }));
+  await readBody(client.patch(`/orders/${order.id}`, { arrivedAt: new Date(), intakeMileage: 620_000 }));
+
+  await readBody(client.patch(`/orders/${order.id}`, { intakeMileage: null }));
+
+  assert.equal(await getMileage(client, vehicle), 62_000);
+});
+
+test('a booking that arrives after a newer order sets the vehicle’s mileage', async () => {
+  const { client } = await createShop();
+  const vehicle = await createVehicle(client);
+  const order = await createOrder(client, { vehicle, arrivedAt: null });
+  await createOrder(client, { vehicle, intakeMileage: 61_000 });
+
+  await readBody(client.patch(`/orders/${order.id}`, { arrivedAt: new Date(), intakeMileage: 62_000 }));
+
+  assert.equal(await getMileage(client, vehicle), 62_000);
+});
+
+test('the exit mileage becomes the vehicle’s mileage', async () => {
+  const { client } = await createShop();
+  const order = await createOrder(client, { intakeMileage: 62_000 });
+
+  await readBody(client.patch(`/orders/${order.id}`, { exitMileage: 62_012 }));
+
+  assert.equal(await getMileage(client, order.vehicle), 62_012);
+});

@@ -193,3 +193,30 @@ test('answering a quote completes its follow-up reminder', async () => {
 
   assert.equal((await client.get(`/reminders/${id}`)).body.done, true);
 });
+
+test('a future dueAt reopens a done reminder', async () => {
+  const { client } = await createShop();
+  const reminder = await createReminder(client, { done: true });
+
+  const { done } = await readBody(client.patch(`/reminders/${reminder.id}`, { dueAt: '2091-01-01T09:00:00Z' }));
+
+  assert.equal(done, false);
+});
+
+test('a past dueAt leaves a reminder done', async () => {
+  const { client } = await createShop();
+  const reminder = await createReminder(client, { done: true });
+
+  const { done } = await readBody(client.patch(`/reminders/${reminder.id}`, { dueAt: '2020-01-01T09:00:00Z' }));
+
+  assert.equal(done, true);
+});
+
+test('a postponement that was queued before the reminder was completed leaves it done', async () => {
+  const { client } = await createShop();
+  const { id, dueAt } = await createReminder(client, { updatedAt: '2026-01-01T09:00:00Z' });
+  await readBody(client.patch(`/reminders/${id}`, { done: true }));
+  const postponement = { dueAt: '2091-01-01T09:00:00Z', baseValues: { dueAt }, updatedAt: '2026-01-02T09:00:00Z' };
+
+  assert.equal((await readBody(client.patch(`/reminders/${id}`, postponement))).done, true);
+});

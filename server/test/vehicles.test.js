@@ -128,3 +128,31 @@ test('DELETE /vehicles/:id frees the plate', async () => {
 
   assert.equal((await client.post('/vehicles', buildVehicle({ customerId, plate: 'AB-123' }))).status, 201);
 });
+
+test('two vehicles without a plate get different generated plates', async () => {
+  const { client } = await createShop();
+  const fields = { plate: undefined, hasPlate: false };
+
+  const vehicles = [await createVehicle(client, fields), await createVehicle(client, fields)];
+
+  assert.match(vehicles[0].plate, /^[A-Z\d]{10}$/);
+  assert.notEqual(vehicles[0].plate, vehicles[1].plate);
+});
+
+test('POST /vehicles returns 422 for a missing plate unless hasPlate is false', async () => {
+  const { client } = await createShop();
+  const { id: customerId } = await createCustomer(client);
+
+  const response = await client.post('/vehicles', { customerId, make: 'Kia', model: 'Soul' });
+
+  assert.deepEqual(response.body.fieldErrors, { plate: 'Enter the plate.' });
+});
+
+test('giving a plate to a vehicle without one sets hasPlate', async () => {
+  const { client } = await createShop();
+  const vehicle = await createVehicle(client, { hasPlate: false });
+
+  const { plate, hasPlate } = await readBody(client.patch(`/vehicles/${vehicle.id}`, { plate: 'ab-123' }));
+
+  assert.deepEqual([plate, hasPlate], ['AB-123', true]);
+});

@@ -12,6 +12,7 @@ import {
 import { mileageConfirmationFields, mileageSchema } from './vehicleSchemas.js';
 
 export const orderFields = {
+  customerId: idSchema,
   complaint: createTextSchema({
     maxLength: INPUT_LIMITS.longTextLength,
     requiredMessage: 'Say what the vehicle is in for.',
@@ -30,7 +31,6 @@ export const orderFields = {
 export const createOrderSchema = queuedCreateSchema.extend({
   ...orderFields,
   ...mileageConfirmationFields,
-  customerId: idSchema,
   vehicleId: idSchema,
 });
 

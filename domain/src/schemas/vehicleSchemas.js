@@ -40,7 +40,7 @@ export const mileageConfirmationFields = { confirmLowerMileage: z.boolean().opti
 
 export const vehicleFields = {
   customerId: idSchema,
-  plate: plateSchema,
+  plate: plateSchema.optional(),
   hasPlate: z.boolean().optional(),
   vin: makeOptional(vinSchema),
   make: createTextSchema({ requiredMessage: 'Enter the make.' }),
@@ -50,7 +50,12 @@ export const vehicleFields = {
   mileage: makeOptional(mileageSchema),
 };
 
-export const createVehicleSchema = queuedCreateSchema.extend({ ...vehicleFields, ...mileageConfirmationFields });
+export const createVehicleSchema = queuedCreateSchema
+  .extend({ ...vehicleFields, ...mileageConfirmationFields })
+  .refine(({ plate, hasPlate }) => plate !== undefined || hasPlate === false, {
+    path: ['plate'],
+    error: 'Enter the plate.',
+  });
 
 export const updateVehicleSchema = queuedEditSchema
   .extend({ ...vehicleFields, ...mileageConfirmationFields })

@@ -69,6 +69,7 @@ export async function deleteCustomer(context) {
   await vehicleModel.softDeleteVehicles(db, { companyId, vehicleIds });
   await reminderModel.deleteReminders(db, { companyId, customerId, syncVersion });
   await customerModel.softDeleteCustomer(db, { companyId, customerId });
+  await orderModel.updateSyncVersions(db, { companyId, customerId, vehicleIds, syncVersion });
   await syncModel.insertTombstones(db, { companyId, recordType: 'vehicle', recordIds: vehicleIds, syncVersion });
   await syncModel.insertTombstones(db, { companyId, recordType: 'customer', recordIds: [customerId], syncVersion });
 }

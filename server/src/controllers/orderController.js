@@ -1,17 +1,30 @@
 import { randomUUID } from 'node:crypto';
 
-import { buildNewOrder, canDeleteOrder, listChangedFieldNames, listOrderChildren, pickFields } from '@hoistbook/domain';
+import {
+  buildMileageEventPayload,
+  buildNewOrder,
+  canBookOrder,
+  canChangeOrderCustomer,
+  canDeleteOrder,
+  canEditOrderFields,
+  getOrderMileage,
+  listChangedFieldNames,
+  listOrderChildren,
+  pickEditableFields,
+  pickFields,
+} from '@hoistbook/domain';
 
 import * as companyModel from '../models/companyModel.js';
+import * as lineSuggestionModel from '../models/lineSuggestionModel.js';
 import * as membershipModel from '../models/membershipModel.js';
 import * as orderModel from '../models/orderModel.js';
 import * as reminderModel from '../models/reminderModel.js';
 import * as syncModel from '../models/syncModel.js';
-import { ConflictError, ValidationError } from '../utils/errors.js';
+import { ConflictError, ForbiddenError, ValidationError } from '../utils/errors.js';
 import { assertDeletionIsCurrent, editRecord } from './conflicts.js';
 import { requireCustomer } from './customerController.js';
 import { requireOrder } from './orderAccess.js';
-import { recordEvent } from './orderChanges.js';
+import { recalculateOrder, recordEvent } from './orderChanges.js';
 import { assertMileageConfirmed, findVisibleVehicle, requireVehicle } from './vehicleController.js';
 import { updateVehicleHistory, updateVehicleMileage } from './vehicleEffects.js';
 
@@ -21,6 +34,41 @@ async function assertAssigneeIsMember({ db, companyId }, assignedTo) {
   }
 }
 
+async function assertCustomerOwnsVehicle(context, customerId, vehicle) {
+  if (vehicle.customerId !== customerId) {
+    await requireCustomer(context, customerId);
+    throw new ValidationError({ customerId: 'This vehicle belongs to another customer.' });
+  }
+}
+
+function assertRoleCanEdit({ role, userId, body }, order) {
+  const fieldNames = Object.keys(pickEditableFields('order', body));
+  if (!canEditOrderFields({ role, userId }, order, fieldNames)) {
+    throw new ForbiddenError(`role ${role} cannot edit ${fieldNames} of order ${order.id}`);
+  }
+}
+
+async function moveOrderToCustomer(context, order, customerId) {
+  const { db, companyId, syncVersion } = context;
+  if (!canChangeOrderCustomer(order)) {
+    throw new ConflictError('order_locked', `order ${order.id} is closed or has a receipt, so customerId is fixed`);
+  }
+  await assertCustomerOwnsVehicle(context, customerId, await requireVehicle(context, order.vehicleId));
+  await reminderModel.moveOrderReminders(db, { companyId, orderId: order.id, customerId, syncVersion });
+}
+
+/** Gives the vehicle the mileage of `changedOrder`. Resolves to the fields to add to the edit's event. */
+async function saveOrderMileage(context, order, changedOrder) {
+  const mileage = getOrderMileage(changedOrder);
+  const vehicle = mileage !== getOrderMileage(order) && (await findVisibleVehicle(context, order.vehicleId));
+  if (!vehicle) {
+    return {};
+  }
+  assertMileageConfirmed({ ...context.body, vehicle, mileage });
+  await updateVehicleMileage(context, { vehicle, order, changedOrder });
+  return buildMileageEventPayload(vehicle, order);
+}
+
 export function getOrder(context) {
   return requireOrder(context, context.params.id);
 }
@@ -28,18 +76,15 @@ export function getOrder(context) {
 export async function createOrder(context) {
   const { db, companyId, body, writtenAt, syncVersion } = context;
   const vehicle = await requireVehicle(context, body.vehicleId);
-  if (vehicle.customerId !== body.customerId) {
-    await requireCustomer(context, body.customerId);
-    throw new ValidationError({ customerId: 'This vehicle belongs to another customer.' });
-  }
+  await assertCustomerOwnsVehicle(context, body.customerId, vehicle);
   assertMileageConfirmed({ ...body, vehicle, mileage: body.intakeMileage });
   await assertAssigneeIsMember(context, body.assignedTo);
 
   const number = await companyModel.takeNextNumber(db, { companyId, counter: 'order' });
   const order = buildNewOrder({ id: randomUUID(), ...body, number }, writtenAt);
   await orderModel.insertOrder(db, { ...order, companyId, syncVersion });
-  if (order.intakeMileage !== null) {
-    await updateVehicleMileage(context, { vehicle, order, intakeMileage: order.intakeMileage });
+  if (getOrderMileage(order) !== null) {
+    await updateVehicleMileage(context, { vehicle, changedOrder: order });
   }
   await recordEvent(context, order.id, 'order_created', {
     assignedTo: order.assignedTo,
@@ -49,19 +94,21 @@ export async function createOrder(context) {
 }
 
 export async function updateOrder(context) {
-  const { db, params, body, syncVersion } = context;
-  const order = await requireOrder(context, params.id);
+  const order = await requireOrder(context, context.params.id);
+  assertRoleCanEdit(context, order);
   return editRecord(context, { recordType: 'order', record: order }, async (changes) => {
     const newValues = pickFields(changes, listChangedFieldNames('order', order, changes));
-    await assertAssigneeIsMember(context, newValues.assignedTo);
-    if ('intakeMileage' in newValues) {
-      const vehicle = await requireVehicle(context, order.vehicleId);
-      assertMileageConfirmed({ ...body, vehicle, mileage: newValues.intakeMileage });
-      await updateVehicleMileage(context, { vehicle, order, intakeMileage: newValues.intakeMileage });
+    if (newValues.arrivedAt === null && !canBookOrder(order)) {
+      throw new ValidationError({ arrivedAt: 'Work on this order has started, so the vehicle has arrived.' });
     }
-    await orderModel.updateOrder(db, { ...order, ...changes, syncVersion });
+    await assertAssigneeIsMember(context, newValues.assignedTo);
+    if (newValues.customerId) {
+      await moveOrderToCustomer(context, order, newValues.customerId);
+    }
+    const mileagePayload = await saveOrderMileage(context, order, { ...order, ...changes });
+    await recalculateOrder(context, order.id, changes);
     if (Object.keys(newValues).length > 0) {
-      await recordEvent(context, order.id, 'order_updated', newValues);
+      await recordEvent(context, order.id, 'order_updated', { ...newValues, ...mileagePayload });
     }
   });
 }
@@ -80,10 +127,11 @@ export async function deleteOrder(context) {
   });
 
   await reminderModel.deleteReminders(db, { companyId, orderId: order.id, syncVersion });
+  await lineSuggestionModel.countLineUses(db, { companyId, removedLines: order.lines, syncVersion });
   await orderModel.deleteOrder(db, { companyId, orderId: order.id });
   const vehicle = await findVisibleVehicle(context, order.vehicleId);
   if (vehicle) {
-    await updateVehicleMileage(context, { vehicle, order, intakeMileage: null });
+    await updateVehicleMileage(context, { vehicle, order });
     await updateVehicleHistory(context, vehicle.id);
   }
   await syncModel.insertTombstones(db, { companyId, recordType: 'order', recordIds: [order.id], syncVersion });

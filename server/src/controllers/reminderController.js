@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { buildNewRecord, DAY_MS, hasPermission, linkReminder } from '@hoistbook/domain';
+import { applyReminderChanges, buildNewRecord, DAY_MS, hasPermission, linkReminder } from '@hoistbook/domain';
 
 import * as membershipModel from '../models/membershipModel.js';
 import * as reminderModel from '../models/reminderModel.js';
@@ -66,11 +66,12 @@ export async function createReminder(context) {
 }
 
 export async function updateReminder(context) {
-  const { db, syncVersion } = context;
+  const { db, writtenAt, syncVersion } = context;
   const reminder = await getReminder(context);
   return editRecord(context, { recordType: 'reminder', record: reminder }, async (changes) => {
     const order = await requireLinkedRecords(context, { orderId: reminder.orderId, ...changes });
-    await reminderModel.updateReminder(db, linkReminder({ ...reminder, ...changes, syncVersion }, order));
+    const changedReminder = linkReminder(applyReminderChanges(reminder, changes, writtenAt), order);
+    await reminderModel.updateReminder(db, { ...changedReminder, syncVersion });
   });
 }
 

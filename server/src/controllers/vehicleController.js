@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { buildNewRecord, hasPermission, isMileageLower } from '@hoistbook/domain';
+import { buildNewRecord, hasPermission, isMileageLower, resolvePlate } from '@hoistbook/domain';
 
 import * as orderModel from '../models/orderModel.js';
 import * as syncModel from '../models/syncModel.js';
@@ -54,7 +54,8 @@ export async function listVehicles({ db, companyId, role, query }) {
 
 export async function createVehicle(context) {
   const { db, companyId, body, writtenAt, syncVersion } = context;
-  const vehicle = buildNewRecord('vehicle', { id: randomUUID(), ...body }, writtenAt);
+  const values = { id: randomUUID(), ...body };
+  const vehicle = buildNewRecord('vehicle', { ...values, ...resolvePlate(values, values) }, writtenAt);
   await requireCustomer(context, vehicle.customerId);
   await assertPlateIsUnique(context, vehicle);
   await vehicleModel.insertVehicle(db, { ...vehicle, companyId, syncVersion });
@@ -65,7 +66,7 @@ export async function updateVehicle(context) {
   const { db, params, body, syncVersion } = context;
   const storedVehicle = await requireVehicle(context, params.id);
   return editRecord(context, { recordType: 'vehicle', record: storedVehicle }, async (changes) => {
-    const vehicle = { ...storedVehicle, ...changes };
+    const vehicle = { ...storedVehicle, ...changes, ...resolvePlate(storedVehicle, changes) };
     assertMileageConfirmed({ ...body, vehicle: storedVehicle, mileage: changes.mileage });
     await requireCustomer(context, vehicle.customerId);
     await assertPlateIsUnique(context, vehicle);
@@ -82,5 +83,6 @@ export async function deleteVehicle(context) {
     throw new ConflictError('has_open_orders', `vehicle ${params.id} has ${openOrderCount} open orders`);
   }
   await vehicleModel.softDeleteVehicles(db, { companyId, vehicleIds });
+  await orderModel.updateSyncVersions(db, { companyId, vehicleIds, syncVersion });
   await syncModel.insertTombstones(db, { companyId, recordType: 'vehicle', recordIds: vehicleIds, syncVersion });
 }

@@ -6,9 +6,10 @@ import * as declinedLineModel from '../models/declinedLineModel.js';
 import * as orderModel from '../models/orderModel.js';
 import * as vehicleModel from '../models/vehicleModel.js';
 
-export async function updateVehicleMileage({ db, companyId, syncVersion }, { vehicle, order, intakeMileage }) {
+/** `order` is undefined for a create, and `changedOrder` for a delete. */
+export async function updateVehicleMileage({ db, companyId, syncVersion }, { vehicle, order, changedOrder }) {
   const vehicleOrders = await orderModel.listVehicleVisits(db, { companyId, vehicleId: vehicle.id });
-  const mileage = calculateVehicleMileage({ vehicle, vehicleOrders, order, intakeMileage });
+  const mileage = calculateVehicleMileage({ vehicle, vehicleOrders, order, changedOrder });
   await vehicleModel.updateDerivedFields(db, { companyId, id: vehicle.id, mileage, syncVersion });
 }
 

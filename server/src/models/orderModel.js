@@ -38,10 +38,19 @@ export async function countOpenOrders(db, { companyId, customerId, vehicleIds })
   return count;
 }
 
+/** Makes phones pull the orders of a deleted `customerId` or `vehicleIds`, whose summaries then replace those records. */
+export async function updateSyncVersions(db, { companyId, customerId, vehicleIds, syncVersion }) {
+  await db.execute(
+    'UPDATE orders SET sync_version = $4 WHERE company_id = $1 AND (customer_id = $2 OR vehicle_id = ANY ($3))',
+    [companyId, customerId, vehicleIds, syncVersion],
+  );
+}
+
 export function listVehicleVisits(db, { companyId, vehicleId }) {
   return db.queryRows(
-    `SELECT id, status, opened_at AS "openedAt", closed_at AS "closedAt", intake_mileage AS "intakeMileage" FROM orders
-     WHERE company_id = $1 AND vehicle_id = $2`,
+    `SELECT id, status, opened_at AS "openedAt", arrived_at AS "arrivedAt", closed_at AS "closedAt",
+       intake_mileage AS "intakeMileage", exit_mileage AS "exitMileage"
+     FROM orders WHERE company_id = $1 AND vehicle_id = $2`,
     [companyId, vehicleId],
   );
 }

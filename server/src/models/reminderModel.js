@@ -68,6 +68,15 @@ export function listLinkedReminders(db, { companyId, orderId, customerId }) {
   );
 }
 
+export async function moveOrderReminders(db, { companyId, orderId, customerId, syncVersion }) {
+  await db.execute('UPDATE reminders SET customer_id = $3, sync_version = $4 WHERE company_id = $1 AND order_id = $2', [
+    companyId,
+    orderId,
+    customerId,
+    syncVersion,
+  ]);
+}
+
 /** Deletes the reminder `reminderId`, or the reminders of `orderId` or `customerId`, and leaves their tombstones. */
 export async function deleteReminders(db, { companyId, reminderId, orderId, customerId, syncVersion }) {
   await db.execute(

@@ -31,7 +31,7 @@ export const orderRoutes = [
   defineCompanyWrite({
     method: 'patch',
     path: '/orders/:id',
-    permission: 'manageOrders',
+    permission: 'workOnOrders',
     body: updateOrderSchema,
     controller: orderController.updateOrder,
     findRecord: findVisibleOrder,

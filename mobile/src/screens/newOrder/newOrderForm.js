@@ -7,9 +7,9 @@ import { randomUUID } from 'expo-crypto';
 import { buildCreateLineWrite } from '../../store/operations/lineOperations';
 import { buildTextValues } from '../../utils/formValues';
 import { intakeSchema } from '../orders/intakeForm';
-import { VEHICLE_FIELD_NAMES } from '../vehicles/vehicleForm';
+import { VEHICLE_FIELD_NAMES, vehicleFormSchema } from '../vehicles/vehicleForm';
 
-const newVehicleSchema = intakeSchema.extend(createVehicleSchema.omit({ customerId: true }).shape);
+const newVehicleSchema = intakeSchema.extend(vehicleFormSchema.shape);
 const newCustomerSchema = newVehicleSchema.extend(createCustomerSchema.shape);
 
 export function getNewOrderSchema({ vehicleId, customerId }) {

@@ -1,4 +1,4 @@
-import { createVehicleSchema, parseTypedInteger } from '@hoistbook/domain';
+import { parseTypedInteger } from '@hoistbook/domain';
 import { randomUUID } from 'expo-crypto';
 import { useDispatch, useStore } from 'react-redux';
 
@@ -16,9 +16,7 @@ import { selectVehicle } from '../../store/recordSelectors';
 import { queueEdit, queueWrite } from '../../sync/queueWrites';
 import { buildTextValues } from '../../utils/formValues';
 import VehicleFields from './VehicleFields';
-import { assertPlateIsUnique, VEHICLE_FIELD_NAMES } from './vehicleForm';
-
-const schema = createVehicleSchema.omit({ customerId: true });
+import { assertPlateIsUnique, VEHICLE_FIELD_NAMES, vehicleFormSchema } from './vehicleForm';
 
 /** Edits `route.params.vehicleId`, or creates a vehicle for `route.params.customerId`. */
 export default function VehicleFormScreen({ route: { params } }) {
@@ -28,7 +26,7 @@ export default function VehicleFormScreen({ route: { params } }) {
   const confirmMileage = useMileageConfirmation();
   const vehicle = useInitialRecord((state) => selectVehicle(state, params.vehicleId));
   const form = useForm({
-    schema,
+    schema: vehicleFormSchema,
     initialValues: buildTextValues(vehicle, [...VEHICLE_FIELD_NAMES, 'mileage']),
     parseValues: (values) => ({ ...values, mileage: parseTypedInteger(values.mileage) }),
     onSubmit: handleSubmit,

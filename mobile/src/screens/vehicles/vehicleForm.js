@@ -1,6 +1,10 @@
+import { omitFields, queuedCreateSchema, vehicleFields } from '@hoistbook/domain';
+
 import { selectVehicleByPlate } from '../../store/recordSelectors';
 import { createFieldError } from '../../utils/AppError';
 import { formatVehicleName } from '../../utils/textFormat';
+
+export const vehicleFormSchema = queuedCreateSchema.extend(omitFields(vehicleFields, ['customerId']));
 
 export const VEHICLE_FIELD_NAMES = ['plate', 'make', 'model', 'year', 'color', 'vin'];
 

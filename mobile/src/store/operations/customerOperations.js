@@ -1,6 +1,7 @@
 import { buildCustomerSearchText, listCustomerChildren } from '@hoistbook/domain';
 
 import { listRecordsByField } from '../recordTable';
+import { updateOrderSummaries } from './orderSummaries';
 import { defineRecordOperations, deleteChildRecords } from './recordOperations';
 
 const operations = defineRecordOperations({
@@ -20,6 +21,8 @@ export const customerOperations = {
         listRecordsByField(reminders, 'customerId', id),
       ),
     applyWrite(editor, { id }) {
+      const vehicleIds = listRecordsByField(editor.tables.vehicles, 'customerId', id).map((vehicle) => vehicle.id);
+      updateOrderSummaries(editor, { customerId: id, vehicleIds });
       editor.deleteRecord('customers', id);
       deleteChildRecords(editor, 'vehicles', 'customerId', id);
       deleteChildRecords(editor, 'reminders', 'customerId', id);

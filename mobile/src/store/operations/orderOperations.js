@@ -1,11 +1,23 @@
-import { buildNewOrder, isReadyForQuote, listOrderChildren, ORDER_SUMMARY_FIELDS, pickFields } from '@hoistbook/domain';
+import {
+  buildMileageEventPayload,
+  buildNewOrder,
+  getOrderMileage,
+  isReadyForQuote,
+  linkReminder,
+  listOrderChildren,
+} from '@hoistbook/domain';
 
 import { listRecordsByField } from '../recordTable';
 import { defineOrderOperation } from './orderChildOperations';
+import { buildOrderSummaries } from './orderSummaries';
 import { defineRecordOperations, deleteChildRecords, listCustomerAndVehicle } from './recordOperations';
 import { updateVehicleHistory, updateVehicleMileage } from './vehicleEffects';
 
-const operations = defineRecordOperations({ recordType: 'order', tableName: 'orders' });
+const operations = defineRecordOperations({
+  recordType: 'order',
+  tableName: 'orders',
+  deriveFields: buildOrderSummaries,
+});
 
 /** The phone adds only the events that a rule reads. */
 function addEvent(order, eventType, eventPayload, { updatedAt, userId }) {
@@ -21,23 +33,40 @@ function createOrder(editor, payload, write) {
   }
   const order = {
     ...buildNewOrder(payload, write.updatedAt),
-    customer: pickFields(customer, ORDER_SUMMARY_FIELDS.customer),
-    vehicle: pickFields(vehicle, ORDER_SUMMARY_FIELDS.vehicle),
+    ...buildOrderSummaries(payload, editor),
     isPending: true,
   };
   const eventPayload = { assignedTo: order.assignedTo, previousMileage: vehicle.mileage };
   editor.putRecord('orders', addEvent(order, 'order_created', eventPayload, write));
-  if (order.intakeMileage !== null) {
-    updateVehicleMileage(editor, order, order.intakeMileage);
+  if (getOrderMileage(order) !== null) {
+    updateVehicleMileage(editor, { changedOrder: order });
+  }
+}
+
+function moveOrderReminders(editor, order) {
+  for (const reminder of listRecordsByField(editor.tables.reminders, 'orderId', order.id)) {
+    editor.putRecord('reminders', linkReminder(reminder, order));
   }
 }
 
 function updateOrder(editor, payload, write) {
   const order = editor.getRecord('orders', payload.id);
-  if (order && 'intakeMileage' in payload) {
-    updateVehicleMileage(editor, order, payload.intakeMileage);
+  if (!order) {
+    return;
   }
   operations.update.applyWrite(editor, payload, write);
+  const changedOrder = editor.getRecord('orders', order.id);
+  const vehicle = editor.getRecord('vehicles', order.vehicleId);
+  if (changedOrder.customerId !== order.customerId) {
+    moveOrderReminders(editor, changedOrder);
+  }
+  if (vehicle && getOrderMileage(changedOrder) !== getOrderMileage(order)) {
+    editor.putRecord(
+      'orders',
+      addEvent(changedOrder, 'order_updated', buildMileageEventPayload(vehicle, order), write),
+    );
+    updateVehicleMileage(editor, { order, changedOrder });
+  }
 }
 
 function deleteOrder(editor, { id }) {
@@ -45,7 +74,7 @@ function deleteOrder(editor, { id }) {
   if (order) {
     editor.deleteRecord('orders', id);
     deleteChildRecords(editor, 'reminders', 'orderId', id);
-    updateVehicleMileage(editor, order, null);
+    updateVehicleMileage(editor, { order });
     updateVehicleHistory(editor, order);
   }
 }

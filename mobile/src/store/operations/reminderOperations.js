@@ -1,4 +1,4 @@
-import { linkReminder, omitFields } from '@hoistbook/domain';
+import { applyReminderChanges, linkReminder, omitFields } from '@hoistbook/domain';
 
 import { defineRecordOperations } from './recordOperations';
 
@@ -15,8 +15,15 @@ function omitImpliedCustomer(operation) {
   return { ...operation, buildRequest };
 }
 
+function updateReminder(editor, payload, write) {
+  const reminder = editor.getRecord('reminders', payload.id);
+  if (reminder) {
+    operations.update.applyWrite(editor, applyReminderChanges(reminder, payload, write.updatedAt), write);
+  }
+}
+
 export const reminderOperations = {
   createReminder: omitImpliedCustomer(operations.create),
-  updateReminder: omitImpliedCustomer(operations.update),
+  updateReminder: omitImpliedCustomer({ ...operations.update, applyWrite: updateReminder }),
   deleteReminder: operations.delete,
 };

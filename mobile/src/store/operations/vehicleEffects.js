@@ -13,9 +13,10 @@ function changeVehicle(editor, order, getChanges) {
   }
 }
 
-export function updateVehicleMileage(editor, order, intakeMileage) {
-  changeVehicle(editor, order, (records) => ({
-    mileage: calculateVehicleMileage({ ...records, order, intakeMileage }),
+/** `order` is undefined for a create, and `changedOrder` for a delete. */
+export function updateVehicleMileage(editor, { order, changedOrder }) {
+  changeVehicle(editor, order ?? changedOrder, (records) => ({
+    mileage: calculateVehicleMileage({ ...records, order, changedOrder }),
   }));
 }
 
@@ -23,8 +24,8 @@ export function updateVehicleMileage(editor, order, intakeMileage) {
 export function updateVehicleHistory(editor, order) {
   changeVehicle(editor, order, ({ vehicle, vehicleOrders }) => {
     const cachedIds = [order.id, ...vehicleOrders.map(({ id }) => id)];
-    // Staff get no quote's lines.
-    const readableOrders = vehicleOrders.filter(({ quotes }) => quotes.every((quote) => quote.lines));
+    // Staff get no declined work, and their quotes have no `orderId`.
+    const readableOrders = vehicleOrders.filter(({ quotes }) => quotes.every((quote) => quote.orderId));
     const olderLines = vehicle.declinedLines.filter((line) => !cachedIds.includes(line.orderId));
     return {
       lastVisitAt: findLastVisitTime(vehicleOrders),

@@ -1,5 +1,6 @@
-import { buildVehicleSearchText } from '@hoistbook/domain';
+import { buildVehicleSearchText, resolvePlate } from '@hoistbook/domain';
 
+import { updateOrderSummaries } from './orderSummaries';
 import { defineRecordOperations, listCustomerAndVehicle } from './recordOperations';
 
 const operations = defineRecordOperations({
@@ -8,8 +9,21 @@ const operations = defineRecordOperations({
   deriveFields: (vehicle) => ({ searchText: buildVehicleSearchText(vehicle) }),
 });
 
+function addPlateResolution(operation) {
+  function applyWrite(editor, payload, write) {
+    const vehicle = editor.getRecord('vehicles', payload.id) ?? payload;
+    operation.applyWrite(editor, { ...payload, ...resolvePlate(vehicle, payload) }, write);
+  }
+  return { ...operation, applyWrite };
+}
+
+function deleteVehicle(editor, { id }) {
+  updateOrderSummaries(editor, { vehicleIds: [id] });
+  editor.deleteRecord('vehicles', id);
+}
+
 export const vehicleOperations = {
-  createVehicle: { ...operations.create, listParents: listCustomerAndVehicle },
-  updateVehicle: operations.update,
-  deleteVehicle: operations.delete,
+  createVehicle: { ...addPlateResolution(operations.create), listParents: listCustomerAndVehicle },
+  updateVehicle: addPlateResolution(operations.update),
+  deleteVehicle: { ...operations.delete, applyWrite: deleteVehicle },
 };
