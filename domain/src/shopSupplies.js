@@ -2,6 +2,7 @@ import Big from 'big.js';
 
 import { buildNewLine, getDefaultTaxRate } from './linePricing.js';
 import { calculateTotals, compareAmounts, roundAmount } from './totals.js';
+import { getOrderWriteTime } from './writeTimes.js';
 
 export const SUPPLIES_EDIT_MESSAGE = 'Shop supplies follow the labor. Remove the line to charge something else.';
 
@@ -33,7 +34,11 @@ export function applyShopSupplies(pricing, order, writtenAt) {
   }
   if (!storedLine) {
     const values = { id: getSuppliesLineId(order.id), orderId: order.id, kind: 'part', description: 'Shop supplies' };
-    const newLine = buildNewLine(pricing, { ...values, qty: '1', unitPrice, isShopSupplies: true }, writtenAt);
+    const newLine = buildNewLine(
+      pricing,
+      { ...values, qty: '1', unitPrice, isShopSupplies: true },
+      getOrderWriteTime(order, writtenAt),
+    );
     return { ...order, lines: insertLine(order.lines, newLine) };
   }
   const taxRate = getDefaultTaxRate(pricing, 'part');

@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import {
   applyLineChanges,
   buildNewLine,
+  getOrderWriteTime,
   getSuppliesLineId,
   INPUT_LIMITS,
   LINE_LIMIT_MESSAGE,
@@ -51,7 +52,11 @@ export async function createLine(context) {
     throw new ConflictError('duplicate_id', `order ${order.id} already has line ${body.id}`);
   }
   const pricing = await loadPricing(context, order);
-  const line = buildNewLine(pricing, { id: randomUUID(), ...body, orderId: order.id }, writtenAt);
+  const line = buildNewLine(
+    pricing,
+    { id: randomUUID(), ...body, orderId: order.id },
+    getOrderWriteTime(order, writtenAt),
+  );
   await saveOrderLines({ ...context, pricing }, order, [...order.lines, line]);
   if (body.createdAt) {
     // Other phones know a restored line, possibly with other values.

@@ -2,6 +2,7 @@ import {
   applyLineChanges,
   applyShopSupplies,
   buildNewLine,
+  getOrderWriteTime,
   getSuppliesLineId,
   omitFields,
   pickEditableFields,
@@ -44,7 +45,7 @@ function defineLineOperation(operation, changeLines) {
 function createLine(order, payload, { pricing, updatedAt }) {
   return payload.id === getSuppliesLineId(order.id)
     ? { ...order, hasRemovedSupplies: false }
-    : addOrderItem(order, 'lines', buildNewLine(pricing, payload, updatedAt));
+    : addOrderItem(order, 'lines', buildNewLine(pricing, payload, getOrderWriteTime(order, updatedAt)));
 }
 
 function updateLine(order, payload, { pricing, updatedAt }) {
