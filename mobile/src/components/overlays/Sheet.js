@@ -14,7 +14,8 @@ const ENTERING_ANIMATION = FadeInDown.duration(140);
 
 /**
  * A bottom sheet with a fixed footer, for use inside an overlay. While `hasChanges`, it asks before closing.
- * `layout` is "form" (padded and scrolling), "rows" (ListRows, scrolling) or "list" (full height, for a FlatList).
+ * `layout` is "form" (padded and scrolling), "rows" (ListRows, scrolling), "list" (full height, for a FlatList) or
+ * "plain" (as tall as its children, which do their own scrolling).
  */
 export default function Sheet({ title, layout = 'form', hasChanges = false, footer, onClose, children }) {
   const insets = useSafeAreaInsets();
@@ -36,7 +37,7 @@ export default function Sheet({ title, layout = 'form', hasChanges = false, foot
           </Fill>
           <IconButton variant="plain" icon="close" label="Close" onPress={handleClose} />
         </Row>
-        {layout === 'list' ? (
+        {layout === 'list' || layout === 'plain' ? (
           children
         ) : (
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles[layout]}>
