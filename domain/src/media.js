@@ -28,3 +28,13 @@ export function findMediaPlanLimit({ plan, kind, mediaCount }) {
   }
   return mediaCount >= PLAN_LIMITS[plan].mediaPerOrder ? 'media_per_order' : null;
 }
+
+/** True for a photo that the order's next quote or receipt is meant to print. */
+export function isCustomerPhoto({ kind, isCustomerVisible }) {
+  return kind === 'photo' && Boolean(isCustomerVisible);
+}
+
+/** True when a numbered quote or receipt of `order` prints the photo `mediaId`. */
+export function isPhotoInDocument({ quotes, receipts }, mediaId) {
+  return [...quotes, ...receipts].some(({ snapshot }) => snapshot?.findings?.photos.some(({ id }) => id === mediaId));
+}

@@ -38,7 +38,8 @@ test('POST /orders/:id/media adds a queued item to the order', async () => {
 });
 
 test('an item queued offline keeps the time of its capture', async () => {
-  const { client, order } = await createShopWithOrder();
+  const { client } = await createShop();
+  const order = await createOrder(client, { updatedAt: '2026-03-01T09:00:00Z' });
 
   const { body } = await client.post(`/orders/${order.id}/media`, {
     ...buildMedia(),
@@ -222,4 +223,32 @@ test('a manager can delete the item of another user', async () => {
   const media = await addMedia(staff.client, order);
 
   assert.deepEqual((await manager.client.delete(`/media/${media.id}`)).body.media, []);
+});
+
+test('a photo is private until PATCH /media/:id shows it to the customer', async () => {
+  const { client, order } = await createShopWithOrder();
+  const media = await addMedia(client, order);
+
+  const { body } = await client.patch(`/media/${media.id}`, { isCustomerVisible: true });
+
+  assert.deepEqual([media.isCustomerVisible, body.media[0].isCustomerVisible], [false, true]);
+});
+
+test('edits of the caption and the visibility from two phones are both kept', async () => {
+  const { shop, staff, order } = await createAssignedOrder();
+  const path = `/media/${(await addMedia(staff.client, order)).id}`;
+  await readBody(shop.client.patch(path, { isCustomerVisible: true, baseValues: { isCustomerVisible: false } }));
+
+  const { body } = await staff.client.patch(path, { caption: ' Weep hole ', baseValues: { caption: null } });
+
+  assert.deepEqual([body.media[0].isCustomerVisible, body.media[0].caption], [true, 'Weep hole']);
+});
+
+test('staff cannot edit another author’s photo', async () => {
+  const { shop, staff, order } = await createAssignedOrder();
+  const media = await addMedia(shop.client, order);
+
+  const response = await staff.client.patch(`/media/${media.id}`, { isCustomerVisible: true });
+
+  assert.equal(response.status, 403);
 });

@@ -1,9 +1,16 @@
-import { removeUpload } from '../storage/uploadStorage';
-import { selectUploads } from '../store/mediaSelectors';
+import { isCustomerPhoto, pickFields } from '@hoistbook/domain';
+
+import { editUpload, removeUpload } from '../storage/uploadStorage';
+import { selectIsUploading, selectOrderMedia, selectUpload } from '../store/mediaSelectors';
 import { selectCompanyId } from '../store/sessionSelectors';
+import { getServerTime } from '../sync/clockOffset';
 import { sendRequest } from '../sync/directRequests';
 import { MEDIA_VARIANTS, resolveSignedUrl } from '../sync/media/mediaSources';
-import { queueWrite } from '../sync/queueWrites';
+import { queueEdit, queueWrite } from '../sync/queueWrites';
+import { AppError } from '../utils/AppError';
+
+const UPLOAD_POLL_INTERVAL_MS = 200;
+const UPLOAD_WAIT_TIMEOUT_MS = 30_000;
 
 /**
  * Resolves to `{ uri, cacheKey? }` for the "file" or "thumbnail" of a media item. It asks the server only when the
@@ -28,12 +35,52 @@ export function loadMediaSource(item, variant) {
 /** Deletes an item of `selectOrderMedia`. The server can have a record of an upload whose response was lost. */
 export function deleteMediaItem({ id, orderId, kind }) {
   return async (dispatch, getState) => {
-    const upload = selectUploads(getState()).find((candidate) => candidate.id === id);
+    const upload = selectUpload(getState(), id);
     if (upload) {
       await dispatch(removeUpload(upload));
     }
     if (!upload || upload.companyId === selectCompanyId(getState())) {
       await dispatch(queueWrite('deleteMedia', { orderId, id, kind }));
+    }
+  };
+}
+
+/** Sets the `caption` or `isCustomerVisible` of an item of `selectOrderMedia`, as the user saw it, to those of `data`. */
+export function editMediaItem(item, data) {
+  return (dispatch, getState, { services: { clock } }) => {
+    const upload = selectUpload(getState(), item.id);
+    if (upload) {
+      const updatedAt = new Date(getServerTime(getState(), clock)).toISOString();
+      return dispatch(editUpload(upload, { ...data, updatedAt }));
+    }
+    return dispatch(queueEdit('updateMedia', { ids: pickFields(item, ['orderId', 'id']), record: item, data }));
+  };
+}
+
+/**
+ * Waits for this phone's uploads of the photos that the order's documents print, and rejects while any such photo is not
+ * on the server. Call it after `requireSyncedOrder`, and before numbering a document.
+ */
+export function requireUploadedPhotos(orderId) {
+  return async (dispatch, getState, { services: { timers } }) => {
+    const listMissingPhotos = () =>
+      selectOrderMedia(getState(), orderId).filter((item) => isCustomerPhoto(item) && item.uploadState !== 'done');
+    const isInProgress = () =>
+      selectIsUploading(getState()) && listMissingPhotos().some((item) => item.isLocal && !item.error);
+
+    for (
+      let elapsedMs = 0;
+      isInProgress() && elapsedMs < UPLOAD_WAIT_TIMEOUT_MS;
+      elapsedMs += UPLOAD_POLL_INTERVAL_MS
+    ) {
+      await new Promise((resolve) => timers.setTimeout(resolve, UPLOAD_POLL_INTERVAL_MS));
+    }
+    const missingCount = listMissingPhotos().length;
+    if (missingCount > 0) {
+      throw new AppError(
+        'photos_not_uploaded',
+        `order ${orderId} has ${missingCount} customer photos that are not uploaded`,
+      );
     }
   };
 }

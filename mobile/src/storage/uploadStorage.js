@@ -1,9 +1,9 @@
 // An upload is stored under `<userId>/uploads/<id>`, which is both its storage key and the directory of its files.
 
-import { MEDIA_TYPES } from '@hoistbook/domain';
+import { MEDIA_TYPES, omitFields } from '@hoistbook/domain';
 import * as z from 'zod';
 
-import { uploadAdded, uploadRemoved } from '../store/uploadsSlice';
+import { QUEUED_STATUS, uploadAdded, uploadEdited, uploadRemoved } from '../store/uploadsSlice';
 import { AppError } from '../utils/AppError';
 import { readStoredItems, serializeValue } from './storedValues';
 
@@ -45,6 +45,17 @@ export function saveUpload(upload, { uri, thumbnailUri }) {
       throw new AppError('storage_failed', `cannot store upload ${upload.id}: ${error.message}`);
     }
     dispatch(uploadAdded(upload));
+  };
+}
+
+/** Stores `changes` to the fields of `upload`, which is an item of the store. */
+export function editUpload(upload, changes) {
+  return async (dispatch, getState, { services: { storage } }) => {
+    const storedUpload = { ...omitFields(upload, Object.keys(QUEUED_STATUS)), ...changes };
+    await storage.setItem(getUploadPath(upload), serializeValue(storedUpload, 'uploads')).catch((error) => {
+      throw new AppError('storage_failed', `cannot store upload ${upload.id}: ${error.message}`);
+    });
+    dispatch(uploadEdited({ id: upload.id, changes }));
   };
 }
 

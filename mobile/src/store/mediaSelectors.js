@@ -4,6 +4,8 @@ import { selectOrder } from './recordSelectors';
 
 export const selectUploads = (state) => state.uploads;
 
+export const selectUpload = (state, uploadId) => state.uploads.find(({ id }) => id === uploadId);
+
 export const selectFailedUploads = (state) => state.uploads.filter((upload) => upload.uploadState === 'failed');
 
 /** Returns the order's media and this phone's uploads for it, oldest first. An upload has `isLocal`. */
@@ -27,4 +29,8 @@ export function selectNextUpload({ connection, outbox, uploads }) {
   return connection.isOffline
     ? undefined
     : uploads.find((upload) => upload.uploadState === 'queued' && !isBlockedByOutbox(upload, outbox));
+}
+
+export function selectIsUploading(state) {
+  return state.uploads.some((upload) => upload.uploadState === 'uploading') || Boolean(selectNextUpload(state));
 }

@@ -1,16 +1,17 @@
 // The user's photos and videos that the server has not confirmed yet, oldest first, for all of the user's companies.
 // A stored upload is `{ id, companyId, orderId, kind, contentType, sizeBytes, durationSec, hasThumbnail, createdBy,
-// createdAt }`. The store adds `uploadState`, `percent` and `error`, so after a restart every upload is queued again.
+// createdAt }`, and after an edit also has `updatedAt` and the edited fields. The store adds `uploadState`, `percent`
+// and `error`, so after a restart every upload is queued again.
 
 import { createSlice } from '@reduxjs/toolkit';
 
 import { sessionClosed, sessionOpened } from './sessionSlice';
 
-const QUEUED_STATUS = { isLocal: true, uploadState: 'queued', percent: 0, error: null };
+export const QUEUED_STATUS = { isLocal: true, uploadState: 'queued', percent: 0, error: null };
 
 const addQueuedStatus = (upload) => ({ ...upload, ...QUEUED_STATUS });
 
-function createStatusReducer(getChanges) {
+function createUploadReducer(getChanges) {
   return (uploads, { payload }) => {
     const upload = uploads.find(({ id }) => id === payload.id);
     if (upload) {
@@ -25,9 +26,10 @@ export const uploadsSlice = createSlice({
   reducers: {
     uploadAdded: (uploads, { payload: upload }) => [...uploads, addQueuedStatus(upload)],
     uploadRemoved: (uploads, { payload }) => uploads.filter(({ id }) => id !== payload.id),
-    uploadRequeued: createStatusReducer(() => QUEUED_STATUS),
-    uploadProgressed: createStatusReducer(({ percent }) => ({ uploadState: 'uploading', percent })),
-    uploadFailed: createStatusReducer(({ error }) => ({ uploadState: 'failed', error })),
+    uploadEdited: createUploadReducer(({ changes }) => changes),
+    uploadRequeued: createUploadReducer(() => QUEUED_STATUS),
+    uploadProgressed: createUploadReducer(({ percent }) => ({ uploadState: 'uploading', percent })),
+    uploadFailed: createUploadReducer(({ error }) => ({ uploadState: 'failed', error })),
   },
   extraReducers: (builder) =>
     builder
@@ -35,4 +37,5 @@ export const uploadsSlice = createSlice({
       .addCase(sessionClosed, () => []),
 });
 
-export const { uploadAdded, uploadRemoved, uploadRequeued, uploadProgressed, uploadFailed } = uploadsSlice.actions;
+export const { uploadAdded, uploadEdited, uploadRemoved, uploadRequeued, uploadProgressed, uploadFailed } =
+  uploadsSlice.actions;

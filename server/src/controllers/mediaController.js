@@ -1,11 +1,20 @@
 import { randomUUID } from 'node:crypto';
 
-import { canChangeAuthoredItem, findMediaPlanLimit, getEffectivePlan } from '@hoistbook/domain';
+import {
+  canChangeAuthoredItem,
+  findMediaPlanLimit,
+  getEffectivePlan,
+  getOrderWriteTime,
+  hasPermission,
+  isPhotoInDocument,
+} from '@hoistbook/domain';
 
 import * as mediaModel from '../models/mediaModel.js';
+import * as orderModel from '../models/orderModel.js';
 import { requireRecord } from '../utils/assertions.js';
 import { ConflictError, ForbiddenError, NotFoundError, PlanLimitError } from '../utils/errors.js';
 import { createMediaKey } from '../utils/mediaKeys.js';
+import { editRecord } from './conflicts.js';
 import { signDownloadUrls, signUploadUrls } from './mediaUrls.js';
 import { findVisibleOrder, requireOrder, requireOrderChild, requireOrderForAttachment } from './orderAccess.js';
 import { recalculateOrder } from './orderChanges.js';
@@ -36,7 +45,8 @@ export async function reserveUpload(context) {
   assertWithinPlan(company, order, body.kind);
   const storageKey = createMediaKey(companyId);
   const media = { id: randomUUID(), ...body, orderId: order.id, storageKey, createdBy: userId };
-  await mediaModel.insertMedia(db, { ...media, companyId, createdAt: writtenAt });
+  const createdAt = getOrderWriteTime(order, writtenAt);
+  await mediaModel.insertMedia(db, { ...media, companyId, createdAt, updatedAt: createdAt });
   await recalculateOrder(context, order.id);
   return media.id;
 }
@@ -62,15 +72,20 @@ export async function confirmUpload(context) {
 }
 
 export async function getDownloadUrls(context) {
-  const { child: media } = await requireOrderChild(context, 'media', context.params.id);
+  const { db, companyId, role, params } = context;
+  const documentPhoto = await mediaModel.findDocumentPhoto(db, { companyId, mediaId: params.id });
+  if (documentPhoto && hasPermission(role, 'manageDocuments')) {
+    return signDownloadUrls(context, documentPhoto);
+  }
+  const { child: media } = await requireOrderChild(context, 'media', params.id);
   if (media.uploadState !== 'done') {
     throw new ConflictError('upload_incomplete', `media ${media.id} has uploadState ${media.uploadState}`);
   }
   return signDownloadUrls(context, media);
 }
 
-/** An author can still delete an item after the order was reassigned. The cleanup job removes the files. */
-export async function deleteMedia(context) {
+/** An author can still change an item after the order was reassigned. */
+async function requireEditableMedia(context) {
   const { db, companyId, userId, params } = context;
   const media = await mediaModel.findMedia(db, { companyId, mediaId: params.id });
   if (!media) {
@@ -80,6 +95,25 @@ export async function deleteMedia(context) {
     await requireOrder(context, media.orderId);
   }
   assertCanChangeMedia(context, media);
-  await mediaModel.deleteMedia(db, { companyId, mediaId: media.id });
-  return recalculateOrder(context, media.orderId);
+  return media;
+}
+
+export async function updateMedia(context) {
+  const { db, companyId } = context;
+  const media = await requireEditableMedia(context);
+  return editRecord(context, { recordType: 'media', record: media, responseId: media.orderId }, async (changes) => {
+    await mediaModel.updateMedia(db, { ...changes, companyId, id: media.id });
+    await recalculateOrder(context, media.orderId);
+  });
+}
+
+/** The cleanup job removes the files, except a photo that a document prints. */
+export async function deleteMedia(context) {
+  const { db, companyId } = context;
+  const { id: mediaId, orderId } = await requireEditableMedia(context);
+  if (isPhotoInDocument(await orderModel.findOrder(db, { companyId, orderId }), mediaId)) {
+    await mediaModel.insertDocumentPhoto(db, { companyId, mediaId });
+  }
+  await mediaModel.deleteMedia(db, { companyId, mediaId });
+  return recalculateOrder(context, orderId);
 }

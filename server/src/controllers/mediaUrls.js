@@ -33,6 +33,8 @@ export async function signDownloadUrls(context, media) {
 export async function requireSignedMedia({ db, services, params, query }, purpose) {
   const audience = getAudience(purpose, params.id);
   const { companyId } = await services.tokenService.verifyToken({ audience, token: query.token });
-  const media = requireRecord(await mediaModel.findMedia(db, { companyId, mediaId: params.id }), 'media', params.id);
-  return { companyId, media };
+  const ids = { companyId, mediaId: params.id };
+  const media = await mediaModel.findMedia(db, ids);
+  const documentPhoto = !media && purpose === 'download' && (await mediaModel.findDocumentPhoto(db, ids));
+  return { companyId, media: requireRecord(media ?? documentPhoto, 'media', params.id) };
 }

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { buildNewRecord, canChangeAuthoredItem, canViewOrder } from '@hoistbook/domain';
+import { buildNewRecord, canChangeAuthoredItem, canViewOrder, getOrderWriteTime } from '@hoistbook/domain';
 
 import * as noteModel from '../models/noteModel.js';
 import * as orderModel from '../models/orderModel.js';
@@ -30,7 +30,8 @@ export async function listNotes(context) {
 export async function createNote(context) {
   const { db, companyId, userId, body, writtenAt } = context;
   const order = await requireOrderForAttachment(context, body.orderId);
-  const note = buildNewRecord('note', { id: randomUUID(), ...body, authorId: userId }, writtenAt);
+  const createdAt = getOrderWriteTime(order, writtenAt);
+  const note = buildNewRecord('note', { id: randomUUID(), ...body, authorId: userId }, createdAt);
   await noteModel.insertNote(db, { ...note, companyId });
   return recalculateOrder(context, order.id);
 }

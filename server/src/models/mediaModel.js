@@ -15,10 +15,11 @@ const media = defineTable('media', {
     caption: 'text',
     createdBy: 'uuid',
     createdAt: 'timestamp',
+    updatedAt: 'timestamp',
   },
 });
 
-export const { jsonObject: MEDIA_JSON, insertRow: insertMedia } = media;
+export const { jsonObject: MEDIA_JSON, insertRow: insertMedia, updateRow: updateMedia } = media;
 
 export async function findMedia(db, { companyId, mediaId }) {
   const row = await db.queryRow(
@@ -60,6 +61,25 @@ export async function deleteMedia(db, { companyId, mediaId }) {
   await db.execute('DELETE FROM media WHERE company_id = $1 AND id = $2', [companyId, mediaId]);
 }
 
+/** Keeps the file of a media item for the documents that print it. Call it before `deleteMedia`. */
+export async function insertDocumentPhoto(db, { companyId, mediaId }) {
+  await db.execute(
+    `INSERT INTO document_photos (company_id, id, content_type, storage_key)
+     SELECT company_id, id, content_type, storage_key FROM media WHERE company_id = $1 AND id = $2
+     ON CONFLICT DO NOTHING`,
+    [companyId, mediaId],
+  );
+}
+
+/** Returns `{ id, contentType, storageKey }` of a deleted photo that a document prints. */
+export function findDocumentPhoto(db, { companyId, mediaId }) {
+  return db.queryRow(
+    `SELECT id, content_type AS "contentType", storage_key AS "storageKey" FROM document_photos
+     WHERE company_id = $1 AND id = $2`,
+    [companyId, mediaId],
+  );
+}
+
 /** Returns `{ companyId, hasAbandonedUploads }` for every company. */
 export function listCompaniesForCleanup(db, { reservedBefore }) {
   return db.queryRows(
@@ -81,6 +101,10 @@ export async function deleteAbandonedUploads(db, { companyId, reservedBefore }) 
 }
 
 export async function listStorageKeys(db, companyId) {
-  const rows = await db.queryRows('SELECT storage_key AS "storageKey" FROM media WHERE company_id = $1', [companyId]);
+  const rows = await db.queryRows(
+    `SELECT storage_key AS "storageKey" FROM media WHERE company_id = $1
+     UNION ALL SELECT storage_key FROM document_photos WHERE company_id = $1`,
+    [companyId],
+  );
   return rows.map((row) => row.storageKey);
 }

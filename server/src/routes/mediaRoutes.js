@@ -1,4 +1,4 @@
-import { createMediaSchema, MEDIA_TYPES } from '@hoistbook/domain';
+import { createMediaSchema, MEDIA_TYPES, updateMediaSchema } from '@hoistbook/domain';
 import * as z from 'zod';
 
 import * as mediaController from '../controllers/mediaController.js';
@@ -31,6 +31,14 @@ export const mediaRoutes = [
     path: '/media/:id',
     permission: 'viewShop',
     controller: mediaController.getDownloadUrls,
+  }),
+  defineCompanyWrite({
+    method: 'patch',
+    path: '/media/:id',
+    permission: 'workOnOrders',
+    body: updateMediaSchema,
+    controller: mediaController.updateMedia,
+    findRecord: findVisibleOrder,
   }),
   defineCompanyWrite({
     method: 'delete',

@@ -4,5 +4,6 @@ const operations = defineOrderChildOperations({ recordType: 'media', arrayName: 
 
 // Media is added through the upload queue, so that a large file never delays the outbox.
 export const mediaOperations = {
+  updateMedia: operations.update,
   deleteMedia: operations.delete,
 };

@@ -1,7 +1,10 @@
+import { pickEditableFields, pickFields } from '@hoistbook/domain';
+
 import { isTransientStatus } from '../../api/createHttpClient';
 import { removeUpload } from '../../storage/uploadStorage';
-import { selectUploads } from '../../store/mediaSelectors';
+import { selectUpload } from '../../store/mediaSelectors';
 import { uploadFailed, uploadProgressed, uploadRequeued } from '../../store/uploadsSlice';
+import { getChangedFields } from '../../utils/formValues';
 import { showWarningToast } from '../../utils/toast';
 import { cacheOrderResponse } from '../directRequests';
 import { queueWrite } from '../queueWrites';
@@ -11,20 +14,39 @@ import { putFiles } from './putFiles';
 
 const RETRY_DELAYS_MS = [1000, 2000, 4000];
 
+/** Returns the body of the PATCH that gives the server's `media` a later edit of `upload`, or null. */
+function buildUnsentEdit(upload, media) {
+  const changes =
+    upload?.updatedAt > media.updatedAt ? getChangedFields(media, pickEditableFields('media', upload)) : {};
+  return Object.keys(changes).length > 0
+    ? { ...changes, baseValues: pickFields(media, Object.keys(changes)), updatedAt: upload.updatedAt }
+    : null;
+}
+
 /** Every step can be repeated: the server keeps one slot for the upload's id. */
 function attemptUpload(upload, signal) {
   return async (dispatch, getState, { api, services }) => {
     const { id, companyId, orderId, kind, contentType, sizeBytes, durationSec, createdAt } = upload;
-    const sendPost = (url, data) => api.sendRequest({ method: 'POST', url, data, companyId, retryCount: 0 });
+    const sendWrite = (method, url, data) => api.sendRequest({ method, url, data, companyId, retryCount: 0 });
     const { cache } = getState();
     // `order` is missing when the user can no longer see it.
     const cacheOrder = (order) =>
       order && cache.company?.id === companyId && dispatch(cacheOrderResponse(order, cache));
 
+    // The user can edit the upload during any request. Resolves to `media` with those edits.
+    async function sendEdits(media) {
+      const edit = buildUnsentEdit(selectUpload(getState(), id), media);
+      if (!edit) {
+        return media;
+      }
+      await cacheOrder(await sendWrite('PATCH', `/media/${id}`, edit));
+      return sendEdits({ ...media, ...edit });
+    }
+
     dispatch(uploadProgressed({ id, percent: 0 }));
-    const fields = { id, kind, contentType, sizeBytes, durationSec, updatedAt: createdAt };
-    const target = await sendPost(`/orders/${orderId}/media`, fields);
-    if (!selectUploads(getState()).some((storedUpload) => storedUpload.id === id)) {
+    const fields = { id, kind, contentType, sizeBytes, durationSec, ...pickEditableFields('media', upload) };
+    const target = await sendWrite('POST', `/orders/${orderId}/media`, { ...fields, updatedAt: createdAt });
+    if (!selectUpload(getState(), id)) {
       // The user's delete can have reached the server before this reservation did.
       await dispatch(queueWrite('deleteMedia', { orderId, id, kind }));
       return;
@@ -33,8 +55,11 @@ function attemptUpload(upload, signal) {
     if (target.media.uploadState !== 'done') {
       await dispatch(putFiles(upload, target, signal));
     }
-    await cacheOrder(await sendPost(`/media/${id}/done`));
+    // A document can print the photo once it is done, so an edit that hides it goes first.
+    const editedMedia = await sendEdits(target.media);
+    await cacheOrder(await sendWrite('POST', `/media/${id}/done`));
     await cacheUploadedImages(services, upload);
+    await sendEdits(editedMedia);
     await dispatch(removeUpload(upload));
   };
 }

@@ -1,0 +1,11 @@
+import * as z from 'zod';
+
+import { PLAN_LIMITS } from '../plans.js';
+import { idSchema, queuedWriteSchema } from './fields.js';
+
+export const reportFoundWorkSchema = queuedWriteSchema.extend({
+  noteId: idSchema.optional(),
+  mediaIds: z.array(idSchema).max(PLAN_LIMITS.pro.mediaPerOrder).optional(),
+});
+
+export const clearFoundWorkSchema = queuedWriteSchema.extend({ seenReportCount: z.int().nonnegative().optional() });
