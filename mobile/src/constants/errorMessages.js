@@ -14,6 +14,7 @@ export const ERROR_MESSAGES = {
   payload_too_large: 'This is too large to send.',
   duplicate_id: 'This is already saved.',
   upload_incomplete: 'This hasn’t finished uploading.',
+  photos_not_uploaded: 'A photo for the customer hasn’t uploaded yet. Wait for it, or turn off its Show to customer.',
   not_found: 'This was deleted, or is no longer available to you.',
   validation: 'Check what you entered and try again.',
   rate_limited: 'Too many tries. Wait a while and try again.',

@@ -10,7 +10,9 @@ export const MIGRATIONS = {
   /** Takes a record and its table's name, or the company and "company". */
   cache: [migrateRecordToVersion2],
   /** Takes an entry. */
-  outbox: [(entry) => ({ ...entry, company: null })],
+  outbox: [
+    (entry) => ({ ...entry, type: entry.type === 'markReadyForQuote' ? 'reportFoundWork' : entry.type, company: null }),
+  ],
   /** Takes an upload. */
   uploads: [],
   /** Takes any other value, such as a logo, a purchase or the clock offset. */

@@ -44,6 +44,8 @@ async function createOrder(shop) {
 
 const createDraftedOrder = async (shop) =>
   readBody(shop.client.post('/quotes', { orderId: (await createOrder(shop)).id }));
+const createFlaggedOrder = async (shop) =>
+  readBody(shop.client.post(`/orders/${(await createOrder(shop)).id}/ready-for-quote`));
 const createQuotedOrder = async (shop) => factories.sendQuote(shop.client, await createOrder(shop));
 const createPaidOrder = async (shop) => factories.addPayment(shop.client, await createOrder(shop));
 
@@ -61,6 +63,11 @@ async function prepareCheckIn(shop) {
 async function preparePartialApproval(shop) {
   const { id: orderId, quotes, lines } = await createQuotedOrder(shop);
   return { orderId, id: quotes[0].id, ...APPROVAL, declinedLineIds: [lines[0].id] };
+}
+
+async function createOrderWithPhoto(shop) {
+  const order = await createOrder(shop);
+  return { ...order, media: [await addMedia(shop.client, order)] };
 }
 
 async function prepareMediaDeletion(shop) {
@@ -105,7 +112,8 @@ export const OPERATION_CASES = [
     withOrder(inStatus('ready'), { fromStatus: 'ready', status: 'delivered', overrideReason: 'Warranty' }),
   ],
   ['changeStatus', 'that reopens', withOrder(inStatus('delivered'), { fromStatus: 'delivered', status: 'ready' })],
-  ['markReadyForQuote', '', withOrder(inStatus('diagnosing'))],
+  ['reportFoundWork', '', withOrder(inStatus('in_progress'))],
+  ['clearFoundWork', '', withOrder(createFlaggedOrder, { seenReportCount: 1 })],
   [
     'createLine',
     'of flat-priced labor',
@@ -117,6 +125,7 @@ export const OPERATION_CASES = [
   ['createNote', '', withOrder(createOrder, withNewId({ text: 'Rotors too' }))],
   ['updateNote', '', withItem(createOrder, 'notes', { text: 'Rotors too' })],
   ['deleteNote', '', withItem(createOrder, 'notes')],
+  ['updateMedia', '', withItem(createOrderWithPhoto, 'media', { caption: 'Worn pads', isCustomerVisible: true })],
   ['deleteMedia', '', prepareMediaDeletion],
   ['createQuote', '', withOrder(createOrder, withNewId({ validUntil: '2090-01-01' }))],
   ['updateQuote', '', withItem(createDraftedOrder, 'quotes', { validUntil: '2090-01-01' })],

@@ -3,6 +3,7 @@ import { authRoutes } from './authRoutes.js';
 import { companyRoutes } from './companyRoutes.js';
 import { customerRoutes } from './customerRoutes.js';
 import { exportRoutes } from './exportRoutes.js';
+import { foundWorkRoutes } from './foundWorkRoutes.js';
 import { healthRoutes } from './healthRoutes.js';
 import { lineRoutes } from './lineRoutes.js';
 import { mediaRoutes } from './mediaRoutes.js';
@@ -27,6 +28,7 @@ export const routes = [
   ...companyRoutes,
   ...customerRoutes,
   ...exportRoutes,
+  ...foundWorkRoutes,
   ...healthRoutes,
   ...lineRoutes,
   ...mediaRoutes,

@@ -128,5 +128,6 @@ export const STAFF_EVENT_FIELDS = {
   line_added: ['description'],
   line_updated: ['description'],
   line_removed: ['description'],
-  ready_for_quote: [],
+  ready_for_quote: ['noteId', 'mediaIds'],
+  found_work_cleared: [],
 };

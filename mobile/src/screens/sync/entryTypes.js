@@ -7,6 +7,7 @@ import {
   createReminderSchema,
   createVehicleSchema,
   updateCompanySchema,
+  updateMediaSchema,
 } from '@hoistbook/domain';
 
 import { ORDER_STATUS_DISPLAY } from '../../constants/labels';
@@ -34,7 +35,8 @@ export const ENTRY_TYPES = {
   updateOrder: { ...ORDER, getTitle: () => 'Job details edited' },
   deleteOrder: { ...ORDER, getTitle: () => 'Order deleted' },
   changeStatus: { ...ORDER, getTitle: ({ status }) => `Moved to ${ORDER_STATUS_DISPLAY[status].label}` },
-  markReadyForQuote: { ...ORDER, getTitle: () => 'Marked ready for a quote' },
+  reportFoundWork: { icon: 'flag-outline', getTitle: () => 'Found more work' },
+  clearFoundWork: { icon: 'flag-outline', getTitle: () => 'Found work cleared' },
   createLine: { ...LINE, getTitle: ({ kind }) => (kind === 'labor' ? 'Labor added' : 'Part added') },
   updateLine: { ...LINE, getTitle: () => 'Line edited' },
   deleteLine: { ...LINE, getTitle: () => 'Line removed' },
@@ -46,6 +48,7 @@ export const ENTRY_TYPES = {
   answerQuote: { ...QUOTE, getTitle: ({ status }) => (status === 'accepted' ? 'Quote approved' : 'Quote rejected') },
   createPayment: { ...PAYMENT, getTitle: ({ amount }) => (amount.startsWith('-') ? 'Refund' : 'Payment') },
   voidPayment: { ...PAYMENT, getTitle: () => 'Payment voided' },
+  updateMedia: { icon: 'camera-outline', schema: updateMediaSchema, getTitle: () => 'Photo or video edited' },
   deleteMedia: {
     icon: 'camera-outline',
     getTitle: ({ kind }) => (kind === 'video' ? 'Video deleted' : 'Photo deleted'),

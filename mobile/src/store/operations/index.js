@@ -12,6 +12,7 @@
 
 import { companyOperations } from './companyOperations';
 import { customerOperations } from './customerOperations';
+import { foundWorkOperations } from './foundWorkOperations';
 import { lineOperations } from './lineOperations';
 import { lostEditOperations } from './lostEditOperations';
 import { mediaOperations } from './mediaOperations';
@@ -26,6 +27,7 @@ import { vehicleOperations } from './vehicleOperations';
 export const OPERATIONS = {
   ...companyOperations,
   ...customerOperations,
+  ...foundWorkOperations,
   ...lineOperations,
   ...lostEditOperations,
   ...mediaOperations,
