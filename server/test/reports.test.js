@@ -11,41 +11,37 @@ import {
   createOrder,
   createOrderInStatus,
   createShop,
-  issueReceipt,
   sendQuote,
 } from '../../dev/testing/factories.js';
+import { createPastOrder } from '../../dev/testing/historyFactories.js';
 import { createQuotedOrder } from '../../dev/testing/quoteFactories.js';
-import { voidReceipt } from '../../dev/testing/receiptFactories.js';
+import { addCredit, voidReceipt } from '../../dev/testing/receiptFactories.js';
+import { createBilledOrder, getSummary, runAtTime } from './support/accounting.js';
 import { setUpTestServer } from './support/testServer.js';
 
-const { services } = await setUpTestServer();
+await setUpTestServer();
 
-const getSummary = (client, startDate, endDate) =>
-  readBody(client.get('/reports/summary').query({ startDate, endDate }));
-
-/** The server issues a receipt at the current time, so SQL moves it to `issuedAt`. */
-async function createBilledOrder(client, { openedAt, issuedAt, lines }) {
-  let order = await createOrder(client, { updatedAt: openedAt });
-  for (const line of lines) {
-    order = await addLine(client, order, line);
-  }
-  order = await issueReceipt(client, await advanceOrder(client, order, 'ready'), { amountPaid: '0' });
-  await services.database.execute('UPDATE receipts SET issued_at = $2 WHERE order_id = $1', [order.id, issuedAt]);
-  return order;
-}
+const DECEMBER = { startDate: '2019-12-01', endDate: '2019-12-31' };
+const JANUARY = { startDate: '2020-01-01', endDate: '2020-01-31' };
+const ALL_TIME = { startDate: '2019-01-01', endDate: '2090-12-31' };
+const MID_DECEMBER = '2019-12-15T12:00:00-08:00';
+const MID_JANUARY = '2020-01-15T12:00:00-08:00';
+const TAXED_LINE = { unitPrice: '200.00', taxRate: '0.08' };
 
 /** January 2020 of a shop in Los Angeles, whose offset is -08:00. */
 async function createJanuary() {
   const { client } = await createShop({ timeZone: 'America/Los_Angeles' });
 
-  const brakeOrder = await createBilledOrder(client, {
-    openedAt: '2020-01-09T10:00:00-08:00',
-    issuedAt: '2020-01-10T10:00:00-08:00',
-    lines: [
-      { qty: '2', unitPrice: '50.00', taxRate: '0.16' },
-      { kind: 'labor', unitPrice: '30.00' },
-    ],
-  });
+  const brakeOrder = await runAtTime('2020-01-10T10:00:00-08:00', () =>
+    createBilledOrder(
+      client,
+      [
+        { qty: '2', unitPrice: '50.00', taxRate: '0.16' },
+        { kind: 'labor', unitPrice: '30.00' },
+      ],
+      { updatedAt: '2019-12-31T22:00:00-08:00' },
+    ),
+  );
   await addPayment(client, brakeOrder, { amount: '46.00', updatedAt: '2019-12-31T23:30:00-08:00' });
   await addPayment(client, brakeOrder, {
     amount: '100.00',
@@ -54,34 +50,30 @@ async function createJanuary() {
   });
   await changeStatus(client, brakeOrder, 'delivered', { updatedAt: '2020-01-10T10:00:00-08:00' });
 
-  const lateOrder = await createBilledOrder(client, {
-    openedAt: '2020-01-31T11:30:00-08:00',
-    issuedAt: '2020-01-31T23:30:00-08:00',
-    lines: [{ unitPrice: '200.00', taxRate: '0.08' }],
-  });
+  const lateOrder = await runAtTime('2020-01-31T23:30:00-08:00', () =>
+    createBilledOrder(client, [{ unitPrice: '200.00', taxRate: '0.08' }], { updatedAt: '2020-01-31T11:30:00-08:00' }),
+  );
   await changeStatus(client, lateOrder, 'delivered', { updatedAt: '2020-01-31T23:30:00-08:00' });
   await addPayment(client, lateOrder, { amount: '216.00', updatedAt: '2020-02-01T00:00:00-08:00' });
 
-  const midMonth = '2020-01-15T12:00:00-08:00';
-  const voidOrder = await createBilledOrder(client, {
-    issuedAt: midMonth,
-    lines: [{ unitPrice: '999.00', taxRate: '0.16' }],
-  });
-  await voidReceipt(client, voidOrder);
-  const { payments } = await addPayment(client, voidOrder, { amount: '500.00', updatedAt: midMonth });
+  const voidOrder = await runAtTime(MID_JANUARY, () =>
+    createBilledOrder(client, [{ unitPrice: '999.00', taxRate: '0.16' }]),
+  );
+  await runAtTime(MID_JANUARY, () => voidReceipt(client, voidOrder));
+  const { payments } = await addPayment(client, voidOrder, { amount: '500.00', updatedAt: MID_JANUARY });
   await readBody(client.post(`/payments/${payments[0].id}/void`));
 
-  const depositOrder = await createOrder(client);
-  await addPayment(client, depositOrder, { amount: '40.00', updatedAt: midMonth });
-  await addPayment(client, depositOrder, { amount: '-15.00', updatedAt: midMonth });
+  const depositOrder = await createOrder(client, { updatedAt: MID_JANUARY });
+  await addPayment(client, depositOrder, { amount: '40.00', updatedAt: MID_JANUARY });
+  await addPayment(client, depositOrder, { amount: '-15.00', updatedAt: MID_JANUARY });
   return client;
 }
 
 const client = await createJanuary();
-const january = await getSummary(client, '2020-01-01', '2020-01-31');
+const january = await getSummary(client, JANUARY);
 
-test('billed counts the receipts that are not void', () => {
-  assert.deepEqual([january.billedTotal, january.receiptCount], ['362.00', 2]);
+test('a receipt and its void in one period cancel out', () => {
+  assert.deepEqual([january.billedTotal, january.receiptCount, january.reversalCount], ['362.00', 3, 1]);
 });
 
 test('billed is split into parts, labor and tax', () => {
@@ -95,6 +87,97 @@ test('tax is listed by rate', () => {
   ]);
 });
 
+test('sales are listed by rate, untaxed ones last, before and after credits and voids', () => {
+  assert.deepEqual(january.salesByRate, [
+    { taxRate: '0.16', salesAmount: '1099.00', reversedAmount: '-999.00', netAmount: '100.00', taxAmount: '16.00' },
+    { taxRate: '0.08', salesAmount: '200.00', reversedAmount: '0.00', netAmount: '200.00', taxAmount: '16.00' },
+    { taxRate: '0', salesAmount: '30.00', reversedAmount: '0.00', netAmount: '30.00', taxAmount: '0.00' },
+  ]);
+});
+
+test('a December receipt voided in January keeps its tax in December, and reverses it in January', async () => {
+  const shop = await createShop();
+  const order = await runAtTime(MID_DECEMBER, () => createBilledOrder(shop.client, [TAXED_LINE]));
+
+  await runAtTime(MID_JANUARY, () => voidReceipt(shop.client, order));
+
+  const summaries = [await getSummary(shop.client, DECEMBER), await getSummary(shop.client, JANUARY)];
+  assert.deepEqual(
+    summaries.map(({ billedTotal, taxTotal }) => [billedTotal, taxTotal]),
+    [
+      ['216.00', '16.00'],
+      ['-216.00', '-16.00'],
+    ],
+  );
+});
+
+test('a receipt that is refunded and credited in full leaves no tax', async () => {
+  const shop = await createShop();
+  const order = await createBilledOrder(shop.client, [TAXED_LINE]);
+  await addPayment(shop.client, order, { amount: '216.00' });
+
+  await addPayment(shop.client, order, { amount: '-216.00' });
+  await addCredit(shop.client, order, { amount: '216.00' });
+
+  const { billedTotal, taxTotal, collectedTotal, reversalSubtotal } = await getSummary(shop.client, ALL_TIME);
+  assert.deepEqual([billedTotal, taxTotal, collectedTotal, reversalSubtotal], ['0.00', '0.00', '0.00', '-200.00']);
+});
+
+test('a write-off is reported, and changes neither billed nor tax', async () => {
+  const shop = await createShop();
+
+  await addCredit(shop.client, await createPastOrder(shop.client, { isPaid: false }), { amount: '40.00' });
+
+  const { writeOffTotal, billedTotal, reversalCount } = await getSummary(shop.client, ALL_TIME);
+  assert.deepEqual([writeOffTotal, billedTotal, reversalCount], ['40.00', '0.00', 0]);
+});
+
+test('a cancellation fee counts as far as the deposit covers it', async () => {
+  const shop = await createShop();
+  const order = await addPayment(shop.client, await createOrder(shop.client), { amount: '50.00' });
+  await changeStatus(shop.client, order, 'cancelled');
+  await readBody(shop.client.post(`/orders/${order.id}/cancellation-fee`, { amount: '50.00' }));
+
+  await addPayment(shop.client, order, { amount: '-20.00' });
+
+  const { cancellationFeeCount, cancellationFeeTotal } = await getSummary(shop.client, ALL_TIME);
+  assert.deepEqual([cancellationFeeCount, cancellationFeeTotal], [1, '30.00']);
+});
+
+const COSTED_LINES = [{ qty: '2', unitPrice: '50.00', unitCost: '30.00' }, { unitPrice: '100.00' }];
+
+test('parts profit covers only the parts that have a cost', async () => {
+  const shop = await createShop();
+  await createBilledOrder(shop.client, COSTED_LINES);
+
+  const { partsProfit } = await getSummary(shop.client, ALL_TIME);
+
+  assert.deepEqual(partsProfit, { salesTotal: '100.00', costTotal: '60.00', profit: '40.00' });
+});
+
+test('a credit note lowers the parts profit by its share of those parts', async () => {
+  const shop = await createShop();
+  await addCredit(shop.client, await createBilledOrder(shop.client, COSTED_LINES), { amount: '20.00' });
+
+  const { partsProfit } = await getSummary(shop.client, ALL_TIME);
+
+  assert.deepEqual(partsProfit, { salesTotal: '90.00', costTotal: '60.00', profit: '30.00' });
+});
+
+test('a void reverses the parts profit on its own day', async () => {
+  const shop = await createShop();
+  const order = await runAtTime(MID_DECEMBER, () => createBilledOrder(shop.client, COSTED_LINES));
+  await runAtTime(MID_JANUARY, () => voidReceipt(shop.client, order));
+
+  const { partsProfit } = await getSummary(shop.client, JANUARY);
+
+  assert.deepEqual(partsProfit, { salesTotal: '-100.00', costTotal: '-60.00', profit: '-40.00' });
+});
+
+test('parts profit is null when no part has a cost', () => {
+  assert.equal(january.partsProfit, null);
+});
+
 test('collected counts deposits and refunds, and no void payment', () => {
   assert.equal(january.collectedTotal, '125.00');
   assert.deepEqual(january.collectedByMethod, [
@@ -103,20 +186,79 @@ test('collected counts deposits and refunds, and no void payment', () => {
   ]);
 });
 
+test('refunds are also reported apart from what was received', () => {
+  assert.deepEqual([january.refundCount, january.refundTotal], [1, '-15.00']);
+  assert.deepEqual(january.receivedByMethod, [
+    { paymentMethod: 'card', paymentCount: 1, amount: '100.00' },
+    { paymentMethod: 'cash', paymentCount: 1, amount: '40.00' },
+  ]);
+});
+
+for (const [filter, expectedAmounts] of [
+  [{ paymentMethod: 'cash' }, ['-15.00', '40.00']],
+  [{ isRefund: true }, ['-15.00']],
+  [{ isRefund: false }, ['100.00', '40.00']],
+]) {
+  test(`the period's payments are filtered by ${JSON.stringify(filter)}`, async () => {
+    const { items } = await readBody(client.get('/reports/payments').query({ ...JANUARY, ...filter }));
+
+    assert.deepEqual(items.map((payment) => payment.amount).sort(), expectedAmounts);
+  });
+}
+
+test('payments of the same time appear once across pages', async () => {
+  const query = { ...JANUARY, paymentMethod: 'cash', pageSize: 1 };
+
+  const firstPage = await readBody(client.get('/reports/payments').query(query));
+  const secondPage = await readBody(client.get('/reports/payments').query({ ...query, cursor: firstPage.nextCursor }));
+
+  const amounts = [...firstPage.items, ...secondPage.items].map((payment) => payment.amount);
+  assert.deepEqual([amounts.sort(), secondPage.nextCursor], [['-15.00', '40.00'], null]);
+});
+
+test('a delivered order needs a receipt unless it has one or is written off', async () => {
+  const shop = await createShop();
+  const paidOrder = await createPastOrder(shop.client);
+  const voidedOrder = await voidReceipt(shop.client, await createOrderInStatus(shop.client, 'delivered'));
+  await createOrderInStatus(shop.client, 'delivered');
+  await addCredit(shop.client, await createPastOrder(shop.client, { isPaid: false }), { amount: '100.00' });
+
+  const { items } = await readBody(shop.client.get('/reports/missing-receipts').query(ALL_TIME));
+  const { missingReceiptCount, missingReceiptTotal } = await getSummary(shop.client, ALL_TIME);
+
+  assert.deepEqual(
+    items.map((order) => order.id),
+    [voidedOrder.id, paidOrder.id],
+  );
+  assert.deepEqual([missingReceiptCount, missingReceiptTotal], [2, '200.00']);
+});
+
 test('a deposit counts on the local day on which it was taken', async () => {
-  const december = await getSummary(client, '2019-12-01', '2019-12-31');
+  const december = await getSummary(client, DECEMBER);
 
   assert.deepEqual([december.billedTotal, december.collectedTotal], ['0.00', '46.00']);
 });
 
 test('a receipt at 23:30 on the last day is not in the next month', async () => {
-  const february = await getSummary(client, '2020-02-01', '2020-02-29');
+  const february = await getSummary(client, { startDate: '2020-02-01', endDate: '2020-02-29' });
 
   assert.deepEqual([february.billedTotal, february.collectedTotal], ['0.00', '216.00']);
 });
 
 test('deliveries have a count and an average stay', () => {
-  assert.deepEqual([january.deliveredCount, january.averageStayHours], [2, 18]);
+  assert.deepEqual([january.deliveredCount, january.averageStayHours], [2, 120]);
+});
+
+test('the stay of a booked vehicle starts at its arrival', async () => {
+  const shop = await createShop();
+  const order = await runAtTime(MID_DECEMBER, () => createOrderInStatus(shop.client, 'received', { arrivedAt: null }));
+  const arrivedAt = '2020-01-15T09:00:00-08:00';
+  await runAtTime(arrivedAt, () => readBody(shop.client.patch(`/orders/${order.id}`, { arrivedAt })));
+  await runAtTime(MID_JANUARY, () => advanceOrder(shop.client, order, 'delivered'));
+
+  const { averageStayHours } = await getSummary(shop.client, JANUARY);
+
+  assert.equal(averageStayHours, 3);
 });
 
 for (const [startDate, endDate, expectedLength, expectedItems] of [
@@ -125,7 +267,7 @@ for (const [startDate, endDate, expectedLength, expectedItems] of [
   ['2020-01-01', '2020-12-31', 12, ['2020-01-01T00:00 362.00']],
 ]) {
   test(`the series from ${startDate} to ${endDate} has ${expectedLength} local intervals`, async () => {
-    const { billedSeries } = await getSummary(client, startDate, endDate);
+    const { billedSeries } = await getSummary(client, { startDate, endDate });
 
     const billedItems = billedSeries.filter(({ amount }) => amount !== '0.00');
     assert.equal(billedSeries.length, expectedLength);
@@ -143,16 +285,36 @@ test('quote acceptance counts each decided order once', async () => {
   const revisedOrder = await answerQuote(shop.client, await createQuotedOrder(shop.client), { status: 'rejected' });
   await answerQuote(shop.client, await sendQuote(shop.client, revisedOrder));
 
-  const summary = await getSummary(shop.client, '2020-01-01', '2090-12-31');
+  const summary = await getSummary(shop.client, ALL_TIME);
 
   assert.deepEqual([summary.acceptedQuoteCount, summary.decidedQuoteCount], [1, 2]);
+});
+
+test('an accepted quote does not count once an accepted revision replaces it', async () => {
+  const shop = await createShop();
+  const order = await runAtTime(MID_DECEMBER, () => createOrderInStatus(shop.client, 'in_progress'));
+  await addLine(shop.client, order, { description: 'Alignment' });
+  await answerQuote(shop.client, await sendQuote(shop.client, order));
+
+  const summary = await getSummary(shop.client, DECEMBER);
+
+  assert.deepEqual([summary.acceptedQuoteCount, summary.decidedQuoteCount], [0, 0]);
+});
+
+test('an expired quote counts as not accepted', async () => {
+  const shop = await createShop();
+  await runAtTime(MID_DECEMBER, () => createQuotedOrder(shop.client));
+
+  const summary = await getSummary(shop.client, DECEMBER);
+
+  assert.deepEqual([summary.acceptedQuoteCount, summary.decidedQuoteCount], [0, 1]);
 });
 
 test('a summary has only the figures of its own company', async () => {
   const shop = await createShop();
   await createOrderInStatus(shop.client, 'delivered');
 
-  const summary = await getSummary(shop.client, '2019-01-01', '2090-12-31');
+  const summary = await getSummary(shop.client, ALL_TIME);
 
   assert.deepEqual([summary.billedTotal, summary.collectedTotal, summary.deliveredCount], ['100.00', '100.00', 1]);
 });

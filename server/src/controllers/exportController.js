@@ -1,13 +1,16 @@
 import { pipeline } from 'node:stream/promises';
 
-import { formatCsvHeader, formatCsvRecords } from '../utils/csv.js';
+import { buildPeriod } from '../models/periodQuery.js';
+import { formatCsvHeader, formatCsvRecords, getCsvDialect } from '../utils/csv.js';
 
 /** Yields one chunk for each batch. A chunk for each row would spend most of the time in compression calls. */
-async function* iterateCsvChunks({ db, company }, { readBatches, columns }) {
+async function* iterateCsvChunks({ db, company, query }, { readBatches, columns }) {
+  const dialect = getCsvDialect(query.locale ?? 'en-US');
   const cellGetters = Object.values(columns);
-  yield formatCsvHeader(Object.keys(columns));
-  for await (const rows of readBatches(db, company)) {
-    yield formatCsvRecords(rows.map((row) => cellGetters.map((getCell) => getCell(row, company))));
+  yield formatCsvHeader(Object.keys(columns), dialect);
+  for await (const rows of readBatches(db, buildPeriod(company, query))) {
+    const records = rows.map((row) => cellGetters.map((getCell) => getCell(row, company)));
+    yield formatCsvRecords(records, dialect);
   }
 }
 
