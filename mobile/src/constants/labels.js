@@ -19,3 +19,12 @@ export const PART_CONDITION_LABELS = { new: 'New', used: 'Used', rebuilt: 'Rebui
 export const PAYMENT_METHOD_LABELS = { cash: 'Cash', card: 'Card', transfer: 'Transfer', other: 'Other' };
 
 export const APPROVAL_METHOD_LABELS = { in_person: 'In person', phone: 'By phone', message: 'By message' };
+
+/** By the keys of `groupBalancesByAge`. */
+export const BALANCE_AGE_LABELS = {
+  upTo30: 'Up to 30 days',
+  upTo60: '31 to 60 days',
+  upTo90: '61 to 90 days',
+  over90: 'Over 90 days',
+  overpaid: 'Overpaid',
+};

@@ -3,6 +3,7 @@
 // launch damages nothing. Never edit or remove a released migration.
 
 import { migrateRecordToVersion2 } from './cacheVersion2';
+import { migrateSummariesToVersion2 } from './reportsVersion2';
 
 export const MIGRATIONS = {
   /** Takes the session. */
@@ -15,6 +16,8 @@ export const MIGRATIONS = {
   ],
   /** Takes an upload. */
   uploads: [],
+  /** Takes the stored report summaries. */
+  reports: [migrateSummariesToVersion2],
   /** Takes any other value, such as a logo, a purchase or the clock offset. */
   other: [],
 };

@@ -167,10 +167,15 @@ export const ROUTE_CASES = [
   ['PATCH /subscription', 'owner', ({ company }) => ({ body: { basicCompanyId: company.id } })],
   ['POST /subscription/verify', 'owner', preparePurchase],
   ['GET /reports/summary', 'managers', () => ({ query: { startDate: '2027-01-01', endDate: '2027-01-31' } })],
+  ['GET /reports/payments', 'managers', () => ({ query: { startDate: '2027-01-01', endDate: '2027-01-31' } })],
+  ['GET /reports/missing-receipts', 'managers', () => ({ query: { startDate: '2027-01-01', endDate: '2027-01-31' } })],
   ['GET /exports/customers.csv', 'managers'],
   ['GET /exports/vehicles.csv', 'managers'],
   ['GET /exports/orders.csv', 'managers'],
   ['GET /exports/receipts.csv', 'managers'],
+  ['GET /exports/credits.csv', 'managers'],
+  ['GET /exports/taxes.csv', 'managers'],
+  ['GET /exports/quotes.csv', 'managers'],
   ['GET /exports/payments.csv', 'managers'],
 ];
 
