@@ -4,7 +4,8 @@ import { useDispatch, useSelector } from 'react-redux';
 import { selectHasUnsyncedCreate } from '../store/outboxSelectors';
 import { selectOrders } from '../store/recordSelectors';
 import { selectIsOffline } from '../store/sessionSelectors';
-import { loadHistory, selectIsHistoryComplete } from '../sync/orderHistories';
+import { loadHistory, loadLatestHistory, selectIsHistoryComplete } from '../sync/orderHistories';
+import { getOrderDate } from '../utils/orderTiming';
 
 /** A vehicle or customer whose create has not synced has no older orders. */
 function selectHasAllOrders(state, id) {
@@ -13,18 +14,23 @@ function selectHasAllOrders(state, id) {
 
 /**
  * Returns the cached orders whose `fieldName` ("vehicleId" or "customerId") is `id`, newest first, and fetches the
- * older ones. `loadState` is "loading", "complete" or "incomplete".
+ * older ones: all of them, or with `isPreview` one page. `loadState` is "loading", "complete", "incomplete" (the fetch
+ * failed) or "partial" (there are more pages).
  */
-export function useOrderHistory(fieldName, id) {
+export function useOrderHistory(fieldName, id, { isPreview = false } = {}) {
   const dispatch = useDispatch();
   const cachedOrders = useSelector(selectOrders);
   const isOffline = useSelector(selectIsOffline);
   const isComplete = useSelector((state) => selectHasAllOrders(state, id));
-  const [hasFailed, setHasFailed] = useState(false);
+  const [fetchState, setFetchState] = useState('loading');
 
   const refresh = useCallback(
-    () => dispatch(loadHistory(fieldName, id)).catch(() => setHasFailed(true)),
-    [dispatch, fieldName, id],
+    () =>
+      dispatch(isPreview ? loadLatestHistory(fieldName, id) : loadHistory(fieldName, id)).then(
+        () => setFetchState('partial'),
+        () => setFetchState('incomplete'),
+      ),
+    [dispatch, fieldName, id, isPreview],
   );
 
   useEffect(() => {
@@ -37,9 +43,9 @@ export function useOrderHistory(fieldName, id) {
     () =>
       cachedOrders
         .filter((order) => order[fieldName] === id)
-        .sort((left, right) => (left.openedAt < right.openedAt ? 1 : -1)),
+        .sort((left, right) => (getOrderDate(left) < getOrderDate(right) ? 1 : -1)),
     [cachedOrders, fieldName, id],
   );
-  const fetchState = isOffline || hasFailed ? 'incomplete' : 'loading';
-  return { orders, refresh, loadState: isComplete ? 'complete' : fetchState };
+  const unfinishedState = isOffline ? 'incomplete' : fetchState;
+  return { orders, refresh, loadState: isComplete ? 'complete' : unfinishedState };
 }

@@ -1,6 +1,6 @@
 // These selectors return the server's records with the waiting writes applied. Changed records have `isPending`.
 
-import { isOrderOpen } from '@hoistbook/domain';
+import { isOrderBooked, isOrderInShop, isOrderOpen } from '@hoistbook/domain';
 import { createSelector } from '@reduxjs/toolkit';
 
 import { createIncrementalSort } from './createIncrementalSort';
@@ -42,12 +42,23 @@ export const selectOrderVehicle = (state, order) => selectVehicle(state, order.v
 
 export const selectVehicleByPlate = (state, plate) => selectVehicles(state).find((vehicle) => vehicle.plate === plate);
 
-export const selectVehicleOpenOrder = (state, vehicleId) =>
-  selectOpenOrders(state).find((order) => order.vehicleId === vehicleId);
+/** Prefers an order that is in the shop to a booked one. */
+export function selectVehicleOpenOrder(state, vehicleId) {
+  const orders = selectOpenOrders(state).filter((order) => order.vehicleId === vehicleId);
+  return orders.find(isOrderInShop) ?? orders[0];
+}
 
-/** Returns another open order of the same vehicle, which two phones can create without knowing of each other. */
-export const selectOtherOpenOrder = (state, { id, vehicleId }) =>
-  selectOpenOrders(state).find((order) => order.vehicleId === vehicleId && order.id !== id);
+/**
+ * Returns another open order for the same visit, which two phones can create without knowing of each other. A vehicle in
+ * the shop can have a booking for a later visit, and a vehicle can have bookings for several times.
+ */
+export function selectOtherOpenOrder(state, order) {
+  const isSameVisit = (other) =>
+    isOrderBooked(order) ? isOrderBooked(other) && other.bookedFor === order.bookedFor : isOrderInShop(other);
+  return selectOpenOrders(state).find(
+    (other) => other.vehicleId === order.vehicleId && other.id !== order.id && isSameVisit(other),
+  );
+}
 
 /** A search text starts with the normalized name, and comparing it is far cheaper than `localeCompare`. */
 export const selectSortedCustomers = createSelector(

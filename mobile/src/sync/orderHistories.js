@@ -3,7 +3,9 @@
 import { historyCompleted } from '../store/cacheSlice';
 import { selectOpenOrders } from '../store/recordSelectors';
 import { updateCache } from './cacheUpdates';
-import { fetchAllOrders, hasRemovedRecords } from './directRequests';
+import { fetchAllOrders, fetchOrders, hasRemovedRecords } from './directRequests';
+
+const LATEST_ORDER_COUNT = 20;
 
 export const selectIsHistoryComplete = (state, id) => state.cache.completeHistoryIds.includes(id);
 
@@ -20,6 +22,19 @@ export function loadHistory(fieldName, id) {
         ? loadHistory(fieldName, id)
         : updateCache(historyCompleted({ cacheKey: cache.cacheKey, id })),
     );
+  };
+}
+
+/** Like `loadHistory`, but stops after the first page, which is the whole of most histories. */
+export function loadLatestHistory(fieldName, id) {
+  return async (dispatch, getState) => {
+    const { cacheKey } = getState().cache;
+    const { nextCursor } = await dispatch(
+      fetchOrders({ [fieldName]: id, state: 'closed', pageSize: LATEST_ORDER_COUNT }),
+    );
+    if (!nextCursor) {
+      await dispatch(updateCache(historyCompleted({ cacheKey, id })));
+    }
   };
 }
 

@@ -8,6 +8,8 @@ import { parseISO } from 'date-fns/parseISO';
 const dateFormat = new Intl.DateTimeFormat(undefined, { year: 'numeric', month: 'short', day: 'numeric' });
 const shortDateFormat = new Intl.DateTimeFormat(undefined, { month: 'short', day: 'numeric' });
 const monthFormat = new Intl.DateTimeFormat(undefined, { year: 'numeric', month: 'long' });
+const weekdayFormat = new Intl.DateTimeFormat(undefined, { weekday: 'short' });
+const weekdayDateFormat = new Intl.DateTimeFormat(undefined, { weekday: 'long', month: 'short', day: 'numeric' });
 const timeFormat = new Intl.DateTimeFormat(undefined, { hour: 'numeric', minute: '2-digit' });
 
 const RELATIVE_DAY_NAMES = { '-1': 'yesterday', 0: 'today', 1: 'tomorrow' };
@@ -50,4 +52,17 @@ export function formatDay(instant) {
 /** "today, 5 PM" or "Jan 12, 9:30 AM" */
 export function formatDayAndTime(instant) {
   return `${formatDay(instant)}, ${formatTime(instant)}`;
+}
+
+/** Like `formatDay`, but "Thu" for the rest of the coming week. */
+export function formatUpcomingDay(instant) {
+  const dayCount = differenceInCalendarDays(instant, Date.now());
+  return dayCount > 1 && dayCount < 7 ? weekdayFormat.format(new Date(instant)) : formatDay(instant);
+}
+
+/** "today" or "Thursday, Jan 14" */
+export function formatDayWithWeekday(instant) {
+  return (
+    RELATIVE_DAY_NAMES[differenceInCalendarDays(instant, Date.now())] ?? weekdayDateFormat.format(new Date(instant))
+  );
 }

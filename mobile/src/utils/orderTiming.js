@@ -1,12 +1,14 @@
-import { DAY_MS, isOrderOpen } from '@hoistbook/domain';
+import { DAY_MS, isOrderInShop } from '@hoistbook/domain';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { isSameDay } from 'date-fns/isSameDay';
 
+import { formatTime, formatUpcomingDay } from './dateFormat';
+
 const RECENT_DELIVERY_MS = 30 * DAY_MS;
 
-/** The promised time no longer applies once the vehicle is ready. */
-function hasOpenDeadline(order) {
-  return Boolean(order.promisedAt) && isOrderOpen(order) && order.status !== 'ready';
+/** The promised time applies from the vehicle's arrival until it is ready. */
+export function hasOpenDeadline(order) {
+  return Boolean(order.promisedAt) && isOrderInShop(order) && order.status !== 'ready';
 }
 
 export function isOrderLate(order, now) {
@@ -24,4 +26,14 @@ export function isRecentlyDelivered(order, now) {
 /** Returns 0 until the vehicle has arrived. */
 export function countDaysInShop({ arrivedAt, closedAt }, now) {
   return arrivedAt ? Math.max(differenceInCalendarDays(closedAt ?? now, arrivedAt), 0) : 0;
+}
+
+/** "Booked Thu, 9 AM" */
+export function describeBooking({ bookedFor }) {
+  return bookedFor ? `Booked ${formatUpcomingDay(bookedFor)}, ${formatTime(bookedFor)}` : 'Booked, no date yet';
+}
+
+/** Returns the time that the history of a vehicle or customer shows for `order`, and sorts it by. */
+export function getOrderDate({ closedAt, arrivedAt, bookedFor, openedAt }) {
+  return closedAt ?? arrivedAt ?? bookedFor ?? openedAt;
 }

@@ -27,3 +27,20 @@ export function formatOrderTitle(order) {
 export function formatPlate({ plate, hasPlate = true }) {
   return hasPlate ? plate : 'No plate';
 }
+
+/** Names a vehicle in a sentence: by its plate, or else by its make and model. */
+export function formatVehicleLabel({ plate, hasPlate, make, model }) {
+  return hasPlate ? plate : `${make} ${model}`;
+}
+
+/** Returns the first name of `member`, unless another of `members` has the same one. */
+export function formatShortName(member, members) {
+  const getFirstName = ({ displayName }) => displayName.split(' ')[0];
+  const isShared = members.some((other) => other !== member && getFirstName(other) === getFirstName(member));
+  return isShared ? member.displayName : getFirstName(member);
+}
+
+/** The first sentence of a text message to a customer. */
+export function formatGreeting(company) {
+  return `Hi, this is ${company.name.replace(/\.$/, '')}.`;
+}

@@ -1,13 +1,15 @@
 import { screen } from '@testing-library/react-native';
 
+import { readBody } from '../../../dev/testing/apiClient';
 import {
+  answerQuote,
   createCustomer,
   createOrder,
   createOrderInStatus,
   createShop,
   createVehicle,
 } from '../../../dev/testing/factories';
-import { fillFields, findHeading, openBoard, pressButton } from '../support/app';
+import { fillFields, findHeading, findOrderScreen, openBoard, pressButton } from '../support/app';
 
 async function openBoardWithTwoOrders() {
   const shop = await createShop();
@@ -51,4 +53,80 @@ test.each(['ght33', 'elena', '5550088', '#1'])('the search "%s" finds only its o
 
   expect(screen.getByText('GHT-33')).toBeVisible();
   expect(screen.queryByText('MNP-77')).toBeNull();
+});
+
+const getRow = (order) => screen.getByRole('button', { name: order.vehicle.plate });
+
+test('a row shows the complaint, the technician and the promised time', async () => {
+  const shop = await createShop();
+  const order = await createOrder(shop.client, { assignedTo: shop.user.id, promisedAt: addDays(Date.now(), 1) });
+
+  await openBoard(shop);
+
+  expect(getRow(order)).toHaveTextContent(/Grinding noise.*Marcus Webb · Sam · due tomorrow/);
+});
+
+test('a row shows the reason and date of a hold', async () => {
+  const shop = await createShop();
+  const order = await createOrder(shop.client, { holdReason: 'Waiting for parts', holdUntil: '2090-03-06' });
+
+  await openBoard(shop);
+
+  expect(getRow(order)).toHaveTextContent(/Waiting for parts · Mar 6, 2090/);
+});
+
+test('found work replaces the hold as a row’s one tag', async () => {
+  const shop = await createShop();
+  const order = await createOrder(shop.client, { holdReason: 'Waiting for parts' });
+  await readBody(shop.client.post(`/orders/${order.id}/ready-for-quote`));
+
+  await openBoard(shop);
+
+  expect(getRow(order)).toHaveTextContent(/Marcus WebbFound more work$/);
+});
+
+test('the notice opens an order whose quote was rejected', async () => {
+  const shop = await createShop();
+  const order = await createOrderInStatus(shop.client, 'awaiting_approval');
+  await answerQuote(shop.client, order, { status: 'rejected' });
+  await openBoard(shop);
+  await screen.findByText(`The quote for ${order.vehicle.plate} was rejected`);
+
+  await pressButton('Open');
+
+  expect(await findOrderScreen(1)).toBeVisible();
+});
+
+test('a booked order does not count as in the shop', async () => {
+  const shop = await createShop();
+  await createOrder(shop.client, { arrivedAt: null });
+
+  await openBoard(shop);
+
+  expect(screen.getByRole('button', { name: 'In shop: 0' })).toBeVisible();
+});
+
+test('Booked lists missed bookings, then each day, then those without a date', async () => {
+  const shop = await createShop();
+  for (const bookedFor of [null, addDays(Date.now(), 1), addDays(Date.now(), -1)]) {
+    await createOrder(shop.client, { arrivedAt: null, bookedFor });
+  }
+  await openBoard(shop);
+
+  await pressButton('Booked: 3');
+
+  const headings = screen.getAllByRole('heading', { name: /: 1$/ });
+  expect(headings.map((heading) => heading.props['aria-label'])).toEqual(['Missed: 1', 'Tomorrow: 1', 'No date: 1']);
+});
+
+test('days in the shop count from the arrival', async () => {
+  const shop = await createShop();
+  const order = await createOrder(shop.client, {
+    updatedAt: addDays(Date.now(), -9),
+    arrivedAt: addDays(Date.now(), -2),
+  });
+
+  await openBoard(shop);
+
+  expect(getRow(order)).toHaveTextContent(/RAV42 days/);
 });

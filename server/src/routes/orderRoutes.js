@@ -1,14 +1,7 @@
-import {
-  changeStatusSchema,
-  createOrderSchema,
-  queuedDeleteSchema,
-  queuedWriteSchema,
-  updateOrderSchema,
-} from '@hoistbook/domain';
+import { changeStatusSchema, createOrderSchema, queuedDeleteSchema, updateOrderSchema } from '@hoistbook/domain';
 
 import { findVisibleOrder } from '../controllers/orderAccess.js';
 import * as orderController from '../controllers/orderController.js';
-import * as readyForQuoteController from '../controllers/readyForQuoteController.js';
 import * as statusController from '../controllers/statusController.js';
 import { defineCompanyRoute, defineCompanyWrite } from './defineRoute.js';
 
@@ -49,14 +42,6 @@ export const orderRoutes = [
     permission: 'workOnOrders',
     body: changeStatusSchema,
     controller: statusController.changeStatus,
-    findRecord: findVisibleOrder,
-  }),
-  defineCompanyWrite({
-    method: 'post',
-    path: '/orders/:id/ready-for-quote',
-    permission: 'workOnOrders',
-    body: queuedWriteSchema,
-    controller: readyForQuoteController.markReadyForQuote,
     findRecord: findVisibleOrder,
   }),
 ];

@@ -8,20 +8,12 @@ export default function BoardEmptyState({ query, filter, onShowAll, onNewOrder }
     const message = `No vehicle on the board matches “${query.trim()}”.`;
     return <EmptyState icon="magnify" title="No matches" message={message} action={newOrderAction} />;
   }
-  if (filter.emptyTitle) {
-    const action = { label: 'Show all vehicles', onPress: onShowAll };
-    return (
-      <EmptyState
-        icon="check"
-        title={filter.emptyTitle}
-        message="No vehicle fits this filter right now."
-        action={action}
-      />
-    );
+  if (filter.emptyState) {
+    return <EmptyState {...filter.emptyState} action={{ label: 'Show all vehicles', onPress: onShowAll }} />;
   }
   if (!onNewOrder) {
-    const message = 'A job appears here as soon as a manager assigns it to you.';
-    return <EmptyState icon="account-wrench-outline" title="No jobs assigned to you" message={message} />;
+    const message = 'An order appears here as soon as a manager assigns it to you.';
+    return <EmptyState icon="account-wrench-outline" title="No orders assigned to you" message={message} />;
   }
   return (
     <EmptyState

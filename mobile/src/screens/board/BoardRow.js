@@ -1,7 +1,7 @@
-import { isReadyForQuote } from '@hoistbook/domain';
+import { isOrderBooked, isOrderOpen } from '@hoistbook/domain';
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import { RowFrame } from '../../components/lists/ListRow';
@@ -10,27 +10,50 @@ import Pill from '../../components/Pill';
 import PlateBadge from '../../components/PlateBadge';
 import Row, { Fill } from '../../components/Row';
 import Text from '../../components/Text';
-import { ORDER_STATUS_DISPLAY } from '../../constants/labels';
+import { SPACING } from '../../constants/theme';
 import { selectOrderCustomer, selectOrderVehicle } from '../../store/recordSelectors';
+import { formatShortDate, formatTime, formatUpcomingDay } from '../../utils/dateFormat';
 import { formatCount } from '../../utils/numberFormat';
-import { countDaysInShop, isOrderLate } from '../../utils/orderTiming';
+import { countDaysInShop, hasOpenDeadline, isOrderDueToday, isOrderLate } from '../../utils/orderTiming';
 import { formatPlate, joinDetails } from '../../utils/textFormat';
+import { getStatusDisplay } from '../orders/statusDisplay';
+import { getOrderTag, selectShortMemberName } from './boardAlerts';
 
-const READY_FOR_QUOTE_DISPLAY = { label: 'Ready for quote', tone: 'warning' };
+function describeStay(order, now) {
+  if (isOrderBooked(order)) {
+    return order.bookedFor ? formatTime(order.bookedFor) : 'No date';
+  }
+  if (!isOrderOpen(order)) {
+    return formatShortDate(order.closedAt);
+  }
+  const dayCount = countDaysInShop(order, now);
+  return dayCount === 0 ? 'In today' : formatCount(dayCount, 'day');
+}
+
+function describeDueTime(order, now) {
+  if (isOrderBooked(order)) {
+    return order.bookedFor && formatUpcomingDay(order.bookedFor);
+  }
+  if (!hasOpenDeadline(order)) {
+    return null;
+  }
+  return `due ${isOrderDueToday(order, now) ? formatTime(order.promisedAt) : formatUpcomingDay(order.promisedAt)}`;
+}
 
 function BoardRow({ order, now }) {
   const navigation = useNavigation();
   const customer = useSelector((state) => selectOrderCustomer(state, order));
   const vehicle = useSelector((state) => selectOrderVehicle(state, order));
+  const technicianName = useSelector((state) => selectShortMemberName(state, order.assignedTo));
   const isLate = isOrderLate(order, now);
-  const dayCount = countDaysInShop(order, now);
+  const tag = getOrderTag(order, now);
 
   return (
     <RowFrame onPress={() => navigation.navigate('Order', { orderId: order.id })} style={styles.row}>
       <Row>
         <PlateBadge plate={formatPlate(vehicle)} />
         <Fill>
-          <Text weight="medium" numberOfLines={1}>
+          <Text variant="heading" numberOfLines={1}>
             {vehicle.make} {vehicle.model}
           </Text>
         </Fill>
@@ -39,24 +62,37 @@ function BoardRow({ order, now }) {
           color={isLate ? 'primaryPressed' : 'secondaryText'}
           weight={isLate ? 'medium' : undefined}
         >
-          {joinDetails(isLate && 'Late', dayCount === 0 ? 'Today' : formatCount(dayCount, 'day'))}
+          {joinDetails(isLate && 'Late', describeStay(order, now))}
         </Text>
       </Row>
       <Row>
         <Fill>
-          <Text variant="small" color="secondaryText" numberOfLines={1}>
-            {customer.name}
+          <Text variant="small" numberOfLines={1}>
+            {order.complaint}
           </Text>
         </Fill>
         <PendingBadge record={order} />
-        <Pill {...(isReadyForQuote(order) ? READY_FOR_QUOTE_DISPLAY : ORDER_STATUS_DISPLAY[order.status])} />
+        <Pill {...getStatusDisplay(order)} />
+      </Row>
+      <Row style={styles.details}>
+        <Text variant="caption" color="secondaryText" numberOfLines={2} style={styles.people}>
+          {joinDetails(customer.name, technicianName, describeDueTime(order, now))}
+        </Text>
+        {tag && (
+          <View style={styles.tag}>
+            <Pill {...tag} />
+          </View>
+        )}
       </Row>
     </RowFrame>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { gap: 6 },
+  row: { gap: 2, paddingVertical: SPACING.sm },
+  details: { flexWrap: 'wrap', rowGap: 2 },
+  people: { flexShrink: 1 },
+  tag: { flexShrink: 1, marginLeft: 'auto' },
 });
 
 export default memo(BoardRow);

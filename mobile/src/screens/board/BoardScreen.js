@@ -15,24 +15,25 @@ import { useNow } from '../../hooks/useNow';
 import { useWriteAction } from '../../hooks/useWriteAction';
 import ReminderBell from '../reminders/ReminderBell';
 import BoardEmptyState from './BoardEmptyState';
+import BoardNotice from './BoardNotice';
 import BoardRow from './BoardRow';
-import { BOARD_FILTERS, buildBoardSections, selectMatchingOpenOrders } from './boardSections';
+import { BOARD_FILTERS, buildSection, selectMatchingOpenOrders } from './boardSections';
 
-const [ALL_ORDERS_FILTER] = BOARD_FILTERS;
+const [IN_SHOP_FILTER] = BOARD_FILTERS;
 
 export default function BoardScreen({ navigation }) {
-  const [filter, setFilter] = useState(ALL_ORDERS_FILTER);
+  const [filter, setFilter] = useState(IN_SHOP_FILTER);
   const [isSearching, setIsSearching] = useState(false);
   const [query, setQuery] = useState('');
   const orders = useSelector((state) => selectMatchingOpenOrders(state, query), shallowEqual);
-  const canCreateOrder = usePermission('manageOrders');
+  const canManage = usePermission('manageOrders');
   const now = useNow();
   const filterOrders = ({ matchesOrder }) => orders.filter((order) => matchesOrder(order, now));
 
   function resetView({ showsSearch }) {
     setIsSearching(showsSearch);
     setQuery('');
-    setFilter(ALL_ORDERS_FILTER);
+    setFilter(IN_SHOP_FILTER);
   }
 
   // The view is reset so that it shows the new order afterwards.
@@ -76,20 +77,22 @@ export default function BoardScreen({ navigation }) {
             ))}
           </Row>
         )}
+        {canManage && !isSearching && <BoardNotice now={now} />}
       </ListToolbar>
       <GroupedList
-        sections={buildBoardSections(filterOrders(filter))}
+        key={filter.label}
+        sections={query.trim() ? [buildSection('Matches', orders)] : filter.buildSections(filterOrders(filter), now)}
         renderRow={(order) => <BoardRow order={order} now={now} />}
         emptyState={
           <BoardEmptyState
             query={query}
             filter={filter}
-            onShowAll={() => setFilter(ALL_ORDERS_FILTER)}
-            onNewOrder={canCreateOrder ? handleNewOrder : undefined}
+            onShowAll={() => setFilter(IN_SHOP_FILTER)}
+            onNewOrder={canManage ? handleNewOrder : undefined}
           />
         }
       />
-      {canCreateOrder && <AddButton label="New order" onPress={handleNewOrder} />}
+      {canManage && <AddButton label="New order" onPress={handleNewOrder} />}
     </DrawerScreen>
   );
 }

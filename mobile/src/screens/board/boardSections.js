@@ -1,15 +1,17 @@
-import { matchesSearchTerms, OPEN_STATUSES, parseSearchTerms } from '@hoistbook/domain';
+import {
+  isBookingMissed,
+  isOrderBooked,
+  isOrderInShop,
+  matchesSearchTerms,
+  OPEN_STATUSES,
+  parseSearchTerms,
+} from '@hoistbook/domain';
 
 import { ORDER_STATUS_DISPLAY } from '../../constants/labels';
 import { selectCustomer, selectOpenOrders, selectVehicle } from '../../store/recordSelectors';
+import { formatDayWithWeekday } from '../../utils/dateFormat';
 import { isOrderDueToday, isOrderLate } from '../../utils/orderTiming';
-
-export const BOARD_FILTERS = [
-  { label: 'In shop', matchesOrder: () => true },
-  { label: 'Due today', matchesOrder: isOrderDueToday, emptyTitle: 'Nothing is due today' },
-  { label: 'Late', matchesOrder: isOrderLate, emptyTitle: 'Nothing is late' },
-  { label: 'Ready', matchesOrder: (order) => order.status === 'ready', emptyTitle: 'Nothing is ready for pickup' },
-];
+import { capitalizeText } from '../../utils/textFormat';
 
 /** Returns the open orders whose plate, customer, phone or number match `query`. */
 export function selectMatchingOpenOrders(state, query) {
@@ -21,9 +23,66 @@ export function selectMatchingOpenOrders(state, query) {
   });
 }
 
-export function buildBoardSections(orders) {
-  return OPEN_STATUSES.map((status) => {
-    const data = orders.filter((order) => order.status === status);
-    return { key: status, title: ORDER_STATUS_DISPLAY[status].label, count: data.length, data };
-  });
+export function buildSection(title, data) {
+  return { key: title, title, count: data.length, data };
 }
+
+function buildStatusSections(orders) {
+  const sortedOrders = [...orders].sort((left, right) => Date.parse(left.arrivedAt) - Date.parse(right.arrivedAt));
+  return OPEN_STATUSES.map((status) =>
+    buildSection(
+      ORDER_STATUS_DISPLAY[status].label,
+      sortedOrders.filter((order) => order.status === status),
+    ),
+  );
+}
+
+function getBookingTitle(order, now) {
+  return isBookingMissed(order, now) ? 'Missed' : capitalizeText(formatDayWithWeekday(order.bookedFor));
+}
+
+/** Missed bookings come first, then each day's, and then those without a date. */
+function buildBookingSections(orders, now) {
+  const undatedOrders = orders.filter((order) => !order.bookedFor);
+  const datedOrders = orders
+    .filter((order) => order.bookedFor)
+    .sort((left, right) => Date.parse(left.bookedFor) - Date.parse(right.bookedFor));
+  const titles = datedOrders.map((order) => getBookingTitle(order, now));
+  const datedSections = [...new Set(titles)].map((title) =>
+    buildSection(
+      title,
+      datedOrders.filter((order, index) => titles[index] === title),
+    ),
+  );
+  return [...datedSections, buildSection('No date', undatedOrders)];
+}
+
+export const BOARD_FILTERS = [
+  { label: 'In shop', matchesOrder: isOrderInShop, buildSections: buildStatusSections },
+  {
+    label: 'Due',
+    matchesOrder: (order, now) => isOrderDueToday(order, now) || isOrderLate(order, now),
+    buildSections: buildStatusSections,
+    emptyState: { icon: 'check', title: 'Nothing is due', message: 'No vehicle is late or promised for today.' },
+  },
+  {
+    label: 'Ready',
+    matchesOrder: (order) => order.status === 'ready',
+    buildSections: buildStatusSections,
+    emptyState: {
+      icon: 'key-outline',
+      title: 'Nothing is ready for pickup',
+      message: 'A vehicle shows here once its work is done.',
+    },
+  },
+  {
+    label: 'Booked',
+    matchesOrder: isOrderBooked,
+    buildSections: buildBookingSections,
+    emptyState: {
+      icon: 'calendar-blank-outline',
+      title: 'Nothing is booked',
+      message: 'An order marked “Not here yet” waits here until the vehicle arrives.',
+    },
+  },
+];

@@ -1,5 +1,6 @@
 import { isOrderUnpaid } from '@hoistbook/domain';
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 
@@ -7,33 +8,34 @@ import ListRow from '../../components/lists/ListRow';
 import PendingBadge from '../../components/PendingBadge';
 import Pill from '../../components/Pill';
 import Text from '../../components/Text';
-import { ORDER_STATUS_DISPLAY } from '../../constants/labels';
 import { SPACING } from '../../constants/theme';
 import { useAmountFormat, useCompany } from '../../hooks/useCompany';
 import { selectOrderVehicle } from '../../store/recordSelectors';
 import { formatDate } from '../../utils/dateFormat';
 import { formatMileage } from '../../utils/numberFormat';
-import { formatPlate, joinDetails } from '../../utils/textFormat';
+import { getOrderDate } from '../../utils/orderTiming';
+import { formatVehicleLabel, joinDetails } from '../../utils/textFormat';
+import { getStatusDisplay } from './statusDisplay';
 
 /** An order in the history of a vehicle or, with `showsPlate`, of a customer. */
-export default function OrderRow({ order, showsPlate }) {
+function OrderRow({ order, showsPlate }) {
   const navigation = useNavigation();
   const { distanceUnit } = useCompany();
   const formatAmount = useAmountFormat();
-  const plate = useSelector((state) => formatPlate(selectOrderVehicle(state, order)));
+  const vehicleLabel = useSelector((state) => formatVehicleLabel(selectOrderVehicle(state, order)));
 
   return (
     <ListRow
       title={order.complaint}
       subtitle={joinDetails(
-        formatDate(order.closedAt ?? order.openedAt),
-        showsPlate ? plate : formatMileage(order.intakeMileage, distanceUnit),
+        formatDate(getOrderDate(order)),
+        showsPlate ? vehicleLabel : formatMileage(order.intakeMileage, distanceUnit),
       )}
       onPress={() => navigation.navigate('Order', { orderId: order.id })}
       trailing={
         <View style={styles.trailing}>
           {order.status !== 'cancelled' && <Text weight="medium">{formatAmount(order.total)}</Text>}
-          {order.status !== 'delivered' && <Pill {...ORDER_STATUS_DISPLAY[order.status]} />}
+          {order.status !== 'delivered' && <Pill {...getStatusDisplay(order)} />}
           {isOrderUnpaid(order) && <Pill label="Unpaid" tone="warning" />}
         </View>
       }
@@ -46,3 +48,5 @@ export default function OrderRow({ order, showsPlate }) {
 const styles = StyleSheet.create({
   trailing: { alignItems: 'flex-end', gap: SPACING.xs },
 });
+
+export default memo(OrderRow);

@@ -2,13 +2,11 @@ import {
   buildMileageEventPayload,
   buildNewOrder,
   getOrderMileage,
-  isReadyForQuote,
   linkReminder,
   listOrderChildren,
 } from '@hoistbook/domain';
 
 import { listRecordsByField } from '../recordTable';
-import { defineOrderOperation } from './orderChildOperations';
 import { buildOrderSummaries } from './orderSummaries';
 import { defineRecordOperations, deleteChildRecords, listCustomerAndVehicle } from './recordOperations';
 import { updateVehicleHistory, updateVehicleMileage } from './vehicleEffects';
@@ -88,9 +86,4 @@ export const orderOperations = {
       listOrderChildren(order, listRecordsByField(reminders, 'orderId', order.id)),
     applyWrite: deleteOrder,
   },
-  markReadyForQuote: defineOrderOperation({
-    buildRequest: ({ orderId }) => ({ method: 'POST', url: `/orders/${orderId}/ready-for-quote` }),
-    changeOrder: (order, payload, write) =>
-      order.status === 'diagnosing' && !isReadyForQuote(order) ? addEvent(order, 'ready_for_quote', {}, write) : order,
-  }),
 };
