@@ -44,7 +44,7 @@ export const ERROR_MESSAGES = {
   photo_unreadable: 'Couldn’t read that photo. Choose another one.',
   pdf_failed: 'Couldn’t open the PDF. Nothing was lost, so try again.',
   order_not_ready: 'Mark the order ready first.',
-  order_locked: 'The order is closed or has a receipt, so its lines can’t change.',
+  order_locked: 'The order is closed or has a receipt, so its lines and customer can’t change.',
   total_changed: 'The amounts changed on another phone. Check them and try again.',
   order_not_synced: 'This order has changes that didn’t sync. Review them first.',
   billing_unavailable: 'Purchases aren’t available in this version of the app.',

@@ -6,18 +6,21 @@ import CreateCompanyScreen from '../screens/company/CreateCompanyScreen';
 import { useLogoPrefetch } from '../screens/company/useLogos';
 import CustomerFormScreen from '../screens/customers/CustomerFormScreen';
 import CustomerScreen from '../screens/customers/CustomerScreen';
+import CustomerVehiclesScreen from '../screens/customers/CustomerVehiclesScreen';
 import ExportScreen from '../screens/export/ExportScreen';
 import MediaViewerScreen from '../screens/media/MediaViewerScreen';
 import { useUploadQueue } from '../screens/media/useUploadQueue';
 import VideoRecorderScreen from '../screens/media/VideoRecorderScreen';
 import NewOrderScreen from '../screens/newOrder/NewOrderScreen';
 import IntakeFormScreen from '../screens/orders/IntakeFormScreen';
+import OrderHistoryScreen from '../screens/orders/OrderHistoryScreen';
 import OrderScreen from '../screens/orders/OrderScreen';
 import { useSecondOrderToasts } from '../screens/orders/useSecondOrderToasts';
 import { usePurchaseWatcher } from '../screens/plan/usePurchaseWatcher';
 import QuoteScreen from '../screens/quotes/QuoteScreen';
 import IssueReceiptScreen from '../screens/receipts/IssueReceiptScreen';
 import ReceiptScreen from '../screens/receipts/ReceiptScreen';
+import LinkedRemindersScreen from '../screens/reminders/LinkedRemindersScreen';
 import OpenOrdersScreen from '../screens/reports/OpenOrdersScreen';
 import UnpaidOrdersScreen from '../screens/reports/UnpaidOrdersScreen';
 import SyncScreen from '../screens/sync/SyncScreen';
@@ -47,14 +50,17 @@ export default function ShopNavigator() {
       <Stack.Screen name="CreateCompany" component={CreateCompanyScreen} />
       <Stack.Screen name="Customer" component={CustomerScreen} />
       <Stack.Screen name="CustomerForm" component={CustomerFormScreen} />
+      <Stack.Screen name="CustomerVehicles" component={CustomerVehiclesScreen} />
       <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
       <Stack.Screen name="Export" component={ExportScreen} />
       <Stack.Screen name="IntakeForm" component={IntakeFormScreen} />
       <Stack.Screen name="IssueReceipt" component={IssueReceiptScreen} />
+      <Stack.Screen name="LinkedReminders" component={LinkedRemindersScreen} />
       <Stack.Screen name="MediaViewer" component={MediaViewerScreen} options={FULL_SCREEN_OPTIONS} />
       <Stack.Screen name="NewOrder" component={NewOrderScreen} />
       <Stack.Screen name="OpenOrders" component={OpenOrdersScreen} />
       <Stack.Screen name="Order" component={OrderScreen} />
+      <Stack.Screen name="OrderHistory" component={OrderHistoryScreen} />
       <Stack.Screen name="Quote" component={QuoteScreen} />
       <Stack.Screen name="Receipt" component={ReceiptScreen} />
       <Stack.Screen name="Sync" component={SyncScreen} />

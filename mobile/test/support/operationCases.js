@@ -22,6 +22,7 @@ const getCompany = ({ company }) => company;
 const createCustomer = ({ client }) => factories.createCustomer(client);
 const createVehicle = ({ client }) => factories.createVehicle(client, { mileage: 1000 });
 const createReminder = ({ client }) => factories.createReminder(client);
+const createDoneReminder = ({ client }) => factories.createReminder(client, { done: true });
 const inStatus =
   (status) =>
   ({ client }) =>
@@ -58,6 +59,13 @@ async function createCustomerWithChildren(shop) {
 async function prepareCheckIn(shop) {
   const { id: vehicleId, customerId } = await createVehicle(shop);
   return withNewId({ vehicleId, customerId, complaint: 'Squeal', intakeMileage: 2000 });
+}
+
+async function prepareMoveToBuyer(shop) {
+  const { id, vehicleId } = await createOrder(shop);
+  const { id: customerId } = await factories.createCustomer(shop.client, { name: 'Priya Nair' });
+  await readBody(shop.client.patch(`/vehicles/${vehicleId}`, { customerId }));
+  return { id, customerId };
 }
 
 async function preparePartialApproval(shop) {
@@ -100,10 +108,13 @@ export const OPERATION_CASES = [
     'to a lower mileage',
     withRecord(createVehicle, { plate: 'AB-1', mileage: 9, confirmLowerMileage: true }),
   ],
+  ['updateVehicle', 'to no plate', withRecord(createVehicle, { hasPlate: false })],
   ['deleteVehicle', '', withRecord(createVehicle)],
   ['createOrder', 'with a mileage', prepareCheckIn],
   ['updateOrder', 'to another mileage', withRecord(createOrder, { complaint: 'Rattle', intakeMileage: 3000 })],
   ['updateOrder', 'that clears the mileage', withRecord(createOrder, { intakeMileage: null })],
+  ['updateOrder', 'with a mileage out', withRecord(createOrder, { exitMileage: 2010 })],
+  ['updateOrder', 'to the vehicle’s buyer', prepareMoveToBuyer],
   ['deleteOrder', 'with a mileage and a reminder', withRecord(createOrder)],
   ['changeStatus', 'to cancelled', withOrder(createPaidOrder, { fromStatus: 'received', status: 'cancelled' })],
   [
@@ -140,6 +151,7 @@ export const OPERATION_CASES = [
     withOrder(createOrder, withNewId({ title: 'Call', dueAt: '2090-03-01T09:00:00.000Z' })),
   ],
   ['updateReminder', '', withRecord(createReminder, { done: true })],
+  ['updateReminder', 'that reopens it', withRecord(createDoneReminder, { dueAt: '2091-01-01T09:00:00.000Z' })],
   ['deleteReminder', '', withRecord(createReminder)],
   ['dismissLostEdit', '', withRecord(createLostEdit)],
 ];
