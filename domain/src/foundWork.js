@@ -2,6 +2,7 @@
 // payload has the `noteId` and `mediaIds` that describe the work.
 
 import { isOrderOpen } from './orderStatus.js';
+import { areValuesEqual } from './records.js';
 import { getOrderWriteTime } from './writeTimes.js';
 
 export const FOUND_WORK_EVENT_TYPE = 'ready_for_quote';
@@ -17,8 +18,10 @@ export function listFoundWorkReports(order) {
 }
 
 /** Returns the fields of `order` that a report changes, or null when `order` is closed or already has the report. */
-export function buildFoundWorkChanges(order, { noteId, userId, writtenAt }) {
-  if (!isOrderOpen(order) || listFoundWorkReports(order).some((event) => event.eventPayload.noteId === noteId)) {
+export function buildFoundWorkChanges(order, { noteId, mediaIds, userId, writtenAt }) {
+  const isSameReport = ({ eventPayload }) =>
+    eventPayload.noteId === noteId && areValuesEqual(eventPayload.mediaIds, mediaIds);
+  if (!isOrderOpen(order) || listFoundWorkReports(order).some(isSameReport)) {
     return null;
   }
   const reportedAt = getOrderWriteTime(order, writtenAt);

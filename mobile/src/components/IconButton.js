@@ -4,12 +4,12 @@ import { COLORS, RADII, TOUCH_SIZE } from '../constants/theme';
 import Icon from './Icon';
 import Touchable from './Touchable';
 
-const ICON_COLORS = { header: 'white', tinted: 'primary', plain: 'slate' };
+const ICON_COLORS = { header: 'white', tinted: 'primary', plain: 'slate', outlined: 'slate' };
 
-/** `label` is read by screen readers. `variant` is "header", "tinted" or "plain". */
+/** `label` is read by screen readers. `variant` is "header", "tinted", "plain" or "outlined". */
 export default function IconButton({ icon, label, variant = 'header', onPress }) {
   return (
-    <Touchable aria-label={label} onPress={onPress} style={[styles.button, variant === 'tinted' && styles.tinted]}>
+    <Touchable aria-label={label} onPress={onPress} style={[styles.button, styles[variant]]}>
       <Icon name={icon} size={24} color={ICON_COLORS[variant]} />
     </Touchable>
   );
@@ -23,5 +23,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
+  outlined: { height: 52, width: 52, borderRadius: RADII.control, borderWidth: 1, borderColor: COLORS.outline },
   tinted: { backgroundColor: COLORS.primaryTint },
 });

@@ -8,7 +8,7 @@ export async function reportFoundWork(context) {
   const { params, body, userId, writtenAt } = context;
   const { noteId, mediaIds } = body;
   const order = await requireOrderForAttachment(context, params.id);
-  const changes = buildFoundWorkChanges(order, { noteId, userId, writtenAt });
+  const changes = buildFoundWorkChanges(order, { noteId, mediaIds, userId, writtenAt });
   if (!changes) {
     return order.id;
   }

@@ -5,8 +5,8 @@ import { SPACING } from '../../constants/theme';
 import FailedUploadsNotice from './FailedUploadsNotice';
 import MediaTile, { PreparingTile } from './MediaTile';
 
-/** Tiles in four columns, each of which opens the viewer. */
-export default function MediaGrid({ items, preparingCount = 0 }) {
+/** Tiles in four columns, each of which opens the viewer. Inside a sheet, which would cover it, `canOpen` is false. */
+export default function MediaGrid({ items, preparingCount = 0, canOpen = true }) {
   const navigation = useNavigation();
   const openViewer = (item) => navigation.navigate('MediaViewer', { orderId: item.orderId, mediaId: item.id });
 
@@ -15,7 +15,7 @@ export default function MediaGrid({ items, preparingCount = 0 }) {
       <View style={styles.grid}>
         {items.map((item, index) => (
           <View key={item.id} style={styles.cell}>
-            <MediaTile item={item} index={index} onPress={() => openViewer(item)} />
+            <MediaTile item={item} index={index} disabled={!canOpen} onPress={() => openViewer(item)} />
           </View>
         ))}
         {Array.from({ length: preparingCount }, (value, index) => (

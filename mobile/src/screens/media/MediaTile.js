@@ -1,3 +1,4 @@
+import { isCustomerPhoto } from '@hoistbook/domain';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import Icon from '../../components/Icon';
@@ -42,12 +43,14 @@ export function PreparingTile() {
   );
 }
 
-export default function MediaTile({ item, index, onPress }) {
+export default function MediaTile({ item, index, disabled, onPress }) {
   const isDone = item.uploadState === 'done';
+  const visibility = isCustomerPhoto(item) ? ', shown to customer' : '';
   return (
     <Touchable
-      aria-label={`${capitalizeText(item.kind)} ${index + 1}, ${isDone ? 'uploaded' : item.uploadState}`}
+      aria-label={`${capitalizeText(item.kind)} ${index + 1}, ${isDone ? 'uploaded' : item.uploadState}${visibility}`}
       style={[styles.tile, styles.centered]}
+      disabled={disabled}
       onPress={onPress}
     >
       {isDone && (
@@ -56,6 +59,11 @@ export default function MediaTile({ item, index, onPress }) {
       <MediaThumbnail item={item} />
       {isDone && item.kind === 'video' && <VideoBadge durationSec={item.durationSec} />}
       {!isDone && <UploadStateOverlay item={item} />}
+      {isCustomerPhoto(item) && (
+        <View style={[styles.visibilityBadge, styles.overlay]}>
+          <Icon name="eye-outline" size={14} color="white" />
+        </View>
+      )}
     </Touchable>
   );
 }
@@ -66,6 +74,7 @@ const styles = StyleSheet.create({
   overlay: { backgroundColor: COLORS.scrim },
   failedOverlay: { backgroundColor: COLORS.dangerScrim },
   progressBar: { position: 'absolute', left: 0, bottom: 0, height: SPACING.xs, backgroundColor: COLORS.primary },
+  visibilityBadge: { position: 'absolute', top: SPACING.xs, right: SPACING.xs, padding: 3, borderRadius: RADII.round },
   videoBadge: {
     position: 'absolute',
     left: SPACING.xs,

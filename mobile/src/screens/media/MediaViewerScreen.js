@@ -8,7 +8,8 @@ import DarkScreen from './DarkScreen';
 import FailedUploadsNotice from './FailedUploadsNotice';
 import MediaPager from './MediaPager';
 import ViewerActions from './ViewerActions';
-import ViewerCaption from './ViewerCaption';
+import ViewerDetails from './ViewerDetails';
+import ViewerNavigation from './ViewerNavigation';
 
 export default function MediaViewerScreen({ navigation, route }) {
   const { orderId, mediaId } = route.params;
@@ -39,7 +40,8 @@ export default function MediaViewerScreen({ navigation, route }) {
       footer={
         <>
           <FailedUploadsNotice items={[item]} />
-          <ViewerCaption
+          <ViewerDetails item={item} items={items} />
+          <ViewerNavigation
             item={item}
             onPrevious={index > 0 && handlePrevious}
             onNext={index < items.length - 1 && handleNext}

@@ -25,7 +25,10 @@ const PERMISSION_PROMPTS = {
   },
 };
 
-/** Returns `{ openAddMenu, preparingCount }`. `preparingCount` is the number of items still being compressed. */
+/**
+ * Returns `{ openAddMenu, takePhoto, chooseFromLibrary, preparingCount }`. `preparingCount` is the number of items still
+ * being compressed.
+ */
 export function useAddMedia(orderId) {
   const store = useStore();
   const navigation = useNavigation();
@@ -53,6 +56,9 @@ export function useAddMedia(orderId) {
   }
 
   async function addFromPicker(launchPicker) {
+    if (isPicking || !(await checkPlan('photo'))) {
+      return;
+    }
     const target = selectCaptureTarget(store.getState(), orderId);
     // The iOS picker closes first, and resolves only after it has compressed the picked videos.
     setIsPicking(true);
@@ -90,8 +96,10 @@ export function useAddMedia(orderId) {
     }
   }
 
+  const takePhoto = () => addFromPicker(camera.takePhoto).catch(handleError);
+  const chooseFromLibrary = () => addFromPicker(pickFromLibrary).catch(handleError);
   const actions = [
-    { icon: 'camera-outline', label: 'Take photo', onPress: () => addFromPicker(camera.takePhoto).catch(handleError) },
+    { icon: 'camera-outline', label: 'Take photo', onPress: takePhoto },
     {
       icon: 'video-outline',
       label: 'Record video',
@@ -101,7 +109,7 @@ export function useAddMedia(orderId) {
     {
       icon: 'image-multiple-outline',
       label: 'Choose from library',
-      onPress: () => addFromPicker(pickFromLibrary).catch(handleError),
+      onPress: chooseFromLibrary,
     },
   ];
 
@@ -111,5 +119,5 @@ export function useAddMedia(orderId) {
     }
   });
 
-  return { openAddMenu, preparingCount: preparingCount + (isPicking ? 1 : 0) };
+  return { openAddMenu, takePhoto, chooseFromLibrary, preparingCount: preparingCount + (isPicking ? 1 : 0) };
 }

@@ -4,6 +4,7 @@ import { useDispatch } from 'react-redux';
 
 import Button from '../../components/Button';
 import Columns from '../../components/Columns';
+import Checkbox from '../../components/forms/Checkbox';
 import SubmitButton from '../../components/forms/SubmitButton';
 import TextField from '../../components/forms/TextField';
 import Sheet from '../../components/overlays/Sheet';
@@ -20,7 +21,7 @@ export default function NoteSheet({ orderId, note, onClose }) {
   const askConfirmation = useConfirm();
   const form = useForm({
     schema: updateNoteSchema,
-    initialValues: { text: note?.text ?? '' },
+    initialValues: { text: note?.text ?? '', isCustomerVisible: note?.isCustomerVisible ?? false },
     async onSubmit(data) {
       await dispatch(
         note
@@ -55,6 +56,12 @@ export default function NoteSheet({ orderId, note, onClose }) {
       }
     >
       <TextField form={form} name="text" label="Note" multiline autoFocus />
+      <Checkbox
+        label="Show to customer"
+        hint="Prints it on the next quote or receipt."
+        isChecked={form.values.isCustomerVisible}
+        onChange={(isChecked) => form.setValue('isCustomerVisible', isChecked)}
+      />
     </Sheet>
   );
 }

@@ -1,23 +1,58 @@
 import { canAttachToOrder, canChangeAuthoredItem } from '@hoistbook/domain';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 
+import Button from '../../components/Button';
 import Card from '../../components/Card';
+import Icon from '../../components/Icon';
 import { RowFrame } from '../../components/lists/ListRow';
 import MessageRow from '../../components/lists/MessageRow';
 import PendingBadge from '../../components/PendingBadge';
+import Row from '../../components/Row';
 import Text from '../../components/Text';
+import { COLORS, SPACING } from '../../constants/theme';
 import { useOverlay } from '../../context/OverlayContext';
 import { useWriteAction } from '../../hooks/useWriteAction';
-import { findMemberName, selectMembers, selectViewer } from '../../store/sessionSelectors';
+import { selectMemberName, selectViewer } from '../../store/sessionSelectors';
 import { formatDayAndTime } from '../../utils/dateFormat';
+import { formatCount } from '../../utils/numberFormat';
 import { joinDetails } from '../../utils/textFormat';
 import NoteSheet from './NoteSheet';
 
+const COLLAPSED_NOTE_COUNT = 2;
+
+function NoteRow({ note, onPress }) {
+  const authorName = useSelector((state) => selectMemberName(state, note.authorId));
+  return (
+    <RowFrame onPress={onPress}>
+      <Text>{note.text}</Text>
+      <Row style={styles.details}>
+        <Text variant="small" color="secondaryText">
+          {joinDetails(authorName, formatDayAndTime(note.createdAt))}
+        </Text>
+        {note.isCustomerVisible && (
+          <Row style={styles.visibility}>
+            <Icon name="eye-outline" size={15} />
+            <Text variant="small" color="secondaryText">
+              Shown to customer
+            </Text>
+          </Row>
+        )}
+      </Row>
+      <PendingBadge record={note} />
+    </RowFrame>
+  );
+}
+
+/** The order's notes, newest first. */
 export default function NotesCard({ order }) {
   const openOverlay = useOverlay();
-  const members = useSelector(selectMembers);
   const viewer = useSelector(selectViewer);
+  const [isExpanded, setIsExpanded] = useState(false);
   const [handleOpen] = useWriteAction((note) => openOverlay(NoteSheet, { orderId: order.id, note }));
+  const visibleNotes = order.notes.slice(isExpanded ? 0 : -COLLAPSED_NOTE_COUNT).reverse();
+  const hiddenCount = order.notes.length - visibleNotes.length;
 
   return (
     <Card
@@ -26,19 +61,27 @@ export default function NotesCard({ order }) {
       isList
       action={canAttachToOrder(viewer, order) && { label: '+ Add', name: 'Add note', onPress: handleOpen }}
     >
-      {order.notes.map((note) => (
-        <RowFrame
+      {visibleNotes.map((note) => (
+        <NoteRow
           key={note.id}
+          note={note}
           onPress={canChangeAuthoredItem(viewer, note.authorId) ? () => handleOpen(note) : undefined}
-        >
-          <Text>{note.text}</Text>
-          <Text variant="small" color="secondaryText">
-            {joinDetails(findMemberName(members, note.authorId), formatDayAndTime(note.createdAt))}
-          </Text>
-          <PendingBadge record={note} />
-        </RowFrame>
+        />
       ))}
-      {order.notes.length === 0 && <MessageRow>Notes are for your team. The customer never sees them.</MessageRow>}
+      {hiddenCount > 0 && (
+        <Button variant="link" onPress={() => setIsExpanded(true)} style={styles.expandButton}>
+          {`Show ${formatCount(hiddenCount, 'earlier note')}`}
+        </Button>
+      )}
+      {order.notes.length === 0 && (
+        <MessageRow>Only your team sees a note, unless you show it to the customer.</MessageRow>
+      )}
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  details: { flexWrap: 'wrap', rowGap: 0 },
+  visibility: { gap: SPACING.xs },
+  expandButton: { borderTopWidth: 1, borderTopColor: COLORS.border, borderRadius: 0 },
+});

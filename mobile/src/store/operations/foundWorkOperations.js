@@ -10,7 +10,7 @@ import { defineOrderOperation } from './orderChildOperations';
 const getUrl = (orderId) => `/orders/${orderId}/ready-for-quote`;
 
 function reportFoundWork(order, { noteId, mediaIds }, { updatedAt, userId }) {
-  const changes = buildFoundWorkChanges(order, { noteId, userId, writtenAt: updatedAt });
+  const changes = buildFoundWorkChanges(order, { noteId, mediaIds, userId, writtenAt: updatedAt });
   const event = {
     orderId: order.id,
     eventType: FOUND_WORK_EVENT_TYPE,

@@ -11,7 +11,7 @@ import { capitalizeText, joinDetails } from '../../utils/textFormat';
 import { describeUploadState } from './mediaLabels';
 
 /** Who added `item` and when. `onPrevious` and `onNext` are falsy at the ends of the gallery. */
-export default function ViewerCaption({ item, onPrevious, onNext }) {
+export default function ViewerNavigation({ item, onPrevious, onNext }) {
   const authorName = useSelector((state) => selectMemberName(state, item.createdBy));
   return (
     <Row>
