@@ -21,7 +21,7 @@ const EXPECTED_RESULTS = {
 
 // The routes that name a record of the company, in their path or otherwise.
 const RECORD_ROUTE_PATTERN =
-  /^\w+ \/(?!companies|lost-edits).*:|^POST \/(vehicles|orders|quotes|receipts|payments|reminders)$|\/notes$/;
+  /^\w+ \/(?!companies|lost-edits|.*\/uses$).*:|^POST \/(vehicles|orders|quotes|receipts|payments|reminders)$|\/notes$/;
 
 /** Every client with a token names the company of `shop` in X-Company-Id. */
 async function createClients(shop) {

@@ -13,6 +13,7 @@ const TABLE_NAMES_BY_RECORD_TYPE = {
   vehicle: 'vehicles',
   order: 'orders',
   lineSuggestion: 'lineSuggestions',
+  jobTemplate: 'jobTemplates',
   reminder: 'reminders',
   lostEdit: 'lostEdits',
 };

@@ -5,6 +5,7 @@ import { randomUUID } from 'node:crypto';
 
 import { readBody } from '../../../dev/testing/apiClient';
 import * as factories from '../../../dev/testing/factories';
+import { createJobTemplate } from '../../../dev/testing/jobFactories';
 import { RED_LOGO_DATA_URL, uploadLogo } from '../../../dev/testing/logoImages';
 import { addMedia } from '../../../dev/testing/mediaFactories';
 
@@ -21,6 +22,7 @@ const withItem = (createRecord, arrayName, fields) => async (shop) => {
 const getCompany = ({ company }) => company;
 const createCustomer = ({ client }) => factories.createCustomer(client);
 const createVehicle = ({ client }) => factories.createVehicle(client, { mileage: 1000 });
+const createTemplate = ({ client }) => createJobTemplate(client);
 const createReminder = ({ client }) => factories.createReminder(client);
 const createDoneReminder = ({ client }) => factories.createReminder(client, { done: true });
 const inStatus =
@@ -54,6 +56,16 @@ async function createCustomerWithChildren(shop) {
   const { customerId } = await createVehicle(shop);
   await factories.createReminder(shop.client, { customerId });
   return { id: customerId };
+}
+
+async function createOrderInSuppliesShop({ client, company }) {
+  await readBody(client.patch(`/companies/${company.id}`, { suppliesRate: '0.05' }));
+  return factories.createOrder(client);
+}
+
+async function prepareSuppliesLine(shop) {
+  const order = await factories.addLine(shop.client, await createOrderInSuppliesShop(shop), { kind: 'labor' });
+  return { orderId: order.id, id: order.lines[1].id };
 }
 
 async function prepareCheckIn(shop) {
@@ -150,8 +162,30 @@ export const OPERATION_CASES = [
     'for an order',
     withOrder(createOrder, withNewId({ title: 'Call', dueAt: '2090-03-01T09:00:00.000Z' })),
   ],
+  [
+    'createJobTemplate',
+    '',
+    async (shop) => withNewId({ name: 'Rear brakes', lines: (await createTemplate(shop)).lines }),
+  ],
+  ['updateJobTemplate', '', withRecord(createTemplate, { name: 'Rear brakes' })],
+  ['deleteJobTemplate', '', withRecord(createTemplate)],
+  ['countJobTemplateUse', '', withRecord(createTemplate, { useCount: 1 })],
   ['updateReminder', '', withRecord(createReminder, { done: true })],
+  [
+    'createJobTemplate',
+    '',
+    async (shop) => withNewId({ name: 'Rear brakes', lines: (await createTemplate(shop)).lines }),
+  ],
+  ['updateJobTemplate', '', withRecord(createTemplate, { name: 'Rear brakes' })],
+  ['deleteJobTemplate', '', withRecord(createTemplate)],
+  ['countJobTemplateUse', '', withRecord(createTemplate, { useCount: 1 })],
   ['updateReminder', 'that reopens it', withRecord(createDoneReminder, { dueAt: '2091-01-01T09:00:00.000Z' })],
   ['deleteReminder', '', withRecord(createReminder)],
+  [
+    'createLine',
+    'that adds shop supplies',
+    withOrder(createOrderInSuppliesShop, withNewId(factories.buildLine({ kind: 'labor' }))),
+  ],
+  ['deleteLine', 'of shop supplies', prepareSuppliesLine],
   ['dismissLostEdit', '', withRecord(createLostEdit)],
 ];

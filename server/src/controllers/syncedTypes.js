@@ -8,6 +8,7 @@
 import { canViewOrder } from '@hoistbook/domain';
 
 import * as customerModel from '../models/customerModel.js';
+import * as jobTemplateModel from '../models/jobTemplateModel.js';
 import * as lineSuggestionModel from '../models/lineSuggestionModel.js';
 import * as lostEditModel from '../models/lostEditModel.js';
 import * as membershipModel from '../models/membershipModel.js';
@@ -43,6 +44,11 @@ export const SYNCED_TYPES = {
   lineSuggestions: {
     tableName: 'line_suggestions',
     listChangedRecords: lineSuggestionModel.listChangedSuggestions,
+    permission: 'manageOrders',
+  },
+  jobTemplates: {
+    tableName: 'job_templates',
+    listChangedRecords: jobTemplateModel.listChangedJobTemplates,
     permission: 'manageOrders',
   },
   reminders: {

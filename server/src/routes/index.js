@@ -5,6 +5,7 @@ import { customerRoutes } from './customerRoutes.js';
 import { exportRoutes } from './exportRoutes.js';
 import { foundWorkRoutes } from './foundWorkRoutes.js';
 import { healthRoutes } from './healthRoutes.js';
+import { jobTemplateRoutes } from './jobTemplateRoutes.js';
 import { lineRoutes } from './lineRoutes.js';
 import { mediaRoutes } from './mediaRoutes.js';
 import { noteRoutes } from './noteRoutes.js';
@@ -30,6 +31,7 @@ export const routes = [
   ...exportRoutes,
   ...foundWorkRoutes,
   ...healthRoutes,
+  ...jobTemplateRoutes,
   ...lineRoutes,
   ...mediaRoutes,
   ...noteRoutes,

@@ -92,6 +92,7 @@ export const STAFF_FIELDS = {
     'listUnitPrice',
     'taxRate',
     'hasFlatPrice',
+    'hasOwnTaxRate',
     'isShopSupplies',
     'jobName',
     'partNumber',

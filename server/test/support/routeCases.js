@@ -5,6 +5,7 @@ import { randomUUID } from 'node:crypto';
 
 import { readBody } from '../../../dev/testing/apiClient.js';
 import * as factories from '../../../dev/testing/factories.js';
+import { buildJobTemplate, createJobTemplate } from '../../../dev/testing/jobFactories.js';
 import { decodeDataUrl, RED_LOGO_DATA_URL, uploadLogo } from '../../../dev/testing/logoImages.js';
 import { addMedia, buildMedia, MEDIA_FIXTURES, reserveUpload } from '../../../dev/testing/mediaFactories.js';
 import { createDraft } from '../../../dev/testing/quoteFactories.js';
@@ -21,6 +22,7 @@ export async function createCaseContext() {
 const getCompany = ({ company }) => company;
 const createCustomer = ({ client }) => factories.createCustomer(client);
 const createVehicle = ({ client }) => factories.createVehicle(client);
+const createTemplate = ({ client }) => createJobTemplate(client);
 const createReminder = ({ client }) => factories.createReminder(client);
 const createInvite = ({ client }) => readBody(client.post('/team', { role: 'staff' }));
 const createMembership = async (shop) => (await factories.addMember(shop, 'staff')).membership;
@@ -153,6 +155,12 @@ export const ROUTE_CASES = [
   ['GET /media/:id/file.mp4', 'secret', prepareDownload],
   ['GET /media/:id/file.mov', 'secret', prepareDownload],
   ['GET /media/:id/thumbnail.jpg', 'secret', prepareDownload],
+  ['GET /job-templates', 'managers'],
+  ['POST /job-templates', 'managers', withBody(buildJobTemplate())],
+  ['GET /job-templates/:id', 'managers', withRecord(createTemplate)],
+  ['PATCH /job-templates/:id', 'managers', withRecord(createTemplate, { name: 'Rear brakes' })],
+  ['DELETE /job-templates/:id', 'managers', withRecord(createTemplate)],
+  ['POST /job-templates/:id/uses', 'managers', withRecord(createTemplate)],
   ['GET /reminders', 'managers'],
   ['POST /reminders', 'managers', withOrderId({ title: 'Call', dueAt: '2090-03-01T09:00:00Z' })],
   ['GET /reminders/:id', 'managers', withRecord(createReminder)],

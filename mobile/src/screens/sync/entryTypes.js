@@ -1,5 +1,6 @@
 import {
   createCustomerSchema,
+  createJobTemplateSchema,
   createLineSchema,
   createNoteSchema,
   createOrderSchema,
@@ -17,6 +18,7 @@ const CUSTOMER = { icon: 'account-outline', schema: createCustomerSchema };
 const VEHICLE = { icon: 'car-outline', schema: createVehicleSchema };
 const ORDER = { icon: 'clipboard-text-outline', schema: createOrderSchema };
 const LINE = { icon: 'wrench-outline', schema: createLineSchema };
+const JOB_TEMPLATE = { icon: 'bookmark-outline', schema: createJobTemplateSchema };
 const NOTE = { icon: 'note-text-outline', schema: createNoteSchema };
 const QUOTE = { icon: 'file-document-outline' };
 const PAYMENT = { icon: 'cash', schema: createPaymentSchema };
@@ -40,6 +42,10 @@ export const ENTRY_TYPES = {
   createLine: { ...LINE, getTitle: ({ kind }) => (kind === 'labor' ? 'Labor added' : 'Part added') },
   updateLine: { ...LINE, getTitle: () => 'Line edited' },
   deleteLine: { ...LINE, getTitle: () => 'Line removed' },
+  createJobTemplate: { ...JOB_TEMPLATE, getTitle: () => 'New saved job' },
+  updateJobTemplate: { ...JOB_TEMPLATE, getTitle: () => 'Saved job edited' },
+  deleteJobTemplate: { ...JOB_TEMPLATE, getTitle: () => 'Saved job deleted' },
+  countJobTemplateUse: { ...JOB_TEMPLATE, getTitle: () => 'Saved job used' },
   createNote: { ...NOTE, getTitle: () => 'New note' },
   updateNote: { ...NOTE, getTitle: () => 'Note edited' },
   deleteNote: { ...NOTE, getTitle: () => 'Note deleted' },

@@ -13,6 +13,7 @@
 import { companyOperations } from './companyOperations';
 import { customerOperations } from './customerOperations';
 import { foundWorkOperations } from './foundWorkOperations';
+import { jobTemplateOperations } from './jobTemplateOperations';
 import { lineOperations } from './lineOperations';
 import { lostEditOperations } from './lostEditOperations';
 import { mediaOperations } from './mediaOperations';
@@ -28,6 +29,7 @@ export const OPERATIONS = {
   ...companyOperations,
   ...customerOperations,
   ...foundWorkOperations,
+  ...jobTemplateOperations,
   ...lineOperations,
   ...lostEditOperations,
   ...mediaOperations,
