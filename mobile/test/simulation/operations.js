@@ -1,11 +1,12 @@
 import * as fc from 'fast-check';
 
 import { readBody } from '../../../dev/testing/apiClient';
-import { selectRejectedEntries } from '../../src/store/outboxSelectors';
+import { selectEditedRecord, selectRejectedEntries } from '../../src/store/outboxSelectors';
+import { selectOrder } from '../../src/store/recordSelectors';
 import { queueWrite } from '../../src/sync/queueWrites';
-import { applyEntryAgain, discardEntries, retryEntry } from '../../src/sync/resolveEntries';
+import { applyEntryAgain, discardEntries, repeatStatusStep, retryEntry } from '../../src/sync/resolveEntries';
 import { synchronizeRecords } from '../../src/sync/synchronizeRecords';
-import { restartApp } from './simulatedPhone';
+import { dispatchWrite, restartApp } from './simulatedPhone';
 import { WRITE_BUILDERS } from './writeBuilders';
 
 export const CLOCK_ERRORS_MS = [0, 3_600_000, -3_600_000];
@@ -18,8 +19,7 @@ async function queueRandomWrite({ phone, writeType, ...choices }) {
   const { type, payload } = [writeType, ...FALLBACK_TYPES]
     .map((name) => ({ type: name, payload: WRITE_BUILDERS[name]({ state: store.getState(), ...choices }) }))
     .find((write) => write.payload);
-  await store.dispatch(queueWrite(type, payload));
-  phone.writes.push(store.getState().outbox.at(-1));
+  await dispatchWrite(phone, { type, payload }, queueWrite(type, payload));
 }
 
 function defineResolution(resolveEntry) {
@@ -31,13 +31,25 @@ function defineResolution(resolveEntry) {
   };
 }
 
-const retryRejectedWrite = defineResolution(({ store }, entry) =>
-  store.dispatch(entry.rejection.code === 'conflict' ? applyEntryAgain(entry) : retryEntry(entry)),
-);
+/** Takes the action that the Sync screen offers for the entry. */
+const retryRejectedWrite = defineResolution(async (phone, entry) => {
+  const { store } = phone;
+  const isConflict = entry.rejection.code === 'conflict';
+  const order = entry.payload.orderId && selectOrder(store.getState(), entry.payload.orderId);
+  const target = entry.type.startsWith('create') ? order : selectEditedRecord(store.getState(), entry);
+  if (isConflict && target) {
+    await dispatchWrite(phone, entry, applyEntryAgain(entry));
+    phone.reappliedEntries.push(entry);
+  } else if (isConflict && order && entry.type === 'changeStatus') {
+    await store.dispatch(repeatStatusStep(entry, order.status));
+  } else if (!entry.isLostEdit) {
+    await store.dispatch(retryEntry(entry));
+  }
+});
 
-const discardRejectedWrite = defineResolution(async ({ store, discardedIds }, entry) => {
+const discardRejectedWrite = defineResolution(async ({ store, discardedEntries }, entry) => {
   await store.dispatch(discardEntries([entry]));
-  discardedIds.add(entry.id);
+  discardedEntries.push(entry);
 });
 
 /** Changes the role of the last phone's user, which resets that phone's cache. */

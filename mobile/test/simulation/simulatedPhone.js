@@ -1,5 +1,6 @@
 import { synchronizeRecords } from '../../src/sync/synchronizeRecords';
 import { createSignedInPhone, launchStore } from '../support/phone';
+import { listReplacedValues } from './typedValues';
 
 /**
  * Returns `service` as one launch of the app sees it. Each call takes a turn of the event loop, so that a kill can fall
@@ -29,14 +30,28 @@ export async function restartApp(phone) {
 }
 
 /**
- * `writes` has every entry that the phone queued, and `discardedIds` the ids of those that its user discarded.
- * `clockErrorMs` is added to the phone's clock.
+ * `writes` has every entry that the user queued. `discardedEntries` and `reappliedEntries` have the rejected entries that
+ * the user resolved, as they were shown. `clockErrorMs` is added to the phone's clock.
  */
 export async function createSimulatedPhone(member, clockErrorMs) {
-  const phone = { member, clockErrorMs, writes: [], discardedIds: new Set() };
+  const phone = { member, clockErrorMs, writes: [], discardedEntries: [], reappliedEntries: [] };
   phone.services = await createSignedInPhone(member, { clock: { now: () => Date.now() + phone.clockErrorMs } });
   await restartApp(phone);
   return phone;
+}
+
+/** Dispatches the `action` that queues `write`, and adds its entry to `phone.writes` with its `replacedValues`. */
+export async function dispatchWrite(phone, write, action) {
+  const { store, writes } = phone;
+  const replacedValues = listReplacedValues(phone, write);
+  // The entry can be sent and removed before the action resolves.
+  const unsubscribe = store.subscribe(() => {
+    const entry = store.getState().outbox.at(-1);
+    if (entry?.type === write.type && !writes.some(({ id }) => id === entry.id)) {
+      writes.push({ ...entry, replacedValues });
+    }
+  });
+  await store.dispatch(action).finally(unsubscribe);
 }
 
 /** Ends the phone's faults and syncs. The first run can still meet a response that was set to be lost. */

@@ -3,14 +3,18 @@ import * as fc from 'fast-check';
 import { addMember, createShop } from '../../../dev/testing/factories';
 import {
   classifyWrites,
+  expectNoRefusedValueStored,
   expectNoRepeatedStatusStep,
   expectOneEventPerWrite,
   expectPhoneToEqualServer,
   expectRecordsToMatchWrites,
-  fetchServerState,
+  isAccepted,
+  mayBeApplied,
 } from './invariants';
 import { CLOCK_ERRORS_MS, operationArbitrary, runOperation } from './operations';
+import { fetchServerState } from './shopRecords';
 import { createSimulatedPhone, recoverAndSync, restartApp } from './simulatedPhone';
+import { classifyValues } from './typedValues';
 
 const OPERATION_COUNT = Number(process.env.SIMULATION_OPERATION_COUNT ?? 500);
 const SEED = Number(process.env.SIMULATION_SEED ?? 1);
@@ -28,7 +32,15 @@ async function createShopWithPhones() {
   return { shop, phones };
 }
 
-/** Resolves to the run's writes with their outcomes. */
+function countOutcomes(items) {
+  const countsByOutcome = {};
+  for (const { outcome } of items) {
+    countsByOutcome[outcome] = (countsByOutcome[outcome] ?? 0) + 1;
+  }
+  return countsByOutcome;
+}
+
+/** Resolves to the run's `writes` and typed `values`, each with its outcome. */
 async function runSimulation(operations) {
   const { shop, phones } = await createShopWithPhones();
   for (const [index, operation] of operations.entries()) {
@@ -41,29 +53,31 @@ async function runSimulation(operations) {
   await Promise.all(phones.map(recoverAndSync));
 
   const serverState = await fetchServerState(shop);
-  const writes = phones.flatMap((phone) => classifyWrites(phone, serverState));
-  const acceptedWrites = writes.filter(({ outcome }) => outcome === 'accepted');
+  const writes = phones.flatMap((phone) => classifyWrites(phone, { serverState, phones }));
+  const acceptedWrites = writes.filter(isAccepted);
+  const appliedWrites = writes.filter(mayBeApplied);
+  const values = phones.flatMap((phone) => classifyValues(phone, { serverState, appliedWrites }));
   expect(acceptedWrites.length).toBeGreaterThan(writes.length / 3);
   await Promise.all(phones.map(expectPhoneToEqualServer));
   expect(writes.filter(({ outcome }) => outcome === 'lost' || outcome === 'acceptedAndListed')).toEqual([]);
+  expect(values.filter(({ outcome }) => outcome === 'lost')).toEqual([]);
   expectRecordsToMatchWrites(serverState, acceptedWrites);
-  expectOneEventPerWrite(serverState, acceptedWrites);
+  expectNoRefusedValueStored(serverState, appliedWrites);
+  expectOneEventPerWrite(serverState, appliedWrites);
   expectNoRepeatedStatusStep(serverState, acceptedWrites);
-  return writes;
+  return { writes, values };
 }
 
 test(
-  `after ${OPERATION_COUNT} operations, three phones equal the server and no write is lost or doubled`,
+  `after ${OPERATION_COUNT} operations, three phones equal the server, no typed value is lost and no write is doubled`,
   async () => {
-    const countsByOutcome = {};
+    const runs = [];
     const operationsArbitrary = fc.array(operationArbitrary, {
       minLength: OPERATIONS_PER_RUN,
       maxLength: OPERATIONS_PER_RUN,
     });
     const property = fc.asyncProperty(operationsArbitrary, async (operations) => {
-      for (const { outcome } of await runSimulation(operations)) {
-        countsByOutcome[outcome] = (countsByOutcome[outcome] ?? 0) + 1;
-      }
+      runs.push(await runSimulation(operations));
     });
 
     // The seed fixes the operations but not how requests interleave, so a failure is reported without shrinking.
@@ -75,7 +89,10 @@ test(
       includeErrorInReport: true,
     });
 
-    console.info(`Writes by outcome with seed ${SEED}:`, countsByOutcome);
+    console.info(`Outcomes with seed ${SEED}:`, {
+      writes: countOutcomes(runs.flatMap((run) => run.writes)),
+      values: countOutcomes(runs.flatMap((run) => run.values)),
+    });
   },
   RUN_COUNT * TIMEOUT_PER_RUN_MS,
 );
