@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { addDays } from 'date-fns/addDays';
 
 import { readBody } from '../../../dev/testing/apiClient';
 import {
