@@ -21,6 +21,7 @@ import { showToast } from '../../utils/toast';
 import { buildCompanyValues, createCompanyFormSchema, DISTANCE_UNIT_LABELS, parseCompanyValues } from './companyForm';
 import DocumentSettingsCard from './DocumentSettingsCard';
 import LogoCard from './LogoCard';
+import MarkupFields from './MarkupFields';
 import NumberingCard from './NumberingCard';
 import PricingCard from './PricingCard';
 import { previewSampleQuote } from './sampleQuote';
@@ -28,10 +29,11 @@ import ShopCard from './ShopCard';
 import TimeZoneField from './TimeZoneField';
 
 /** Returns null when `changes` raise no counter. */
-function buildRaisePrompt({ nextQuoteNo, nextReceiptNo, nextOrderNo }) {
+function buildRaisePrompt({ nextQuoteNo, nextReceiptNo, nextCreditNo, nextOrderNo }) {
   const sentences = [
     nextQuoteNo && `Your next quote will be ${formatDocumentNumber('Q', nextQuoteNo)}.`,
     nextReceiptNo && `Your next receipt will be ${formatDocumentNumber('R', nextReceiptNo)}.`,
+    nextCreditNo && `Your next credit note will be ${formatDocumentNumber('C', nextCreditNo)}.`,
     nextOrderNo && `Your next order will be #${nextOrderNo}.`,
   ].filter(Boolean);
   const message = [...sentences, 'You can’t go back to a lower number.'].join(' ');
@@ -94,7 +96,9 @@ export default function BusinessDetailsForm() {
             nextField="laborRate"
           />
         </ShopCard>
-        <PricingCard form={form} savedCurrency={company.currency} nextField="quoteValidityDays" />
+        <PricingCard form={form} savedCurrency={company.currency} nextField="quoteValidityDays">
+          <MarkupFields form={form} nextField="quoteValidityDays" />
+        </PricingCard>
         <DocumentSettingsCard form={form} />
         <NumberingCard form={form} />
         <Card title="Region" icon="earth">

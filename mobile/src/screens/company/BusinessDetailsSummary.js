@@ -16,6 +16,12 @@ export default function BusinessDetailsSummary() {
   const formatAmount = useAmountFormat();
   const canManageDocuments = usePermission('manageDocuments');
   const hasLaborRate = compareAmounts(company.laborRate, 0) > 0;
+  const formatRate = (rate) => compareAmounts(rate, 0) > 0 && formatPercent(rate);
+
+  function describeSupplies() {
+    const capText = company.suppliesCap ? `, up to ${formatAmount(company.suppliesCap)}` : '';
+    return formatRate(company.suppliesRate) && `${formatRate(company.suppliesRate)} of labor${capText}`;
+  }
 
   return (
     <Screen title="Business details">
@@ -40,6 +46,8 @@ export default function BusinessDetailsSummary() {
               <LabeledValue label="Labor rate" value={hasLaborRate && `${formatAmount(company.laborRate)} an hour`} />
               <LabeledValue label={`${company.taxLabel} on parts`} value={formatPercent(company.partTaxRate)} />
               <LabeledValue label={`${company.taxLabel} on labor`} value={formatPercent(company.laborTaxRate)} />
+              <LabeledValue label="Parts markup" value={formatRate(company.partsMarkupRate)} />
+              <LabeledValue label="Shop supplies" value={describeSupplies()} />
             </Card>
             <Card title="Quotes and receipts" icon="file-document-outline">
               <LabeledValue label="Quotes valid for" value={formatCount(company.quoteValidityDays, 'day')} />

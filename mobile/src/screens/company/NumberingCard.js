@@ -13,7 +13,10 @@ export default function NumberingCard({ form }) {
         <TextField form={form} name="nextQuoteNo" label="Next quote" kind="integer" nextField="nextReceiptNo" />
         <TextField form={form} name="nextReceiptNo" label="Next receipt" kind="integer" nextField="nextOrderNo" />
       </Columns>
-      <TextField form={form} name="nextOrderNo" label="Next order" kind="integer" />
+      <Columns>
+        <TextField form={form} name="nextOrderNo" label="Next order" kind="integer" nextField="nextCreditNo" />
+        <TextField form={form} name="nextCreditNo" label="Next credit note" kind="integer" />
+      </Columns>
     </Card>
   );
 }

@@ -14,8 +14,8 @@ function selectIsCurrencyLocked(state) {
   return selectOrders(state).some((order) => order.receipts.some(isActive) || order.payments.some(isActive));
 }
 
-/** `savedCurrency` is undefined for a new company. The return key of the last field moves to `nextField`. */
-export default function PricingCard({ form, savedCurrency, nextField }) {
+/** `savedCurrency` is undefined for a new company. The return key of the tax name moves to `nextField`. */
+export default function PricingCard({ form, savedCurrency, nextField, children }) {
   const isCurrencyLocked = useSelector((state) => Boolean(savedCurrency) && selectIsCurrencyLocked(state));
 
   return (
@@ -56,6 +56,7 @@ export default function PricingCard({ form, savedCurrency, nextField }) {
         }
         nextField={nextField}
       />
+      {children}
     </Card>
   );
 }

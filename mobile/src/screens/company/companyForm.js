@@ -1,4 +1,5 @@
 import {
+  compareAmounts,
   COUNTER_FIELD_NAMES,
   getLoweredCounterErrors,
   parseTypedInteger,
@@ -8,9 +9,12 @@ import {
 
 import { buildTextValues } from '../../utils/formValues';
 import { formatDecimalInput, formatPercentInput, parseDecimalInput } from '../../utils/numberFormat';
+import { getDeviceDefaults } from './deviceDefaults';
 
 export const DISTANCE_UNIT_LABELS = { mi: 'Miles', km: 'Kilometers' };
 export const PAPER_SIZE_LABELS = { letter: 'Letter', a4: 'A4' };
+
+const formatOptionalPercent = (rate) => (compareAmounts(rate, 0) > 0 ? formatPercentInput(rate) : '');
 
 /** `pickedLogo` is the data URL of a logo that is not saved yet. */
 export function buildCompanyValues(company) {
@@ -21,8 +25,12 @@ export function buildCompanyValues(company) {
     laborRate: formatDecimalInput(company.laborRate),
     partTaxRate: formatPercentInput(company.partTaxRate),
     laborTaxRate: formatPercentInput(company.laborTaxRate),
+    partsMarkupRate: formatOptionalPercent(company.partsMarkupRate),
+    suppliesRate: formatOptionalPercent(company.suppliesRate),
+    suppliesCap: formatDecimalInput(company.suppliesCap ?? ''),
     ...buildTextValues(company, ['taxLabel', 'quoteValidityDays', 'paperSize', 'quoteTerms', 'receiptTerms']),
     ...buildTextValues(company, [...COUNTER_FIELD_NAMES, 'timeZone', 'distanceUnit']),
+    locale: company.locale ?? getDeviceDefaults().locale,
   };
 }
 
@@ -43,6 +51,9 @@ export function parsePricingValues(values) {
 export function parseCompanyValues(values) {
   return {
     ...parsePricingValues(values),
+    partsMarkupRate: parseTypedPercent(values.partsMarkupRate) || '0',
+    suppliesRate: parseTypedPercent(values.suppliesRate) || '0',
+    suppliesCap: parseDecimalInput(values.suppliesCap),
     quoteValidityDays: parseTypedInteger(values.quoteValidityDays),
     ...Object.fromEntries(COUNTER_FIELD_NAMES.map((name) => [name, parseCounter(values[name])])),
   };

@@ -6,10 +6,11 @@ const LETTER_REGIONS = ['BZ', 'CA', 'CL', 'CO', 'CR', 'DO', 'GT', 'MX', 'NI', 'P
 
 /** Guesses a new company's regional fields from the phone's settings. */
 export function getDeviceDefaults() {
-  const [{ currencyCode, regionCode }] = getLocales();
+  const [{ currencyCode, languageTag, regionCode }] = getLocales();
   const [{ timeZone }] = getCalendars();
   return {
     currency: currencyCode ?? COMPANY_DEFAULTS.currency,
+    locale: languageTag,
     timeZone: timeZone ?? COMPANY_DEFAULTS.timeZone,
     distanceUnit: MILE_REGIONS.includes(regionCode) ? 'mi' : 'km',
     paperSize: LETTER_REGIONS.includes(regionCode) ? 'letter' : 'a4',
