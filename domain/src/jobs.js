@@ -2,7 +2,7 @@
 
 import { INPUT_LIMITS } from './inputLimits.js';
 import { buildRepeatedLines, completeLineValues } from './linePricing.js';
-import { getUndiscountedPrice } from './lines.js';
+import { excludeExistingWork, getUndiscountedPrice } from './lines.js';
 import { pickFields } from './records.js';
 import { templateLineSchema } from './schemas/jobTemplateSchemas.js';
 import { normalizeSearchValue } from './search.js';
@@ -59,4 +59,16 @@ export function buildJobLines(pricing, template, existingLines = []) {
 export function buildTemplateLine(company, line) {
   const values = completeLineValues({ company }, { ...line, unitPrice: getUndiscountedPrice(line) });
   return pickFields(values, Object.keys(templateLineSchema.shape));
+}
+
+/**
+ * Returns the lines of a new order: those of the order that it repeats, a job for each of `templates`, and the
+ * `declinedLines` whose work is not among those already.
+ */
+export function buildNewOrderLines(pricing, { repeatedLines = [], templates = [], declinedLines = [] }) {
+  const lines = buildRepeatedLines(pricing, repeatedLines);
+  for (const template of templates) {
+    lines.push(...buildJobLines(pricing, template, lines));
+  }
+  return [...lines, ...buildRepeatedLines(pricing, excludeExistingWork(declinedLines, lines))];
 }

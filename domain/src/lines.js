@@ -1,9 +1,7 @@
-import Big from 'big.js';
-
 import { listChangedFieldNames } from './conflicts.js';
 import { omitFields, pickEditableFields } from './records.js';
 import { buildSearchText, normalizeSearchValue } from './search.js';
-import { calculateLineAmount, calculateTotals, compareAmounts, roundAmount, subtractAmounts } from './totals.js';
+import { calculateLineAmount, calculateTotals, compareAmounts, subtractAmounts } from './totals.js';
 
 export function getUndiscountedPrice(line) {
   return line.listUnitPrice ?? line.unitPrice;
@@ -26,16 +24,6 @@ export function calculateListAmount(line) {
 /** Lines are the same work when their kind and description are equal, ignoring case, accents and separators. */
 export function buildWorkKey(line) {
   return `${line.kind}:${normalizeSearchValue(line.description)}`;
-}
-
-/**
- * Returns the `unitPrice` and `listUnitPrice` of `line` at `discountRate` (0 to 1) off its undiscounted price.
- * A discount therefore replaces an earlier one, and a rate of 0 removes it.
- */
-export function calculateDiscountedPrices(line, discountRate) {
-  const listUnitPrice = getUndiscountedPrice(line);
-  const unitPrice = roundAmount(new Big(1).minus(discountRate).times(listUnitPrice));
-  return { unitPrice, listUnitPrice: compareAmounts(unitPrice, listUnitPrice) < 0 ? listUnitPrice : null };
 }
 
 /** Returns the amount before tax that the discounts of `lines` take off. */

@@ -3,7 +3,7 @@ import { test } from 'node:test';
 
 import {
   createCustomerSchema,
-  createLineSchema,
+  updateLineSchema,
   createSessionSchema,
   getFieldErrors,
   timestampSchema,
@@ -13,7 +13,6 @@ import {
 } from '../src/index.js';
 
 const NEXT_YEAR = new Date().getFullYear() + 1;
-const lineSchema = createLineSchema.partial();
 
 const describeValue = (value) => (value.length > 30 ? `of ${value.length} characters` : JSON.stringify(value));
 
@@ -30,10 +29,10 @@ for (const [schema, fieldName, value, expected] of [
   [updateNoteSchema, 'text', 'n'.repeat(5000), 'n'.repeat(5000)],
   [updateNoteSchema, 'text', 'Fixed 🔧', 'Fixed 🔧'],
   [createSessionSchema, 'email', ' Owner@Shop.example ', 'owner@shop.example'],
-  [lineSchema, 'qty', '99999.999', '99999.999'],
-  [lineSchema, 'qty', '1.500', '1.5'],
-  [lineSchema, 'unitPrice', 0, '0.00'],
-  [lineSchema, 'unitPrice', '999999999.99', '999999999.99'],
+  [updateLineSchema, 'qty', '99999.999', '99999.999'],
+  [updateLineSchema, 'qty', '1.500', '1.5'],
+  [updateLineSchema, 'unitPrice', 0, '0.00'],
+  [updateLineSchema, 'unitPrice', '999999999.99', '999999999.99'],
 ]) {
   test(`${fieldName} ${describeValue(value)} is accepted and normalized`, () => {
     assert.equal(schema.parse({ [fieldName]: value })[fieldName], expected);
@@ -53,13 +52,13 @@ for (const [schema, fieldName, value, expectedMessage] of [
   [createCustomerSchema, 'name', 'n'.repeat(201), 'Use at most 200 characters.'],
   [createCustomerSchema, 'name', 'a\0b', 'This has a character that can’t be saved. Type it again.'],
   [updateNoteSchema, 'text', 'n'.repeat(5001), 'Use at most 5,000 characters.'],
-  [lineSchema, 'description', 'n'.repeat(1001), 'Use at most 1,000 characters.'],
-  [lineSchema, 'qty', '0', 'Enter more than 0.'],
-  [lineSchema, 'qty', '100000', 'Enter 99,999.999 or less.'],
-  [lineSchema, 'qty', '1.0005', 'Use at most three decimals.'],
-  [lineSchema, 'unitPrice', '-0.01', 'Enter 0 or more.'],
-  [lineSchema, 'unitPrice', '1000000000', 'Enter 999,999,999.99 or less.'],
-  [lineSchema, 'taxRate', '1.01', 'Enter 100% or less.'],
+  [updateLineSchema, 'description', 'n'.repeat(1001), 'Use at most 1,000 characters.'],
+  [updateLineSchema, 'qty', '0', 'Enter more than 0.'],
+  [updateLineSchema, 'qty', '100000', 'Enter 99,999.999 or less.'],
+  [updateLineSchema, 'qty', '1.0005', 'Use at most three decimals.'],
+  [updateLineSchema, 'unitPrice', '-0.01', 'Enter 0 or more.'],
+  [updateLineSchema, 'unitPrice', '1000000000', 'Enter 999,999,999.99 or less.'],
+  [updateLineSchema, 'taxRate', '1.01', 'Enter 100% or less.'],
 ]) {
   test(`${fieldName} ${describeValue(value)} is rejected with its cause`, () => {
     assert.deepEqual(getFieldErrors(schema.safeParse({ [fieldName]: value }).error), { [fieldName]: expectedMessage });

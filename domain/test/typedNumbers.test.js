@@ -79,3 +79,14 @@ for (const [text, expected] of [
     assert.equal(parseTypedQuantity(text, '.'), expected);
   });
 }
+
+for (const [text, expectedDecimal] of [
+  ['٢٥٠', '250'],
+  ['\u200f١٬٢٥٠٫٥٠', '1250.5'],
+  ['۲۵۰', '250'],
+  ['२५०.५', '250.5'],
+]) {
+  test(`the digits of "${text}" are read as ${expectedDecimal}`, () => {
+    assert.equal(parseTypedDecimal(text, '.'), expectedDecimal);
+  });
+}

@@ -4,6 +4,7 @@ import { INPUT_LIMITS } from '../inputLimits.js';
 import { normalizePrice } from '../totals.js';
 import {
   amountSchema,
+  createAmountSchema,
   createDecimalSchema,
   createTextSchema,
   makeOptional,
@@ -67,7 +68,14 @@ export const updateLineSchema = limitPriceDecimals(queuedEditSchema.extend(lineF
 /** A line without a discount, as a user types it. */
 export const typedLineSchema = z.object({ ...lineFields, unitPrice: amountSchema }).omit({ listUnitPrice: true });
 
-export const discountSchema = z.object({
+/** `maxAmount` is the most that the lines can be discounted by. */
+export function createAmountDiscountSchema(maxAmount) {
+  return z.object({
+    discountAmount: createAmountSchema({ max: maxAmount, messages: { max: 'That’s more than the price before tax.' } }),
+  });
+}
+
+export const percentDiscountSchema = z.object({
   discountRate: createDecimalSchema({
     min: 0,
     max: 1,

@@ -58,7 +58,8 @@ test('a new labor line takes the rates that were saved offline', async () => {
 
   await openDrawerItem('Shop board');
   await pressText(order.vehicle.plate);
-  await pressButton('Add line');
+  await pressButton('Add work');
+  await pressButton('New part');
   await pressText('Labor');
 
   expect(screen.getByDisplayValue('125.00')).toBeOnTheScreen();

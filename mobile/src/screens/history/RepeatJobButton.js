@@ -10,7 +10,7 @@ export default function RepeatJobButton({ order }) {
   );
   return (
     <Button variant="secondary" icon="repeat" onPress={handlePress}>
-      Repeat this job
+      Repeat this order
     </Button>
   );
 }

@@ -13,7 +13,7 @@ export default function RepeatedLinesCard({ lines }) {
       {lines.map((line, index) => (
         <LineRow key={index} line={line} currency={currency} />
       ))}
-      <MessageRow>At today’s labor and tax rates, without discounts. You can edit them on the order.</MessageRow>
+      <MessageRow>At today’s rates, without discounts. You can edit them on the order.</MessageRow>
     </Card>
   );
 }

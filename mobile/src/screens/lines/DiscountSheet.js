@@ -1,6 +1,18 @@
-import { calculateDiscountedPrices, calculateTotals, discountSchema, parseTypedPercent } from '@hoistbook/domain';
-import { useDispatch, useSelector } from 'react-redux';
+import {
+  applyDiscount,
+  applyShopSupplies,
+  calculateMaxDiscount,
+  calculateTotals,
+  createAmountDiscountSchema,
+  listJobLines,
+  parseTypedPercent,
+  percentDiscountSchema,
+  removeDiscount,
+} from '@hoistbook/domain';
+import { useState } from 'react';
+import { useDispatch } from 'react-redux';
 
+import { editLines } from '../../actions/lineActions';
 import Button from '../../components/Button';
 import Columns from '../../components/Columns';
 import ChipGroup from '../../components/forms/ChipGroup';
@@ -11,55 +23,67 @@ import Text from '../../components/Text';
 import { useAction } from '../../hooks/useAction';
 import { useAmountFormat } from '../../hooks/useCompany';
 import { useForm } from '../../hooks/useForm';
-import { selectOrder } from '../../store/recordSelectors';
-import { queueWrites } from '../../sync/queueWrites';
+import { parseDecimalInput } from '../../utils/numberFormat';
+import { useSheetOrder } from './useSheetOrder';
 
+const TYPE_OPTIONS = [
+  { value: true, label: 'Percent' },
+  { value: false, label: 'Amount' },
+];
 const PERCENT_OPTIONS = ['5', '10', '15', '20'].map((value) => ({ value, label: `${value}%` }));
 
-const parseValues = ({ discountRate }) => ({ discountRate: parseTypedPercent(discountRate) });
-
-function buildDiscountWrites(lines, discountRate) {
-  return lines
-    .map((line) => ({ line, prices: calculateDiscountedPrices(line, discountRate) }))
-    .filter(({ line, prices }) => prices.unitPrice !== line.unitPrice)
-    .map(({ line, prices }) => ({ type: 'updateLine', payload: { orderId: line.orderId, id: line.id, ...prices } }));
+function getDiscountScope(order, { lineId, jobName }) {
+  if (lineId) {
+    const lines = order.lines.filter((line) => line.id === lineId);
+    return { title: 'Discount this line', name: lines[0]?.description, lines };
+  }
+  return jobName
+    ? { title: 'Discount this job', name: jobName, lines: listJobLines(order.lines, jobName) }
+    : { title: 'Discount all lines', lines: order.lines };
 }
 
-/** Sets the discount of the line `lineId`, or without it of all the order's lines. */
-export default function DiscountSheet({ orderId, lineId, onClose }) {
+/** Sets the discount of the line `lineId`, of the job `jobName`, or without either of all the order's lines. */
+export default function DiscountSheet({ orderId, lineId, jobName, onClose }) {
   const dispatch = useDispatch();
   const formatAmount = useAmountFormat();
-  const orderLines = useSelector((state) => selectOrder(state, orderId)?.lines) ?? [];
-  const lines = orderLines.filter((line) => !lineId || line.id === lineId);
+  const { order, pricing } = useSheetOrder(orderId);
+  const [isPercent, setIsPercent] = useState(true);
+  const { title, name, lines } = getDiscountScope(order, { lineId, jobName });
   const hasDiscount = lines.some((line) => line.listUnitPrice);
+  const schema = isPercent ? percentDiscountSchema : createAmountDiscountSchema(calculateMaxDiscount(lines));
+  const parseValues = ({ discountRate, discountAmount }) => ({
+    discountRate: parseTypedPercent(discountRate),
+    discountAmount: parseDecimalInput(discountAmount),
+  });
 
-  async function saveDiscount({ discountRate }) {
-    await dispatch(queueWrites(buildDiscountWrites(lines, discountRate)));
+  async function saveLines(editedLines) {
+    await dispatch(editLines(lines, editedLines));
     onClose();
   }
 
   const form = useForm({
-    schema: discountSchema,
-    initialValues: { discountRate: '' },
+    schema,
+    initialValues: { discountRate: '', discountAmount: '' },
     parseValues,
-    onSubmit: saveDiscount,
+    onSubmit: (discount) => saveLines(applyDiscount(lines, discount)),
   });
-  const [handleRemove] = useAction(() => saveDiscount({ discountRate: '0' }));
+  const [handleRemove] = useAction(() => saveLines(removeDiscount(lines)));
 
   function describeNewTotal() {
-    const { data } = discountSchema.safeParse(parseValues(form.values));
-    if (!data) {
-      return `The order’s total is ${formatAmount(calculateTotals(orderLines).total)}.`;
+    const { data: discount } = schema.safeParse(parseValues(form.values));
+    if (!discount) {
+      return `The order’s total is ${formatAmount(order.total)}.`;
     }
-    const newLines = orderLines.map((line) =>
-      lines.includes(line) ? { ...line, ...calculateDiscountedPrices(line, data.discountRate) } : line,
-    );
-    return `The order’s total becomes ${formatAmount(calculateTotals(newLines).total)}.`;
+    const newLines = [...order.lines.filter((line) => !lines.includes(line)), ...applyDiscount(lines, discount)];
+    const newOrder = applyShopSupplies(pricing, { ...order, lines: newLines }, order.updatedAt);
+    return `The order’s total becomes ${formatAmount(calculateTotals(newOrder.lines).total)}.`;
   }
+
+  const fieldProps = { form, kind: 'decimal', hint: describeNewTotal(), submitsForm: true };
 
   return (
     <Sheet
-      title={lineId ? 'Discount this line' : 'Discount all lines'}
+      title={title}
       hasChanges={form.isDirty}
       onClose={onClose}
       footer={
@@ -73,23 +97,26 @@ export default function DiscountSheet({ orderId, lineId, onClose }) {
         </Columns>
       }
     >
-      {Boolean(lineId) && <Text numberOfLines={2}>{lines[0]?.description}</Text>}
-      {hasDiscount && <Text color="secondaryText">A new discount replaces the current one.</Text>}
-      <ChipGroup
-        label="Common discounts"
-        options={PERCENT_OPTIONS}
-        value={form.values.discountRate}
-        onChange={(percent) => form.setValue('discountRate', percent)}
-      />
-      <TextField
-        form={form}
-        name="discountRate"
-        label="Discount"
-        kind="decimal"
-        suffix="%"
-        hint={describeNewTotal()}
-        submitsForm
-      />
+      {Boolean(name) && <Text numberOfLines={2}>{name}</Text>}
+      {hasDiscount && (
+        <Text color="secondaryText">
+          A new discount replaces the current one.{lines.length > 1 && ' A line keeps a larger discount of its own.'}
+        </Text>
+      )}
+      <ChipGroup label="Discount type" options={TYPE_OPTIONS} value={isPercent} onChange={setIsPercent} />
+      {isPercent ? (
+        <>
+          <TextField name="discountRate" label="Discount" suffix="%" {...fieldProps} />
+          <ChipGroup
+            label="Common discounts"
+            options={PERCENT_OPTIONS}
+            value={form.values.discountRate}
+            onChange={(percent) => form.setValue('discountRate', percent)}
+          />
+        </>
+      ) : (
+        <TextField name="discountAmount" label="Amount off, before tax" autoFocus {...fieldProps} />
+      )}
     </Sheet>
   );
 }

@@ -1,54 +1,127 @@
-import { areLinesLocked, isOrderOpen } from '@hoistbook/domain';
-import { StyleSheet } from 'react-native';
+import { areLinesLocked, groupLinesByJob, isOrderOpen, listJobLines, listJobNames } from '@hoistbook/domain';
+import { useState } from 'react';
 
-import Button from '../../components/Button';
 import Card from '../../components/Card';
 import MessageRow from '../../components/lists/MessageRow';
-import { COLORS } from '../../constants/theme';
 import { useOverlay } from '../../context/OverlayContext';
-import { useCompany, usePermission } from '../../hooks/useCompany';
+import { usePermission } from '../../hooks/useCompany';
+import { usePricing } from '../../hooks/usePricing';
 import { useWriteAction } from '../../hooks/useWriteAction';
+import AddWorkSheet from './AddWorkSheet';
 import DiscountSheet from './DiscountSheet';
+import JobSection from './JobSection';
 import LineRow from './LineRow';
 import LineSheet from './LineSheet';
+import LinkRow from './LinkRow';
+import TaxExemptRow from './TaxExemptRow';
 import TotalsRow from './TotalsRow';
+import { useJobActions } from './useJobActions';
+import { useShopSupplies } from './useShopSupplies';
 
-export default function LinesCard({ order }) {
+/** Returns `[isExpanded(jobName), toggleJob(jobName)]`. Several jobs start collapsed, and one that is added later expanded. */
+function useExpandedJobs(jobNames) {
+  const [collapsedNames, setCollapsedNames] = useState(jobNames.length > 1 ? jobNames : []);
+  const isExpanded = (jobName) => !collapsedNames.includes(jobName);
+  const toggleJob = (jobName) =>
+    setCollapsedNames(
+      isExpanded(jobName) ? [...collapsedNames, jobName] : collapsedNames.filter((name) => name !== jobName),
+    );
+  return [isExpanded, toggleJob];
+}
+
+/** The order's jobs, loose lines and totals. The optional `renderBadge(lines)` returns the pill of a job or loose line. */
+export default function LinesCard({ order, renderBadge }) {
   const openOverlay = useOverlay();
-  const { currency, taxLabel } = useCompany();
+  const pricing = usePricing(order.customerId);
+  const { currency, taxLabel } = pricing.company;
   const canManage = usePermission('manageOrders');
   const isLocked = areLinesLocked(order);
   const canEdit = canManage && !isLocked;
-  const [handleOpen] = useWriteAction((line) => openOverlay(LineSheet, { orderId: order.id, line }));
+  const hasLines = order.lines.length > 0;
+  const jobNames = listJobNames(order.lines);
+  const looseLines = listJobLines(order.lines, null);
+  const [isExpanded, toggleJob] = useExpandedJobs(jobNames);
+  const jobActions = useJobActions(order);
+  const supplies = useShopSupplies(order, pricing);
+  const [handleAdd] = useWriteAction(() => openOverlay(AddWorkSheet, { orderId: order.id }));
+  const [handleEdit] = useWriteAction((line) => openOverlay(LineSheet, { orderId: order.id, line }));
   const [handleDiscount] = useWriteAction(() => openOverlay(DiscountSheet, { orderId: order.id }));
+
+  function renderJob(job) {
+    const { jobName, lines } = job;
+    return (
+      <JobSection
+        key={jobName}
+        job={job}
+        currency={currency}
+        badge={renderBadge?.(lines)}
+        isExpanded={isExpanded(jobName)}
+        onToggle={() => toggleJob(jobName)}
+        onPressLine={canEdit ? handleEdit : undefined}
+      >
+        <LinkRow
+          hasBorder={false}
+          links={[
+            canEdit && {
+              label: '+ Add line',
+              name: `Add line to ${jobName}`,
+              onPress: () => jobActions.handleAddLine(job),
+            },
+            canEdit && {
+              label: 'Job options',
+              name: `Job options for ${jobName}`,
+              onPress: () => jobActions.handleOpenMenu(job),
+            },
+            canManage && isLocked && { label: 'Save as job', onPress: () => jobActions.handleSave(job) },
+          ]}
+        />
+      </JobSection>
+    );
+  }
+
+  function renderLooseLine(line) {
+    const handlePress = line.isShopSupplies ? supplies.handleOpen : handleEdit;
+    return (
+      <LineRow
+        key={line.id}
+        line={line}
+        currency={currency}
+        badge={!line.isShopSupplies && renderBadge?.([line])}
+        onPress={canEdit ? () => handlePress(line) : undefined}
+      />
+    );
+  }
 
   return (
     <Card
-      title="Parts and labor"
+      title={jobNames.length > 0 ? 'Work' : 'Parts and labor'}
       icon="wrench-outline"
       isList
-      action={canEdit && { label: '+ Add', name: 'Add line', onPress: handleOpen }}
+      action={canEdit && { label: '+ Add', name: 'Add work', onPress: handleAdd }}
     >
-      {order.lines.map((line) => (
-        <LineRow key={line.id} line={line} currency={currency} onPress={canEdit ? () => handleOpen(line) : undefined} />
-      ))}
-      {order.lines.length > 0 ? (
+      {groupLinesByJob(order.lines).flatMap((group) =>
+        group.jobName ? renderJob(group) : group.lines.map(renderLooseLine),
+      )}
+      {hasLines ? (
         <TotalsRow totals={order} currency={currency} taxLabel={taxLabel} />
       ) : (
         <MessageRow>No parts or labor yet.</MessageRow>
       )}
-      {canEdit && order.lines.length > 0 && (
-        <Button variant="link" onPress={handleDiscount} style={styles.discount}>
-          Discount all lines
-        </Button>
-      )}
+      {hasLines && pricing.customer?.isTaxExempt && <TaxExemptRow order={order} pricing={pricing} canEdit={canEdit} />}
+      <LinkRow
+        links={[
+          canEdit && hasLines && { label: 'Discount all lines', onPress: handleDiscount },
+          canManage &&
+            looseLines.length > 0 && {
+              label: jobNames.length > 0 ? 'Save other lines as job' : 'Save as job',
+              onPress: () => jobActions.handleSave({ lines: looseLines }),
+            },
+          canEdit && supplies.handleRestore && { label: 'Add shop supplies', onPress: supplies.handleRestore },
+        ]}
+      />
       {canManage && isLocked && isOrderOpen(order) && (
         <MessageRow>These lines are on a receipt. Void it to change them.</MessageRow>
       )}
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  discount: { borderTopWidth: 1, borderTopColor: COLORS.border, borderRadius: 0 },
-});

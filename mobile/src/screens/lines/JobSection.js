@@ -1,0 +1,75 @@
+import { calculateLineAmount } from '@hoistbook/domain';
+import { StyleSheet } from 'react-native';
+
+import Icon from '../../components/Icon';
+import { RowFrame } from '../../components/lists/ListRow';
+import PendingBadge from '../../components/PendingBadge';
+import { Fill } from '../../components/Row';
+import Text from '../../components/Text';
+import { SPACING, TOUCH_SIZE } from '../../constants/theme';
+import { formatMoney } from '../../utils/numberFormat';
+import { joinDetails } from '../../utils/textFormat';
+import { describeLineExtras, formatLinePrice, formatLineQuantity } from './lineDisplay';
+
+const CHEVRON_SIZE = 22;
+
+function JobLineRow({ line, currency, onPress }) {
+  const priceText =
+    line.kind === 'labor' && !line.hasOwnPrice ? formatLineQuantity(line) : formatLinePrice(line, currency);
+  return (
+    <RowFrame onPress={onPress} style={[styles.row, styles.line]}>
+      <Fill style={styles.wrapping}>
+        <Text variant="small" style={styles.shrinking}>
+          {line.description}
+        </Text>
+        <Text variant="small" color="secondaryText" style={styles.shrinking}>
+          {joinDetails(priceText, describeLineExtras(line, currency))}
+        </Text>
+      </Fill>
+      <Text variant="small" color="secondaryText">
+        {formatMoney(calculateLineAmount(line), currency)}
+      </Text>
+    </RowFrame>
+  );
+}
+
+/** A `job` of `groupLinesByJob`: its name and subtotal, and while `isExpanded` its lines and then `children`. */
+export default function JobSection({ job, currency, badge, isExpanded, onToggle, onPressLine, children }) {
+  return (
+    <>
+      <RowFrame aria-expanded={isExpanded} onPress={onToggle} style={styles.row}>
+        <Fill style={styles.wrapping}>
+          <Text variant="heading" style={styles.shrinking}>
+            {job.jobName}
+          </Text>
+          {badge}
+          <PendingBadge record={{ isPending: job.lines.some((line) => line.isPending) }} />
+        </Fill>
+        <Text weight="medium">{formatMoney(job.subtotal, currency)}</Text>
+        <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={CHEVRON_SIZE} />
+      </RowFrame>
+      {isExpanded &&
+        job.lines.map((line) => (
+          <JobLineRow
+            key={line.id}
+            line={line}
+            currency={currency}
+            onPress={onPressLine && (() => onPressLine(line))}
+          />
+        ))}
+      {isExpanded && children}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, minHeight: TOUCH_SIZE },
+  line: {
+    paddingVertical: SPACING.xs,
+    paddingLeft: SPACING.xl,
+    paddingRight: SPACING.md + CHEVRON_SIZE + SPACING.sm,
+    borderTopWidth: 0,
+  },
+  wrapping: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
+  shrinking: { flexShrink: 1 },
+});
