@@ -23,6 +23,8 @@ import ReceiptScreen from '../screens/receipts/ReceiptScreen';
 import LinkedRemindersScreen from '../screens/reminders/LinkedRemindersScreen';
 import OpenOrdersScreen from '../screens/reports/OpenOrdersScreen';
 import UnpaidOrdersScreen from '../screens/reports/UnpaidOrdersScreen';
+import SavedJobFormScreen from '../screens/savedJobs/SavedJobFormScreen';
+import SavedJobsScreen from '../screens/savedJobs/SavedJobsScreen';
 import SyncScreen from '../screens/sync/SyncScreen';
 import { useRejectionToasts } from '../screens/sync/useRejectionToasts';
 import AcceptInviteScreen from '../screens/team/AcceptInviteScreen';
@@ -63,6 +65,8 @@ export default function ShopNavigator() {
       <Stack.Screen name="OrderHistory" component={OrderHistoryScreen} />
       <Stack.Screen name="Quote" component={QuoteScreen} />
       <Stack.Screen name="Receipt" component={ReceiptScreen} />
+      <Stack.Screen name="SavedJobForm" component={SavedJobFormScreen} />
+      <Stack.Screen name="SavedJobs" component={SavedJobsScreen} />
       <Stack.Screen name="Sync" component={SyncScreen} />
       <Stack.Screen name="UnpaidOrders" component={UnpaidOrdersScreen} />
       <Stack.Screen name="Vehicle" component={VehicleScreen} />

@@ -17,6 +17,7 @@ import { refreshAccount } from '../../sync/account';
 import NameSheet from '../account/NameSheet';
 import { useSignOut } from '../auth/useSignOut';
 import ShopLogo from '../company/ShopLogo';
+import SavedJobsRow from '../savedJobs/SavedJobsRow';
 import AddCompanyRow from './AddCompanyRow';
 import CompanyRows from './CompanyRows';
 import ExportRow from './ExportRow';
@@ -28,6 +29,7 @@ export default function SettingsScreen({ navigation }) {
   const user = useSelector(selectUser);
   const company = useCompany();
   const canManageDocuments = usePermission('manageDocuments');
+  const canManageOrders = usePermission('manageOrders');
   const canExport = usePermission('viewReports');
   const handleSignOut = useSignOut();
 
@@ -60,6 +62,7 @@ export default function SettingsScreen({ navigation }) {
           >
             <PendingBadge record={company} />
           </ListRow>
+          {canManageOrders && <SavedJobsRow />}
           {canExport && <ExportRow />}
           <ListRow
             icon="cloud-sync-outline"
