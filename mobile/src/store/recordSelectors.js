@@ -13,7 +13,7 @@ export const selectWaitingEntries = createSelector([(state) => state.outbox, sel
 );
 
 export const selectTables = createSelector(
-  [(state) => state.cache.tables, selectWaitingEntries, selectCompany, selectUserId],
+  [(state) => state.cache.tables, selectWaitingEntries, selectCompany, selectUserId, (state) => state.outboxRevision],
   createPendingTablesBuilder(),
 );
 
