@@ -31,3 +31,6 @@ CREATE TABLE lost_edits (
   PRIMARY KEY (company_id, id)
 );
 CREATE INDEX ON lost_edits (company_id, sync_version);
+
+-- The details of the conflict that ended a partly applied edit.
+ALTER TABLE idempotency_keys ADD COLUMN conflict jsonb;

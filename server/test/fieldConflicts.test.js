@@ -67,6 +67,22 @@ test('an edit that loses one field still stores its other field', async () => {
   assert.equal((await readBody(owner.client.get(`/customers/${id}`))).phone, '555-0100');
 });
 
+test('repeating an edit that lost one field does not store its other field again', async () => {
+  const { owner, manager, editCustomer } = await createSharedCustomer();
+  const sendEdit = () =>
+    editCustomer(manager, { notes: 'Texts', phone: '555-0100', updatedAt: EARLIER_TIME }).set(
+      'Idempotency-Key',
+      'edit',
+    );
+  await readBody(editCustomer(owner, { notes: 'Fleet', updatedAt: LATER_TIME }));
+  await sendEdit();
+  await readBody(editCustomer(owner, { phone: null, baseValues: { phone: '555-0100' } }));
+
+  const { status, body } = await sendEdit();
+
+  assert.deepEqual([status, body.record.phone], [409, null]);
+});
+
 test('two edits to the same value do not conflict', async () => {
   const { owner, manager, editCustomer } = await createSharedCustomer();
   await readBody(editCustomer(owner, { notes: 'Fleet', updatedAt: LATER_TIME }));

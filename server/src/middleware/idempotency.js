@@ -3,7 +3,7 @@ import * as z from 'zod';
 
 import * as idempotencyModel from '../models/idempotencyModel.js';
 import { parseInput } from '../utils/assertions.js';
-import { ValidationError } from '../utils/errors.js';
+import { FieldConflictError, ValidationError } from '../utils/errors.js';
 
 const keyHeaderSchema = z.object({ 'idempotency-key': shortTextSchema.optional() });
 
@@ -19,12 +19,21 @@ export async function writeOnce({ db, request, userId, companyId = null }, write
   const requestLine = `${request.method} ${request.path}`;
   const storedKey = await idempotencyModel.findKey(db, { userId, key });
   if (!storedKey) {
-    const recordId = await write();
-    await idempotencyModel.insertKey(db, { userId, key, companyId, requestLine, recordId });
+    const insertKey = (result) => idempotencyModel.insertKey(db, { userId, key, companyId, requestLine, ...result });
+    const recordId = await write().catch(async (error) => {
+      if (error instanceof FieldConflictError) {
+        await insertKey({ recordId: error.responseId, conflict: error.details });
+      }
+      throw error;
+    });
+    await insertKey({ recordId });
     return recordId;
   }
   if (storedKey.requestLine !== requestLine || storedKey.companyId !== companyId) {
     throw new ValidationError({ 'idempotency-key': `key was already used for ${storedKey.requestLine}` });
+  }
+  if (storedKey.conflict) {
+    throw new FieldConflictError({ responseId: storedKey.recordId, ...storedKey.conflict });
   }
   return storedKey.recordId;
 }

@@ -1,15 +1,15 @@
 export function findKey(db, { userId, key }) {
   return db.queryRow(
-    `SELECT company_id AS "companyId", request_line AS "requestLine", record_id AS "recordId"
+    `SELECT company_id AS "companyId", request_line AS "requestLine", record_id AS "recordId", conflict
      FROM idempotency_keys WHERE user_id = $1 AND key = $2`,
     [userId, key],
   );
 }
 
-export async function insertKey(db, { userId, key, companyId, requestLine, recordId }) {
+export async function insertKey(db, { userId, key, companyId, requestLine, recordId, conflict }) {
   await db.execute(
-    `INSERT INTO idempotency_keys (user_id, key, company_id, request_line, record_id)
-     VALUES ($1, $2, $3, $4, $5)`,
-    [userId, key, companyId, requestLine, recordId],
+    `INSERT INTO idempotency_keys (user_id, key, company_id, request_line, record_id, conflict)
+     VALUES ($1, $2, $3, $4, $5, $6)`,
+    [userId, key, companyId, requestLine, recordId, conflict],
   );
 }
