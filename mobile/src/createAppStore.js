@@ -6,7 +6,7 @@ import { createCacheStorage } from './storage/cacheStorage';
 import { logStorageErrors } from './storage/logStorageErrors';
 import { cacheSlice } from './store/cacheSlice';
 import { connectionChanged, connectionSlice } from './store/connectionSlice';
-import { outboxSlice } from './store/outboxSlice';
+import { outboxSlice, reduceOutboxRevision } from './store/outboxSlice';
 import { sessionSlice } from './store/sessionSlice';
 import { unreadableValuesSlice } from './store/unreadableValuesSlice';
 import { uploadsSlice } from './store/uploadsSlice';
@@ -20,6 +20,7 @@ const reducer = combineSlices(
   sessionSlice,
   unreadableValuesSlice,
   uploadsSlice,
+  { outboxRevision: reduceOutboxRevision },
 );
 
 /** Thunks get `dependencies` as their third argument. */

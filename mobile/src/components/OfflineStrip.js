@@ -5,7 +5,7 @@ import { useSelector } from 'react-redux';
 import { SPACING, TONES, TOUCH_SIZE } from '../constants/theme';
 import { useIsSyncDelayed } from '../hooks/useIsSyncDelayed';
 import { selectFailedUploads, selectUploads } from '../store/mediaSelectors';
-import { selectRejectedEntries, selectSendableEntries, selectUnreadableValues } from '../store/outboxSelectors';
+import { selectRejectedEntries, selectUnsentEntries, selectUnreadableValues } from '../store/outboxSelectors';
 import { selectCompanyId } from '../store/sessionSelectors';
 import { formatCount } from '../utils/numberFormat';
 import { joinDetails } from '../utils/textFormat';
@@ -46,7 +46,7 @@ export default function OfflineStrip() {
   const rejectedCount = useSelector(
     (state) => selectRejectedEntries(state).length + selectUnreadableValues(state).length,
   );
-  const waitingCount = useSelector((state) => selectSendableEntries(state).length);
+  const waitingCount = useSelector((state) => selectUnsentEntries(state).length);
   const uploadCount = useSelector((state) => selectUploads(state).length);
   const failedUploadCount = useSelector((state) => selectFailedUploads(state).length);
   const isDelayed = useIsSyncDelayed(waitingCount > 0);

@@ -3,7 +3,7 @@
 import * as z from 'zod';
 
 import { OPERATIONS } from '../store/operations';
-import { outboxChanged } from '../store/outboxSlice';
+import { outboxChanged, outboxExtended } from '../store/outboxSlice';
 import { selectUserId } from '../store/sessionSelectors';
 import { AppError } from '../utils/AppError';
 import { readStoredItems, serializeValue } from './storedValues';
@@ -34,20 +34,21 @@ function subtractEntries(entries, otherEntries) {
   return entries.filter((entry) => !otherEntrySet.has(entry));
 }
 
-/** Newest first: after an interruption, a fix to an entry is still listed and can be repeated for the later ones. */
-function listChangedEntries(previousEntries, entries) {
-  // A save only appends, so this comparison by index leaves nothing to subtract.
-  const movedEntries = previousEntries.filter((entry, index) => entry !== entries[index]);
-  const newEntries = entries.filter((entry, index) => entry !== previousEntries[index]);
-  const changedEntries = [...subtractEntries(movedEntries, newEntries), ...subtractEntries(newEntries, movedEntries)];
-  return changedEntries.sort((left, right) => right.sequence - left.sequence);
-}
-
-async function storeEntries(storage, { userId, previousEntries, entries }) {
-  const batchesById = new Map(listChangedEntries(previousEntries, entries).map(({ batchId }) => [batchId, []]));
+/**
+ * Maps the id of each changed batch to its entries. The newest comes first: after an interruption, a fix to an entry is
+ * still listed and can be repeated for the later ones.
+ */
+function findChangedBatches(previousEntries, entries) {
+  const changedEntries = [...subtractEntries(previousEntries, entries), ...subtractEntries(entries, previousEntries)];
+  changedEntries.sort((left, right) => right.sequence - left.sequence);
+  const batchesById = new Map(changedEntries.map(({ batchId }) => [batchId, []]));
   for (const entry of entries) {
     batchesById.get(entry.batchId)?.push(entry);
   }
+  return batchesById;
+}
+
+async function storeBatches(storage, userId, batchesById) {
   for (const [batchId, batch] of batchesById) {
     const key = buildBatchKey(userId, batchId);
     await (batch.length > 0 ? storage.setItem(key, serializeValue(batch, 'outbox')) : storage.removeItem(key));
@@ -55,10 +56,10 @@ async function storeEntries(storage, { userId, previousEntries, entries }) {
 }
 
 /**
- * Replaces the outbox with `getEntries(state)`, first in storage and then in the store. Updates run one at a time.
- * When storage fails, the update rejects, unless `isStorageOptional` is set.
+ * Stores the `batchesById` that `prepareUpdate(state)` returns, and then dispatches its `action`. Updates run one at a
+ * time. When storage fails, the update rejects, unless `isStorageOptional` is set.
  */
-export function updateOutbox(getEntries, { isStorageOptional = false } = {}) {
+function runUpdate(prepareUpdate, { isStorageOptional = false } = {}) {
   return (dispatch, getState, { services: { storage }, enqueueOutboxTask }) => {
     const userId = selectUserId(getState());
 
@@ -70,17 +71,32 @@ export function updateOutbox(getEntries, { isStorageOptional = false } = {}) {
 
     return enqueueOutboxTask(async () => {
       assertUserIsSignedIn();
-      const entries = getEntries(getState());
+      const { batchesById, action } = prepareUpdate(getState());
       try {
-        await storeEntries(storage, { userId, previousEntries: getState().outbox, entries });
+        await storeBatches(storage, userId, batchesById);
       } catch (error) {
         if (!isStorageOptional) {
           throw new AppError('storage_failed', `cannot store the outbox: ${error.message}`);
         }
       }
       assertUserIsSignedIn();
-      // Immer does not traverse a frozen array.
-      dispatch(outboxChanged(Object.freeze(entries)));
+      dispatch(action);
     });
   };
+}
+
+/** Replaces the outbox with `getEntries(state)`. */
+export function updateOutbox(getEntries, options) {
+  return runUpdate((state) => {
+    const entries = getEntries(state);
+    return { batchesById: findChangedBatches(state.outbox, entries), action: outboxChanged(entries) };
+  }, options);
+}
+
+/** Appends `buildEntries(state)`, which all have the id `batchId`. */
+export function appendBatch(batchId, buildEntries) {
+  return runUpdate((state) => {
+    const batch = buildEntries(state);
+    return { batchesById: new Map([[batchId, batch]]), action: outboxExtended(state.outbox.concat(batch)) };
+  });
 }

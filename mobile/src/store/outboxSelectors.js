@@ -1,18 +1,15 @@
 import { buildBaseChildren, pickEditableFields, pickFields } from '@hoistbook/domain';
 import { createSelector } from '@reduxjs/toolkit';
 
+import { createOutboxFilter } from './createOutboxFilter';
 import { isCreate } from './entryLinks';
 import { findOperationType, OPERATIONS } from './operations';
 import { selectTables } from './recordSelectors';
 import { listRecords } from './recordTable';
 import { selectCompany } from './sessionSelectors';
 
-const selectOutbox = (state) => state.outbox;
-
 /** The waiting and rejected entries of all of the user's companies. */
-export const selectUnsyncedEntries = createSelector([selectOutbox], (entries) =>
-  entries.filter((entry) => !entry.isAccepted),
-);
+export const selectUnsyncedEntries = createOutboxFilter((entry) => !entry.isAccepted);
 
 export const selectUnreadableValues = (state) => state.unreadableValues;
 
@@ -42,16 +39,12 @@ const selectLostEdits = createSelector([(state) => selectTables(state).lostEdits
 
 /** The rejected entries of the outbox, and then the open company's edits that another phone replaced unseen. */
 export const selectRejectedEntries = createSelector(
-  [selectOutbox, selectLostEdits, selectTables],
-  (entries, lostEdits, tables) => [
-    ...entries.filter((entry) => entry.rejection),
-    ...lostEdits.map((lostEdit) => convertLostEdit(lostEdit, tables)),
-  ],
+  [createOutboxFilter((entry) => entry.rejection), selectLostEdits, selectTables],
+  (entries, lostEdits, tables) => [...entries, ...lostEdits.map((lostEdit) => convertLostEdit(lostEdit, tables))],
 );
 
-export const selectSendableEntries = createSelector([selectUnsyncedEntries], (entries) =>
-  entries.filter((entry) => !entry.rejection),
-);
+/** The waiting entries of all of the user's companies. */
+export const selectUnsentEntries = createOutboxFilter((entry) => !entry.isAccepted && !entry.rejection);
 
 /** The number of changes, photos and videos that exist only on this phone. */
 export const selectUnsyncedCount = (state) =>

@@ -13,15 +13,20 @@
 //   rejection         Null while the entry waits, and `{ code, details }` once the server has refused it.
 //   isAccepted        The server accepted the entry while another company was open, so its own cache lacks the change.
 
-import { createSlice } from '@reduxjs/toolkit';
+import { createSlice, isAnyOf } from '@reduxjs/toolkit';
 
 import { sessionClosed, sessionOpened } from './sessionSlice';
+
+// Immer does not traverse a frozen array.
+const replaceEntries = (state, { payload: entries }) => Object.freeze(entries);
 
 export const outboxSlice = createSlice({
   name: 'outbox',
   initialState: [],
   reducers: {
-    outboxChanged: (state, { payload: entries }) => entries,
+    outboxChanged: replaceEntries,
+    /** The payload is the whole outbox, in which only the last entries are new. */
+    outboxExtended: replaceEntries,
   },
   extraReducers: (builder) =>
     builder
@@ -29,4 +34,9 @@ export const outboxSlice = createSlice({
       .addCase(sessionClosed, () => []),
 });
 
-export const { outboxChanged } = outboxSlice.actions;
+export const { outboxChanged, outboxExtended } = outboxSlice.actions;
+
+/** The revision is an object whose identity changes with every change to the outbox or the open company, except an append. */
+export function reduceOutboxRevision(revision = {}, action) {
+  return isAnyOf(outboxChanged, sessionOpened, sessionClosed)(action) ? {} : revision;
+}

@@ -1,16 +1,7 @@
 import { OPERATIONS } from './operations';
 import { createTablesEditor } from './recordTable';
 
-/** An entry gets a new payload whenever its effect changes. */
-function startsWithEntries(entries, prefixEntries) {
-  return prefixEntries.every((entry, index) => entry.payload === entries[index]?.payload);
-}
-
-export function areEntriesEqual(entries, otherEntries) {
-  return entries.length === otherEntries.length && startsWithEntries(entries, otherEntries);
-}
-
-function applyEntries(tables, entries, { company, userId }) {
+export function applyEntries(tables, entries, { company, userId }) {
   const editor = createTablesEditor(tables);
   for (const { type, payload, updatedAt } of entries) {
     OPERATIONS[type].applyWrite(editor, payload, { updatedAt, company, userId });
@@ -25,13 +16,16 @@ function applyEntries(tables, entries, { company, userId }) {
 export function createPendingTablesBuilder() {
   let previous = {};
 
-  return (tables, entries, company, userId) => {
+  return (tables, entries, company, userId, revision) => {
     const canContinue =
-      previous.tables === tables && previous.company === company && startsWithEntries(entries, previous.entries);
+      previous.tables === tables &&
+      previous.company === company &&
+      previous.revision === revision &&
+      previous.entries.length <= entries.length;
     const result = canContinue
       ? applyEntries(previous.result, entries.slice(previous.entries.length), { company, userId })
       : applyEntries(tables, entries, { company, userId });
-    previous = { tables, entries, company, result };
+    previous = { tables, entries, revision, company, result };
     return result;
   };
 }

@@ -1,7 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
 
+import { createOutboxFilter } from './createOutboxFilter';
 import { applyCompanyEntries, companyOperations } from './operations/companyOperations';
-import { areEntriesEqual } from './pendingTables';
 import { listRecords } from './recordTable';
 
 export const selectUser = (state) => state.session.user;
@@ -9,11 +9,8 @@ export const selectUserId = (state) => state.session.user?.id;
 export const selectCompanyId = (state) => state.session.companyId;
 export const selectIsOffline = (state) => state.connection.isOffline;
 
-const selectCompanyEntries = createSelector(
-  [(state) => state.outbox, selectCompanyId],
-  (entries, companyId) =>
-    entries.filter((entry) => entry.type in companyOperations && entry.companyId === companyId && !entry.rejection),
-  { memoizeOptions: { resultEqualityCheck: areEntriesEqual } },
+const selectCompanyEntries = createOutboxFilter(
+  (entry, companyId) => entry.type in companyOperations && entry.companyId === companyId && !entry.rejection,
 );
 
 /** The open company, with its waiting writes applied. */

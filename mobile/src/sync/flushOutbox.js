@@ -1,17 +1,17 @@
+import { createOutboxFilter } from '../store/createOutboxFilter';
 import { OPERATIONS } from '../store/operations';
-import { selectCompanyId } from '../store/sessionSelectors';
 import { needsRetry, storeResults } from './entryResults';
 
 // Storing results reapplies the whole outbox. So a long outbox stores the results of this fraction of it at a time.
 const CHUNK_FRACTION = 1 / 20;
 
-function isSendable({ rejection, isAccepted, companyId }, state) {
-  return !rejection && (!isAccepted || companyId === selectCompanyId(state));
-}
+const selectSendableEntries = createOutboxFilter(
+  ({ rejection, isAccepted, companyId }, openCompanyId) => !rejection && (!isAccepted || companyId === openCompanyId),
+);
 
 /** Returns the entries that are being sent, or are sent next. */
 export function selectNextEntries(state) {
-  const entries = state.outbox.filter((entry) => isSendable(entry, state));
+  const entries = selectSendableEntries(state);
   return entries.slice(0, Math.ceil(entries.length * CHUNK_FRACTION));
 }
 

@@ -1,14 +1,14 @@
 import { pickEditableFields, pickFields } from '@hoistbook/domain';
 import { randomUUID } from 'expo-crypto';
 
-import { updateOutbox } from '../storage/outboxStorage';
+import { appendBatch } from '../storage/outboxStorage';
 import { findOperationType, OPERATIONS } from '../store/operations';
 import { selectEditedRecord, selectWriteBase } from '../store/outboxSelectors';
 import { selectTables } from '../store/recordSelectors';
 import { selectCompany, selectCompanyId } from '../store/sessionSelectors';
 import { getChangedFields } from '../utils/formValues';
 import { getServerTime } from './clockOffset';
-import { updateSubject } from './entrySubject';
+import { updateSubjects } from './entrySubject';
 import { synchronizeRecords } from './synchronizeRecords';
 
 /** Returns the server's current time, but never one before that of the record which `write` edits. */
@@ -35,8 +35,7 @@ function selectCompanySummary(state) {
   return company && pickFields(company, ['name', 'currency', 'distanceUnit']);
 }
 
-function buildEntries(state, { writes, companyId, company, clock }) {
-  const batchId = randomUUID();
+function buildEntries(state, { writes, batchId, companyId, company, clock }) {
   const lastSequence = state.outbox.at(-1)?.sequence ?? 0;
   const entries = writes.map((write, index) => ({
     ...write,
@@ -50,9 +49,7 @@ function buildEntries(state, { writes, companyId, company, clock }) {
     rejection: null,
     isAccepted: false,
   }));
-  // A created record exists only after the writes, and a deleted one only before them.
-  const nextState = { ...state, outbox: [...state.outbox, ...entries] };
-  return entries.map((entry) => updateSubject(entry, { state, nextState }));
+  return updateSubjects(state, entries, entries);
 }
 
 /**
@@ -66,8 +63,9 @@ export function queueWrites(givenWrites) {
     const writes = givenWrites.map((write) => addSeenRecords(getState(), write));
     const companyId = selectCompanyId(getState());
     const company = selectCompanySummary(getState());
+    const batchId = randomUUID();
     await dispatch(
-      updateOutbox((state) => [...state.outbox, ...buildEntries(state, { writes, companyId, company, clock })]),
+      appendBatch(batchId, (state) => buildEntries(state, { writes, batchId, companyId, company, clock })),
     );
     dispatch(synchronizeRecords());
   };

@@ -4,7 +4,7 @@ import { updateOutbox } from '../storage/outboxStorage';
 import { removeUpload } from '../storage/uploadStorage';
 import { isCreate, refersToRecord } from '../store/entryLinks';
 import { unreadableValueRemoved } from '../store/unreadableValuesSlice';
-import { updateSubject } from './entrySubject';
+import { updateSubjects } from './entrySubject';
 import { getWriteTime, queueWrite } from './queueWrites';
 import { listEntriesToRetry, requeueEntries } from './requeueEntries';
 import { synchronizeRecords } from './synchronizeRecords';
@@ -16,11 +16,13 @@ function rewriteAndRetry(firstEntry, getEntries) {
   return async (dispatch) => {
     await dispatch(
       updateOutbox((state) => {
-        const nextState = {
-          ...state,
-          outbox: requeueEntries(getEntries(state), listEntriesToRetry(state.outbox, firstEntry)),
-        };
-        return nextState.outbox.map((entry) => updateSubject(entry, { state, nextState }));
+        const entries = requeueEntries(getEntries(state), listEntriesToRetry(state.outbox, firstEntry));
+        const previousEntries = new Set(state.outbox);
+        return updateSubjects(
+          state,
+          entries,
+          entries.filter((entry) => !previousEntries.has(entry)),
+        );
       }),
     );
     dispatch(synchronizeRecords());

@@ -12,7 +12,7 @@ import { useOverlay } from '../../context/OverlayContext';
 import { useAction } from '../../hooks/useAction';
 import { useCompany } from '../../hooks/useCompany';
 import { selectUploads } from '../../store/mediaSelectors';
-import { selectSendableEntries } from '../../store/outboxSelectors';
+import { selectUnsentEntries } from '../../store/outboxSelectors';
 import { synchronizeRecords } from '../../sync/synchronizeRecords';
 import MediaGrid from '../media/MediaGrid';
 import EntryRow from './EntryRow';
@@ -61,7 +61,7 @@ export default function SyncScreen() {
   const company = useCompany();
   const uploads = useSelector(selectUploads);
   const sections = useSelector(selectSyncSections);
-  const waitingEntries = useSelector(selectSendableEntries);
+  const waitingEntries = useSelector(selectUnsentEntries);
   const [handleSync, isSyncing] = useAction(async () => {
     const { error } = await dispatch(synchronizeRecords());
     if (error) {

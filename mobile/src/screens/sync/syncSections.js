@@ -1,6 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
 
-import { selectRejectedEntries, selectSendableEntries, selectUnreadableValues } from '../../store/outboxSelectors';
+import { selectRejectedEntries, selectUnsentEntries, selectUnreadableValues } from '../../store/outboxSelectors';
 
 function buildSection(key, title, items) {
   return { key, title, count: items.length, data: items };
@@ -8,7 +8,7 @@ function buildSection(key, title, items) {
 
 /** The open company's changes by state, and then a section for each other company. */
 export const selectSyncSections = createSelector(
-  [selectRejectedEntries, selectSendableEntries, selectUnreadableValues, (state) => state.session],
+  [selectRejectedEntries, selectUnsentEntries, selectUnreadableValues, (state) => state.session],
   (rejectedEntries, waitingEntries, unreadableValues, { companyId: openCompanyId, memberships }) => {
     const filterByCompany = (entries, companyId) => entries.filter((entry) => entry.companyId === companyId);
     const otherEntries = [...rejectedEntries, ...waitingEntries].filter((entry) => entry.companyId !== openCompanyId);
