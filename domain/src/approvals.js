@@ -1,33 +1,11 @@
 // An approval covers particular lines at a quantity and price. Everything here is derived from the order's quotes.
 
-import { buildWorkKey } from './lines.js';
+import { isSameWork, listLineDifferences, matchQuotedLines, pickQuotedValues } from './quotedLines.js';
 import { findApprovedQuote, findLatestQuote } from './quotes.js';
 import { calculateLineAmount, calculateTotals, compareAmounts, subtractAmounts, sumAmounts } from './totals.js';
 
 const calculateLineTotal = (line) => calculateTotals([line]).total;
 const getLowerValue = (left, right) => (compareAmounts(left, right) <= 0 ? left : right);
-
-/** False when `line` describes other work than `quotedLine`, or has become a used or rebuilt part. */
-export function isSameWork(line, quotedLine) {
-  const hasQuotedCondition = [quotedLine.partCondition, 'new'].includes(line.partCondition ?? 'new');
-  return hasQuotedCondition && buildWorkKey(line) === buildWorkKey(quotedLine);
-}
-
-/**
- * Maps the id of each of `lines` to its version in `quotedLines`: the one with its id, or else one for the same work,
- * as when a line was removed and typed again. A quoted line is the version of at most one line.
- */
-export function matchQuotedLines(lines, quotedLines) {
-  const lineIds = new Set(lines.map((line) => line.id));
-  const versions = new Map(quotedLines.filter(({ id }) => lineIds.has(id)).map((line) => [line.id, line]));
-  for (const quotedLine of quotedLines.filter(({ id }) => !lineIds.has(id))) {
-    const line = lines.find((candidate) => !versions.has(candidate.id) && isSameWork(candidate, quotedLine));
-    if (line) {
-      versions.set(line.id, quotedLine);
-    }
-  }
-  return versions;
-}
 
 /** Returns the amount of `line`, with tax, that `approvedLine` covers. Labor is approved as an amount, a part by unit. */
 function calculateCoveredAmount(line, approvedLine) {
@@ -69,12 +47,13 @@ function reduceSupplies(lines, suppliesRate) {
 
 /** Returns the approved lines after the accepted `quote`. A declined change returns to its version in `earlierLines`. */
 function applyApproval(earlierLines, quote) {
+  const approval = { quoteNumber: quote.number, approvedAt: quote.approvedAt };
   const lines = compareWithApproval(quote.lines, earlierLines).flatMap(({ line, approvedLine, isApproved }) => {
     if (quote.declinedLineIds.includes(line.id)) {
       // Release 1.0.0 let an answer decline an unchanged approved line, which withdrew its approval.
       return approvedLine && !isApproved ? [approvedLine] : [];
     }
-    const { quoteNumber, approvedAt } = isApproved ? approvedLine : { ...quote, quoteNumber: quote.number };
+    const { quoteNumber, approvedAt } = isApproved ? approvedLine : approval;
     return [{ ...line, quoteNumber, approvedAt }];
   });
   return quote.declinedLineIds.length > 0 ? reduceSupplies(lines, quote.suppliesRate) : lines;
@@ -122,8 +101,14 @@ export function compareQuoteLines(order, quote) {
   return compareWithApproval(quote.lines, listApprovedLinesBefore(order, quote));
 }
 
+// An order is immutable, and its screen reads the comparison once for each row.
+const comparisonsByOrder = new WeakMap();
+
 function compareOrderLines(order) {
-  return compareWithApproval(order.lines, listApprovedLines(order));
+  if (!comparisonsByOrder.has(order)) {
+    comparisonsByOrder.set(order, compareWithApproval(order.lines, listApprovedLines(order)));
+  }
+  return comparisonsByOrder.get(order);
 }
 
 /** True when the customer said no on the newest of `quotes` that has `line`. */
@@ -156,13 +141,20 @@ export function getApprovalStates(order) {
 export function listApprovedWork(order) {
   return compareOrderLines(order)
     .filter(({ line, approvedLine }) => !line.isShopSupplies && approvedLine && isSameWork(line, approvedLine))
-    .map(({ line, approvedLine, isApproved }) => (isApproved ? line : { ...approvedLine, jobName: line.jobName }));
+    .map(({ line, approvedLine, isApproved }) => (isApproved ? line : { ...line, ...pickQuotedValues(approvedLine) }));
 }
 
 /** Returns the order's unapproved and rejected lines, without shop supplies. */
 export function listUnapprovedLines(order) {
   const states = getApprovalStates(order);
   return order.lines.filter((line) => !line.isShopSupplies && ['unapproved', 'rejected'].includes(states.get(line.id)));
+}
+
+/** Returns the approved lines that have been removed from the order. */
+export function listMissingApprovedLines(order) {
+  return listLineDifferences(order.lines, listApprovedLines(order))
+    .filter(({ line }) => !line)
+    .map(({ quotedLine }) => quotedLine);
 }
 
 /** Returns the amount, with tax, that no approval covers. It is null when it is 0, or the order has no issued quote. */

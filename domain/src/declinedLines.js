@@ -1,23 +1,34 @@
 import Big from 'big.js';
 
+import { getApprovalStates, listApprovedLines } from './approvals.js';
 import { buildWorkKey } from './lines.js';
-import { findApprovedQuote, getApprovedLines, getOrderApprovedLines } from './quotes.js';
+import { isSameWork, matchQuotedLines } from './quotedLines.js';
+import { findApprovedQuote } from './quotes.js';
+import { compareAmounts } from './totals.js';
 
-/** Returns `lines` without the quantities that `approvedLines` cover. */
+/** Returns the work in `lines` without the quantities that `approvedLines` cover. */
 function subtractLines(lines, approvedLines) {
-  const approvedQtyById = new Map(approvedLines.map((line) => [line.id, line.qty]));
-  return lines
-    .map((line) => ({ ...line, qty: new Big(line.qty).minus(approvedQtyById.get(line.id) ?? 0).toFixed() }))
-    .filter((line) => Number(line.qty) > 0);
+  const versions = matchQuotedLines(lines, approvedLines);
+  function subtractApprovedQty(line) {
+    const approvedLine = versions.get(line.id);
+    const approvedQty = approvedLine && isSameWork(line, approvedLine) ? approvedLine.qty : 0;
+    return { ...line, qty: new Big(line.qty).minus(approvedQty).toFixed() };
+  }
+  return lines.map(subtractApprovedQty).filter((line) => Number(line.qty) > 0 && !line.isShopSupplies);
 }
 
 /** For each answered quote: the `lines` that it offered beyond the `approvedLines`, and the `time` of the answer. */
 function listDeclinedGroups(order) {
   const quotes = order.quotes.filter(({ status }) => status === 'accepted' || status === 'rejected');
   return quotes.map((quote, index) => {
-    const approvedLines = getOrderApprovedLines({ quotes: quotes.slice(0, index + 1) });
+    const approvedLines = listApprovedLines({ quotes: quotes.slice(0, index + 1) });
     return { quote, approvedLines, lines: subtractLines(quote.lines, approvedLines), time: quote.updatedAt };
   });
+}
+
+/** Returns a declined group with its lines at their full quoted quantities. */
+function restoreQuotedQuantities({ quote, lines, time }) {
+  return { lines: quote.lines.filter((quotedLine) => lines.some(({ id }) => id === quotedLine.id)), time };
 }
 
 /** The `lines` of a delivered order or the approved ones of an open order, with the `time` of that event. */
@@ -26,17 +37,17 @@ function listAgreedWork(order) {
     return [{ lines: order.lines, time: order.closedAt }];
   }
   const quote = order.status !== 'cancelled' && findApprovedQuote(order);
-  return quote ? [{ lines: getApprovedLines(quote), time: quote.approvedAt }] : [];
+  return quote ? [{ lines: listApprovedLines(order), time: quote.updatedAt }] : [];
 }
 
-/** Maps each line id and work key to the `{ id, time }` of the lines of `lineGroups` that have it. */
+/** Maps each line id and work key to the `{ id, qty, time }` of the lines of `lineGroups` that have it. */
 function indexLines(lineGroups) {
   const index = new Map();
   for (const { lines, time } of lineGroups) {
     for (const line of lines) {
       for (const key of [line.id, buildWorkKey(line)]) {
         const occurrences = index.get(key) ?? [];
-        occurrences.push({ id: line.id, time });
+        occurrences.push({ id: line.id, qty: line.qty, time });
         index.set(key, occurrences);
       }
     }
@@ -49,20 +60,45 @@ function buildDeclinedLine({ createdAt, updatedAt, ...line }, quote) {
 }
 
 /**
- * Returns the work that was declined or rejected on the `orders` of one vehicle and not approved or delivered later,
- * newest first. Work that was declined on several quotes is listed for the newest one.
+ * Returns the work that was declined or rejected on the `orders` of one vehicle and not dismissed, approved or
+ * delivered later, newest first. Work that was declined on several quotes is listed for the newest one.
  */
 export function listDeclinedLines(orders) {
   const declinedGroups = orders.flatMap(listDeclinedGroups).sort((left, right) => (left.time < right.time ? 1 : -1));
-  const index = indexLines([...declinedGroups, ...orders.flatMap(listAgreedWork)]);
+  const index = indexLines([...declinedGroups.map(restoreQuotedQuantities), ...orders.flatMap(listAgreedWork)]);
 
-  // An approved line with the same description, such as the other of two tires, does not settle a declined one.
+  // What was approved at the time of the refusal, such as the first 2 of 4 tires, does not settle the declined rest.
   const isSettled = (line, { approvedLines, time }) =>
     [...index.get(line.id), ...index.get(buildWorkKey(line))].some(
-      (occurrence) => occurrence.time > time && !approvedLines.some(({ id }) => id === occurrence.id),
+      (occurrence) =>
+        occurrence.time > time &&
+        !approvedLines.some(({ id, qty }) => id === occurrence.id && compareAmounts(occurrence.qty, qty) <= 0),
     );
 
   return declinedGroups.flatMap((group) =>
-    group.lines.filter((line) => !isSettled(line, group)).map((line) => buildDeclinedLine(line, group.quote)),
+    group.lines
+      .filter((line) => !group.quote.dismissedLineIds.includes(line.id) && !isSettled(line, group))
+      .map((line) => buildDeclinedLine(line, group.quote)),
   );
+}
+
+/** Returns `quote` in which the declined lines `lineIds` are dismissed, or offered again. */
+export function changeDismissedLines(quote, { lineIds, isDismissed }) {
+  const dismissedLineIds = quote.lines
+    .map((line) => line.id)
+    .filter((lineId) => (lineIds.includes(lineId) ? isDismissed : quote.dismissedLineIds.includes(lineId)));
+  return { ...quote, dismissedLineIds };
+}
+
+/**
+ * Returns the `declinedLines` of a vehicle that can be added to an order: those whose work is not waiting for approval on
+ * one of its `openOrders`, and not among the `newLines` of an order that is being created.
+ */
+export function listOfferedLines(declinedLines, { openOrders, newLines }) {
+  const waitingLines = openOrders.flatMap((order) => {
+    const states = getApprovalStates(order);
+    return order.lines.filter((line) => states.get(line.id) !== 'approved');
+  });
+  const versions = matchQuotedLines(declinedLines, [...waitingLines, ...newLines]);
+  return declinedLines.filter((line) => !versions.has(line.id));
 }

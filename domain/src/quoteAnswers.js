@@ -1,4 +1,11 @@
-import { getOrderApprovedLines, getQuoteStatus, isQuoteUnanswered } from './quotes.js';
+import { compareQuoteLines, listApprovedLinesAfter } from './approvals.js';
+import { freezeLines } from './documents.js';
+import { isLineAsQuoted, matchQuotedLines, pickQuotedValues } from './quotedLines.js';
+import { getQuoteStatus, isQuoteUnanswered } from './quotes.js';
+import { pickFields } from './records.js';
+import { getOrderWriteTime } from './writeTimes.js';
+
+const MINUTE_MS = 60 * 1000;
 
 const ANSWER_BLOCKERS = {
   draft: { accepted: null, rejected: 'quote_required' },
@@ -23,20 +30,35 @@ export function hasSameAnswer(quote, { status, declinedLineIds }) {
   );
 }
 
-/** Declining a line that was approved before would remove work that can already be done. */
-export function canDeclineLine(order, lineId) {
-  return !getOrderApprovedLines(order).some((line) => line.id === lineId);
+/** Returns the items of `compareQuoteLines` that the customer decides on: the new and the increased lines. */
+export function listAskedItems(order, quote) {
+  return compareQuoteLines(order, quote).filter(({ line, isApproved }) => !isApproved && !line.isShopSupplies);
 }
 
 /** Returns the message that says why `declinedLineIds` cannot be declined on `quote`, or null when they can. */
 export function findDeclineError({ order, quote, declinedLineIds }) {
-  if (!declinedLineIds.every((lineId) => quote.lines.some((line) => line.id === lineId))) {
+  const declinedItems = compareQuoteLines(order, quote).filter(({ line }) => declinedLineIds.includes(line.id));
+  if (declinedItems.length < declinedLineIds.length) {
     return 'A declined line isn’t on this quote.';
   }
-  if (!declinedLineIds.every((lineId) => canDeclineLine(order, lineId))) {
+  if (declinedItems.some(({ line }) => line.isShopSupplies)) {
+    return 'Shop supplies follow the labor, and can’t be declined by themselves.';
+  }
+  if (declinedItems.some(({ isApproved }) => isApproved)) {
     return 'Work that was approved before can’t be declined.';
   }
-  return declinedLineIds.length === quote.lines.length ? 'Keep at least one line, or mark the quote rejected.' : null;
+  const approvedLines = listApprovedLinesAfter(order, { ...quote, declinedLineIds });
+  return approvedLines.length === 0 ? 'Keep at least one line, or mark the quote rejected.' : null;
+}
+
+/** Returns the message that says why `approvedAt` cannot be the time of an approval, or null when it can. */
+export function findApprovalTimeError({ order, approvedAt, writtenAt }) {
+  if (approvedAt > writtenAt) {
+    return 'Choose a time that has already passed.';
+  }
+  // A picked time has no seconds.
+  const isBeforeOrder = Date.parse(approvedAt) + MINUTE_MS <= Date.parse(order.openedAt);
+  return isBeforeOrder ? 'Choose a time after the order was opened.' : null;
 }
 
 function changeQuote(order, quoteId, changes) {
@@ -45,39 +67,60 @@ function changeQuote(order, quoteId, changes) {
 
 /**
  * Returns `order` in which the draft `quoteId` is sent with the current lines, and replaces any unanswered quote.
- * `issueFields` has `sentAt`, and on the server also `number` and `snapshot`.
+ * `issueFields` has the company's `suppliesRate`, and on the server also `number` and `snapshot`.
  */
-export function issueDraft(order, quoteId, issueFields) {
-  const updatedAt = issueFields.sentAt;
+export function issueDraft(order, quoteId, issueFields, updatedAt) {
   const draft = order.quotes.find((quote) => quote.id === quoteId);
   const otherQuotes = order.quotes
     .filter((quote) => quote !== draft)
     .map((quote) => (isQuoteUnanswered(quote) ? { ...quote, status: 'replaced', updatedAt } : quote));
-  const sentQuote = { ...draft, ...issueFields, status: 'sent', lines: order.lines, total: order.total, updatedAt };
-  return { ...order, quotes: [...otherQuotes, sentQuote] };
+  const sentQuote = {
+    ...draft,
+    ...issueFields,
+    status: 'sent',
+    lines: freezeLines(order.lines),
+    total: order.total,
+    sentAt: getOrderWriteTime(order, updatedAt),
+    updatedAt,
+  };
+  // A quote that was queued offline does not cover work that was found after it.
+  const clearedFields = !(order.foundWorkAt > updatedAt) && { foundWorkAt: null, foundWorkBy: null };
+  return { ...order, ...clearedFields, quotes: [...otherQuotes, sentQuote] };
 }
 
-/** Returns `order` with the customer's `answer` to the sent quote `quoteId`. Declined lines leave the order. */
-export function applyAnswer(order, quoteId, answer, answeredAt) {
-  const { status, approvedByName = null, approvalMethod = null, declinedLineIds = [] } = answer;
-  const approval = status === 'accepted' && { approvedByName, approvalMethod, declinedLineIds, approvedAt: answeredAt };
+/**
+ * Returns the order's lines, in which a declined line is removed or back at its approved values. A line that was edited
+ * after `quote` is not what the customer declined, and stays.
+ */
+function declineLines(order, quote, { declinedLineIds, updatedAt }) {
+  const versions = matchQuotedLines(order.lines, quote.lines);
+  const declinedItems = compareQuoteLines(order, quote).filter(({ line }) => declinedLineIds.includes(line.id));
+  return order.lines.flatMap((line) => {
+    const item = declinedItems.find((declinedItem) => declinedItem.line === versions.get(line.id));
+    if (!item || !isLineAsQuoted(line, item.line)) {
+      return [line];
+    }
+    return item.approvedLine ? [{ ...line, ...pickQuotedValues(item.approvedLine), updatedAt }] : [];
+  });
+}
+
+/** Returns `order` with the customer's `answer` to the sent quote `quoteId`. A rejection leaves the lines unchanged. */
+export function applyAnswer(order, quoteId, answer, updatedAt) {
+  const { status, declinedLineIds = [], approvedAt = updatedAt } = answer;
+  if (status === 'rejected') {
+    return changeQuote(order, quoteId, { status, updatedAt });
+  }
+  const quote = order.quotes.find(({ id }) => id === quoteId);
+  const approval = {
+    ...pickFields(answer, ['approvedByName', 'approvalMethod', 'approvalContact', 'signaturePath']),
+    declinedLineIds,
+    approvedAt: getOrderWriteTime(order, approvedAt),
+  };
   return {
-    ...changeQuote(order, quoteId, { status, ...approval, updatedAt: answeredAt }),
-    lines: order.lines.filter((line) => !declinedLineIds.includes(line.id)),
+    ...changeQuote(order, quoteId, { status, ...approval, updatedAt }),
+    lines: declineLines(order, quote, { declinedLineIds, updatedAt }),
   };
 }
 
-export {
-  calculateUnapprovedAmount,
-  compareQuoteLines,
-  getApprovalStates,
-  isQuoteRejected,
-  isSameWork,
-  listApprovals,
-  listApprovedLines,
-  listApprovedLinesAfter,
-  listApprovedLinesBefore,
-  listApprovedWork,
-  listUnapprovedLines,
-  matchQuotedLines,
-} from './approvals.js';
+export * from './approvals.js';
+export * from './quotedLines.js';

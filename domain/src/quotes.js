@@ -2,7 +2,7 @@
 // which is final, or "replaced" when a revision is numbered first. An order's numbered quotes are sorted by number.
 
 import { addDaysToLocalDate } from './dates.js';
-import { calculateTotals } from './totals.js';
+import { listLineDifferences } from './quotedLines.js';
 
 /** True for a sent quote, expired or not, that has neither an answer nor a revision. */
 export function isQuoteUnanswered(quote) {
@@ -48,16 +48,27 @@ export function findApprovedQuote(order) {
   return order.quotes.findLast((quote) => quote.status === 'accepted');
 }
 
-export function getApprovedLines(quote) {
-  return quote.lines.filter((line) => !quote.declinedLineIds.includes(line.id));
+/** Returns the order's current lines as the draft `id`. A stored validity date that has passed gives way to the default. */
+export function buildDraftQuote(order, { id, company, today }) {
+  const storedValidUntil = order.quotes.find((quote) => quote.id === id)?.validUntil;
+  return {
+    id,
+    orderId: order.id,
+    number: null,
+    status: 'draft',
+    lines: order.lines,
+    total: order.total,
+    suppliesRate: company.suppliesRate,
+    declinedLineIds: [],
+    validUntil: storedValidUntil >= today ? storedValidUntil : getDefaultValidUntil(company, today),
+  };
 }
 
-/** Returns the lines of the order's newest accepted quote that were not declined. */
-export function getOrderApprovedLines(order) {
-  const approvedQuote = findApprovedQuote(order);
-  return approvedQuote ? getApprovedLines(approvedQuote) : [];
-}
-
-export function calculateApprovedTotal(quote) {
-  return calculateTotals(getApprovedLines(quote)).total;
+/** Returns the sent quote that has the order's current lines, or else a draft of them. An unstored draft gets `newId`. */
+export function getQuoteOfCurrentLines(order, { company, today, newId }) {
+  const quote = findLatestQuote(order);
+  const isWaiting = Boolean(quote) && getQuoteStatus(quote, today) === 'sent';
+  return isWaiting && quote.total === order.total && listLineDifferences(order.lines, quote.lines).length === 0
+    ? quote
+    : buildDraftQuote(order, { id: findDraftQuote(order)?.id ?? newId, company, today });
 }

@@ -12,11 +12,11 @@ const FEBRUARY = '2027-02-10T10:00:00.000Z';
 const MARCH = '2027-03-10T10:00:00.000Z';
 
 function buildAcceptedQuote({ lines, declinedLineIds = [], time = FEBRUARY }) {
-  return { status: 'accepted', lines, declinedLineIds, approvedAt: time, updatedAt: time };
+  return { status: 'accepted', lines, declinedLineIds, dismissedLineIds: [], approvedAt: time, updatedAt: time };
 }
 
 function buildRejectedQuote({ lines, time = FEBRUARY }) {
-  return { status: 'rejected', lines, declinedLineIds: [], updatedAt: time };
+  return { status: 'rejected', lines, declinedLineIds: [], dismissedLineIds: [], updatedAt: time };
 }
 
 function buildOrderWithDeclinedWipers(fields) {

@@ -14,7 +14,8 @@ for (const redactRecord of [redactCompany, redactCustomer, redactMember, redactV
 }
 
 test('redactOrder hides a new field of the order, of its children and of its events from staff', () => {
-  const children = Object.fromEntries(Object.keys(EMPTY_ORDER_CHILDREN).map((name) => [name, [NEW_FIELD]]));
+  const child = { ...NEW_FIELD, lines: [NEW_FIELD] };
+  const children = Object.fromEntries(Object.keys(EMPTY_ORDER_CHILDREN).map((name) => [name, [child]]));
   const events = ['order_updated', 'new_event_type'].map((eventType) => ({ eventType, eventPayload: NEW_FIELD }));
 
   const order = redactOrder({ status: 'received', ...NEW_FIELD, ...children, events }, 'staff');

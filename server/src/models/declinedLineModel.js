@@ -2,7 +2,7 @@ import { LINE_JSON } from './lineModel.js';
 
 const ANSWER_JSON = `json_build_object(
   'id', id, 'orderId', order_id, 'status', status, 'lines', lines, 'declinedLineIds', declined_line_ids,
-  'approvedAt', format_timestamp(approved_at), 'updatedAt', format_timestamp(updated_at))`;
+  'dismissedLineIds', dismissed_line_ids, 'suppliesRate', supplies_rate::text, 'updatedAt', format_timestamp(updated_at))`;
 
 /**
  * Returns the vehicle's orders with the fields that `listDeclinedLines` reads. It skips those that were closed before

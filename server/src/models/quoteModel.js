@@ -30,3 +30,7 @@ export const { jsonObject: QUOTE_JSON, insertRow: insertQuote, updateRow: update
 export async function renewPosition(db, { companyId, quoteId }) {
   await db.execute('UPDATE quotes SET position = DEFAULT WHERE company_id = $1 AND id = $2', [companyId, quoteId]);
 }
+
+export async function deleteQuote(db, { companyId, quoteId }) {
+  await db.execute('DELETE FROM quotes WHERE company_id = $1 AND id = $2', [companyId, quoteId]);
+}

@@ -1,7 +1,15 @@
-import { createQuoteSchema, sendQuoteSchema, updateQuoteSchema } from '@hoistbook/domain';
+import {
+  createQuoteSchema,
+  dismissDeclinedLinesSchema,
+  queuedWriteSchema,
+  sendQuoteSchema,
+  updateQuoteSchema,
+} from '@hoistbook/domain';
 
 import { findVisibleOrder } from '../controllers/orderAccess.js';
+import * as quoteAnswerController from '../controllers/quoteAnswerController.js';
 import * as quoteController from '../controllers/quoteController.js';
+import { findVisibleVehicle } from '../controllers/vehicleController.js';
 import { defineCompanyWrite } from './defineRoute.js';
 
 export const quoteRoutes = [
@@ -27,7 +35,23 @@ export const quoteRoutes = [
     path: '/quotes/:id',
     permission: 'manageDocuments',
     body: updateQuoteSchema,
-    controller: quoteController.updateQuote,
+    controller: quoteAnswerController.updateQuote,
     findRecord: findVisibleOrder,
+  }),
+  defineCompanyWrite({
+    method: 'delete',
+    path: '/quotes/:id',
+    permission: 'manageDocuments',
+    body: queuedWriteSchema,
+    controller: quoteController.deleteDraft,
+    findRecord: findVisibleOrder,
+  }),
+  defineCompanyWrite({
+    method: 'patch',
+    path: '/vehicles/:id/declined-lines',
+    permission: 'manageDocuments',
+    body: dismissDeclinedLinesSchema,
+    controller: quoteAnswerController.dismissDeclinedLines,
+    findRecord: findVisibleVehicle,
   }),
 ];

@@ -9,6 +9,7 @@ import {
 import { STAFF_EVENT_FIELDS, STAFF_FIELDS } from './staffFields.js';
 
 const pickStaffFields = (recordType, record) => pickDefinedFields(record, STAFF_FIELDS[recordType]);
+const redactLines = (lines) => lines.map((line) => pickStaffFields('line', line));
 
 function redactEvents(events) {
   return events
@@ -50,10 +51,10 @@ export function redactOrder(order, role) {
     ...pickStaffFields('order', order),
     ...EMPTY_ORDER_CHILDREN,
     balanceDue: null,
-    lines: order.lines.map((line) => pickStaffFields('line', line)),
+    lines: redactLines(order.lines),
     notes: order.notes.map((note) => pickStaffFields('note', note)),
     media: order.media.map((media) => pickStaffFields('media', media)),
-    quotes: quotes.map((quote) => pickStaffFields('quote', quote)),
+    quotes: quotes.map((quote) => ({ ...pickStaffFields('quote', quote), lines: redactLines(quote.lines) })),
     receipts: receipts.map((receipt) => pickStaffFields('receipt', receipt)),
     events: redactEvents(order.events),
   };

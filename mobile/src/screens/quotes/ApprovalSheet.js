@@ -1,105 +1,119 @@
-import { approvalSchema, calculateApprovedTotal, canDeclineLine } from '@hoistbook/domain';
+import {
+  approvalSchema,
+  buildDraftQuote,
+  findDraftQuote,
+  listApprovedLinesAfter,
+  listAskedItems,
+  listLineDifferences,
+} from '@hoistbook/domain';
+import { randomUUID } from 'expo-crypto';
+import { useState } from 'react';
 import { useSelector } from 'react-redux';
 
 import Button from '../../components/Button';
-import Card from '../../components/Card';
-import ChipGroup, { buildOptions } from '../../components/forms/ChipGroup';
 import FieldMessage from '../../components/forms/FieldMessage';
-import TextField from '../../components/forms/TextField';
-import Icon from '../../components/Icon';
 import Sheet from '../../components/overlays/Sheet';
-import Row, { Fill } from '../../components/Row';
-import Text from '../../components/Text';
-import { APPROVAL_METHOD_LABELS } from '../../constants/labels';
-import { useCompany } from '../../hooks/useCompany';
+import { useCompany, useCompanyToday } from '../../hooks/useCompany';
 import { useForm } from '../../hooks/useForm';
-import { selectOrderCustomer } from '../../store/recordSelectors';
-import { formatMoney } from '../../utils/numberFormat';
-import LineRow from '../lines/LineRow';
-import { getQuoteCurrency } from './quoteDisplay';
-
-const METHOD_OPTIONS = buildOptions(APPROVAL_METHOD_LABELS);
+import { selectOrder, selectOrderCustomer } from '../../store/recordSelectors';
+import ApprovalFields, { parseApprovalValues } from './ApprovalFields';
+import ApprovalWorkCard from './ApprovalWorkCard';
+import LineDifferencesChoice from './LineDifferencesChoice';
 
 /**
- * Asks who approved `quote`, how, and which lines, then calls `onSubmit(approval)` and closes with true.
- * A draft is approved in person. For a sent quote no method is preselected, so that the record is never a guess.
+ * Returns the `differences` between the order and a sent `quote`, the `version` that the customer answered, and that
+ * version as `answeredQuote`. The version is null until the user chooses, unless lines were only added.
  */
-export default function ApprovalSheet({ order, quote, onSubmit, onClose }) {
+function useAnsweredVersion(order, quote) {
+  const company = useCompany();
+  const today = useCompanyToday();
+  const [revisionId] = useState(() => findDraftQuote(order)?.id ?? randomUUID());
+  const [chosenVersion, setVersion] = useState(null);
+  const differences = quote.status === 'draft' ? [] : listLineDifferences(order.lines, quote.lines);
+  const version = chosenVersion ?? (differences.some(({ quotedLine }) => quotedLine) ? null : 'quoted');
+  const answeredQuote = version === 'revised' ? buildDraftQuote(order, { id: revisionId, company, today }) : quote;
+  return { differences, version, setVersion, answeredQuote };
+}
+
+function ApprovalForm({ order, quote, initialValues, onSubmit, onSendRevision, onClose }) {
   const customer = useSelector((state) => selectOrderCustomer(state, order));
-  const currency = getQuoteCurrency(quote, useCompany());
-  const isDraft = quote.status === 'draft';
+  const { differences, version, setVersion, answeredQuote } = useAnsweredVersion(order, quote);
+  const askedIds = listAskedItems(order, answeredQuote).map(({ line }) => line.id);
+  const listDeclinedIds = (values) => askedIds.filter((id) => values.declinedLineIds.includes(id));
   const form = useForm({
     schema: approvalSchema,
-    initialValues: { approvedByName: customer.name, approvalMethod: isDraft ? 'in_person' : null, declinedLineIds: [] },
+    initialValues: {
+      declinedLineIds: [],
+      approvedByName: customer.name,
+      approvalMethod: null,
+      approvalContact: customer.phone ?? customer.email ?? '',
+      signaturePath: '',
+      ...initialValues,
+    },
+    parseValues: (values) => ({ ...parseApprovalValues(values), declinedLineIds: listDeclinedIds(values) }),
     async onSubmit(approval) {
-      await onSubmit(approval);
+      await onSubmit(answeredQuote, approval);
       onClose(true);
     },
   });
-  const { approvalMethod, declinedLineIds } = form.values;
-  const approvedTotal = formatMoney(calculateApprovedTotal({ lines: quote.lines, declinedLineIds }), currency);
-  const isAllDeclined = declinedLineIds.length === quote.lines.length;
+  const declinedLineIds = listDeclinedIds(form.values);
+  const isAllDeclined = listApprovedLinesAfter(order, { ...answeredQuote, declinedLineIds }).length === 0;
+  const methodError = form.getError('approvalMethod') && 'Choose In person, By phone or By message.';
 
-  function renderLine(line) {
-    if (!canDeclineLine(order, line.id)) {
-      return <LineRow key={line.id} line={line} currency={currency} leading={<Icon name="lock-check-outline" />} />;
-    }
-    const isApproved = !declinedLineIds.includes(line.id);
-    const toggledIds = isApproved ? [...declinedLineIds, line.id] : declinedLineIds.filter((id) => id !== line.id);
-    return (
-      <LineRow
-        key={line.id}
-        line={line}
-        currency={currency}
-        role="checkbox"
-        aria-checked={isApproved}
-        leading={isApproved ? <Icon name="checkbox-marked" color="primary" /> : <Icon name="checkbox-blank-outline" />}
-        onPress={() => form.setValue('declinedLineIds', toggledIds)}
-      />
-    );
+  function handleSendRevision() {
+    onClose();
+    onSendRevision();
   }
 
+  const footer = version ? (
+    <>
+      <FieldMessage error={isAllDeclined ? 'Check the work that the customer approved.' : methodError} />
+      <Button disabled={isAllDeclined} isLoading={form.isSubmitting} onPress={form.submitForm}>
+        Record approval
+      </Button>
+    </>
+  ) : (
+    onSendRevision && (
+      <Button variant="secondary" onPress={handleSendRevision}>
+        Send a revised quote instead
+      </Button>
+    )
+  );
+
   return (
-    <Sheet
-      title={isDraft ? 'Approved in person' : 'Customer’s approval'}
-      hasChanges={form.isDirty}
-      onClose={onClose}
-      footer={
-        <>
-          <Row accessible aria-label={`Approved total ${approvedTotal}`}>
-            <Fill>
-              <Text color="secondaryText">Approved total</Text>
-            </Fill>
-            <Text variant="headline">{approvedTotal}</Text>
-          </Row>
-          <FieldMessage
-            error={
-              isAllDeclined
-                ? 'Keep at least one line.'
-                : form.getError('approvalMethod') && 'Choose In person, By phone or By message above.'
-            }
-          />
-          <Button disabled={isAllDeclined} isLoading={form.isSubmitting} onPress={form.submitForm}>
-            Record approval
-          </Button>
-        </>
-      }
-    >
-      <TextField form={form} name="approvedByName" label="Approved by" kind="name" />
-      {!isDraft && (
-        <ChipGroup
-          label="How it was approved"
-          options={METHOD_OPTIONS}
-          value={approvalMethod}
-          onChange={(method) => form.setValue('approvalMethod', method)}
+    <Sheet title="Customer’s approval" hasChanges={form.isDirty} onClose={onClose} footer={footer}>
+      {differences.length > 0 && (
+        <LineDifferencesChoice
+          order={order}
+          quote={quote}
+          differences={differences}
+          value={version}
+          onChange={setVersion}
         />
       )}
-      <FieldMessage error={form.getError('approvalMethod')} />
-      <FieldMessage hint="Uncheck any work the customer declined. It leaves the order and is kept for the next visit." />
-      <Card isList>{quote.lines.map(renderLine)}</Card>
-      {quote.lines.some((line) => !canDeclineLine(order, line.id)) && (
-        <FieldMessage hint="Lines with a lock were approved before. To change one, edit it on the order." />
+      {version && (
+        <>
+          <ApprovalWorkCard
+            order={order}
+            quote={answeredQuote}
+            declinedLineIds={declinedLineIds}
+            onChange={(lineIds) => form.setValue('declinedLineIds', lineIds)}
+          />
+          <ApprovalFields form={form} order={order} />
+        </>
       )}
     </Sheet>
   );
+}
+
+/**
+ * Asks which work of `quote` was approved, by whom and how. It calls `onSubmit(answeredQuote, approval)`, and closes
+ * with true. No method is preselected unless `initialValues` has one, so that the record is never a guess.
+ */
+export default function ApprovalSheet({ quote, ...formProps }) {
+  const order = useSelector((state) => selectOrder(state, quote.orderId));
+  const [initialOrder] = useState(order);
+  // The lines follow other phones. The quotes do not, so that the queued answer leaves the open form unchanged.
+  const { lines, total } = order ?? initialOrder;
+  return <ApprovalForm order={{ ...initialOrder, lines, total }} quote={quote} {...formProps} />;
 }

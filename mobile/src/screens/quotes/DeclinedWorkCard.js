@@ -1,34 +1,52 @@
-import { buildRepeatedLine, calculateLineAmount } from '@hoistbook/domain';
+import { areLinesLocked } from '@hoistbook/domain';
+import { useNavigation } from '@react-navigation/native';
+import { useDispatch } from 'react-redux';
 
+import { addLines } from '../../actions/lineActions';
 import Card from '../../components/Card';
 import ListRow from '../../components/lists/ListRow';
-import MessageRow from '../../components/lists/MessageRow';
-import { LINE_KIND_LABELS } from '../../constants/labels';
-import { useAmountFormat, useCompany } from '../../hooks/useCompany';
-import { formatShortDate } from '../../utils/dateFormat';
-import { joinDetails } from '../../utils/textFormat';
-import { useDeclinedLines } from './useDeclinedLines';
+import { useWriteAction } from '../../hooks/useWriteAction';
+import { formatOrderTitle } from '../../utils/textFormat';
+import { showToast } from '../../utils/toast';
+import { useDeclinedWork } from './useDeclinedWork';
+import { describeDeclinedLines, listWorkItems } from './workDisplay';
 
-/** The work that the vehicle's owner turned down, at today's rates. It renders nothing when there is none. */
+/** The work that the vehicle's owner turned down. It is added to the vehicle's open order, or else starts a new one. */
 export default function DeclinedWorkCard({ vehicle }) {
-  const company = useCompany();
-  const formatAmount = useAmountFormat();
-  const lines = useDeclinedLines(vehicle);
+  const navigation = useNavigation();
+  const dispatch = useDispatch();
+  const work = useDeclinedWork(vehicle);
+  const order = work.openOrders.findLast((openOrder) => !areLinesLocked(openOrder));
 
-  if (lines.length === 0) {
+  const [handleChoose] = useWriteAction(async (lines) => {
+    const declinedLines = await work.chooseLines(lines);
+    if (declinedLines && order) {
+      await dispatch(addLines(order.id, work.repeatLines(declinedLines)));
+      showToast(`Added to ${formatOrderTitle(order)}.`);
+    } else if (declinedLines) {
+      navigation.navigate('NewOrder', { vehicleId: vehicle.id, declinedLines });
+    }
+  });
+
+  if (work.lines.length === 0) {
     return null;
   }
   return (
-    <Card title="Declined work" icon="close-circle-outline" isList>
-      {lines.map((line) => (
+    <Card
+      title="Declined work"
+      icon="history"
+      isList
+      action={{ label: 'Add or dismiss', onPress: () => handleChoose(work.lines) }}
+    >
+      {listWorkItems(work.lines).map(({ key, title, lines }) => (
         <ListRow
-          key={line.id}
-          title={line.description}
-          subtitle={joinDetails(LINE_KIND_LABELS[line.kind], `declined ${formatShortDate(line.declinedAt)}`)}
-          value={formatAmount(calculateLineAmount(buildRepeatedLine(company, line)))}
+          key={key}
+          title={title}
+          subtitle={describeDeclinedLines(lines)}
+          value={work.formatLines(lines)}
+          onPress={() => handleChoose(lines)}
         />
       ))}
-      <MessageRow>A new order for this vehicle offers to add this work.</MessageRow>
     </Card>
   );
 }

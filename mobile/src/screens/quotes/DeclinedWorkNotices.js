@@ -1,42 +1,53 @@
-import { buildRepeatedLine, calculateTotals } from '@hoistbook/domain';
-
 import Notice from '../../components/Notice';
-import { useAmountFormat, useCompany } from '../../hooks/useCompany';
+import { useAction } from '../../hooks/useAction';
 import { formatShortDate } from '../../utils/dateFormat';
-import { useDeclinedLines } from './useDeclinedLines';
-
-const MAX_NAMED_LINE_COUNT = 2;
-
-function summarizeLines(lines) {
-  const names = lines.slice(0, MAX_NAMED_LINE_COUNT).map((line) => line.description);
-  const remainingCount = lines.length - names.length;
-  return remainingCount > 0 ? `${names.join(', ')} and ${remainingCount} more` : names.join(', ');
-}
+import { useDeclinedWork } from './useDeclinedWork';
+import { summarizeWork } from './workDisplay';
 
 /**
- * Offers the vehicle's declined work at check-in, with a notice for each order that it was declined on.
- * `addedLines` are the items of `vehicle.declinedLines` that the user has added, and `onChange` gets the new list.
+ * Offers the vehicle's declined work, with a notice for each order that it was declined on.
+ *
+ * On an order, `onAdd` gets the new lines. At check-in, `addedLines` are the items of `vehicle.declinedLines` that the
+ * user has added, `onChange` gets the new list, and `otherLines` are the lines that the new order gets besides.
  */
-export default function DeclinedWorkNotices({ vehicle, addedLines, onChange }) {
-  const company = useCompany();
-  const formatAmount = useAmountFormat();
-  const declinedLines = useDeclinedLines(vehicle);
-  const orderIds = [...new Set(declinedLines.map((line) => line.orderId))];
+export default function DeclinedWorkNotices({ vehicle, addedLines = [], otherLines = [], onChange, onAdd }) {
+  const work = useDeclinedWork(vehicle, [...addedLines, ...otherLines]);
+  const orderIds = [...new Set(work.lines.map((line) => line.orderId))];
+  const [handleAdd] = useAction((lines) =>
+    onAdd ? onAdd(work.repeatLines(lines)) : onChange([...addedLines, ...lines]),
+  );
+  const summarizeLines = (lines) => `${summarizeWork(lines)}, ${work.formatLines(lines)}`;
 
-  return orderIds.map((orderId) => {
-    const lines = declinedLines.filter((line) => line.orderId === orderId);
-    const { total } = calculateTotals(lines.map((line) => buildRepeatedLine(company, line)));
-    const summary = `${summarizeLines(lines)}, ${formatAmount(total)}`;
-    const handleRemove = () => onChange(addedLines.filter((line) => line.orderId !== orderId));
+  async function handleChoose(lines) {
+    const chosenLines = await work.chooseLines(lines);
+    if (chosenLines) {
+      await handleAdd(chosenLines);
+    }
+  }
 
-    return addedLines.some((line) => line.orderId === orderId) ? (
-      <Notice key={orderId} tone="success" icon="check" action={{ label: 'Remove', onPress: handleRemove }}>
-        Added: {summary}
-      </Notice>
-    ) : (
-      <Notice key={orderId} action={{ label: 'Add', onPress: () => onChange([...addedLines, ...lines]) }}>
-        Declined {formatShortDate(lines[0].declinedAt)}: {summary}
+  function renderOffer(orderId) {
+    const lines = work.lines.filter((line) => line.orderId === orderId);
+    return (
+      <Notice
+        key={orderId}
+        icon="history"
+        action={{ label: 'Add', onPress: () => handleAdd(lines) }}
+        link={lines.length > 1 && { label: 'Choose lines', onPress: () => handleChoose(lines) }}
+        onDismiss={() => work.dismissLines(lines)}
+      >
+        Declined {formatShortDate(lines[0].declinedAt)}: {summarizeLines(lines)}
       </Notice>
     );
-  });
+  }
+
+  return (
+    <>
+      {addedLines.length > 0 && (
+        <Notice tone="success" icon="check" action={{ label: 'Remove', onPress: () => onChange([]) }}>
+          Added: {summarizeLines(addedLines)}
+        </Notice>
+      )}
+      {orderIds.map(renderOffer)}
+    </>
+  );
 }

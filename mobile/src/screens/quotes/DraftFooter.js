@@ -1,13 +1,13 @@
-import { isOrderBefore } from '@hoistbook/domain';
+import { isOrderBefore, isOrderBooked } from '@hoistbook/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useDispatch, useSelector } from 'react-redux';
 
-import { shareBillingDocument } from '../../actions/documentActions';
-import { advanceOrder, approveDraft, sendDraft } from '../../actions/quoteActions';
+import { acceptQuote, advanceOrder, sendDraft } from '../../actions/quoteActions';
 import Button from '../../components/Button';
 import Columns from '../../components/Columns';
 import { useOverlay } from '../../context/OverlayContext';
 import { useConfirm } from '../../hooks/useConfirm';
+import { useShareDocument } from '../../hooks/useShareDocument';
 import { useWriteAction } from '../../hooks/useWriteAction';
 import { selectIsOffline } from '../../store/sessionSelectors';
 import { showToast } from '../../utils/toast';
@@ -18,12 +18,13 @@ export default function DraftFooter({ order, draft }) {
   const dispatch = useDispatch();
   const openOverlay = useOverlay();
   const askConfirmation = useConfirm();
+  const { shareDocument } = useShareDocument();
   const isOffline = useSelector(selectIsOffline);
   const isEmpty = draft.lines.length === 0;
 
   const [handleSend, isSending] = useWriteAction(async () => {
     const quote = await dispatch(sendDraft(order, draft));
-    await dispatch(shareBillingDocument('quote', quote));
+    await shareDocument({ kind: 'quote', order, record: quote });
     const movePrompt = {
       title: 'Move to Awaiting approval?',
       message: `The board will show that you’re waiting for an answer to ${quote.number}.`,
@@ -36,8 +37,12 @@ export default function DraftFooter({ order, draft }) {
   });
 
   const [handleApprove] = useWriteAction(async () => {
-    const onSubmit = (approval) => dispatch(approveDraft(draft, approval));
-    if (await openOverlay(ApprovalSheet, { order, quote: draft, onSubmit })) {
+    const isRecorded = await openOverlay(ApprovalSheet, {
+      quote: draft,
+      initialValues: { approvalMethod: 'in_person' },
+      onSubmit: (quote, approval) => dispatch(acceptQuote(quote, approval, { startsWork: !isOrderBooked(order) })),
+    });
+    if (isRecorded) {
       showToast('Approval recorded.');
       navigation.popTo('Order', { orderId: order.id });
     }

@@ -1,8 +1,14 @@
-import { areLinesLocked, buildQuoteSnapshot, findLatestQuote, getDefaultValidUntil } from '@hoistbook/domain';
+import {
+  areLinesLocked,
+  buildDraftQuote,
+  buildQuoteSnapshot,
+  findApprovedQuote,
+  findLatestQuote,
+} from '@hoistbook/domain';
+import { useNavigation } from '@react-navigation/native';
 import { useDispatch, useSelector } from 'react-redux';
 
-import { previewBillingDocument } from '../../actions/documentActions';
-import { saveDraft } from '../../actions/quoteActions';
+import { discardDraft, saveDraft } from '../../actions/quoteActions';
 import Card from '../../components/Card';
 import ListRow from '../../components/lists/ListRow';
 import Screen from '../../components/Screen';
@@ -11,34 +17,30 @@ import { useOverlay } from '../../context/OverlayContext';
 import { useServices } from '../../context/ServicesContext';
 import { useAction } from '../../hooks/useAction';
 import { useCompany, useCompanyToday } from '../../hooks/useCompany';
+import { useShareDocument } from '../../hooks/useShareDocument';
 import { useWriteAction } from '../../hooks/useWriteAction';
 import { selectOrderCustomer, selectOrderVehicle } from '../../store/recordSelectors';
 import { convertToLocalDate, parseLocalDate } from '../../utils/dateFormat';
 import { formatOrderTitle } from '../../utils/textFormat';
+import { showToast } from '../../utils/toast';
 import LinesCard from '../lines/LinesCard';
+import ApprovalPill from './ApprovalPill';
 import DraftFooter from './DraftFooter';
 import DraftNotice from './DraftNotice';
 import { formatValidUntil } from './quoteDisplay';
 import QuoteSummaryCard from './QuoteSummaryCard';
 
-/** Shows the order's live lines as a quote. A stored validity date that has passed is replaced by the default one. */
-export default function DraftQuote({ order, quoteId, storedValidUntil }) {
+/** Shows the order's live lines as a quote. */
+export default function DraftQuote({ order, quoteId }) {
+  const navigation = useNavigation();
   const dispatch = useDispatch();
   const openOverlay = useOverlay();
   const { DateTimePicker } = useServices();
   const company = useCompany();
   const today = useCompanyToday();
-  const customer = useSelector((state) => selectOrderCustomer(state, order));
-  const vehicle = useSelector((state) => selectOrderVehicle(state, order));
-  const draft = {
-    id: quoteId,
-    orderId: order.id,
-    number: null,
-    status: 'draft',
-    lines: order.lines,
-    total: order.total,
-    validUntil: storedValidUntil >= today ? storedValidUntil : getDefaultValidUntil(company, today),
-  };
+  const { previewDocument } = useShareDocument();
+  const draft = buildDraftQuote(order, { id: quoteId, company, today });
+  const isStored = order.quotes.some((quote) => quote.id === quoteId);
 
   const [handleChangeDate] = useWriteAction(async () => {
     const date = await openOverlay(DateTimePicker, {
@@ -52,9 +54,17 @@ export default function DraftQuote({ order, quoteId, storedValidUntil }) {
     }
   });
 
+  const customer = useSelector((state) => selectOrderCustomer(state, order));
+  const vehicle = useSelector((state) => selectOrderVehicle(state, order));
   const [handlePreview] = useAction(() => {
     const snapshot = buildQuoteSnapshot({ company, customer, vehicle, order, issuedAt: Date.now() });
-    return dispatch(previewBillingDocument('quote', { ...draft, snapshot }));
+    return previewDocument({ kind: 'quote', order, record: { ...draft, snapshot } });
+  });
+
+  const [handleDiscard] = useWriteAction(async () => {
+    await dispatch(discardDraft(draft));
+    showToast('Draft discarded. The order keeps its lines.');
+    navigation.goBack();
   });
 
   return (
@@ -66,7 +76,10 @@ export default function DraftQuote({ order, quoteId, storedValidUntil }) {
       <ScrollContent canRefresh>
         <QuoteSummaryCard order={order} quote={draft} status="draft" />
         <DraftNotice order={order} />
-        <LinesCard order={order} />
+        <LinesCard
+          order={order}
+          renderBadge={(lines) => findApprovedQuote(order) && <ApprovalPill order={order} lines={lines} />}
+        />
         <Card isList>
           <ListRow
             icon="calendar-outline"
@@ -74,6 +87,7 @@ export default function DraftQuote({ order, quoteId, storedValidUntil }) {
             onPress={handleChangeDate}
           />
           <ListRow icon="file-eye-outline" title="Preview PDF" onPress={handlePreview} />
+          {isStored && <ListRow icon="delete-outline" title="Discard draft" onPress={handleDiscard} />}
         </Card>
       </ScrollContent>
     </Screen>

@@ -1,6 +1,3 @@
-import { useDispatch } from 'react-redux';
-
-import { previewBillingDocument, shareBillingDocument } from '../../actions/documentActions';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
 import Columns from '../../components/Columns';
@@ -10,6 +7,7 @@ import Screen from '../../components/Screen';
 import ScrollContent from '../../components/ScrollContent';
 import { useAction } from '../../hooks/useAction';
 import { useCompanyToday } from '../../hooks/useCompany';
+import { useShareDocument } from '../../hooks/useShareDocument';
 import { formatOrderTitle } from '../../utils/textFormat';
 import SuggestedReminderRow from '../reminders/SuggestedReminderRow';
 import ApprovalCard from './ApprovalCard';
@@ -20,12 +18,12 @@ import QuoteSummaryCard from './QuoteSummaryCard';
 import { useQuoteActions } from './useQuoteActions';
 
 export default function IssuedQuote({ order, quote }) {
-  const dispatch = useDispatch();
+  const { shareDocument, previewDocument } = useShareDocument();
   const status = getDisplayStatus(order, quote, useCompanyToday());
   const actions = useQuoteActions(order, quote, status);
   const isNumbered = quote.number !== null;
-  const [handleShare] = useAction(() => dispatch(shareBillingDocument('quote', quote)));
-  const [handlePreview] = useAction(() => dispatch(previewBillingDocument('quote', quote)));
+  const [handleShare] = useAction(() => shareDocument({ kind: 'quote', order, record: quote }));
+  const [handlePreview] = useAction(() => previewDocument({ kind: 'quote', order, record: quote }));
 
   const buttons = actions.map((action) => (
     <Button key={action.label} variant={action === actions.at(-1) ? 'primary' : 'secondary'} onPress={action.onPress}>
@@ -48,8 +46,8 @@ export default function IssuedQuote({ order, quote }) {
             <SuggestedReminderRow order={order} kind="quoteFollowUp" />
           </Card>
         )}
-        {status === 'accepted' && <ApprovalCard order={order} quote={quote} />}
-        <QuoteLinesCards quote={quote} />
+        {quote.status === 'accepted' && <ApprovalCard order={order} quote={quote} />}
+        <QuoteLinesCards order={order} quote={quote} />
         {isNumbered && (
           <Card isList>
             <ListRow icon="file-pdf-box" title="Share PDF again" onPress={handleShare} />

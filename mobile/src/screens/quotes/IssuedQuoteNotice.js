@@ -1,13 +1,23 @@
-import { areLinesEqual, findApprovedQuote, findLatestQuote } from '@hoistbook/domain';
+import {
+  areLinesLocked,
+  findApprovedQuote,
+  findLatestQuote,
+  listLineDifferences,
+  listMissingApprovedLines,
+} from '@hoistbook/domain';
 import { useNavigation } from '@react-navigation/native';
+import { useDispatch } from 'react-redux';
 
+import { addLines } from '../../actions/lineActions';
 import Notice from '../../components/Notice';
 import { useCompany } from '../../hooks/useCompany';
+import { useWriteAction } from '../../hooks/useWriteAction';
 import { formatQuoteTotal } from './quoteDisplay';
 
 /** Says how `quote` relates to the order as it is now. It renders nothing when there is nothing to explain. */
 export default function IssuedQuoteNotice({ order, quote, status }) {
   const navigation = useNavigation();
+  const dispatch = useDispatch();
   const company = useCompany();
   const latestQuote = findLatestQuote(order);
   const approvedQuote = findApprovedQuote(order);
@@ -15,7 +25,16 @@ export default function IssuedQuoteNotice({ order, quote, status }) {
     label,
     onPress: () => navigation.replace('Quote', { orderId: order.id, quoteId }),
   });
+  const missingLines = quote === approvedQuote && !areLinesLocked(order) ? listMissingApprovedLines(order) : [];
+  const [handleAddBack] = useWriteAction(() => dispatch(addLines(order.id, missingLines)));
 
+  if (missingLines.length > 0) {
+    return (
+      <Notice action={{ label: 'Add back', onPress: handleAddBack }}>
+        Approved, but not on the order: {missingLines.map((line) => line.description).join(', ')}.
+      </Notice>
+    );
+  }
   if (quote.number === null) {
     return <Notice tone="neutral">This quote gets its number and PDF when the phone syncs.</Notice>;
   }
@@ -38,7 +57,7 @@ export default function IssuedQuoteNotice({ order, quote, status }) {
   if (status === 'expired') {
     return <Notice>This quote can no longer be accepted. Revise it to offer the work again.</Notice>;
   }
-  if (status === 'sent' && !areLinesEqual(order.lines, quote.lines)) {
+  if (status === 'sent' && listLineDifferences(order.lines, quote.lines).length > 0) {
     return <Notice action={buildLink('Revise')}>The order’s lines have changed since this quote was sent.</Notice>;
   }
   return null;

@@ -17,7 +17,7 @@ function OrderQuote({ order, initialQuoteId }) {
   return quote && quote.status !== 'draft' ? (
     <IssuedQuote order={order} quote={quote} />
   ) : (
-    <DraftQuote order={order} quoteId={quoteId} storedValidUntil={quote?.validUntil} />
+    <DraftQuote order={order} quoteId={quoteId} />
   );
 }
 

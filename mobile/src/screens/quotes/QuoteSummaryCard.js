@@ -1,10 +1,21 @@
+import { calculateApprovedTotal, listAskedItems, subtractAmounts } from '@hoistbook/domain';
+
+import Columns from '../../components/Columns';
+import LabeledValue from '../../components/LabeledValue';
 import PendingBadge from '../../components/PendingBadge';
 import Text from '../../components/Text';
 import { useCompany } from '../../hooks/useCompany';
 import { formatDayAndTime } from '../../utils/dateFormat';
+import { formatMoney } from '../../utils/numberFormat';
 import { joinDetails } from '../../utils/textFormat';
 import DocumentSummaryCard from '../orders/DocumentSummaryCard';
-import { describeQuoteTiming, formatQuoteTotal, formatValidUntil, QUOTE_STATUS_DISPLAY } from './quoteDisplay';
+import {
+  describeQuoteTiming,
+  formatQuoteTotal,
+  formatValidUntil,
+  getQuoteCurrency,
+  QUOTE_STATUS_DISPLAY,
+} from './quoteDisplay';
 
 function describeDates(quote, status) {
   if (status !== 'sent' && status !== 'expired') {
@@ -12,6 +23,26 @@ function describeDates(quote, status) {
   }
   const validity = `${status === 'sent' ? 'valid' : 'was valid'} until ${formatValidUntil(quote)}`;
   return joinDetails(`Sent ${formatDayAndTime(quote.sentAt)}`, validity);
+}
+
+/** Splits the total of a revision. It renders nothing for a quote that asks for all of its work, or for none. */
+function RevisionAmounts({ order, quote }) {
+  const currency = getQuoteCurrency(quote, useCompany());
+  const askedIds = listAskedItems(order, quote).map(({ line }) => line.id);
+  const earlierTotal = calculateApprovedTotal(order, { ...quote, declinedLineIds: askedIds });
+  const addedAmount = subtractAmounts(calculateApprovedTotal(order, quote), earlierTotal);
+  if (Number(earlierTotal) === 0 || Number(addedAmount) <= 0) {
+    return null;
+  }
+  return (
+    <Columns>
+      <LabeledValue label="Approved before" value={formatMoney(earlierTotal, currency)} />
+      <LabeledValue
+        label={quote.status === 'accepted' ? 'Added' : 'Asked now'}
+        value={formatMoney(addedAmount, currency)}
+      />
+    </Columns>
+  );
 }
 
 export default function QuoteSummaryCard({ order, quote, status }) {
@@ -26,6 +57,7 @@ export default function QuoteSummaryCard({ order, quote, status }) {
       <Text variant="small" color="secondaryText">
         {describeDates(quote, status)}
       </Text>
+      <RevisionAmounts order={order} quote={quote} />
       <PendingBadge record={quote} />
     </DocumentSummaryCard>
   );

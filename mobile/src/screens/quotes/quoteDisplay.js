@@ -1,11 +1,9 @@
 import {
   areLinesLocked,
   calculateApprovedTotal,
-  calculateUnapprovedAmount,
   DAY_MS,
-  findApprovedQuote,
   findDraftQuote,
-  getQuoteStatus,
+  getQuoteState,
   isQuoteUnanswered,
 } from '@hoistbook/domain';
 
@@ -28,7 +26,7 @@ export const QUOTE_STATUS_DISPLAY = {
 
 /** Returns a key of QUOTE_STATUS_DISPLAY. A quote stops waiting for an answer once its order is closed or billed. */
 export function getDisplayStatus(order, quote, today) {
-  return isQuoteUnanswered(quote) && areLinesLocked(order) ? 'closed' : getQuoteStatus(quote, today);
+  return isQuoteUnanswered(quote) && areLinesLocked(order) ? 'closed' : getQuoteState(order, quote, today);
 }
 
 /** Returns the order's quotes without the drafts that can no longer be sent, oldest first. */
@@ -50,7 +48,7 @@ export function getQuoteCurrency(quote, company) {
 /** Formats a draft's live total, an accepted quote's approved total, or else the total that was sent. */
 export function formatQuoteTotal({ order, quote, company }) {
   const { total } = quote.status === 'draft' ? order : quote;
-  const amount = quote.status === 'accepted' ? calculateApprovedTotal(quote) : total;
+  const amount = quote.status === 'accepted' ? calculateApprovedTotal(order, quote) : total;
   return formatMoney(amount, getQuoteCurrency(quote, company));
 }
 
@@ -60,7 +58,7 @@ export function formatValidUntil(quote) {
 
 /** Returns the date that matters for the quote's display `status`, such as "Expires tomorrow". */
 export function describeQuoteTiming(quote, status, today) {
-  switch (status) {
+  switch (quote.status === 'accepted' ? quote.status : status) {
     case 'draft':
       return 'Not sent yet';
     case 'sent': {
@@ -79,14 +77,4 @@ export function describeQuoteTiming(quote, status, today) {
     default:
       return `Sent ${formatDay(quote.sentAt)}`;
   }
-}
-
-/** Returns null unless the order has grown past its approved total. */
-export function describeUnapprovedAmount(order, formatAmount) {
-  const amount = calculateUnapprovedAmount(order);
-  if (!amount) {
-    return null;
-  }
-  const approvedTotal = calculateApprovedTotal(findApprovedQuote(order));
-  return `${formatAmount(amount)} over the approved ${formatAmount(approvedTotal)}.`;
 }

@@ -1,15 +1,16 @@
 import {
-  areLinesEqual,
   areLinesLocked,
   findApprovedQuote,
   findLatestQuote,
-  getApprovedLines,
   isOrderBefore,
+  isOrderBooked,
+  listApprovedLines,
+  listLineDifferences,
 } from '@hoistbook/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useDispatch } from 'react-redux';
 
-import { acceptQuote, rejectQuote, restoreApprovedLines } from '../../actions/quoteActions';
+import { acceptQuote, rejectQuote, restoreQuotedLines } from '../../actions/quoteActions';
 import { useOverlay } from '../../context/OverlayContext';
 import { useCompany } from '../../hooks/useCompany';
 import { useConfirm } from '../../hooks/useConfirm';
@@ -17,6 +18,7 @@ import { useWriteAction } from '../../hooks/useWriteAction';
 import { useMoveOrder } from '../orders/useMoveOrder';
 import ApprovalSheet from './ApprovalSheet';
 import { formatQuoteTotal } from './quoteDisplay';
+import { useDiagnosisBilling } from './useDiagnosisBilling';
 
 const REJECT_PROMPT = {
   title: 'Did the customer say no?',
@@ -39,13 +41,25 @@ export function useQuoteActions(order, quote, status) {
   const askConfirmation = useConfirm();
   const company = useCompany();
   const moveOrder = useMoveOrder(order);
+  const billDiagnosis = useDiagnosisBilling(order);
   const [runWrite] = useWriteAction((write) => write());
   const approvedQuote = findApprovedQuote(order);
+  const differences = listLineDifferences(order.lines, listApprovedLines(order));
   const defineAction = (label, write) => ({ label, onPress: () => runWrite(write) });
+  const showQuote = (quoteId) => navigation.replace('Quote', { orderId: order.id, quoteId });
   const showOrder = () => navigation.popTo('Order', { orderId: order.id });
 
   const acceptAction = defineAction('Mark accepted', () =>
-    openOverlay(ApprovalSheet, { order, quote, onSubmit: (approval) => dispatch(acceptQuote(quote, approval)) }),
+    openOverlay(ApprovalSheet, {
+      quote,
+      async onSubmit(answeredQuote, approval) {
+        await dispatch(acceptQuote(answeredQuote, approval));
+        if (answeredQuote !== quote) {
+          showQuote(answeredQuote.id);
+        }
+      },
+      onSendRevision: () => showQuote(),
+    }),
   );
 
   const rejectAction = defineAction('Mark rejected', async () => {
@@ -54,7 +68,7 @@ export function useQuoteActions(order, quote, status) {
     }
   });
 
-  const reviseAction = defineAction('Revise quote', () => navigation.replace('Quote', { orderId: order.id }));
+  const reviseAction = defineAction('Revise quote', () => showQuote());
 
   const startAction = defineAction('Start work', async () => {
     await moveOrder('in_progress');
@@ -72,7 +86,7 @@ export function useQuoteActions(order, quote, status) {
     const approvedTotal = formatQuoteTotal({ order, quote: approvedQuote, company });
     const message = `Every change to the lines since the approval is undone, and the total returns to ${approvedTotal}.`;
     if (await askConfirmation({ title: 'Go back to the approved lines?', message, confirmLabel: 'Restore lines' })) {
-      await dispatch(restoreApprovedLines(order));
+      await dispatch(restoreQuotedLines(order.id, differences));
       showOrder();
     }
   });
@@ -81,13 +95,13 @@ export function useQuoteActions(order, quote, status) {
     return [];
   }
   if (status === 'accepted') {
-    return isOrderBefore(order, 'in_progress') ? [startAction] : [];
+    return isOrderBefore(order, 'in_progress') && !isOrderBooked(order) ? [startAction] : [];
   }
   if (status !== 'rejected') {
     return [rejectAction, status === 'expired' ? reviseAction : acceptAction];
   }
   if (!approvedQuote) {
-    return [cancelAction, reviseAction];
+    return [cancelAction, defineAction('Bill diagnosis only', billDiagnosis), reviseAction];
   }
-  return areLinesEqual(order.lines, getApprovedLines(approvedQuote)) ? [] : [reviseAction, restoreAction];
+  return differences.length === 0 ? [] : [reviseAction, restoreAction];
 }

@@ -1,0 +1,54 @@
+// Compares an order's current lines with their frozen versions on a quote.
+
+import { buildWorkKey } from './lines.js';
+import { omitFields, pickEditableFields } from './records.js';
+import { compareAmounts } from './totals.js';
+
+/** False when `line` describes other work than `quotedLine`, or has become a used or rebuilt part. */
+export function isSameWork(line, quotedLine) {
+  const hasQuotedCondition = [quotedLine.partCondition, 'new'].includes(line.partCondition ?? 'new');
+  return hasQuotedCondition && buildWorkKey(line) === buildWorkKey(quotedLine);
+}
+
+/** True when `line` is the work of `quotedLine` at the same quantity, price and tax rate. */
+export function isLineAsQuoted(line, quotedLine) {
+  const hasQuotedValue = (fieldName) => compareAmounts(line[fieldName], quotedLine[fieldName]) === 0;
+  return isSameWork(line, quotedLine) && ['qty', 'unitPrice', 'taxRate'].every(hasQuotedValue);
+}
+
+/** Returns the values that restore a line to `quotedLine`. The line keeps its job and its cost. */
+export function pickQuotedValues(quotedLine) {
+  return { partCondition: null, ...omitFields(pickEditableFields('line', quotedLine), ['jobName', 'unitCost']) };
+}
+
+/**
+ * Maps the id of each of `lines` to its version in `quotedLines`: the one with its id, or else one for the same work,
+ * as when a line was removed and typed again. A quoted line is the version of at most one line.
+ */
+export function matchQuotedLines(lines, quotedLines) {
+  const lineIds = new Set(lines.map((line) => line.id));
+  const versions = new Map(quotedLines.filter(({ id }) => lineIds.has(id)).map((line) => [line.id, line]));
+  for (const quotedLine of quotedLines.filter(({ id }) => !lineIds.has(id))) {
+    const candidates = lines.filter((line) => !versions.has(line.id) && isSameWork(line, quotedLine));
+    const line = candidates.find(({ jobName }) => jobName === quotedLine.jobName) ?? candidates[0];
+    if (line) {
+      versions.set(line.id, quotedLine);
+    }
+  }
+  return versions;
+}
+
+/**
+ * Returns `{ line, quotedLine }` for each of `lines` that is not as quoted. An added line has no `quotedLine`, and a
+ * removed one has no `line`. Shop supplies are left out, because they follow the labor.
+ */
+export function listLineDifferences(lines, quotedLines) {
+  const versions = matchQuotedLines(lines, quotedLines);
+  const matchedLines = new Set(versions.values());
+  return [
+    ...lines.map((line) => ({ line, quotedLine: versions.get(line.id) })),
+    ...quotedLines.filter((quotedLine) => !matchedLines.has(quotedLine)).map((quotedLine) => ({ quotedLine })),
+  ]
+    .filter(({ line, quotedLine }) => !(line ?? quotedLine).isShopSupplies)
+    .filter(({ line, quotedLine }) => !line || !quotedLine || !isLineAsQuoted(line, quotedLine));
+}
