@@ -1,3 +1,4 @@
+export * from './approvals.js';
 export * from './conflicts.js';
 export * from './credits.js';
 export * from './dates.js';
@@ -21,6 +22,7 @@ export * from './permissions.js';
 export * from './plans.js';
 export * from './plates.js';
 export * from './quoteAnswers.js';
+export * from './quotedLines.js';
 export * from './quotes.js';
 export * from './readyForQuote.js';
 export * from './receiptChanges.js';

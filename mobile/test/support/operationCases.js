@@ -8,6 +8,7 @@ import * as factories from '../../../dev/testing/factories';
 import { createJobTemplate } from '../../../dev/testing/jobFactories';
 import { RED_LOGO_DATA_URL, uploadLogo } from '../../../dev/testing/logoImages';
 import { addMedia } from '../../../dev/testing/mediaFactories';
+import { createOrderWithDeclinedWipers, createRevisedTireOrder } from '../../../dev/testing/quoteFactories';
 
 const APPROVAL = { status: 'accepted', approvedByName: 'Marcus Webb', approvalMethod: 'in_person' };
 
@@ -90,6 +91,22 @@ async function createOrderWithPhoto(shop) {
   return { ...order, media: [await addMedia(shop.client, order)] };
 }
 
+async function prepareDeclinedIncrease({ client }) {
+  const { id: orderId, quotes, lines } = await createRevisedTireOrder(client);
+  return { orderId, id: quotes[1].id, ...APPROVAL, signaturePath: 'M10 10L20 30', declinedLineIds: [lines[0].id] };
+}
+
+async function prepareTimeCorrection({ client }) {
+  const { id: orderId, quotes, openedAt } = await createOrderWithDeclinedWipers(client);
+  return { orderId, id: quotes[0].id, approvedAt: openedAt };
+}
+
+async function prepareDismissal({ client }) {
+  const { vehicleId, quotes } = await createOrderWithDeclinedWipers(client);
+  const { declinedLines } = await readBody(client.get(`/vehicles/${vehicleId}`));
+  return { id: vehicleId, quoteId: quotes[0].id, lines: declinedLines, isDismissed: true };
+}
+
 async function prepareMediaDeletion(shop) {
   const { id, orderId, kind } = await addMedia(shop.client, await createOrder(shop));
   return { id, orderId, kind };
@@ -154,6 +171,10 @@ export const OPERATION_CASES = [
   ['updateQuote', '', withItem(createDraftedOrder, 'quotes', { validUntil: '2090-01-01' })],
   ['answerQuote', 'that accepts a draft', withItem(createDraftedOrder, 'quotes', APPROVAL)],
   ['answerQuote', 'that declines a line', preparePartialApproval],
+  ['answerQuote', 'that declines an increase', prepareDeclinedIncrease],
+  ['updateQuote', 'that corrects the time of an approval', prepareTimeCorrection],
+  ['discardDraft', '', withItem(createDraftedOrder, 'quotes')],
+  ['dismissDeclinedLines', '', prepareDismissal],
   ['answerQuote', 'that rejects', withItem(createQuotedOrder, 'quotes', { status: 'rejected' })],
   ['createPayment', '', withOrder(createOrder, withNewId({ amount: '50.00', paymentMethod: 'card' }))],
   ['voidPayment', '', withItem(createPaidOrder, 'payments')],

@@ -8,7 +8,7 @@ import * as factories from '../../../dev/testing/factories.js';
 import { buildJobTemplate, createJobTemplate } from '../../../dev/testing/jobFactories.js';
 import { decodeDataUrl, RED_LOGO_DATA_URL, uploadLogo } from '../../../dev/testing/logoImages.js';
 import { addMedia, buildMedia, MEDIA_FIXTURES, reserveUpload } from '../../../dev/testing/mediaFactories.js';
-import { createDraft } from '../../../dev/testing/quoteFactories.js';
+import { createDraft, createOrderWithDeclinedWipers } from '../../../dev/testing/quoteFactories.js';
 import { addCredit } from '../../../dev/testing/receiptFactories.js';
 
 const { photo, thumbnail } = MEDIA_FIXTURES;
@@ -51,6 +51,12 @@ const withLine = (body) => async (shop) => {
   const order = await createOrder(shop);
   return { params: [order.id, order.lines[0].id], body };
 };
+
+async function prepareDismissal({ client }) {
+  const { vehicleId, quotes } = await createOrderWithDeclinedWipers(client);
+  const body = { quoteId: quotes[0].id, lineIds: quotes[0].declinedLineIds, isDismissed: true };
+  return { params: [vehicleId], body };
+}
 
 const getSignedQuery = (url) => Object.fromEntries(new URL(url).searchParams);
 
@@ -136,6 +142,8 @@ export const ROUTE_CASES = [
   ['POST /quotes', 'managers', withOrderId()],
   ['POST /quotes/:id/send', 'managers', withRecord(createQuote)],
   ['PATCH /quotes/:id', 'managers', withRecord(createQuote, { status: 'accepted' })],
+  ['DELETE /quotes/:id', 'managers', withRecord(createQuote)],
+  ['PATCH /vehicles/:id/declined-lines', 'managers', prepareDismissal],
   ['POST /receipts', 'managers', withOrderId({ paymentMethod: 'cash', amountPaid: '0' }, createReadyOrder)],
   ['POST /receipts/:id/void', 'managers', withRecord(createReceipt, { reason: 'Wrong name' })],
   ['POST /payments', 'managers', withOrderId({ paymentMethod: 'cash', amount: '10' })],

@@ -121,6 +121,8 @@ export const ENTRY_FIELDS = {
   approvedByName: { label: 'Approved by', formatValue: String },
   approvalMethod: { label: 'How', formatValue: (method) => APPROVAL_METHOD_LABELS[method] },
   approvalContact: { label: 'Contacted at', formatValue: String },
+  approvedAt: { label: 'Approved', formatValue: formatDayAndTime },
+  signaturePath: { label: 'Signature', formatValue: () => 'Signed' },
   declinedLineIds: { label: 'Declined', formatValue: (ids) => ids.length > 0 && formatCount(ids.length, 'line') },
   amount: defineAmountField('Amount'),
   paymentMethod: { label: 'Method', formatValue: (method) => PAYMENT_METHOD_LABELS[method] },

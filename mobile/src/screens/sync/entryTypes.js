@@ -51,6 +51,11 @@ export const ENTRY_TYPES = {
   deleteNote: { ...NOTE, getTitle: () => 'Note deleted' },
   createQuote: { ...QUOTE, getTitle: () => 'New quote' },
   updateQuote: { ...QUOTE, getTitle: () => 'Quote edited' },
+  discardDraft: { ...QUOTE, getTitle: () => 'Draft quote discarded' },
+  dismissDeclinedLines: {
+    ...QUOTE,
+    getTitle: ({ isDismissed }) => (isDismissed ? 'Declined work dismissed' : 'Declined work offered again'),
+  },
   answerQuote: { ...QUOTE, getTitle: ({ status }) => (status === 'accepted' ? 'Quote approved' : 'Quote rejected') },
   createPayment: { ...PAYMENT, getTitle: ({ amount }) => (amount.startsWith('-') ? 'Refund' : 'Payment') },
   voidPayment: { ...PAYMENT, getTitle: () => 'Payment voided' },
