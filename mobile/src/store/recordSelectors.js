@@ -4,12 +4,13 @@ import { isOrderBooked, isOrderInShop, isOrderOpen } from '@hoistbook/domain';
 import { createSelector } from '@reduxjs/toolkit';
 
 import { createIncrementalSort } from './createIncrementalSort';
+import { createOutboxFilter } from './createOutboxFilter';
 import { createPendingTablesBuilder } from './pendingTables';
 import { getRecord, listRecords } from './recordTable';
-import { selectCompany, selectCompanyId, selectUserId } from './sessionSelectors';
+import { selectCompany, selectUserId } from './sessionSelectors';
 
-export const selectWaitingEntries = createSelector([(state) => state.outbox, selectCompanyId], (entries, companyId) =>
-  entries.filter((entry) => entry.companyId === companyId && !entry.rejection),
+export const selectWaitingEntries = createOutboxFilter(
+  (entry, companyId) => entry.companyId === companyId && !entry.rejection,
 );
 
 export const selectTables = createSelector(
