@@ -1,7 +1,5 @@
 // A credit lowers an order's price. Against a receipt it is a numbered credit note, and without one a write-off.
 
-import Big from 'big.js';
-
 import {
   calculateChargedTotal,
   calculateOrderAmounts,
@@ -11,7 +9,7 @@ import {
   isCancelledWithoutReceipt,
   isTotalFinal,
 } from './payments.js';
-import { compareAmounts, roundAmount, subtractAmounts, sumAmounts } from './totals.js';
+import { allocateAmount, compareAmounts, subtractAmounts, sumAmounts } from './totals.js';
 import { getOrderWriteTime } from './writeTimes.js';
 
 /** Returns the highest amount that a new credit can have. */
@@ -31,6 +29,11 @@ export function calculateRefundCredit(order, amount) {
   const amountBeyondOverpayment = sumAmounts([amount, getLowerAmount(order.balanceDue, 0)]);
   const creditAmount = getLowerAmount(amountBeyondOverpayment, calculateCreditableAmount(order));
   return isTotalFinal(order) && compareAmounts(creditAmount, 0) > 0 ? creditAmount : null;
+}
+
+/** A refund and the credit that is recorded with it have the same id. */
+export function findRefundCredit(order, refund) {
+  return getActiveCredits(order).find((credit) => credit.id === refund.id);
 }
 
 /** The server adds the `number` and `snapshot` of a credit note. */
@@ -54,23 +57,9 @@ export function omitCredits(order) {
   return { ...uncreditedOrder, ...calculateOrderAmounts(uncreditedOrder) };
 }
 
-/** Splits `amount` in proportion to `weights` by largest remainder, so that the shares sum to it. */
+/** A figure that is fully credited has weights of 0, and also an `amount` of 0. */
 function splitAmount(amount, weights) {
-  const weightTotal = sumAmounts(weights);
-  if (compareAmounts(weightTotal, 0) === 0) {
-    return weights.map(() => '0.00');
-  }
-  const shares = weights.map((weight) => {
-    const exactShare = new Big(amount).times(weight).div(weightTotal);
-    const share = exactShare.round(2, Big.roundDown);
-    return { share, remainder: exactShare.minus(share) };
-  });
-  const spareCentCount = new Big(amount)
-    .minus(sumAmounts(shares.map(({ share }) => share)))
-    .times(100)
-    .toNumber();
-  const raisedShares = [...shares].sort((left, right) => right.remainder.cmp(left.remainder)).slice(0, spareCentCount);
-  return shares.map((item) => roundAmount(item.share.plus(raisedShares.includes(item) ? '0.01' : 0)));
+  return compareAmounts(amount, 0) === 0 ? weights.map(() => '0.00') : allocateAmount(amount, weights);
 }
 
 /**

@@ -119,6 +119,11 @@ export function canRecordPayment(order, amount) {
   return compareAmounts(calculatePaidTotal(order), negateAmount(amount)) >= 0;
 }
 
+/** A fee is kept from what was paid on a cancelled order without a receipt. */
+export function canKeepFee(order, amount) {
+  return isCancelledWithoutReceipt(order) && compareAmounts(amount, calculatePaidTotal(order)) <= 0;
+}
+
 /** A payment that was refunded can be voided only after its refund. */
 export function canVoidPayment(order, payment) {
   return canRecordPayment(order, negateAmount(payment.amount));

@@ -1,6 +1,6 @@
 import Big from 'big.js';
 
-import { exceedsAmountDue, hasFinalBalanceDue } from './payments.js';
+import { exceedsAmountDue, getActivePayments, hasFinalBalanceDue } from './payments.js';
 import { compareAmounts, roundAmount, subtractAmounts } from './totals.js';
 
 const BANKNOTE_VALUES = [5, 10, 20, 50, 100];
@@ -38,4 +38,10 @@ export function isPaymentExpectedAtIssue(order, customer) {
   return (
     order.status === 'ready' && order.receipts.length === 0 && !order.previousDeliveryAt && !customer?.paymentTermDays
   );
+}
+
+/** Returns the method of the latest active payment of `orders`, or undefined. */
+export function findLastPaymentMethod(orders) {
+  const payments = orders.flatMap(getActivePayments);
+  return payments.sort((left, right) => Date.parse(left.paidAt) - Date.parse(right.paidAt)).at(-1)?.paymentMethod;
 }

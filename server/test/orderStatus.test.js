@@ -2,7 +2,17 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import { readBody } from '../../dev/testing/apiClient.js';
-import { changeStatus, createOrder, createOrderInStatus, createShop } from '../../dev/testing/factories.js';
+import { createPastOrder } from '../../dev/testing/historyFactories.js';
+import {
+  addLine,
+  addMember,
+  advanceOrder,
+  issueReceipt,
+  changeStatus,
+  createOrder,
+  createOrderInStatus,
+  createShop,
+} from '../../dev/testing/factories.js';
 import { setUpTestServer } from './support/testServer.js';
 
 await setUpTestServer();
@@ -82,3 +92,32 @@ test('an order whose vehicle is deleted cannot be reopened', async () => {
 
   assert.equal((await postStatus(client, order, { status: 'ready' })).body.code, 'parent_deleted');
 });
+
+test('a technician cannot cancel an order that has a receipt', async () => {
+  const shop = await createShop();
+  const technician = await addMember(shop, 'staff');
+  const order = await createOrderInStatus(shop.client, 'ready', { assignedTo: technician.user.id });
+  await issueReceipt(shop.client, order);
+
+  const response = await postStatus(technician.client, order, {
+    status: 'cancelled',
+    updatedAt: '2001-01-01T00:00:00Z',
+  });
+
+  assert.equal(response.status, 403);
+});
+
+for (const [title, hasCarReturned] of [
+  ['an order that is reopened for a correction keeps its delivery time', undefined],
+  ['an order that is reopened with hasCarReturned gets a new delivery time', true],
+]) {
+  test(title, async () => {
+    const { client } = await createShop();
+    const pastOrder = await createPastOrder(client, { closedAt: '2025-12-19T16:00:00.000Z' });
+    const order = await addLine(client, await changeStatus(client, pastOrder, 'ready', { hasCarReturned }));
+
+    const { closedAt, events } = await advanceOrder(client, order, 'delivered');
+
+    assert.equal(closedAt, hasCarReturned ? events.at(-1).createdAt : '2025-12-19T16:00:00.000Z');
+  });
+}

@@ -49,7 +49,8 @@ test('a payment of 0 is refused', async () => {
 });
 
 test('a queued payment is dated when it was taken', async () => {
-  const { client, order } = await createShopWithDeposit();
+  const { client } = await createShop();
+  const order = await createOrderInStatus(client, 'received', { updatedAt: '2020-05-01T09:00:00.000Z' });
 
   const { payments } = await addPayment(client, order, { updatedAt: '2020-05-01T15:00:00.000Z' });
 
@@ -106,4 +107,21 @@ test('another company can neither record nor void a payment', async () => {
 
   assert.equal((await postPayment(client, order, '10.00')).status, 404);
   assert.equal((await client.post(`/payments/${deposit.id}/void`)).status, 404);
+});
+
+test('a payment stores its reference and an earlier paidAt', async () => {
+  const { client } = await createShop();
+  const order = await createOrderInStatus(client, 'received', { updatedAt: '2020-05-01T09:00:00.000Z' });
+
+  const { payments } = await addPayment(client, order, { reference: 'Check 1042', paidAt: '2020-06-01T12:00:00.000Z' });
+
+  assert.deepEqual([payments[0].reference, payments[0].paidAt], ['Check 1042', '2020-06-01T12:00:00.000Z']);
+});
+
+test('a paidAt in the future becomes the time of the write', async () => {
+  const { client, order } = await createShopWithDeposit();
+
+  const { payments, events } = await addPayment(client, order, { paidAt: '2090-01-01T12:00:00.000Z' });
+
+  assert.equal(payments[1].paidAt, events.at(-1).createdAt);
 });

@@ -14,6 +14,7 @@ import {
   shortTextSchema,
   timestampSchema,
 } from './fields.js';
+import { orderFields } from './orderSchemas.js';
 
 const paymentMethodSchema = z.enum(PAYMENT_METHODS, 'Choose a payment method.');
 const positiveAmountSchema = createAmountSchema({ min: '0.01', messages: { min: 'Enter an amount above 0.' } });
@@ -29,12 +30,18 @@ export const issueReceiptSchema = z.object({
   expectedBalanceDue: expectedAmountSchema,
 });
 
-/** What the customer hands over when a receipt is issued. It can be nothing. */
-export const receiptTenderSchema = z.object({ paymentMethod: paymentMethodSchema, amount: amountSchema });
+/** What the customer hands over when a receipt is issued, which can be nothing, and the order's handover fields. */
+export const receiptTenderSchema = z.object({
+  paymentMethod: paymentMethodSchema,
+  amount: amountSchema,
+  exitMileage: orderFields.exitMileage,
+  purchaseOrderNumber: orderFields.purchaseOrderNumber,
+});
 
 /** The unsigned `amount` of a payment or refund. */
-export const paymentTenderSchema = receiptTenderSchema.extend({
+export const paymentTenderSchema = z.object({
   ...paymentDetailFields,
+  paymentMethod: paymentMethodSchema,
   amount: positiveAmountSchema,
 });
 
@@ -62,6 +69,8 @@ export const createCreditSchema = queuedCreateSchema.extend({
   ...creditSchema.shape,
   orderId: idSchema,
   expectedBalanceDue: expectedAmountSchema,
+  // Set on a credit that is queued after a refund with the same id, so that it fails when the refund does.
+  requiresRefund: z.boolean().optional(),
 });
 
 /** An `amount` of 0 removes the fee. */

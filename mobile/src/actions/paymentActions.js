@@ -1,8 +1,98 @@
+import {
+  allocatePayment,
+  calculateCreditableAmount,
+  calculateRefundCredit,
+  compareAmounts,
+  findRefundCredit,
+  negateAmount,
+} from '@hoistbook/domain';
 import { randomUUID } from 'expo-crypto';
 
-import { queueWrite } from '../sync/queueWrites';
+import { buildStatusWrites } from '../store/operations/statusOperations';
+import { selectIsOffline } from '../store/sessionSelectors';
+import { queueWrite, queueWrites } from '../sync/queueWrites';
+import { synchronizeRecords } from '../sync/synchronizeRecords';
 
-/** A negative `amount` is a refund. */
-export function queuePayment(order, { paymentMethod, amount }) {
-  return queueWrite('createPayment', { orderId: order.id, id: randomUUID(), paymentMethod, amount });
+const BALANCE_REFRESH_TIMEOUT_MS = 1500;
+const DEFAULT_REFUND_REASON = 'Refund';
+
+function buildCreateWrite(type, order, fields) {
+  return { type, payload: { orderId: order.id, id: randomUUID(), ...fields } };
+}
+
+/** The write is rejected when another phone has changed the balance, so that no balance is written off twice. */
+function buildWriteOffWrite(order, { amount, reason }) {
+  return buildCreateWrite('createCredit', order, { amount, reason, expectedBalanceDue: order.balanceDue });
+}
+
+/** Pulls what other phones have recorded. Resolves at once while offline, and never later than the timeout. */
+export function refreshBalances() {
+  return async (dispatch, getState, { services: { timers } }) => {
+    if (selectIsOffline(getState())) {
+      return;
+    }
+    let timer;
+    const timeout = new Promise((resolve) => {
+      timer = timers.setTimeout(resolve, BALANCE_REFRESH_TIMEOUT_MS);
+    });
+    await Promise.race([dispatch(synchronizeRecords()), timeout]);
+    timers.clearTimeout(timer);
+  };
+}
+
+/** `payment` has `paymentMethod` and `amount`, and optionally `id`, `reference` and `paidAt`. */
+export function queuePayment(order, payment) {
+  return queueWrites([buildCreateWrite('createPayment', order, payment)]);
+}
+
+/** Queues one payment for each of `orders` that gets a share of `payment.amount`. */
+export function queueAccountPayment(orders, payment) {
+  return queueWrites(
+    allocatePayment(orders, payment.amount).map(({ order, amount }) =>
+      buildCreateWrite('createPayment', order, { ...payment, amount }),
+    ),
+  );
+}
+
+/** `amount` is unsigned. The credit has the refund's id, and is rejected when the refund is. */
+export function queueRefund(order, { paymentMethod, amount, lowersPrice = true, reason }) {
+  const id = randomUUID();
+  const writes = [buildCreateWrite('createPayment', order, { id, paymentMethod, amount: negateAmount(amount) })];
+  const creditAmount = lowersPrice && calculateRefundCredit(order, amount);
+  if (creditAmount) {
+    writes.push(
+      buildCreateWrite('createCredit', order, {
+        id,
+        requiresRefund: true,
+        amount: creditAmount,
+        reason: reason ?? DEFAULT_REFUND_REASON,
+      }),
+    );
+  }
+  return queueWrites(writes);
+}
+
+/** Voiding a refund also voids its credit. */
+export function queuePaymentVoid(order, payment) {
+  const types = findRefundCredit(order, payment) ? ['voidPayment', 'voidCredit'] : ['voidPayment'];
+  return queueWrites(types.map((type) => ({ type, payload: { orderId: order.id, id: payment.id } })));
+}
+
+export function queueWriteOff(order, credit) {
+  return queueWrites([buildWriteOffWrite(order, credit)]);
+}
+
+export function queueCreditVoid(order, credit) {
+  return queueWrite('voidCredit', { orderId: order.id, id: credit.id });
+}
+
+/** Writes off the order's whole price, and delivers it without a receipt. */
+export function queueNoChargeDelivery(order, reason) {
+  const amount = calculateCreditableAmount(order);
+  const creditWrites = compareAmounts(amount, 0) > 0 ? [buildWriteOffWrite(order, { amount, reason })] : [];
+  return queueWrites([...creditWrites, ...buildStatusWrites(order, 'delivered', { overrideReason: reason })]);
+}
+
+export function queueCancellationFee(order, amount) {
+  return queueWrite('setCancellationFee', { orderId: order.id, amount });
 }

@@ -56,3 +56,15 @@ test('voiding sends a queued delivery first', async () => {
     receipts: [{ voidReason: 'Wrong name' }],
   });
 });
+
+test('the payment of a receipt whose request fails without an outcome is recorded once', async () => {
+  const { client, order, phone, receiptFields, store } = await launchWithReadyOrder();
+  phone.network.stubResponse('POST /receipts', { status: 404, body: 'Not the API' });
+
+  await expect(store.dispatch(issueReceipt(order, receiptFields))).rejects.toMatchObject({
+    code: 'receipt_unconfirmed',
+  });
+  await store.dispatch(synchronizeRecords());
+
+  expect(await getOrder(client, order)).toMatchObject({ receipts: [], payments: [{ amount: '100.00' }] });
+});

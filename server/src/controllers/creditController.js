@@ -33,6 +33,9 @@ export async function createCredit(context) {
   const { db, companyId, body, writtenAt } = context;
   const order = await requireOrder(context, body.orderId);
   assertAmountUnchanged(order, 'balanceDue', body.expectedBalanceDue);
+  if (body.requiresRefund && !order.payments.some((payment) => payment.id === body.id)) {
+    throw new ConflictError('refund_required', `order ${order.id} has no refund ${body.id}`);
+  }
   if (!canRecordCredit(order, body.amount)) {
     const message = `amount ${body.amount} exceeds the uncredited total of order ${order.id}`;
     throw new ConflictError('credit_exceeds_total', message, { record: order });

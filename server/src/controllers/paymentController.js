@@ -1,19 +1,11 @@
 import { randomUUID } from 'node:crypto';
 
-import {
-  buildNewPayment,
-  canRecordPayment,
-  canVoidPayment,
-  compareAmounts,
-  calculatePaidTotal,
-  getOrderWriteTime,
-  isCancelledWithoutReceipt,
-} from '@hoistbook/domain';
+import { buildNewPayment, canKeepFee, canRecordPayment, canVoidPayment, getOrderWriteTime } from '@hoistbook/domain';
 
 import * as paymentModel from '../models/paymentModel.js';
 import { ConflictError } from '../utils/errors.js';
 import { requireOrder, requireOrderChild } from './orderAccess.js';
-import { recordEvent, recalculateOrder } from './orderChanges.js';
+import { recalculateOrder, recordEvent } from './orderChanges.js';
 
 export async function recordPayment(context, order, { id = randomUUID(), ...values }) {
   const { db, companyId, writtenAt } = context;
@@ -55,7 +47,7 @@ export async function voidPayment(context) {
 export async function setCancellationFee(context) {
   const { amount } = context.body;
   const order = await requireOrder(context, context.params.id);
-  if (!isCancelledWithoutReceipt(order) || compareAmounts(amount, calculatePaidTotal(order)) > 0) {
+  if (!canKeepFee(order, amount)) {
     const message = `order ${order.id} is not a cancelled order with a deposit of at least ${amount} and no receipt`;
     throw new ConflictError('fee_exceeds_deposit', message, { record: order });
   }

@@ -1,5 +1,6 @@
 import {
   calculatePaidTotal,
+  canCancelOrder,
   canDeleteOrder,
   canReopenOrder,
   compareAmounts,
@@ -20,14 +21,19 @@ import { useConfirm } from '../../hooks/useConfirm';
 import { useDeleteRecord } from '../../hooks/useDeleteRecord';
 import { useWriteAction } from '../../hooks/useWriteAction';
 import { selectCustomer, selectVehicle } from '../../store/recordSelectors';
+import { selectRole } from '../../store/sessionSelectors';
+import { formatShortDate } from '../../utils/dateFormat';
 import { formatOrderTitle } from '../../utils/textFormat';
+import NoChargeSheet from '../payments/NoChargeSheet';
 import { useMoveOrder } from './useMoveOrder';
 
 function buildCancelPrompt(order) {
   const sentences = [
     'It leaves the board. A manager can reopen it from History.',
-    findActiveReceipt(order) && 'Its receipt still counts as billed until you void it.',
-    compareAmounts(calculatePaidTotal(order), 0) > 0 && 'What the customer paid stays recorded until you refund it.',
+    findActiveReceipt(order) && 'Its receipt still counts as billed until you refund it or write it off.',
+    !findActiveReceipt(order) &&
+      compareAmounts(calculatePaidTotal(order), 0) > 0 &&
+      'You can then refund the deposit, or keep it as a fee.',
   ];
   return {
     title: 'Cancel this order?',
@@ -41,6 +47,7 @@ export default function OrderMenuButton({ order }) {
   const openOverlay = useOverlay();
   const askConfirmation = useConfirm();
   const moveOrder = useMoveOrder(order);
+  const role = useSelector(selectRole);
   const canManage = usePermission('manageOrders');
   const canReopen = useSelector((state) =>
     canReopenOrder({
@@ -50,6 +57,7 @@ export default function OrderMenuButton({ order }) {
   );
   const title = formatOrderTitle(order);
   const isOpen = isOrderOpen(order);
+  const isDelivered = order.status === 'delivered';
   const nextStatus = getNextStatus(order);
   const previousStatus = getPreviousStatus(order);
 
@@ -63,9 +71,10 @@ export default function OrderMenuButton({ order }) {
       await moveOrder('cancelled');
     }
   });
-  const handleReopen = () =>
+  const [handleNoCharge] = useWriteAction(() => openOverlay(NoChargeSheet, { order }));
+  const reopenOrder = (stepFields) =>
     canReopen
-      ? moveOrder(previousStatus)
+      ? moveOrder(previousStatus, stepFields)
       : askConfirmation({ title: 'Can’t reopen', message: ERROR_MESSAGES.parent_deleted });
 
   const actions = [
@@ -81,8 +90,29 @@ export default function OrderMenuButton({ order }) {
         label: `Back to ${ORDER_STATUS_DISPLAY[previousStatus].label}`,
         onPress: () => moveOrder(previousStatus),
       },
-    canManage && !isOpen && { icon: 'restore', label: 'Reopen order', onPress: handleReopen },
-    isOpen && { icon: 'cancel', label: 'Cancel order', onPress: handleCancel },
+    canManage &&
+      order.status === 'ready' &&
+      !findActiveReceipt(order) && {
+        icon: 'gift-outline',
+        label: 'No charge',
+        description: 'Deliver warranty or goodwill work',
+        onPress: handleNoCharge,
+      },
+    canManage &&
+      !isOpen && {
+        icon: 'restore',
+        label: 'Reopen order',
+        description: isDelivered && `To correct it. It stays dated ${formatShortDate(order.closedAt)}.`,
+        onPress: () => reopenOrder(),
+      },
+    canManage &&
+      isDelivered && {
+        icon: 'car-arrow-left',
+        label: 'Vehicle came back',
+        description: 'Reopens the order, for a new delivery date.',
+        onPress: () => reopenOrder({ hasCarReturned: true }),
+      },
+    isOpen && canCancelOrder(role, order) && { icon: 'cancel', label: 'Cancel order', onPress: handleCancel },
     canManage && canDeleteOrder(order) && { icon: 'trash-can-outline', label: 'Delete order', onPress: handleDelete },
   ];
   if (!actions.some(Boolean)) {

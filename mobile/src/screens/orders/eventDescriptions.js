@@ -1,18 +1,31 @@
 import { APPROVAL_METHOD_LABELS, ORDER_STATUS_DISPLAY, PAYMENT_METHOD_LABELS } from '../../constants/labels';
-import { formatDayAndTime } from '../../utils/dateFormat';
+import { formatDay, formatDayAndTime, parseLocalDate } from '../../utils/dateFormat';
 import { formatCount, formatNumber } from '../../utils/numberFormat';
 import { capitalizeText } from '../../utils/textFormat';
 
-function describeIntakeChanges({ complaint, intakeMileage, assignedTo, promisedAt }, { getMemberName }) {
-  const changes = [
-    complaint !== undefined && `changed the job to “${complaint}”`,
-    intakeMileage !== undefined &&
-      (intakeMileage === null ? 'cleared the mileage' : `set the mileage to ${formatNumber(intakeMileage)}`),
-    assignedTo !== undefined && (assignedTo ? `assigned to ${getMemberName(assignedTo)}` : 'unassigned'),
-    promisedAt !== undefined &&
-      (promisedAt ? `promised for ${formatDayAndTime(promisedAt)}` : 'cleared the promised date'),
-  ];
-  return capitalizeText(changes.filter(Boolean).join('; '));
+/** For each field of an `order_updated` payload, a function of its new value and the formatters. */
+const FIELD_CHANGE_DESCRIPTIONS = {
+  customerId: () => 'moved the order to another customer',
+  complaint: (complaint) => `changed what’s wrong to “${complaint}”`,
+  arrivedAt: (arrivedAt) => (arrivedAt ? 'checked the vehicle in' : 'marked the vehicle as not here yet'),
+  bookedFor: (bookedFor) => (bookedFor ? `booked for ${formatDayAndTime(bookedFor)}` : 'cleared the booked time'),
+  intakeMileage: (mileage) =>
+    mileage === null ? 'cleared the mileage' : `set the mileage to ${formatNumber(mileage)}`,
+  assignedTo: (userId, { getMemberName }) => (userId ? `assigned to ${getMemberName(userId)}` : 'unassigned'),
+  promisedAt: (promisedAt) =>
+    promisedAt ? `promised for ${formatDayAndTime(promisedAt)}` : 'cleared the promised date',
+  holdReason: (holdReason) => (holdReason ? `put on hold: ${holdReason}` : 'ended the hold'),
+  holdUntil: (holdUntil) => holdUntil && `on hold until ${formatDay(parseLocalDate(holdUntil))}`,
+  purchaseOrderNumber: (number) => (number ? `set the PO number to ${number}` : 'cleared the PO number'),
+  exitMileage: (mileage) =>
+    mileage === null ? 'cleared the mileage out' : `set the mileage out to ${formatNumber(mileage)}`,
+};
+
+function describeOrderChanges(payload, formatters) {
+  const changes = Object.entries(FIELD_CHANGE_DESCRIPTIONS).map(
+    ([fieldName, describeChange]) => fieldName in payload && describeChange(payload[fieldName], formatters),
+  );
+  return capitalizeText(changes.filter(Boolean).join('; ') || 'edited the order');
 }
 
 function describeStatusChange({ fromStatus, status, overrideReason }) {
@@ -45,9 +58,10 @@ function describePayment({ amount, paymentMethod }, { formatAmount }) {
 /** For each `eventType`, a function of the event's payload and `{ formatAmount, getMemberName }`. */
 export const EVENT_DESCRIPTIONS = {
   order_created: () => 'Checked the vehicle in',
-  order_updated: describeIntakeChanges,
+  order_updated: describeOrderChanges,
   status_changed: describeStatusChange,
-  ready_for_quote: () => 'Marked ready for quote',
+  ready_for_quote: () => 'Found more work to quote',
+  found_work_cleared: () => 'Cleared “Found more work”',
   line_added: ({ description }) => `Added “${description}”`,
   line_updated: ({ description }) => `Changed “${description}”`,
   line_removed: ({ description }) => `Removed “${description}”`,
@@ -58,4 +72,9 @@ export const EVENT_DESCRIPTIONS = {
   receipt_voided: ({ number, reason }) => `Voided receipt ${number}: ${reason}`,
   payment_recorded: (payload, formatters) => `Recorded ${describePayment(payload, formatters)}`,
   payment_voided: (payload, formatters) => `Voided ${describePayment(payload, formatters)}`,
+  credit_recorded: ({ number, amount, reason }, { formatAmount }) =>
+    `${number ? `Issued credit note ${number} for` : 'Wrote off'} ${formatAmount(amount)}: ${reason}`,
+  credit_voided: ({ number, amount }, { formatAmount }) =>
+    `Voided ${number ? `credit note ${number}` : `a write-off of ${formatAmount(amount)}`}`,
+  cancellation_fee_set: ({ amount }, { formatAmount }) => `Kept ${formatAmount(amount)} of the deposit as a fee`,
 };

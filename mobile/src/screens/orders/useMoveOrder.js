@@ -1,4 +1,10 @@
-import { findApprovedQuote, findStatusBlocker, hasFinalBalanceDue, listStatusSteps } from '@hoistbook/domain';
+import {
+  findApprovedQuote,
+  findLatestQuote,
+  findStatusBlocker,
+  hasFinalBalanceDue,
+  listStatusSteps,
+} from '@hoistbook/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useDispatch, useSelector } from 'react-redux';
 
@@ -12,6 +18,7 @@ import { buildStatusWrites } from '../../store/operations/statusOperations';
 import { selectRole } from '../../store/sessionSelectors';
 import { queueWrites } from '../../sync/queueWrites';
 import { AppError } from '../../utils/AppError';
+import NoChargeSheet from '../payments/NoChargeSheet';
 
 const UNAPPROVED_WORK_PROMPT = {
   title: 'Start without approval?',
@@ -19,7 +26,16 @@ const UNAPPROVED_WORK_PROMPT = {
   confirmLabel: 'Start anyway',
 };
 
-/** Returns `moveOrder(targetStatus)`. It queues every step to that status, or says what blocks one and offers the fix. */
+/** Such an approval can still lose to another phone's answer. */
+function hasPendingApproval(order) {
+  const quote = findLatestQuote(order);
+  return quote?.status === 'accepted' && Boolean(quote.isPending);
+}
+
+/**
+ * Returns `moveOrder(targetStatus, lastStepFields?)`. It queues every step to that status, or says what blocks one and
+ * offers the fix.
+ */
 export function useMoveOrder(order) {
   const navigation = useNavigation();
   const dispatch = useDispatch();
@@ -41,12 +57,10 @@ export function useMoveOrder(order) {
   }
 
   function askOverrideReason() {
-    const balanceWarning = hasFinalBalanceDue(order)
-      ? ` ${formatAmount(order.balanceDue)} stays due. For no charge, first discount all lines by 100%.`
-      : '';
+    const balanceWarning = hasFinalBalanceDue(order) ? ` ${formatAmount(order.balanceDue)} stays due.` : '';
     return openOverlay(ReasonSheet, {
       title: 'Deliver without a receipt',
-      message: `The reason is saved in the order’s timeline.${balanceWarning}`,
+      message: `The order is listed as needing a receipt until you issue one.${balanceWarning}`,
       confirmLabel: 'Deliver',
       onSubmit: (overrideReason) => dispatch(queueWrites(buildStatusWrites(order, 'delivered', { overrideReason }))),
     });
@@ -68,16 +82,22 @@ export function useMoveOrder(order) {
         onPress: () => navigation.navigate('IssueReceipt', { orderId: order.id }),
       },
       {
+        icon: 'gift-outline',
+        label: 'No charge',
+        description: 'For warranty or goodwill work',
+        onPress: () => openOverlay(NoChargeSheet, { order }),
+      },
+      {
         icon: 'alert-outline',
         label: 'Deliver without a receipt',
-        description: 'For warranty or goodwill work',
+        description: 'Issue it later',
         onPress: askOverrideReason,
       },
     ];
     await openOverlay(ActionSheet, { title, actions });
   }
 
-  const [moveOrder] = useWriteAction(async (targetStatus) => {
+  const [moveOrder] = useWriteAction(async (targetStatus, lastStepFields) => {
     const steps = listStatusSteps(order, targetStatus);
     const blocker = steps
       .map(({ fromStatus, status }) =>
@@ -95,7 +115,8 @@ export function useMoveOrder(order) {
     } else if (blocker) {
       throw new AppError(blocker, `cannot move order ${order.id} from ${order.status} to ${targetStatus}`);
     } else if (!startsWork || findApprovedQuote(order) || (await askConfirmation(UNAPPROVED_WORK_PROMPT))) {
-      await dispatch(queueWrites(buildStatusWrites(order, targetStatus)));
+      const fields = { ...lastStepFields, requiresApproval: startsWork && hasPendingApproval(order) };
+      await dispatch(queueWrites(buildStatusWrites(order, targetStatus, fields)));
     }
   });
   return moveOrder;

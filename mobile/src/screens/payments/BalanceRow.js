@@ -1,4 +1,4 @@
-import { calculatePaidTotal } from '@hoistbook/domain';
+import { calculateChargedTotal, calculatePaidTotal, getActiveCredits } from '@hoistbook/domain';
 
 import { RowFrame } from '../../components/lists/ListRow';
 import { useAmountFormat } from '../../hooks/useCompany';
@@ -10,6 +10,9 @@ export default function BalanceRow({ order }) {
   const { label, amount } = describeBalance(order);
   return (
     <RowFrame>
+      {getActiveCredits(order).length > 0 && (
+        <AmountLine label="Price after credits" value={formatAmount(calculateChargedTotal(order))} />
+      )}
       <AmountLine label="Paid so far" value={formatAmount(calculatePaidTotal(order))} />
       <AmountLine label={label} value={formatAmount(amount)} isTotal />
     </RowFrame>

@@ -1,40 +1,58 @@
-import { useNavigation } from '@react-navigation/native';
+import { buildStatement, compareAmounts } from '@hoistbook/domain';
+import { useState } from 'react';
 import { useSelector } from 'react-redux';
 
+import Button from '../../components/Button';
 import Card from '../../components/Card';
 import ListRow, { RowFrame } from '../../components/lists/ListRow';
-import { useAmountFormat } from '../../hooks/useCompany';
-import { formatShortDate } from '../../utils/dateFormat';
-import { formatOrderTitle, formatPlate, joinDetails } from '../../utils/textFormat';
-import AmountLine from './AmountLine';
-import { describeBalance, getBalanceDisplay } from './balanceDisplay';
-import { selectCustomerBalanceDue, selectUnsettledOrders } from './balanceSelectors';
-import RowAmount from './RowAmount';
+import { useOverlay } from '../../context/OverlayContext';
+import { useAction } from '../../hooks/useAction';
+import { useAmountFormat, useCompany, useCompanyToday } from '../../hooks/useCompany';
+import { useShareDocument } from '../../hooks/useShareDocument';
+import { useWriteAction } from '../../hooks/useWriteAction';
+import { selectCustomer } from '../../store/recordSelectors';
+import AccountPaymentSheet from './AccountPaymentSheet';
+import { selectUnsettledOrders } from './balanceSelectors';
+import StatementRow from './StatementRow';
 
-/** It renders nothing for a customer whose orders are settled, or for staff. */
+const COLLAPSED_ROW_COUNT = 5;
+
+/** The customer's open and overdue orders. It renders nothing when all are settled, or for staff. */
 export default function CustomerBalanceCard({ customerId }) {
-  const navigation = useNavigation();
+  const openOverlay = useOverlay();
   const formatAmount = useAmountFormat();
+  const { shareDocument } = useShareDocument();
+  const [isExpanded, setIsExpanded] = useState(false);
+  const customer = useSelector((state) => selectCustomer(state, customerId));
   const orders = useSelector((state) => selectUnsettledOrders(state, customerId));
-  const balanceDue = useSelector((state) => selectCustomerBalanceDue(state, customerId));
+  const statement = buildStatement(orders, useCompanyToday(), useCompany().timeZone);
+  const [handleShare] = useAction(() => shareDocument({ kind: 'statement', customer, statement }));
+  const [handlePayment] = useWriteAction(() => openOverlay(AccountPaymentSheet, { customer }));
 
   if (orders.length === 0) {
     return null;
   }
+  const { items, unpaidTotal, overpaidTotal } = statement;
+  const hasUnpaidOrders = compareAmounts(unpaidTotal, 0) > 0;
+  const visibleItems = isExpanded ? items : items.slice(0, COLLAPSED_ROW_COUNT);
   return (
-    <Card title="Balance" icon="cash-clock" isList>
-      {orders.map((order) => (
-        <ListRow
-          key={order.id}
-          title={formatOrderTitle(order)}
-          subtitle={joinDetails(formatShortDate(order.closedAt ?? order.openedAt), formatPlate(order.vehicle))}
-          trailing={<RowAmount value={formatAmount(describeBalance(order).amount)} status={getBalanceDisplay(order)} />}
-          onPress={() => navigation.navigate('Order', { orderId: order.id })}
-        />
+    <Card
+      title={hasUnpaidOrders ? `Owes ${formatAmount(unpaidTotal)}` : `Overpaid ${formatAmount(overpaidTotal)}`}
+      icon="cash-clock"
+      isList
+      action={{ label: 'Share statement', onPress: handleShare }}
+    >
+      {visibleItems.map((item) => (
+        <StatementRow key={item.order.id} item={item} />
       ))}
-      {balanceDue && (
+      {visibleItems.length < items.length && (
+        <ListRow title={`Show all ${items.length}`} onPress={() => setIsExpanded(true)} />
+      )}
+      {hasUnpaidOrders && (
         <RowFrame>
-          <AmountLine label="Balance due" value={formatAmount(balanceDue)} isTotal />
+          <Button variant="secondary" icon="cash" onPress={handlePayment}>
+            Record payment
+          </Button>
         </RowFrame>
       )}
     </Card>

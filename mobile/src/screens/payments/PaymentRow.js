@@ -1,6 +1,7 @@
-import { canVoidPayment, isRefund, negateAmount } from '@hoistbook/domain';
+import { canVoidPayment, findRefundCredit, isRefund, negateAmount } from '@hoistbook/domain';
 import { useDispatch } from 'react-redux';
 
+import { queuePaymentVoid } from '../../actions/paymentActions';
 import ListRow from '../../components/lists/ListRow';
 import PendingBadge from '../../components/PendingBadge';
 import { ERROR_MESSAGES } from '../../constants/errorMessages';
@@ -8,9 +9,8 @@ import { PAYMENT_METHOD_LABELS } from '../../constants/labels';
 import { useAmountFormat } from '../../hooks/useCompany';
 import { useConfirm } from '../../hooks/useConfirm';
 import { useWriteAction } from '../../hooks/useWriteAction';
-import { queueWrite } from '../../sync/queueWrites';
 import { formatDayAndTime } from '../../utils/dateFormat';
-import { capitalizeText } from '../../utils/textFormat';
+import { capitalizeText, joinDetails } from '../../utils/textFormat';
 import { VOID_DISPLAY } from './balanceDisplay';
 import RowAmount from './RowAmount';
 
@@ -31,12 +31,14 @@ export default function PaymentRow({ order, payment }) {
     const amount = formatAmount(isRefund(payment) ? negateAmount(payment.amount) : payment.amount);
     const isConfirmed = await askConfirmation({
       title: `Void this ${noun} of ${amount}?`,
-      message: 'Use this for a mistake. It stops counting toward the balance. Receipts already issued don’t change.',
+      message: findRefundCredit(order, payment)
+        ? 'Use this for a mistake. The price that it lowered goes back up.'
+        : 'Use this for a mistake. It stops counting toward the balance.',
       confirmLabel: `Void ${noun}`,
       cancelLabel: 'Keep it',
     });
     if (isConfirmed) {
-      await dispatch(queueWrite('voidPayment', { orderId: order.id, id: payment.id }));
+      await dispatch(queuePaymentVoid(order, payment));
     }
   });
 
@@ -44,7 +46,7 @@ export default function PaymentRow({ order, payment }) {
     <ListRow
       icon={isRefund(payment) ? 'cash-refund' : METHOD_ICONS[payment.paymentMethod]}
       title={`${PAYMENT_METHOD_LABELS[payment.paymentMethod]} ${noun}`}
-      subtitle={capitalizeText(formatDayAndTime(payment.paidAt))}
+      subtitle={joinDetails(capitalizeText(formatDayAndTime(payment.paidAt)), payment.reference)}
       trailing={<RowAmount value={formatAmount(payment.amount)} status={payment.voidedAt && VOID_DISPLAY} />}
       onPress={payment.voidedAt ? undefined : handleVoid}
     >

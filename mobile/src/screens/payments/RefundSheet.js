@@ -1,66 +1,83 @@
 import {
   calculatePaidTotal,
+  calculateRefundCredit,
   canRecordPayment,
   isOrderOverpaid,
   negateAmount,
-  paymentTenderSchema,
+  refundTenderSchema,
+  subtractAmounts,
+  sumAmounts,
 } from '@hoistbook/domain';
 import { useDispatch } from 'react-redux';
 
-import { queuePayment } from '../../actions/paymentActions';
+import { queueRefund } from '../../actions/paymentActions';
+import ChipGroup from '../../components/forms/ChipGroup';
 import SubmitButton from '../../components/forms/SubmitButton';
 import TextField from '../../components/forms/TextField';
-import Notice from '../../components/Notice';
 import Sheet from '../../components/overlays/Sheet';
 import { ERROR_MESSAGES } from '../../constants/errorMessages';
-import { useAmountFormat, useCompany } from '../../hooks/useCompany';
+import { useAmountFormat } from '../../hooks/useCompany';
 import { createFieldError } from '../../utils/AppError';
+import AmountField from './AmountField';
+import BalanceChangeNotice from './BalanceChangeNotice';
+import { getCreditReasonHint } from './balanceDisplay';
+import BalanceOutcome from './BalanceOutcome';
 import PaymentMethodChips from './PaymentMethodChips';
-import TenderOutcome from './TenderOutcome';
-import { useTenderForm } from './useTenderForm';
+import { useOrderBalanceGuard } from './useBalanceGuard';
+import { getDefaultPaymentMethod, useTenderForm } from './useTenderForm';
 
-export default function RefundSheet({ order, onClose }) {
+const PRICE_OPTIONS = [
+  { value: true, label: 'Lower the price' },
+  { value: false, label: 'Still owed' },
+];
+
+export default function RefundSheet({ order: initialOrder, onClose }) {
   const dispatch = useDispatch();
-  const { currency } = useCompany();
   const formatAmount = useAmountFormat();
-  const convertToRefund = (tender) => ({ ...tender, amount: negateAmount(tender.amount) });
+  const { order, hasBalanceChanged, checkBalance } = useOrderBalanceGuard(initialOrder);
+  const paidTotal = calculatePaidTotal(order);
   const form = useTenderForm({
-    order,
-    schema: paymentTenderSchema,
+    schema: refundTenderSchema,
     defaultAmount: isOrderOverpaid(order) ? negateAmount(order.balanceDue) : '',
-    async onSubmit(tender) {
-      const refund = convertToRefund(tender);
-      if (!canRecordPayment(order, refund.amount)) {
+    defaultTexts: { reason: '' },
+    initialChoices: { paymentMethod: getDefaultPaymentMethod([order]), lowersPrice: true },
+    async onSubmit(refund) {
+      if (!canRecordPayment(order, negateAmount(refund.amount))) {
         throw createFieldError('amount', ERROR_MESSAGES.refund_exceeds_paid);
       }
-      await dispatch(queuePayment(order, refund));
-      onClose();
+      if (await checkBalance()) {
+        await dispatch(queueRefund(order, refund));
+        onClose();
+      }
     },
   });
+  const { lowersPrice } = form.values;
+  const amount = form.tender?.amount ?? paidTotal;
+  const creditAmount = calculateRefundCredit(order, amount);
+  const balanceDue = subtractAmounts(sumAmounts([order.balanceDue, amount]), (lowersPrice && creditAmount) || 0);
 
   return (
-    <Sheet
-      title="Record refund"
-      hasChanges={form.hasTypedAmount}
-      onClose={onClose}
-      footer={<SubmitButton form={form} />}
-    >
+    <Sheet title="Record refund" hasChanges={form.hasTypedText} onClose={onClose} footer={<SubmitButton form={form} />}>
+      {hasBalanceChanged && !form.isSubmitting && <BalanceChangeNotice balanceDue={order.balanceDue} />}
       <PaymentMethodChips form={form} />
-      <TextField
+      <AmountField
         form={form}
-        name="amount"
         label="Amount refunded"
-        kind="decimal"
-        suffix={currency}
-        hint={`The customer has paid ${formatAmount(calculatePaidTotal(order))}.`}
+        hint={`The customer has paid ${formatAmount(paidTotal)}.`}
         autoFocus={!isOrderOverpaid(order)}
       />
-      {form.tender && !form.getError('amount') && <TenderOutcome order={order} tender={convertToRefund(form.tender)} />}
-      {!isOrderOverpaid(order) && (
-        <Notice tone="neutral">
-          A refund doesn’t lower the price. To charge less, also discount the lines, after voiding any receipt.
-        </Notice>
+      {creditAmount && (
+        <ChipGroup
+          label="Effect on the price"
+          options={PRICE_OPTIONS}
+          value={lowersPrice}
+          onChange={(value) => form.setValue('lowersPrice', value)}
+        />
       )}
+      {creditAmount && lowersPrice && (
+        <TextField form={form} name="reason" label="Reason (optional)" hint={getCreditReasonHint(order)} />
+      )}
+      {form.tender && !form.getError('amount') && <BalanceOutcome order={order} balanceDue={balanceDue} />}
     </Sheet>
   );
 }

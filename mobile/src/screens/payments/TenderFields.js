@@ -1,28 +1,20 @@
 import { canGiveChange, listCashSuggestions } from '@hoistbook/domain';
 
 import ChipGroup from '../../components/forms/ChipGroup';
-import TextField from '../../components/forms/TextField';
-import { useAmountFormat, useCompany } from '../../hooks/useCompany';
+import { useAmountFormat } from '../../hooks/useCompany';
+import AmountField from './AmountField';
 import PaymentMethodChips from './PaymentMethodChips';
 import TenderOutcome from './TenderOutcome';
 
 /** The fields of a `useTenderForm` form for money that the customer pays. `inputProps` go to the amount's field. */
 export default function TenderFields({ form, order, showsRoundAmounts = true, ...inputProps }) {
-  const { currency } = useCompany();
   const formatAmount = useAmountFormat();
   const givesChange = canGiveChange(order, form.values.paymentMethod);
 
   return (
     <>
       <PaymentMethodChips form={form} />
-      <TextField
-        form={form}
-        name="amount"
-        label={givesChange ? 'Cash received' : 'Amount paid'}
-        kind="decimal"
-        suffix={currency}
-        {...inputProps}
-      />
+      <AmountField form={form} label={givesChange ? 'Cash received' : 'Amount paid'} {...inputProps} />
       {givesChange && showsRoundAmounts && (
         <ChipGroup
           label="Round amounts"

@@ -1,4 +1,6 @@
-import { compareAmounts, isOrderOverpaid, isOrderUnpaid, negateAmount } from '@hoistbook/domain';
+import { compareAmounts, findActiveReceipt, isOrderOverpaid, isOrderUnpaid, negateAmount } from '@hoistbook/domain';
+
+import { formatOrderTitle } from '../../utils/textFormat';
 
 export const VOID_DISPLAY = { label: 'Void', tone: 'danger' };
 
@@ -21,4 +23,21 @@ export function getBalanceDisplay(order) {
 /** Returns the Pill props of `receipt`. An active receipt follows the order's current balance. */
 export function getReceiptDisplay(order, receipt) {
   return receipt.voidedAt ? VOID_DISPLAY : getBalanceDisplay(order);
+}
+
+export function buildOverpaymentPrompt(orderName, amountText) {
+  return {
+    title: 'More than the balance?',
+    message: `${orderName} will be overpaid by ${amountText}.`,
+    confirmLabel: 'Save anyway',
+  };
+}
+
+/** Names an order as its customer knows it: by its receipt's number, when it has one. */
+export function formatBillTitle(order) {
+  return findActiveReceipt(order)?.number ?? formatOrderTitle(order);
+}
+
+export function getCreditReasonHint(order) {
+  return findActiveReceipt(order) && 'Printed on the credit note.';
 }

@@ -1,4 +1,4 @@
-import { isOrderOverpaid, isOrderUnpaid, sumAmounts } from '@hoistbook/domain';
+import { isOrderUnpaid, listUnsettledOrders, sumBalances } from '@hoistbook/domain';
 import { createSelector } from '@reduxjs/toolkit';
 
 import { selectOrders } from '../../store/recordSelectors';
@@ -7,11 +7,7 @@ const NO_ORDERS = [];
 
 const selectUnsettledOrdersByCustomerId = createSelector([selectOrders], (orders) => {
   const ordersByCustomerId = {};
-  // Most orders are settled, and comparing the text skips them without decimal arithmetic.
-  const unsettledOrders = orders
-    .filter((order) => order.balanceDue !== '0.00' && (isOrderUnpaid(order) || isOrderOverpaid(order)))
-    .sort((left, right) => (left.openedAt < right.openedAt ? -1 : 1));
-  for (const order of unsettledOrders) {
+  for (const order of listUnsettledOrders(orders)) {
     ordersByCustomerId[order.customerId] ??= [];
     ordersByCustomerId[order.customerId].push(order);
   }
@@ -25,5 +21,5 @@ export const selectUnsettledOrders = (state, customerId) =>
 /** Returns the sum of the customer's unpaid orders, or null when there is none. Overpayments do not offset it. */
 export function selectCustomerBalanceDue(state, customerId) {
   const unpaidOrders = selectUnsettledOrders(state, customerId).filter(isOrderUnpaid);
-  return unpaidOrders.length > 0 ? sumAmounts(unpaidOrders.map((order) => order.balanceDue)) : null;
+  return unpaidOrders.length > 0 ? sumBalances(unpaidOrders) : null;
 }

@@ -1,54 +1,33 @@
-import { calculateUnapprovedAmount, compareAmounts, findReceiptBlocker, hasFinalBalanceDue } from '@hoistbook/domain';
+import { findReceiptBlocker, hasFinalBalanceDue, omitCredits } from '@hoistbook/domain';
 import { useSelector } from 'react-redux';
 
 import Button from '../../components/Button';
 import Card from '../../components/Card';
+import Columns from '../../components/Columns';
+import MoreFields from '../../components/forms/MoreFields';
+import TextField from '../../components/forms/TextField';
 import MissingRecordScreen from '../../components/MissingRecordScreen';
-import Notice from '../../components/Notice';
 import Screen from '../../components/Screen';
 import ScrollContent from '../../components/ScrollContent';
-import { ERROR_MESSAGES } from '../../constants/errorMessages';
-import { useOverlay } from '../../context/OverlayContext';
-import { useAmountFormat, useCompany, usePermission } from '../../hooks/useCompany';
-import { selectOrder } from '../../store/recordSelectors';
+import { useCompany, usePermission } from '../../hooks/useCompany';
+import { selectOrder, selectOrderCustomer } from '../../store/recordSelectors';
 import { selectIsOffline } from '../../store/sessionSelectors';
 import { formatOrderTitle } from '../../utils/textFormat';
-import BalanceNotice from '../payments/BalanceNotice';
 import PaymentRow from '../payments/PaymentRow';
-import PaymentSheet from '../payments/PaymentSheet';
-import TenderFields from '../payments/TenderFields';
 import AmountDueCard from './AmountDueCard';
+import IssueReceiptNotice from './IssueReceiptNotice';
 import ReceiptLinesCard from './ReceiptLinesCard';
+import ReceiptPaymentCard from './ReceiptPaymentCard';
 import { useIssueReceiptForm } from './useIssueReceiptForm';
 
 function IssueReceiptForm({ order }) {
-  const openOverlay = useOverlay();
-  const { currency, taxLabel } = useCompany();
-  const formatAmount = useAmountFormat();
+  const { currency, distanceUnit, taxLabel } = useCompany();
   const isOffline = useSelector(selectIsOffline);
+  const customer = useSelector((state) => selectOrderCustomer(state, order));
   const form = useIssueReceiptForm(order);
-  const blocker = findReceiptBlocker(order);
-  const unapprovedAmount = calculateUnapprovedAmount(order);
-
-  async function handleRecordPayment() {
-    if (await openOverlay(PaymentSheet, { order })) {
-      form.resetAmount();
-    }
-  }
-
-  /** The first part starts with what was entered here. The rest then starts with another method. */
-  async function handleSplit() {
-    const isPartialAmount = form.tender && compareAmounts(form.tender.amount, order.balanceDue) < 0;
-    const splitDefaults = {
-      defaultAmount: isPartialAmount ? form.tender.amount : '',
-      defaultMethod: form.values.paymentMethod,
-    };
-    const firstMethod = await openOverlay(PaymentSheet, { order, splitDefaults });
-    if (firstMethod) {
-      form.resetAmount();
-      form.setValue('paymentMethod', firstMethod === 'card' ? 'cash' : 'card');
-    }
-  }
+  const billedOrder = omitCredits(order);
+  const expectsHandoverFields =
+    Boolean(customer.paymentTermDays || order.purchaseOrderNumber) || order.exitMileage !== null;
 
   return (
     <Screen
@@ -59,7 +38,7 @@ function IssueReceiptForm({ order }) {
         <Button
           icon={isOffline ? 'cloud-off-outline' : 'share-variant-outline'}
           isLoading={form.isSubmitting}
-          disabled={isOffline || Boolean(blocker)}
+          disabled={isOffline || Boolean(findReceiptBlocker(order))}
           onPress={form.submitForm}
         >
           {isOffline ? 'Connect to issue' : 'Issue and share'}
@@ -67,24 +46,19 @@ function IssueReceiptForm({ order }) {
       }
     >
       <ScrollContent>
-        {blocker && !form.isSubmitting && <Notice>{ERROR_MESSAGES[blocker]}</Notice>}
-        {isOffline && hasFinalBalanceDue(order) && (
-          <Notice tone="neutral" action={{ label: 'Record payment', onPress: handleRecordPayment }}>
-            You can take the payment now and issue the receipt later.
-          </Notice>
+        <IssueReceiptNotice order={order} form={form} />
+        <AmountDueCard order={billedOrder} />
+        {(hasFinalBalanceDue(billedOrder) || form.hasTypedAmount) && (
+          <ReceiptPaymentCard order={billedOrder} customer={customer} form={form} />
         )}
-        {unapprovedAmount && (
-          <Notice icon="alert-outline">
-            The total is {formatAmount(unapprovedAmount)} more than the customer approved.
-          </Notice>
-        )}
-        <BalanceNotice order={order} />
-        <AmountDueCard order={order} />
-        {(hasFinalBalanceDue(order) || form.hasTypedAmount) && (
-          <Card title="Payment" icon="cash-multiple" action={{ label: 'Split payment', onPress: handleSplit }}>
-            <TenderFields form={form} order={order} hint="Enter 0 if the customer pays later." />
+        <MoreFields isOpen={expectsHandoverFields}>
+          <Card>
+            <Columns>
+              <TextField form={form} name="purchaseOrderNumber" label="PO number" kind="code" nextField="exitMileage" />
+              <TextField form={form} name="exitMileage" label="Mileage out" kind="integer" suffix={distanceUnit} />
+            </Columns>
           </Card>
-        )}
+        </MoreFields>
         {order.payments.length > 0 && (
           <Card title="Earlier payments" icon="history" isList>
             {order.payments.map((payment) => (

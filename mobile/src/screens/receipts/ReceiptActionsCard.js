@@ -1,24 +1,29 @@
+import { calculatePaidTotal, compareAmounts, getActiveCredits } from '@hoistbook/domain';
 import { useDispatch, useSelector } from 'react-redux';
 
-import { previewBillingDocument } from '../../actions/documentActions';
 import { voidReceipt } from '../../actions/receiptActions';
 import Card from '../../components/Card';
 import ListRow from '../../components/lists/ListRow';
 import ReasonSheet from '../../components/overlays/ReasonSheet';
 import { useOverlay } from '../../context/OverlayContext';
 import { useAction } from '../../hooks/useAction';
+import { useShareDocument } from '../../hooks/useShareDocument';
 import { useWriteAction } from '../../hooks/useWriteAction';
 import { selectIsOffline } from '../../store/sessionSelectors';
+import RefundSheet from '../payments/RefundSheet';
 
-export default function ReceiptActionsCard({ receipt, onShare }) {
+export default function ReceiptActionsCard({ order, receipt, onShare }) {
   const dispatch = useDispatch();
   const openOverlay = useOverlay();
   const isOffline = useSelector(selectIsOffline);
-  const [handlePrint] = useAction(() => dispatch(previewBillingDocument('receipt', receipt)));
+  const { previewDocument } = useShareDocument();
+  const voidedDocuments = getActiveCredits(order).length > 0 ? 'It and its credit notes are' : 'Its PDF is';
+  const [handlePrint] = useAction(() => previewDocument({ kind: 'receipt', order, record: receipt }));
+  const [handleRefund] = useWriteAction(() => openOverlay(RefundSheet, { order }));
   const [handleVoid] = useWriteAction(() =>
     openOverlay(ReasonSheet, {
       title: `Void ${receipt.number}?`,
-      message: 'Its PDF is marked VOID, with your reason. The money taken stays recorded. This can’t be undone.',
+      message: `${voidedDocuments} marked VOID. The money taken stays recorded. This can’t be undone.`,
       confirmLabel: 'Void receipt',
       onSubmit: (reason) => dispatch(voidReceipt(receipt.id, reason)),
     }),
@@ -28,6 +33,9 @@ export default function ReceiptActionsCard({ receipt, onShare }) {
     <Card isList>
       <ListRow icon="file-pdf-box" title="Share PDF again" onPress={onShare} />
       <ListRow icon="printer-outline" title="View or print" onPress={handlePrint} />
+      {compareAmounts(calculatePaidTotal(order), 0) > 0 && (
+        <ListRow icon="cash-refund" title="Give a refund" onPress={handleRefund} />
+      )}
       {!receipt.voidedAt && (
         <ListRow
           icon="cancel"

@@ -1,7 +1,7 @@
-import { compareAmounts } from '@hoistbook/domain';
-import { useDispatch, useSelector } from 'react-redux';
+import { compareAmounts, getDueDate, isOrderUnpaid } from '@hoistbook/domain';
+import { useState } from 'react';
+import { useSelector } from 'react-redux';
 
-import { shareBillingDocument } from '../../actions/documentActions';
 import Card from '../../components/Card';
 import IconButton from '../../components/IconButton';
 import MissingRecordScreen from '../../components/MissingRecordScreen';
@@ -9,25 +9,27 @@ import Notice from '../../components/Notice';
 import Screen from '../../components/Screen';
 import ScrollContent from '../../components/ScrollContent';
 import Text from '../../components/Text';
-import { listPaymentRows } from '../../documents/receiptSections';
 import { useAction } from '../../hooks/useAction';
 import { usePermission } from '../../hooks/useCompany';
 import { useNow } from '../../hooks/useNow';
+import { useShareDocument } from '../../hooks/useShareDocument';
 import { selectOrder } from '../../store/recordSelectors';
-import { formatDayAndTime } from '../../utils/dateFormat';
+import { formatDay, formatDayAndTime, parseLocalDate } from '../../utils/dateFormat';
 import { formatMoney } from '../../utils/numberFormat';
 import { isRecentlyDelivered } from '../../utils/orderTiming';
-import { formatOrderTitle } from '../../utils/textFormat';
+import { formatOrderTitle, joinDetails } from '../../utils/textFormat';
 import DocumentSummaryCard from '../orders/DocumentSummaryCard';
-import AmountLine from '../payments/AmountLine';
 import { getReceiptDisplay } from '../payments/balanceDisplay';
 import BalanceNotice from '../payments/BalanceNotice';
+import PaymentsCard from '../payments/PaymentsCard';
 import SuggestedReminderRow from '../reminders/SuggestedReminderRow';
 import ReceiptActionsCard from './ReceiptActionsCard';
 import ReceiptFooterButton from './ReceiptFooterButton';
 import ReceiptLinesCard from './ReceiptLinesCard';
 
-function ReceiptNotices({ order, receipt, change = 0 }) {
+/** The `change` is shown until the order moves on. */
+function ReceiptNotice({ order, receipt, change = 0 }) {
+  const [initialStatus] = useState(order.status);
   if (receipt.voidedAt) {
     return (
       <Notice tone="danger" icon="cancel">
@@ -35,34 +37,28 @@ function ReceiptNotices({ order, receipt, change = 0 }) {
       </Notice>
     );
   }
-  return (
-    <>
-      {order.status === 'delivered' && (
-        <Notice tone="success" icon="check-circle-outline">
-          Vehicle delivered {formatDayAndTime(order.closedAt)}
-        </Notice>
-      )}
-      {compareAmounts(change, 0) > 0 && (
-        <Notice tone="info" icon="cash">
-          Change to give: {formatMoney(change, receipt.snapshot.currency)}
-        </Notice>
-      )}
-      <BalanceNotice order={order} />
-      {order.balanceDue !== receipt.snapshot.balanceDue && (
-        <Notice tone="neutral">
-          Payments have changed since this receipt was issued. For an up-to-date one, void it and issue a new one.
-        </Notice>
-      )}
-    </>
+  if (compareAmounts(change, 0) > 0 && order.status === initialStatus) {
+    return (
+      <Notice tone="info" icon="cash">
+        Change to give: {formatMoney(change, receipt.snapshot.currency)}
+      </Notice>
+    );
+  }
+  const deliveryNotice = order.status === 'delivered' && (
+    <Notice tone="success" icon="check-circle-outline">
+      Vehicle delivered {formatDayAndTime(order.closedAt)}
+    </Notice>
   );
+  return <BalanceNotice order={order} fallback={deliveryNotice} />;
 }
 
 function ReceiptDetails({ order, receipt, change }) {
-  const dispatch = useDispatch();
+  const { shareDocument } = useShareDocument();
   const now = useNow();
   const { snapshot } = receipt;
   const { currency, taxLabel, totals } = snapshot;
-  const [handleShare] = useAction(() => dispatch(shareBillingDocument('receipt', receipt)));
+  const dueText = !receipt.voidedAt && isOrderUnpaid(order) && `due ${formatDay(parseLocalDate(getDueDate(order)))}`;
+  const [handleShare] = useAction(() => shareDocument({ kind: 'receipt', order, record: receipt }));
 
   return (
     <Screen
@@ -72,7 +68,7 @@ function ReceiptDetails({ order, receipt, change }) {
       footer={<ReceiptFooterButton order={order} receipt={receipt} onShare={handleShare} />}
     >
       <ScrollContent canRefresh>
-        <ReceiptNotices order={order} receipt={receipt} change={change} />
+        <ReceiptNotice order={order} receipt={receipt} change={change} />
         <DocumentSummaryCard
           order={order}
           snapshot={snapshot}
@@ -80,7 +76,7 @@ function ReceiptDetails({ order, receipt, change }) {
           status={getReceiptDisplay(order, receipt)}
         >
           <Text variant="small" color="secondaryText">
-            Issued {formatDayAndTime(receipt.issuedAt)}
+            {joinDetails(`Issued ${formatDayAndTime(receipt.issuedAt)}`, dueText)}
           </Text>
         </DocumentSummaryCard>
         {!receipt.voidedAt && isRecentlyDelivered(order, now) && (
@@ -89,12 +85,8 @@ function ReceiptDetails({ order, receipt, change }) {
           </Card>
         )}
         <ReceiptLinesCard lines={receipt.lines} totals={totals} currency={currency} taxLabel={taxLabel} />
-        <Card title="Payments when issued" icon="cash-multiple">
-          {listPaymentRows(receipt).map(({ label, amount }, index) => (
-            <AmountLine key={index} label={label} value={formatMoney(amount, currency)} />
-          ))}
-        </Card>
-        <ReceiptActionsCard receipt={receipt} onShare={handleShare} />
+        {!receipt.voidedAt && <PaymentsCard order={order} listsReceipts={false} />}
+        <ReceiptActionsCard order={order} receipt={receipt} onShare={handleShare} />
       </ScrollContent>
     </Screen>
   );

@@ -1,4 +1,17 @@
+import { buildNewCredit, buildNewPayment, canKeepFee, getOrderWriteTime } from '@hoistbook/domain';
+
 import { addOrderItem, changeOrderItem, defineOrderOperation } from './orderChildOperations';
+
+function defineVoidOperation(arrayName) {
+  return defineOrderOperation({
+    buildRequest: ({ id }) => ({ method: 'POST', url: `/${arrayName}/${id}/void` }),
+    changeOrder: (order, { id }, { updatedAt }) =>
+      changeOrderItem(order, arrayName, id, (item) => ({
+        ...item,
+        voidedAt: item.voidedAt ?? getOrderWriteTime(order, updatedAt),
+      })),
+  });
+}
 
 export const paymentOperations = {
   createPayment: defineOrderOperation({
@@ -6,11 +19,19 @@ export const paymentOperations = {
     recordType: 'payment',
     buildRequest: (data) => ({ method: 'POST', url: '/payments', data }),
     changeOrder: (order, payload, { updatedAt }) =>
-      addOrderItem(order, 'payments', { reference: null, ...payload, paidAt: updatedAt, voidedAt: null }, 'paidAt'),
+      addOrderItem(order, 'payments', buildNewPayment(order, payload, updatedAt), 'paidAt'),
   }),
-  voidPayment: defineOrderOperation({
-    buildRequest: ({ id }) => ({ method: 'POST', url: `/payments/${id}/void` }),
-    changeOrder: (order, { id }, { updatedAt }) =>
-      changeOrderItem(order, 'payments', id, (payment) => ({ ...payment, voidedAt: payment.voidedAt ?? updatedAt })),
+  voidPayment: defineVoidOperation('payments'),
+  createCredit: defineOrderOperation({
+    kind: 'create',
+    recordType: 'credit',
+    buildRequest: (data) => ({ method: 'POST', url: '/credits', data }),
+    changeOrder: (order, payload, { updatedAt }) =>
+      addOrderItem(order, 'credits', buildNewCredit(order, payload, updatedAt), 'issuedAt'),
+  }),
+  voidCredit: defineVoidOperation('credits'),
+  setCancellationFee: defineOrderOperation({
+    buildRequest: ({ orderId, ...data }) => ({ method: 'POST', url: `/orders/${orderId}/cancellation-fee`, data }),
+    changeOrder: (order, { amount }) => (canKeepFee(order, amount) ? { ...order, cancellationFee: amount } : order),
   }),
 };

@@ -3,11 +3,11 @@ import { buildStatusChanges, isOrderOpen, listStatusSteps } from '@hoistbook/dom
 import { defineOrderOperation } from './orderChildOperations';
 import { updateVehicleHistory } from './vehicleEffects';
 
-function changeStatus(order, { fromStatus, status }, { updatedAt }, editor) {
+function changeStatus(order, { fromStatus, status, hasCarReturned }, { updatedAt }, editor) {
   if (order.status !== fromStatus) {
     return order;
   }
-  const changedOrder = { ...order, ...buildStatusChanges(order, status, updatedAt) };
+  const changedOrder = { ...order, ...buildStatusChanges(order, status, updatedAt, { hasCarReturned }) };
   if (isOrderOpen(order) !== isOrderOpen(changedOrder)) {
     updateVehicleHistory(editor, changedOrder);
   }
@@ -21,10 +21,18 @@ export const statusOperations = {
   }),
 };
 
-/** Returns a write for each step from the order's status to `targetStatus`. The last one also gets `lastStepFields`. */
-export function buildStatusWrites(order, targetStatus, lastStepFields) {
+/**
+ * Returns a write for each step from the order's status to `targetStatus`. The step that starts work gets
+ * `requiresApproval`, and the last step `lastStepFields`.
+ */
+export function buildStatusWrites(order, targetStatus, { requiresApproval, ...lastStepFields } = {}) {
   return listStatusSteps(order, targetStatus).map((step) => ({
     type: 'changeStatus',
-    payload: { orderId: order.id, ...step, ...(step.status === targetStatus && lastStepFields) },
+    payload: {
+      orderId: order.id,
+      ...step,
+      ...(requiresApproval && step.status === 'in_progress' && { requiresApproval }),
+      ...(step.status === targetStatus && lastStepFields),
+    },
   }));
 }

@@ -1,0 +1,120 @@
+import {
+  allocatePayment,
+  compareAmounts,
+  negateAmount,
+  OVERPAYMENT_MESSAGE,
+  paymentTenderSchema,
+  subtractAmounts,
+} from '@hoistbook/domain';
+import { View } from 'react-native';
+import { useDispatch, useSelector } from 'react-redux';
+
+import { queueAccountPayment } from '../../actions/paymentActions';
+import SubmitButton from '../../components/forms/SubmitButton';
+import Sheet from '../../components/overlays/Sheet';
+import Text from '../../components/Text';
+import { useAmountFormat } from '../../hooks/useCompany';
+import { useConfirm } from '../../hooks/useConfirm';
+import { useInitialRecord } from '../../hooks/useInitialRecord';
+import { selectOrders, selectOrderVehicle } from '../../store/recordSelectors';
+import { createFieldError } from '../../utils/AppError';
+import { formatCount } from '../../utils/numberFormat';
+import { formatPlate, joinDetails } from '../../utils/textFormat';
+import { showToast } from '../../utils/toast';
+import AmountField from './AmountField';
+import AmountLine from './AmountLine';
+import BalanceChangeNotice from './BalanceChangeNotice';
+import { buildOverpaymentPrompt, formatBillTitle } from './balanceDisplay';
+import { selectCustomerBalanceDue, selectUnsettledOrders } from './balanceSelectors';
+import PaymentDetailFields, { findPaymentDateError } from './PaymentDetailFields';
+import PaymentMethodChips from './PaymentMethodChips';
+import { useBalanceGuard } from './useBalanceGuard';
+import { getDefaultPaymentMethod, useTenderForm } from './useTenderForm';
+
+function AllocationLine({ order, amount }) {
+  const formatAmount = useAmountFormat();
+  const vehicle = useSelector((state) => selectOrderVehicle(state, order));
+  const remainingAmount = subtractAmounts(order.balanceDue, amount);
+  const remainingText = compareAmounts(remainingAmount, 0) > 0 && `${formatAmount(remainingAmount)} left`;
+  return (
+    <AmountLine
+      label={joinDetails(formatBillTitle(order), formatPlate(vehicle), remainingText)}
+      value={formatAmount(amount)}
+    />
+  );
+}
+
+/** Records one payment that settles the customer's unpaid orders, oldest first. */
+export default function AccountPaymentSheet({ customer, onClose }) {
+  const dispatch = useDispatch();
+  const askConfirmation = useConfirm();
+  const formatAmount = useAmountFormat();
+  const selectBalance = (state) => selectCustomerBalanceDue(state, customer.id) ?? '0.00';
+  const balanceDue = useSelector(selectBalance);
+  const orders = useSelector((state) => selectUnsettledOrders(state, customer.id));
+  const { hasBalanceChanged, checkBalance } = useBalanceGuard(selectBalance);
+  const paymentMethod = useInitialRecord((state) =>
+    getDefaultPaymentMethod(
+      selectOrders(state).filter((order) => order.customerId === customer.id),
+      customer,
+    ),
+  );
+  const form = useTenderForm({
+    schema: paymentTenderSchema,
+    defaultAmount: balanceDue,
+    defaultTexts: { reference: '' },
+    initialChoices: { paymentMethod, paidAt: null },
+    onSubmit: handleSubmit,
+  });
+  const allocations = form.tender ? allocatePayment(orders, form.tender.amount) : [];
+  const remainingBalance = subtractAmounts(balanceDue, form.tender?.amount ?? 0);
+  const isOverpayment = compareAmounts(remainingBalance, 0) < 0;
+
+  async function handleSubmit(payment) {
+    const paidOrders = allocatePayment(orders, payment.amount).map(({ order }) => order);
+    if (paidOrders.length === 0) {
+      throw createFieldError('amount', OVERPAYMENT_MESSAGE);
+    }
+    if (findPaymentDateError(paidOrders, payment.paidAt) || !(await checkBalance())) {
+      return;
+    }
+    const excessAmount = subtractAmounts(payment.amount, balanceDue);
+    const overpaymentPrompt = buildOverpaymentPrompt(formatBillTitle(paidOrders.at(-1)), formatAmount(excessAmount));
+    if (compareAmounts(excessAmount, 0) <= 0 || (await askConfirmation(overpaymentPrompt))) {
+      await dispatch(queueAccountPayment(orders, payment));
+      showToast(`${formatAmount(payment.amount)} recorded on ${formatCount(paidOrders.length, 'order')}`);
+      onClose();
+    }
+  }
+
+  return (
+    <Sheet
+      title="Record payment"
+      hasChanges={form.hasTypedText}
+      onClose={onClose}
+      footer={<SubmitButton form={form} />}
+    >
+      {hasBalanceChanged && !form.isSubmitting && <BalanceChangeNotice balanceDue={balanceDue} />}
+      <PaymentMethodChips form={form} />
+      <AmountField form={form} label="Amount paid" />
+      <PaymentDetailFields
+        form={form}
+        orders={allocations.map(({ order }) => order)}
+        autoFocus={Boolean(customer.paymentTermDays)}
+      />
+      {allocations.length > 0 && (
+        <View>
+          <Text weight="medium">Pays {formatCount(allocations.length, 'order')}, oldest first</Text>
+          {allocations.map((allocation) => (
+            <AllocationLine key={allocation.order.id} {...allocation} />
+          ))}
+          <AmountLine
+            label={isOverpayment ? 'Overpaid after this' : 'Owes after this'}
+            value={formatAmount(isOverpayment ? negateAmount(remainingBalance) : remainingBalance)}
+            isTotal
+          />
+        </View>
+      )}
+    </Sheet>
+  );
+}

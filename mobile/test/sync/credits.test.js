@@ -1,0 +1,98 @@
+import {
+  addPayment,
+  changeStatus,
+  createOrderInStatus,
+  createShop,
+  getOrder,
+  issueReceipt,
+} from '../../../dev/testing/factories';
+import { addCredit, voidReceipt } from '../../../dev/testing/receiptFactories';
+import { queuePaymentVoid, queueRefund, queueWriteOff } from '../../src/actions/paymentActions';
+import { selectOrder } from '../../src/store/recordSelectors';
+import { synchronizeRecords } from '../../src/sync/synchronizeRecords';
+import { listEntryStates, openStore, reconnectAndSync } from '../support/syncedStore';
+
+const REFUND = { paymentMethod: 'card', amount: '25.00' };
+
+const createDeliveredOrder = (client) => createOrderInStatus(client, 'delivered');
+const createReadyOrder = (client) => createOrderInStatus(client, 'ready');
+const createVoidedOrder = async (client) => voidReceipt(client, await createDeliveredOrder(client));
+const createUnpaidOrder = async (client) =>
+  issueReceipt(client, await createReadyOrder(client), { amountPaid: '60.00' });
+const createCancelledOrder = async (client) =>
+  changeStatus(client, await issueReceipt(client, await createReadyOrder(client)), 'cancelled');
+
+/** Opens a store that has the result of `createOrder(client)`, with a total of 100.00, and disconnects it. */
+async function openOfflineStore(createOrder) {
+  const shop = await createShop();
+  const order = await createOrder(shop.client);
+  const app = await openStore(shop);
+  app.phone.network.setOnline(false);
+
+  /** Resolves to the order as the phone then shows it. */
+  async function dispatchOffline(action) {
+    await app.store.dispatch(action);
+    await app.store.dispatch(synchronizeRecords());
+    return selectOrder(app.store.getState(), order.id);
+  }
+
+  return { app, client: shop.client, order, dispatchOffline };
+}
+
+test.each([
+  ['25.00 on a paid, delivered order', createDeliveredOrder, '25.00', 'C-000001'],
+  ['everything after a void', createVoidedOrder, '100.00', null],
+  ['everything after a cancellation', createCancelledOrder, '100.00', 'C-000001'],
+])('refunding %s leaves nothing owed, offline and on the server', async (_, createOrder, amount, expectedNumber) => {
+  const { app, client, order, dispatchOffline } = await openOfflineStore(createOrder);
+
+  const pendingOrder = await dispatchOffline(queueRefund(order, { ...REFUND, amount }));
+  await reconnectAndSync(app);
+
+  expect(pendingOrder.balanceDue).toBe('0.00');
+  expect(await getOrder(client, order)).toMatchObject({
+    balanceDue: '0.00',
+    credits: [{ amount, number: expectedNumber }],
+  });
+});
+
+test('a refund that does not lower the price is owed again', async () => {
+  const { order, dispatchOffline } = await openOfflineStore(createDeliveredOrder);
+
+  const pendingOrder = await dispatchOffline(queueRefund(order, { ...REFUND, lowersPrice: false }));
+
+  expect(pendingOrder.balanceDue).toBe('25.00');
+});
+
+test('the credit of a rejected refund is rejected too', async () => {
+  const { app, client, order, dispatchOffline } = await openOfflineStore(createDeliveredOrder);
+  await dispatchOffline(queueRefund(order, REFUND));
+  await addPayment(client, order, { amount: '-100.00' });
+
+  await reconnectAndSync(app);
+
+  expect(listEntryStates(app.store)).toEqual(['refund_exceeds_paid', 'refund_required']);
+});
+
+test('voiding a refund voids its credit note', async () => {
+  const { app, client, order, dispatchOffline } = await openOfflineStore(createDeliveredOrder);
+  const refundedOrder = await dispatchOffline(queueRefund(order, REFUND));
+
+  await dispatchOffline(queuePaymentVoid(refundedOrder, refundedOrder.payments.at(-1)));
+  await reconnectAndSync(app);
+
+  expect(await getOrder(client, order)).toMatchObject({
+    balanceDue: '0.00',
+    credits: [{ voidedAt: expect.any(String) }],
+  });
+});
+
+test('a balance that another phone has written off is not written off twice', async () => {
+  const { app, client, order, dispatchOffline } = await openOfflineStore(createUnpaidOrder);
+  await dispatchOffline(queueWriteOff(order, { amount: '40.00', reason: 'Unpaid balance' }));
+  await addCredit(client, order, { amount: '40.00' });
+
+  await reconnectAndSync(app);
+
+  expect(listEntryStates(app.store)).toEqual(['total_changed']);
+});
