@@ -121,6 +121,3 @@ export function applyAnswer(order, quoteId, answer, updatedAt) {
     lines: declineLines(order, quote, { declinedLineIds, updatedAt }),
   };
 }
-
-export * from './approvals.js';
-export * from './quotedLines.js';

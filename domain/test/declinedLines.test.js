@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { listDeclinedLines } from '../src/index.js';
+import { changeDismissedLines, listDeclinedLines, listOfferedLines } from '../src/index.js';
+import { addLines, approveOrder, editLine, rejectOrder } from './support/quoteSteps.js';
 import { buildLine, buildOrder } from './support/records.js';
 
 const PADS = buildLine({ id: 'pads', description: 'Pads' });
@@ -12,7 +13,7 @@ const FEBRUARY = '2027-02-10T10:00:00.000Z';
 const MARCH = '2027-03-10T10:00:00.000Z';
 
 function buildAcceptedQuote({ lines, declinedLineIds = [], time = FEBRUARY }) {
-  return { status: 'accepted', lines, declinedLineIds, dismissedLineIds: [], approvedAt: time, updatedAt: time };
+  return { status: 'accepted', lines, declinedLineIds, dismissedLineIds: [], updatedAt: time };
 }
 
 function buildRejectedQuote({ lines, time = FEBRUARY }) {
@@ -93,4 +94,63 @@ test('work that was declined twice is listed once, for the newer quote', () => {
   const laterOrder = buildOrder({ quotes: [buildRejectedQuote({ lines: [LATER_WIPERS], time: MARCH })] });
 
   assert.deepEqual(listDeclinedIds(buildOrderWithDeclinedWipers(), laterOrder), ['later-wipers']);
+});
+
+/** 1 of "Pads" is approved, and an increase to 3 is declined. */
+function buildOrderWithDeclinedIncrease() {
+  return approveOrder(editLine(approveOrder(buildOrder({ lines: [PADS] })), 'pads', { qty: '3' }), ['pads']);
+}
+
+test('a declined increase is listed with the added quantity after the approved one is delivered', () => {
+  const order = { ...buildOrderWithDeclinedIncrease(), status: 'delivered', closedAt: MARCH };
+
+  assert.deepEqual(
+    listDeclinedLines([order]).map((line) => line.qty),
+    ['2'],
+  );
+});
+
+test('a declined increase that a later revision approves is no longer listed', () => {
+  const order = approveOrder(editLine(buildOrderWithDeclinedIncrease(), 'pads', { qty: '3' }));
+
+  assert.deepEqual(listDeclinedIds(order), []);
+});
+
+test('an increase that is declined twice is listed once', () => {
+  const order = rejectOrder(editLine(buildOrderWithDeclinedIncrease(), 'pads', { qty: '3' }));
+
+  assert.deepEqual(listDeclinedIds(order), ['pads']);
+});
+
+test('shop supplies are not declined work', () => {
+  const supplies = buildLine({ id: 'supplies', description: 'Shop supplies', isShopSupplies: true });
+
+  assert.deepEqual(listDeclinedIds(rejectOrder(buildOrder({ lines: [PADS, supplies] }))), ['pads']);
+});
+
+test('dismissing work that was declined twice does not list the older refusal', () => {
+  const dismissal = { lineIds: ['later-wipers'], isDismissed: true };
+  const quote = changeDismissedLines(buildRejectedQuote({ lines: [LATER_WIPERS], time: MARCH }), dismissal);
+
+  assert.deepEqual(listDeclinedIds(buildOrderWithDeclinedWipers(), buildOrder({ quotes: [quote] })), []);
+});
+
+function listOfferedIds(order, newLines = []) {
+  return listOfferedLines(listDeclinedLines([order]), { openOrders: [order], newLines }).map((line) => line.id);
+}
+
+test('a declined increase is offered on its own order', () => {
+  assert.deepEqual(listOfferedIds(buildOrderWithDeclinedIncrease()), ['pads']);
+});
+
+test('rejected lines are not offered while they are on an open order', () => {
+  assert.deepEqual(listOfferedIds(rejectOrder(buildOrder({ lines: [PADS] }))), []);
+});
+
+test('declined work is not offered once it is added to an open order', () => {
+  assert.deepEqual(listOfferedIds(addLines(buildOrderWithDeclinedWipers(), LATER_WIPERS)), []);
+});
+
+test('declined work is not offered when the new order gets it anyway', () => {
+  assert.deepEqual(listOfferedIds(buildOrderWithDeclinedWipers(), [{ ...WIPERS, id: undefined }]), []);
 });

@@ -19,6 +19,7 @@ import { requestOrder, requireSyncedOrder } from '../sync/directRequests';
 import { buildDeleteItemWrite, buildEditWrite, queueEdit, queueWrite, queueWrites } from '../sync/queueWrites';
 import { AppError, createFieldError } from '../utils/AppError';
 import { showErrorToast, showToast } from '../utils/toast';
+import { requireUploadedPhotos } from './mediaActions';
 
 const getServerTimestamp = (state, clock) => new Date(getServerTime(state, clock)).toISOString();
 
@@ -88,6 +89,7 @@ export function sendDraft(order, draft) {
   return async (dispatch) => {
     await dispatch(saveDraft(order, draft));
     await dispatch(requireSyncedOrder(order.id));
+    await dispatch(requireUploadedPhotos(order.id));
     const request = { method: 'POST', url: `/quotes/${draft.id}/send`, data: { expectedTotal: draft.total } };
     const { quotes } = await dispatch(requestOrder(request));
     return quotes.find((quote) => quote.id === draft.id);

@@ -10,7 +10,7 @@ import { joinDetails } from '../../utils/textFormat';
 import AmountRow from './AmountRow';
 import { getQuoteCurrency } from './quoteDisplay';
 import WorkChecklist from './WorkChecklist';
-import { describeLineChange, formatLinePrice, listWorkItems } from './workDisplay';
+import { describeLineChange, formatChargedPrice, listWorkItems } from './workDisplay';
 
 /** The work of `quote` with amounts that include tax. What was approved before is locked, and the rest has checkboxes. */
 export default function ApprovalWorkCard({ order, quote, declinedLineIds, onChange }) {
@@ -37,7 +37,7 @@ export default function ApprovalWorkCard({ order, quote, declinedLineIds, onChan
         ? `Changed · ${formatCount(lines.length, 'line')}`
         : describeLineChange(lines[0], earlierLines[0], currency);
     }
-    const sizeText = lines.length > 1 ? formatCount(lines.length, 'line') : formatLinePrice(lines[0], currency);
+    const sizeText = lines.length > 1 ? formatCount(lines.length, 'line') : formatChargedPrice(lines[0], currency);
     return joinDetails(lockedLines.length > 0 && 'New', sizeText);
   }
 

@@ -26,6 +26,7 @@ import { showToast } from '../../utils/toast';
 import LinesCard from '../lines/LinesCard';
 import ApprovalPill from './ApprovalPill';
 import DraftFooter from './DraftFooter';
+import { DraftFindingsCard } from './FindingsCards';
 import DraftNotice from './DraftNotice';
 import { formatValidUntil } from './quoteDisplay';
 import QuoteSummaryCard from './QuoteSummaryCard';
@@ -80,6 +81,7 @@ export default function DraftQuote({ order, quoteId }) {
           order={order}
           renderBadge={(lines) => findApprovedQuote(order) && <ApprovalPill order={order} lines={lines} />}
         />
+        <DraftFindingsCard order={order} />
         <Card isList>
           <ListRow
             icon="calendar-outline"

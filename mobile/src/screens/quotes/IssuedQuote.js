@@ -11,6 +11,7 @@ import { useShareDocument } from '../../hooks/useShareDocument';
 import { formatOrderTitle } from '../../utils/textFormat';
 import SuggestedReminderRow from '../reminders/SuggestedReminderRow';
 import ApprovalCard from './ApprovalCard';
+import { QuoteFindingsCard } from './FindingsCards';
 import IssuedQuoteNotice from './IssuedQuoteNotice';
 import { formatQuoteName, getDisplayStatus } from './quoteDisplay';
 import QuoteLinesCards from './QuoteLinesCards';
@@ -48,6 +49,7 @@ export default function IssuedQuote({ order, quote }) {
         )}
         {quote.status === 'accepted' && <ApprovalCard order={order} quote={quote} />}
         <QuoteLinesCards order={order} quote={quote} />
+        <QuoteFindingsCard order={order} quote={quote} />
         {isNumbered && (
           <Card isList>
             <ListRow icon="file-pdf-box" title="Share PDF again" onPress={handleShare} />

@@ -1,58 +1,50 @@
-import {
-  calculateLineAmount,
-  calculateTotals,
-  groupLinesByJob,
-  isLineAsQuoted,
-  listApprovedLinesAfter,
-  listAskedItems,
-} from '@hoistbook/domain';
-import { Fragment } from 'react';
-import { StyleSheet } from 'react-native';
+import { calculateTotals, groupLinesByJob, listApprovedLinesAfter, listAskedItems } from '@hoistbook/domain';
+import { useState } from 'react';
 
 import Card from '../../components/Card';
-import ListRow, { RowFrame } from '../../components/lists/ListRow';
 import MessageRow from '../../components/lists/MessageRow';
-import { Fill } from '../../components/Row';
-import Text from '../../components/Text';
-import { COLORS, SPACING } from '../../constants/theme';
 import { useCompany } from '../../hooks/useCompany';
 import { formatMoney } from '../../utils/numberFormat';
-import { joinDetails } from '../../utils/textFormat';
+import JobSection from '../lines/JobSection';
+import LineRow from '../lines/LineRow';
 import TotalsRow from '../lines/TotalsRow';
-import { describeLineChange, formatLinePrice } from './workDisplay';
+import { describeLineChange } from './workDisplay';
 
-/** Rows for `lines` under their jobs. `earlierLines` maps the id of a changed line to its earlier approved version. */
-function JobRows({ lines, earlierLines, currency }) {
-  const groups = groupLinesByJob(lines);
+/** Rows for the jobs and loose lines of `lines`, and then a note for each changed line among the `askedItems`. */
+function WorkRows({ lines, askedItems = [], currency }) {
+  const [collapsedJobs, setCollapsedJobs] = useState([]);
+  const changedItems = askedItems.filter(({ approvedLine }) => approvedLine);
 
-  function renderLine(line) {
-    const earlierLine = earlierLines?.get(line.id);
-    const isChanged = earlierLine && !isLineAsQuoted(line, earlierLine);
-    const priceText = isChanged ? describeLineChange(line, earlierLine, currency) : formatLinePrice(line, currency);
+  function renderJob(job) {
+    const isExpanded = !collapsedJobs.includes(job.jobName);
+    const toggledJobs = isExpanded
+      ? [...collapsedJobs, job.jobName]
+      : collapsedJobs.filter((name) => name !== job.jobName);
     return (
-      <ListRow
-        key={line.id}
-        title={line.description}
-        titleLineCount={0}
-        subtitle={joinDetails(priceText, line.listUnitPrice && `was ${formatMoney(line.listUnitPrice, currency)}`)}
-        value={formatMoney(calculateLineAmount(line), currency)}
+      <JobSection
+        key={job.jobName}
+        job={job}
+        currency={currency}
+        isExpanded={isExpanded}
+        onToggle={() => setCollapsedJobs(toggledJobs)}
       />
     );
   }
 
-  return groups.map((group) => (
-    <Fragment key={group.lines[0].id}>
-      {groups[0].jobName && (
-        <RowFrame style={styles.jobHeader}>
-          <Fill>
-            <Text variant="heading">{group.jobName ?? 'Other lines'}</Text>
-          </Fill>
-          <Text variant="heading">{formatMoney(group.subtotal, currency)}</Text>
-        </RowFrame>
+  return (
+    <>
+      {groupLinesByJob(lines).flatMap((group) =>
+        group.jobName
+          ? renderJob(group)
+          : group.lines.map((line) => <LineRow key={line.id} line={line} currency={currency} />),
       )}
-      {group.lines.map(renderLine)}
-    </Fragment>
-  ));
+      {changedItems.map(({ line, approvedLine }) => (
+        <MessageRow key={line.id}>
+          {line.description}: {describeLineChange(line, approvedLine, currency)}, which was approved before.
+        </MessageRow>
+      ))}
+    </>
+  );
 }
 
 /** The frozen lines of an issued quote, in cards for what was approved before, what it asks for, and what was declined. */
@@ -60,37 +52,35 @@ export default function QuoteLinesCards({ order, quote }) {
   const company = useCompany();
   const { currency, taxLabel } = quote.snapshot ?? company;
   const askedItems = listAskedItems(order, quote);
-  const earlierLines = new Map(askedItems.map(({ line, approvedLine }) => [line.id, approvedLine]));
-  const remainingLines = listApprovedLinesAfter(order, quote);
-  const isAsked = (line) => earlierLines.has(line.id) && !quote.declinedLineIds.includes(line.id);
-  const unchangedLines = remainingLines.filter((line) => !isAsked(line) && !line.isShopSupplies);
-  const isSplit = unchangedLines.length > 0 && remainingLines.some(isAsked);
-  const mainLines = isSplit ? remainingLines.filter((line) => !unchangedLines.includes(line)) : remainingLines;
-  const declinedLines = quote.lines.filter((line) => quote.declinedLineIds.includes(line.id));
+  const declinedItems = askedItems.filter(({ line }) => quote.declinedLineIds.includes(line.id));
+  const newItems = askedItems.filter((item) => !declinedItems.includes(item));
+  const lines = listApprovedLinesAfter(order, quote);
+  const earlierLines = lines.filter(
+    ({ id, isShopSupplies }) => !isShopSupplies && !newItems.some(({ line }) => line.id === id),
+  );
+  const isSplit = earlierLines.length > 0 && newItems.length > 0;
+  const mainLines = isSplit ? lines.filter((line) => !earlierLines.includes(line)) : lines;
   const askedTitle = quote.status === 'accepted' ? 'Approved with this quote' : 'Asked now';
+  const totalsRow = <TotalsRow totals={calculateTotals(lines)} currency={currency} taxLabel={taxLabel} />;
 
   return (
     <>
       {isSplit && (
         <Card title="Approved before" icon="lock-outline" isList>
-          <JobRows lines={unchangedLines} currency={currency} />
+          <WorkRows lines={earlierLines} currency={currency} />
         </Card>
       )}
-      <Card title={isSplit ? askedTitle : 'Work'} icon="wrench-outline" isList>
-        <JobRows lines={mainLines} earlierLines={earlierLines} currency={currency} />
-        {isSplit && <MessageRow>With the work approved before:</MessageRow>}
-        <TotalsRow totals={calculateTotals(remainingLines)} currency={currency} taxLabel={taxLabel} />
+      <Card title={isSplit ? askedTitle : 'Parts and labor'} icon="wrench-outline" isList>
+        <WorkRows lines={mainLines} askedItems={newItems} currency={currency} />
+        {!isSplit && totalsRow}
       </Card>
-      {declinedLines.length > 0 && (
+      {isSplit && <Card isList>{totalsRow}</Card>}
+      {declinedItems.length > 0 && (
         <Card title="Declined" icon="close-circle-outline" isList>
-          <JobRows lines={declinedLines} earlierLines={earlierLines} currency={currency} />
+          <WorkRows lines={declinedItems.map(({ line }) => line)} askedItems={declinedItems} currency={currency} />
           <MessageRow>The full quote came to {formatMoney(quote.total, currency)}.</MessageRow>
         </Card>
       )}
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  jobHeader: { flexDirection: 'row', gap: SPACING.md, backgroundColor: COLORS.page },
-});

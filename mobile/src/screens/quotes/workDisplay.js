@@ -1,12 +1,11 @@
-import { groupLinesByJob, isFlatLabor, isHourlyLabor, isSameWork } from '@hoistbook/domain';
+import { groupLinesByJob, isFlatLabor, isSameWork } from '@hoistbook/domain';
 
 import { formatShortDate } from '../../utils/dateFormat';
-import { formatCount, formatMoney, formatNumber, formatPercent } from '../../utils/numberFormat';
+import { formatCount, formatMoney, formatPercent } from '../../utils/numberFormat';
 import { capitalizeText, joinDetails } from '../../utils/textFormat';
+import { formatLineQuantity } from '../lines/lineDisplay';
 
 const MAX_NAMED_ITEM_COUNT = 2;
-
-const formatQuantity = (line) => `${formatNumber(line.qty)}${isHourlyLabor(line) ? ' h' : ''}`;
 
 /** Returns `{ key, title, lines }` for each job of `lines`, and for each line without a job. */
 export function listWorkItems(lines) {
@@ -25,10 +24,10 @@ export function summarizeWork(lines) {
   return remainingCount > 0 ? `${namedTitles} and ${remainingCount} more` : namedTitles;
 }
 
-/** Returns "2 × $100.00", "1.5 h × $120.00", or a flat price alone. */
-export function formatLinePrice(line, currency) {
+/** Formats the price after any discount: "2 × $100.00", "1.5 h × $120.00", or a flat price alone. */
+export function formatChargedPrice(line, currency) {
   const priceText = formatMoney(line.unitPrice, currency);
-  return isFlatLabor(line) ? priceText : `${formatQuantity(line)} × ${priceText}`;
+  return isFlatLabor(line) ? priceText : `${formatLineQuantity(line)} × ${priceText}`;
 }
 
 /** Says how `line` differs from its `earlierLine`, as in "4 × $100.00 instead of 2 × $100.00". */
@@ -37,7 +36,7 @@ export function describeLineChange(line, earlierLine, currency) {
     const workText = [version.partCondition, `“${version.description}”`].filter(Boolean).join(' ');
     return [
       !isSameWork(line, earlierLine) && `${workText} at`,
-      formatLinePrice(version, currency),
+      formatChargedPrice(version, currency),
       line.taxRate !== earlierLine.taxRate && `plus ${formatPercent(version.taxRate)} tax`,
     ]
       .filter(Boolean)
@@ -50,6 +49,6 @@ export function describeLineChange(line, earlierLine, currency) {
 export function describeDeclinedLines(lines) {
   const [line] = lines;
   const sizeText =
-    lines.length > 1 ? formatCount(lines.length, 'line') : Number(line.qty) !== 1 && `× ${formatQuantity(line)}`;
+    lines.length > 1 ? formatCount(lines.length, 'line') : Number(line.qty) !== 1 && `× ${formatLineQuantity(line)}`;
   return capitalizeText(joinDetails(sizeText, `declined ${formatShortDate(line.declinedAt)}`));
 }
