@@ -9,6 +9,7 @@ import { createJobTemplate } from '../../../dev/testing/jobFactories';
 import { RED_LOGO_DATA_URL, uploadLogo } from '../../../dev/testing/logoImages';
 import { addMedia } from '../../../dev/testing/mediaFactories';
 import { createOrderWithDeclinedWipers, createRevisedTireOrder } from '../../../dev/testing/quoteFactories';
+import { addCredit } from '../../../dev/testing/receiptFactories';
 
 const APPROVAL = { status: 'accepted', approvedByName: 'Marcus Webb', approvalMethod: 'in_person' };
 
@@ -51,6 +52,9 @@ const createDraftedOrder = async (shop) =>
 const createFlaggedOrder = async (shop) =>
   readBody(shop.client.post(`/orders/${(await createOrder(shop)).id}/ready-for-quote`));
 const createQuotedOrder = async (shop) => factories.sendQuote(shop.client, await createOrder(shop));
+const createCreditedOrder = async (shop) => addCredit(shop.client, await createOrder(shop));
+const createCancelledPaidOrder = async (shop) =>
+  factories.changeStatus(shop.client, await createPaidOrder(shop), 'cancelled');
 const createPaidOrder = async (shop) => factories.addPayment(shop.client, await createOrder(shop));
 
 async function createCustomerWithChildren(shop) {
@@ -177,6 +181,9 @@ export const OPERATION_CASES = [
   ['dismissDeclinedLines', '', prepareDismissal],
   ['answerQuote', 'that rejects', withItem(createQuotedOrder, 'quotes', { status: 'rejected' })],
   ['createPayment', '', withOrder(createOrder, withNewId({ amount: '50.00', paymentMethod: 'card' }))],
+  ['createCredit', 'without a receipt', withOrder(createOrder, withNewId({ amount: '50.00', reason: 'Goodwill' }))],
+  ['voidCredit', '', withItem(createCreditedOrder, 'credits')],
+  ['setCancellationFee', '', withOrder(createCancelledPaidOrder, { amount: '4.00' })],
   ['voidPayment', '', withItem(createPaidOrder, 'payments')],
   [
     'createReminder',

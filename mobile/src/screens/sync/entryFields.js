@@ -125,6 +125,9 @@ export const ENTRY_FIELDS = {
   signaturePath: { label: 'Signature', formatValue: () => 'Signed' },
   declinedLineIds: { label: 'Declined', formatValue: (ids) => ids.length > 0 && formatCount(ids.length, 'line') },
   amount: defineAmountField('Amount'),
+  reason: defineTypedField('Reason'),
+  reference: defineTypedField('Reference'),
+  paidAt: { label: 'Paid', formatValue: formatInstant },
   paymentMethod: { label: 'Method', formatValue: (method) => PAYMENT_METHOD_LABELS[method] },
 
   registrationNumber: defineTypedField('Registration number', { kind: 'code' }),

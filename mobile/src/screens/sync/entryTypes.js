@@ -1,4 +1,6 @@
 import {
+  cancellationFeeSchema,
+  createCreditSchema,
   createCustomerSchema,
   createJobTemplateSchema,
   createLineSchema,
@@ -22,6 +24,7 @@ const JOB_TEMPLATE = { icon: 'bookmark-outline', schema: createJobTemplateSchema
 const NOTE = { icon: 'note-text-outline', schema: createNoteSchema };
 const QUOTE = { icon: 'file-document-outline' };
 const PAYMENT = { icon: 'cash', schema: createPaymentSchema };
+const CREDIT = { icon: 'receipt-text-minus-outline', schema: createCreditSchema };
 const REMINDER = { icon: 'bell-outline', schema: createReminderSchema };
 const COMPANY = { icon: 'storefront-outline', schema: updateCompanySchema };
 
@@ -60,6 +63,9 @@ export const ENTRY_TYPES = {
   createPayment: { ...PAYMENT, getTitle: ({ amount }) => (amount.startsWith('-') ? 'Refund' : 'Payment') },
   voidPayment: { ...PAYMENT, getTitle: () => 'Payment voided' },
   updateMedia: { icon: 'camera-outline', schema: updateMediaSchema, getTitle: () => 'Photo or video edited' },
+  createCredit: { ...CREDIT, getTitle: () => 'Price lowered' },
+  voidCredit: { ...CREDIT, getTitle: () => 'Credit voided' },
+  setCancellationFee: { icon: 'cash-lock', schema: cancellationFeeSchema, getTitle: () => 'Cancellation fee' },
   deleteMedia: {
     icon: 'camera-outline',
     getTitle: ({ kind }) => (kind === 'video' ? 'Video deleted' : 'Photo deleted'),
