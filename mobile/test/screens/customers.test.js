@@ -1,7 +1,15 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { readBody } from '../../../dev/testing/apiClient';
-import { changeStatus, createCustomer, createOrder, createShop, createVehicle } from '../../../dev/testing/factories';
+import {
+  addLine,
+  changeStatus,
+  createCustomer,
+  createOrder,
+  createShop,
+  createVehicle,
+} from '../../../dev/testing/factories';
+import { createPastOrder } from '../../../dev/testing/historyFactories';
 import { fillFields, findHeading, openBoard, openDrawerItem, pressButton, pressText } from '../support/app';
 
 async function createShopWithVehicle() {
@@ -41,7 +49,7 @@ test('a new customer reaches the server', async () => {
   await fillFields({ Name: ' Priya Nair ', Email: 'Priya@Mail.example' });
   await pressButton('Save');
 
-  await findHeading('Customer');
+  await findHeading('Priya Nair');
   await waitForServerRecord(shop, '/customers', { items: [{ name: 'Priya Nair', email: 'priya@mail.example' }] });
 });
 
@@ -123,4 +131,122 @@ test('a vehicle’s history fetches orders that are too old for the cache', asyn
   await openCustomers(shop, 'Marcus Webb', 'AB-123');
 
   expect(await screen.findByText('Timing belt')).toBeVisible();
+});
+
+test('New order on the page of one of two customers with the same name is for that customer', async () => {
+  const { shop } = await createShopWithVehicle();
+  const { customerId } = await createVehicle(shop.client, { plate: 'CD-456' });
+  await openCustomers(shop, 'CD-456');
+
+  await pressButton('New order');
+  await fillFields({ 'What’s wrong?': 'Squeal' });
+  await pressButton('Create order');
+
+  await waitForServerRecord(shop, '/orders', { items: [{ customerId }] });
+});
+
+test('New order for a customer with several vehicles lists only theirs', async () => {
+  const { shop } = await createShopWithVehicle();
+  const { customerId } = await createVehicle(shop.client, { plate: 'CD-456' });
+  await createVehicle(shop.client, { customerId, plate: 'EF-789' });
+  await openCustomers(shop, '2 vehicles');
+
+  await pressButton('New order');
+
+  expect(screen.getAllByText(/^[A-F]{2}-\d{3}$/).map((plate) => plate.props.children)).toEqual(['EF-789', 'CD-456']);
+});
+
+test('New order for a customer without a vehicle adds the vehicle to that customer', async () => {
+  const { shop } = await createShopWithVehicle();
+  const customer = await createCustomer(shop.client, { name: 'Priya Nair' });
+  await openCustomers(shop, 'Priya Nair');
+
+  await pressButton('New order');
+  await fillFields({ Plate: 'CD-456', Make: 'Kia', Model: 'Soul', 'What’s wrong?': 'Squeal' });
+  await pressButton('Create order');
+
+  await waitForServerRecord(shop, '/orders', { items: [{ customerId: customer.id }] });
+});
+
+async function startMoveToNewBuyer() {
+  const { shop, vehicle } = await createShopWithVehicle();
+  await createOrder(shop.client, { vehicle });
+  await openCustomers(shop, 'Marcus Webb', 'AB-123');
+  await pressButton('More actions');
+  await pressButton('Move to another customer');
+  await fillFields({ 'Name, phone or plate': 'Priya Nair' });
+  await pressText('Add “Priya Nair” as a new customer');
+  return shop;
+}
+
+test('the open order of a sold vehicle moves to the buyer', async () => {
+  const shop = await startMoveToNewBuyer();
+
+  await pressButton('Move');
+
+  await waitForServerRecord(shop, '/orders', { items: [{ customer: { name: 'Priya Nair' } }] });
+});
+
+test('the buyer of a vehicle can be given a phone', async () => {
+  const shop = await startMoveToNewBuyer();
+
+  await fillFields({ 'Buyer’s phone': '555-0131' });
+  await pressButton('Move');
+
+  await waitForServerRecord(shop, '/customers?search=priya', { items: [{ phone: '555-0131' }] });
+});
+
+test('making a customer tax exempt removes the tax from their open order', async () => {
+  const shop = await createShop({ partTaxRate: '0.08' });
+  const order = await addLine(shop.client, await createOrder(shop.client), { taxRate: '0.08' });
+  await openCustomers(shop, 'Marcus Webb');
+  await pressButton('Edit customer');
+  await pressButton('More');
+
+  await pressText('Tax exempt');
+  await pressButton('Save');
+
+  await waitForServerRecord(shop, `/orders/${order.id}`, { taxTotal: '0.00' });
+});
+
+test('a customer’s page shows their payment terms', async () => {
+  const { shop } = await createShopWithVehicle();
+  await openCustomers(shop, 'Marcus Webb');
+  await pressButton('Edit customer');
+  await pressButton('More');
+
+  await fillFields({ 'Days to pay': '30' });
+  await pressButton('Save');
+
+  expect(await screen.findByText('Pays in 30 days')).toBeVisible();
+});
+
+test('a fleet’s page shows five vehicles, and the rest in their own list', async () => {
+  const shop = await createShop();
+  const { id: customerId } = await createCustomer(shop.client);
+  await Promise.all(
+    [1, 2, 3, 4, 5, 6, 7].map((number) => createVehicle(shop.client, { customerId, plate: `TRK-${number}` })),
+  );
+  await openCustomers(shop, 'Marcus Webb');
+  expect(screen.getAllByText(/^TRK-/)).toHaveLength(5);
+
+  await pressButton('Show all vehicles');
+
+  expect(screen.getAllByText(/^TRK-/)).toHaveLength(7);
+});
+
+test('overlapping visits of a vehicle are sorted by the date that they show', async () => {
+  const { shop, vehicle } = await createShopWithVehicle();
+  const longVisit = await createOrder(shop.client, {
+    vehicle,
+    complaint: 'Long visit',
+    updatedAt: '2020-06-01T12:00:00Z',
+  });
+  await createPastOrder(shop.client, { vehicle, complaint: 'Short visit', closedAt: '2020-06-05T12:00:00Z' });
+  await changeStatus(shop.client, longVisit, 'cancelled', { updatedAt: '2020-06-20T12:00:00Z' });
+
+  await openCustomers(shop, 'Marcus Webb', 'AB-123');
+
+  const rows = await screen.findAllByText(/^(Long|Short) visit$/);
+  expect(rows.map((row) => row.props.children)).toEqual(['Long visit', 'Short visit']);
 });

@@ -1,8 +1,11 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { addDays } from 'date-fns/addDays';
 
 import { readBody } from '../../../dev/testing/apiClient';
-import { createCustomer, createOrder, createShop, createVehicle } from '../../../dev/testing/factories';
-import { fillFields, findHeading, findOrderScreen, openBoard, pressButton, pressText } from '../support/app';
+import { buildLine, createCustomer, createOrder, createShop, createVehicle } from '../../../dev/testing/factories';
+import { createPastOrder } from '../../../dev/testing/historyFactories';
+import { guessValuesFromQuery } from '../../src/screens/newOrder/newOrderForm';
+import { fillFields, findHeading, findOrderScreen, openBoard, pressButton, pressText, setOnline } from '../support/app';
 import { listServerRecords } from '../support/syncedStore';
 
 async function openNewOrder(shop, query) {
@@ -25,9 +28,14 @@ async function listOrders(shop) {
 }
 
 test('a returning car is checked in with three taps', async () => {
-  const shop = await pickReturningVehicle();
-  await fillFields({ Mileage: '61,480' });
+  const shop = await createShop();
+  await createVehicle(shop.client, { plate: '8XPD917', mileage: 56902 });
+  await openBoard(shop);
 
+  await pressButton('New order');
+  await fillFields({ 'Plate, name or phone': 'xpd' });
+  await pressText('8XPD917');
+  await fillFields({ 'What’s wrong?': 'Grinding noise', Mileage: '61,480' });
   await pressButton('Create order');
 
   await findOrderScreen(1);
@@ -136,14 +144,146 @@ test('a sold vehicle is checked in for a new customer', async () => {
   );
 });
 
-test('a plate that differs from a known one only in its separators gets a hint', async () => {
+async function submitNewVehicle(shop, query, textsByLabel) {
+  await openNewOrder(shop, query);
+  await pressText('New vehicle');
+  await fillFields({
+    Make: 'Kia',
+    Model: 'Soul',
+    'Customer name': 'Marcus',
+    'What’s wrong?': 'Won’t start',
+    ...textsByLabel,
+  });
+  await pressButton('Create order');
+}
+
+test.each([
+  ['a plate without its dash', { Plate: 'ab123' }],
+  ['the same VIN', { Plate: 'NEW-1', VIN: '2t3w1rfv0kw012345' }],
+])('%s offers the existing vehicle', async (description, textsByLabel) => {
+  const shop = await createShop();
+  const vehicle = await createVehicle(shop.client, { plate: 'AB-123', vin: '2T3W1RFV0KW012345' });
+  await submitNewVehicle(shop, '', textsByLabel);
+
+  await pressButton('Use this vehicle');
+  await pressButton('Create order');
+
+  await findOrderScreen(1);
+  expect(await listOrders(shop)).toMatchObject([{ vehicleId: vehicle.id, customerId: vehicle.customerId }]);
+});
+
+test('a similar plate can be saved as a different vehicle', async () => {
   const shop = await createShop();
   await createVehicle(shop.client, { plate: 'AB-123' });
-  await openBoard(shop);
+  await submitNewVehicle(shop, 'ab123');
+
+  await pressButton('No, it’s a different one');
+
+  await findOrderScreen(1);
+  expect(await listOrders(shop)).toMatchObject([{ vehicle: { plate: 'AB123' } }]);
+});
+
+test('a second vehicle with the plate NONE is checked in without a plate', async () => {
+  const shop = await createShop();
+  await createVehicle(shop.client, { plate: 'NONE' });
+
+  await submitNewVehicle(shop, '', { Plate: 'none' });
+
+  await findOrderScreen(1);
+  expect(await listOrders(shop)).toMatchObject([{ vehicle: { hasPlate: false } }]);
+});
+
+test('a caller’s vehicle is booked offline without a plate or a date', async () => {
+  const phone = await openBoard(await createShop());
+  await setOnline(phone, false);
   await pressButton('New order');
   await pressText('New vehicle');
+  await fillFields({ Make: 'Kia', Model: 'Soul', 'Customer name': 'Ana', 'What’s wrong?': 'Rattle' });
 
-  await fillFields({ Plate: 'ab123' });
+  await pressButton('No plate');
+  await pressText('Not here yet');
+  await pressButton('Book it');
 
-  expect(screen.getByText('A similar plate is on file: AB-123, Toyota RAV4.')).toBeVisible();
+  await pressButton('Back');
+  await pressButton('Booked: 1');
+  expect(screen.getByRole('button', { name: 'No plate' })).toHaveTextContent(/Kia SoulNo date/);
+});
+
+test('a booking is saved with its time and without the hidden mileage', async () => {
+  const shop = await pickReturningVehicle();
+  await fillFields({ Mileage: '5' });
+  await pressText('Not here yet');
+  await pressText(/^Tomorrow, 9\sAM$/);
+
+  await pressButton('Book it');
+
+  await findOrderScreen(1);
+  const bookedFor = new Date(addDays(Date.now(), 1).setHours(9, 0, 0, 0)).toISOString();
+  expect(await listOrders(shop)).toMatchObject([{ arrivedAt: null, bookedFor, intakeMileage: null }]);
+});
+
+test('the mileage 851206 after 84200 needs a confirmation', async () => {
+  const shop = await createShop();
+  await createVehicle(shop.client, { plate: 'AB-123', mileage: 84200 });
+  await openNewOrder(shop, 'ab1');
+  await pressText('AB-123');
+  await fillFields({ 'What’s wrong?': 'Oil change', Mileage: '851206' });
+
+  await pressButton('Create order');
+
+  expect(
+    await screen.findByText('You entered 851,206 mi, but the last recorded mileage is 84,200 mi.'),
+  ).toBeOnTheScreen();
+});
+
+test('changing the vehicle clears the mileage', async () => {
+  await pickReturningVehicle();
+  await fillFields({ Mileage: '61480' });
+
+  await pressButton('Change vehicle');
+  await pressText('New vehicle');
+
+  expect(screen.getByLabelText('Mileage')).toHaveDisplayValue('');
+});
+
+test.each([
+  ['555-0188', { phone: '555-0188' }],
+  ['+44 7700 900123', { phone: '+44 7700 900123' }],
+  ['8xpd917', { plate: '8XPD917' }],
+  ['123456', { plate: '123456' }],
+  ['2t3w1rfv0kw012345', { vin: '2T3W1RFV0KW012345' }],
+  ['honda', { make: 'Honda' }],
+  ['no plate', { hasPlate: false }],
+  ['Ana Silva', { name: 'Ana Silva' }],
+])('New vehicle takes the search "%s" as %j', (query, expectedValues) => {
+  expect(guessValuesFromQuery(query)).toEqual(expectedValues);
+});
+
+test('check-in shows the customer’s notes and unpaid balance', async () => {
+  const shop = await createShop();
+  const customer = await createCustomer(shop.client, { notes: 'Texts only' });
+  const vehicle = await createVehicle(shop.client, { customerId: customer.id, plate: 'AB-123' });
+  await createPastOrder(shop.client, { vehicle, isPaid: false });
+  await openNewOrder(shop, 'ab1');
+
+  await pressText('AB-123');
+
+  expect(screen.getByText('Texts only')).toBeVisible();
+  expect(screen.getByText('Owes $100.00')).toBeVisible();
+});
+
+test('one tap on a saved job fills the complaint and adds its lines, without tax for an exempt customer', async () => {
+  const shop = await createShop({ partTaxRate: '0.08' });
+  const customer = await createCustomer(shop.client, { isTaxExempt: true });
+  await createVehicle(shop.client, { customerId: customer.id, plate: 'AB-123' });
+  await readBody(shop.client.post('/job-templates', { name: 'Front brakes', lines: [buildLine({ taxRate: '0.08' })] }));
+  await openNewOrder(shop, 'ab1');
+  await pressText('AB-123');
+
+  await pressText('Front brakes');
+  await pressButton('Create order');
+
+  await waitFor(async () =>
+    expect(await listOrders(shop)).toMatchObject([{ complaint: 'Front brakes', total: '100.00' }]),
+  );
 });

@@ -1,4 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Linking } from 'react-native';
 
 import { createFakeNotifications } from '../../../dev/notifications.fake';
 import { createApiClient, readBody } from '../../../dev/testing/apiClient';
@@ -8,6 +9,7 @@ import {
   createOrderInStatus,
   createReminder,
   createShop,
+  createVehicle,
   issueReceipt,
 } from '../../../dev/testing/factories';
 import {
@@ -65,6 +67,19 @@ describe('the list', () => {
     fireEvent.press(screen.getByRole('checkbox', { name: 'Call Marcus' }));
 
     await expectServerReminders(shop, [{ done: false }]);
+  });
+
+  test('a future time reopens a done reminder, also offline', async () => {
+    const { phone } = await openReminders({ done: true, dueAt: PAST_TIME });
+    await setOnline(phone, false);
+    await pressText('Done');
+    await pressText('Call Marcus');
+    await pressText('Edit reminder');
+
+    await pressText('In a week');
+    await pressButton('Save');
+
+    expect(await screen.findByText('Pending · 1')).toBeVisible();
   });
 
   test('a postponed reminder is no longer overdue', async () => {
@@ -182,5 +197,35 @@ describe('a pressed alert that launches the app', () => {
     launchApp(phone);
 
     expect(await findOrderScreen(1)).toBeVisible();
+  });
+});
+
+describe('a reminder about a customer', () => {
+  async function openNextServiceMenu() {
+    const shop = await createShop();
+    const { id: customerId } = await createCustomer(shop.client, { phone: '(217) 555-0188' });
+    await createVehicle(shop.client, { customerId });
+    await createReminder(shop.client, { title: 'Next service', kind: 'nextService', customerId });
+    await openBoard(shop);
+    await openDrawerItem('Reminders');
+    await pressText('Next service');
+  }
+
+  test('calls them', async () => {
+    await openNextServiceMenu();
+
+    await pressText('Call Marcus Webb');
+
+    expect(Linking.openURL).toHaveBeenLastCalledWith('tel:2175550188');
+  });
+
+  test('texts them with a prefilled message', async () => {
+    await openNextServiceMenu();
+
+    await pressText('Text Marcus Webb');
+
+    const message =
+      'Hi, this is Test Motors. Your Toyota RAV4 is due for its next service. When would you like to bring it in?';
+    expect(Linking.openURL).toHaveBeenLastCalledWith(`sms:2175550188&body=${encodeURIComponent(message)}`);
   });
 });

@@ -1,51 +1,68 @@
-import Avatar from '../../components/Avatar';
+import { StyleSheet } from 'react-native';
+
 import Card from '../../components/Card';
-import IconButton from '../../components/IconButton';
-import LabeledValue from '../../components/LabeledValue';
 import PendingBadge from '../../components/PendingBadge';
+import Pill from '../../components/Pill';
 import Row, { Fill } from '../../components/Row';
 import Text from '../../components/Text';
+import Touchable from '../../components/Touchable';
+import { SPACING } from '../../constants/theme';
 import { composeEmail } from '../../utils/contactLinks';
-import { formatDate } from '../../utils/dateFormat';
+import { formatCount } from '../../utils/numberFormat';
 import ContactButtons from './ContactButtons';
 
+function describePaymentTerms(dayCount) {
+  return dayCount === 0 ? 'Pays on receipt' : `Pays in ${formatCount(dayCount, 'day')}`;
+}
+
 export default function CustomerContactCard({ customer }) {
+  const { name, phone, email, address, taxId, notes, isTaxExempt, paymentTermDays } = customer;
+  const tags = [isTaxExempt && 'Tax exempt', paymentTermDays !== null && describePaymentTerms(paymentTermDays)].filter(
+    Boolean,
+  );
+  const details = [address, taxId && `Tax ID ${taxId}`, notes].filter(Boolean);
+
   return (
     <Card>
       <Row>
-        <Avatar name={customer.name} size={52} />
         <Fill>
-          <Text variant="title">{customer.name}</Text>
-          <Text variant="small" color="secondaryText">
-            Customer since {formatDate(customer.createdAt)}
+          <Text color={phone ? 'text' : 'secondaryText'} selectable>
+            {phone ?? 'No phone number'}
           </Text>
-          <PendingBadge record={customer} />
+          {Boolean(email) && (
+            <Touchable
+              aria-label={`Email ${name}`}
+              hitSlop={SPACING.lg}
+              onPress={() => composeEmail(email)}
+              style={styles.email}
+            >
+              <Text variant="small" color="secondaryText" style={styles.link}>
+                {email}
+              </Text>
+            </Touchable>
+          )}
         </Fill>
+        <ContactButtons customer={customer} />
       </Row>
-      {Boolean(customer.phone) && (
-        <Row>
-          <Fill>
-            <LabeledValue label="Phone" value={customer.phone} />
-          </Fill>
-          <ContactButtons customer={customer} />
+      {tags.length > 0 && (
+        <Row style={styles.tags}>
+          {tags.map((label) => (
+            <Pill key={label} label={label} tone="neutral" />
+          ))}
         </Row>
       )}
-      {Boolean(customer.email) && (
-        <Row>
-          <Fill>
-            <LabeledValue label="Email" value={customer.email} />
-          </Fill>
-          <IconButton
-            variant="tinted"
-            icon="email-outline"
-            label={`Email ${customer.name}`}
-            onPress={() => composeEmail(customer.email)}
-          />
-        </Row>
-      )}
-      <LabeledValue label="Address" value={customer.address} />
-      <LabeledValue label="Tax ID" value={customer.taxId} />
-      <LabeledValue label="Notes" value={customer.notes} />
+      {details.map((text, index) => (
+        <Text key={index} variant="small" color="secondaryText" selectable>
+          {text}
+        </Text>
+      ))}
+      <PendingBadge record={customer} />
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  email: { alignSelf: 'flex-start', maxWidth: '100%' },
+  link: { textDecorationLine: 'underline' },
+  tags: { flexWrap: 'wrap' },
+});

@@ -1,8 +1,11 @@
-import { createCustomerSchema, normalizeSearchValue } from '@hoistbook/domain';
+import { createCustomerSchema, normalizeSearchValue, parseTypedInteger } from '@hoistbook/domain';
 import { randomUUID } from 'expo-crypto';
-import { useDispatch, useSelector } from 'react-redux';
+import { useDispatch } from 'react-redux';
 
+import { editCustomer } from '../../actions/customerActions';
 import Card from '../../components/Card';
+import Checkbox from '../../components/forms/Checkbox';
+import MoreFields from '../../components/forms/MoreFields';
 import SubmitButton from '../../components/forms/SubmitButton';
 import TextField from '../../components/forms/TextField';
 import Screen from '../../components/Screen';
@@ -10,18 +13,18 @@ import ScrollContent from '../../components/ScrollContent';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useForm } from '../../hooks/useForm';
 import { useInitialRecord } from '../../hooks/useInitialRecord';
-import { selectCustomer, selectCustomers } from '../../store/recordSelectors';
-import { queueEdit, queueWrite } from '../../sync/queueWrites';
+import { useCustomerSearch } from '../../hooks/useRecordSearch';
+import { selectCustomer } from '../../store/recordSelectors';
+import { queueWrite } from '../../sync/queueWrites';
 import { buildTextValues } from '../../utils/formValues';
 
-function selectHasCustomerNamed(state, name) {
+const MIN_NAME_LENGTH = 3;
+const TEXT_FIELD_NAMES = ['name', 'phone', 'email', 'address', 'taxId', 'paymentTermDays', 'notes'];
+
+function useIsNameTaken(name) {
   const nameText = normalizeSearchValue(name);
-  return (
-    nameText !== '' &&
-    selectCustomers(state).some(
-      ({ searchText }) => searchText.startsWith(nameText) && searchText.split(' ')[0] === nameText,
-    )
-  );
+  const matches = useCustomerSearch(name);
+  return nameText.length >= MIN_NAME_LENGTH && matches.some((match) => normalizeSearchValue(match.name) === nameText);
 }
 
 /** Edits `route.params.customerId`, or without it creates a customer. */
@@ -30,10 +33,11 @@ export default function CustomerFormScreen({ navigation, route }) {
   const customer = useInitialRecord((state) => selectCustomer(state, route.params?.customerId));
   const form = useForm({
     schema: createCustomerSchema,
-    initialValues: buildTextValues(customer, ['name', 'phone', 'email', 'address', 'taxId', 'notes']),
+    initialValues: { ...buildTextValues(customer, TEXT_FIELD_NAMES), isTaxExempt: customer?.isTaxExempt ?? false },
+    parseValues: (values) => ({ ...values, paymentTermDays: parseTypedInteger(values.paymentTermDays) }),
     onSubmit: customer ? handleUpdate : handleCreate,
   });
-  const isNameTaken = useSelector((state) => !customer && selectHasCustomerNamed(state, form.values.name));
+  const isNameTaken = useIsNameTaken(customer ? '' : form.values.name);
   const leaveScreen = useDiscardGuard(form.isDirty);
 
   async function handleCreate(data) {
@@ -43,7 +47,7 @@ export default function CustomerFormScreen({ navigation, route }) {
   }
 
   async function handleUpdate(data) {
-    await dispatch(queueEdit('updateCustomer', { ids: { id: customer.id }, record: customer, data }));
+    await dispatch(editCustomer(customer, data));
     leaveScreen();
   }
 
@@ -66,6 +70,22 @@ export default function CustomerFormScreen({ navigation, route }) {
         <Card title="For quotes and receipts" icon="file-document-outline">
           <TextField form={form} name="address" label="Address" kind="name" nextField="taxId" />
           <TextField form={form} name="taxId" label="Tax ID" kind="code" nextField="notes" />
+          <MoreFields isOpen={form.values.isTaxExempt || form.values.paymentTermDays !== ''}>
+            <Checkbox
+              label="Tax exempt"
+              hint="No tax on open and future orders"
+              isChecked={form.values.isTaxExempt}
+              onChange={(isTaxExempt) => form.setValue('isTaxExempt', isTaxExempt)}
+            />
+            <TextField
+              form={form}
+              name="paymentTermDays"
+              label="Days to pay"
+              kind="integer"
+              hint="For a customer on account. Leave empty if they pay at pickup."
+              nextField="notes"
+            />
+          </MoreFields>
         </Card>
         <Card title="For your team" icon="note-text-outline">
           <TextField form={form} name="notes" label="Notes" multiline />

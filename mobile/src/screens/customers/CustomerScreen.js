@@ -21,22 +21,17 @@ function CustomerDetails({ customer }) {
   const customerId = customer.id;
   const navigation = useNavigation();
   const canManage = usePermission('manageCustomers');
-  const history = useOrderHistory('customerId', customerId);
+  const canViewContact = usePermission('viewContactDetails');
+  const history = useOrderHistory('customerId', customerId, { isPreview: true });
   const [handleEdit] = useWriteAction(() => navigation.navigate('CustomerForm', { customerId }));
-  const [handleNewOrder] = useWriteAction(() => navigation.navigate('NewOrder', { query: customer.name }));
+  const [handleNewOrder] = useWriteAction(() => navigation.navigate('NewOrder', { customerId }));
   const handleDelete = useDeleteCustomer(customer);
 
   return (
     <Screen
-      title="Customer"
-      actions={
-        canManage && (
-          <>
-            <IconButton icon="pencil-outline" label="Edit customer" onPress={handleEdit} />
-            <IconButton icon="trash-can-outline" label="Delete customer" onPress={handleDelete} />
-          </>
-        )
-      }
+      title={customer.name}
+      subtitle={`Customer since ${new Date(customer.createdAt).getFullYear()}`}
+      actions={canManage && <IconButton icon="pencil-outline" label="Edit customer" onPress={handleEdit} />}
       footer={
         canManage && (
           <Button icon="plus" onPress={handleNewOrder}>
@@ -46,11 +41,24 @@ function CustomerDetails({ customer }) {
       }
     >
       <ScrollContent canRefresh onRefresh={history.refresh}>
-        <CustomerContactCard customer={customer} />
+        {canViewContact && <CustomerContactCard customer={customer} />}
         <CustomerBalanceCard customerId={customerId} />
         <CustomerVehiclesCard customerId={customerId} />
         <RemindersCard customerId={customerId} />
-        <OrderHistoryCard title="Orders" orders={history.orders} loadState={history.loadState} showsPlate />
+        <OrderHistoryCard
+          title="Orders"
+          orders={history.orders}
+          loadState={history.loadState}
+          showsPlate
+          onShowAll={() =>
+            navigation.navigate('OrderHistory', { fieldName: 'customerId', id: customerId, subtitle: customer.name })
+          }
+        />
+        {canManage && (
+          <Button variant="link" icon="trash-can-outline" onPress={handleDelete}>
+            Delete customer
+          </Button>
+        )}
       </ScrollContent>
     </Screen>
   );

@@ -4,10 +4,11 @@ import Card from '../../components/Card';
 import TextField from '../../components/forms/TextField';
 import { useCustomerSearch } from '../../hooks/useRecordSearch';
 import { selectCustomer } from '../../store/recordSelectors';
+import CustomerNotesRow from '../customers/CustomerNotesRow';
 import CustomerRow from '../customers/CustomerRow';
+import { isPhoneNumber } from './newOrderForm';
 
 const MIN_QUERY_LENGTH = 2;
-const MIN_PHONE_DIGIT_COUNT = 7;
 const MAX_MATCH_COUNT = 3;
 
 function CustomerMatches({ query, onPick }) {
@@ -33,6 +34,7 @@ export default function NewOrderCustomerCard({ form, customerId, onChangeCustome
     return (
       <Card title="Customer" icon="account-outline" isList action={action}>
         <CustomerRow customer={customer} />
+        <CustomerNotesRow customerId={customer.id} />
       </Card>
     );
   }
@@ -41,9 +43,7 @@ export default function NewOrderCustomerCard({ form, customerId, onChangeCustome
       <TextField form={form} name="name" label="Customer name" kind="name" nextField="phone" />
       <CustomerMatches query={form.values.name} onPick={onChangeCustomerId} />
       <TextField form={form} name="phone" label="Phone" kind="phone" nextField="complaint" />
-      {form.values.phone.replace(/\D/g, '').length >= MIN_PHONE_DIGIT_COUNT && (
-        <CustomerMatches query={form.values.phone} onPick={onChangeCustomerId} />
-      )}
+      {isPhoneNumber(form.values.phone) && <CustomerMatches query={form.values.phone} onPick={onChangeCustomerId} />}
     </Card>
   );
 }

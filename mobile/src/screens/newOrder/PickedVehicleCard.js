@@ -1,9 +1,13 @@
+import { isOrderBooked } from '@hoistbook/domain';
 import { useSelector } from 'react-redux';
 
 import Card from '../../components/Card';
 import IconButton from '../../components/IconButton';
 import Notice from '../../components/Notice';
 import { selectVehicleOpenOrder } from '../../store/recordSelectors';
+import { describeBooking } from '../../utils/orderTiming';
+import CustomerNotesRow from '../customers/CustomerNotesRow';
+import CustomerBalanceText from '../payments/CustomerBalanceText';
 import { useMoveVehicle } from '../vehicles/useMoveVehicle';
 import VehicleRow from '../vehicles/VehicleRow';
 
@@ -29,11 +33,16 @@ export default function PickedVehicleCard({ vehicle, onChange, onOpenOrder }) {
               onPress={handleMove}
             />
           }
-        />
+        >
+          <CustomerBalanceText customerId={vehicle.customerId} />
+        </VehicleRow>
+        <CustomerNotesRow customerId={vehicle.customerId} />
       </Card>
       {openOrder && (
         <Notice action={{ label: 'Open order', onPress: () => onOpenOrder(openOrder.id) }}>
-          This vehicle is already on the board.
+          {isOrderBooked(openOrder)
+            ? `${describeBooking(openOrder)}. Is this that visit?`
+            : 'This vehicle is already on the board.'}
         </Notice>
       )}
     </>

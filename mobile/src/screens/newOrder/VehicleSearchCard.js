@@ -1,11 +1,9 @@
 import Card from '../../components/Card';
 import SearchField from '../../components/forms/SearchField';
 import ListRow from '../../components/lists/ListRow';
-import MessageRow from '../../components/lists/MessageRow';
 import { useCustomerSearch, useVehicleSearch } from '../../hooks/useRecordSearch';
-import VehicleRow from '../vehicles/VehicleRow';
+import VehicleMatchRows from './VehicleMatchRows';
 
-const MAX_VEHICLE_COUNT = 8;
 const MAX_CUSTOMER_COUNT = 2;
 
 /** `onNewVehicle` gets the id of the vehicle's customer when the user picked one, and otherwise null. */
@@ -27,10 +25,7 @@ export default function VehicleSearchCard({ query, onChangeQuery, onPickVehicle,
         />
       </Card>
       <Card isList>
-        {vehicles.slice(0, MAX_VEHICLE_COUNT).map((vehicle) => (
-          <VehicleRow key={vehicle.id} vehicle={vehicle} showsCustomer onPress={() => onPickVehicle(vehicle.id)} />
-        ))}
-        {vehicles.length > MAX_VEHICLE_COUNT && <MessageRow>More match. Keep typing to narrow the list.</MessageRow>}
+        <VehicleMatchRows vehicles={vehicles} showsCustomer onPick={onPickVehicle} />
         {offeredCustomers.map((customer) => (
           <ListRow
             key={customer.id}

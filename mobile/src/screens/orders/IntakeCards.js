@@ -4,50 +4,42 @@ import { useSelector } from 'react-redux';
 import Card from '../../components/Card';
 import ChipGroup from '../../components/forms/ChipGroup';
 import DateTimeChips from '../../components/forms/DateTimeChips';
+import MoreFields from '../../components/forms/MoreFields';
 import TextField from '../../components/forms/TextField';
-import { useCompany } from '../../hooks/useCompany';
 import { useNow } from '../../hooks/useNow';
 import { selectActiveMembers } from '../../store/sessionSelectors';
-import { formatMileage } from '../../utils/numberFormat';
+import { formatShortName } from '../../utils/textFormat';
+import IntakeArrivalFields from './IntakeArrivalFields';
 
 const CLOSING_HOUR = 17;
 
-/** Offers closing time today, unless it has passed, and tomorrow. */
-function buildDueTimePresets(now) {
-  const closingTimes = [0, 1].map((dayOffset) => addDays(now, dayOffset).setHours(CLOSING_HOUR, 0, 0, 0));
-  const presets = closingTimes.filter((time) => time > now).map((time) => ({ value: new Date(time).toISOString() }));
+/** Offers closing time on the day of `arrivalTime`, unless it has passed, and on the next day. */
+function buildDueTimePresets(arrivalTime) {
+  const closingTimes = [0, 1].map((dayOffset) => addDays(arrivalTime, dayOffset).setHours(CLOSING_HOUR, 0, 0, 0));
+  const presets = closingTimes
+    .filter((time) => time > arrivalTime)
+    .map((time) => ({ value: new Date(time).toISOString() }));
   return [{ value: null, label: 'No date' }, ...presets];
 }
 
-/** Labels each member by first name, unless another member has the same one. */
 function buildAssigneeOptions(members) {
-  const firstNames = members.map((member) => member.displayName.split(' ')[0]);
-  const options = members.map(({ userId, displayName }, index) => {
-    const isUnique = firstNames.indexOf(firstNames[index]) === firstNames.lastIndexOf(firstNames[index]);
-    return { value: userId, label: isUnique ? firstNames[index] : displayName };
-  });
+  const options = members.map((member) => ({ value: member.userId, label: formatShortName(member, members) }));
   return [{ value: null, label: 'No one' }, ...options];
 }
 
-/** The fields of `intakeSchema`. `vehicle` is undefined while it is being created. */
-export default function IntakeCards({ form, vehicle, autoFocus = false }) {
-  const { distanceUnit } = useCompany();
+/** The fields of `intakeSchema`. `vehicle` is undefined while it is being created. `children` follow the complaint. */
+export default function IntakeCards({ form, vehicle, canBook = true, autoFocus = false, children }) {
   const members = useSelector(selectActiveMembers);
   const now = useNow();
-  const recordedMileage = formatMileage(vehicle?.mileage, distanceUnit);
+  const { isBooked, bookedFor } = form.values;
+  const arrivalTime = isBooked && bookedFor ? Math.max(Date.parse(bookedFor), now) : now;
 
   return (
     <>
-      <Card title="Job" icon="clipboard-text-outline">
+      <Card title="Visit" icon="clipboard-text-outline">
         <TextField form={form} name="complaint" label="What’s wrong?" multiline autoFocus={autoFocus} />
-        <TextField
-          form={form}
-          name="intakeMileage"
-          label="Mileage"
-          kind="integer"
-          suffix={distanceUnit}
-          hint={recordedMileage && `Last recorded: ${recordedMileage}`}
-        />
+        {children}
+        <IntakeArrivalFields form={form} vehicle={vehicle} canBook={canBook} now={now} />
       </Card>
       <Card title="Assign to" icon="account-hard-hat-outline">
         <ChipGroup
@@ -60,11 +52,16 @@ export default function IntakeCards({ form, vehicle, autoFocus = false }) {
       <Card title="Promised for" icon="calendar-clock-outline">
         <DateTimeChips
           label="Promised for"
-          presets={buildDueTimePresets(now)}
+          presets={buildDueTimePresets(arrivalTime)}
           value={form.values.promisedAt}
           onChange={(promisedAt) => form.setValue('promisedAt', promisedAt)}
         />
       </Card>
+      <MoreFields isOpen={form.values.purchaseOrderNumber !== ''}>
+        <Card title="For the receipt" icon="file-document-outline">
+          <TextField form={form} name="purchaseOrderNumber" label="PO number" kind="code" />
+        </Card>
+      </MoreFields>
     </>
   );
 }

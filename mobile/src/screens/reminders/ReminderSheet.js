@@ -1,4 +1,4 @@
-import { createReminderSchema } from '@hoistbook/domain';
+import { applyReminderChanges, createReminderSchema } from '@hoistbook/domain';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
@@ -15,7 +15,10 @@ import { queueEdit } from '../../sync/queueWrites';
 import LinkField, { NO_LINK } from './LinkField';
 import { buildDuePresets, formatDueTime, isReminderDue } from './reminderTimes';
 
-function selectDueHint(state, { dueAt, createdBy = selectUserId(state) }, now) {
+function selectDueHint(state, { dueAt, done, createdBy = selectUserId(state) }, now) {
+  if (done) {
+    return 'This reminder is done. Pick a new time to reopen it.';
+  }
   if (isReminderDue({ dueAt }, now)) {
     return `${formatDueTime(dueAt)} has passed. Pick a later time to get an alert.`;
   }
@@ -44,7 +47,7 @@ export default function ReminderSheet({ reminder, link = NO_LINK, onClose }) {
       onClose();
     },
   });
-  const draft = { ...reminder, ...form.values };
+  const draft = reminder ? applyReminderChanges(reminder, form.values, reminder.updatedAt) : form.values;
   const dueHint = useSelector((state) => selectDueHint(state, draft, openedAt));
 
   return (

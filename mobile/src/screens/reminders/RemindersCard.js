@@ -1,31 +1,31 @@
-import { useSelector } from 'react-redux';
+import { useNavigation } from '@react-navigation/native';
 
 import Card from '../../components/Card';
 import MessageRow from '../../components/lists/MessageRow';
+import PreviewRows from '../../components/lists/PreviewRows';
 import { useOverlay } from '../../context/OverlayContext';
 import { usePermission } from '../../hooks/useCompany';
 import { useNow } from '../../hooks/useNow';
 import { useWriteAction } from '../../hooks/useWriteAction';
-import { selectDoneReminders, selectPendingReminders } from '../../store/reminderSelectors';
 import { isRecentlyDelivered } from '../../utils/orderTiming';
 import ReminderRow from './ReminderRow';
 import ReminderSheet from './ReminderSheet';
 import SuggestedReminderRow from './SuggestedReminderRow';
+import { useLinkedReminders } from './useLinkedReminders';
 
 const MAX_DONE_COUNT = 3;
 
 /** The reminders of `order`, or without it those of `customerId` and of that customer's orders. */
 export default function RemindersCard({ order, customerId = order.customerId }) {
+  const navigation = useNavigation();
   const openOverlay = useOverlay();
   const canManage = usePermission('manageReminders');
   const now = useNow();
-  const isLinked = (reminder) => (order ? reminder.orderId === order.id : reminder.customerId === customerId);
-  const pendingReminders = useSelector(selectPendingReminders).filter(isLinked);
-  const doneReminders = useSelector(selectDoneReminders).filter(isLinked);
+  const link = { orderId: order?.id ?? null, customerId };
+  const { pendingReminders, doneReminders } = useLinkedReminders(link);
   const reminders = [...pendingReminders, ...doneReminders.slice(0, MAX_DONE_COUNT)];
   const suggestsNextService =
     order && isRecentlyDelivered(order, now) && !reminders.some((reminder) => reminder.kind === 'nextService');
-  const link = { orderId: order?.id ?? null, customerId };
   const [handleAdd] = useWriteAction(() => openOverlay(ReminderSheet, { link }));
 
   if (!canManage) {
@@ -39,9 +39,14 @@ export default function RemindersCard({ order, customerId = order.customerId }) 
       action={{ label: '+ Add', name: 'Add reminder', onPress: handleAdd }}
     >
       {suggestsNextService && <SuggestedReminderRow order={order} kind="nextService" />}
-      {reminders.map((reminder) => (
-        <ReminderRow key={reminder.id} reminder={reminder} now={now} parentType={order ? 'order' : 'customer'} />
-      ))}
+      <PreviewRows
+        items={reminders}
+        renderRow={(reminder) => (
+          <ReminderRow reminder={reminder} now={now} parentType={order ? 'order' : 'customer'} />
+        )}
+        showAllLabel="Show all reminders"
+        onShowAll={() => navigation.navigate('LinkedReminders', link)}
+      />
       {reminders.length === 0 && !suggestsNextService && (
         <MessageRow>Get an alert when it’s time to follow up.</MessageRow>
       )}

@@ -9,7 +9,7 @@ import { useNow } from '../../hooks/useNow';
 import { useWriteAction } from '../../hooks/useWriteAction';
 import { selectOrderVehicle } from '../../store/recordSelectors';
 import { selectPendingReminders } from '../../store/reminderSelectors';
-import { formatPlate, joinDetails } from '../../utils/textFormat';
+import { formatVehicleLabel, joinDetails } from '../../utils/textFormat';
 import ReminderRow from './ReminderRow';
 import { formatDueTime, getMorningTime } from './reminderTimes';
 
@@ -18,13 +18,13 @@ const SUGGESTIONS = {
     prompt: 'Remind me to follow up',
     delayLabel: 'In 2 days',
     getDueDate: (now) => addDays(now, 2),
-    buildTitle: (plate) => `Follow up on the quote for ${plate}`,
+    buildTitle: (vehicleLabel) => `Follow up on the quote for ${vehicleLabel}`,
   },
   nextService: {
     prompt: 'Remind me of the next service',
     delayLabel: 'In 6 months',
     getDueDate: (now) => addMonths(now, 6),
-    buildTitle: (plate) => `Book the next service for ${plate}`,
+    buildTitle: (vehicleLabel) => `Book the next service for ${vehicleLabel}`,
   },
 };
 
@@ -32,14 +32,16 @@ const SUGGESTIONS = {
 export default function SuggestedReminderRow({ order, kind }) {
   const dispatch = useDispatch();
   const now = useNow();
-  const plate = useSelector((state) => formatPlate(selectOrderVehicle(state, order)));
+  const vehicleLabel = useSelector((state) => formatVehicleLabel(selectOrderVehicle(state, order)));
   const reminder = useSelector(selectPendingReminders).find(
     (candidate) => candidate.orderId === order.id && candidate.kind === kind,
   );
   const { prompt, delayLabel, getDueDate, buildTitle } = SUGGESTIONS[kind];
   const dueAt = getMorningTime(getDueDate(now));
   const [handleAccept] = useWriteAction(() =>
-    dispatch(addReminder({ kind, title: buildTitle(plate), dueAt, orderId: order.id, customerId: order.customerId })),
+    dispatch(
+      addReminder({ kind, title: buildTitle(vehicleLabel), dueAt, orderId: order.id, customerId: order.customerId }),
+    ),
   );
 
   if (reminder) {

@@ -1,18 +1,37 @@
-import { useDispatch } from 'react-redux';
+import { useDispatch, useStore } from 'react-redux';
 
 import { changeReminder } from '../../actions/reminderActions';
 import ActionSheet from '../../components/overlays/ActionSheet';
 import { useOverlay } from '../../context/OverlayContext';
 import { useConfirm } from '../../hooks/useConfirm';
 import { useWriteAction } from '../../hooks/useWriteAction';
+import { selectCustomer } from '../../store/recordSelectors';
 import { queueWrite } from '../../sync/queueWrites';
+import { composeTextMessage, startPhoneCall } from '../../utils/contactLinks';
 import { formatDayAndTime } from '../../utils/dateFormat';
+import { selectReminderMessage } from './reminderMessage';
 import ReminderSheet from './ReminderSheet';
 import { buildDuePresets, formatDueTime } from './reminderTimes';
 import { useOpenLink } from './useOpenLink';
 
+function buildContactActions(state, reminder) {
+  const { name, phone } = selectCustomer(state, reminder.customerId) ?? {};
+  if (!phone) {
+    return [];
+  }
+  return [
+    { icon: 'phone-outline', label: `Call ${name}`, onPress: () => startPhoneCall(phone) },
+    {
+      icon: 'message-text-outline',
+      label: `Text ${name}`,
+      onPress: () => composeTextMessage(phone, selectReminderMessage(state, reminder)),
+    },
+  ];
+}
+
 /** Returns a handler that opens the actions of `reminder`. `link` has the `orderId` and `customerId` to offer. */
 export function useReminderMenu(reminder, link) {
+  const store = useStore();
   const dispatch = useDispatch();
   const openOverlay = useOverlay();
   const askConfirmation = useConfirm();
@@ -42,6 +61,7 @@ export function useReminderMenu(reminder, link) {
   return () => {
     const { orderId, customerId } = link;
     const actions = [
+      ...buildContactActions(store.getState(), reminder),
       orderId && { icon: 'clipboard-text-outline', label: 'Open order', onPress: () => openLink(reminder) },
       customerId && { icon: 'account-outline', label: 'Open customer', onPress: () => openLink({ customerId }) },
       !reminder.done && { icon: 'alarm-snooze', label: 'Postpone', onPress: handlePostpone },

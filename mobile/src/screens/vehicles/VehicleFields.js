@@ -1,12 +1,10 @@
-import { normalizePlate, normalizeSearchValue } from '@hoistbook/domain';
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import Columns from '../../components/Columns';
 import ChipGroup from '../../components/forms/ChipGroup';
 import TextField from '../../components/forms/TextField';
-import { selectVehicles } from '../../store/recordSelectors';
-import { formatVehicleName } from '../../utils/textFormat';
+import PlateField from './PlateField';
 import { selectModelsByMake, suggestMakes, suggestModels } from './vehicleSuggestions';
 
 function SuggestedField({ form, name, label, suggestions, nextField }) {
@@ -23,22 +21,12 @@ function SuggestedField({ form, name, label, suggestions, nextField }) {
   );
 }
 
-/** Names a vehicle whose plate differs from `typedPlate` only in its separators. */
-function selectPlateHint(state, typedPlate) {
-  const [plate, searchText] = [normalizePlate(typedPlate), normalizeSearchValue(typedPlate)];
-  const vehicle = selectVehicles(state).find(
-    (candidate) => candidate.searchText === searchText && candidate.plate !== plate,
-  );
-  return vehicle && `A similar plate is on file: ${vehicle.plate}, ${formatVehicleName(vehicle)}.`;
-}
-
-/** The fields of VEHICLE_FIELD_NAMES. The return key of the last one moves to `nextField`. */
+/** The fields of `buildVehicleValues`. The return key of the last one moves to `nextField`. */
 export default function VehicleFields({ form, nextField }) {
   const modelsByMake = useSelector(selectModelsByMake);
-  const plateHint = useSelector((state) => selectPlateHint(state, form.values.plate));
   return (
     <>
-      <TextField form={form} name="plate" label="Plate" kind="code" hint={plateHint} nextField="make" />
+      <PlateField form={form} />
       <SuggestedField
         form={form}
         name="make"

@@ -5,14 +5,14 @@ import ActionSheet from '../../components/overlays/ActionSheet';
 import { useOverlay } from '../../context/OverlayContext';
 import { useDeleteRecord } from '../../hooks/useDeleteRecord';
 import { selectVehicleOpenOrder } from '../../store/recordSelectors';
-import { formatPlate } from '../../utils/textFormat';
+import { formatVehicleLabel } from '../../utils/textFormat';
 import { useMoveVehicle } from './useMoveVehicle';
 
 export default function VehicleMenuButton({ vehicle }) {
   const openOverlay = useOverlay();
   const handleDelete = useDeleteRecord({
     write: { type: 'deleteVehicle', payload: { id: vehicle.id } },
-    name: formatPlate(vehicle),
+    name: formatVehicleLabel(vehicle),
     consequence: 'Its past orders, quotes and receipts stay in History.',
     openOrder: useSelector((state) => selectVehicleOpenOrder(state, vehicle.id)),
   });
@@ -26,7 +26,7 @@ export default function VehicleMenuButton({ vehicle }) {
     <IconButton
       icon="dots-vertical"
       label="More actions"
-      onPress={() => openOverlay(ActionSheet, { title: formatPlate(vehicle), actions })}
+      onPress={() => openOverlay(ActionSheet, { title: formatVehicleLabel(vehicle), actions })}
     />
   );
 }

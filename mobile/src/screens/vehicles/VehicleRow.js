@@ -1,3 +1,4 @@
+import { isOrderBooked } from '@hoistbook/domain';
 import { useSelector } from 'react-redux';
 
 import ListRow from '../../components/lists/ListRow';
@@ -5,21 +6,28 @@ import PendingBadge from '../../components/PendingBadge';
 import PlateBadge from '../../components/PlateBadge';
 import { selectCustomer, selectVehicleOpenOrder } from '../../store/recordSelectors';
 import { formatShortDate } from '../../utils/dateFormat';
+import { describeBooking } from '../../utils/orderTiming';
 import { formatPlate, formatVehicleName } from '../../utils/textFormat';
 
-export default function VehicleRow({ vehicle, showsCustomer = false, ...rowProps }) {
+function describeVisit({ lastVisitAt }, openOrder) {
+  if (openOrder) {
+    return isOrderBooked(openOrder) ? describeBooking(openOrder) : 'In the shop now';
+  }
+  return lastVisitAt && `Last visit ${formatShortDate(lastVisitAt)}`;
+}
+
+export default function VehicleRow({ vehicle, showsCustomer = false, children, ...rowProps }) {
   const customerName = useSelector((state) => selectCustomer(state, vehicle.customerId)?.name);
-  const isInShop = useSelector((state) => Boolean(selectVehicleOpenOrder(state, vehicle.id)));
-  const lastVisitText = vehicle.lastVisitAt ? `Last visit ${formatShortDate(vehicle.lastVisitAt)}` : '';
-  const visitText = isInShop ? 'In the shop now' : lastVisitText;
+  const openOrder = useSelector((state) => selectVehicleOpenOrder(state, vehicle.id));
 
   return (
     <ListRow
       leading={<PlateBadge plate={formatPlate(vehicle)} />}
       title={formatVehicleName(vehicle)}
-      subtitle={[showsCustomer && customerName, visitText].filter(Boolean).join('\n')}
+      subtitle={[showsCustomer && customerName, describeVisit(vehicle, openOrder)].filter(Boolean).join('\n')}
       {...rowProps}
     >
+      {children}
       <PendingBadge record={vehicle} />
     </ListRow>
   );

@@ -1,4 +1,4 @@
-import { isOrderOpen } from '@hoistbook/domain';
+import { isOrderBooked, isOrderInShop, isOrderOpen } from '@hoistbook/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useSelector } from 'react-redux';
 
@@ -12,6 +12,7 @@ import { usePermission } from '../../hooks/useCompany';
 import { useOrderHistory } from '../../hooks/useOrderHistory';
 import { useWriteAction } from '../../hooks/useWriteAction';
 import { selectCustomer, selectVehicle } from '../../store/recordSelectors';
+import { formatVehicleLabel } from '../../utils/textFormat';
 import CustomerRow from '../customers/CustomerRow';
 import { useServiceRecordAction } from '../history/useServiceRecordAction';
 import OrderHistoryCard from '../orders/OrderHistoryCard';
@@ -20,6 +21,19 @@ import DeclinedWorkCard from '../quotes/DeclinedWorkCard';
 import VehicleMenuButton from './VehicleMenuButton';
 import VehicleSummaryCard from './VehicleSummaryCard';
 
+function OpenOrdersCard({ title, icon, orders }) {
+  if (orders.length === 0) {
+    return null;
+  }
+  return (
+    <Card title={title} icon={icon} isList>
+      {orders.map((order) => (
+        <OrderRow key={order.id} order={order} />
+      ))}
+    </Card>
+  );
+}
+
 function VehicleDetails({ vehicle }) {
   const { id: vehicleId, customerId } = vehicle;
   const navigation = useNavigation();
@@ -27,7 +41,6 @@ function VehicleDetails({ vehicle }) {
   const canManage = usePermission('manageCustomers');
   const history = useOrderHistory('vehicleId', vehicleId);
   const serviceRecordAction = useServiceRecordAction(vehicle, history);
-  const openOrders = history.orders.filter(isOrderOpen);
   const closedOrders = history.orders.filter((order) => !isOrderOpen(order));
   const [handleEdit] = useWriteAction(() => navigation.navigate('VehicleForm', { vehicleId }));
   const [handleNewOrder] = useWriteAction(() => navigation.navigate('NewOrder', { vehicleId }));
@@ -58,19 +71,21 @@ function VehicleDetails({ vehicle }) {
             <CustomerRow customer={customer} onPress={() => navigation.navigate('Customer', { customerId })} />
           </Card>
         )}
-        {openOrders.length > 0 && (
-          <Card title="In the shop now" icon="car-wrench" isList>
-            {openOrders.map((order) => (
-              <OrderRow key={order.id} order={order} />
-            ))}
-          </Card>
-        )}
+        <OpenOrdersCard title="In the shop now" icon="car-wrench" orders={history.orders.filter(isOrderInShop)} />
+        <OpenOrdersCard title="Booked" icon="calendar-blank-outline" orders={history.orders.filter(isOrderBooked)} />
         <DeclinedWorkCard vehicle={vehicle} />
         <OrderHistoryCard
           title="Service history"
           orders={closedOrders}
           loadState={history.loadState}
           action={serviceRecordAction}
+          onShowAll={() =>
+            navigation.navigate('OrderHistory', {
+              fieldName: 'vehicleId',
+              id: vehicleId,
+              subtitle: formatVehicleLabel(vehicle),
+            })
+          }
         />
       </ScrollContent>
     </Screen>

@@ -1,36 +1,16 @@
-import { useDispatch } from 'react-redux';
-
 import { useOverlay } from '../../context/OverlayContext';
-import { useConfirm } from '../../hooks/useConfirm';
 import { useWriteAction } from '../../hooks/useWriteAction';
-import { queueWrites } from '../../sync/queueWrites';
-import { formatPlate } from '../../utils/textFormat';
 import CustomerPickerSheet from '../customers/CustomerPickerSheet';
+import MoveVehicleSheet from './MoveVehicleSheet';
 
 /** Returns a handler that moves `vehicle` to an existing or new customer. */
 export function useMoveVehicle(vehicle) {
-  const dispatch = useDispatch();
   const openOverlay = useOverlay();
-  const askConfirmation = useConfirm();
 
   const [handleMove] = useWriteAction(async () => {
     const customer = await openOverlay(CustomerPickerSheet, { title: 'Move to customer', offersNewCustomer: true });
-    if (!customer || customer.id === vehicle.customerId) {
-      return;
-    }
-    const { id, name, isNew } = customer;
-    const title = `Move ${formatPlate(vehicle)} to ${name}?`;
-    if (
-      await askConfirmation({
-        title,
-        message: 'Existing orders keep the customer they were made for.',
-        confirmLabel: 'Move',
-      })
-    ) {
-      const customerWrites = isNew ? [{ type: 'createCustomer', payload: { id, name } }] : [];
-      await dispatch(
-        queueWrites([...customerWrites, { type: 'updateVehicle', payload: { id: vehicle.id, customerId: id } }]),
-      );
+    if (customer && customer.id !== vehicle.customerId) {
+      await openOverlay(MoveVehicleSheet, { vehicle, customer });
     }
   });
   return handleMove;

@@ -1,17 +1,18 @@
-import { omitFields, queuedCreateSchema, vehicleFields } from '@hoistbook/domain';
+import { isPlatePlaceholder, omitFields, queuedCreateSchema, vehicleFields } from '@hoistbook/domain';
 
-import { selectVehicleByPlate } from '../../store/recordSelectors';
-import { createFieldError } from '../../utils/AppError';
-import { formatVehicleName } from '../../utils/textFormat';
+import { buildTextValues } from '../../utils/formValues';
 
 export const vehicleFormSchema = queuedCreateSchema.extend(omitFields(vehicleFields, ['customerId']));
 
-export const VEHICLE_FIELD_NAMES = ['plate', 'make', 'model', 'year', 'color', 'vin'];
+/** Returns the values of VehicleFields. `vehicle` is undefined for a new one. */
+export function buildVehicleValues(vehicle) {
+  return {
+    plate: vehicle?.hasPlate ? vehicle.plate : '',
+    hasPlate: vehicle?.hasPlate ?? true,
+    ...buildTextValues(vehicle, ['make', 'model', 'year', 'color', 'vin']),
+  };
+}
 
-/** Throws an error for the plate field when a vehicle other than `id` has `plate`. */
-export function assertPlateIsUnique(state, { id, plate }) {
-  const existingVehicle = selectVehicleByPlate(state, plate);
-  if (existingVehicle && existingVehicle.id !== id) {
-    throw createFieldError('plate', `Another vehicle already has this plate: ${formatVehicleName(existingVehicle)}.`);
-  }
+export function parseVehicleValues({ plate, ...values }) {
+  return values.hasPlate && !isPlatePlaceholder(plate) ? { ...values, plate } : { ...values, hasPlate: false };
 }

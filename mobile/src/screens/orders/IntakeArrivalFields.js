@@ -1,0 +1,56 @@
+import { addDays } from 'date-fns/addDays';
+import { View } from 'react-native';
+
+import ChipGroup from '../../components/forms/ChipGroup';
+import DateTimeChips from '../../components/forms/DateTimeChips';
+import TextField from '../../components/forms/TextField';
+import Text from '../../components/Text';
+import { useCompany } from '../../hooks/useCompany';
+import { formatMileage } from '../../utils/numberFormat';
+import { getMorningTime } from '../reminders/reminderTimes';
+
+const ARRIVAL_OPTIONS = [
+  { value: false, label: 'Here now' },
+  { value: true, label: 'Not here yet' },
+];
+
+/** Asks for the mileage of a vehicle that is here, or for the time of one that is booked. */
+export default function IntakeArrivalFields({ form, vehicle, canBook, now }) {
+  const { distanceUnit } = useCompany();
+  const recordedMileage = formatMileage(vehicle?.mileage, distanceUnit);
+
+  return (
+    <>
+      {canBook && (
+        <ChipGroup
+          label="Arrival"
+          options={ARRIVAL_OPTIONS}
+          value={form.values.isBooked}
+          onChange={(isBooked) => form.setValue('isBooked', isBooked)}
+        />
+      )}
+      {form.values.isBooked ? (
+        <View>
+          <Text variant="small" color="secondaryText">
+            When is it coming?
+          </Text>
+          <DateTimeChips
+            label="Booked for"
+            presets={[{ value: null, label: 'Not sure yet' }, { value: getMorningTime(addDays(now, 1)) }]}
+            value={form.values.bookedFor}
+            onChange={(bookedFor) => form.setValue('bookedFor', bookedFor)}
+          />
+        </View>
+      ) : (
+        <TextField
+          form={form}
+          name="intakeMileage"
+          label="Mileage"
+          kind="integer"
+          suffix={distanceUnit}
+          hint={recordedMileage && `Last recorded: ${recordedMileage}`}
+        />
+      )}
+    </>
+  );
+}
