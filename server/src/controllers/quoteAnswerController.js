@@ -73,7 +73,7 @@ async function completeFollowUps({ db, companyId, syncVersion }, orderId) {
 }
 
 /** An answer is final. Repeating it leaves the first record of who approved, how and when. Accepting a draft numbers it. */
-async function answerQuote(context) {
+export async function answerQuote(context) {
   const { params, body, writtenAt } = context;
   const { order, child: quote } = await requireOrderChild(context, 'quotes', params.id);
   if (hasSameAnswer(quote, body)) {
