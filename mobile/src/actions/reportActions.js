@@ -14,7 +14,7 @@ export function isSamePeriod(left, right) {
 
 export function readStoredSummaries() {
   return async (dispatch, getState, { services }) =>
-    (await readOptionalValue(services, selectValueKey(getState()))) ?? [];
+    (await readOptionalValue(services, selectValueKey(getState()), 'reports')) ?? [];
 }
 
 /** Fetches and stores the summary of `period`, which is `{ startDate, endDate }`. Resolves to all stored summaries. */
@@ -26,8 +26,13 @@ export function refreshSummary(period) {
     const summaries = [summary, ...otherSummaries].slice(0, MAX_STORED_SUMMARY_COUNT);
     const isCompanyStillOpen = selectValueKey(getState()) === valueKey;
     if (isCompanyStillOpen) {
-      await services.storage.setItem(valueKey, serializeValue(summaries));
+      await services.storage.setItem(valueKey, serializeValue(summaries, 'reports'));
     }
     return summaries;
   };
+}
+
+/** Resolves to `{ items, nextCursor }` of `GET /reports/<listName>`. */
+export function fetchReportPage(listName, params) {
+  return sendRequest({ url: `/reports/${listName}`, params });
 }
