@@ -21,8 +21,10 @@ import QuoteScreen from '../screens/quotes/QuoteScreen';
 import IssueReceiptScreen from '../screens/receipts/IssueReceiptScreen';
 import ReceiptScreen from '../screens/receipts/ReceiptScreen';
 import LinkedRemindersScreen from '../screens/reminders/LinkedRemindersScreen';
+import BalancesScreen from '../screens/reports/BalancesScreen';
+import MissingReceiptsScreen from '../screens/reports/MissingReceiptsScreen';
 import OpenOrdersScreen from '../screens/reports/OpenOrdersScreen';
-import UnpaidOrdersScreen from '../screens/reports/UnpaidOrdersScreen';
+import PeriodPaymentsScreen from '../screens/reports/PeriodPaymentsScreen';
 import SavedJobFormScreen from '../screens/savedJobs/SavedJobFormScreen';
 import SavedJobsScreen from '../screens/savedJobs/SavedJobsScreen';
 import SyncScreen from '../screens/sync/SyncScreen';
@@ -48,6 +50,7 @@ export default function ShopNavigator() {
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="Drawer" component={DrawerNavigator} />
       <Stack.Screen name="AcceptInvite" component={AcceptInviteScreen} />
+      <Stack.Screen name="Balances" component={BalancesScreen} />
       <Stack.Screen name="BusinessDetails" component={BusinessDetailsScreen} />
       <Stack.Screen name="CreateCompany" component={CreateCompanyScreen} />
       <Stack.Screen name="Customer" component={CustomerScreen} />
@@ -59,16 +62,17 @@ export default function ShopNavigator() {
       <Stack.Screen name="IssueReceipt" component={IssueReceiptScreen} />
       <Stack.Screen name="LinkedReminders" component={LinkedRemindersScreen} />
       <Stack.Screen name="MediaViewer" component={MediaViewerScreen} options={FULL_SCREEN_OPTIONS} />
+      <Stack.Screen name="MissingReceipts" component={MissingReceiptsScreen} />
       <Stack.Screen name="NewOrder" component={NewOrderScreen} />
       <Stack.Screen name="OpenOrders" component={OpenOrdersScreen} />
       <Stack.Screen name="Order" component={OrderScreen} />
       <Stack.Screen name="OrderHistory" component={OrderHistoryScreen} />
+      <Stack.Screen name="PeriodPayments" component={PeriodPaymentsScreen} />
       <Stack.Screen name="Quote" component={QuoteScreen} />
       <Stack.Screen name="Receipt" component={ReceiptScreen} />
       <Stack.Screen name="SavedJobForm" component={SavedJobFormScreen} />
       <Stack.Screen name="SavedJobs" component={SavedJobsScreen} />
       <Stack.Screen name="Sync" component={SyncScreen} />
-      <Stack.Screen name="UnpaidOrders" component={UnpaidOrdersScreen} />
       <Stack.Screen name="Vehicle" component={VehicleScreen} />
       <Stack.Screen name="VehicleForm" component={VehicleFormScreen} />
       <Stack.Screen name="VideoRecorder" component={VideoRecorderScreen} options={FULL_SCREEN_OPTIONS} />
