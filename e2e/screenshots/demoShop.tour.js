@@ -98,8 +98,9 @@ test('quotes, history and reports', async ({ page, context }) => {
   await pressButton(page, 'Previous year');
   await captureSection(page, /^\d{4}$/, 'reports-year');
   await pressOption(page, 'Month');
+  await pressButton(page, 'Previous month');
   await captureSection(page, 'Billed by day', 'reports-month');
-  await captureSection(page, 'Unpaid balances', 'reports-unpaid');
+  await captureSection(page, 'Balances by age', 'reports-balances');
   await pressButton(page, 'See all vehicles');
   await captureScreen(page, 'reports-open-orders');
   await pressButton(page, 'Back');

@@ -1,10 +1,18 @@
 import { getLocalDate } from '@hoistbook/domain';
+import { getLocales } from 'expo-localization';
 
 import { selectCompany } from '../store/sessionSelectors';
 import { synchronizeRecords } from '../sync/synchronizeRecords';
 
-/** Opens the share sheet with `GET /exports/<exportName>.csv`. */
-export function shareExport(exportName) {
+/** The phone's region can differ from that of its language, as for US English in Germany. */
+function getRegionalLocale() {
+  const [{ languageTag, regionCode }] = getLocales();
+  const [languageCode] = languageTag.split('-');
+  return [languageCode, regionCode].filter(Boolean).join('-');
+}
+
+/** Opens the share sheet with `GET /exports/<exportName>.csv` in the phone's number format. `period` is optional. */
+export function shareExport(exportName, period) {
   return async (dispatch, getState, { api, services }) => {
     const company = selectCompany(getState());
     // The sync puts this phone's waiting changes in the file, and refreshes an expired access token.
@@ -12,10 +20,13 @@ export function shareExport(exportName) {
     if (error) {
       throw error;
     }
+    const dates = period && { startDate: period.startDate, endDate: period.endDate };
+    const query = new URLSearchParams({ locale: getRegionalLocale(), ...dates });
+    const dateSuffix = period ? `${period.startDate}-to-${period.endDate}` : getLocalDate(Date.now(), company.timeZone);
     await services.csvFiles.downloadAndShare({
-      url: `${services.apiUrl}/exports/${exportName}.csv`,
+      url: `${services.apiUrl}/exports/${exportName}.csv?${query}`,
       headers: { Authorization: `Bearer ${await api.getAccessToken()}`, 'X-Company-Id': company.id },
-      fileName: `${exportName}-${getLocalDate(Date.now(), company.timeZone)}.csv`,
+      fileName: `${exportName}-${dateSuffix}.csv`,
     });
   };
 }

@@ -1,13 +1,32 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { readBody } from '../../../dev/testing/apiClient';
-import { addMember, createOrder, createOrderInStatus, createShop, setPlan } from '../../../dev/testing/factories';
+import {
+  addLine,
+  advanceOrder,
+  addMember,
+  addPayment,
+  createOrder,
+  createOrderInStatus,
+  createShop,
+  setPlan,
+} from '../../../dev/testing/factories';
 import { createPastOrder } from '../../../dev/testing/historyFactories';
+import { addCredit, voidReceipt } from '../../../dev/testing/receiptFactories';
 import { getPeriod } from '../../src/screens/reports/periods';
-import { findHeading, launchApp, openBoard, openDrawerItem, pressButton, pressText, setOnline } from '../support/app';
+import {
+  findHeading,
+  findOrderScreen,
+  launchApp,
+  openBoard,
+  openDrawerItem,
+  pressButton,
+  pressText,
+  setOnline,
+} from '../support/app';
 
-async function openReports(shop) {
-  const phone = await openBoard(shop);
+async function openReports(shop, serviceOverrides) {
+  const phone = await openBoard(shop, serviceOverrides);
   await openDrawerItem('Reports');
   await screen.findByLabelText(/^Billed: /);
   return phone;
@@ -57,7 +76,7 @@ test('the bar chart has a text alternative', async () => {
   expect(screen.getByRole('img', { name: /: \$100\.00$/ })).toBeVisible();
 });
 
-test('a period without receipts has a message instead of a chart', async () => {
+test('a period without receipts has a message instead of figures', async () => {
   await openReports(await createShopWithReceipt());
 
   await pressButton('Previous month');
@@ -65,13 +84,94 @@ test('a period without receipts has a message instead of a chart', async () => {
   expect(await screen.findByText(/^Nothing billed in this period/)).toBeVisible();
 });
 
-test('unpaid balances include an order from years ago', async () => {
+test('a booked vehicle is not in the shop', async () => {
   const shop = await createShop();
-  await createPastOrder(shop.client, { isPaid: false });
+  await createOrder(shop.client, { arrivedAt: null });
 
   await openReports(shop);
 
-  expect(screen.getByText('$100.00 unpaid')).toBeVisible();
+  expect(screen.getByRole('img', { name: '0 vehicles' })).toBeVisible();
+});
+
+test('sales, credits and tax add up to the billed total', async () => {
+  const shop = await createShop();
+  const order = await addLine(shop.client, await createOrder(shop.client), { unitPrice: '200.00', taxRate: '0.08' });
+  await addLine(shop.client, order, { description: 'Tire fee', unitPrice: '84.00' });
+  await addCredit(shop.client, await advanceOrder(shop.client, order, 'delivered'), { amount: '150.00' });
+
+  await openReports(shop);
+
+  expect(screen.getByLabelText('Taxed at 8%: $200.00')).toBeVisible();
+  expect(screen.getByLabelText('Not taxed: $84.00')).toBeVisible();
+  expect(screen.getByLabelText('Credits and voids (1): -$142.00')).toBeVisible();
+  expect(screen.getByLabelText('Tax to report: $8.00, 8% on $100.00: $8.00')).toBeVisible();
+  expect(screen.getByLabelText('Billed: $150.00')).toBeVisible();
+});
+
+test('a payment method opens its payments, with their total after refunds', async () => {
+  const shop = await createShopWithReceipt();
+  const order = await addPayment(shop.client, await createOrder(shop.client), { amount: '40.00' });
+  await addPayment(shop.client, order, { amount: '-15.00' });
+  await openReports(shop);
+
+  await pressButton('Cash (1): $40.00');
+
+  expect(await screen.findByText(/Order #2 · Cash refund$/)).toBeVisible();
+  expect(await screen.findByLabelText('Total collected: $25.00')).toBeVisible();
+  expect(screen.queryByText(/Order #1/)).toBeNull();
+});
+
+test('a payment list that is opened offline loads on reconnect', async () => {
+  const phone = await openReports(await createShopWithReceipt());
+  await setOnline(phone, false);
+  await pressButton('Card (1): $100.00');
+  await screen.findByText('Connect to load this list.');
+
+  await setOnline(phone, true);
+
+  expect(await screen.findByText(/Order #1$/)).toBeVisible();
+});
+
+test('an order that needs a receipt opens from its list', async () => {
+  const shop = await createShop();
+  const order = await voidReceipt(shop.client, await createOrderInStatus(shop.client, 'delivered'));
+  await openReports(shop);
+
+  await pressButton(/^Needs a receipt \(1\)/);
+  await pressText(order.vehicle.plate);
+
+  expect(await findOrderScreen(order.number)).toBeVisible();
+});
+
+test('an age of balances opens its orders, also from years ago', async () => {
+  const shop = await createShop();
+  await createPastOrder(shop.client, { isPaid: false });
+  await openReports(shop);
+
+  await pressButton('Over 90 days (1): $100.00');
+
+  expect(await screen.findByText('$100.00 unpaid')).toBeVisible();
+});
+
+test('an overpayment lowers the total owed', async () => {
+  const shop = await createShop();
+  await createPastOrder(shop.client, { isPaid: false });
+  await addPayment(shop.client, await createOrderInStatus(shop.client, 'delivered'));
+
+  await openReports(shop);
+
+  expect(screen.getByLabelText('Total today: $90.00')).toBeVisible();
+});
+
+test('Export starts at the period that Reports shows', async () => {
+  const csvFiles = { downloadAndShare: jest.fn() };
+  await openReports(await createShop(), { csvFiles });
+
+  await pressButton('Export');
+  await pressText('Tax by rate');
+
+  const url = expect.stringMatching(/taxes\.csv\?locale=en-US&startDate=(\d{4}-\d\d)-01&endDate=\1-(28|29|30|31)$/);
+  await waitFor(() => expect(csvFiles.downloadAndShare).toHaveBeenCalledWith(expect.objectContaining({ url })));
 });
 
 test('after a restart offline, the last figures show with their age', async () => {
@@ -109,7 +209,7 @@ test('a read-only shop exports from Settings', async () => {
 
   await waitFor(() =>
     expect(csvFiles.downloadAndShare).toHaveBeenCalledWith({
-      url: `${apiUrl}/exports/receipts.csv`,
+      url: `${apiUrl}/exports/receipts.csv?locale=en-US`,
       headers: { Authorization: `Bearer ${shop.accessToken}`, 'X-Company-Id': shop.company.id },
       fileName: expect.stringMatching(/^receipts-\d{4}-\d\d-\d\d\.csv$/),
     }),

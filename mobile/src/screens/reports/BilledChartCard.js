@@ -2,7 +2,6 @@ import { useState } from 'react';
 
 import Card from '../../components/Card';
 import ListRow from '../../components/lists/ListRow';
-import MessageRow from '../../components/lists/MessageRow';
 import Row, { Fill } from '../../components/Row';
 import Text from '../../components/Text';
 import { useAmountFormat } from '../../hooks/useCompany';
@@ -61,14 +60,10 @@ export default function BilledChartCard({ summary }) {
   const [selectedId, setSelectedId] = useState(null);
   const cardProps = { title: `Billed by ${summary.seriesInterval}`, icon: 'chart-bar' };
   const bars = buildBars(summary);
-  const billedBars = bars.filter((bar) => bar.value > 0);
+  const billedBars = bars.filter((bar) => bar.value !== 0);
 
   if (billedBars.length === 0) {
-    return (
-      <Card {...cardProps} isList>
-        <MessageRow>Nothing billed in this period. A receipt counts as soon as it’s issued.</MessageRow>
-      </Card>
-    );
+    return null;
   }
   if (showsList) {
     return (
@@ -84,14 +79,14 @@ export default function BilledChartCard({ summary }) {
     );
   }
 
-  const highestBar = bars.reduce((highest, bar) => (bar.value > highest.value ? bar : highest));
+  const highestBar = billedBars.reduce((highest, bar) => (bar.value > highest.value ? bar : highest));
   const selectedBar = bars.find((bar) => bar.id === selectedId) ?? highestBar;
   return (
     <Card {...cardProps} action={{ label: 'List', name: 'Show as list', onPress: () => setShowsList(true) }}>
       <Row accessible>
         <Fill>
           <Text variant="small" color="secondaryText">
-            {joinDetails(selectedBar === highestBar && 'Best', selectedBar.name)}
+            {joinDetails(selectedBar === highestBar && highestBar.value > 0 && 'Best', selectedBar.name)}
           </Text>
         </Fill>
         <Text weight="bold" color="primaryPressed">

@@ -4,14 +4,13 @@ import EmptyState from '../../components/EmptyState';
 import GroupedList from '../../components/lists/GroupedList';
 import Screen from '../../components/Screen';
 import { useNow } from '../../hooks/useNow';
-import { selectOpenOrders } from '../../store/recordSelectors';
 import BoardRow from '../board/BoardRow';
-import { filterOpenOrders } from './orderFilters';
+import { filterOpenOrders, selectOrdersInShop } from './orderFilters';
 
 /** The orders behind a figure of "In the shop now". `route.params` has `title`, and `filter` for `filterOpenOrders`. */
 export default function OpenOrdersScreen({ route: { params } }) {
   const now = useNow();
-  const orders = filterOpenOrders(useSelector(selectOpenOrders), params.filter, now);
+  const orders = filterOpenOrders(useSelector(selectOrdersInShop), params.filter, now);
   return (
     <Screen title={params.title} subtitle="In the shop now">
       <GroupedList

@@ -1,59 +1,64 @@
 import { useState } from 'react';
-import { useSelector } from 'react-redux';
 
-import Card from '../../components/Card';
 import DrawerScreen from '../../components/DrawerScreen';
 import IconButton from '../../components/IconButton';
 import ScrollContent from '../../components/ScrollContent';
+import { useAction } from '../../hooks/useAction';
 import { useCompanyToday } from '../../hooks/useCompany';
-import { useNow } from '../../hooks/useNow';
-import { selectOpenOrders } from '../../store/recordSelectors';
-import BoardRow from '../board/BoardRow';
-import PeriodFigures from './PeriodFigures';
-import { getPeriod } from './periods';
+import { useShareDocument } from '../../hooks/useShareDocument';
+import BalancesCard from './BalancesCard';
+import BilledChartCard from './BilledChartCard';
+import CollectedCard from './CollectedCard';
+import MoneyTiles from './MoneyTiles';
+import PartsAndLaborCard from './PartsAndLaborCard';
+import { getPeriod, PERIOD_LABELS } from './periods';
 import PeriodSelector from './PeriodSelector';
-import ShopNowCard from './ShopNowCard';
+import SalesCard from './SalesCard';
+import ShopSection from './ShopSection';
 import SummaryStatus from './SummaryStatus';
-import TechnicianCard from './TechnicianCard';
-import UnpaidCard from './UnpaidCard';
+import UnreceiptedCard from './UnreceiptedCard';
+import { useBalancesByAge } from './useBalancesByAge';
 import { useReportSummary } from './useReportSummary';
-
-const LONGEST_STAY_COUNT = 3;
+import WorkTiles from './WorkTiles';
 
 export default function ReportsScreen({ navigation }) {
-  const now = useNow();
-  const openOrders = useSelector(selectOpenOrders);
   const [selection, setSelection] = useState({ unit: 'month', offset: 0 });
   const period = getPeriod(selection, useCompanyToday());
   const report = useReportSummary(period);
-  const handleSeeAll = () => navigation.navigate('OpenOrders', { title: 'All vehicles', filter: {} });
+  const { summary } = report;
+  const balances = useBalancesByAge();
+  const { shareDocument } = useShareDocument();
+  const [handleShare] = useAction(() =>
+    shareDocument({ kind: 'report', title: period.title, summary: { ...summary, balances } }),
+  );
+  const handleExport = () => navigation.navigate('Export', { selection });
 
   return (
     <DrawerScreen
       title="Reports"
-      actions={<IconButton icon="file-export-outline" label="Export" onPress={() => navigation.navigate('Export')} />}
+      actions={
+        <>
+          {summary && <IconButton icon="share-variant-outline" label="Share PDF" onPress={handleShare} />}
+          <IconButton icon="file-export-outline" label="Export" onPress={handleExport} />
+        </>
+      }
     >
       <ScrollContent canRefresh onRefresh={report.refresh}>
-        <ShopNowCard openOrders={openOrders} now={now} />
-        <PeriodSelector selection={selection} title={period.title} onChange={setSelection} />
+        <PeriodSelector unitLabels={PERIOD_LABELS} selection={selection} title={period.title} onChange={setSelection} />
         <SummaryStatus report={report} />
-        {report.summary && <PeriodFigures summary={report.summary} />}
-        <UnpaidCard />
-        {openOrders.length > 0 && (
+        {summary && (
           <>
-            <Card
-              title="Longest in the shop"
-              icon="timer-sand"
-              isList
-              action={{ label: 'See all', name: 'See all vehicles', onPress: handleSeeAll }}
-            >
-              {openOrders.slice(0, LONGEST_STAY_COUNT).map((order) => (
-                <BoardRow key={order.id} order={order} now={now} />
-              ))}
-            </Card>
-            <TechnicianCard openOrders={openOrders} now={now} />
+            <MoneyTiles summary={summary} />
+            <SalesCard summary={summary} />
+            <CollectedCard summary={summary} period={period} />
+            <UnreceiptedCard summary={summary} period={period} />
+            <BilledChartCard key={summary.startDate + summary.endDate} summary={summary} />
+            <PartsAndLaborCard summary={summary} />
+            <WorkTiles summary={summary} />
           </>
         )}
+        <BalancesCard balances={balances} />
+        <ShopSection />
       </ScrollContent>
     </DrawerScreen>
   );

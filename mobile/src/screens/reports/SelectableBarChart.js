@@ -3,28 +3,40 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import { BarChart } from 'react-native-gifted-charts';
 
 import Text from '../../components/Text';
-import { COLORS, SPACING } from '../../constants/theme';
+import { COLORS } from '../../constants/theme';
 
 const CHART_HEIGHT = 124;
 const AXIS_HEIGHT = 22;
 const MAX_BAR_WIDTH = 48;
 const BAR_WIDTH_RATIO = 0.7;
 // Keeps a small value visible beside a very large one.
-const MIN_HEIGHT_RATIO = 0.025;
+const MIN_BAR_HEIGHT = 3;
 
-function Bars({ bars, width, selectedId }) {
-  const maxValue = Math.max(...bars.map((bar) => bar.value));
+/** Returns the height of each bar in dp, which is negative below the baseline, and the `baselineOffset` from the top. */
+function scaleBars(bars) {
+  const values = bars.map((bar) => bar.value);
+  const valueRange = Math.max(0, ...values) - Math.min(0, ...values);
+  const scalableHeight = CHART_HEIGHT - 2 * MIN_BAR_HEIGHT;
+  const heights = values.map((value) => Math.sign(value) * MIN_BAR_HEIGHT + (value / valueRange) * scalableHeight);
+  return { heights, baselineOffset: CHART_HEIGHT + Math.min(0, ...heights) };
+}
+
+function Bars({ bars, scale: { heights, baselineOffset }, width, selectedId }) {
   const columnWidth = width / bars.length;
   const barWidth = Math.min(columnWidth * BAR_WIDTH_RATIO, MAX_BAR_WIDTH);
-  const data = bars.map(({ id, value }) => ({
-    value: value === 0 ? 0 : Math.max(value / maxValue, MIN_HEIGHT_RATIO) * CHART_HEIGHT,
+  const data = bars.map(({ id }, index) => ({
+    value: heights[index],
     frontColor: id === selectedId ? COLORS.primary : COLORS.slate,
   }));
   return (
     <BarChart
       data={data}
-      maxValue={CHART_HEIGHT}
-      height={CHART_HEIGHT}
+      maxValue={baselineOffset}
+      height={baselineOffset}
+      noOfSections={1}
+      noOfSectionsBelowXAxis={1}
+      negativeStepHeight={CHART_HEIGHT - baselineOffset}
+      negativeStepValue={CHART_HEIGHT - baselineOffset}
       width={width}
       barWidth={barWidth}
       spacing={columnWidth - barWidth}
@@ -44,9 +56,10 @@ function Bars({ bars, width, selectedId }) {
   );
 }
 
-/** `bars` are `{ id, value, axisLabel }`, and at least one value is positive. A bar's whole column selects it. */
+/** `bars` are `{ id, value, axisLabel }`, and at least one value is not 0. A bar's whole column selects it. */
 export default function SelectableBarChart({ bars, description, selectedId, onSelect }) {
   const [width, setWidth] = useState(0);
+  const scale = scaleBars(bars);
   return (
     <View
       accessible
@@ -55,11 +68,11 @@ export default function SelectableBarChart({ bars, description, selectedId, onSe
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
       style={styles.chart}
     >
-      {width > 0 && <Bars bars={bars} width={width} selectedId={selectedId} />}
+      {width > 0 && <Bars bars={bars} scale={scale} width={width} selectedId={selectedId} />}
       <View style={[StyleSheet.absoluteFill, styles.columns]}>
         {bars.map(({ id, axisLabel }) => (
           <Pressable key={id} accessible={false} tabIndex={-1} onPress={() => onSelect(id)} style={styles.column}>
-            <View style={styles.baseline} />
+            <View style={[styles.baseline, { height: scale.baselineOffset + 1 }]} />
             <Text variant="caption" color="secondaryText" maxFontSizeMultiplier={1.15} style={styles.axisLabel}>
               {axisLabel}
             </Text>
@@ -73,7 +86,7 @@ export default function SelectableBarChart({ bars, description, selectedId, onSe
 const styles = StyleSheet.create({
   chart: { height: CHART_HEIGHT + AXIS_HEIGHT },
   columns: { flexDirection: 'row' },
-  column: { flex: 1, alignItems: 'center', gap: SPACING.xs },
-  baseline: { alignSelf: 'stretch', height: CHART_HEIGHT + 1, borderBottomWidth: 1, borderColor: COLORS.outline },
+  column: { flex: 1, alignItems: 'center', justifyContent: 'space-between' },
+  baseline: { alignSelf: 'stretch', borderBottomWidth: 1, borderColor: COLORS.outline },
   axisLabel: { width: 48, textAlign: 'center', pointerEvents: 'none' },
 });

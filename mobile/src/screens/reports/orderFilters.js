@@ -1,7 +1,7 @@
-import { isOrderUnpaid } from '@hoistbook/domain';
+import { isOrderInShop } from '@hoistbook/domain';
 import { createSelector } from '@reduxjs/toolkit';
 
-import { selectOrders } from '../../store/recordSelectors';
+import { selectOpenOrders } from '../../store/recordSelectors';
 import { isOrderLate } from '../../utils/orderTiming';
 
 /** `filter` has any of `status`, `assignedTo` (null for unassigned) and `isLate`. It is a route parameter. */
@@ -14,7 +14,7 @@ export function filterOpenOrders(openOrders, { status, assignedTo, isLate }, now
   );
 }
 
-/** Oldest first. The list is complete offline too, because the cache has every order with a balance. */
-export const selectUnpaidOrders = createSelector([selectOrders], (orders) =>
-  orders.filter(isOrderUnpaid).sort((left, right) => (left.openedAt < right.openedAt ? -1 : 1)),
+/** The open orders whose vehicle has arrived, longest stay first. */
+export const selectOrdersInShop = createSelector([selectOpenOrders], (orders) =>
+  orders.filter(isOrderInShop).sort((left, right) => (left.arrivedAt < right.arrivedAt ? -1 : 1)),
 );
