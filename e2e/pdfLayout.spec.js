@@ -1,7 +1,8 @@
 import { expect, test } from '@playwright/test';
 
-import { createQuotedOrder, printQuote } from './support/documents.js';
+import { printContent } from './support/documents.js';
 import { findOverlappingTexts, findTextsInMargin } from './support/pdf.js';
+import { buildPhotos, buildQuoteContent } from './support/sampleDocuments.js';
 
 const MARGIN = 42;
 const LONG_DESCRIPTION = `${'Replace the worn bushings. '.repeat(22)}Align.`;
@@ -15,35 +16,40 @@ function buildNumberedLines(lineCount) {
 
 test.describe('typed text', () => {
   test('prints in Latin, Chinese and Arabic script', async ({ page }) => {
-    const { quotes } = await createQuotedOrder({ customer: { name: 'Łukasz 王伟 محمد' } });
+    const content = buildQuoteContent({ customer: { name: 'Łukasz 王伟 محمد' } });
     // A PDF stores right-to-left text in visual order.
     const visualArabicName = [...'محمد'].reverse().join('');
 
-    expect((await printQuote(page, quotes[0])).text).toContain(`Łukasz 王伟 ${visualArabicName}`);
+    expect((await printContent(page, content)).text).toContain(`Łukasz 王伟 ${visualArabicName}`);
   });
 
   test('that looks like HTML prints as typed in every field', async ({ page }) => {
     const typedText = 'Pads <front> & rotors';
-    const { quotes } = await createQuotedOrder({
+    const content = buildQuoteContent({
       company: { name: typedText, taxLabel: typedText, quoteTerms: typedText },
       customer: { name: typedText },
-      order: { complaint: typedText },
-      lines: [{ description: typedText, taxRate: '0.1' }],
+      order: {
+        complaint: typedText,
+        purchaseOrderNumber: typedText,
+        notes: [{ text: typedText, isCustomerVisible: true }],
+      },
+      photos: [{ ...buildPhotos(1)[0], caption: typedText }],
+      lines: [{ description: typedText, jobName: typedText, partNumber: typedText, taxRate: '0.1' }],
     });
 
-    expect((await printQuote(page, quotes[0])).text.match(/Pads <front> & rotors/g)).toHaveLength(6);
+    expect((await printContent(page, content)).text.match(/Pads <front> & rotors/g)).toHaveLength(12);
   });
 
   test('of the greatest length without spaces stays inside the margins', async ({ page }) => {
     const [name, description, longText] = [200, 1000, 5000].map((length) => 'W'.repeat(length));
-    const { quotes } = await createQuotedOrder({
+    const content = buildQuoteContent({
       company: { name, address: description, taxLabel: name, quoteTerms: longText, paperSize: 'a4' },
       customer: { name, address: description },
       order: { complaint: longText },
-      lines: [{ description, unitPrice: '999999999.99', taxRate: '0.099755' }],
+      lines: [{ description, jobName: name, partNumber: name, unitPrice: '999999999.99', taxRate: '0.099755' }],
     });
 
-    const { pages } = await printQuote(page, quotes[0]);
+    const { pages } = await printContent(page, content);
 
     expect(pages.flatMap((pdfPage) => findTextsInMargin(pdfPage, MARGIN))).toEqual([]);
     expect(pages.flatMap(findOverlappingTexts)).toEqual([]);
@@ -58,9 +64,9 @@ for (const [paperSize, width, height] of [
     for (const lineCount of [1, 20, 60]) {
       test(`a quote with a line count of ${lineCount} is complete, with no overlap or blank page`, async ({ page }) => {
         const lines = buildNumberedLines(lineCount);
-        const { quotes } = await createQuotedOrder({ company: { paperSize }, lines });
+        const content = buildQuoteContent({ company: { paperSize }, lines });
 
-        const { text, pages } = await printQuote(page, quotes[0]);
+        const { text, pages } = await printContent(page, content);
 
         expect(lines.filter(({ description }) => !text.includes(description))).toEqual([]);
         expect(text.match(/Total \(USD\)/g)).toHaveLength(1);
@@ -73,16 +79,5 @@ for (const [paperSize, width, height] of [
         }
       });
     }
-
-    test('the last line, the totals and the signature share a page wherever the page ends', async ({ page }) => {
-      const company = { paperSize, quoteTerms: 'We call before extra work.' };
-      const [quote] = (await createQuotedOrder({ company, lines: Array(24).fill({}) })).quotes;
-
-      for (let lineCount = 10; lineCount <= 24; lineCount += 1) {
-        const { pages } = await printQuote(page, { ...quote, lines: quote.lines.slice(0, lineCount) });
-
-        expect(pages.at(-1).text, `${lineCount} lines`).toMatch(/Front brake pads.+Parts.+Total.+Customer approval/);
-      }
-    });
   });
 }

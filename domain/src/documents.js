@@ -1,9 +1,17 @@
-import { calculateApprovedTotal } from './approvals.js';
+import { compareQuoteLines, listApprovals } from './approvals.js';
 import { addDaysToLocalDate, getLocalDate } from './dates.js';
 import { getActivePayments } from './payments.js';
-import { findApprovedQuote, findLatestQuote } from './quotes.js';
+import { isSameWork } from './quotedLines.js';
+import { findLatestQuote } from './quotes.js';
 import { omitFields, pickFields } from './records.js';
-import { calculateTotalsBreakdown, compareAmounts, subtractAmounts } from './totals.js';
+import {
+  calculateLineAmount,
+  calculateTotals,
+  calculateTotalsBreakdown,
+  compareAmounts,
+  subtractAmounts,
+  sumAmounts,
+} from './totals.js';
 
 export const DEFAULT_DOCUMENT_LOCALE = 'en-US';
 export const MAX_DOCUMENT_PHOTO_COUNT = 8;
@@ -66,17 +74,38 @@ function buildSnapshot(sources) {
   };
 }
 
-/** Freezes what a quote prints besides its lines. `sources` is `{ company, customer, vehicle, order, issuedAt }`. */
-export function buildQuoteSnapshot(sources) {
-  const replacedNumber = findLatestQuote(sources.order)?.number ?? null;
-  return { ...buildSnapshot(sources), terms: sources.company.quoteTerms, replacedNumber };
+/** Returns the approved version of each line that has one, and their share of the total, or null without any. */
+function buildEarlierApproval(order) {
+  const comparisons = compareQuoteLines(order, { lines: order.lines });
+  const lines = comparisons
+    .filter(({ line, approvedLine }) => approvedLine && isSameWork(line, approvedLine))
+    .map(({ line, approvedLine, isApproved }) => ({
+      ...pickFields(approvedLine, ['qty', 'quoteNumber', 'approvedAt']),
+      id: line.id,
+      amount: calculateLineAmount(approvedLine),
+      isIncreased: !isApproved,
+    }));
+  const unapprovedTotal = sumAmounts(comparisons.map(({ unapprovedAmount }) => unapprovedAmount));
+  return lines.length > 0
+    ? { lines, total: subtractAmounts(calculateTotals(order.lines).total, unapprovedTotal) }
+    : null;
 }
 
-function buildApprovalSummary(order, quote) {
+/** Freezes what a quote prints besides its lines. `sources` has `company`, `customer`, `vehicle`, `order` and `issuedAt`. */
+export function buildQuoteSnapshot(sources) {
+  const { company, order } = sources;
   return {
-    ...pickFields(quote, ['approvedByName', 'approvalMethod', 'approvedAt']),
-    quoteNumber: quote.number,
-    approvedTotal: calculateApprovedTotal(order, quote),
+    ...buildSnapshot(sources),
+    terms: company.quoteTerms,
+    replacedNumber: findLatestQuote(order)?.number ?? null,
+    earlierApproval: buildEarlierApproval(order),
+  };
+}
+
+function buildApprovalSummary(approval) {
+  return {
+    ...pickFields(approval, ['approvedByName', 'approvalMethod', 'approvalContact', 'approvedAt', 'approvedTotal']),
+    quoteNumber: approval.number,
   };
 }
 
@@ -86,12 +115,11 @@ export function buildReceiptSnapshot(sources, amountPaid) {
   const snapshot = buildSnapshot(sources);
   const balanceDue = subtractAmounts(order.balanceDue, amountPaid);
   const isInvoice = compareAmounts(balanceDue, 0) > 0;
-  const approvedQuote = findApprovedQuote(order);
   return {
     ...snapshot,
     terms: company.receiptTerms,
     technicianName,
-    approval: approvedQuote ? buildApprovalSummary(order, approvedQuote) : null,
+    approvals: listApprovals(order).map(buildApprovalSummary),
     earlierPayments: getActivePayments(order).map((payment) =>
       pickFields(payment, ['amount', 'paymentMethod', 'paidAt']),
     ),

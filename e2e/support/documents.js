@@ -1,5 +1,3 @@
-import { createRequire } from 'node:module';
-
 import {
   addLine,
   createCustomer,
@@ -8,10 +6,8 @@ import {
   createVehicle,
   sendQuote,
 } from '../../dev/testing/factories.js';
-import { printHtml } from './pdf.js';
-
-// The app's package is not an ES module, so Playwright compiles its files only for `require`.
-const { buildBillingDocument } = createRequire(import.meta.url)('../../mobile/src/documents/billingDocument.js');
+import { printWithChromium, readPdf } from './pdf.js';
+import { buildDocument } from './sampleDocuments.js';
 
 const BRAKE_LINES = [
   { description: 'Front brake pads', unitPrice: '68.00', taxRate: '0.0825' },
@@ -20,7 +16,7 @@ const BRAKE_LINES = [
 ];
 
 /** Creates a shop with one order. Each option has the fields of that record. Resolves to `{ client, company, order }`. */
-export async function createJob({ company, customer, vehicle, order, lines = BRAKE_LINES } = {}) {
+export async function createShopWithOrder({ company, customer, vehicle, order, lines = BRAKE_LINES } = {}) {
   const shop = await createShop(company);
   const { client } = shop;
   const customerId = (await createCustomer(client, customer)).id;
@@ -34,15 +30,33 @@ export async function createJob({ company, customer, vehicle, order, lines = BRA
   return { ...shop, order: currentOrder };
 }
 
-export async function createQuotedOrder(jobOptions) {
-  const { client, order } = await createJob(jobOptions);
+export async function createQuotedOrder(options) {
+  const { client, order } = await createShopWithOrder(options);
   return sendQuote(client, order);
 }
 
-export function printQuote(page, record, logoDataUrl) {
-  return printHtml(page, buildBillingDocument({ kind: 'quote', record, logoDataUrl }).html);
+export async function printContent(page, content) {
+  return readPdf(await printWithChromium(page, buildDocument(content)));
 }
 
-export function printReceipt(page, record) {
-  return printHtml(page, buildBillingDocument({ kind: 'receipt', record }).html);
+/** Prints the quote at `index` on the day of its issue. */
+export function printQuote(page, order, index = 0) {
+  const record = order.quotes[index];
+  return printContent(page, {
+    kind: 'quote',
+    order,
+    record,
+    snapshot: record.snapshot,
+    today: record.snapshot.issuedOn,
+  });
+}
+
+export function printReceipt(page, order) {
+  const [record] = order.receipts;
+  return printContent(page, { kind: 'receipt', order, record, snapshot: record.snapshot });
+}
+
+export function printCreditNote(page, order) {
+  const [record] = order.credits;
+  return printContent(page, { kind: 'credit', order, record, snapshot: record.snapshot });
 }

@@ -20,12 +20,17 @@ async function readPage(pdf, pageNumber) {
   };
 }
 
-/** Prints `html` with Chromium. Resolves to the PDF's `text` and `pages`, each `{ width, height, text, textBoxes }`. */
-export async function printHtml(page, html) {
-  await page.setContent(html);
-  const pdf = await getDocumentProxy(new Uint8Array(await page.pdf({ preferCSSPageSize: true })));
+/** Resolves to the PDF's `sizeBytes`, `text` and `pages`, each `{ width, height, text, textBoxes }`. */
+export async function readPdf(bytes) {
+  const pdf = await getDocumentProxy(new Uint8Array(bytes));
   const pages = await Promise.all(Array.from({ length: pdf.numPages }, (_, index) => readPage(pdf, index + 1)));
-  return { pages, text: pages.map(({ text }) => text).join(' ') };
+  return { sizeBytes: bytes.length, pages, text: pages.map(({ text }) => text).join(' ') };
+}
+
+/** Resolves to the bytes of the PDF. */
+export async function printWithChromium(page, { html }) {
+  await page.setContent(html);
+  return page.pdf({ preferCSSPageSize: true });
 }
 
 /** Returns the pairs of texts on a page whose boxes overlap by more than a point in both directions. */

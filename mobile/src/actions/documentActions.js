@@ -1,32 +1,77 @@
-import { buildBillingDocument } from '../documents/billingDocument';
+import { buildIssuerSnapshot, buildQuoteSnapshot, getLocalDate } from '@hoistbook/domain';
+
+import { DEVICE_LOCALE } from '../config/deviceLocale';
+import { buildDocument } from '../documents/buildDocument';
+import { calculatePhotoMaxSide } from '../documents/findings';
+import { selectOrder, selectOrderCustomer, selectOrderVehicle } from '../store/recordSelectors';
+import { selectCompany } from '../store/sessionSelectors';
 import { AppError } from '../utils/AppError';
 import { loadLogoDataUrl } from './logoActions';
+import { loadMediaSource } from './mediaActions';
 
-/** Passes the result of `buildDocument(logoDataUrl)` to the pdf service's "sharePdf" or "previewPdf". */
-export function presentDocument({ methodName, logoStorageKey, buildDocument }) {
+/** Builds the snapshot of a document that has no number: a draft quote, statement, report or service record. */
+function buildCurrentSnapshot(state, { kind, order }, issuedAt) {
+  const sources = { company: selectCompany(state), issuedAt, deviceLocale: DEVICE_LOCALE };
+  if (kind !== 'quote') {
+    return buildIssuerSnapshot(sources);
+  }
+  const customer = selectOrderCustomer(state, order);
+  return buildQuoteSnapshot({ ...sources, order, customer, vehicle: selectOrderVehicle(state, order) });
+}
+
+/** Resolves to `photo` with its `dataUrl`. */
+function loadPhoto(photo, maxSide) {
   return async (dispatch, getState, { services }) => {
-    const document = buildDocument(await dispatch(loadLogoDataUrl(logoStorageKey)));
+    const source = await dispatch(loadMediaSource(photo, 'file'));
+    const { uri, dataUrl } = await services.mediaEncoder.encodeDocumentPhoto(source.uri, maxSide);
+    await services.mediaFiles.deleteCacheFile(uri);
+    return { ...photo, dataUrl };
+  };
+}
+
+/** Resolves to those of `photos` that can be loaded. */
+function loadPhotos(photos) {
+  return async (dispatch) => {
+    const results = await Promise.allSettled(
+      photos.map((photo) => dispatch(loadPhoto(photo, calculatePhotoMaxSide(photos.length)))),
+    );
+    return results.flatMap((result) => result.value ?? []);
+  };
+}
+
+/** Resolves to the `content` that `presentDocument` takes. It lacks the logo and the photos that cannot be loaded. */
+export function loadDocumentContent(source) {
+  return async (dispatch, getState) => {
+    const now = Date.now();
+    // A caller that has just issued the document holds the order as it was before.
+    const order = source.order && (selectOrder(getState(), source.order.id) ?? source.order);
+    const snapshot = source.record?.snapshot ?? buildCurrentSnapshot(getState(), { ...source, order }, now);
+    const snapshotPhotos = snapshot.findings?.photos ?? [];
+    const [logoDataUrl, photos] = await Promise.all([
+      source.logoDataUrl ?? dispatch(loadLogoDataUrl(snapshot.shop.logoStorageKey)),
+      dispatch(loadPhotos(snapshotPhotos)),
+    ]);
+    return {
+      ...source,
+      order,
+      snapshot,
+      today: getLocalDate(now, snapshot.timeZone),
+      logoDataUrl,
+      isLogoMissing: Boolean(snapshot.shop.logoStorageKey) && !logoDataUrl,
+      photos,
+      missingPhotoCount: snapshotPhotos.length - photos.length,
+    };
+  };
+}
+
+/** `methodName` is the pdf service's "sharePdf" or "previewPdf". */
+export function presentDocument(methodName, content) {
+  return async (dispatch, getState, { services }) => {
+    const document = buildDocument(content);
     try {
       await services.pdf[methodName](document);
     } catch (error) {
       throw new AppError('pdf_failed', `${methodName} failed for ${document.fileName}: ${error.message}`);
     }
   };
-}
-
-function presentBillingDocument(kind, record, methodName) {
-  return presentDocument({
-    methodName,
-    logoStorageKey: record.snapshot.shop.logoStorageKey,
-    buildDocument: (logoDataUrl) => buildBillingDocument({ kind, record, logoDataUrl }),
-  });
-}
-
-/** Opens the share sheet with the PDF of `record`. `kind` is "quote" or "receipt". */
-export function shareBillingDocument(kind, record) {
-  return presentBillingDocument(kind, record, 'sharePdf');
-}
-
-export function previewBillingDocument(kind, record) {
-  return presentBillingDocument(kind, record, 'previewPdf');
 }

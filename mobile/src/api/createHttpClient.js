@@ -2,6 +2,7 @@ import { create as createAxios, isCancel } from 'axios';
 import axiosRetry, { exponentialDelay } from 'axios-retry';
 
 import { APP_VERSION } from '../config/appVersion';
+import { DEVICE_LOCALE } from '../config/deviceLocale';
 import { AppError } from '../utils/AppError';
 
 export const TIMEOUT_MS = 15_000;
@@ -49,7 +50,8 @@ function assertNotHtml({ config, headers }) {
  * rejects with an AppError, and reports each outcome to `onConnectionChange({ isOffline, isUpdateRequired })`.
  */
 export function createHttpClient({ apiUrl, onConnectionChange }) {
-  const http = createAxios({ baseURL: apiUrl, timeout: TIMEOUT_MS, headers: { 'X-App-Version': APP_VERSION } });
+  const headers = { 'X-App-Version': APP_VERSION, 'Accept-Language': DEVICE_LOCALE };
+  const http = createAxios({ baseURL: apiUrl, timeout: TIMEOUT_MS, headers });
   axiosRetry(http, {
     shouldResetTimeout: true,
     retryDelay: (retryNumber) => exponentialDelay(retryNumber, undefined, RETRY_DELAY_FACTOR_MS),

@@ -1,31 +1,36 @@
-// A document shows instants in the shop's time zone, so that it reads the same from every phone.
+import { convertRateToPercent, DEFAULT_DOCUMENT_LOCALE, getSupportedTimeZone } from '@hoistbook/domain';
 
-import { getLocalDate, getSupportedTimeZone } from '@hoistbook/domain';
+const DATE_OPTIONS = { year: 'numeric', month: 'short', day: 'numeric' };
 
-import { APPROVAL_METHOD_LABELS } from '../constants/labels';
-import { formatDate, parseLocalDate } from '../utils/dateFormat';
-import { joinDetails } from '../utils/textFormat';
-
-/** Formats `YYYY-MM-DD` as "Jan 8, 2027". */
-export function formatLocalDate(localDate) {
-  return formatDate(parseLocalDate(localDate));
-}
-
-export function formatZonedDate(instant, timeZone) {
-  return formatLocalDate(getLocalDate(instant, timeZone));
-}
-
-/** "Jan 8, 2027, 5:00 PM" */
-export function formatZonedDateTime(instant, timeZone) {
-  const timeFormat = new Intl.DateTimeFormat(undefined, {
-    timeZone: getSupportedTimeZone(timeZone),
-    hour: 'numeric',
-    minute: '2-digit',
+/**
+ * Returns the formatters for a snapshot. They use its locale and time zone and not the phone's, so that it prints the
+ * same everywhere. A snapshot of release 1.0.0 has no locale.
+ */
+export function createDocumentFormat({ locale, timeZone, currency, distanceUnit }) {
+  // Without the second entry, a phone that lacks the first would use its own locale.
+  const locales = [locale ?? DEFAULT_DOCUMENT_LOCALE, DEFAULT_DOCUMENT_LOCALE];
+  const zoneOptions = { timeZone: getSupportedTimeZone(timeZone) };
+  const amountFormat = new Intl.NumberFormat(locales, {
+    style: 'currency',
+    currency,
+    minimumFractionDigits: 2,
+    maximumFractionDigits: 2,
   });
-  return `${formatZonedDate(instant, timeZone)}, ${timeFormat.format(new Date(instant))}`;
-}
+  const numberFormat = new Intl.NumberFormat(locales, { maximumFractionDigits: 4 });
+  const localDateFormat = new Intl.DateTimeFormat(locales, { ...DATE_OPTIONS, timeZone: 'UTC' });
+  const dateFormat = new Intl.DateTimeFormat(locales, { ...DATE_OPTIONS, ...zoneOptions });
+  const timeFormat = new Intl.DateTimeFormat(locales, { hour: 'numeric', minute: '2-digit', ...zoneOptions });
 
-/** "By phone · Jan 8, 2027, 9:41 AM" */
-export function formatApprovalDetails({ approvalMethod, approvedAt }, timeZone) {
-  return joinDetails(APPROVAL_METHOD_LABELS[approvalMethod], formatZonedDateTime(approvedAt, timeZone));
+  const formatNumber = (value) => numberFormat.format(Number(value));
+  const formatDate = (instant) => dateFormat.format(new Date(instant));
+  return {
+    formatNumber,
+    formatCount: (count, noun) => `${formatNumber(count)} ${noun}${count === 1 ? '' : 's'}`,
+    formatAmount: (amount) => amountFormat.format(Number(amount)),
+    formatPercent: (rate) => `${formatNumber(convertRateToPercent(rate))}%`,
+    formatMileage: (mileage) => (Number.isInteger(mileage) ? `${formatNumber(mileage)} ${distanceUnit}` : null),
+    formatDate,
+    formatDateTime: (instant) => `${formatDate(instant)}, ${timeFormat.format(new Date(instant))}`,
+    formatLocalDate: (localDate) => localDateFormat.format(new Date(localDate)),
+  };
 }

@@ -1,12 +1,48 @@
 import { useDispatch } from 'react-redux';
 
-import { previewBillingDocument, shareBillingDocument } from '../actions/documentActions';
+import { loadDocumentContent, presentDocument } from '../actions/documentActions';
+import { formatCount } from '../utils/numberFormat';
+import { useConfirm } from './useConfirm';
 
-/** Returns `shareDocument(source)` and `previewDocument(source)`. `source` is `{ kind, order, record }`. */
+/** Returns null when every image has loaded. */
+function buildMissingImagesPrompt({ isLogoMissing, missingPhotoCount }, verb) {
+  const names = [isLogoMissing && 'your logo', missingPhotoCount > 0 && formatCount(missingPhotoCount, 'photo')].filter(
+    Boolean,
+  );
+  if (names.length === 0) {
+    return null;
+  }
+  return {
+    title: `${verb} without ${names.join(' and ')}?`,
+    message: 'Some images couldn’t be loaded. For the complete PDF, check your connection and try again.',
+    confirmLabel: `${verb} anyway`,
+  };
+}
+
+/**
+ * Returns `shareDocument(source)` and `previewDocument(source)`. They resolve to false when the user declines a PDF
+ * without an image. `source` is one of:
+ * - `{ kind: 'quote' | 'receipt' | 'credit', order, record }`
+ * - `{ kind: 'statement', customer, statement }`
+ * - `{ kind: 'report', title, summary }`
+ * - `{ kind: 'serviceRecord', vehicle, orders, isComplete }`
+ */
 export function useShareDocument() {
   const dispatch = useDispatch();
+  const askConfirmation = useConfirm();
+
+  async function openDocument(source, methodName, verb) {
+    const content = await dispatch(loadDocumentContent(source));
+    const prompt = buildMissingImagesPrompt(content, verb);
+    if (prompt && !(await askConfirmation(prompt))) {
+      return false;
+    }
+    await dispatch(presentDocument(methodName, content));
+    return true;
+  }
+
   return {
-    shareDocument: ({ kind, record }) => dispatch(shareBillingDocument(kind, record)),
-    previewDocument: ({ kind, record }) => dispatch(previewBillingDocument(kind, record)),
+    shareDocument: (source) => openDocument(source, 'sharePdf', 'Share'),
+    previewDocument: (source) => openDocument(source, 'previewPdf', 'Open'),
   };
 }

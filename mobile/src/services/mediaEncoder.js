@@ -30,10 +30,16 @@ function waitUntilReady(player) {
   }).finally(() => clearTimeout(timer));
 }
 
-/** Each method takes a file URI, and resolves to the URI of a new JPEG in the cache directory. */
+/** Unless noted, a method takes a file URI, and resolves to the URI of a new JPEG in the cache directory. */
 export const mediaEncoder = {
   /** Re-encoding also converts HEIC and drops the GPS position. */
   encodePhoto: (uri) => saveJpeg(uri, PHOTO_FORMAT),
+
+  /** Takes a file URI or a URL. Resolves to `{ uri, dataUrl }`, because iOS prints no image from a file. */
+  async encodeDocumentPhoto(uri, maxSide) {
+    const image = await saveResizedImage(uri, { ...PHOTO_FORMAT, maxSide, format: SaveFormat.JPEG, base64: true });
+    return { uri: image.uri, dataUrl: `data:image/jpeg;base64,${image.base64}` };
+  },
 
   createPhotoThumbnail: (uri) => saveJpeg(uri, THUMBNAIL_FORMAT),
 

@@ -21,7 +21,7 @@ function createNativeObject(fields) {
 function mockManipulator(fileSize) {
   ImageManipulator.manipulate.mockImplementation((source) => {
     let { width, height } = typeof source === 'string' ? fileSize : source;
-    const saveAsync = async ({ format }) => ({ uri: `${width}x${height}.${format}` });
+    const saveAsync = async ({ format, base64 }) => ({ uri: `${width}x${height}.${format}`, base64: base64 && 'AAAA' });
     return createNativeObject({
       resize(size) {
         const scale = size.width ? size.width / width : size.height / height;
@@ -62,6 +62,13 @@ test.each([
   mockManipulator({ width, height });
 
   expect(await mediaEncoder.encodePhoto('file:///photo.heic')).toBe(expectedUri);
+});
+
+test('encodeDocumentPhoto returns a data URL of a JPEG within maxSide', async () => {
+  expect(await mediaEncoder.encodeDocumentPhoto('file:///photo.jpg', 320)).toEqual({
+    uri: '320x240.jpeg',
+    dataUrl: 'data:image/jpeg;base64,AAAA',
+  });
 });
 
 test('createPhotoThumbnail saves a small JPEG', async () => {

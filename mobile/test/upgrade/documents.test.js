@@ -5,7 +5,7 @@ import { waitFor } from '@testing-library/react-native';
 import { createUser } from '../../../dev/testing/factories';
 import { BLUE_LOGO_DATA_URL } from '../../../dev/testing/logoImages';
 import { RELEASED_DOCUMENT_TEXTS, RELEASED_ORDERS } from '../../../dev/testing/releases/releasedData';
-import { shareBillingDocument } from '../../src/actions/documentActions';
+import { loadDocumentContent, presentDocument } from '../../src/actions/documentActions';
 import { selectOrders } from '../../src/store/recordSelectors';
 import { launchApp, openDrawerItem, pressButton, pressText } from '../support/app';
 import { launchStore } from '../support/phone';
@@ -16,9 +16,9 @@ const NUMBER_OR_NONZERO_AMOUNT = /[QR]-\d{6}|\$(?!0\.00)[\d,]+\.\d\d/g;
 const DOCUMENT_NUMBERS = listDocuments(RELEASED_ORDERS).flatMap(({ record }) => record.number ?? []);
 
 function listDocuments(orders) {
-  return orders.flatMap(({ quotes, receipts }) => [
-    ...quotes.map((record) => ({ kind: 'quote', record })),
-    ...receipts.map((record) => ({ kind: 'receipt', record })),
+  return orders.flatMap((order) => [
+    ...order.quotes.map((record) => ({ kind: 'quote', order, record })),
+    ...order.receipts.map((record) => ({ kind: 'receipt', order, record })),
   ]);
 }
 
@@ -66,8 +66,8 @@ const getSharedHtml = (phone) => phone.pdf.sharePdf.mock.lastCall[0].html;
 async function printDocument(number, orders) {
   const phone = await createOfflinePhone();
   const store = await launchStore(phone);
-  const { kind, record } = findDocument(orders ?? selectOrders(store.getState()), number);
-  await store.dispatch(shareBillingDocument(kind, record));
+  const source = findDocument(orders ?? selectOrders(store.getState()), number);
+  await store.dispatch(presentDocument('sharePdf', await store.dispatch(loadDocumentContent(source))));
   return getSharedHtml(phone);
 }
 

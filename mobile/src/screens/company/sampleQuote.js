@@ -1,7 +1,7 @@
-import { addDaysToLocalDate, buildQuoteSnapshot, buildRepeatedLine, formatDocumentNumber } from '@hoistbook/domain';
+import { addDaysToLocalDate, buildQuoteSnapshot, buildRepeatedLines, formatDocumentNumber } from '@hoistbook/domain';
 
-import { presentDocument } from '../../actions/documentActions';
-import { buildBillingDocument } from '../../documents/billingDocument';
+import { loadDocumentContent, presentDocument } from '../../actions/documentActions';
+import { DEVICE_LOCALE } from '../../config/deviceLocale';
 
 const SAMPLE_CUSTOMER = { name: 'Sample customer' };
 const SAMPLE_VEHICLE = { plate: 'SAMPLE', make: 'Toyota', model: 'RAV4', year: 2019 };
@@ -12,29 +12,31 @@ const SAMPLE_LINES = [
   { kind: 'labor', description: 'Replace pads and rotors', qty: '1.5', unitPrice: '100.00' },
 ];
 
-function buildSampleQuote(company) {
-  const lines = SAMPLE_LINES.map((line) => buildRepeatedLine(company, line));
+function buildSampleSource(company) {
+  const lines = buildRepeatedLines({ company, customer: SAMPLE_CUSTOMER }, SAMPLE_LINES);
+  const order = { ...SAMPLE_INTAKE, id: 'sample', number: company.nextOrderNo, lines, quotes: [] };
   const snapshot = buildQuoteSnapshot({
     company,
     customer: SAMPLE_CUSTOMER,
     vehicle: SAMPLE_VEHICLE,
-    order: { ...SAMPLE_INTAKE, number: company.nextOrderNo, lines, quotes: [] },
+    order,
     issuedAt: Date.now(),
+    deviceLocale: DEVICE_LOCALE,
   });
-  return {
+  const record = {
     number: formatDocumentNumber('Q', company.nextQuoteNo),
+    status: 'sent',
     validUntil: addDaysToLocalDate(snapshot.issuedOn, company.quoteValidityDays),
     lines,
     snapshot,
   };
+  return { kind: 'quote', order, record };
 }
 
 /** Previews a quote of `company`, which can have unsaved values. `pickedLogo` replaces its saved logo. */
 export function previewSampleQuote(company, pickedLogo) {
-  const record = buildSampleQuote(company);
-  return presentDocument({
-    methodName: 'previewPdf',
-    logoStorageKey: company.logoStorageKey,
-    buildDocument: (savedLogo) => buildBillingDocument({ kind: 'quote', record, logoDataUrl: pickedLogo ?? savedLogo }),
-  });
+  return async (dispatch) => {
+    const content = await dispatch(loadDocumentContent({ ...buildSampleSource(company), logoDataUrl: pickedLogo }));
+    await dispatch(presentDocument('previewPdf', content));
+  };
 }

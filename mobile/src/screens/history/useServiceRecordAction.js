@@ -1,10 +1,6 @@
-import { useDispatch } from 'react-redux';
-
-import { presentDocument } from '../../actions/documentActions';
-import { buildServiceRecordDocument } from '../../documents/serviceRecordDocument';
 import { useAction } from '../../hooks/useAction';
-import { useCompany } from '../../hooks/useCompany';
 import { useConfirm } from '../../hooks/useConfirm';
+import { useShareDocument } from '../../hooks/useShareDocument';
 
 const INCOMPLETE_PROMPT = {
   title: 'Share a partial record?',
@@ -14,19 +10,14 @@ const INCOMPLETE_PROMPT = {
 
 /** Takes the result of `useOrderHistory`. Returns a Card's `action`, or undefined until a visit is finished. */
 export function useServiceRecordAction(vehicle, history) {
-  const dispatch = useDispatch();
-  const company = useCompany();
+  const { shareDocument } = useShareDocument();
   const askConfirmation = useConfirm();
   const orders = history.orders.filter((order) => order.status === 'delivered');
   const isComplete = history.loadState === 'complete';
 
   const [handleShare] = useAction(async () => {
     if (isComplete || (await askConfirmation(INCOMPLETE_PROMPT))) {
-      const buildDocument = (logoDataUrl) =>
-        buildServiceRecordDocument({ company, vehicle, orders, isComplete, issuedAt: Date.now(), logoDataUrl });
-      await dispatch(
-        presentDocument({ methodName: 'sharePdf', logoStorageKey: company.logoStorageKey, buildDocument }),
-      );
+      await shareDocument({ kind: 'serviceRecord', vehicle, orders, isComplete });
     }
   });
 
