@@ -66,9 +66,10 @@ export function createMediaServices() {
     imageCache: createFakeImageCache(),
     mediaEncoder: {
       encodePhoto: createEncoderMock(MEDIA_FIXTURES.photo),
-      encodeDocumentPhoto: jest.fn(
-        async () => `data:image/jpeg;base64,${MEDIA_FIXTURES.thumbnail.content.toString('base64')}`,
-      ),
+      encodeDocumentPhoto: jest.fn(async () => ({
+        uri: mediaFiles.createAsset(MEDIA_FIXTURES.thumbnail).uri,
+        dataUrl: `data:image/jpeg;base64,${MEDIA_FIXTURES.thumbnail.content.toString('base64')}`,
+      })),
       createPhotoThumbnail: createEncoderMock(MEDIA_FIXTURES.thumbnail),
       createVideoThumbnail: createEncoderMock(MEDIA_FIXTURES.thumbnail),
     },
