@@ -25,7 +25,6 @@ export default function Sheet({ title, layout = 'form', hasChanges = false, foot
     <Backdrop onDismiss={handleClose}>
       <Animated.View
         role="dialog"
-        aria-modal
         entering={ENTERING_ANIMATION}
         style={[styles.sheet, layout === 'list' && styles.fullHeight, !footer && { paddingBottom: insets.bottom }]}
       >
