@@ -16,6 +16,7 @@ export const DEMO_COMPANY = {
   timeZone: new Intl.DateTimeFormat().resolvedOptions().timeZone,
   laborRate: '110.00',
   partTaxRate: '0.0825',
+  partsMarkupRate: '0.5',
   quoteTerms: 'We will call before doing any work that is not on this quote.',
   receiptTerms: 'Parts and labor are guaranteed for 12 months or 12,000 miles.',
 };

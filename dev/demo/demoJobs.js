@@ -1,35 +1,47 @@
-const buildPart = (description, qty, unitPrice) => ({ kind: 'part', description, qty, unitPrice });
+const buildPart = (description, qty, unitPrice, fields) => ({
+  kind: 'part',
+  description,
+  qty,
+  unitPrice,
+  unitCost: (unitPrice / 1.5).toFixed(2),
+  ...fields,
+});
 const buildLabor = (description, qty) => ({ kind: 'labor', description, qty, unitPrice: '110.00' });
 
 // A job's `declinedLine` is quoted and turned down. Its `revisionLine` is found after the approval, and quoted again.
 export const DEMO_JOBS = {
   oilChange: {
+    name: 'Oil change',
     complaint: 'Oil change and tire rotation',
     lines: [
       buildPart('Synthetic oil 5W-30, quart', '5', '8.50'),
-      buildPart('Oil filter', '1', '11.00'),
+      buildPart('Oil filter', '1', '11.00', { partNumber: 'OF-3614' }),
       buildLabor('Change oil and rotate tires', '0.6'),
     ],
   },
   brakes: {
+    name: 'Front brakes',
     complaint: 'Grinding noise when braking',
     note: 'Front pads are down to the backing plates and both rotors are scored. Rears are at 6 mm.',
     lines: [
-      buildPart('Front brake pads', '1', '68.00'),
-      buildPart('Front rotors', '2', '54.50'),
+      buildPart('Front brake pads', '1', '68.00', { partNumber: 'PD-1210', partCondition: 'new' }),
+      buildPart('Front rotors', '2', '54.50', { partNumber: 'RT-4471', partCondition: 'new' }),
       buildLabor('Replace pads and rotors', '1.5'),
     ],
   },
   brakeFluid: {
+    name: 'Brake fluid flush',
     complaint: 'Brake pedal feels soft',
     lines: [buildPart('Brake fluid DOT 4', '1', '14.00'), buildLabor('Brake fluid flush', '0.8')],
   },
   battery: {
+    name: 'Battery',
     complaint: 'Battery keeps dying',
     note: 'Battery fails the load test. Charging system is fine at 14.2 V.',
     lines: [buildPart('Battery, group 35', '1', '174.00'), buildLabor('Test and replace battery', '0.5')],
   },
   airConditioning: {
+    name: 'A/C condenser',
     complaint: 'A/C blows warm',
     note: 'Dye shows a leak at the condenser.',
     lines: [
@@ -39,6 +51,7 @@ export const DEMO_JOBS = {
     ],
   },
   timingBelt: {
+    name: 'Timing belt',
     complaint: 'Ticking from the engine, timing belt is due',
     note: 'Belt is cracked and the water pump is weeping.',
     lines: [
@@ -49,6 +62,7 @@ export const DEMO_JOBS = {
     ],
   },
   misfire: {
+    name: 'Coil and plugs',
     complaint: 'Check engine light, rough idle',
     note: 'Code P0302. The misfire follows the coil when swapped.',
     lines: [
@@ -59,15 +73,17 @@ export const DEMO_JOBS = {
     ],
   },
   suspension: {
+    name: 'Sway bar links',
     complaint: 'Clunk over bumps, front left',
     lines: [
       buildPart('Sway bar links', '2', '38.00'),
       buildLabor('Replace sway bar links', '1'),
       buildLabor('Wheel alignment', '1'),
     ],
-    declinedLine: buildPart('Front struts, fitted', '2', '185.00'),
+    declinedLine: buildPart('Front struts, fitted', '2', '185.00', { jobName: 'Front struts' }),
   },
   service: {
+    name: 'Scheduled service',
     complaint: 'Scheduled service',
     lines: [
       buildPart('Engine air filter', '1', '24.00'),
@@ -77,8 +93,17 @@ export const DEMO_JOBS = {
     ],
   },
   wheelBearing: {
+    name: 'Wheel bearing',
     complaint: 'Humming noise above 40 mph',
     lines: [buildPart('Wheel bearing hub', '1', '146.00'), buildLabor('Replace wheel bearing', '1.6')],
+  },
+  inspection: {
+    name: 'State inspection',
+    complaint: 'State inspection is due',
+    lines: [
+      { ...buildLabor('Safety and emissions inspection', '1'), unitPrice: '60.00', hasFlatPrice: true },
+      { kind: 'part', description: 'Inspection sticker', qty: '1', unitPrice: '7.00', taxRate: '0' },
+    ],
   },
 };
 

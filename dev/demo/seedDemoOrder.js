@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { calculateTotals, getDefaultTaxRate, listStatusSteps } from '@hoistbook/domain';
+import { countJobTemplateUse } from '@hoistbook/server/src/controllers/jobTemplateController.js';
 import { createLine } from '@hoistbook/server/src/controllers/lineController.js';
 import { createNote } from '@hoistbook/server/src/controllers/noteController.js';
 import { createOrder } from '@hoistbook/server/src/controllers/orderController.js';
@@ -11,7 +12,7 @@ import { changeStatus } from '@hoistbook/server/src/controllers/statusController
 const MAX_WRITE_COUNT = 16;
 
 /** Takes one order to `visit.status` through the real controllers, between `visit.openedAt` and `visit.endedAt`. */
-export async function seedDemoOrder({ company, manager, technician, write }, visit) {
+export async function seedDemoOrder({ company, manager, technician, templateIdsByName, write }, visit) {
   const { vehicle, job, status, openedAt, endedAt } = visit;
   const orderId = randomUUID();
   const quoteId = randomUUID();
@@ -35,8 +36,9 @@ export async function seedDemoOrder({ company, manager, technician, write }, vis
         await writeAs(technician, createNote, null, { orderId, text: job.note });
       }
       for (const line of [...job.lines, ...declinedLines]) {
-        await writeAs(manager, createLine, orderId, line);
+        await writeAs(manager, createLine, orderId, { jobName: job.name, ...line });
       }
+      await write(countJobTemplateUse, { params: { id: templateIdsByName[job.name] } });
     },
     async awaiting_approval() {
       await sendNewQuote(quoteId);
@@ -47,7 +49,7 @@ export async function seedDemoOrder({ company, manager, technician, write }, vis
       await writeAs(manager, answerQuote, quoteId, { status: 'accepted', ...approval });
     },
     async delivered() {
-      const lines = job.lines.map((line) => ({ ...line, taxRate: getDefaultTaxRate({ company }, line.kind) }));
+      const lines = job.lines.map((line) => ({ taxRate: getDefaultTaxRate({ company }, line.kind), ...line }));
       const amountPaid = visit.amountPaid ?? calculateTotals(lines).total;
       await writeAs(manager, issueReceipt, null, { orderId, paymentMethod: visit.paymentMethod, amountPaid });
     },

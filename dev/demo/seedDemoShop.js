@@ -1,4 +1,5 @@
 import { createCustomer } from '@hoistbook/server/src/controllers/customerController.js';
+import { createJobTemplate } from '@hoistbook/server/src/controllers/jobTemplateController.js';
 import { createVehicle } from '@hoistbook/server/src/controllers/vehicleController.js';
 
 import { createDemoCompany, DEMO_COMPANY, renewDemoPlan } from './createDemoCompany.js';
@@ -10,6 +11,7 @@ import { seedDemoReminders } from './seedDemoReminders.js';
 
 const HISTORY_ORDER_COUNT = 140;
 const HISTORY_DAY_COUNT = 365;
+const FLEET_CUSTOMER_NAME = 'Lakeview Roofing';
 const HOUR_MS = 60 * 60 * 1000;
 const PAYMENT_METHOD_CYCLE = ['card', 'card', 'cash', 'card', 'transfer', 'card', 'cash'];
 
@@ -28,6 +30,7 @@ function buildCustomer(name, index) {
       .replaceAll(' ', '.')
       .replace(/[^a-z.]/g, '')}@mail.example`,
     address: `${18 + index * 37} ${DEMO_STREETS[index % DEMO_STREETS.length]}, Springfield`,
+    paymentTermDays: name === FLEET_CUSTOMER_NAME ? 30 : null,
   };
 }
 
@@ -47,6 +50,16 @@ async function seedVehicles({ write }) {
   return vehicles;
 }
 
+/** Resolves to the ids of the saved jobs, by name. */
+async function seedJobTemplates({ write }) {
+  const writtenAt = new Date(getTimeOnDay(-HISTORY_DAY_COUNT - 5, 8)).toISOString();
+  const templateIdsByName = {};
+  for (const { name, lines } of Object.values(DEMO_JOBS)) {
+    templateIdsByName[name] = await write(createJobTemplate, { body: { name, lines }, writtenAt });
+  }
+  return templateIdsByName;
+}
+
 /** The prime multipliers and moduli vary the vehicles, jobs and outcomes without a random generator. */
 async function seedHistory(shop, vehicles) {
   const jobs = Object.values(DEMO_JOBS);
@@ -55,6 +68,8 @@ async function seedHistory(shop, vehicles) {
     const openedDay = -3 - Math.round(HISTORY_DAY_COUNT * (remainingCount / HISTORY_ORDER_COUNT) ** 1.3);
     const eligibleVehicles = openedDay > -45 ? vehicles.slice(DEMO_OPEN_ORDERS.length) : vehicles;
     const vehicle = eligibleVehicles[(index * 7) % eligibleVehicles.length];
+    const isOnAccount = vehicle.customerName === FLEET_CUSTOMER_NAME && openedDay > -75;
+    const partialPayment = remainingCount === 4 || remainingCount === 12 ? '50.00' : undefined;
     await seedDemoOrder(shop, {
       vehicle,
       job: jobs[((index * 5) % 13) % jobs.length],
@@ -64,7 +79,7 @@ async function seedHistory(shop, vehicles) {
       intakeMileage: calculateMileage(vehicle, openedDay),
       assignedTo: index % 4 === 0 ? shop.owner.id : shop.technician.id,
       paymentMethod: PAYMENT_METHOD_CYCLE[index % PAYMENT_METHOD_CYCLE.length],
-      amountPaid: remainingCount === 4 || remainingCount === 12 ? '50.00' : undefined,
+      amountPaid: isOnAccount ? '0.00' : partialPayment,
     });
   }
 }
@@ -93,7 +108,8 @@ export async function seedDemoShop(services) {
     if (await db.queryRow('SELECT id FROM companies WHERE id = $1', [DEMO_COMPANY.id])) {
       return;
     }
-    const shop = await createDemoCompany(db, services);
+    const emptyShop = await createDemoCompany(db, services);
+    const shop = { ...emptyShop, templateIdsByName: await seedJobTemplates(emptyShop) };
     const vehicles = await seedVehicles(shop);
     await seedHistory(shop, vehicles);
     await seedOpenOrders(shop, vehicles);

@@ -19,6 +19,12 @@ test('the demo shop has an order in every open status', async () => {
   assert.deepEqual(new Set(items.map((order) => order.status)), new Set(OPEN_STATUSES));
 });
 
+test('the demo shop has saved jobs that its orders have used', async () => {
+  const { items } = await readBody(client.get('/job-templates'));
+
+  assert.equal(items.filter(({ useCount }) => useCount > 0).length, 11);
+});
+
 test('seeding a second time adds no customer', async () => {
   await seedDemoShop(server.services);
 
