@@ -5,7 +5,8 @@ import { countJobTemplateUse } from '@hoistbook/server/src/controllers/jobTempla
 import { createLine } from '@hoistbook/server/src/controllers/lineController.js';
 import { createNote } from '@hoistbook/server/src/controllers/noteController.js';
 import { createOrder } from '@hoistbook/server/src/controllers/orderController.js';
-import { answerQuote, createQuote, sendQuote } from '@hoistbook/server/src/controllers/quoteController.js';
+import { answerQuote } from '@hoistbook/server/src/controllers/quoteAnswerController.js';
+import { createQuote, sendQuote } from '@hoistbook/server/src/controllers/quoteController.js';
 import { issueReceipt } from '@hoistbook/server/src/controllers/receiptController.js';
 import { changeStatus } from '@hoistbook/server/src/controllers/statusController.js';
 
