@@ -129,3 +129,9 @@ test('staff can attach to an order only when it is or was assigned to them', () 
   assert.equal(canAttachToOrder(STAFF, buildOrder({ events: [{ eventPayload: { assignedTo: 'user-1' } }] })), true);
   assert.equal(canAttachToOrder(STAFF, buildOrder({ events: [{ eventPayload: {} }] })), false);
 });
+
+test('requiresApproval is not met by an approval that a rejected revision follows', () => {
+  const order = { status: 'awaiting_approval', quotes: [{ status: 'accepted' }, { status: 'rejected' }] };
+
+  assert.equal(findBlocker(order, 'in_progress', { requiresApproval: true }), 'approval_required');
+});

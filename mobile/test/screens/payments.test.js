@@ -3,13 +3,24 @@ import { screen, waitFor } from '@testing-library/react-native';
 import {
   addMember,
   addPayment,
+  createCustomer,
   createOrderInStatus,
   createShop,
   createVehicle,
   getOrder,
   issueReceipt,
 } from '../../../dev/testing/factories';
-import { fillFields, openBoard, openDrawerItem, openOrder, pressButton, pressText, setOnline } from '../support/app';
+import {
+  fillFields,
+  findHeading,
+  openBoard,
+  openDrawerItem,
+  openOrder,
+  pressButton,
+  pressText,
+  setOnline,
+} from '../support/app';
+import { createDateTimePicker } from '../support/dateTimePicker';
 
 /** Opens an order in `status` with a total of 100.00 and a cash payment of `amount`. */
 async function openPaidOrder(status, amount) {
@@ -99,7 +110,7 @@ test('a customer owes the sum of their unpaid orders, without work in progress',
   await openDrawerItem('Customers');
   await pressText('Owes $65.00');
 
-  expect(await screen.findByLabelText('Balance due $65.00')).toBeVisible();
+  expect(await findHeading('Owes $65.00')).toBeVisible();
 });
 
 test('staff see no receipt, payment or balance on their order', async () => {
@@ -120,4 +131,130 @@ test('a card payment above a final balance asks first', async () => {
   await pressButton('Save');
 
   expect(await screen.findByText('The order will be overpaid by $9,900.00.')).toBeOnTheScreen();
+});
+
+test('a refund against a receipt is one action, and gives a credit note to share', async () => {
+  const shop = await createShop();
+  const phone = await openOrder(shop, await createUnpaidOrder(shop.client, '100.00'));
+
+  await pressButton('Add payment');
+  await pressText('Refund');
+  await fillFields({ 'Amount refunded': '25' });
+  await pressButton('Save');
+  await pressText('Credit note C-000001');
+  await pressText('Share credit note');
+
+  expect(screen.getByLabelText('Balance due $0.00')).toBeVisible();
+  await waitFor(() => expect(phone.pdf.sharePdf.mock.calls).toMatchObject([[{ fileName: 'C-000001.pdf' }]]));
+});
+
+test('a balance is written off', async () => {
+  const shop = await createShop();
+  const order = await createUnpaidOrder(shop.client, '60.00');
+  await openOrder(shop, order);
+
+  await pressText('Write off the balance');
+  await pressButton('Write off');
+
+  await waitForServerOrder(shop.client, order, { balanceDue: '0.00', credits: [{ amount: '40.00' }] });
+});
+
+test('No charge delivers an order with nothing owed, offline too', async () => {
+  const shop = await createShop();
+  const order = await createOrderInStatus(shop.client, 'ready');
+  const phone = await openOrder(shop, order);
+  await setOnline(phone, false);
+
+  await pressButton('More actions');
+  await pressText('No charge');
+  await pressButton('Deliver at no charge');
+
+  expect(await screen.findByLabelText('Balance due $0.00')).toBeVisible();
+  await setOnline(phone, true);
+  await waitForServerOrder(shop.client, order, {
+    status: 'delivered',
+    balanceDue: '0.00',
+    credits: [{ reason: 'Warranty' }],
+  });
+});
+
+test('the deposit of a cancelled order is kept as a fee', async () => {
+  const { client, order } = await openPaidOrder('diagnosing', '40.00');
+  await pressButton('More actions');
+  await pressText('Cancel order');
+  await pressButton('Cancel order');
+
+  await pressText('Keep the deposit as a fee');
+  await pressButton('Save');
+
+  await waitForServerOrder(client, order, { cancellationFee: '40.00', balanceDue: '0.00' });
+});
+
+test('the second of two phones with Record payment open sees the new balance, and saves nothing', async () => {
+  const shop = await createShop();
+  const order = await createUnpaidOrder(shop.client, '60.00');
+  const phone = await openOrder(shop, order);
+  await pressButton('Record payment');
+  await addPayment(shop.client, order, { amount: '40.00' });
+
+  await pressButton('Save');
+
+  expect(await screen.findByText('The balance changed on another phone. Nothing is due now.')).toBeVisible();
+  expect(phone.network.requestLines).not.toContain('POST /payments');
+});
+
+/** Opens the list of customers, with one on 30 days' terms that has an unpaid invoice of 100.00 for each van. */
+async function openFleetCustomers(vanCount, serviceOverrides) {
+  const shop = await createShop();
+  const { client } = shop;
+  const { id: customerId } = await createCustomer(client, { name: 'Lakeview Roofing', paymentTermDays: 30 });
+  const createInvoice = async () =>
+    createUnpaidOrder(client, '0.00', {
+      vehicle: await createVehicle(client, { customerId }),
+      updatedAt: '2020-01-01T12:00:00.000Z',
+    });
+  const orders = await Promise.all(Array.from({ length: vanCount }, createInvoice));
+  const phone = await openBoard(shop, serviceOverrides);
+  await openDrawerItem('Customers');
+  return { client, orders, phone };
+}
+
+test('one payment with a reference settles eight vans in 3 taps', async () => {
+  const { client, orders } = await openFleetCustomers(8);
+
+  await pressText('Lakeview Roofing');
+  await pressButton('Record payment');
+  expect(screen.getByLabelText('Reference')).toHaveProp('autoFocus', true);
+  await fillFields({ Reference: 'Check 1042' });
+  await pressButton('Save');
+
+  for (const order of orders) {
+    await waitForServerOrder(client, order, {
+      balanceDue: '0.00',
+      payments: [{ amount: '100.00', reference: 'Check 1042' }],
+    });
+  }
+});
+
+test('a payment on account takes the day that is picked', async () => {
+  const { client, orders } = await openFleetCustomers(1, {
+    DateTimePicker: createDateTimePicker(new Date(2020, 2, 3)),
+  });
+  await pressText('Lakeview Roofing');
+  await pressButton('Record payment');
+
+  await pressText('Pick…');
+  await pressButton('Save');
+
+  await waitForServerOrder(client, orders[0], { payments: [{ paidAt: new Date(2020, 2, 3, 12).toISOString() }] });
+});
+
+test('a customer’s statement is shared with their open invoices', async () => {
+  const { phone } = await openFleetCustomers(2);
+  await pressText('Lakeview Roofing');
+
+  await pressButton('Share statement');
+
+  await waitFor(() => expect(phone.pdf.sharePdf).toHaveBeenCalled());
+  expect(phone.pdf.sharePdf.mock.calls[0][0].html).toMatch(/R-000001.*R-000002.*\$200\.00/s);
 });

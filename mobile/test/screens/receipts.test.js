@@ -2,6 +2,10 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import {
   addLine,
+  addPayment,
+  answerQuote,
+  createCustomer,
+  createVehicle,
   changeStatus,
   createOrderInStatus,
   createShop,
@@ -9,6 +13,7 @@ import {
   issueReceipt,
   setPlan,
 } from '../../../dev/testing/factories';
+import { voidReceipt } from '../../../dev/testing/receiptFactories';
 import {
   fillFields,
   findHeading,
@@ -30,8 +35,8 @@ async function openIssueReceipt() {
   return { client: shop.client, order, phone };
 }
 
-async function createReceiptedOrder({ client }) {
-  return issueReceipt(client, await createOrderInStatus(client, 'ready'));
+async function createReceiptedOrder({ client }, receiptFields) {
+  return issueReceipt(client, await createOrderInStatus(client, 'ready'), receiptFields);
 }
 
 async function openReceipt(shop, order) {
@@ -117,7 +122,7 @@ test('the form warns of a total above the approved one, with tax rounded as on t
 
   await pressButton('Issue receipt');
 
-  expect(await screen.findByText('The total is $153.97 more than the customer approved.')).toBeVisible();
+  expect(await screen.findByText('$153.97 of the total isn’t approved.')).toBeVisible();
   expect(screen.getByText('Tax $13.97')).toBeVisible();
 });
 
@@ -192,7 +197,128 @@ test('an order that was delivered without a receipt can get one', async () => {
   await pressText('Order #1');
 
   await pressText('Issue receipt');
+  await pressButton('Pay $100.00 now');
   await submitReceipt();
 
   expect(await getOrder(shop.client, order)).toMatchObject({ status: 'delivered', balanceDue: '0.00' });
+});
+
+/** Shares the open receipt, and resolves to the text of its PDF. */
+async function shareReceiptText(phone) {
+  await pressButton('Share PDF');
+  await waitFor(() => expect(phone.pdf.sharePdf).toHaveBeenCalled());
+  return phone.pdf.sharePdf.mock.lastCall[0].html.replace(/<style.*<\/style>|<[^>]+>/gs, ' ').replace(/\s+/g, ' ');
+}
+
+test('a shared receipt shows a later payment, and nothing due', async () => {
+  const shop = await createShop();
+  const phone = await openReceipt(shop, await createReceiptedOrder(shop, { amountPaid: '30.00' }));
+  await pressButton('Record payment');
+  await pressButton('Save');
+  await screen.findByLabelText('Balance due $0.00');
+
+  expect(await shareReceiptText(phone)).toMatch(/Since this was issued.+Payment · Card -\$70\.00.+Balance due \$0\.00/);
+});
+
+test('a shared receipt shows a payment that was voided and entered under another method', async () => {
+  const shop = await createShop();
+  const phone = await openReceipt(shop, await createReceiptedOrder(shop));
+  await pressText('Card payment');
+  await pressButton('Void payment');
+  await pressButton('Record payment');
+  await pressText('Cash');
+  await pressButton('Save');
+  await screen.findByText('Cash payment');
+
+  expect(await shareReceiptText(phone)).toMatch(/Payment voided · Card \$100\.00.+Payment · Cash -\$100\.00/);
+});
+
+test('a reissued receipt leaves the unpaid part due', async () => {
+  const shop = await createShop();
+  const order = await voidReceipt(shop.client, await createReceiptedOrder(shop, { amountPaid: '20.00' }));
+  await openReceipt(shop, order);
+
+  await pressButton('Issue a new receipt');
+  await submitReceipt('R-000002');
+
+  expect(await getOrder(shop.client, order)).toMatchObject({ balanceDue: '80.00', payments: [{ amount: '20.00' }] });
+});
+
+test('when the connection drops with the response, the payment is kept and not offered again', async () => {
+  const { client, order, phone } = await openIssueReceipt();
+  phone.network.delayNextResponse('POST /receipts', () => phone.network.setOnline(false));
+
+  await pressButton('Issue and share');
+  await screen.findByText(/^The payment is saved/);
+
+  expect(screen.queryByRole('button', { name: 'Record payment' })).toBeNull();
+  await setOnline(phone, true);
+  await findHeading('Receipt R-000001');
+  expect((await getOrder(client, order)).payments).toMatchObject([{ amount: '100.00' }]);
+});
+
+test('a customer with payment terms gets an invoice with the PO number and mileage out', async () => {
+  const shop = await createShop();
+  const { id: customerId } = await createCustomer(shop.client, { paymentTermDays: 30 });
+  const vehicle = await createVehicle(shop.client, { customerId });
+  const phone = await openOrder(shop, await createOrderInStatus(shop.client, 'ready', { vehicle }));
+  await pressButton('Issue receipt');
+
+  await fillFields({ 'PO number': 'PO-7781', 'Mileage out': '84,210' });
+  await submitReceipt();
+
+  expect(await shareReceiptText(phone)).toMatch(
+    /Invoice R-000001 .+ · due .+Out 84,210 mi.+PO number: PO-7781.+Balance due \$100\.00/,
+  );
+});
+
+/** Opens the confirmation for the receipt of an order that was repaired although its quote was rejected. */
+async function submitRejectedWork() {
+  const shop = await createShop();
+  const { client } = shop;
+  const quotedOrder = await answerQuote(client, await createOrderInStatus(client, 'awaiting_approval'), {
+    status: 'rejected',
+  });
+  const order = await changeStatus(client, await changeStatus(client, quotedOrder, 'in_progress'), 'ready');
+  await openOrder(shop, order);
+  await pressButton('Issue receipt');
+  await pressButton('Issue and share');
+  await findHeading('Bill work that isn’t approved?');
+  return { client, order };
+}
+
+test('the confirmation for rejected work records the approval, and then issues', async () => {
+  const { client, order } = await submitRejectedWork();
+
+  await pressButton('Record approval');
+  await screen.findByLabelText('Approved total $100.00');
+  await pressButton('Record approval');
+  await findHeading('Receipt R-000001');
+
+  expect((await getOrder(client, order)).receipts[0].snapshot.approvals).toMatchObject([{ approvedTotal: '100.00' }]);
+});
+
+test('rejected work can be billed without an approval', async () => {
+  const { client, order } = await submitRejectedWork();
+
+  await pressButton('Issue anyway');
+  await findHeading('Receipt R-000001');
+
+  expect((await getOrder(client, order)).quotes).toMatchObject([{ status: 'rejected' }]);
+});
+
+test('an order that is paid and delivered without a receipt says that it needs one', async () => {
+  const shop = await createShop();
+  await openOrder(
+    shop,
+    await addPayment(shop.client, await createOrderInStatus(shop.client, 'ready'), { amount: '100.00' }),
+  );
+
+  await pressButton('More actions');
+  await pressText('Move to Delivered');
+  await pressText('Deliver without a receipt');
+  await fillFields({ Reason: 'No signal' });
+  await pressButton('Deliver');
+
+  expect(await screen.findByText('Paid, but needs a receipt')).toBeVisible();
 });
