@@ -129,7 +129,7 @@ test('another phone’s change does not disturb a form, and both edits stay', as
   const shop = await createShop();
   const order = await createOrder(shop.client);
   const phone = await openOrder(shop, order);
-  await pressButton('Change job details');
+  await pressButton('Edit order details');
   await fillFields({ 'What’s wrong?': 'Grinding noise and a pull to the left' });
 
   await readBody(shop.client.patch(`/orders/${order.id}`, { intakeMileage: 61480 }));

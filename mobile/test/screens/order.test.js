@@ -10,7 +10,7 @@ import {
   createShop,
   createVehicle,
 } from '../../../dev/testing/factories';
-import { fillFields, findHeading, openOrder, pressButton, pressText } from '../support/app';
+import { fillFields, findHeading, openOrder, pressButton, pressCheckbox, pressText } from '../support/app';
 
 async function openOrderInStatus(status) {
   const shop = await createShop();
@@ -77,7 +77,7 @@ test('a cancelled order reopens with the status that it had', async () => {
 test('the assignee can be changed', async () => {
   await openOrderInStatus('received');
 
-  await pressButton('Change job details');
+  await pressButton('Edit order details');
   await pressText('Sam');
   await pressButton('Save');
 
@@ -139,22 +139,23 @@ test('a past line is suggested offline, with its hours at the current labor and 
   const phone = await openOrder(shop, await createOrder(shop.client));
   phone.network.setOnline(false);
 
-  await pressButton('Add line');
-  await fillFields({ Description: 'brake fl' });
+  await pressButton('Add work');
+  await fillFields({ 'Job, part or labor': 'brake fl' });
   await pressText('Brake fluid flush');
   await pressButton('Save');
 
   expect(await screen.findByLabelText('Total $100.80')).toBeVisible();
 });
 
-test('a note appears on the order', async () => {
+test('a note from the footer can be shown to the customer', async () => {
   await openOrderInStatus('diagnosing');
 
-  await pressButton('Add note');
+  await pressButton('Write a note');
   await fillFields({ Note: 'Rotors are scored' });
+  await pressCheckbox('Show to customer');
   await pressButton('Save');
 
-  expect(await screen.findByText('Rotors are scored')).toBeVisible();
+  expect(await screen.findByRole('button', { name: /Rotors are scored/ })).toHaveTextContent(/Shown to customer/);
 });
 
 test('calling dials the number without its extension', async () => {
@@ -183,8 +184,8 @@ test('labor with a flat price is suggested at that price', async () => {
   });
   await openOrder(shop, await createOrder(shop.client));
 
-  await pressButton('Add line');
-  await fillFields({ Description: 'tire' });
+  await pressButton('Add work');
+  await fillFields({ 'Job, part or labor': 'tire' });
   await pressText('Tire rotation');
 
   expect(screen.getByLabelText('Unit price')).toHaveDisplayValue('25.00');

@@ -2,7 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { Share } from 'react-native';
 
 import { readBody } from '../../../dev/testing/apiClient';
-import { addMember, changeStatus, createOrder, createShop, createUser } from '../../../dev/testing/factories';
+import { addMember, createOrder, createShop, createUser } from '../../../dev/testing/factories';
 import { refreshAccount } from '../../src/sync/account';
 import {
   fillFields,
@@ -10,7 +10,6 @@ import {
   launchApp,
   openBoard,
   openDrawerItem,
-  openOrder,
   pressButton,
   pressText,
   setOnline,
@@ -145,18 +144,4 @@ describe('invites', () => {
     expect(await screen.findByText(/^That code is wrong, used or expired/)).toBeVisible();
     expect(screen.getByLabelText('Invite code')).toHaveDisplayValue('AAAAAA');
   });
-});
-
-test('a technician’s Ready for quote marks the order on the owner’s board', async () => {
-  const shop = await createShop();
-  const technician = await addMember(shop, 'staff');
-  const order = await createOrder(shop.client, { assignedTo: technician.user.id });
-  await openOrder(technician, await changeStatus(shop.client, order, 'diagnosing'));
-
-  await pressButton('Ready for quote');
-  await screen.findByText('A manager sends the quote next.');
-  screen.unmount();
-  await openBoard(shop);
-
-  expect(await screen.findByText('Ready for quote')).toBeVisible();
 });

@@ -48,6 +48,10 @@ export async function pressButton(name) {
   await pressElement(await screen.findByRole('button', { name, disabled: false }));
 }
 
+export async function pressCheckbox(name) {
+  await pressElement(await screen.findByRole('checkbox', { name }));
+}
+
 export async function pressText(text) {
   await pressElement(await screen.findByText(text));
 }

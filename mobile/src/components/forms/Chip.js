@@ -4,14 +4,9 @@ import { COLORS, RADII, SPACING, TOUCH_SIZE } from '../../constants/theme';
 import Text from '../Text';
 
 /** With `isSelected` it is one option of a choice, and without it a button. Its touch target is taller than it looks. */
-export default function Chip({ label, isSelected, onPress }) {
+export default function Chip({ label, isSelected, role = isSelected === undefined ? 'button' : 'radio', onPress }) {
   return (
-    <Pressable
-      role={isSelected === undefined ? 'button' : 'radio'}
-      aria-checked={isSelected}
-      onPress={() => onPress()}
-      style={styles.target}
-    >
+    <Pressable role={role} aria-checked={isSelected} onPress={() => onPress()} style={styles.target}>
       {({ pressed }) => (
         <View style={[styles.chip, isSelected && styles.selected, pressed && styles.pressed]}>
           <Text

@@ -6,12 +6,12 @@ import MessageRow from '../../components/lists/MessageRow';
 import { selectOrderMedia } from '../../store/mediaSelectors';
 import { selectViewer } from '../../store/sessionSelectors';
 import MediaGrid from './MediaGrid';
-import { useAddMedia } from './useAddMedia';
 
-export default function MediaCard({ order }) {
+/** `mediaCapture` is the result of `useAddMedia`. */
+export default function MediaCard({ order, mediaCapture }) {
   const items = useSelector((state) => selectOrderMedia(state, order.id));
   const canAdd = canAttachToOrder(useSelector(selectViewer), order);
-  const { openAddMenu, preparingCount } = useAddMedia(order.id);
+  const { openAddMenu, preparingCount } = mediaCapture;
   const isEmpty = items.length + preparingCount === 0;
 
   return (

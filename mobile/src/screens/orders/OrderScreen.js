@@ -1,4 +1,4 @@
-import { isOrderOpen } from '@hoistbook/domain';
+import { isOrderBooked, isOrderOpen } from '@hoistbook/domain';
 import { useSelector } from 'react-redux';
 
 import MissingRecordScreen from '../../components/MissingRecordScreen';
@@ -7,41 +7,80 @@ import ScrollContent from '../../components/ScrollContent';
 import { usePermission } from '../../hooks/useCompany';
 import { useNow } from '../../hooks/useNow';
 import { selectOrder, selectOrderVehicle } from '../../store/recordSelectors';
-import { formatShortDate } from '../../utils/dateFormat';
+import { formatDayAndTime, formatShortDate } from '../../utils/dateFormat';
 import { formatCount } from '../../utils/numberFormat';
 import { countDaysInShop } from '../../utils/orderTiming';
 import { formatOrderTitle, formatPlate, joinDetails } from '../../utils/textFormat';
 import RepeatJobButton from '../history/RepeatJobButton';
 import LinesCard from '../lines/LinesCard';
 import MediaCard from '../media/MediaCard';
+import { useAddMedia } from '../media/useAddMedia';
 import NotesCard from '../notes/NotesCard';
-import BalanceNotice from '../payments/BalanceNotice';
 import PaymentsCard from '../payments/PaymentsCard';
-import ApprovalNotice from '../quotes/ApprovalNotice';
+import ApprovalPill from '../quotes/ApprovalPill';
 import QuotesCard from '../quotes/QuotesCard';
 import RemindersCard from '../reminders/RemindersCard';
-import NextStepButton from './NextStepButton';
+import OrderFooter from './OrderFooter';
 import OrderMenuButton from './OrderMenuButton';
+import OrderNotice from './OrderNotice';
 import OrderSummaryCard from './OrderSummaryCard';
-import SecondOrderNotice from './SecondOrderNotice';
+import StepButton from './StepButton';
+import TechnicianWork from './TechnicianWork';
 import TimelineCard from './TimelineCard';
+import { useOrderSteps } from './useOrderSteps';
+import WorkChangesCard from './WorkChangesCard';
 
 function describeStay(order, now) {
   if (order.closedAt) {
     return `closed ${formatShortDate(order.closedAt)}`;
   }
+  if (isOrderBooked(order)) {
+    return order.bookedFor ? `booked for ${formatDayAndTime(order.bookedFor)}` : 'booked, no date';
+  }
   const dayCount = countDaysInShop(order, now);
   return dayCount > 0 ? `${formatCount(dayCount, 'day')} in shop` : 'arrived today';
 }
 
+function ManagerSections({ order, mediaCapture }) {
+  const { otherStep } = useOrderSteps(order);
+  return (
+    <>
+      <OrderNotice order={order} />
+      {!isOrderOpen(order) && <RemindersCard order={order} />}
+      <LinesCard order={order} renderBadge={(lines) => <ApprovalPill order={order} lines={lines} />} />
+      {otherStep && <StepButton order={order} step={otherStep} variant="secondary" />}
+      <MediaCard order={order} mediaCapture={mediaCapture} />
+      <NotesCard order={order} />
+      <WorkChangesCard order={order} />
+      <QuotesCard order={order} />
+      <PaymentsCard order={order} />
+      {isOrderOpen(order) && <RemindersCard order={order} />}
+    </>
+  );
+}
+
+function TechnicianSections({ order, mediaCapture }) {
+  return (
+    <>
+      {isOrderOpen(order) ? <TechnicianWork order={order} /> : <LinesCard order={order} />}
+      <NotesCard order={order} />
+      <WorkChangesCard order={order} />
+      <MediaCard order={order} mediaCapture={mediaCapture} />
+    </>
+  );
+}
+
 export default function OrderScreen({ route }) {
-  const order = useSelector((state) => selectOrder(state, route.params.orderId));
+  const { orderId } = route.params;
+  const order = useSelector((state) => selectOrder(state, orderId));
   const vehicle = useSelector((state) => order && selectOrderVehicle(state, order));
   const now = useNow();
-  const canCreateOrder = usePermission('manageOrders');
+  const canManage = usePermission('manageOrders');
+  const mediaCapture = useAddMedia(orderId);
+  const Sections = canManage ? ManagerSections : TechnicianSections;
 
   if (!order) {
-    return <MissingRecordScreen title="Order" recordId={route.params.orderId} />;
+    return <MissingRecordScreen title="Order" recordId={orderId} />;
   }
   return (
     <Screen
@@ -49,21 +88,16 @@ export default function OrderScreen({ route }) {
       subtitle={joinDetails(formatOrderTitle(order), describeStay(order, now))}
       actions={<OrderMenuButton order={order} />}
       footer={
-        isOrderOpen(order) ? <NextStepButton order={order} /> : canCreateOrder && <RepeatJobButton order={order} />
+        isOrderOpen(order) ? (
+          <OrderFooter order={order} onTakePhoto={mediaCapture.takePhoto} />
+        ) : (
+          canManage && <RepeatJobButton order={order} />
+        )
       }
     >
       <ScrollContent canRefresh>
         <OrderSummaryCard order={order} />
-        <SecondOrderNotice order={order} />
-        <ApprovalNotice order={order} />
-        <BalanceNotice order={order} />
-        {!isOrderOpen(order) && <RemindersCard order={order} />}
-        <LinesCard order={order} />
-        <MediaCard order={order} />
-        <QuotesCard order={order} />
-        <PaymentsCard order={order} />
-        <NotesCard order={order} />
-        {isOrderOpen(order) && <RemindersCard order={order} />}
+        <Sections order={order} mediaCapture={mediaCapture} />
         <TimelineCard order={order} />
       </ScrollContent>
     </Screen>

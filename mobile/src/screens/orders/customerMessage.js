@@ -1,24 +1,44 @@
-import { compareAmounts } from '@hoistbook/domain';
+import { compareAmounts, findApprovedQuote, isOrderBefore, isOrderBooked } from '@hoistbook/domain';
 
+import { formatDayAndTime } from '../../utils/dateFormat';
 import { formatMoney } from '../../utils/numberFormat';
+import { formatGreeting } from '../../utils/textFormat';
 
-/** Returns the prefilled text message to the customer for the order's status. */
-export function buildCustomerMessage({ order, vehicle, company }) {
-  const car = `${vehicle.make} ${vehicle.model}`;
+/** Returns null unless the order waits for the answer to a quote. */
+function describeQuote(order, { car, currency }) {
   const quote = order.quotes.findLast(({ status }) => status === 'sent');
-  const quoteAmount = quote?.total ? ` comes to ${formatMoney(quote.total, company.currency)}` : ' is ready';
+  if (!quote || !isOrderBefore(order, 'ready')) {
+    return null;
+  }
+  const subject = findApprovedQuote(order) ? 'The revised quote' : 'The quote';
+  return `${subject} for your ${car} comes to ${formatMoney(quote.total, currency)}. May we go ahead?`;
+}
+
+function describeBooking({ bookedFor }, { car }) {
+  return bookedFor
+    ? `We have your ${car} booked for ${formatDayAndTime(bookedFor)}. Let us know if you need another time.`
+    : `When would you like to bring in your ${car}?`;
+}
+
+function describeStatus(order, { car, currency }) {
   const balance =
-    compareAmounts(order.balanceDue ?? 0, 0) > 0
-      ? ` The balance is ${formatMoney(order.balanceDue, company.currency)}.`
-      : '';
-  const updatesByStatus = {
+    compareAmounts(order.balanceDue ?? 0, 0) > 0 ? ` The balance is ${formatMoney(order.balanceDue, currency)}.` : '';
+  return {
     received: `We have your ${car} and will be in touch once we’ve looked at it.`,
     diagnosing: `We’re looking at your ${car} now and will let you know what we find.`,
-    awaiting_approval: `The quote for your ${car}${quoteAmount}. May we go ahead?`,
+    awaiting_approval: findApprovedQuote(order)
+      ? `Thank you for your approval. We’ll start on your ${car} soon.`
+      : `How would you like us to go on with your ${car}?`,
     in_progress: `We’re working on your ${car} and will tell you when it’s ready.`,
     ready: `Your ${car} is ready for pickup.${balance}`,
     delivered: `Thank you for bringing in your ${car}.${balance}`,
     cancelled: `The work on your ${car} has been cancelled.`,
-  };
-  return `Hi, this is ${company.name.replace(/\.$/, '')}. ${updatesByStatus[order.status]}`;
+  }[order.status];
+}
+
+/** Returns the prefilled text message to the customer about `order`. */
+export function buildCustomerMessage({ order, vehicle, company }) {
+  const terms = { car: `${vehicle.make} ${vehicle.model}`, currency: company.currency };
+  const describeOrder = isOrderBooked(order) ? describeBooking : describeStatus;
+  return `${formatGreeting(company)} ${describeQuote(order, terms) ?? describeOrder(order, terms)}`;
 }

@@ -1,6 +1,19 @@
-import { findActiveReceipt, findApprovedQuote, getQuoteStatus, hasSentQuote, isReadyForQuote } from '@hoistbook/domain';
+// A step has `label` and `icon`, with a `status` to move to, a `screen` and its `params` to open, or the name of an
+// `action` of StepButton. Someone else's step has only `waitingMessage`.
+
+import {
+  findActiveReceipt,
+  findApprovedQuote,
+  getQuoteStatus,
+  hasFoundWork,
+  hasSentQuote,
+  isOrderBooked,
+  isQuoteRejected,
+} from '@hoistbook/domain';
 
 const START_WORK = { label: 'Start work', icon: 'wrench-outline', status: 'in_progress' };
+const CREATE_QUOTE = { label: 'Create quote', icon: 'file-document-outline', screen: 'Quote' };
+const QUICK_SALE = { label: 'Approve and take payment', icon: 'cash-fast', action: 'approveAndTakePayment' };
 
 function getQuotingStep(order, { today, canIssueDocuments }) {
   if (findApprovedQuote(order)) {
@@ -10,22 +23,27 @@ function getQuotingStep(order, { today, canIssueDocuments }) {
     return { label: 'Move to Awaiting approval', icon: 'timer-sand', status: 'awaiting_approval' };
   }
   if (order.lines.length > 0 && canIssueDocuments) {
-    return { label: 'Create quote', icon: 'file-document-outline', screen: 'Quote' };
+    return CREATE_QUOTE;
   }
   if (order.status === 'received') {
     return { label: 'Start diagnosing', icon: 'magnify', status: 'diagnosing' };
   }
   if (canIssueDocuments) {
-    return { label: 'Add parts and labor', icon: 'plus', addsLine: true };
+    return { label: 'Add parts and labor', icon: 'plus', action: 'addWork' };
   }
-  return isReadyForQuote(order)
+  return hasFoundWork(order)
     ? { waitingMessage: 'A manager sends the quote next.' }
-    : { label: 'Ready for quote', icon: 'flag-outline', marksReadyForQuote: true };
+    : { label: 'Found more work', icon: 'flag-outline', action: 'reportFoundWork' };
 }
 
 function getApprovalStep(order, { today, canIssueDocuments }) {
   if (findApprovedQuote(order)) {
     return START_WORK;
+  }
+  if (isQuoteRejected(order)) {
+    return canIssueDocuments
+      ? { label: 'Bill diagnosis only', icon: 'receipt-text-outline', action: 'billDiagnosis' }
+      : { waitingMessage: 'The quote was rejected. A manager decides what’s next.' };
   }
   if (!canIssueDocuments) {
     return { waitingMessage: 'Waiting for the customer. A manager records their answer.' };
@@ -50,12 +68,7 @@ function getHandoverStep(order, { canIssueDocuments }) {
     : { waitingMessage: 'A manager issues the receipt next.' };
 }
 
-/**
- * Returns what the order's footer offers, or null for a closed order. A step has `label` and `icon`, with a `status` to
- * move to, a `screen` and its `params` to open, `addsLine` or `marksReadyForQuote`. Someone else's step has only
- * `waitingMessage`.
- */
-export function getNextStep(order, viewer) {
+function getStatusStep(order, viewer) {
   switch (order.status) {
     case 'received':
     case 'diagnosing':
@@ -69,4 +82,19 @@ export function getNextStep(order, viewer) {
     default:
       return null;
   }
+}
+
+/**
+ * Returns the footer's `nextStep`, which is null for a closed order, and the `otherStep` to offer below the lines, or
+ * null. A booked order can be quoted before its vehicle arrives.
+ */
+export function getOrderSteps(order, viewer) {
+  const statusStep = getStatusStep(order, viewer);
+  if (!isOrderBooked(order)) {
+    return { nextStep: statusStep, otherStep: statusStep === CREATE_QUOTE ? QUICK_SALE : null };
+  }
+  const nextStep = viewer.canIssueDocuments
+    ? { label: 'Arrived', icon: 'car-arrow-left', action: 'recordArrival' }
+    : { waitingMessage: 'Not here yet. A manager checks the vehicle in.' };
+  return { nextStep, otherStep: statusStep.screen === 'Quote' ? statusStep : null };
 }

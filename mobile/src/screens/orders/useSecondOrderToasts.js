@@ -5,7 +5,7 @@ import { useNewItemListener } from '../../hooks/useNewItemListener';
 import { selectOpenOrders, selectOrderVehicle, selectOtherOpenOrder } from '../../store/recordSelectors';
 import { selectUserId } from '../../store/sessionSelectors';
 import { showWarningToast } from '../../utils/toast';
-import { describeSecondOrder } from './SecondOrderNotice';
+import { describeSecondOrder } from './useSecondOrderNotice';
 
 /** True for an order from another phone, when the user has also checked its vehicle in. */
 function isSecondOrder(state, order, knownOrders) {

@@ -1,0 +1,24 @@
+import IconButton from '../../components/IconButton';
+import Row, { Fill } from '../../components/Row';
+import { useOverlay } from '../../context/OverlayContext';
+import { useWriteAction } from '../../hooks/useWriteAction';
+import NoteSheet from '../notes/NoteSheet';
+import StepButton from './StepButton';
+import { useOrderSteps } from './useOrderSteps';
+
+/** The footer of an open order: camera, note and the next step. */
+export default function OrderFooter({ order, onTakePhoto }) {
+  const openOverlay = useOverlay();
+  const { nextStep } = useOrderSteps(order);
+  const [handleAddNote] = useWriteAction(() => openOverlay(NoteSheet, { orderId: order.id }));
+
+  return (
+    <Row>
+      <IconButton variant="outlined" icon="camera-outline" label="Take a photo" onPress={onTakePhoto} />
+      <IconButton variant="outlined" icon="note-plus-outline" label="Write a note" onPress={handleAddNote} />
+      <Fill>
+        <StepButton order={order} step={nextStep} />
+      </Fill>
+    </Row>
+  );
+}

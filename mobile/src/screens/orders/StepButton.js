@@ -1,0 +1,54 @@
+import { useNavigation } from '@react-navigation/native';
+import { useDispatch } from 'react-redux';
+
+import { approveAndMarkReady } from '../../actions/orderActions';
+import Button from '../../components/Button';
+import Notice from '../../components/Notice';
+import { useOverlay } from '../../context/OverlayContext';
+import { useWriteAction } from '../../hooks/useWriteAction';
+import AddWorkSheet from '../lines/AddWorkSheet';
+import { useDiagnosisBilling } from '../quotes/useDiagnosisBilling';
+import ArrivalSheet from './ArrivalSheet';
+import FoundWorkSheet from './FoundWorkSheet';
+import { useMoveOrder } from './useMoveOrder';
+
+/** Takes a `step` of `useOrderSteps`, or says who has to take it. */
+export default function StepButton({ order, step, variant }) {
+  const navigation = useNavigation();
+  const dispatch = useDispatch();
+  const openOverlay = useOverlay();
+  const moveOrder = useMoveOrder(order);
+  const actions = {
+    addWork: () => openOverlay(AddWorkSheet, { orderId: order.id }),
+    reportFoundWork: () => openOverlay(FoundWorkSheet, { orderId: order.id }),
+    recordArrival: () => openOverlay(ArrivalSheet, { order }),
+    billDiagnosis: useDiagnosisBilling(order),
+    async approveAndTakePayment() {
+      await dispatch(approveAndMarkReady(order));
+      navigation.navigate('IssueReceipt', { orderId: order.id });
+    },
+  };
+
+  const [handlePress] = useWriteAction(async () => {
+    if (step.status) {
+      await moveOrder(step.status);
+    } else if (step.action) {
+      await actions[step.action]();
+    } else {
+      navigation.navigate(step.screen, { orderId: order.id, ...step.params });
+    }
+  });
+
+  if (step.waitingMessage) {
+    return (
+      <Notice tone="neutral" icon="timer-sand">
+        {step.waitingMessage}
+      </Notice>
+    );
+  }
+  return (
+    <Button variant={variant} icon={step.icon} onPress={handlePress}>
+      {step.label}
+    </Button>
+  );
+}
