@@ -24,7 +24,6 @@ export * from './plates.js';
 export * from './quoteAnswers.js';
 export * from './quotedLines.js';
 export * from './quotes.js';
-export * from './readyForQuote.js';
 export * from './receiptChanges.js';
 export * from './records.js';
 export * from './reminders.js';

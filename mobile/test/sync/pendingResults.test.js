@@ -1,6 +1,6 @@
 // For each queued operation, what the phone shows while the write waits equals what the server then stores.
 
-import { isReadyForQuote, listEditableFieldNames } from '@hoistbook/domain';
+import { listEditableFieldNames } from '@hoistbook/domain';
 
 import { createShop } from '../../../dev/testing/factories';
 import { ENTRY_FIELDS } from '../../src/screens/sync/entryFields';
@@ -8,7 +8,7 @@ import { ENTRY_TYPES } from '../../src/screens/sync/entryTypes';
 import { TABLE_NAMES } from '../../src/store/cacheSlice';
 import { OPERATIONS } from '../../src/store/operations';
 import { selectRejectedEntries } from '../../src/store/outboxSelectors';
-import { selectOrders, selectTables } from '../../src/store/recordSelectors';
+import { selectTables } from '../../src/store/recordSelectors';
 import { listRecords } from '../../src/store/recordTable';
 import { selectCompany } from '../../src/store/sessionSelectors';
 import { OPERATION_CASES } from '../support/operationCases';
@@ -38,7 +38,6 @@ function describeRecords(state) {
   ];
   const description = {
     records: Object.fromEntries(records.map((record) => [record.id, record])),
-    readyForQuoteCount: selectOrders(state).filter(isReadyForQuote).length,
     rejectedCount: selectRejectedEntries(state).length,
   };
   return JSON.parse(

@@ -13,7 +13,7 @@ import { queueWrites } from '../../sync/queueWrites';
 import { mergeIntoExistingVehicle } from '../../sync/resolveEntries';
 import { formatPlate, joinDetails } from '../../utils/textFormat';
 import { showErrorToast, showWarningToast } from '../../utils/toast';
-import { describeSecondOrder } from '../orders/SecondOrderNotice';
+import { describeSecondOrder } from '../orders/useSecondOrderNotice';
 
 const areTextsEqual = (left, right) => normalizeSearchValue(left) === normalizeSearchValue(right);
 
