@@ -14,6 +14,7 @@ export const DEMO_COMPANY = {
   email: 'service@northside.example',
   taxId: '12-3456789',
   timeZone: new Intl.DateTimeFormat().resolvedOptions().timeZone,
+  locale: 'en-US',
   laborRate: '110.00',
   partTaxRate: '0.0825',
   partsMarkupRate: '0.5',

@@ -28,6 +28,10 @@ export function calculateLineDiscount(line) {
   return compareAmounts(discountAmount, 0) > 0 ? discountAmount : '0.00';
 }
 
+export function calculateDiscountTotal(lines) {
+  return sumAmounts(lines.map(calculateLineDiscount));
+}
+
 /** Returns the price with the fewest decimals at which `qty` comes to `amount`. */
 function findUnitPrice(qty, amount) {
   const quotient = new Big(amount).div(qty);

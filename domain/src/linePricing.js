@@ -81,7 +81,6 @@ function inferOwnValues(company, line) {
  * It keeps its own labor price and tax rate, takes the current ones otherwise, and has no discount.
  */
 export function buildRepeatedLine(pricing, source) {
-  pricing = pricing.company ? pricing : { company: pricing };
   const { company, customer } = pricing;
   const { kind, hasOwnPrice, hasOwnTaxRate } = { ...inferOwnValues(company, source), ...source };
   const usesLaborRate = isHourlyLabor(source) && !hasOwnPrice && hasLaborRate(company);

@@ -1,7 +1,8 @@
 import { listChangedFieldNames } from './conflicts.js';
+import { INPUT_LIMITS } from './inputLimits.js';
 import { omitFields, pickEditableFields } from './records.js';
 import { buildSearchText, normalizeSearchValue } from './search.js';
-import { calculateLineAmount, calculateTotals, compareAmounts, subtractAmounts } from './totals.js';
+import { calculateLineAmount, compareAmounts } from './totals.js';
 
 export function getUndiscountedPrice(line) {
   return line.listUnitPrice ?? line.unitPrice;
@@ -21,16 +22,14 @@ export function calculateListAmount(line) {
   return calculateLineAmount({ qty: line.qty, unitPrice: getUndiscountedPrice(line) });
 }
 
+/** Shop supplies do not count, because the order adds them itself. */
+export function exceedsLineLimit(lines) {
+  return lines.filter((line) => !line.isShopSupplies).length > INPUT_LIMITS.linesPerOrder;
+}
+
 /** Lines are the same work when their kind and description are equal, ignoring case, accents and separators. */
 export function buildWorkKey(line) {
   return `${line.kind}:${normalizeSearchValue(line.description)}`;
-}
-
-/** Returns the amount before tax that the discounts of `lines` take off. */
-export function calculateDiscountTotal(lines) {
-  const discountedLines = lines.filter((line) => compareAmounts(line.listUnitPrice ?? 0, line.unitPrice) > 0);
-  const undiscountedLines = discountedLines.map((line) => ({ ...line, unitPrice: line.listUnitPrice }));
-  return subtractAmounts(calculateTotals(undiscountedLines).subtotal, calculateTotals(discountedLines).subtotal);
 }
 
 /** Returns the values that `line` suggests for the next use of its work. */

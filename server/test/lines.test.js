@@ -107,3 +107,59 @@ test('a corrected description is no longer suggested', async () => {
 
   assert.deepEqual(await listSuggestions(client), [['Oil filter', '100.00', 1]]);
 });
+
+test('a removed line’s price is no longer suggested', async () => {
+  const { client } = await createShop();
+  await addLine(client, await createOrder(client), { unitPrice: '50.00' });
+  const order = await addLine(client, await createOrder(client), { unitPrice: '5000.00' });
+
+  await readBody(client.delete(getLineUrl(order)));
+
+  assert.deepEqual(await listSuggestions(client), [['Front brake pads', '50.00', 1]]);
+});
+
+test('a deleted order’s price is no longer suggested', async () => {
+  const { client } = await createShop();
+  await addLine(client, await createOrder(client), { unitPrice: '50.00' });
+  const order = await addLine(client, await createOrder(client), { unitPrice: '5000.00' });
+
+  await readBody(client.delete(`/orders/${order.id}`));
+
+  assert.deepEqual(await listSuggestions(client), [['Front brake pads', '50.00', 1]]);
+});
+
+async function createTaxExemptOrder(client) {
+  const order = await createOrder(client);
+  await readBody(client.patch(`/customers/${order.customerId}`, { isTaxExempt: true }));
+  return order;
+}
+
+test('a tax-exempt customer’s line without taxRate has no tax', async () => {
+  const { client } = await createShop({ partTaxRate: '0.0825' });
+
+  const order = await addLine(client, await createTaxExemptOrder(client), { taxRate: undefined });
+
+  assert.equal(order.taxTotal, '0.00');
+});
+
+test('a suggestion keeps its own tax rate after a use for a tax-exempt customer', async () => {
+  const { client } = await createShop({ partTaxRate: '0.0825' });
+  await addLine(client, await createOrder(client), { taxRate: '0.05' });
+
+  await addLine(client, await createTaxExemptOrder(client), { taxRate: '0' });
+
+  const [{ taxRate, hasOwnTaxRate }] = (await readBody(client.get('/sync'))).lineSuggestions;
+  assert.deepEqual([taxRate, hasOwnTaxRate], ['0.05', true]);
+});
+
+test('a discounted price is stored with all of its decimals', async () => {
+  const { client } = await createShop();
+
+  const order = await addLine(client, await createOrder(client), {
+    qty: '40',
+    unitPrice: '0.135',
+    listUnitPrice: '0.15',
+  });
+
+  assert.equal(order.total, '5.40');
+});

@@ -1,4 +1,4 @@
-import { INPUT_LIMITS, LINE_LIMIT_MESSAGE, listChangedFieldNames, pickGroupedFields } from '@hoistbook/domain';
+import { exceedsLineLimit, LINE_LIMIT_MESSAGE, listChangedFieldNames, pickGroupedFields } from '@hoistbook/domain';
 
 import { buildCreateLineWrite } from '../store/operations/lineOperations';
 import { selectOrder } from '../store/recordSelectors';
@@ -6,9 +6,9 @@ import { buildDeleteItemWrite, buildEditWrite, queueWrites } from '../sync/queue
 import { createFieldError } from '../utils/AppError';
 import { showErrorToast, showToast } from '../utils/toast';
 
-/** Returns the writes that add `lines` to an order that has `lineCount` lines. Throws when they do not fit. */
-export function buildAddLineWrites(orderId, lines, lineCount = 0) {
-  if (lineCount + lines.length > INPUT_LIMITS.linesPerOrder) {
+/** Returns the writes that add `lines` to an order that has `existingLines`. Throws when they do not fit. */
+export function buildAddLineWrites(orderId, lines, existingLines = []) {
+  if (exceedsLineLimit([...existingLines, ...lines])) {
     throw createFieldError('lines', LINE_LIMIT_MESSAGE);
   }
   return lines.map((line) => buildCreateLineWrite(orderId, line));
@@ -17,8 +17,8 @@ export function buildAddLineWrites(orderId, lines, lineCount = 0) {
 /** `otherWrites` are queued in the same batch. */
 export function addLines(orderId, lines, otherWrites = []) {
   return async (dispatch, getState) => {
-    const lineCount = selectOrder(getState(), orderId)?.lines.length;
-    await dispatch(queueWrites([...buildAddLineWrites(orderId, lines, lineCount), ...otherWrites]));
+    const existingLines = selectOrder(getState(), orderId)?.lines;
+    await dispatch(queueWrites([...buildAddLineWrites(orderId, lines, existingLines), ...otherWrites]));
   };
 }
 

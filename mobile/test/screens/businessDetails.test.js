@@ -191,3 +191,21 @@ test('a manager reads the details and cannot edit them', async () => {
   expect(await screen.findByText('$110.00 an hour')).toBeOnTheScreen();
   expect(screen.queryByText('Save')).toBeNull();
 });
+
+test('the markup and shop supplies are saved with the phone’s locale', async () => {
+  const shop = await createShop();
+  await openBusinessDetails(shop);
+
+  await pressButton('More');
+  await fillFields({ 'Parts markup': '50', 'Shop supplies': '4,5 %', 'Supplies limit': '$25' });
+  await pressButton('Save');
+
+  await waitFor(async () =>
+    expect(await readBody(shop.client.get(`/companies/${shop.company.id}`))).toMatchObject({
+      partsMarkupRate: '0.5',
+      suppliesRate: '0.045',
+      suppliesCap: '25.00',
+      locale: 'en-US',
+    }),
+  );
+});

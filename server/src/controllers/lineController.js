@@ -3,9 +3,9 @@ import { randomUUID } from 'node:crypto';
 import {
   applyLineChanges,
   buildNewLine,
+  exceedsLineLimit,
   getOrderWriteTime,
   getSuppliesLineId,
-  INPUT_LIMITS,
   LINE_LIMIT_MESSAGE,
   pickEditableFields,
   SUPPLIES_EDIT_MESSAGE,
@@ -41,12 +41,12 @@ export async function createLine(context) {
   const { params, body, writtenAt } = context;
   const order = await requireOrder(context, params.id);
   assertLinesUnlocked(order);
-  if (order.lines.length >= INPUT_LIMITS.linesPerOrder) {
-    throw new ValidationError({ lines: LINE_LIMIT_MESSAGE });
-  }
   await recordEvent(context, order.id, 'line_added', { description: body.description });
   if (body.id === getSuppliesLineId(order.id)) {
     return setSuppliesRemoved(context, order, false);
+  }
+  if (exceedsLineLimit([...order.lines, body])) {
+    throw new ValidationError({ lines: LINE_LIMIT_MESSAGE });
   }
   if (order.lines.some(({ id }) => id === body.id)) {
     throw new ConflictError('duplicate_id', `order ${order.id} already has line ${body.id}`);

@@ -1,23 +1,13 @@
-import { useState } from 'react';
-
-import Button from '../../components/Button';
 import Columns from '../../components/Columns';
+import MoreFields from '../../components/forms/MoreFields';
 import TextField from '../../components/forms/TextField';
 
 /** The parts markup and shop supplies, behind "More" until one is set. The last return key moves to `nextField`. */
 export default function MarkupFields({ form, nextField }) {
   const { partsMarkupRate, suppliesRate, suppliesCap } = form.values;
-  const [isExpanded, setIsExpanded] = useState(Boolean(partsMarkupRate || suppliesRate || suppliesCap));
 
-  if (!isExpanded) {
-    return (
-      <Button variant="link" icon="chevron-down" onPress={() => setIsExpanded(true)}>
-        More: parts markup, shop supplies
-      </Button>
-    );
-  }
   return (
-    <>
+    <MoreFields isOpen={Boolean(partsMarkupRate || suppliesRate || suppliesCap)}>
       <TextField
         form={form}
         name="partsMarkupRate"
@@ -46,6 +36,6 @@ export default function MarkupFields({ form, nextField }) {
           nextField={nextField}
         />
       </Columns>
-    </>
+    </MoreFields>
   );
 }

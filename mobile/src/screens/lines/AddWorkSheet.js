@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { addSavedJob } from '../../actions/jobActions';
+import { addLines } from '../../actions/lineActions';
 import Button from '../../components/Button';
 import Columns from '../../components/Columns';
 import SearchField from '../../components/forms/SearchField';
@@ -14,6 +15,8 @@ import { SPACING } from '../../constants/theme';
 import { useOverlay } from '../../context/OverlayContext';
 import { useAction } from '../../hooks/useAction';
 import { selectMatchingJobTemplates } from '../../store/jobTemplateSelectors';
+import { selectVehicle } from '../../store/recordSelectors';
+import DeclinedWorkNotices from '../quotes/DeclinedWorkNotices';
 import JobTemplateRow from '../savedJobs/JobTemplateRow';
 import { buildBlankLine } from './lineForm';
 import LineSheet from './LineSheet';
@@ -34,6 +37,7 @@ export default function AddWorkSheet({ orderId, onClose }) {
   const dispatch = useDispatch();
   const openOverlay = useOverlay();
   const { order, pricing } = useSheetOrder(orderId);
+  const vehicle = useSelector((state) => selectVehicle(state, order.vehicleId));
   const [query, setQuery] = useState('');
   const templates = useSelector((state) => selectMatchingJobTemplates(state, query));
   const suggestions = useSelector((state) => selectMatchingSuggestions(state, query)).slice(0, MAX_SUGGESTION_COUNT);
@@ -116,6 +120,11 @@ export default function AddWorkSheet({ orderId, onClose }) {
         style={styles.list}
         contentContainerStyle={[styles.padded, styles.listContent]}
       />
+      {vehicle && !description && (
+        <View style={[styles.padded, styles.notices]}>
+          <DeclinedWorkNotices vehicle={vehicle} onAdd={(lines) => addWork(addLines(orderId, lines))} />
+        </View>
+      )}
     </Sheet>
   );
 }
@@ -126,4 +135,5 @@ const styles = StyleSheet.create({
   list: { flexGrow: 0, maxHeight: 316 },
   listContent: { paddingBottom: SPACING.sm },
   message: { paddingVertical: SPACING.xl, textAlign: 'center' },
+  notices: { gap: SPACING.sm, paddingVertical: SPACING.xs },
 });

@@ -1,15 +1,28 @@
 import { compareAmounts } from '@hoistbook/domain';
 import { useState } from 'react';
+import { View } from 'react-native';
 
-import Button from '../../components/Button';
 import Columns from '../../components/Columns';
 import ChipGroup, { buildOptions } from '../../components/forms/ChipGroup';
+import MoreFields from '../../components/forms/MoreFields';
 import TextField from '../../components/forms/TextField';
+import Text from '../../components/Text';
 import { PART_CONDITION_LABELS } from '../../constants/labels';
 import { formatPercent } from '../../utils/numberFormat';
 import { changeUnitCost } from './lineForm';
 
 const CONDITION_OPTIONS = buildOptions(PART_CONDITION_LABELS);
+
+function LabeledChips(props) {
+  return (
+    <View>
+      <Text variant="small" color="secondaryText">
+        {props.label}
+      </Text>
+      <ChipGroup {...props} />
+    </View>
+  );
+}
 
 function JobField({ form, jobNames }) {
   const [isNewJob, setIsNewJob] = useState(false);
@@ -27,8 +40,8 @@ function JobField({ form, jobNames }) {
   return (
     <>
       {jobNames.length > 0 && (
-        <ChipGroup
-          label="Jobs"
+        <LabeledChips
+          label="Job"
           options={options}
           value={isNewJob ? null : form.values.jobName}
           onChange={handleChange}
@@ -47,47 +60,50 @@ function JobField({ form, jobNames }) {
   );
 }
 
-/** A line's optional fields, behind "More" until they apply. Without `jobNames`, the line cannot have a job. */
+function CostAndNumberFields({ form, company, hasMarkup }) {
+  return (
+    <Columns>
+      <TextField
+        form={form}
+        name="unitCost"
+        label="Your cost"
+        kind="decimal"
+        hint={hasMarkup ? `Private · ${formatPercent(company.partsMarkupRate)} markup` : 'Private'}
+        nextField="partNumber"
+        onChangeText={(text) => form.setValues(changeUnitCost(form.values, company, text))}
+      />
+      <TextField form={form} name="partNumber" label="Part number" kind="code" />
+    </Columns>
+  );
+}
+
+/** A line's optional fields, behind "More" unless the shop or order uses them. Without `jobNames`, the line has no job. */
 export default function LineDetailFields({ form, company, jobNames }) {
-  const { kind, partNumber, partCondition, unitCost } = form.values;
-  const [isExpanded, setIsExpanded] = useState(false);
-  // Clearing the last value must not hide its field.
-  if (!isExpanded && (partNumber || partCondition || unitCost)) {
-    setIsExpanded(true);
-  }
+  const { kind, partNumber, partCondition, unitCost, jobName } = form.values;
   const isPart = kind === 'part';
   const hasMarkup = compareAmounts(company.partsMarkupRate, 0) > 0;
-  const hasHiddenFields = !isExpanded && (isPart || jobNames?.length === 0);
+  const hasNoJobs = jobNames?.length === 0;
+  const hasMoreValues = Boolean(partCondition || (!hasMarkup && (partNumber || unitCost)) || (hasNoJobs && jobName));
+  const costFields = isPart && <CostAndNumberFields form={form} company={company} hasMarkup={hasMarkup} />;
+  const jobField = <JobField form={form} jobNames={jobNames} />;
 
   return (
     <>
-      {isPart && (isExpanded || hasMarkup) && (
-        <Columns>
-          <TextField
-            form={form}
-            name="unitCost"
-            label="Your cost"
-            kind="decimal"
-            hint={hasMarkup ? `Private · +${formatPercent(company.partsMarkupRate)} markup` : 'Private'}
-            nextField="partNumber"
-            onChangeText={(text) => form.setValues(changeUnitCost(form.values, company, text))}
-          />
-          <TextField form={form} name="partNumber" label="Part number" kind="code" />
-        </Columns>
-      )}
-      {isPart && isExpanded && (
-        <ChipGroup
-          label="Condition"
-          options={CONDITION_OPTIONS}
-          value={partCondition}
-          onChange={(condition) => form.setValue('partCondition', condition === partCondition ? '' : condition)}
-        />
-      )}
-      {jobNames && (isExpanded || jobNames.length > 0) && <JobField form={form} jobNames={jobNames} />}
-      {hasHiddenFields && (
-        <Button variant="link" icon="chevron-down" onPress={() => setIsExpanded(true)}>
-          More
-        </Button>
+      {hasMarkup && costFields}
+      {jobNames?.length > 0 && jobField}
+      {(isPart || hasNoJobs) && (
+        <MoreFields isOpen={hasMoreValues}>
+          {!hasMarkup && costFields}
+          {isPart && (
+            <LabeledChips
+              label="Condition"
+              options={CONDITION_OPTIONS}
+              value={partCondition}
+              onChange={(condition) => form.setValue('partCondition', condition === partCondition ? '' : condition)}
+            />
+          )}
+          {hasNoJobs && jobField}
+        </MoreFields>
       )}
     </>
   );

@@ -1,4 +1,11 @@
-import { areLinesLocked, groupLinesByJob, isOrderOpen, listJobLines, listJobNames } from '@hoistbook/domain';
+import {
+  areLinesLocked,
+  compareAmounts,
+  groupLinesByJob,
+  isOrderOpen,
+  listJobLines,
+  listJobNames,
+} from '@hoistbook/domain';
 import { useState } from 'react';
 
 import Card from '../../components/Card';
@@ -13,7 +20,6 @@ import JobSection from './JobSection';
 import LineRow from './LineRow';
 import LineSheet from './LineSheet';
 import LinkRow from './LinkRow';
-import TaxExemptRow from './TaxExemptRow';
 import TotalsRow from './TotalsRow';
 import { useJobActions } from './useJobActions';
 import { useShopSupplies } from './useShopSupplies';
@@ -38,6 +44,7 @@ export default function LinesCard({ order, renderBadge }) {
   const isLocked = areLinesLocked(order);
   const canEdit = canManage && !isLocked;
   const hasLines = order.lines.length > 0;
+  const isTaxExempt = pricing.customer?.isTaxExempt && compareAmounts(order.taxTotal, 0) === 0;
   const jobNames = listJobNames(order.lines);
   const looseLines = listJobLines(order.lines, null);
   const [isExpanded, toggleJob] = useExpandedJobs(jobNames);
@@ -107,7 +114,7 @@ export default function LinesCard({ order, renderBadge }) {
       ) : (
         <MessageRow>No parts or labor yet.</MessageRow>
       )}
-      {hasLines && pricing.customer?.isTaxExempt && <TaxExemptRow order={order} pricing={pricing} canEdit={canEdit} />}
+      {hasLines && isTaxExempt && <MessageRow>This customer is tax exempt.</MessageRow>}
       <LinkRow
         links={[
           canEdit && hasLines && { label: 'Discount all lines', onPress: handleDiscount },
