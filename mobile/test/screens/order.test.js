@@ -10,6 +10,7 @@ import {
   createShop,
   createVehicle,
 } from '../../../dev/testing/factories';
+import { createQuotedOrder } from '../../../dev/testing/quoteFactories';
 import { fillFields, findHeading, openOrder, pressButton, pressCheckbox, pressText } from '../support/app';
 
 async function openOrderInStatus(status) {
@@ -120,20 +121,21 @@ test('Undo returns a line to its index, also offline', async () => {
 });
 
 test('a line that Undo restores is still the line of the sent quote', async () => {
-  await openOrderInStatus('awaiting_approval');
+  const shop = await createShop();
+  await openOrder(shop, await createQuotedOrder(shop.client));
   await pressText('Front brake pads');
   await pressButton('Remove');
   await screen.findByText(/^The lines have changed/);
 
   await pressButton('Undo');
 
-  await screen.findByLabelText('Total $100.00');
+  await screen.findByLabelText('Total $130.00');
   expect(screen.queryByText(/^The lines have changed/)).toBeNull();
 });
 
 test('a past line is suggested offline, with its hours at the current labor and tax rates', async () => {
   const shop = await createShop({ laborRate: '95.00', laborTaxRate: '0.05' });
-  const pastLine = { kind: 'labor', description: 'Brake fluid flush', qty: '0.8', unitPrice: '95.00' };
+  const pastLine = { kind: 'labor', description: 'Brake fluid flush', qty: '0.8', unitPrice: '95.00', taxRate: '0.05' };
   await addLine(shop.client, await createOrder(shop.client), pastLine);
   await readBody(shop.client.patch(`/companies/${shop.company.id}`, { laborRate: '120.00' }));
   const phone = await openOrder(shop, await createOrder(shop.client));

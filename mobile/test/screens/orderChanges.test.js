@@ -5,6 +5,7 @@ import {
   addLine,
   addMember,
   answerQuote,
+  changeStatus,
   createCustomer,
   createOrder,
   createOrderInStatus,
@@ -12,10 +13,18 @@ import {
   createVehicle,
   getOrder,
   issueReceipt,
-  changeStatus,
 } from '../../../dev/testing/factories';
 import { createRevisedTireOrder } from '../../../dev/testing/quoteFactories';
-import { fillFields, findHeading, openOrder, pressButton, pressCheckbox, pressText, setOnline } from '../support/app';
+import {
+  fillFields,
+  findHeading,
+  openBoard,
+  openOrder,
+  pressButton,
+  pressCheckbox,
+  pressText,
+  setOnline,
+} from '../support/app';
 
 /** Opens the order of `createAssignedOrder(client, fields)` on its technician's phone. */
 async function openAsTechnician(createAssignedOrder) {
@@ -119,8 +128,17 @@ test('a photo from the footer gets a caption and Show to customer in the viewer'
 });
 
 describe('a booked order', () => {
+  async function openBooking(fields) {
+    const shop = await createShop();
+    const order = await addLine(shop.client, await createOrder(shop.client, { arrivedAt: null, ...fields }));
+    await openBoard(shop);
+    await pressText('Booked');
+    await pressText(order.vehicle.plate);
+    return { shop, order };
+  }
+
   test('Arrived asks for the mileage and checks the vehicle in', async () => {
-    const context = await openAsOwner((client) => createOrder(client, { arrivedAt: null }));
+    const context = await openBooking();
 
     await pressButton('Arrived');
     await fillFields({ Mileage: '61,480' });
@@ -131,14 +149,14 @@ describe('a booked order', () => {
   });
 
   test('offers a quote, and no quick sale', async () => {
-    await openAsOwner(async (client) => addLine(client, await createOrder(client, { arrivedAt: null })));
+    await openBooking();
 
     expect(await screen.findByRole('button', { name: 'Create quote' })).toBeVisible();
     expect(screen.queryByText('Approve and take payment')).toBeNull();
   });
 
   test('shows a missed booking', async () => {
-    await openAsOwner((client) => createOrder(client, { arrivedAt: null, bookedFor: '2026-03-02T15:00:00.000Z' }));
+    await openBooking({ bookedFor: '2026-03-02T15:00:00.000Z' });
 
     expect(await screen.findByText(/^Missed the booking for Mar/)).toBeVisible();
   });
