@@ -43,7 +43,7 @@ function assertQuoteUnchanged({ body: { expectedTotal, expectedLines } }, order,
 function assertAnswerIsAllowed(context, order, quote) {
   const { status } = context.body;
   assertLinesUnlocked(order);
-  const blocker = findAnswerBlocker({ quote, status, today: getWriteDate(context) });
+  const blocker = findAnswerBlocker({ quote, status, today: getWriteDate(context, order) });
   if (blocker) {
     const message = `quote ${quote.id} has status ${quote.status} and cannot be ${status}`;
     throw new ConflictError(blocker, message, { record: order });

@@ -22,12 +22,12 @@ import { assertLinesUnlocked, recalculateOrder, recordEvent } from './orderChang
 import { loadSnapshotSources } from './snapshotSources.js';
 
 /** A queued write is judged by the company's date when the user made it. */
-export function getWriteDate({ company, writtenAt }) {
-  return getLocalDate(writtenAt, company.timeZone);
+export function getWriteDate({ company, writtenAt }, order) {
+  return getLocalDate(getOrderWriteTime(order, writtenAt), company.timeZone);
 }
 
-function assertDateNotPast(context, validUntil) {
-  if (validUntil < getWriteDate(context)) {
+function assertDateNotPast(context, order, validUntil) {
+  if (validUntil < getWriteDate(context, order)) {
     throw new ValidationError({ validUntil: 'The validity date has passed. Choose today or later.' });
   }
 }
@@ -45,9 +45,9 @@ export async function createQuote(context) {
   const { db, companyId, company, body, writtenAt } = context;
   const order = await requireOrder(context, body.orderId);
   assertLinesUnlocked(order);
-  const validUntil = getDefaultValidUntil(company, getWriteDate(context));
+  const validUntil = getDefaultValidUntil(company, getWriteDate(context, order));
   const quote = buildNewRecord('quote', { id: randomUUID(), validUntil, ...body }, getOrderWriteTime(order, writtenAt));
-  assertDateNotPast(context, quote.validUntil);
+  assertDateNotPast(context, order, quote.validUntil);
   await quoteModel.insertQuote(db, { ...quote, companyId });
   return recalculateOrder(context, order.id);
 }
@@ -63,7 +63,7 @@ export async function numberDraft(context, order, draft) {
       record: order,
     });
   }
-  assertDateNotPast(context, draft.validUntil);
+  assertDateNotPast(context, order, draft.validUntil);
 
   const snapshot = buildQuoteSnapshot(await loadSnapshotSources(context, order));
   const number = formatDocumentNumber('Q', await companyModel.takeNextNumber(db, { companyId, counter: 'quote' }));
@@ -100,7 +100,7 @@ export async function changeValidUntil(context) {
   const { db, companyId } = context;
   const { order, quote } = await requireQuoteWithStatus(context, 'draft');
   return editRecord(context, { recordType: 'quote', record: quote, responseId: order.id }, async (changes) => {
-    assertDateNotPast(context, changes.validUntil);
+    assertDateNotPast(context, order, changes.validUntil);
     await quoteModel.updateQuote(db, { ...changes, companyId, id: quote.id });
     await recalculateOrder(context, order.id);
   });
