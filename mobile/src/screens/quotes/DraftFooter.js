@@ -24,14 +24,14 @@ export default function DraftFooter({ order, draft }) {
 
   const [handleSend, isSending] = useWriteAction(async () => {
     const quote = await dispatch(sendDraft(order, draft));
-    await shareDocument({ kind: 'quote', order, record: quote });
+    const isShared = await shareDocument({ kind: 'quote', order, record: quote });
     const movePrompt = {
       title: 'Move to Awaiting approval?',
       message: `The board will show that you’re waiting for an answer to ${quote.number}.`,
       confirmLabel: 'Move order',
       cancelLabel: 'Not now',
     };
-    if (isOrderBefore(order, 'awaiting_approval') && (await askConfirmation(movePrompt))) {
+    if (isShared && isOrderBefore(order, 'awaiting_approval') && (await askConfirmation(movePrompt))) {
       await dispatch(advanceOrder(order.id, 'awaiting_approval'));
     }
   });

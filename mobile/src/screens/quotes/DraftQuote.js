@@ -1,12 +1,6 @@
-import {
-  areLinesLocked,
-  buildDraftQuote,
-  buildQuoteSnapshot,
-  findApprovedQuote,
-  findLatestQuote,
-} from '@hoistbook/domain';
+import { areLinesLocked, buildDraftQuote, findApprovedQuote, findLatestQuote } from '@hoistbook/domain';
 import { useNavigation } from '@react-navigation/native';
-import { useDispatch, useSelector } from 'react-redux';
+import { useDispatch } from 'react-redux';
 
 import { discardDraft, saveDraft } from '../../actions/quoteActions';
 import Card from '../../components/Card';
@@ -19,15 +13,14 @@ import { useAction } from '../../hooks/useAction';
 import { useCompany, useCompanyToday } from '../../hooks/useCompany';
 import { useShareDocument } from '../../hooks/useShareDocument';
 import { useWriteAction } from '../../hooks/useWriteAction';
-import { selectOrderCustomer, selectOrderVehicle } from '../../store/recordSelectors';
 import { convertToLocalDate, parseLocalDate } from '../../utils/dateFormat';
 import { formatOrderTitle } from '../../utils/textFormat';
 import { showToast } from '../../utils/toast';
 import LinesCard from '../lines/LinesCard';
 import ApprovalPill from './ApprovalPill';
 import DraftFooter from './DraftFooter';
-import { DraftFindingsCard } from './FindingsCards';
 import DraftNotice from './DraftNotice';
+import { DraftFindingsCard } from './FindingsCards';
 import { formatValidUntil } from './quoteDisplay';
 import QuoteSummaryCard from './QuoteSummaryCard';
 
@@ -55,12 +48,7 @@ export default function DraftQuote({ order, quoteId }) {
     }
   });
 
-  const customer = useSelector((state) => selectOrderCustomer(state, order));
-  const vehicle = useSelector((state) => selectOrderVehicle(state, order));
-  const [handlePreview] = useAction(() => {
-    const snapshot = buildQuoteSnapshot({ company, customer, vehicle, order, issuedAt: Date.now() });
-    return previewDocument({ kind: 'quote', order, record: { ...draft, snapshot } });
-  });
+  const [handlePreview] = useAction(() => previewDocument({ kind: 'quote', order, record: draft }));
 
   const [handleDiscard] = useWriteAction(async () => {
     await dispatch(discardDraft(draft));
