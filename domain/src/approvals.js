@@ -85,7 +85,7 @@ export function listApprovedLinesAfter(order, quote) {
 }
 
 export function calculateApprovedTotal(order, quote) {
-  return calculateTotals(listApprovedLinesAfter(quote ? order : { quotes: [] }, quote ?? order)).total;
+  return calculateTotals(listApprovedLinesAfter(order, quote)).total;
 }
 
 /** Returns the order's accepted quotes, oldest first, each with the `approvedTotal` of the order after it. */

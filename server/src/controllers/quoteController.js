@@ -112,5 +112,3 @@ export async function deleteDraft(context) {
   await quoteModel.deleteQuote(db, { companyId, quoteId: quote.id });
   return recalculateOrder(context, order.id);
 }
-
-export { answerQuote } from './quoteAnswerController.js';

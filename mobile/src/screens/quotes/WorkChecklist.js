@@ -48,7 +48,8 @@ function LineCheckboxRow({ title, line, formatLines, style, ...checkboxProps }) 
 
 function JobCheckboxRows({ title, lines, ...listProps }) {
   const [isExpanded, setIsExpanded] = useState(false);
-  const amountText = listProps.formatLines(lines);
+  const checkedLines = lines.filter((line) => !listProps.uncheckedIds.includes(line.id));
+  const amountText = listProps.formatLines(checkedLines.length > 0 ? checkedLines : lines);
 
   return (
     <>

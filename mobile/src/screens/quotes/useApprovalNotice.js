@@ -25,7 +25,7 @@ function describeMissingApproval(order, { today, formatAmount }) {
 
   if (!findApprovedQuote(order)) {
     if (status === 'sent') {
-      return isQuoteCurrent ? null : { message: `The lines have changed since ${quote.number} was sent.` };
+      return isQuoteCurrent ? null : { message: 'The lines have changed since the quote was sent.' };
     }
     return { message: `${quote.number} ${status === 'expired' ? 'has expired' : 'was rejected'}.` };
   }
