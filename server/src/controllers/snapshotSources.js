@@ -21,7 +21,7 @@ export async function loadSnapshotSources(context, order) {
     customer: (await findVisibleCustomer(context, order.customerId)) ?? order.customer,
     vehicle: (await findVisibleVehicle(context, order.vehicleId)) ?? order.vehicle,
     technicianName: technician?.displayName,
-    deviceLocale: getRequestLocale(context.request),
+    deviceLocale: context.request && getRequestLocale(context.request),
     issuedAt: context.writtenAt,
   };
 }
