@@ -98,7 +98,7 @@ test.describe('a quote', () => {
     const notes = [{ text: 'The pump leaks.', isCustomerVisible: true }];
 
     expect(await printQuote(page, { order: { notes }, photos: buildPhotos(1) })).toContain(
-      'WHAT WE FOUND The pump leaks. Coolant under the pump',
+      'WHAT WE FOUND The pump leaks. Top edge Coolant under the pump',
     );
   });
 

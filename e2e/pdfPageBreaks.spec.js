@@ -36,6 +36,7 @@ const test = baseTest.extend({
 });
 
 const buildPlainLines = (lineCount) => Array(lineCount).fill({});
+const buildNotes = (noteCount) => Array(noteCount).fill({ text: 'The hose is cracked.', isCustomerVisible: true });
 
 /** Matches `phrases` in order, with any spacing, because PDF.js reads WebKit's kerning as spaces. */
 function buildPattern(...phrases) {
@@ -95,6 +96,18 @@ test('the page with the balance after later payments names the receipt and its s
   }
 });
 
+test('the table header shares a page with the first line', async ({ printContents }) => {
+  const contents = [1, 10].flatMap((lineCount) =>
+    [32, 35, 36, 37, 38, 40].map((noteCount) =>
+      buildQuoteContent({ order: { notes: buildNotes(noteCount) }, lines: buildPlainLines(lineCount) }),
+    ),
+  );
+
+  for (const { pages } of await printContents(contents)) {
+    expect(pages.find(({ text }) => countPhrase(text, 'Description') > 0).text).toMatch(buildPattern('Brake pads'));
+  }
+});
+
 test('no row is split across pages', async ({ printContents }) => {
   const lines = Array(60).fill({ description: `Start ${'replace the worn bushings '.repeat(6)} finish` });
 
@@ -119,7 +132,7 @@ test('the name of a job shares a page with its first line', async ({ printConten
 test('a photo is whole and on the page of its caption', async ({ printContents }) => {
   const buildContent = (noteCount) =>
     buildQuoteContent({
-      order: { notes: Array(noteCount).fill({ text: 'The hose is cracked.', isCustomerVisible: true }) },
+      order: { notes: buildNotes(noteCount) },
       photos: buildPhotos(8),
     });
 

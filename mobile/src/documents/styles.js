@@ -135,7 +135,12 @@ export const STYLES = html`<style>
     table-layout: fixed;
     border-spacing: 0;
   }
-  table + * {
+  /* Takes no space, but starts a new page when the header and a first row would not fit. */
+  .header-clearance {
+    height: 96pt;
+    margin-bottom: -96pt;
+  }
+  .table + * {
     margin-top: 14pt;
   }
   .row,

@@ -6,6 +6,7 @@ import { html } from './html';
 // Slightly more than the width of a digit in the body font.
 const CHARACTER_WIDTH_POINTS = 6;
 const MIN_COLUMN_LENGTH = 5;
+const MAX_UNBROKEN_ROW_COUNT = 3;
 
 function buildGridTemplate(columns, rows) {
   const tracks = columns.map(({ label, isFlexible }, index) => {
@@ -39,7 +40,7 @@ export function renderTable({ columns, groups, closing }) {
     columns,
     groups.flatMap(({ rows }) => rows),
   );
-  return html`<table style="--columns: ${gridTemplate}">
+  const table = html`<table style="--columns: ${gridTemplate}">
     <thead>
       <tr>
         <td>${renderRow(columns, { cells: columns.map(({ label }) => label) })}</td>
@@ -51,6 +52,12 @@ export function renderTable({ columns, groups, closing }) {
       </tr>
     </tbody>
   </table>`;
+  return blocks.length <= MAX_UNBROKEN_ROW_COUNT
+    ? html`<div class="table unbroken">${table}</div>`
+    : html`<div class="table">
+        <div class="header-clearance unbroken"></div>
+        ${table}
+      </div>`;
 }
 
 export function renderGroupHeading({ title, detail, valueText }) {
