@@ -1,4 +1,4 @@
-import { companyFields } from '@hoistbook/domain';
+import { companyFields, getOrderWriteTime } from '@hoistbook/domain';
 
 import * as userModel from '../models/userModel.js';
 import { findVisibleCustomer } from './customerController.js';
@@ -22,6 +22,6 @@ export async function loadSnapshotSources(context, order) {
     vehicle: (await findVisibleVehicle(context, order.vehicleId)) ?? order.vehicle,
     technicianName: technician?.displayName,
     deviceLocale: context.request && getRequestLocale(context.request),
-    issuedAt: context.writtenAt,
+    issuedAt: getOrderWriteTime(order, context.writtenAt),
   };
 }
