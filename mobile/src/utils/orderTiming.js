@@ -28,9 +28,9 @@ export function countDaysInShop({ arrivedAt, closedAt }, now) {
   return arrivedAt ? Math.max(differenceInCalendarDays(closedAt ?? now, arrivedAt), 0) : 0;
 }
 
-/** "Booked Thu, 9 AM" */
+/** "Booked for Thu, 9 AM" */
 export function describeBooking({ bookedFor }) {
-  return bookedFor ? `Booked ${formatUpcomingDay(bookedFor)}, ${formatTime(bookedFor)}` : 'Booked, no date yet';
+  return bookedFor ? `Booked for ${formatUpcomingDay(bookedFor)}, ${formatTime(bookedFor)}` : 'Booked, no date yet';
 }
 
 /** Returns the time that the history of a vehicle or customer shows for `order`, and sorts it by. */

@@ -31,6 +31,6 @@ test('Staff access: a member who joined by invite code cannot delete a customer'
   await openDrawerItem('Customers');
   await pressText('Marcus Webb');
 
-  expect(await findHeading('Customer')).toBeVisible();
+  expect(await findHeading('Marcus Webb')).toBeVisible();
   expect(screen.queryByRole('button', { name: 'Delete customer' })).toBeNull();
 });

@@ -287,3 +287,47 @@ test('one tap on a saved job fills the complaint and adds its lines, without tax
     expect(await listOrders(shop)).toMatchObject([{ complaint: 'Front brakes', total: '100.00' }]),
   );
 });
+
+describe('Edit order details', () => {
+  async function openOrderDetails(orderFields) {
+    const shop = await createShop();
+    const order = await createOrder(shop.client, orderFields);
+    await openBoard(shop);
+    await pressButton('Search');
+    await fillFields({ 'Plate, customer, phone or order number': 'marcus' });
+    await pressText(order.vehicle.plate);
+    await pressButton('Edit order details');
+    return shop;
+  }
+
+  const expectServerOrder = (shop, expectedFields) =>
+    waitFor(async () => expect(await listOrders(shop)).toMatchObject([expectedFields]));
+
+  test('changes the time of a missed booking', async () => {
+    const shop = await openOrderDetails({ arrivedAt: null, bookedFor: '2020-01-01T09:00:00Z' });
+
+    await pressText('Not sure yet');
+    await pressButton('Save');
+
+    await expectServerOrder(shop, { arrivedAt: null, bookedFor: null });
+  });
+
+  test('records the arrival of a booked vehicle that is here', async () => {
+    const shop = await openOrderDetails({ arrivedAt: null });
+
+    await pressText('Here now');
+    await pressButton('Save');
+
+    await expectServerOrder(shop, { arrivedAt: expect.any(String) });
+  });
+
+  test('takes a PO number behind More', async () => {
+    const shop = await openOrderDetails();
+    await pressButton(/^More$/);
+
+    await fillFields({ 'PO number': 'PO-7731' });
+    await pressButton('Save');
+
+    await expectServerOrder(shop, { purchaseOrderNumber: 'PO-7731' });
+  });
+});

@@ -146,7 +146,7 @@ test('the reminder of an order also shows on its customer', async () => {
   await openOrder(shop, order);
 
   await pressText('Marcus Webb');
-  await findHeading('Customer');
+  await screen.findByText(/^Customer since/);
 
   expect(screen.getByText('Call Marcus')).toBeVisible();
 });
@@ -184,7 +184,7 @@ describe('a pressed alert that launches the app', () => {
     phone.notifications.pressAlert({ companyId: shop.company.id, customerId: customer.id });
     launchApp(phone);
 
-    expect(await findHeading('Customer')).toBeVisible();
+    expect(await screen.findByText(/^Customer since/)).toBeVisible();
   });
 
   test('opens the linked order in another of the user’s companies', async () => {

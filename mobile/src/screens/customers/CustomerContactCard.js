@@ -6,7 +6,7 @@ import Pill from '../../components/Pill';
 import Row, { Fill } from '../../components/Row';
 import Text from '../../components/Text';
 import Touchable from '../../components/Touchable';
-import { SPACING } from '../../constants/theme';
+import { SPACING, TOUCH_SIZE } from '../../constants/theme';
 import { composeEmail } from '../../utils/contactLinks';
 import { formatCount } from '../../utils/numberFormat';
 import ContactButtons from './ContactButtons';
@@ -25,7 +25,7 @@ export default function CustomerContactCard({ customer }) {
   return (
     <Card>
       <Row>
-        <Fill>
+        <Fill style={styles.contact}>
           <Text color={phone ? 'text' : 'secondaryText'} selectable>
             {phone ?? 'No phone number'}
           </Text>
@@ -36,7 +36,7 @@ export default function CustomerContactCard({ customer }) {
               onPress={() => composeEmail(email)}
               style={styles.email}
             >
-              <Text variant="small" color="secondaryText" style={styles.link}>
+              <Text variant="small" color="secondaryText" numberOfLines={1} style={styles.link}>
                 {email}
               </Text>
             </Touchable>
@@ -62,6 +62,7 @@ export default function CustomerContactCard({ customer }) {
 }
 
 const styles = StyleSheet.create({
+  contact: { minHeight: TOUCH_SIZE, justifyContent: 'center' },
   email: { alignSelf: 'flex-start', maxWidth: '100%' },
   link: { textDecorationLine: 'underline' },
   tags: { flexWrap: 'wrap' },

@@ -126,15 +126,14 @@ export default function NewOrderScreen({ navigation, route: { params = {} } }) {
           />
         )}
         {vehicle && (
-          <>
-            <PickedVehicleCard vehicle={vehicle} onChange={handleChangeVehicle} onOpenOrder={showOrder} />
+          <PickedVehicleCard vehicle={vehicle} onChange={handleChangeVehicle} onOpenOrder={showOrder}>
             <DeclinedWorkNotices
               vehicle={vehicle}
               addedLines={addedDeclinedLines}
               otherLines={work.lines}
               onChange={setAddedDeclinedLines}
             />
-          </>
+          </PickedVehicleCard>
         )}
         {choice.isNewVehicle && (
           <>

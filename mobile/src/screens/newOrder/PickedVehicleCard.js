@@ -11,7 +11,8 @@ import CustomerBalanceText from '../payments/CustomerBalanceText';
 import { useMoveVehicle } from '../vehicles/useMoveVehicle';
 import VehicleRow from '../vehicles/VehicleRow';
 
-export default function PickedVehicleCard({ vehicle, onChange, onOpenOrder }) {
+/** `children` is the notice to show when the vehicle has no open order. */
+export default function PickedVehicleCard({ vehicle, onChange, onOpenOrder, children }) {
   const openOrder = useSelector((state) => selectVehicleOpenOrder(state, vehicle.id));
   const handleMove = useMoveVehicle(vehicle);
   return (
@@ -38,12 +39,14 @@ export default function PickedVehicleCard({ vehicle, onChange, onOpenOrder }) {
         </VehicleRow>
         <CustomerNotesRow customerId={vehicle.customerId} />
       </Card>
-      {openOrder && (
+      {openOrder ? (
         <Notice action={{ label: 'Open order', onPress: () => onOpenOrder(openOrder.id) }}>
           {isOrderBooked(openOrder)
             ? `${describeBooking(openOrder)}. Is this that visit?`
             : 'This vehicle is already on the board.'}
         </Notice>
+      ) : (
+        children
       )}
     </>
   );
