@@ -20,7 +20,7 @@ function convertToAsciiDigit(digit) {
 }
 
 /** Converts the digits and separators of any script to ASCII, and removes invisible direction marks. */
-function normalizeNumerals(text) {
+export function normalizeNumerals(text) {
   return text
     .normalize('NFKC')
     .replace(/\p{Cf}/gu, '')
