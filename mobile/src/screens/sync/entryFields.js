@@ -105,7 +105,7 @@ export const ENTRY_FIELDS = {
   unitPrice: defineAmountField('Unit price'),
   listUnitPrice: { label: 'List price', formatValue: formatAmount },
   taxRate: defineRateField('Tax'),
-  hasFlatPrice: defineFlagField('Flat price'),
+  hasFlatPrice: { label: 'Flat price', formatValue: (isFlat) => isFlat && 'Yes' },
   hasOwnPrice: null,
   hasOwnTaxRate: null,
   partNumber: defineTypedField('Part number', { kind: 'code' }),

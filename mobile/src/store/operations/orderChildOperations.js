@@ -46,14 +46,12 @@ export function changeOrderItem(order, arrayName, id, changeItem) {
 
 /**
  * Defines the operations of the items of `order[arrayName]`. A payload has `orderId`, the item's `id` and its fields.
- * The optional `buildItem(payload, write)` and `applyChanges(item, changes, write)` return the item after the write.
+ * The optional `applyChanges(item, changes, write)` returns the item after an edit.
  */
 export function defineOrderChildOperations({
   recordType,
   arrayName,
   getUrl,
-  buildItem = (payload, { updatedAt, userId }) =>
-    buildNewRecord(recordType, { ...payload, authorId: userId }, updatedAt),
   applyChanges = (item, changes) => ({ ...item, ...changes }),
 }) {
   const findEditedRecord = (tables, { orderId, id }) => findOrderItem(getRecord(tables.orders, orderId), arrayName, id);
@@ -63,7 +61,8 @@ export function defineOrderChildOperations({
       kind: 'create',
       recordType,
       buildRequest: (data) => ({ method: 'POST', url: getUrl(data.orderId), data }),
-      changeOrder: (order, payload, write) => addOrderItem(order, arrayName, buildItem(payload, write)),
+      changeOrder: (order, payload, { updatedAt, userId }) =>
+        addOrderItem(order, arrayName, buildNewRecord(recordType, { ...payload, authorId: userId }, updatedAt)),
     }),
     update: defineOrderOperation({
       kind: 'update',
