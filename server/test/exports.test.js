@@ -171,9 +171,16 @@ test('a quote has its approval', async () => {
   const approval = { approvedByName: 'Dana Webb', approvalMethod: 'phone', approvalContact: '(217) 555-0170' };
   await answerQuote(client, order, { ...approval, declinedLineIds: [order.lines[1].id] });
 
-  const columnNames = ['Total', 'Approved total', 'Approved by', 'Approval method', 'Declined work'];
+  const columnNames = [
+    'Total',
+    'Approved total',
+    'Approved by',
+    'Approval method',
+    'Approval contact',
+    'Declined work',
+  ];
   assert.deepEqual(await readExport(client, 'quotes', columnNames), [
-    ['130.00', '100.00', 'Dana Webb', 'phone', 'Wiper blades'],
+    ['130.00', '100.00', 'Dana Webb', 'phone', '(217) 555-0170', 'Wiper blades'],
   ]);
 });
 

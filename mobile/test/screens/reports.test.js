@@ -104,7 +104,7 @@ test('sales, credits and tax add up to the billed total', async () => {
   expect(screen.getByLabelText('Taxed at 8%: $200.00')).toBeVisible();
   expect(screen.getByLabelText('Not taxed: $84.00')).toBeVisible();
   expect(screen.getByLabelText('Credits and voids (1): -$142.00')).toBeVisible();
-  expect(screen.getByLabelText('Tax to report: $8.00, 8% on $100.00: $8.00')).toBeVisible();
+  expect(screen.getByLabelText('Tax to report: $8.00, 8% on $100.00')).toBeVisible();
   expect(screen.getByLabelText('Billed: $150.00')).toBeVisible();
 });
 
@@ -161,6 +161,18 @@ test('an overpayment lowers the total owed', async () => {
   await openReports(shop);
 
   expect(screen.getByLabelText('Total today: $90.00')).toBeVisible();
+});
+
+test('Share PDF prints the period’s figures', async () => {
+  const phone = await openReports(await createShopWithReceipt());
+
+  await pressButton('Share PDF');
+
+  await waitFor(() =>
+    expect(phone.pdf.sharePdf).toHaveBeenCalledWith(
+      expect.objectContaining({ html: expect.stringContaining('$100.00') }),
+    ),
+  );
 });
 
 test('Export starts at the period that Reports shows', async () => {

@@ -32,16 +32,14 @@ function listTaxesByRate(salesByRate) {
 async function summarizeSales(db, period) {
   const seriesInterval = chooseSeriesInterval(period);
   const salesByRate = await reportModel.sumLedgerByRate(db, period);
-  const costedParts = await reportModel.sumCostedParts(db, period);
+  const { salesTotal, costTotal } = await reportModel.sumCostedParts(db, period);
   return {
     ...(await reportModel.sumLedger(db, period)),
     reversalSubtotal: sumAmounts(salesByRate.map((rate) => rate.reversedAmount)),
     taxTotal: sumAmounts(salesByRate.map((rate) => rate.taxAmount)),
     taxByRate: listTaxesByRate(salesByRate),
     salesByRate,
-    partsProfit: costedParts
-      ? { ...costedParts, profit: subtractAmounts(costedParts.salesTotal, costedParts.costTotal) }
-      : null,
+    partsProfit: salesTotal && { salesTotal, costTotal, profit: subtractAmounts(salesTotal, costTotal) },
     seriesInterval,
     billedSeries: await reportModel.sumLedgerByInterval(db, period, seriesInterval),
   };

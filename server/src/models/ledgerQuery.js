@@ -1,13 +1,15 @@
 const RECEIPTS = {
   tableName: 'receipts',
   sign: 1,
-  columns: `'receipt'::text AS document_type, id AS receipt_id, totals, NULL::text AS reason`,
+  columns: `'receipt'::text AS document_type, id AS receipt_id, totals, NULL::text AS reason,
+    costed_parts_subtotal, parts_cost`,
 };
 
 const CREDIT_NOTES = {
   tableName: 'credits',
   sign: -1,
-  columns: `'credit'::text, receipt_id, (snapshot -> 'totals')::jsonb, reason`,
+  columns: `'credit'::text, receipt_id, (snapshot -> 'totals')::jsonb, reason,
+    NULL::numeric(20, 2), NULL::numeric(20, 2)`,
 };
 
 /** The branches have no WHERE, so that PostgreSQL can merge their index scans in the order of `posted_at`. */

@@ -71,20 +71,19 @@ export function sumLedgerByInterval(db, period, interval) {
 }
 
 /**
- * Returns undefined when no billed part has a cost. A credit note lowers the sales of those parts in proportion, and
+ * `salesTotal` is null when no billed part has a cost. A credit note lowers the sales of those parts in proportion, and
  * leaves their cost.
  */
 export function sumCostedParts(db, period) {
+  const creditedSales = `(
+    SELECT round(${buildLedgerAmount('partsSubtotal')} * costed_parts_subtotal / (totals ->> 'partsSubtotal')::numeric, 2)
+    FROM receipts WHERE company_id = $1 AND id = ledger.receipt_id AND costed_parts_subtotal > 0
+  )`;
   return db.queryRow(
-    `SELECT coalesce(sum(round(
-         ${buildLedgerAmount('partsSubtotal')} * costed_parts_subtotal
-           / nullif((receipts.totals ->> 'partsSubtotal')::numeric, 0),
-         2
-       )), 0.00) AS "salesTotal",
-       coalesce(sum(sign * parts_cost) FILTER (WHERE document_type = 'receipt'), 0.00) AS "costTotal"
-     FROM (SELECT * FROM ${LEDGER} WHERE ${POSTED_CONDITION}) AS ledger
-     JOIN receipts ON receipts.company_id = $1 AND receipts.id = receipt_id AND parts_cost IS NOT NULL
-     HAVING count(*) > 0`,
+    `SELECT sum(CASE document_type WHEN 'receipt' THEN sign * costed_parts_subtotal ELSE ${creditedSales} END)
+         AS "salesTotal",
+       coalesce(sum(sign * parts_cost), 0.00) AS "costTotal"
+     FROM ${LEDGER} WHERE ${POSTED_CONDITION}`,
     listPeriodValues(period),
   );
 }
