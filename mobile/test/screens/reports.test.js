@@ -205,7 +205,7 @@ test('a manager who becomes a technician loses the stored figures', async () => 
 
   await readBody(shop.client.patch(`/team/${manager.membership.id}`, { role: 'staff' }));
   await setOnline(phone, true);
-  await findHeading('No jobs assigned to you');
+  await findHeading('No orders assigned to you');
 
   expect([...phone.storage.values.values()].join()).not.toContain('billedTotal');
 });
