@@ -3,11 +3,9 @@ import { View } from 'react-native';
 
 import ChipGroup from '../../components/forms/ChipGroup';
 import DateTimeChips from '../../components/forms/DateTimeChips';
-import TextField from '../../components/forms/TextField';
 import Text from '../../components/Text';
-import { useCompany } from '../../hooks/useCompany';
-import { formatMileage } from '../../utils/numberFormat';
 import { getMorningTime } from '../reminders/reminderTimes';
+import IntakeMileageField from './IntakeMileageField';
 
 const ARRIVAL_OPTIONS = [
   { value: false, label: 'Here now' },
@@ -16,9 +14,6 @@ const ARRIVAL_OPTIONS = [
 
 /** Asks for the mileage of a vehicle that is here, or for the time of one that is booked. */
 export default function IntakeArrivalFields({ form, vehicle, canBook, now }) {
-  const { distanceUnit } = useCompany();
-  const recordedMileage = formatMileage(vehicle?.mileage, distanceUnit);
-
   return (
     <>
       {canBook && (
@@ -42,14 +37,7 @@ export default function IntakeArrivalFields({ form, vehicle, canBook, now }) {
           />
         </View>
       ) : (
-        <TextField
-          form={form}
-          name="intakeMileage"
-          label="Mileage"
-          kind="integer"
-          suffix={distanceUnit}
-          hint={recordedMileage && `Last recorded: ${recordedMileage}`}
-        />
+        <IntakeMileageField form={form} vehicle={vehicle} />
       )}
     </>
   );

@@ -18,10 +18,10 @@ function assertPlateIsUnique(state, { id, plate }) {
 
 /** An unsaved `customer` whose name is part of the owner's is taken to be the owner. */
 function selectIsOwner(state, vehicle, customer) {
-  const owner = selectCustomer(state, vehicle.customerId);
+  const ownerName = selectCustomer(state, vehicle.customerId)?.name ?? '';
   return customer.isNew
-    ? normalizeSearchValue(owner.name).includes(normalizeSearchValue(customer.name))
-    : customer.id === owner.id;
+    ? normalizeSearchValue(ownerName).includes(normalizeSearchValue(customer.name))
+    : customer.id === vehicle.customerId;
 }
 
 /**
