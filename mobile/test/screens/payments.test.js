@@ -141,7 +141,7 @@ test('a refund against a receipt is one action, and gives a credit note to share
   await pressText('Refund');
   await fillFields({ 'Amount refunded': '25' });
   await pressButton('Save');
-  await pressText('Credit note C-000001');
+  await pressText(/^C-000001/);
   await pressText('Share credit note');
 
   expect(screen.getByLabelText('Balance due $0.00')).toBeVisible();

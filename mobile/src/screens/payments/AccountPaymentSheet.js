@@ -1,28 +1,24 @@
 import {
   allocatePayment,
   compareAmounts,
-  negateAmount,
   OVERPAYMENT_MESSAGE,
   paymentTenderSchema,
   subtractAmounts,
 } from '@hoistbook/domain';
-import { View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { queueAccountPayment } from '../../actions/paymentActions';
 import SubmitButton from '../../components/forms/SubmitButton';
 import Sheet from '../../components/overlays/Sheet';
-import Text from '../../components/Text';
 import { useAmountFormat } from '../../hooks/useCompany';
 import { useConfirm } from '../../hooks/useConfirm';
 import { useInitialRecord } from '../../hooks/useInitialRecord';
-import { selectOrders, selectOrderVehicle } from '../../store/recordSelectors';
+import { selectOrders } from '../../store/recordSelectors';
 import { createFieldError } from '../../utils/AppError';
 import { formatCount } from '../../utils/numberFormat';
-import { formatPlate, joinDetails } from '../../utils/textFormat';
 import { showToast } from '../../utils/toast';
+import AllocationSummary from './AllocationSummary';
 import AmountField from './AmountField';
-import AmountLine from './AmountLine';
 import BalanceChangeNotice from './BalanceChangeNotice';
 import { buildOverpaymentPrompt, formatBillTitle } from './balanceDisplay';
 import { selectCustomerBalanceDue, selectUnsettledOrders } from './balanceSelectors';
@@ -30,19 +26,6 @@ import PaymentDetailFields, { findPaymentDateError } from './PaymentDetailFields
 import PaymentMethodChips from './PaymentMethodChips';
 import { useBalanceGuard } from './useBalanceGuard';
 import { getDefaultPaymentMethod, useTenderForm } from './useTenderForm';
-
-function AllocationLine({ order, amount }) {
-  const formatAmount = useAmountFormat();
-  const vehicle = useSelector((state) => selectOrderVehicle(state, order));
-  const remainingAmount = subtractAmounts(order.balanceDue, amount);
-  const remainingText = compareAmounts(remainingAmount, 0) > 0 && `${formatAmount(remainingAmount)} left`;
-  return (
-    <AmountLine
-      label={joinDetails(formatBillTitle(order), formatPlate(vehicle), remainingText)}
-      value={formatAmount(amount)}
-    />
-  );
-}
 
 /** Records one payment that settles the customer's unpaid orders, oldest first. */
 export default function AccountPaymentSheet({ customer, onClose }) {
@@ -67,8 +50,6 @@ export default function AccountPaymentSheet({ customer, onClose }) {
     onSubmit: handleSubmit,
   });
   const allocations = form.tender ? allocatePayment(orders, form.tender.amount) : [];
-  const remainingBalance = subtractAmounts(balanceDue, form.tender?.amount ?? 0);
-  const isOverpayment = compareAmounts(remainingBalance, 0) < 0;
 
   async function handleSubmit(payment) {
     const paidOrders = allocatePayment(orders, payment.amount).map(({ order }) => order);
@@ -102,19 +83,7 @@ export default function AccountPaymentSheet({ customer, onClose }) {
         orders={allocations.map(({ order }) => order)}
         autoFocus={Boolean(customer.paymentTermDays)}
       />
-      {allocations.length > 0 && (
-        <View>
-          <Text weight="medium">Pays {formatCount(allocations.length, 'order')}, oldest first</Text>
-          {allocations.map((allocation) => (
-            <AllocationLine key={allocation.order.id} {...allocation} />
-          ))}
-          <AmountLine
-            label={isOverpayment ? 'Overpaid after this' : 'Owes after this'}
-            value={formatAmount(isOverpayment ? negateAmount(remainingBalance) : remainingBalance)}
-            isTotal
-          />
-        </View>
-      )}
+      {allocations.length > 0 && <AllocationSummary allocations={allocations} balanceDue={balanceDue} />}
     </Sheet>
   );
 }

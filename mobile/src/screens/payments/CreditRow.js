@@ -24,7 +24,7 @@ export default function CreditRow({ order, credit }) {
   const formatAmount = useAmountFormat();
   const { shareDocument, previewDocument } = useShareDocument();
   const noun = credit.receiptId ? 'credit note' : 'write-off';
-  const title = capitalizeText(credit.number ? `${noun} ${credit.number}` : noun);
+  const title = capitalizeText(noun);
   const source = { kind: 'credit', order, record: credit };
 
   const [handleShare] = useAction(() => shareDocument(source));
@@ -47,14 +47,14 @@ export default function CreditRow({ order, credit }) {
       credit.number && { icon: 'printer-outline', label: 'View or print', onPress: handlePrint },
       !credit.voidedAt && { icon: 'cancel', label: `Void this ${noun}`, onPress: handleVoid },
     ];
-    return openOverlay(ActionSheet, { title, actions });
+    return openOverlay(ActionSheet, { title: joinDetails(title, credit.number), actions });
   }
 
   return (
     <ListRow
       icon="receipt-text-minus-outline"
       title={title}
-      subtitle={joinDetails(capitalizeText(formatDay(credit.issuedAt)), credit.reason)}
+      subtitle={capitalizeText(joinDetails(credit.number, formatDay(credit.issuedAt), credit.reason))}
       trailing={
         <RowAmount value={formatAmount(negateAmount(credit.amount))} status={credit.voidedAt && VOID_DISPLAY} />
       }

@@ -1,5 +1,5 @@
 import { buildStatement, compareAmounts } from '@hoistbook/domain';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useSelector } from 'react-redux';
 
 import Button from '../../components/Button';
@@ -25,7 +25,9 @@ export default function CustomerBalanceCard({ customerId }) {
   const [isExpanded, setIsExpanded] = useState(false);
   const customer = useSelector((state) => selectCustomer(state, customerId));
   const orders = useSelector((state) => selectUnsettledOrders(state, customerId));
-  const statement = buildStatement(orders, useCompanyToday(), useCompany().timeZone);
+  const today = useCompanyToday();
+  const { timeZone } = useCompany();
+  const statement = useMemo(() => buildStatement(orders, today, timeZone), [orders, today, timeZone]);
   const [handleShare] = useAction(() => shareDocument({ kind: 'statement', customer, statement }));
   const [handlePayment] = useWriteAction(() => openOverlay(AccountPaymentSheet, { customer }));
 

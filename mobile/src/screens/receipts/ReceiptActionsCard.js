@@ -17,13 +17,16 @@ export default function ReceiptActionsCard({ order, receipt, onShare }) {
   const openOverlay = useOverlay();
   const isOffline = useSelector(selectIsOffline);
   const { previewDocument } = useShareDocument();
-  const voidedDocuments = getActiveCredits(order).length > 0 ? 'It and its credit notes are' : 'Its PDF is';
+  const voidEffect =
+    getActiveCredits(order).length > 0
+      ? 'Its credit notes are voided too, so the price goes back up.'
+      : 'Its PDF is marked VOID, with your reason.';
   const [handlePrint] = useAction(() => previewDocument({ kind: 'receipt', order, record: receipt }));
   const [handleRefund] = useWriteAction(() => openOverlay(RefundSheet, { order }));
   const [handleVoid] = useWriteAction(() =>
     openOverlay(ReasonSheet, {
       title: `Void ${receipt.number}?`,
-      message: `${voidedDocuments} marked VOID. The money taken stays recorded. This can’t be undone.`,
+      message: `${voidEffect} The money taken stays recorded. This can’t be undone.`,
       confirmLabel: 'Void receipt',
       onSubmit: (reason) => dispatch(voidReceipt(receipt.id, reason)),
     }),
