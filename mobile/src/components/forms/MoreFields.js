@@ -6,7 +6,11 @@ import Button from '../Button';
 /** Keeps optional fields behind a "More" link. Pass `isOpen` when one of them has a value. */
 export default function MoreFields({ isOpen = false, children }) {
   const [wasOpened, setWasOpened] = useState(isOpen);
-  if (isOpen || wasOpened) {
+  // Clearing the last value must not hide its field.
+  if (isOpen && !wasOpened) {
+    setWasOpened(true);
+  }
+  if (wasOpened) {
     return children;
   }
   return (
