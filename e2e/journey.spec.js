@@ -37,7 +37,8 @@ test('a new owner takes a car from check-in to delivery', async ({ page }) => {
   });
 
   await test.step('send a quote', async () => {
-    await pressButton(page, 'Add line');
+    await pressButton(page, 'Add work');
+    await pressButton(page, 'New part');
     await fillFields(page, { Description: 'Front rotors', Quantity: '2', 'Unit price': '50', Tax: '16' });
     await pressButton(page, 'Save');
     await pressButton(page, 'Create quote');

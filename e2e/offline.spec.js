@@ -21,7 +21,8 @@ test('a check-in, approval and deposit made offline survive a reload and reach t
     'What’s wrong?': 'Squeal',
   });
   await pressButton(page, 'Create order');
-  await pressButton(page, 'Add line');
+  await pressButton(page, 'Add work');
+  await pressButton(page, 'New part');
   await fillFields(page, { Description: 'Front brake pads', 'Unit price': '68' });
   await pressButton(page, 'Save');
   await pressButton(page, 'Create quote');

@@ -2,7 +2,6 @@ import { canAttachToOrder } from '@hoistbook/domain';
 import { useSelector } from 'react-redux';
 
 import Card from '../../components/Card';
-import MessageRow from '../../components/lists/MessageRow';
 import { selectOrderMedia } from '../../store/mediaSelectors';
 import { selectViewer } from '../../store/sessionSelectors';
 import MediaGrid from './MediaGrid';
@@ -14,6 +13,9 @@ export default function MediaCard({ order, mediaCapture }) {
   const { openAddMenu, preparingCount } = mediaCapture;
   const isEmpty = items.length + preparingCount === 0;
 
+  if (isEmpty && !canAdd) {
+    return null;
+  }
   return (
     <Card
       title="Photos and videos"
@@ -21,11 +23,7 @@ export default function MediaCard({ order, mediaCapture }) {
       isList={isEmpty}
       action={canAdd && { label: '+ Add', name: 'Add photo or video', onPress: openAddMenu }}
     >
-      {isEmpty ? (
-        <MessageRow>{canAdd ? 'Record the vehicle’s condition and what you find.' : 'None were added.'}</MessageRow>
-      ) : (
-        <MediaGrid items={items} preparingCount={preparingCount} />
-      )}
+      {!isEmpty && <MediaGrid items={items} preparingCount={preparingCount} />}
     </Card>
   );
 }

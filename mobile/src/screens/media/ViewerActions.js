@@ -1,4 +1,4 @@
-import { canChangeAuthoredItem, MEDIA_TYPES } from '@hoistbook/domain';
+import { canChangeAuthoredItem, isPhotoInDocument, MEDIA_TYPES } from '@hoistbook/domain';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 
@@ -25,19 +25,21 @@ export default function ViewerActions({ item, index }) {
   const askConfirmation = useConfirm();
   const { mediaFiles } = useServices();
   const viewer = useSelector(selectViewer);
-  const orderNumber = useSelector((state) => selectOrder(state, item.orderId)?.number);
+  const order = useSelector((state) => selectOrder(state, item.orderId));
 
   const [handleShare, isSharing] = useAction(async () => {
     const { uri } = await dispatch(loadMediaSource(item, 'file'));
     await mediaFiles.shareFile({
       uri,
-      fileName: buildFileName({ orderNumber, item, index }),
+      fileName: buildFileName({ orderNumber: order?.number, item, index }),
       contentType: item.contentType,
     });
   });
 
   async function confirmDeletion() {
-    const prompt = { title: `Delete this ${item.kind}?`, message: 'This can’t be undone.', confirmLabel: 'Delete' };
+    const isInDocument = order && isPhotoInDocument(order, item.id);
+    const message = `This can’t be undone.${isInDocument ? ' A quote or receipt that prints it keeps it.' : ''}`;
+    const prompt = { title: `Delete this ${item.kind}?`, message, confirmLabel: 'Delete' };
     if (await askConfirmation(prompt)) {
       await dispatch(deleteMediaItem(item));
     }

@@ -7,7 +7,6 @@ import Button from '../../components/Button';
 import Card from '../../components/Card';
 import Icon from '../../components/Icon';
 import { RowFrame } from '../../components/lists/ListRow';
-import MessageRow from '../../components/lists/MessageRow';
 import PendingBadge from '../../components/PendingBadge';
 import Row from '../../components/Row';
 import Text from '../../components/Text';
@@ -53,13 +52,17 @@ export default function NotesCard({ order }) {
   const [handleOpen] = useWriteAction((note) => openOverlay(NoteSheet, { orderId: order.id, note }));
   const visibleNotes = order.notes.slice(isExpanded ? 0 : -COLLAPSED_NOTE_COUNT).reverse();
   const hiddenCount = order.notes.length - visibleNotes.length;
+  const canAdd = canAttachToOrder(viewer, order);
 
+  if (!canAdd && order.notes.length === 0) {
+    return null;
+  }
   return (
     <Card
       title="Notes"
       icon="note-text-outline"
       isList
-      action={canAttachToOrder(viewer, order) && { label: '+ Add', name: 'Add note', onPress: handleOpen }}
+      action={canAdd && { label: '+ Add', name: 'Add note', onPress: handleOpen }}
     >
       {visibleNotes.map((note) => (
         <NoteRow
@@ -72,9 +75,6 @@ export default function NotesCard({ order }) {
         <Button variant="link" onPress={() => setIsExpanded(true)} style={styles.expandButton}>
           {`Show ${formatCount(hiddenCount, 'earlier note')}`}
         </Button>
-      )}
-      {order.notes.length === 0 && (
-        <MessageRow>Only your team sees a note, unless you show it to the customer.</MessageRow>
       )}
     </Card>
   );

@@ -27,7 +27,7 @@ export default function OrderCustomerRow({ order }) {
   return (
     <Row style={styles.row}>
       <Touchable onPress={() => navigation.navigate('Customer', { customerId: customer.id })} style={styles.customer}>
-        <Text>{customer.name}</Text>
+        <Text numberOfLines={2}>{customer.name}</Text>
         {otherUnpaidOrders.length > 0 && (
           <Text variant="small" weight="medium" style={styles.balance}>
             {`Owes ${formatAmount(sumBalances(otherUnpaidOrders))} on ${formatCount(otherUnpaidOrders.length, 'other order')}`}

@@ -9,16 +9,19 @@ import { useOrderSteps } from './useOrderSteps';
 /** The footer of an open order: camera, note and the next step. */
 export default function OrderFooter({ order, onTakePhoto }) {
   const openOverlay = useOverlay();
-  const { nextStep } = useOrderSteps(order);
+  const { nextStep, otherStep } = useOrderSteps(order);
   const [handleAddNote] = useWriteAction(() => openOverlay(NoteSheet, { orderId: order.id }));
 
   return (
-    <Row>
-      <IconButton variant="outlined" icon="camera-outline" label="Take a photo" onPress={onTakePhoto} />
-      <IconButton variant="outlined" icon="note-plus-outline" label="Write a note" onPress={handleAddNote} />
-      <Fill>
-        <StepButton order={order} step={nextStep} />
-      </Fill>
-    </Row>
+    <>
+      {otherStep && <StepButton order={order} step={otherStep} variant="secondary" />}
+      <Row>
+        <IconButton variant="outlined" icon="camera-outline" label="Take a photo" onPress={onTakePhoto} />
+        <IconButton variant="outlined" icon="note-plus-outline" label="Write a note" onPress={handleAddNote} />
+        <Fill>
+          <StepButton order={order} step={nextStep} />
+        </Fill>
+      </Row>
+    </>
   );
 }

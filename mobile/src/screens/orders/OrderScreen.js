@@ -24,10 +24,8 @@ import OrderFooter from './OrderFooter';
 import OrderMenuButton from './OrderMenuButton';
 import OrderNotice from './OrderNotice';
 import OrderSummaryCard from './OrderSummaryCard';
-import StepButton from './StepButton';
 import TechnicianWork from './TechnicianWork';
 import TimelineCard from './TimelineCard';
-import { useOrderSteps } from './useOrderSteps';
 import WorkChangesCard from './WorkChangesCard';
 
 function describeStay(order, now) {
@@ -42,13 +40,11 @@ function describeStay(order, now) {
 }
 
 function ManagerSections({ order, mediaCapture }) {
-  const { otherStep } = useOrderSteps(order);
   return (
     <>
       <OrderNotice order={order} />
       {!isOrderOpen(order) && <RemindersCard order={order} />}
       <LinesCard order={order} renderBadge={(lines) => <ApprovalPill order={order} lines={lines} />} />
-      {otherStep && <StepButton order={order} step={otherStep} variant="secondary" />}
       <MediaCard order={order} mediaCapture={mediaCapture} />
       <NotesCard order={order} />
       <WorkChangesCard order={order} />

@@ -13,10 +13,10 @@ import { SPACING } from '../../constants/theme';
 import { usePermission } from '../../hooks/useCompany';
 import { useNow } from '../../hooks/useNow';
 import { useWriteAction } from '../../hooks/useWriteAction';
-import { selectMemberName } from '../../store/sessionSelectors';
+import { selectMemberName, selectMembers } from '../../store/sessionSelectors';
 import { formatDayAndTime } from '../../utils/dateFormat';
 import { isOrderLate } from '../../utils/orderTiming';
-import { capitalizeText, joinDetails } from '../../utils/textFormat';
+import { capitalizeText, formatShortName, joinDetails } from '../../utils/textFormat';
 import CustomerNotesRow from '../customers/CustomerNotesRow';
 import HoldRow from './HoldRow';
 import OrderCustomerRow from './OrderCustomerRow';
@@ -24,13 +24,20 @@ import OrderVehicleRow from './OrderVehicleRow';
 import { getStatusDisplay } from './statusDisplay';
 import StatusProgress from './StatusProgress';
 
-// A longer complaint is set as body text, because it would fill the screen as a title.
+// A longer complaint gets a smaller font.
 const MAX_TITLE_LENGTH = 90;
 
+function selectAssigneeName(state, { assignedTo }) {
+  if (!assignedTo) {
+    return 'Unassigned';
+  }
+  const members = selectMembers(state);
+  const assignee = members.find((member) => member.userId === assignedTo);
+  return assignee ? formatShortName(assignee, members) : selectMemberName(state, assignedTo);
+}
+
 function ScheduleText({ order, showsAssignee }) {
-  const assigneeName = useSelector((state) =>
-    order.assignedTo ? selectMemberName(state, order.assignedTo) : 'Unassigned',
-  );
+  const assigneeName = useSelector((state) => selectAssigneeName(state, order));
   const isLate = isOrderLate(order, useNow());
   const deadline =
     order.promisedAt && isOrderOpen(order) && `${isLate ? 'was due' : 'due'} ${formatDayAndTime(order.promisedAt)}`;
@@ -50,7 +57,7 @@ export default function OrderSummaryCard({ order }) {
   return (
     <Card isList>
       <Row style={styles.complaintRow}>
-        <Text variant={order.complaint.length > MAX_TITLE_LENGTH ? 'body' : 'title'} style={styles.complaint}>
+        <Text variant={order.complaint.length > MAX_TITLE_LENGTH ? 'heading' : 'title'} style={styles.complaint}>
           {order.complaint}
         </Text>
         {canManage && (
@@ -79,6 +86,6 @@ export default function OrderSummaryCard({ order }) {
 
 const styles = StyleSheet.create({
   complaintRow: { alignItems: 'flex-start', paddingLeft: SPACING.md, paddingRight: SPACING.xs },
-  complaint: { flex: 1, paddingTop: SPACING.md },
+  complaint: { flex: 1, paddingTop: SPACING.md, paddingBottom: SPACING.xs },
   status: { gap: SPACING.sm, paddingHorizontal: SPACING.md, paddingBottom: SPACING.md },
 });

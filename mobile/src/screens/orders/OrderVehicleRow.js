@@ -41,6 +41,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     minHeight: TOUCH_SIZE,
     marginVertical: -SPACING.xs,
+    paddingVertical: SPACING.sm,
     paddingHorizontal: SPACING.md,
   },
   text: { flex: 1 },

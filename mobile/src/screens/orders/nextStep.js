@@ -43,10 +43,10 @@ function getApprovalStep(order, { today, canIssueDocuments }) {
   if (isQuoteRejected(order)) {
     return canIssueDocuments
       ? { label: 'Bill diagnosis only', icon: 'receipt-text-outline', action: 'billDiagnosis' }
-      : { waitingMessage: 'The quote was rejected. A manager decides what’s next.' };
+      : { waitingMessage: 'A manager decides what’s next.' };
   }
   if (!canIssueDocuments) {
-    return { waitingMessage: 'Waiting for the customer. A manager records their answer.' };
+    return { waitingMessage: 'Waiting for the customer’s answer.' };
   }
   const quote = order.quotes.findLast((candidate) => getQuoteStatus(candidate, today) === 'sent');
   return quote
@@ -85,8 +85,8 @@ function getStatusStep(order, viewer) {
 }
 
 /**
- * Returns the footer's `nextStep`, which is null for a closed order, and the `otherStep` to offer below the lines, or
- * null. A booked order can be quoted before its vehicle arrives.
+ * Returns the footer's `nextStep`, which is null for a closed order, and its alternative `otherStep` or null. A booked
+ * order can be quoted before its vehicle arrives.
  */
 export function getOrderSteps(order, viewer) {
   const statusStep = getStatusStep(order, viewer);
@@ -95,6 +95,6 @@ export function getOrderSteps(order, viewer) {
   }
   const nextStep = viewer.canIssueDocuments
     ? { label: 'Arrived', icon: 'car-arrow-left', action: 'recordArrival' }
-    : { waitingMessage: 'Not here yet. A manager checks the vehicle in.' };
+    : { waitingMessage: 'A manager checks it in on arrival.' };
   return { nextStep, otherStep: statusStep.screen === 'Quote' ? statusStep : null };
 }
