@@ -135,7 +135,7 @@ describe('invites', () => {
 
     await submitInviteCode(`${code.slice(0, 3)} ${code.slice(3)}`.toLowerCase());
 
-    expect(await findHeading('No jobs assigned to you')).toBeVisible();
+    expect(await findHeading('No orders assigned to you')).toBeVisible();
   });
 
   test('a wrong code gets a message and stays in its field', async () => {
