@@ -16,8 +16,8 @@ const CREATE_QUOTE = { label: 'Create quote', icon: 'file-document-outline', scr
 const QUICK_SALE = { label: 'Approve and take payment', icon: 'cash-fast', action: 'approveAndTakePayment' };
 
 function getQuotingStep(order, { today, canIssueDocuments }) {
-  if (findApprovedQuote(order)) {
-    return START_WORK;
+  if (findApprovedQuote(order) || isQuoteRejected(order)) {
+    return getApprovalStep(order, { today, canIssueDocuments });
   }
   if (hasSentQuote(order, today)) {
     return { label: 'Move to Awaiting approval', icon: 'timer-sand', status: 'awaiting_approval' };
