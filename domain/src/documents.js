@@ -91,7 +91,7 @@ function buildEarlierApproval(order) {
     : null;
 }
 
-/** Freezes what a quote prints besides its lines. `sources` has `company`, `customer`, `vehicle`, `order` and `issuedAt`. */
+/** Freezes what a quote prints besides its lines. `sources` is `{ company, customer, vehicle, order, issuedAt }`. */
 export function buildQuoteSnapshot(sources) {
   const { company, order } = sources;
   return {

@@ -1,4 +1,4 @@
-// Runs the page break tests with WebKit, which iPhones print with. It needs Linux and the packages that .ci/run installs.
+// Runs the page break tests with WebKit, which iPhones print with. It needs the packages that .ci/run installs.
 
 import { defineConfig } from '@playwright/test';
 

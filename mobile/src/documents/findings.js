@@ -36,6 +36,10 @@ export function renderFindings({ snapshot: { findings }, photos = [] }) {
   }
   const notesSection = renderDetails({ heading: 'What we found', details: notes });
   const figures = photos.map(renderPhoto);
+  if (notes.length === 0) {
+    const [firstRow, ...otherRows] = renderRows(figures);
+    return [html`<div class="unbroken">${notesSection} ${firstRow}</div>`, otherRows];
+  }
   return photos.length > 0 && notes.join('').length <= MAX_COLUMN_NOTES_LENGTH
     ? renderRows([notesSection, ...figures])
     : [html`<div class="full-width">${notesSection}</div>`, renderRows(figures)];

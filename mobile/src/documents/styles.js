@@ -126,7 +126,8 @@ export const STYLES = html`<style>
   figure img {
     display: block;
     max-width: 100%;
-    max-height: 104pt;
+    max-height: 100pt;
+    margin: 2pt 0;
     border-radius: 6pt;
   }
 

@@ -26,8 +26,8 @@ function renderRow(columns, { cells, className }) {
 
 /**
  * A column is `{ label, isNumeric?, isFlexible? }`. A group is `{ heading?, rows, emptyText? }`, and a row
- * `{ cells, className? }`. Cells are strings, except in the flexible column. A heading shares a page with its first row,
- * and `closing` with the last row.
+ * `{ cells, className? }`. Cells are strings, except in the flexible column. A heading shares a page with its first
+ * row, and `closing` with the last row.
  */
 export function renderTable({ columns, groups, closing }) {
   const blocks = groups.flatMap(({ heading, rows, emptyText }) => {

@@ -2,7 +2,10 @@ import { useDispatch } from 'react-redux';
 
 import { loadDocumentContent, presentDocument } from '../actions/documentActions';
 import { formatCount } from '../utils/numberFormat';
+import { showToast } from '../utils/toast';
 import { useConfirm } from './useConfirm';
+
+const LOADING_TOAST_DELAY_MS = 1000;
 
 /** Returns null when every image has loaded. */
 function buildMissingImagesPrompt({ isLogoMissing, missingPhotoCount }, verb) {
@@ -32,7 +35,8 @@ export function useShareDocument() {
   const askConfirmation = useConfirm();
 
   async function openDocument(source, methodName, verb) {
-    const content = await dispatch(loadDocumentContent(source));
+    const timer = setTimeout(() => showToast('Loading the images for the PDF…'), LOADING_TOAST_DELAY_MS);
+    const content = await dispatch(loadDocumentContent(source)).finally(() => clearTimeout(timer));
     const prompt = buildMissingImagesPrompt(content, verb);
     if (prompt && !(await askConfirmation(prompt))) {
       return false;
