@@ -60,7 +60,3 @@ export function diffLines(lines, targetLines) {
     addedLines: targetLines.filter((target) => !linesById.has(target.id)),
   };
 }
-
-export function areLinesEqual(lines, otherLines) {
-  return Object.values(diffLines(lines, otherLines)).every((differences) => differences.length === 0);
-}

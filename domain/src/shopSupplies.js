@@ -1,10 +1,17 @@
 import Big from 'big.js';
 
-import { buildNewLine, getDefaultTaxRate } from './linePricing.js';
+import { buildNewLine } from './linePricing.js';
+import { pickEditableFields } from './records.js';
 import { calculateTotals, compareAmounts, roundAmount } from './totals.js';
 import { getOrderWriteTime } from './writeTimes.js';
 
 export const SUPPLIES_EDIT_MESSAGE = 'Shop supplies follow the labor. Remove the line to charge something else.';
+
+/** Only the tax of shop supplies can be edited. */
+export function canEditLine(line, values) {
+  const fieldNames = Object.keys(pickEditableFields('line', values));
+  return !line.isShopSupplies || fieldNames.every((name) => name === 'taxRate' || name === 'hasOwnTaxRate');
+}
 
 /** The order's id with its first 8 digits inverted, so that phones and the server give the line the same id. */
 export function getSuppliesLineId(orderId) {
@@ -41,10 +48,9 @@ export function applyShopSupplies(pricing, order, writtenAt) {
     );
     return { ...order, lines: insertLine(order.lines, newLine) };
   }
-  const taxRate = getDefaultTaxRate(pricing, 'part');
-  if (storedLine.unitPrice === unitPrice && storedLine.taxRate === taxRate) {
+  if (storedLine.unitPrice === unitPrice) {
     return order;
   }
-  const updatedLine = { ...storedLine, unitPrice, taxRate, updatedAt: writtenAt };
+  const updatedLine = { ...storedLine, unitPrice, updatedAt: writtenAt };
   return { ...order, lines: order.lines.map((line) => (line === storedLine ? updatedLine : line)) };
 }

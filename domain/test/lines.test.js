@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { areLinesEqual, diffLines } from '../src/index.js';
+import { diffLines } from '../src/index.js';
 import { buildLine } from './support/records.js';
 
 test('diffLines finds the removed, changed and added lines', () => {
@@ -15,6 +15,6 @@ test('diffLines finds the removed, changed and added lines', () => {
   });
 });
 
-test('lines that differ only in their timestamps are equal', () => {
-  assert.equal(areLinesEqual([buildLine()], [buildLine({ updatedAt: '2027-03-01T10:00:00.000Z' })]), true);
+test('lines that differ only in their timestamps are unchanged', () => {
+  assert.deepEqual(diffLines([buildLine()], [buildLine({ updatedAt: '2027-03-01T10:00:00.000Z' })]).changedLines, []);
 });

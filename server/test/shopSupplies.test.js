@@ -76,7 +76,13 @@ test('restored shop supplies follow the current labor', async () => {
   assert.deepEqual(listSuppliesPrices(await addLine(client, order, suppliesLine)), ['15.00']);
 });
 
-test('the supplies line cannot be edited', async () => {
+test('the tax of shop supplies can be removed', async () => {
+  const { client, suppliesLine } = await createOrderWithSupplies({ partTaxRate: '0.08' });
+
+  assert.equal((await readBody(client.patch(getLineUrl(suppliesLine), { taxRate: '0' }))).taxTotal, '0.00');
+});
+
+test('the price of shop supplies cannot be edited', async () => {
   const { client, suppliesLine } = await createOrderWithSupplies();
 
   const { body } = await client.patch(getLineUrl(suppliesLine), { unitPrice: '9.00' });

@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import {
   applyLineChanges,
   buildNewLine,
+  canEditLine,
   exceedsLineLimit,
   getOrderWriteTime,
   getSuppliesLineId,
@@ -67,7 +68,7 @@ export async function createLine(context) {
 
 export async function updateLine(context) {
   const { order, line: storedLine } = await requireEditableLine(context);
-  if (storedLine.isShopSupplies) {
+  if (!canEditLine(storedLine, context.body)) {
     throw new ValidationError({ unitPrice: SUPPLIES_EDIT_MESSAGE });
   }
   return editRecord(context, { recordType: 'line', record: storedLine, responseId: order.id }, async (changes) => {

@@ -56,7 +56,10 @@ const selectLineSuggestions = createSelector(
     for (const line of addedLines) {
       const suggestion = suggestions.get(buildWorkKey(line));
       const values = suggestion?.usedAt > line.createdAt ? suggestion : buildLineSuggestion(line);
-      suggestions.set(buildWorkKey(line), { ...values, useCount: (suggestion?.useCount ?? 0) + 1 });
+      // A rate of 0 is never the own rate of a tax-exempt customer's line.
+      const hasOwnTaxRate =
+        values.hasOwnTaxRate || (suggestion?.taxRate === values.taxRate && suggestion.hasOwnTaxRate);
+      suggestions.set(buildWorkKey(line), { ...values, hasOwnTaxRate, useCount: (suggestion?.useCount ?? 0) + 1 });
     }
     return [...suggestions.values()]
       .filter(({ useCount }) => useCount > 0)

@@ -1,4 +1,4 @@
-import { applyShopSupplies } from '@hoistbook/domain';
+import { applyShopSupplies, compareAmounts } from '@hoistbook/domain';
 import { useDispatch } from 'react-redux';
 
 import { addLines, removeLinesWithUndo } from '../../actions/lineActions';
@@ -20,7 +20,8 @@ export function useShopSupplies(order, pricing) {
   const [handleRemove] = useAction((line) => dispatch(removeLinesWithUndo(order.id, [line], 'Shop supplies removed.')));
   const [handleOpen] = useWriteAction((line) => {
     const capText = suppliesCap ? `, up to ${formatMoney(suppliesCap, currency)}` : '';
-    const description = `Your shop adds ${formatPercent(suppliesRate)} of labor${capText}.`;
+    const description =
+      compareAmounts(suppliesRate, 0) > 0 && `Your shop adds ${formatPercent(suppliesRate)} of labor${capText}.`;
     const removeAction = {
       icon: 'trash-can-outline',
       label: 'Remove from this order',
