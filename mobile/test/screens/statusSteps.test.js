@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { answerQuote, createOrderInStatus, createShop, getOrder } from '../../../dev/testing/factories';
+import { answerQuote, createOrderInStatus, createShop, getOrder, issueReceipt } from '../../../dev/testing/factories';
 import { openOrder, pressButton, pressText, setOnline } from '../support/app';
 
 test('work that is accepted and started offline does not start when another phone rejected the quote', async () => {
@@ -20,4 +20,22 @@ test('work that is accepted and started offline does not start when another phon
 
   await waitFor(() => expect(screen.queryByText('Mark ready')).toBeNull());
   expect((await getOrder(shop.client, order)).status).toBe('awaiting_approval');
+});
+
+test.each([
+  ['Reopen order', 'keeps', expect.any(String)],
+  ['Vehicle came back', 'clears', null],
+])('%s %s the delivery date', async (actionLabel, _, previousDeliveryAt) => {
+  const shop = await createShop();
+  const order = await issueReceipt(shop.client, await createOrderInStatus(shop.client, 'ready'));
+  await openOrder(shop, order);
+  await pressButton('Mark delivered');
+  await waitFor(async () => expect((await getOrder(shop.client, order)).status).toBe('delivered'));
+
+  await pressButton('More actions');
+  await pressText(actionLabel);
+
+  await waitFor(async () =>
+    expect(await getOrder(shop.client, order)).toMatchObject({ status: 'ready', previousDeliveryAt }),
+  );
 });
