@@ -13,7 +13,7 @@ function buildTaxRateWrites(state, order, customer) {
   const pricing = { company: selectCompany(state), customer };
   return order.lines
     .map((line) => ({ line, taxRate: buildRepeatedLine(pricing, line).taxRate }))
-    .filter(({ line, taxRate }) => !line.isShopSupplies && taxRate !== line.taxRate)
+    .filter(({ line, taxRate }) => taxRate !== line.taxRate)
     .map(({ line, taxRate }) => ({ type: 'updateLine', payload: { orderId: order.id, id: line.id, taxRate } }));
 }
 
