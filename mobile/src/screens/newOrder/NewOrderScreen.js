@@ -126,7 +126,12 @@ export default function NewOrderScreen({ navigation, route: { params = {} } }) {
           />
         )}
         {vehicle && (
-          <PickedVehicleCard vehicle={vehicle} onChange={handleChangeVehicle} onOpenOrder={showOrder}>
+          <PickedVehicleCard
+            vehicle={vehicle}
+            hasAddedWork={addedDeclinedLines.length > 0}
+            onChange={handleChangeVehicle}
+            onOpenOrder={showOrder}
+          >
             <DeclinedWorkNotices
               vehicle={vehicle}
               addedLines={addedDeclinedLines}

@@ -11,8 +11,8 @@ import CustomerBalanceText from '../payments/CustomerBalanceText';
 import { useMoveVehicle } from '../vehicles/useMoveVehicle';
 import VehicleRow from '../vehicles/VehicleRow';
 
-/** `children` is the notice to show when the vehicle has no open order. */
-export default function PickedVehicleCard({ vehicle, onChange, onOpenOrder, children }) {
+/** `children` is the notice to show when the vehicle has no open order, or the user `hasAddedWork` from it. */
+export default function PickedVehicleCard({ vehicle, hasAddedWork, onChange, onOpenOrder, children }) {
   const openOrder = useSelector((state) => selectVehicleOpenOrder(state, vehicle.id));
   const handleMove = useMoveVehicle(vehicle);
   return (
@@ -39,7 +39,7 @@ export default function PickedVehicleCard({ vehicle, onChange, onOpenOrder, chil
         </VehicleRow>
         <CustomerNotesRow customerId={vehicle.customerId} />
       </Card>
-      {openOrder ? (
+      {openOrder && !hasAddedWork ? (
         <Notice action={{ label: 'Open order', onPress: () => onOpenOrder(openOrder.id) }}>
           {isOrderBooked(openOrder)
             ? `${describeBooking(openOrder)}. Is this that visit?`
