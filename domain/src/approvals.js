@@ -1,6 +1,6 @@
 // An approval covers particular lines at a quantity and price. Everything here is derived from the order's quotes.
 
-import { isSameWork, listLineDifferences, matchQuotedLines, pickQuotedValues } from './quotedLines.js';
+import { isLineAsQuoted, isSameWork, listLineDifferences, matchQuotedLines, pickQuotedValues } from './quotedLines.js';
 import { findApprovedQuote, findLatestQuote } from './quotes.js';
 import { calculateLineAmount, calculateTotals, compareAmounts, subtractAmounts, sumAmounts } from './totals.js';
 
@@ -24,6 +24,9 @@ function compareWithApproval(lines, approvedLines) {
   const versions = matchQuotedLines(lines, approvedLines);
   return lines.map((line) => {
     const approvedLine = versions.get(line.id);
+    if (approvedLine && isLineAsQuoted(line, approvedLine)) {
+      return { line, approvedLine, isApproved: true, unapprovedAmount: '0.00' };
+    }
     if (!approvedLine || !isSameWork(line, approvedLine)) {
       return { line, approvedLine, isApproved: false, unapprovedAmount: calculateLineTotal(line) };
     }
@@ -101,15 +104,18 @@ export function compareQuoteLines(order, quote) {
   return compareWithApproval(quote.lines, listApprovedLinesBefore(order, quote));
 }
 
-// An order is immutable, and its screen reads the comparison once for each row.
-const comparisonsByOrder = new WeakMap();
-
-function compareOrderLines(order) {
-  if (!comparisonsByOrder.has(order)) {
-    comparisonsByOrder.set(order, compareWithApproval(order.lines, listApprovedLines(order)));
-  }
-  return comparisonsByOrder.get(order);
+/** An order is immutable, and its screen reads these results once for each row. */
+function memoizeByOrder(deriveValue) {
+  const valuesByOrder = new WeakMap();
+  return (order) => {
+    if (!valuesByOrder.has(order)) {
+      valuesByOrder.set(order, deriveValue(order));
+    }
+    return valuesByOrder.get(order);
+  };
 }
+
+const compareOrderLines = memoizeByOrder((order) => compareWithApproval(order.lines, listApprovedLines(order)));
 
 /** True when the customer said no on the newest of `quotes` that has `line`. */
 function isLineRefused(line, quotes) {
@@ -123,7 +129,7 @@ function isLineRefused(line, quotes) {
  * Maps the id of each of the order's lines to "approved", "unapproved" or "rejected", or to "unquoted" while the order
  * has no issued quote. Shop supplies follow the labor, so they stay approved when they grow with it.
  */
-export function getApprovalStates(order) {
+export const getApprovalStates = memoizeByOrder((order) => {
   const quotes = listIssuedQuotes(order.quotes);
   function getState({ line, approvedLine, isApproved }) {
     if (quotes.length === 0) {
@@ -135,7 +141,7 @@ export function getApprovalStates(order) {
     return isLineRefused(line, quotes) ? 'rejected' : 'unapproved';
   }
   return new Map(compareOrderLines(order).map((item) => [item.line.id, getState(item)]));
-}
+});
 
 /** Returns the work that may be done: the order's approved lines, and the approved version of each increased one. */
 export function listApprovedWork(order) {

@@ -126,6 +126,19 @@ describe('a signature', () => {
   });
 });
 
+test('an approved line that another phone removed before the answer is named, and can be added back', async () => {
+  const shop = await createShop();
+  const order = await createQuotedOrder(shop.client);
+  await readBody(shop.client.delete(`/orders/${order.id}/lines/${order.lines[1].id}`));
+  await openOrder(shop, await answerQuote(shop.client, order));
+  expect(screen.getByText('“Wiper blades” is approved, but not on the order.')).toBeVisible();
+
+  await pressButton('Open quote');
+  await pressButton('Add back');
+
+  await waitForServerOrder(shop, order, { total: '130.00' });
+});
+
 test('the time of an approval is corrected on its quote', async () => {
   const shop = await createShop();
   const order = await createOrderWithDeclinedWipers(shop.client);

@@ -1,6 +1,7 @@
 import { DAY_MS } from '@hoistbook/domain';
 import { screen, waitFor } from '@testing-library/react-native';
 
+import { readBody } from '../../../dev/testing/apiClient';
 import {
   addLine,
   answerQuote,
@@ -79,6 +80,34 @@ describe('a draft', () => {
 
     await waitFor(() => expect(listSharedFileNames(phone)).toEqual(['Q-000001.pdf']));
     expect((await getOrder(shop.client, order)).quotes).toMatchObject([{ id: draft.id, number: 'Q-000001' }]);
+  });
+
+  test('is discarded', async () => {
+    const shop = await createShop();
+    const order = await createTwoLineOrder(shop.client);
+    await createDraft(shop.client, order);
+    await openOrder(shop, order);
+
+    await pressText('Draft quote');
+    await pressText('Discard draft');
+
+    await waitForServerOrder(shop, order, { total: '130.00', quotes: [] });
+  });
+
+  test('is sent with only the notes that were checked', async () => {
+    const shop = await createShop();
+    const order = await createTwoLineOrder(shop.client);
+    for (const text of ['Pads at 2 mm', 'Key is in the drawer']) {
+      await readBody(shop.client.post('/notes', { orderId: order.id, text }));
+    }
+    await openOrder(shop, order);
+    await pressButton('Create quote');
+
+    await pressText('Pads at 2 mm');
+    await screen.findByText('The PDF shows 1 note.');
+    await pressButton('Send');
+
+    await waitForServerOrder(shop, order, { quotes: [{ snapshot: { findings: { notes: ['Pads at 2 mm'] } } }] });
   });
 
   test('cannot be sent offline', async () => {

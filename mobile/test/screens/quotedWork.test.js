@@ -4,17 +4,31 @@ import { readBody } from '../../../dev/testing/apiClient';
 import {
   addLine,
   addMember,
+  advanceOrder,
+  answerQuote,
   createOrderInStatus,
   createShop,
   getOrder,
+  issueReceipt,
   sendQuote,
 } from '../../../dev/testing/factories';
 import {
   createOrderWithDeclinedWipers,
   createQuotedOrder,
+  createRevisedTireOrder,
   createTwoLineOrder,
 } from '../../../dev/testing/quoteFactories';
-import { fillFields, findHeading, openBoard, openDrawerItem, openOrder, pressButton, pressText } from '../support/app';
+import { buildQuoteSections } from '../../src/screens/quotes/quoteSections';
+import {
+  fillFields,
+  findHeading,
+  findOrderScreen,
+  openBoard,
+  openDrawerItem,
+  openOrder,
+  pressButton,
+  pressText,
+} from '../support/app';
 
 describe('discounts', () => {
   test('a typed percent lowers every line and keeps the list prices', async () => {
@@ -44,17 +58,33 @@ describe('discounts', () => {
     await pressText('10%');
     await pressButton('Apply');
 
-    expect(await screen.findByText('Part · 1 × $27.00 · was $30.00')).toBeVisible();
+    expect(await screen.findByText('Part · 1 × $30.00 · $3.00 off')).toBeVisible();
     expect(screen.getByLabelText('Total $127.00')).toBeVisible();
   });
 });
 
 describe('declined work', () => {
+  test('is added from the vehicle to a new order', async () => {
+    const shop = await createShop();
+    const order = await advanceOrder(shop.client, await createOrderWithDeclinedWipers(shop.client), 'ready');
+    await openOrder(shop, await issueReceipt(shop.client, order));
+    await pressText('Toyota RAV4');
+
+    await pressButton('Add or dismiss');
+    await pressButton('Add to order');
+
+    expect(await screen.findByText('Added: Wiper blades, $30.00')).toBeVisible();
+  });
+
   test('shows on the vehicle until one tap adds it to a new order', async () => {
     const shop = await createShop();
     const order = await createOrderWithDeclinedWipers(shop.client);
-    await openOrder(shop, order);
+    await advanceOrder(shop.client, order, 'delivered');
+    await openBoard(shop);
+    await openDrawerItem('History');
     await pressText(order.vehicle.plate);
+    await findOrderScreen(order.number);
+    await pressText(/^Toyota RAV4/);
     expect(await findHeading('Declined work')).toBeVisible();
 
     await pressButton('New order');
@@ -87,6 +117,20 @@ describe('the Quotes screen', () => {
       'Q-000001 · Expires Mar 1, 2099',
       'Q-000002 · Expires Jun 1, 2099',
       expect.stringMatching(/^Q-000003 · Approved /),
+    ]);
+  });
+
+  test('counts an approval as replaced once its revision is accepted, and an old sent quote as expired', async () => {
+    const { client } = await createShop();
+    const orders = [await answerQuote(client, await createRevisedTireOrder(client)), await createQuotedOrder(client)];
+    const items = orders.flatMap((order) => order.quotes.map((quote) => ({ order, quote })));
+
+    const sections = buildQuoteSections(items, '2099-01-01').filter(({ count }) => count > 0);
+
+    expect(sections.map(({ title, count }) => `${title}: ${count}`)).toEqual([
+      'Expired: 1',
+      'Accepted: 1',
+      'Replaced: 1',
     ]);
   });
 

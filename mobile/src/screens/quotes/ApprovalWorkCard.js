@@ -1,4 +1,4 @@
-import { calculateTotals, listApprovedLinesAfter, listAskedItems, sumAmounts } from '@hoistbook/domain';
+import { calculateTotals, isFlatLabor, listApprovedLinesAfter, listAskedItems, sumAmounts } from '@hoistbook/domain';
 
 import Card from '../../components/Card';
 import Icon from '../../components/Icon';
@@ -37,7 +37,8 @@ export default function ApprovalWorkCard({ order, quote, declinedLineIds, onChan
         ? `Changed · ${formatCount(lines.length, 'line')}`
         : describeLineChange(lines[0], earlierLines[0], currency);
     }
-    const sizeText = lines.length > 1 ? formatCount(lines.length, 'line') : formatChargedPrice(lines[0], currency);
+    const priceText = isFlatLabor(lines[0]) ? 'Flat price' : formatChargedPrice(lines[0], currency);
+    const sizeText = lines.length > 1 ? formatCount(lines.length, 'line') : priceText;
     return joinDetails(lockedLines.length > 0 && 'New', sizeText);
   }
 

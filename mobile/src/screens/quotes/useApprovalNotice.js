@@ -5,13 +5,12 @@ import {
   findLatestQuote,
   getQuoteStatus,
   isOrderBefore,
-  isQuoteRejected,
   listLineDifferences,
   listMissingApprovedLines,
 } from '@hoistbook/domain';
 import { useNavigation } from '@react-navigation/native';
 
-import { useAmountFormat, useCompanyToday, usePermission } from '../../hooks/useCompany';
+import { useAmountFormat, useCompanyToday } from '../../hooks/useCompany';
 
 /** Returns `{ message, quoteId? }`, or null. Without `quoteId`, the next step is a revised quote. */
 function describeMissingApproval(order, { today, formatAmount }) {
@@ -44,18 +43,14 @@ function describeMissingWork(order) {
     : null;
 }
 
-/** Returns the `{ message, action }` of the notice for an order whose lines are not those approved, or null. */
+/** Returns the `{ message, action }` of a manager's notice for an order whose lines are not those approved, or null. */
 export function useApprovalNotice(order) {
   const navigation = useNavigation();
   const today = useCompanyToday();
   const formatAmount = useAmountFormat();
-  const canManageQuotes = usePermission('manageDocuments');
 
   if (areLinesLocked(order)) {
     return null;
-  }
-  if (!canManageQuotes) {
-    return isQuoteRejected(order) ? { message: 'The customer rejected the quote.' } : null;
   }
   const notice = describeMissingApproval(order, { today, formatAmount }) ?? describeMissingWork(order);
   if (!notice) {

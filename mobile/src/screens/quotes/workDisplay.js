@@ -1,4 +1,4 @@
-import { groupLinesByJob, isFlatLabor, isSameWork } from '@hoistbook/domain';
+import { areJobNamesEqual, groupLinesByJob, isFlatLabor, isSameWork } from '@hoistbook/domain';
 
 import { formatShortDate } from '../../utils/dateFormat';
 import { formatCount, formatMoney, formatPercent } from '../../utils/numberFormat';
@@ -7,12 +7,17 @@ import { formatLineQuantity } from '../lines/lineDisplay';
 
 const MAX_NAMED_ITEM_COUNT = 2;
 
-/** Returns `{ key, title, lines }` for each job of `lines`, and for each line without a job. */
+/** The line can be only a part of its job, so the job's name alone would mislead. */
+function formatLineTitle({ jobName, description }) {
+  return jobName && !areJobNamesEqual(jobName, description) ? `${description} (${jobName})` : description;
+}
+
+/** Returns `{ key, title, lines }` for each job with several of `lines`, and for each other line. */
 export function listWorkItems(lines) {
   return groupLinesByJob(lines).flatMap((group) =>
-    group.jobName
+    group.jobName && group.lines.length > 1
       ? [{ key: group.jobName, title: group.jobName, lines: group.lines }]
-      : group.lines.map((line) => ({ key: line.id, title: line.description, lines: [line] })),
+      : group.lines.map((line) => ({ key: line.id, title: formatLineTitle(line), lines: [line] })),
   );
 }
 
@@ -27,7 +32,7 @@ export function summarizeWork(lines) {
 /** Formats the price after any discount: "2 × $100.00", "1.5 h × $120.00", or a flat price alone. */
 export function formatChargedPrice(line, currency) {
   const priceText = formatMoney(line.unitPrice, currency);
-  return isFlatLabor(line) ? priceText : `${formatLineQuantity(line)} × ${priceText}`;
+  return isFlatLabor(line) ? priceText : `${formatLineQuantity(line)}\u00a0×\u00a0${priceText}`;
 }
 
 /** Says how `line` differs from its `earlierLine`, as in "4 × $100.00 instead of 2 × $100.00". */
