@@ -3,14 +3,12 @@ import { useDispatch, useSelector } from 'react-redux';
 
 import { recordArrival } from '../../actions/orderActions';
 import SubmitButton from '../../components/forms/SubmitButton';
-import TextField from '../../components/forms/TextField';
 import Sheet from '../../components/overlays/Sheet';
-import { useCompany } from '../../hooks/useCompany';
 import { useForm } from '../../hooks/useForm';
 import { useMileageConfirmation } from '../../hooks/useMileageConfirmation';
 import { selectVehicle } from '../../store/recordSelectors';
 import { buildTextValues } from '../../utils/formValues';
-import { formatMileage } from '../../utils/numberFormat';
+import IntakeMileageField from './IntakeMileageField';
 
 const arrivalSchema = createOrderSchema.pick({ intakeMileage: true });
 
@@ -18,9 +16,7 @@ const arrivalSchema = createOrderSchema.pick({ intakeMileage: true });
 export default function ArrivalSheet({ order, onClose }) {
   const dispatch = useDispatch();
   const confirmMileage = useMileageConfirmation();
-  const { distanceUnit } = useCompany();
   const vehicle = useSelector((state) => selectVehicle(state, order.vehicleId));
-  const recordedMileage = formatMileage(vehicle?.mileage, distanceUnit);
   const form = useForm({
     schema: arrivalSchema,
     initialValues: buildTextValues(order, ['intakeMileage']),
@@ -41,16 +37,7 @@ export default function ArrivalSheet({ order, onClose }) {
       onClose={onClose}
       footer={<SubmitButton form={form}>Check in</SubmitButton>}
     >
-      <TextField
-        form={form}
-        name="intakeMileage"
-        label="Mileage"
-        kind="integer"
-        suffix={distanceUnit}
-        hint={recordedMileage && `Last recorded: ${recordedMileage}`}
-        submitsForm
-        autoFocus
-      />
+      <IntakeMileageField form={form} vehicle={vehicle} submitsForm autoFocus />
     </Sheet>
   );
 }
