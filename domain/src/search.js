@@ -1,3 +1,8 @@
+// A record's search text holds its normalized values. Its second line has those that staff may not read.
+
+import { hasPermission } from './permissions.js';
+import { normalizeNumerals } from './typedNumbers.js';
+
 // Latin letters that Unicode does not decompose into a base letter and an accent.
 const BASE_LETTERS = { ł: 'l', ø: 'o', đ: 'd', ı: 'i', ß: 'ss', æ: 'ae', œ: 'oe' };
 const ACCENT_PATTERN = /[\u0300-\u036f]/g;
@@ -14,34 +19,43 @@ export function normalizeSearchValue(text) {
     .replace(SEPARATOR_PATTERN, '');
 }
 
-/** Builds the text that search terms are matched against. Empty `values` are skipped. */
+/** Builds the text that search terms are matched against. Empty and repeated `values` are skipped. */
 export function buildSearchText(values) {
-  return values
-    .filter(Boolean)
-    .map((value) => normalizeSearchValue(String(value)))
-    .join(' ');
+  const words = values.filter(Boolean).map((value) => normalizeSearchValue(normalizeNumerals(String(value))));
+  return [...new Set(words)].join(' ');
 }
 
 export function buildCustomerSearchText({ name, phone }) {
-  return buildSearchText([name, phone]);
+  return `${buildSearchText([name])}\n${buildSearchText([phone])}`;
 }
 
-export function buildVehicleSearchText({ plate }) {
-  return buildSearchText([plate]);
+/** Starts with the plate. The second line keeps the document names of the current `searchText`, and adds `newNames`. */
+export function buildVehicleSearchText({ plate, hasPlate = true, year, make, model, vin, searchText }, newNames = []) {
+  const storedNames = searchText?.split('\n')[1]?.split(' ') ?? [];
+  const vehicleText = buildSearchText([hasPlate && plate, year, make, model, vin]);
+  return `${vehicleText}\n${buildSearchText([...storedNames, ...newNames])}`;
+}
+
+/** Returns the customers and approvers that the order's quotes and receipts print. A pending quote has no snapshot. */
+export function listDocumentNames({ customer, quotes, receipts }) {
+  return [...quotes, ...receipts]
+    .filter((document) => document.status !== 'draft')
+    .flatMap(({ snapshot, approvedByName }) => [(snapshot?.customer ?? customer).name, approvedByName])
+    .filter(Boolean);
+}
+
+/** True when `role` may match the second line of a search text. */
+export function canSearchPrivateText(role) {
+  return hasPermission(role, 'viewContactDetails') && hasPermission(role, 'manageDocuments');
+}
+
+/** Returns the part of `searchText` that `role` may read. */
+export function redactSearchText(searchText, role) {
+  return canSearchPrivateText(role) ? searchText : searchText.replace(/\n.*/, '\n');
 }
 
 export function splitSearchWords(text) {
-  return text.split(/\s+/).map(normalizeSearchValue).filter(Boolean);
-}
-
-/** Shortens a whole phone number to its last 9 digits, which it has with or without a country code or trunk prefix. */
-export function removePhonePrefix(query) {
-  const digits = normalizeSearchValue(query);
-  return /^\d{10,15}$/.test(digits) ? digits.slice(-9) : query;
-}
-
-export function parseSearchTerms(query) {
-  return splitSearchWords(removePhonePrefix(query));
+  return normalizeNumerals(text).split(/\s+/).map(normalizeSearchValue).filter(Boolean);
 }
 
 export function matchesSearchTerms(searchText, searchTerms) {

@@ -1,7 +1,14 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { readBody } from '../../../dev/testing/apiClient';
-import { addMember, createCustomer, createShop, createVehicle } from '../../../dev/testing/factories';
+import {
+  addMember,
+  changeStatus,
+  createCustomer,
+  createOrder,
+  createShop,
+  createVehicle,
+} from '../../../dev/testing/factories';
 import { createPastOrder } from '../../../dev/testing/historyFactories';
 import { fillFields, findHeading, openBoard, openDrawerItem, pressButton, pressText, setOnline } from '../support/app';
 import { listServerRecords } from '../support/syncedStore';
@@ -28,6 +35,36 @@ test('orders are grouped by month, newest first', async () => {
   await waitUntilLoaded();
 
   expect(screen.getAllByText(/^\w+ 2020$/).map((title) => title.props.children)).toEqual(['May 2020', 'March 2020']);
+});
+
+test('overlapping visits are sorted by the date that they show', async () => {
+  const shop = await createShop();
+  const longVisit = await createOrder(shop.client, { updatedAt: '2020-03-01T12:00:00.000Z' });
+  await createPastOrder(shop.client, { closedAt: '2020-03-10T12:00:00.000Z' });
+  await changeStatus(shop.client, longVisit, 'cancelled', { updatedAt: '2020-03-20T12:00:00.000Z' });
+
+  await openHistory(shop);
+  await waitUntilLoaded();
+
+  expect(screen.getAllByText(/Order #/).map((text) => text.props.children)).toEqual([
+    'Mar 20, 2020 · Order #1',
+    'Mar 10, 2020 · Order #2',
+  ]);
+});
+
+test('an old order leaves the list when it is deleted', async () => {
+  const shop = await createShop();
+  const updatedAt = '2020-03-01T12:00:00.000Z';
+  const order = await createOrder(shop.client, { complaint: 'Squeal', updatedAt });
+  await changeStatus(shop.client, order, 'cancelled', { updatedAt });
+  await openHistory(shop);
+  await pressText('Squeal');
+
+  await pressButton('More actions');
+  await pressText('Delete order');
+  await pressButton(/^Delete/);
+
+  expect(await screen.findByText('No past orders')).toBeVisible();
 });
 
 test('a word from a line finds an order that is not cached', async () => {
@@ -78,13 +115,14 @@ test('offline, it says that it shows only cached orders', async () => {
   expect(screen.queryByText('No past orders')).toBeNull();
 });
 
-test('Repeat this job starts an order with the same lines at today’s tax rate', async () => {
-  const shop = await createShop({ partTaxRate: '0.1' });
+test('Repeat this order starts an order with the same lines at today’s tax rate', async () => {
+  const shop = await createShop();
   await createPastOrder(shop.client, { complaint: 'Squeal', description: 'Front brake pads' });
+  await readBody(shop.client.patch(`/companies/${shop.company.id}`, { partTaxRate: '0.1' }));
   await openHistory(shop);
 
   await pressText('Squeal');
-  await pressButton('Repeat this job');
+  await pressButton('Repeat this order');
   await pressButton('Create order');
 
   const expectedOrder = { complaint: 'Squeal', lines: [{ description: 'Front brake pads', taxRate: '0.1' }] };

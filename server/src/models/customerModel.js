@@ -25,7 +25,7 @@ export const CUSTOMER_SUMMARY_JSON = customers.buildJsonObject(ORDER_SUMMARY_FIE
 
 /** SQL for the part of a customer's search text that the caller may match. Its first word is the name. */
 export function getCustomerSearchColumn(includesPhone) {
-  return includesPhone ? 'customers.search_text' : `split_part(customers.search_text, ' ', 1)`;
+  return includesPhone ? 'customers.search_text' : `split_part(customers.search_text, E'\\n', 1)`;
 }
 
 export function findCustomer(db, { companyId, customerId }) {

@@ -1,28 +1,77 @@
-import { getCustomerSearchColumn } from './customerModel.js';
-import { queryOrders } from './orderQuery.js';
+import { removePluralEnding } from '@hoistbook/domain';
+
+import { CUSTOMER_SUMMARY_JSON } from './customerModel.js';
+import { ordersTable, queryOrders } from './orderQuery.js';
+import { buildContainsPattern, getSearchColumn } from './searchSql.js';
+import { VEHICLE_SUMMARY_JSON } from './vehicleModel.js';
 
 const STATE_CONDITIONS = { open: 'closed_at IS NULL', closed: 'closed_at IS NOT NULL' };
+// A trigram index cannot find a shorter term.
+const MIN_INDEXED_TERM_LENGTH = 3;
+// A term with more orders is so common that reading the newest orders fills a page sooner.
+const MAX_CANDIDATE_COUNT = 500;
+
+/** Resolves to the ids of the orders that can match the first rare one of `terms`, or to null when none is rare. */
+async function findCandidateIds(db, { companyId, terms }) {
+  for (const term of terms.filter(({ length }) => length >= MIN_INDEXED_TERM_LENGTH)) {
+    const rows = await db.queryRows(
+      `SELECT id FROM orders WHERE company_id = $1 AND search_text LIKE $3
+       UNION ALL
+       SELECT id FROM orders
+       WHERE vehicle_id = ANY (ARRAY(SELECT id FROM vehicles WHERE company_id = $1 AND search_text LIKE $2))
+       UNION ALL
+       SELECT id FROM orders
+       WHERE customer_id = ANY (ARRAY(SELECT id FROM customers WHERE company_id = $1 AND search_text LIKE $2))
+       LIMIT ${MAX_CANDIDATE_COUNT + 1}`,
+      [companyId, buildContainsPattern(term), buildContainsPattern(removePluralEnding(term))],
+    );
+    if (rows.length <= MAX_CANDIDATE_COUNT) {
+      return rows.map(({ id }) => id);
+    }
+  }
+  return null;
+}
 
 /** The subqueries do not refer to the order, so each runs once and is then a hash lookup. */
-function buildTermCondition(patternParameter, { includesPhone, includesDocuments }) {
-  const orderSearchColumn = includesDocuments ? 'search_text' : `split_part(search_text, E'\\n', 1)`;
+function buildTermCondition(term, includesPrivateText, addParameter) {
+  const getColumn = (tableName) => getSearchColumn(tableName, includesPrivateText);
+  const pattern = addParameter(buildContainsPattern(term));
   return `(
-    ${orderSearchColumn} LIKE ${patternParameter}
-    OR vehicle_id IN (SELECT id FROM vehicles WHERE company_id = $1 AND search_text LIKE ${patternParameter})
-    OR customer_id IN (
-      SELECT id FROM customers
-      WHERE company_id = $1 AND ${getCustomerSearchColumn(includesPhone)} LIKE ${patternParameter}
-    )
+    ${getColumn('orders')} LIKE ${addParameter(buildContainsPattern(removePluralEnding(term)))}
+    OR vehicle_id IN (SELECT id FROM vehicles WHERE company_id = $1 AND ${getColumn('vehicles')} LIKE ${pattern})
+    OR customer_id IN (SELECT id FROM customers WHERE company_id = $1 AND ${getColumn('customers')} LIKE ${pattern})
   )`;
+}
+
+/** Takes a result of `parseRecordNumber`, whose `listName` is also the name of a table. */
+function buildNumberCondition({ listName, number }, addParameter) {
+  return listName
+    ? `id = (SELECT order_id FROM ${listName} WHERE company_id = $1 AND number = ${addParameter(number)})`
+    : `number = ${addParameter(number)}`;
+}
+
+function querySummaries(db, clauses, values) {
+  return db.queryRows(
+    `SELECT ${ordersTable.selectList},
+       (SELECT ${CUSTOMER_SUMMARY_JSON} FROM customers WHERE company_id = $1 AND id = orders.customer_id) AS customer,
+       (SELECT ${VEHICLE_SUMMARY_JSON} FROM vehicles WHERE company_id = $1 AND id = orders.vehicle_id) AS vehicle
+     FROM orders ${clauses}`,
+    values,
+  );
 }
 
 /**
  * Lists orders, newest first: closed ones by closing time, others by number. `cursor` is the `[number, closedAt]` of
  * the previous page's last row. With `assigneeId`, open orders are limited to those assigned to that user. Each of
- * `patterns` must match the order, its vehicle or its customer.
+ * `terms` must match the order, its vehicle or its customer. The `view` "summary" leaves out the children.
  */
-export function listOrders(db, filters) {
-  const { companyId, state, status, closedBefore, vehicleId, customerId, assigneeId, patterns, cursor } = filters;
+export async function listOrders(db, filters) {
+  const { companyId, state, status, closedBefore, vehicleId, customerId, assigneeId, cursor } = filters;
+  const { recordNumber, terms = [], includesPrivateText } = filters;
+  const candidateIds = await findCandidateIds(db, { companyId, terms });
+  if (candidateIds?.length === 0) {
+    return [];
+  }
   const values = [];
   const addParameter = (value) => `$${values.push(value)}`;
 
@@ -37,13 +86,12 @@ export function listOrders(db, filters) {
     assigneeId && `(closed_at IS NOT NULL OR assigned_to = ${addParameter(assigneeId)})`,
     cursor && state === 'closed' && `(closed_at, number) < (${addParameter(cursor[1])}, ${addParameter(cursor[0])})`,
     cursor && state !== 'closed' && `number < ${addParameter(cursor[0])}`,
-    ...patterns.map((pattern) => buildTermCondition(addParameter(pattern), filters)),
+    recordNumber && buildNumberCondition(recordNumber, addParameter),
+    candidateIds && `id = ANY (${addParameter(candidateIds)})`,
+    ...terms.map((term) => buildTermCondition(term, includesPrivateText, addParameter)),
   ];
-  return queryOrders(
-    db,
-    `WHERE ${conditions.filter(Boolean).join(' AND ')}
-     ORDER BY ${state === 'closed' ? 'closed_at DESC, number DESC' : 'number DESC'}
-     LIMIT ${addParameter(filters.rowCount)}`,
-    values,
-  );
+  const clauses = `WHERE ${conditions.filter(Boolean).join(' AND ')}
+    ORDER BY ${state === 'closed' ? 'closed_at DESC, number DESC' : 'number DESC'}
+    LIMIT ${addParameter(filters.rowCount)}`;
+  return filters.view === 'summary' ? querySummaries(db, clauses, values) : queryOrders(db, clauses, values);
 }

@@ -1,16 +1,17 @@
 import { idSchema, ORDER_STATUSES, timestampSchema } from '@hoistbook/domain';
 import * as z from 'zod';
 
-import * as orderListController from '../controllers/orderListController.js';
-import { createListQuerySchema } from '../utils/pagination.js';
+import * as searchController from '../controllers/searchController.js';
+import { createSearchQuerySchema } from '../utils/pagination.js';
 import { defineCompanyRoute } from './defineRoute.js';
 
-const orderListQuerySchema = createListQuerySchema([z.int32(), timestampSchema.nullable()]).extend({
+const orderListQuerySchema = createSearchQuerySchema([z.int32(), timestampSchema.nullable()]).extend({
   state: z.enum(['open', 'closed']).optional(),
   status: z.enum(ORDER_STATUSES).optional(),
   closedBefore: timestampSchema.optional(),
   vehicleId: idSchema.optional(),
   customerId: idSchema.optional(),
+  view: z.enum(['full', 'summary']).default('full'),
 });
 
 export const orderListRoutes = [
@@ -19,6 +20,6 @@ export const orderListRoutes = [
     path: '/orders',
     permission: 'viewShop',
     query: orderListQuerySchema,
-    controller: orderListController.listOrders,
+    controller: searchController.listOrders,
   }),
 ];

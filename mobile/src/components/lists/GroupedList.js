@@ -2,11 +2,15 @@ import { SectionList, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { COLORS, RADII, SPACING } from '../../constants/theme';
+import { useScrollReset } from '../../hooks/useScrollReset';
 import Row from '../Row';
 import SyncRefreshControl from '../SyncRefreshControl';
 import Text from '../Text';
 
 const ADD_BUTTON_CLEARANCE = 92;
+// In screen heights. The default of 21 renders over 100 rows that are out of sight, and again for each keystroke.
+const WINDOW_SIZE = 5;
+const SEARCH_WINDOW_SIZE = 2;
 
 function renderSectionHeader({ section: { title, count } }) {
   if (!title) {
@@ -26,10 +30,12 @@ function renderSectionHeader({ section: { title, count } }) {
 
 /**
  * A virtualized list that draws each section as a card, and syncs on pull. A section is `{ key, title?, count?, data }`;
- * empty ones are left out. Items have an `id`. `renderRow(item)` returns a ListRow or a RowFrame.
+ * empty ones are left out. Items have an `id`. `renderRow(item)` returns a ListRow or a RowFrame. A list of search
+ * results takes their `query`, and starts at its top when that changes.
  */
-export default function GroupedList({ sections, renderRow, header, emptyState, onRefresh, ...listProps }) {
+export default function GroupedList({ sections, renderRow, query, header, emptyState, onRefresh, ...listProps }) {
   const insets = useSafeAreaInsets();
+  const listRef = useScrollReset(query);
 
   function renderItem({ item, index, section }) {
     return (
@@ -43,6 +49,7 @@ export default function GroupedList({ sections, renderRow, header, emptyState, o
 
   return (
     <SectionList
+      ref={listRef}
       sections={sections.filter((section) => section.data.length > 0)}
       renderItem={renderItem}
       renderSectionHeader={renderSectionHeader}
@@ -50,6 +57,7 @@ export default function GroupedList({ sections, renderRow, header, emptyState, o
       ListEmptyComponent={emptyState}
       refreshControl={<SyncRefreshControl onRefresh={onRefresh} />}
       initialNumToRender={20}
+      windowSize={query ? SEARCH_WINDOW_SIZE : WINDOW_SIZE}
       stickySectionHeadersEnabled={false}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + ADD_BUTTON_CLEARANCE }]}

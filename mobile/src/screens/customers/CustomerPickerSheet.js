@@ -4,6 +4,7 @@ import { useState } from 'react';
 
 import ListRow from '../../components/lists/ListRow';
 import SearchSheet from '../../components/overlays/SearchSheet';
+import { useNumberLookup } from '../../hooks/useNumberLookup';
 import { useCustomerSearch } from '../../hooks/useRecordSearch';
 import CustomerRow from './CustomerRow';
 
@@ -11,6 +12,7 @@ import CustomerRow from './CustomerRow';
 export default function CustomerPickerSheet({ title, offersNewCustomer = false, onClose }) {
   const [query, setQuery] = useState('');
   const customers = useCustomerSearch(query);
+  const lookupState = useNumberLookup(query);
   const [newCustomerId] = useState(randomUUID);
   const newName = offersNewCustomer && createCustomerSchema.shape.name.safeParse(query).data;
 
@@ -33,6 +35,7 @@ export default function CustomerPickerSheet({ title, offersNewCustomer = false, 
       onChangeQuery={setQuery}
       items={newName ? [...customers, { id: newCustomerId, name: newName, isNew: true }] : customers}
       renderRow={renderRow}
+      lookupState={lookupState}
       onClose={onClose}
     />
   );

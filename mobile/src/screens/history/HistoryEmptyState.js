@@ -1,15 +1,10 @@
 import EmptyState from '../../components/EmptyState';
+import { NOT_CACHED } from '../../components/lists/SearchEmptyState';
 
 const NO_MATCHES = {
   icon: 'magnify',
   title: 'No matches',
   message: 'Try a plate, a name, a word like “brakes”, or a number like #42 or R-123.',
-};
-
-const NOT_CACHED = {
-  icon: 'cloud-off-outline',
-  title: 'None saved on this phone',
-  message: 'Connect to look through older orders.',
 };
 
 const EMPTY_STATES_BY_FILTER = {

@@ -1,7 +1,6 @@
-import { isOrderOverpaid, isOrderUnpaid, negateAmount } from '@hoistbook/domain';
-import { useNavigation } from '@react-navigation/native';
+import { isOrderOpen, isOrderOverpaid, isOrderUnpaid, negateAmount } from '@hoistbook/domain';
 import { memo } from 'react';
-import { StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import { RowFrame } from '../../components/lists/ListRow';
@@ -11,20 +10,23 @@ import PlateBadge from '../../components/PlateBadge';
 import Row, { Fill } from '../../components/Row';
 import Text from '../../components/Text';
 import { ORDER_STATUS_DISPLAY } from '../../constants/labels';
-import { SPACING } from '../../constants/theme';
+import { COLORS, SPACING } from '../../constants/theme';
 import { useAmountFormat } from '../../hooks/useCompany';
+import { useOpenOrder } from '../../hooks/useOpenOrder';
 import { selectOrderCustomer, selectOrderVehicle } from '../../store/recordSelectors';
 import { formatShortDate } from '../../utils/dateFormat';
+import { getOrderDate } from '../../utils/orderTiming';
 import { formatOrderTitle, formatPlate, joinDetails } from '../../utils/textFormat';
+import { getStatusDisplay } from '../orders/statusDisplay';
 
 function HistoryRow({ order }) {
-  const navigation = useNavigation();
+  const [handlePress, isOpening] = useOpenOrder(order.id);
   const formatAmount = useAmountFormat();
   const plate = useSelector((state) => formatPlate(selectOrderVehicle(state, order)));
   const customerName = useSelector((state) => selectOrderCustomer(state, order).name);
 
   return (
-    <RowFrame onPress={() => navigation.navigate('Order', { orderId: order.id })} style={styles.row}>
+    <RowFrame onPress={handlePress} style={styles.row}>
       <Row>
         <PlateBadge plate={plate} />
         <Fill>
@@ -32,6 +34,7 @@ function HistoryRow({ order }) {
             {customerName}
           </Text>
         </Fill>
+        {isOpening && <ActivityIndicator aria-label="Opening the order" color={COLORS.primary} />}
         {order.status === 'cancelled' ? (
           <Pill {...ORDER_STATUS_DISPLAY.cancelled} />
         ) : (
@@ -43,9 +46,10 @@ function HistoryRow({ order }) {
       </Text>
       <Row style={styles.details}>
         <Text variant="small" color="secondaryText">
-          {joinDetails(formatShortDate(order.closedAt ?? order.openedAt), formatOrderTitle(order))}
+          {joinDetails(formatShortDate(getOrderDate(order)), formatOrderTitle(order))}
         </Text>
         <PendingBadge record={order} />
+        {isOrderOpen(order) && <Pill {...getStatusDisplay(order)} />}
         {isOrderUnpaid(order) && <Pill label={`${formatAmount(order.balanceDue)} unpaid`} tone="warning" />}
         {isOrderOverpaid(order) && (
           <Pill label={`${formatAmount(negateAmount(order.balanceDue))} overpaid`} tone="info" />

@@ -1,18 +1,10 @@
-import {
-  buildCustomerSearchText,
-  buildOrderSearchText,
-  buildVehicleSearchText,
-  isOrderOpen,
-  isOrderUnpaid,
-  matchesSearchTerms,
-  parseOrderSearchTerms,
-} from '@hoistbook/domain';
-import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
-import { isSameMonth } from 'date-fns/isSameMonth';
+import { isOrderOpen, isOrderUnpaid } from '@hoistbook/domain';
+import { createSelector } from '@reduxjs/toolkit';
+import { startOfMonth } from 'date-fns/startOfMonth';
 
-import { createSearchSelector } from '../../store/recordSearch';
-import { selectCustomerTable, selectOrders, selectVehicleTable } from '../../store/recordSelectors';
-import { getRecord } from '../../store/recordTable';
+import { selectOrderMatcher } from '../../store/orderSearch';
+import { createSearchSelector, selectNumberedOrder } from '../../store/recordSearch';
+import { selectOrders } from '../../store/recordSelectors';
 import { formatMonth } from '../../utils/dateFormat';
 
 /** `params` narrow `GET /orders`. Unpaid needs no request, because the cache has every order with a balance. */
@@ -31,8 +23,6 @@ export const HISTORY_FILTERS = {
   unpaid: { label: 'Unpaid', params: null, matchesOrder: isOrderUnpaid },
 };
 
-const getOrderSearchText = weakMapMemoize(buildOrderSearchText);
-
 function compareNewestFirst(left, right) {
   if (left.closedAt === right.closedAt) {
     return right.number - left.number;
@@ -44,35 +34,22 @@ const selectClosedOrders = createSelector([selectOrders], (orders) =>
   orders.filter((order) => !isOrderOpen(order)).sort(compareNewestFirst),
 );
 
-/** Returns the cached closed orders that match `query` by the rule of `GET /orders?search=`, newest first. */
+/** Returns the cached closed orders that match `query`, newest first, without the order of an exact number. */
 export const selectMatchingClosedOrders = createSearchSelector(
-  [selectClosedOrders, selectVehicleTable, selectCustomerTable],
-  (orders, vehicleTable, customerTable, query) => {
-    const terms = parseOrderSearchTerms(query);
-
-    // A deleted vehicle or customer is only named in the order.
-    function matchesQuery(order) {
-      const vehicleText = getRecord(vehicleTable, order.vehicleId)?.searchText ?? buildVehicleSearchText(order.vehicle);
-      const customerText =
-        getRecord(customerTable, order.customerId)?.searchText ?? buildCustomerSearchText(order.customer);
-      return matchesSearchTerms(`${getOrderSearchText(order)} ${vehicleText} ${customerText}`, terms);
-    }
-
-    return terms.length === 0 ? orders : orders.filter(matchesQuery);
-  },
+  [selectNumberedOrder, selectClosedOrders, selectOrderMatcher],
+  (numberedOrder, orders, matchesQuery) => orders.filter((order) => order !== numberedOrder && matchesQuery(order)),
 );
 
-/** `orders` are sorted by `closedAt`. */
+/** Groups closed `orders` by the month of `closedAt`, newest first. */
 export function buildMonthSections(orders) {
   const sections = [];
-  for (const order of orders) {
-    const lastSection = sections.at(-1);
-    if (lastSection && isSameMonth(lastSection.data[0].closedAt, order.closedAt)) {
-      lastSection.data.push(order);
-    } else {
-      const title = formatMonth(order.closedAt);
-      sections.push({ key: title, title, data: [order] });
+  let monthStart;
+  for (const order of [...orders].sort(compareNewestFirst)) {
+    if (!monthStart || order.closedAt < monthStart) {
+      monthStart = startOfMonth(order.closedAt).toISOString();
+      sections.push({ key: monthStart, title: formatMonth(order.closedAt), data: [] });
     }
+    sections.at(-1).data.push(order);
   }
   return sections;
 }

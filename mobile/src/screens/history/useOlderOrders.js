@@ -1,30 +1,32 @@
+import { EMPTY_ORDER_CHILDREN } from '@hoistbook/domain';
 import { useEffect, useState } from 'react';
-import { useDispatch, useSelector } from 'react-redux';
+import { shallowEqual, useDispatch, useSelector } from 'react-redux';
 
-import { fetchOlderOrders } from '../../actions/historyActions';
+import { fetchOlderOrderSummaries } from '../../actions/historyActions';
+import { SEARCH_DEBOUNCE_MS } from '../../actions/searchActions';
+import { selectOrder } from '../../store/recordSelectors';
 import { selectIsOffline } from '../../store/sessionSelectors';
 
-const SEARCH_DEBOUNCE_MS = 200;
-
 function createPaging(params) {
-  return { params, loadState: params ? 'loading' : 'complete' };
+  return { params, summaries: [], loadState: params ? 'loading' : 'complete' };
 }
 
-function advancePaging(params, { items, nextCursor }) {
+function advancePaging({ params, summaries: earlierSummaries }, { items, nextCursor }) {
+  const summaries = [...earlierSummaries, ...items.map((item) => ({ ...item, ...EMPTY_ORDER_CHILDREN }))];
   return nextCursor
-    ? { params, loadState: 'partial', cursor: nextCursor, oldestClosedAt: items.at(-1).closedAt }
-    : { params, loadState: 'complete' };
+    ? { params, summaries, loadState: 'partial', cursor: nextCursor, oldestClosedAt: items.at(-1).closedAt }
+    : { params, summaries, loadState: 'complete' };
 }
 
 /** Without a connection the page stays requested, so that it loads on reconnect. */
-function failPaging({ params, cursor }, error) {
-  return { params, cursor, error, loadState: error.code === 'offline' ? 'loading' : 'failed' };
+function failPaging({ params, summaries, cursor }, error) {
+  return { params, summaries, cursor, error, loadState: error.code === 'offline' ? 'loading' : 'failed' };
 }
 
 /**
- * Fetches the older closed orders that match `params` into the cache, page by page. `params` must be memoized, and
- * null fetches nothing. `loadState` is "loading", "partial", "complete", "failed" or "offline". While more pages
- * exist, `oldestClosedAt` is where the fetched ones end.
+ * Fetches the older closed orders that match `params`, page by page, and returns the `summaries` of those that are not
+ * cached. `params` must be memoized, and null fetches nothing. `loadState` is "loading", "partial", "complete", "failed"
+ * or "offline". While more pages exist, `oldestClosedAt` is where the fetched ones end.
  */
 export function useOlderOrders(params) {
   const dispatch = useDispatch();
@@ -34,19 +36,22 @@ export function useOlderOrders(params) {
   const { cursor, oldestClosedAt, error } = paging;
   const loadState = isOffline && paging.loadState !== 'complete' ? 'offline' : paging.loadState;
 
+  // A summary is discarded once its order is cached, so that it cannot reappear when that order is deleted.
+  const summaries = useSelector((state) => paging.summaries.filter(({ id }) => !selectOrder(state, id)), shallowEqual);
+  if (paging !== storedPaging || summaries.length < paging.summaries.length) {
+    setPaging({ ...paging, summaries });
+  }
+
   useEffect(() => {
     if (loadState !== 'loading') {
       return undefined;
     }
     let isCurrent = true;
-    async function loadPage() {
-      const nextPaging = await dispatch(fetchOlderOrders({ ...params, cursor })).then(
-        (page) => advancePaging(params, page),
-        (requestError) => failPaging({ params, cursor }, requestError),
+    function loadPage() {
+      dispatch(fetchOlderOrderSummaries({ ...params, cursor })).then(
+        (page) => isCurrent && setPaging((currentPaging) => advancePaging(currentPaging, page)),
+        (requestError) => isCurrent && setPaging((currentPaging) => failPaging(currentPaging, requestError)),
       );
-      if (isCurrent) {
-        setPaging(nextPaging);
-      }
     }
     const timer = setTimeout(loadPage, params.search && !cursor ? SEARCH_DEBOUNCE_MS : 0);
     return () => {
@@ -55,5 +60,6 @@ export function useOlderOrders(params) {
     };
   }, [dispatch, params, cursor, loadState]);
 
-  return { loadState, oldestClosedAt, error, loadNextPage: () => setPaging({ ...paging, loadState: 'loading' }) };
+  const loadNextPage = () => setPaging({ ...paging, loadState: 'loading' });
+  return { summaries, loadState, oldestClosedAt, error, loadNextPage };
 }

@@ -1,20 +1,25 @@
 import { CACHED_ORDER_DAYS } from '@hoistbook/domain';
 import { useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { shallowEqual, useSelector } from 'react-redux';
+import { useSelector } from 'react-redux';
 
 import DrawerScreen from '../../components/DrawerScreen';
 import EmptyState from '../../components/EmptyState';
 import SearchField from '../../components/forms/SearchField';
 import GroupedList from '../../components/lists/GroupedList';
 import ListToolbar from '../../components/lists/ListToolbar';
+import SearchEmptyState from '../../components/lists/SearchEmptyState';
 import Row from '../../components/Row';
 import StatTile from '../../components/StatTile';
 import Text from '../../components/Text';
 import { SPACING } from '../../constants/theme';
 import { useCompanyToday } from '../../hooks/useCompany';
+import { useNumberLookup } from '../../hooks/useNumberLookup';
+import { selectNumberedOrder } from '../../store/recordSearch';
+import HistoryRow from '../history/HistoryRow';
 import QuoteRow from './QuoteRow';
-import { buildQuoteSections, selectMatchingQuoteItems } from './quoteSections';
+import { selectMatchingQuoteItems, selectNumberedQuoteItems } from './quoteSearch';
+import { buildQuoteSections } from './quoteSections';
 
 const FILTERS = [
   { label: 'All', status: null },
@@ -23,11 +28,28 @@ const FILTERS = [
   { label: 'Rejected', status: 'rejected' },
 ];
 
+/** Returns the items of an exact number. An order that has no quote is an item without one. */
+function useNumberedItems(query) {
+  const order = useSelector((state) => selectNumberedOrder(state, query));
+  const items = useSelector((state) => selectNumberedQuoteItems(state, query));
+  return order && items.length === 0 ? [{ id: order.id, order }] : items;
+}
+
+function moveToFirstSection(numberedItems, sections) {
+  const otherSections = sections.map((section) => {
+    const data = section.data.filter((item) => !numberedItems.includes(item));
+    return { ...section, data, count: data.length };
+  });
+  return [{ key: 'exact', title: 'Exact match', data: numberedItems }, ...otherSections];
+}
+
 export default function QuotesScreen({ navigation }) {
   const [selectedStatus, setSelectedStatus] = useState(null);
   const [query, setQuery] = useState('');
   const today = useCompanyToday();
-  const items = useSelector((state) => selectMatchingQuoteItems(state, query), shallowEqual);
+  const items = useSelector((state) => selectMatchingQuoteItems(state, query));
+  const numberedItems = useNumberedItems(query);
+  const lookupState = useNumberLookup(query);
   const sections = useMemo(() => buildQuoteSections(items, today), [items, today]);
   const filterSections = (status) => sections.filter(({ key }) => status === null || key === status);
   const countQuotes = (status) => filterSections(status).reduce((sum, { count }) => sum + count, 0);
@@ -39,7 +61,8 @@ export default function QuotesScreen({ navigation }) {
 
   const emptyState =
     selectedStatus || query.trim() ? (
-      <EmptyState
+      <SearchEmptyState
+        lookupState={lookupState}
         icon="file-search-outline"
         title="No matching quotes"
         message="Try another filter or search. Older quotes are on their orders in History."
@@ -60,6 +83,7 @@ export default function QuotesScreen({ navigation }) {
         <SearchField placeholder="Quote number, plate or customer" value={query} onChangeText={setQuery} />
       </ListToolbar>
       <GroupedList
+        query={query}
         header={
           <Row style={styles.tiles}>
             {FILTERS.map(({ label, status }) => (
@@ -73,8 +97,10 @@ export default function QuotesScreen({ navigation }) {
             ))}
           </Row>
         }
-        sections={filterSections(selectedStatus)}
-        renderRow={({ order, quote }) => <QuoteRow order={order} quote={quote} today={today} showsCustomer />}
+        sections={moveToFirstSection(numberedItems, filterSections(selectedStatus))}
+        renderRow={({ order, quote }) =>
+          quote ? <QuoteRow order={order} quote={quote} today={today} showsCustomer /> : <HistoryRow order={order} />
+        }
         emptyState={emptyState}
         ListFooterComponent={
           countQuotes(selectedStatus) > 0 && (

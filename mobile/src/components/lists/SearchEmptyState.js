@@ -1,0 +1,24 @@
+import { ActivityIndicator, StyleSheet } from 'react-native';
+
+import { COLORS, SPACING } from '../../constants/theme';
+import EmptyState from '../EmptyState';
+
+const NO_MATCHES = { icon: 'magnify', title: 'No matches', message: 'Check the spelling, or try fewer letters.' };
+
+export const NOT_CACHED = {
+  icon: 'cloud-off-outline',
+  title: 'None saved on this phone',
+  message: 'Connect to look through older orders.',
+};
+
+/** An EmptyState that says "No matches" by default, once the `lookupState` of `useNumberLookup` is complete. */
+export default function SearchEmptyState({ lookupState = 'complete', ...props }) {
+  if (lookupState === 'loading') {
+    return <ActivityIndicator aria-label="Looking up the number" color={COLORS.primary} style={styles.spinner} />;
+  }
+  return <EmptyState {...NO_MATCHES} {...props} {...(lookupState === 'failed' && NOT_CACHED)} />;
+}
+
+const styles = StyleSheet.create({
+  spinner: { padding: SPACING.xl },
+});

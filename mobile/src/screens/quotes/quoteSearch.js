@@ -1,0 +1,38 @@
+import { parseRecordNumber } from '@hoistbook/domain';
+import { createSelector } from '@reduxjs/toolkit';
+
+import { selectOrderMatcher } from '../../store/orderSearch';
+import { createSearchSelector, selectNumberedOrder } from '../../store/recordSearch';
+import { selectOrders } from '../../store/recordSelectors';
+import { selectRole } from '../../store/sessionSelectors';
+import { listVisibleQuotes } from './quoteDisplay';
+
+/** The quotes of the cached orders as `{ id, order, quote }`, most recently changed first. */
+const selectQuoteItems = createSelector([selectOrders], (orders) =>
+  orders
+    .flatMap((order) => listVisibleQuotes(order).map((quote) => ({ id: quote.id, order, quote })))
+    .sort((left, right) => (left.quote.updatedAt < right.quote.updatedAt ? 1 : -1)),
+);
+
+/** The item of an exact quote number, or all items of the order that any other exact number belongs to. */
+export const selectNumberedQuoteItems = createSearchSelector(
+  [selectQuoteItems, selectNumberedOrder, selectRole],
+  (items, numberedOrder, role, query) => {
+    if (!numberedOrder) {
+      return [];
+    }
+    const { listName, number } = parseRecordNumber(query, role);
+    return items.filter(({ order, quote }) =>
+      listName === 'quotes' ? quote.number === number : order === numberedOrder,
+    );
+  },
+);
+
+/** The items of an exact number, and then those of the orders that match. */
+export const selectMatchingQuoteItems = createSearchSelector(
+  [selectNumberedQuoteItems, selectQuoteItems, selectOrderMatcher],
+  (numberedItems, items, matchesQuery) => [
+    ...numberedItems,
+    ...items.filter((item) => !numberedItems.includes(item) && matchesQuery(item.order)),
+  ],
+);
