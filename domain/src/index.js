@@ -28,6 +28,7 @@ export * from './receiptChanges.js';
 export * from './records.js';
 export * from './reminders.js';
 export * from './search.js';
+export * from './searchQuery.js';
 export * from './statements.js';
 export * from './tenders.js';
 export * from './shopSupplies.js';

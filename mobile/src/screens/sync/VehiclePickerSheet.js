@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useSelector } from 'react-redux';
 
 import SearchSheet from '../../components/overlays/SearchSheet';
+import { useNumberLookup } from '../../hooks/useNumberLookup';
 import { useVehicleSearch } from '../../hooks/useRecordSearch';
 import { selectVehicles } from '../../store/recordSelectors';
 import VehicleRow from '../vehicles/VehicleRow';
@@ -11,6 +12,7 @@ export default function VehiclePickerSheet({ onClose }) {
   const [query, setQuery] = useState('');
   const vehicles = useSelector(selectVehicles);
   const matches = useVehicleSearch(query);
+  const lookupState = useNumberLookup(query);
   return (
     <SearchSheet
       title="Choose a vehicle"
@@ -19,6 +21,7 @@ export default function VehiclePickerSheet({ onClose }) {
       onChangeQuery={setQuery}
       items={query.trim() === '' ? vehicles : matches}
       renderRow={(vehicle) => <VehicleRow vehicle={vehicle} showsCustomer onPress={() => onClose(vehicle)} />}
+      lookupState={lookupState}
       onClose={onClose}
     />
   );
