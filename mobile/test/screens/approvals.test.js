@@ -139,7 +139,7 @@ test('an approved line that another phone removed before the answer is named, an
   await waitForServerOrder(shop, order, { total: '130.00' });
 });
 
-test('the time of an approval is corrected on its quote', async () => {
+test('the time of an approval is corrected on its quote, with an entry in the timeline', async () => {
   const shop = await createShop();
   const order = await createOrderWithDeclinedWipers(shop.client);
   const DateTimePicker = ({ minimumDate, onClose }) => <Button onPress={() => onClose(minimumDate)}>Done</Button>;
@@ -149,6 +149,8 @@ test('the time of an approval is corrected on its quote', async () => {
   await pressButton('Done');
 
   await waitForServerOrder(shop, order, { quotes: [{ approvedAt: order.openedAt }] });
+  await pressButton('Back');
+  expect(await screen.findByText(/^Corrected the approval time of Q-000001 from /)).toBeVisible();
 });
 
 test('work that was accepted and started offline does not start when another phone rejected the quote', async () => {

@@ -1,5 +1,5 @@
 import { APPROVAL_METHOD_LABELS, ORDER_STATUS_DISPLAY, PAYMENT_METHOD_LABELS } from '../../constants/labels';
-import { formatDay, formatDayAndTime, parseLocalDate } from '../../utils/dateFormat';
+import { formatDay, formatDayAndTime, formatShortDate, formatTime, parseLocalDate } from '../../utils/dateFormat';
 import { formatCount, formatNumber } from '../../utils/numberFormat';
 import { capitalizeText } from '../../utils/textFormat';
 
@@ -55,6 +55,11 @@ function describePayment({ amount, paymentMethod }, { formatAmount }) {
   return `a ${noun} of ${formatAmount(amount.replace('-', ''))} (${PAYMENT_METHOD_LABELS[paymentMethod].toLowerCase()})`;
 }
 
+function describeTimeCorrection({ number, previousApprovedAt, approvedAt }) {
+  const formatInstant = (instant) => `${formatShortDate(instant)}, ${formatTime(instant)}`;
+  return `Corrected the approval time of ${number} from ${formatInstant(previousApprovedAt)} to ${formatInstant(approvedAt)}`;
+}
+
 /** For each `eventType`, a function of the event's payload and `{ formatAmount, getMemberName }`. */
 export const EVENT_DESCRIPTIONS = {
   order_created: () => 'Checked the vehicle in',
@@ -67,6 +72,7 @@ export const EVENT_DESCRIPTIONS = {
   line_removed: ({ description }) => `Removed “${description}”`,
   quote_sent: ({ number, total }, { formatAmount }) => `Sent quote ${number} for ${formatAmount(total)}`,
   quote_accepted: describeApproval,
+  approval_time_corrected: describeTimeCorrection,
   quote_rejected: ({ number }) => `Marked quote ${number} rejected`,
   receipt_issued: ({ number, total }, { formatAmount }) => `Issued receipt ${number} for ${formatAmount(total)}`,
   receipt_voided: ({ number, reason }) => `Voided receipt ${number}: ${reason}`,
