@@ -1,9 +1,9 @@
 import {
-  buildCustomerSearchText,
   EMPTY_ORDER_CHILDREN,
   hasPermission,
   isOrderOpen,
   pickDefinedFields,
+  redactSearchText,
 } from '@hoistbook/domain';
 
 import { STAFF_EVENT_FIELDS, STAFF_FIELDS } from './staffFields.js';
@@ -32,14 +32,17 @@ export function redactCustomer(customer, role) {
   if (hasPermission(role, 'viewContactDetails')) {
     return customer;
   }
-  const staffCustomer = pickStaffFields('customer', customer);
-  return { ...staffCustomer, searchText: buildCustomerSearchText(staffCustomer) };
+  return { ...pickStaffFields('customer', customer), searchText: redactSearchText(customer.searchText, role) };
 }
 
 export function redactVehicle(vehicle, role) {
   return hasPermission(role, 'manageDocuments')
     ? vehicle
-    : { ...pickStaffFields('vehicle', vehicle), declinedLines: [] };
+    : {
+        ...pickStaffFields('vehicle', vehicle),
+        searchText: redactSearchText(vehicle.searchText, role),
+        declinedLines: [],
+      };
 }
 
 export function redactOrder(order, role) {
