@@ -9,7 +9,7 @@ const NEW_FIELD = { newField: 'secret' };
 
 for (const redactRecord of [redactCompany, redactCustomer, redactMember, redactVehicle]) {
   test(`${redactRecord.name} hides a new field from staff`, () => {
-    assert.equal(redactRecord({ id: 'a', ...NEW_FIELD }, 'staff').newField, undefined);
+    assert.equal(redactRecord({ id: 'a', searchText: '', ...NEW_FIELD }, 'staff').newField, undefined);
   });
 }
 
