@@ -16,7 +16,7 @@ export const EMPTY_ORDER_CHILDREN = {
 /** The fields of its customer and vehicle that an order carries, for when those are deleted. */
 export const ORDER_SUMMARY_FIELDS = {
   customer: ['id', 'name'],
-  vehicle: ['id', 'plate', 'hasPlate', 'make', 'model', 'year'],
+  vehicle: ['id', 'plate', 'hasPlate', 'vin', 'make', 'model', 'year'],
 };
 
 /** Returns `order` with the values that follow from its children. A draft quote has the order's current lines. */

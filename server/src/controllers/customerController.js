@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { buildNewRecord, hasPermission, listCustomerChildren } from '@hoistbook/domain';
+import { buildNewRecord, listCustomerChildren } from '@hoistbook/domain';
 
 import * as customerModel from '../models/customerModel.js';
 import * as orderModel from '../models/orderModel.js';
@@ -9,7 +9,6 @@ import * as syncModel from '../models/syncModel.js';
 import * as vehicleModel from '../models/vehicleModel.js';
 import { requireRecord } from '../utils/assertions.js';
 import { ConflictError } from '../utils/errors.js';
-import { buildPage, buildSearchPatterns } from '../utils/pagination.js';
 import { redactCustomer } from '../utils/redaction.js';
 import { assertDeletionIsCurrent, editRecord } from './conflicts.js';
 
@@ -24,17 +23,6 @@ export async function requireCustomer(context, customerId) {
 
 export function getCustomer(context) {
   return requireCustomer(context, context.params.id);
-}
-
-export async function listCustomers({ db, companyId, role, query }) {
-  const patterns = buildSearchPatterns(query.search);
-  const range = { companyId, cursor: query.cursor, rowCount: query.pageSize + 1 };
-  const includesPhone = hasPermission(role, 'viewContactDetails');
-  const rows = patterns
-    ? await customerModel.searchCustomers(db, { ...range, patterns, includesPhone })
-    : await customerModel.listCustomers(db, range);
-  const customers = rows.map((customer) => redactCustomer(customer, role));
-  return buildPage(customers, query.pageSize, (customer) => [customer.name, customer.id]);
 }
 
 export async function createCustomer({ db, companyId, body, writtenAt, syncVersion }) {

@@ -1,13 +1,12 @@
 import { randomUUID } from 'node:crypto';
 
-import { buildNewRecord, hasPermission, isMileageLower, resolvePlate } from '@hoistbook/domain';
+import { buildNewRecord, isMileageLower, resolvePlate } from '@hoistbook/domain';
 
 import * as orderModel from '../models/orderModel.js';
 import * as syncModel from '../models/syncModel.js';
 import * as vehicleModel from '../models/vehicleModel.js';
 import { requireRecord } from '../utils/assertions.js';
 import { ConflictError } from '../utils/errors.js';
-import { buildPage, buildSearchPatterns } from '../utils/pagination.js';
 import { redactVehicle } from '../utils/redaction.js';
 import { assertDeletionIsCurrent, editRecord } from './conflicts.js';
 import { requireCustomer } from './customerController.js';
@@ -38,18 +37,6 @@ async function assertPlateIsUnique({ db, companyId }, { id, plate }) {
 
 export function getVehicle(context) {
   return requireVehicle(context, context.params.id);
-}
-
-export async function listVehicles({ db, companyId, role, query }) {
-  const rows = await vehicleModel.listVehicles(db, {
-    companyId,
-    patterns: buildSearchPatterns(query.search),
-    includesPhone: hasPermission(role, 'viewContactDetails'),
-    cursor: query.cursor,
-    rowCount: query.pageSize + 1,
-  });
-  const vehicles = rows.map((vehicle) => redactVehicle(vehicle, role));
-  return buildPage(vehicles, query.pageSize, (vehicle) => [vehicle.plate]);
 }
 
 export async function createVehicle(context) {

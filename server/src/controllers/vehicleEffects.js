@@ -1,6 +1,12 @@
 // The changes that a write to an order makes to its vehicle.
 
-import { calculateVehicleMileage, findLastVisitTime, listDeclinedLines } from '@hoistbook/domain';
+import {
+  buildVehicleSearchText,
+  calculateVehicleMileage,
+  findLastVisitTime,
+  listDeclinedLines,
+  listDocumentNames,
+} from '@hoistbook/domain';
 
 import * as declinedLineModel from '../models/declinedLineModel.js';
 import * as orderModel from '../models/orderModel.js';
@@ -20,4 +26,13 @@ export async function updateVehicleHistory({ db, companyId, syncVersion }, vehic
     await declinedLineModel.listOrdersSinceFirstRefusal(db, { companyId, vehicleId }),
   );
   await vehicleModel.updateDerivedFields(db, { companyId, id: vehicleId, lastVisitAt, declinedLines, syncVersion });
+}
+
+/** Lets a search find the vehicle by the names that the documents of `order` print. */
+export async function addDocumentNames({ db, companyId, syncVersion }, order) {
+  const vehicle = await vehicleModel.findVehicle(db, { companyId, vehicleId: order.vehicleId });
+  const searchText = vehicle && buildVehicleSearchText(vehicle, listDocumentNames(order));
+  if (vehicle && searchText !== vehicle.searchText) {
+    await vehicleModel.updateDerivedFields(db, { companyId, id: vehicle.id, searchText, syncVersion });
+  }
 }

@@ -1,6 +1,7 @@
 import { buildCustomerSearchText, ORDER_SUMMARY_FIELDS } from '@hoistbook/domain';
 
 import { defineTable } from '../database/defineTable.js';
+import { buildContainsPattern, getSearchColumn } from './searchSql.js';
 
 const customers = defineTable('customers', {
   fields: {
@@ -23,11 +24,6 @@ const customers = defineTable('customers', {
 
 export const CUSTOMER_SUMMARY_JSON = customers.buildJsonObject(ORDER_SUMMARY_FIELDS.customer);
 
-/** SQL for the part of a customer's search text that the caller may match. Its first word is the name. */
-export function getCustomerSearchColumn(includesPhone) {
-  return includesPhone ? 'customers.search_text' : `split_part(customers.search_text, E'\\n', 1)`;
-}
-
 export function findCustomer(db, { companyId, customerId }) {
   return db.queryRow(
     `SELECT ${customers.selectList} FROM customers
@@ -46,9 +42,10 @@ export function listCustomers(db, { companyId, cursor, rowCount }) {
   );
 }
 
-/** The trigram indexes find candidates for the first of `patterns`; each candidate is then matched against all. */
-export function searchCustomers(db, { companyId, patterns, includesPhone, cursor, rowCount }) {
-  const searchColumn = getCustomerSearchColumn(includesPhone);
+/** The trigram indexes find candidates for the first of `terms`; each candidate is then matched against all. */
+export function searchCustomers(db, { companyId, terms, includesPrivateText, cursor, rowCount }) {
+  const patterns = terms.map(buildContainsPattern);
+  const searchColumn = getSearchColumn('customers', includesPrivateText);
   return db.queryRows(
     `WITH candidates AS MATERIALIZED (
        SELECT * FROM customers WHERE company_id = $1 AND search_text LIKE $5
@@ -59,7 +56,7 @@ export function searchCustomers(db, { companyId, patterns, includesPhone, cursor
      SELECT ${customers.selectList} FROM candidates AS customers
      WHERE deleted_at IS NULL AND (name, id) > ($2, $3)
        AND (${searchColumn} LIKE ALL ($6) OR concat_ws(' ', ${searchColumn}, (
-         SELECT string_agg(search_text, ' ') FROM vehicles
+         SELECT string_agg(${getSearchColumn('vehicles', includesPrivateText)}, ' ') FROM vehicles
          WHERE company_id = $1 AND customer_id = customers.id AND deleted_at IS NULL
        )) LIKE ALL ($6))
      ORDER BY name, id LIMIT $4`,
@@ -83,9 +80,11 @@ export function updateCustomer(db, customer) {
   return customers.updateRow(db, { ...customer, searchText: buildCustomerSearchText(customer) });
 }
 
+/** Its orders are still found by the name, which they show, but no longer by the phone. */
 export async function softDeleteCustomer(db, { companyId, customerId }) {
-  await db.execute('UPDATE customers SET deleted_at = now() WHERE company_id = $1 AND id = $2', [
-    companyId,
-    customerId,
-  ]);
+  await db.execute(
+    `UPDATE customers SET deleted_at = now(), search_text = ${getSearchColumn('customers', false)}
+     WHERE company_id = $1 AND id = $2`,
+    [companyId, customerId],
+  );
 }

@@ -1,7 +1,7 @@
 import { buildVehicleSearchText, ORDER_SUMMARY_FIELDS } from '@hoistbook/domain';
 
 import { defineTable } from '../database/defineTable.js';
-import { getCustomerSearchColumn } from './customerModel.js';
+import { buildContainsPattern, getSearchColumn } from './searchSql.js';
 
 const vehicles = defineTable('vehicles', {
   fields: {
@@ -43,17 +43,18 @@ export function findVehicleByPlate(db, { companyId, plate }) {
   );
 }
 
-/** `cursor` is the `[plate]` of the previous page's last row. `patterns` match the plate and the customer. */
-export function listVehicles(db, { companyId, patterns, includesPhone, cursor, rowCount }) {
+/** `cursor` is the `[plate]` of the previous page's last row. `terms` match the vehicle and its customer. */
+export function listVehicles(db, { companyId, terms, includesPrivateText, cursor, rowCount }) {
+  const searchColumns = ['vehicles', 'customers'].map((tableName) => getSearchColumn(tableName, includesPrivateText));
   return db.queryRows(
     `SELECT ${vehicles.selectList} FROM vehicles
      WHERE company_id = $1 AND deleted_at IS NULL AND plate > $2
        AND EXISTS (
          SELECT FROM customers WHERE company_id = $1 AND id = vehicles.customer_id
-           AND vehicles.search_text || ' ' || ${getCustomerSearchColumn(includesPhone)} LIKE ALL ($3)
+           AND concat_ws(' ', ${searchColumns}) LIKE ALL ($3)
        )
      ORDER BY plate LIMIT $4`,
-    [companyId, cursor?.[0] ?? '', patterns ?? [], rowCount],
+    [companyId, cursor?.[0] ?? '', terms.map(buildContainsPattern), rowCount],
   );
 }
 

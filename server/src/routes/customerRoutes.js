@@ -7,7 +7,8 @@ import {
 } from '@hoistbook/domain';
 
 import * as customerController from '../controllers/customerController.js';
-import { createListQuerySchema } from '../utils/pagination.js';
+import * as searchController from '../controllers/searchController.js';
+import { createSearchQuerySchema } from '../utils/pagination.js';
 import { defineCompanyRoute, defineCompanyWrite } from './defineRoute.js';
 
 export const customerRoutes = [
@@ -15,8 +16,8 @@ export const customerRoutes = [
     method: 'get',
     path: '/customers',
     permission: 'viewShop',
-    query: createListQuerySchema([shortTextSchema, idSchema]),
-    controller: customerController.listCustomers,
+    query: createSearchQuerySchema([shortTextSchema, idSchema]),
+    controller: searchController.listCustomers,
   }),
   defineCompanyRoute({
     method: 'get',

@@ -1,7 +1,8 @@
 import { createVehicleSchema, queuedDeleteSchema, shortTextSchema, updateVehicleSchema } from '@hoistbook/domain';
 
+import * as searchController from '../controllers/searchController.js';
 import * as vehicleController from '../controllers/vehicleController.js';
-import { createListQuerySchema } from '../utils/pagination.js';
+import { createSearchQuerySchema } from '../utils/pagination.js';
 import { defineCompanyRoute, defineCompanyWrite } from './defineRoute.js';
 
 export const vehicleRoutes = [
@@ -9,8 +10,8 @@ export const vehicleRoutes = [
     method: 'get',
     path: '/vehicles',
     permission: 'viewShop',
-    query: createListQuerySchema([shortTextSchema]),
-    controller: vehicleController.listVehicles,
+    query: createSearchQuerySchema([shortTextSchema]),
+    controller: searchController.listVehicles,
   }),
   defineCompanyRoute({
     method: 'get',

@@ -1,10 +1,4 @@
-import {
-  createIntegerSchema,
-  makeOptional,
-  parseSearchTerms,
-  putRecordFirst,
-  shortTextSchema,
-} from '@hoistbook/domain';
+import { createIntegerSchema, makeOptional, putRecordFirst, shortTextSchema } from '@hoistbook/domain';
 import * as z from 'zod';
 
 const CURSOR_MESSAGE = 'cursor is not a nextCursor value';
@@ -52,15 +46,4 @@ export async function loadSearchPage({ cursor, pageSize }, { exactMatch, listRow
   const rows = await listRows({ cursor: cursor === EXACT_MATCH_KEY ? null : cursor, rowCount: pageSize + 2 });
   const pageRows = cursor ? rows.filter(({ id }) => id !== exactMatch?.id) : putRecordFirst(exactMatch, rows);
   return buildPage(pageRows, pageSize, (row) => (row === exactMatch ? EXACT_MATCH_KEY : getSortKey(row)));
-}
-
-/** Returns the LIKE pattern for text that contains `term`. */
-export function buildContainsPattern(term) {
-  return `%${term.replace(/[\\%_]/g, '\\$&')}%`;
-}
-
-/** Returns a LIKE pattern for each term of `search`, longest first, or null when there is no term. */
-export function buildSearchPatterns(search) {
-  const terms = parseSearchTerms(search ?? '').sort((left, right) => right.length - left.length);
-  return terms.length > 0 ? terms.map(buildContainsPattern) : null;
 }

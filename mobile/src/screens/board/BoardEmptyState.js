@@ -1,12 +1,13 @@
 import EmptyState from '../../components/EmptyState';
+import SearchEmptyState from '../../components/lists/SearchEmptyState';
 
 /** `onNewOrder` is undefined for a role that cannot create orders. */
-export default function BoardEmptyState({ query, filter, onShowAll, onNewOrder }) {
+export default function BoardEmptyState({ query, lookupState, filter, onShowAll, onNewOrder }) {
   const newOrderAction = onNewOrder && { label: 'Create an order', icon: 'plus', onPress: onNewOrder };
 
   if (query) {
     const message = `No vehicle on the board matches “${query.trim()}”.`;
-    return <EmptyState icon="magnify" title="No matches" message={message} action={newOrderAction} />;
+    return <SearchEmptyState lookupState={lookupState} message={message} action={newOrderAction} />;
   }
   if (filter.emptyState) {
     return <EmptyState {...filter.emptyState} action={{ label: 'Show all vehicles', onPress: onShowAll }} />;

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { shallowEqual, useSelector } from 'react-redux';
+import { useSelector } from 'react-redux';
 
 import AddButton from '../../components/AddButton';
 import DrawerScreen from '../../components/DrawerScreen';
@@ -12,12 +12,14 @@ import Row from '../../components/Row';
 import StatTile from '../../components/StatTile';
 import { usePermission } from '../../hooks/useCompany';
 import { useNow } from '../../hooks/useNow';
+import { useNumberLookup } from '../../hooks/useNumberLookup';
 import { useWriteAction } from '../../hooks/useWriteAction';
+import { selectMatchingOpenOrders } from '../../store/orderSearch';
 import ReminderBell from '../reminders/ReminderBell';
 import BoardEmptyState from './BoardEmptyState';
 import BoardNotice from './BoardNotice';
 import BoardRow from './BoardRow';
-import { BOARD_FILTERS, buildSection, selectMatchingOpenOrders } from './boardSections';
+import { BOARD_FILTERS, buildSection } from './boardSections';
 
 const [IN_SHOP_FILTER] = BOARD_FILTERS;
 
@@ -25,7 +27,8 @@ export default function BoardScreen({ navigation }) {
   const [filter, setFilter] = useState(IN_SHOP_FILTER);
   const [isSearching, setIsSearching] = useState(false);
   const [query, setQuery] = useState('');
-  const orders = useSelector((state) => selectMatchingOpenOrders(state, query), shallowEqual);
+  const orders = useSelector((state) => selectMatchingOpenOrders(state, query));
+  const lookupState = useNumberLookup(query);
   const canManage = usePermission('manageOrders');
   const now = useNow();
   const filterOrders = ({ matchesOrder }) => orders.filter((order) => matchesOrder(order, now));
@@ -81,11 +84,13 @@ export default function BoardScreen({ navigation }) {
       </ListToolbar>
       <GroupedList
         key={filter.label}
+        query={query}
         sections={query.trim() ? [buildSection('Matches', orders)] : filter.buildSections(filterOrders(filter), now)}
         renderRow={(order) => <BoardRow order={order} now={now} />}
         emptyState={
           <BoardEmptyState
             query={query}
+            lookupState={lookupState}
             filter={filter}
             onShowAll={() => setFilter(IN_SHOP_FILTER)}
             onNewOrder={canManage ? handleNewOrder : undefined}

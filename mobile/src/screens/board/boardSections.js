@@ -1,27 +1,9 @@
-import {
-  isBookingMissed,
-  isOrderBooked,
-  isOrderInShop,
-  matchesSearchTerms,
-  OPEN_STATUSES,
-  parseSearchTerms,
-} from '@hoistbook/domain';
+import { isBookingMissed, isOrderBooked, isOrderInShop, OPEN_STATUSES } from '@hoistbook/domain';
 
 import { ORDER_STATUS_DISPLAY } from '../../constants/labels';
-import { selectCustomer, selectOpenOrders, selectVehicle } from '../../store/recordSelectors';
 import { formatDayWithWeekday } from '../../utils/dateFormat';
 import { isOrderDueToday, isOrderLate } from '../../utils/orderTiming';
 import { capitalizeText } from '../../utils/textFormat';
-
-/** Returns the open orders whose plate, customer, phone or number match `query`. */
-export function selectMatchingOpenOrders(state, query) {
-  const terms = parseSearchTerms(query);
-  return selectOpenOrders(state).filter((order) => {
-    const vehicle = selectVehicle(state, order.vehicleId);
-    const customer = selectCustomer(state, order.customerId);
-    return matchesSearchTerms([order.number, vehicle?.searchText, customer?.searchText].join(' '), terms);
-  });
-}
 
 export function buildSection(title, data) {
   return { key: title, title, count: data.length, data };

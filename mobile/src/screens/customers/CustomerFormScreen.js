@@ -13,7 +13,7 @@ import ScrollContent from '../../components/ScrollContent';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useForm } from '../../hooks/useForm';
 import { useInitialRecord } from '../../hooks/useInitialRecord';
-import { useCustomerSearch } from '../../hooks/useRecordSearch';
+import { useCustomersByNameOrPhone } from '../../hooks/useRecordSearch';
 import { selectCustomer } from '../../store/recordSelectors';
 import { queueWrite } from '../../sync/queueWrites';
 import { buildTextValues } from '../../utils/formValues';
@@ -23,7 +23,7 @@ const TEXT_FIELD_NAMES = ['name', 'phone', 'email', 'address', 'taxId', 'payment
 
 function useIsNameTaken(name) {
   const nameText = normalizeSearchValue(name);
-  const matches = useCustomerSearch(name);
+  const matches = useCustomersByNameOrPhone(name);
   return nameText.length >= MIN_NAME_LENGTH && matches.some((match) => normalizeSearchValue(match.name) === nameText);
 }
 

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { useSelector } from 'react-redux';
 
-import { useVehicleSearch } from '../../hooks/useRecordSearch';
+import { useCustomerVehicleSearch } from '../../hooks/useRecordSearch';
 import { selectCustomerVehicles, selectOpenOrders } from '../../store/recordSelectors';
 
 /** Vehicles with an open order come first, and then the most recently seen. */
@@ -18,6 +18,6 @@ export function useCustomerVehicles(customerId, query = '') {
   const vehicles = useSelector((state) => selectCustomerVehicles(state, customerId));
   const openOrders = useSelector(selectOpenOrders);
   const sortedVehicles = useMemo(() => sortByActivity(vehicles, openOrders), [vehicles, openOrders]);
-  const matches = useVehicleSearch(query, customerId);
+  const matches = useCustomerVehicleSearch(customerId, query);
   return query.trim() === '' ? sortedVehicles : matches;
 }

@@ -2,7 +2,7 @@ import { useSelector } from 'react-redux';
 
 import Card from '../../components/Card';
 import TextField from '../../components/forms/TextField';
-import { useCustomerSearch } from '../../hooks/useRecordSearch';
+import { useCustomersByNameOrPhone } from '../../hooks/useRecordSearch';
 import { selectCustomer } from '../../store/recordSelectors';
 import CustomerNotesRow from '../customers/CustomerNotesRow';
 import CustomerRow from '../customers/CustomerRow';
@@ -12,7 +12,7 @@ const MIN_QUERY_LENGTH = 2;
 const MAX_MATCH_COUNT = 3;
 
 function CustomerMatches({ query, onPick }) {
-  const customers = useCustomerSearch(query);
+  const customers = useCustomersByNameOrPhone(query);
   if (query.trim().length < MIN_QUERY_LENGTH || customers.length === 0) {
     return null;
   }

@@ -1,17 +1,21 @@
 import Card from '../../components/Card';
 import SearchField from '../../components/forms/SearchField';
 import ListRow from '../../components/lists/ListRow';
-import { useCustomerSearch, useVehicleSearch } from '../../hooks/useRecordSearch';
+import { useNumberLookup } from '../../hooks/useNumberLookup';
+import { useCustomersByNameOrPhone, useVehicleSearch } from '../../hooks/useRecordSearch';
 import VehicleMatchRows from './VehicleMatchRows';
 
 const MAX_CUSTOMER_COUNT = 2;
+const LOOKUP_TEXTS = { loading: 'Looking through older orders…', failed: 'Connect to look through older orders' };
 
 /** `onNewVehicle` gets the id of the vehicle's customer when the user picked one, and otherwise null. */
 export default function VehicleSearchCard({ query, onChangeQuery, onPickVehicle, onNewVehicle }) {
   const vehicles = useVehicleSearch(query);
-  const customers = useCustomerSearch(query);
+  const customers = useCustomersByNameOrPhone(query);
+  const lookupState = useNumberLookup(query);
   const hasQuery = query.trim() !== '';
   const offeredCustomers = hasQuery && customers.length <= MAX_CUSTOMER_COUNT ? customers : [];
+  const noMatchText = LOOKUP_TEXTS[lookupState] ?? `No vehicle matches “${query.trim()}”`;
 
   return (
     <>
@@ -37,9 +41,7 @@ export default function VehicleSearchCard({ query, onChangeQuery, onPickVehicle,
         <ListRow
           icon="plus"
           title="New vehicle"
-          subtitle={
-            hasQuery && vehicles.length === 0 ? `No vehicle matches “${query.trim()}”` : 'First time in the shop'
-          }
+          subtitle={hasQuery && vehicles.length === 0 ? noMatchText : 'First time in the shop'}
           onPress={() => onNewVehicle(null)}
         />
       </Card>

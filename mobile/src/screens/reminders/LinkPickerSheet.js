@@ -1,15 +1,16 @@
 import { useState } from 'react';
-import { shallowEqual, useSelector } from 'react-redux';
+import { useSelector } from 'react-redux';
 
 import ListRow from '../../components/lists/ListRow';
 import SearchSheet from '../../components/overlays/SearchSheet';
+import { useNumberLookup } from '../../hooks/useNumberLookup';
 import { useCustomerSearch } from '../../hooks/useRecordSearch';
+import { selectMatchingOpenOrders } from '../../store/orderSearch';
 import { selectOrderCustomer, selectOrderVehicle } from '../../store/recordSelectors';
 import { formatOrderTitle, formatPlate, joinDetails } from '../../utils/textFormat';
-import { selectMatchingOpenOrders } from '../board/boardSections';
 import CustomerRow from '../customers/CustomerRow';
 
-function OpenOrderRow({ order, onPress }) {
+function LinkOrderRow({ order, onPress }) {
   const subtitle = useSelector((state) =>
     joinDetails(formatPlate(selectOrderVehicle(state, order)), selectOrderCustomer(state, order).name),
   );
@@ -21,12 +22,13 @@ function OpenOrderRow({ order, onPress }) {
 /** Lists open orders, then customers. Closes with the picked `{ orderId, customerId }`. */
 export default function LinkPickerSheet({ onClose }) {
   const [query, setQuery] = useState('');
-  const orders = useSelector((state) => selectMatchingOpenOrders(state, query), shallowEqual);
+  const orders = useSelector((state) => selectMatchingOpenOrders(state, query));
+  const lookupState = useNumberLookup(query);
   const customers = useCustomerSearch(query);
 
   function renderRow(record) {
     return orders.includes(record) ? (
-      <OpenOrderRow order={record} onPress={() => onClose({ orderId: record.id, customerId: record.customerId })} />
+      <LinkOrderRow order={record} onPress={() => onClose({ orderId: record.id, customerId: record.customerId })} />
     ) : (
       <CustomerRow customer={record} onPress={() => onClose({ orderId: null, customerId: record.id })} />
     );
@@ -40,6 +42,7 @@ export default function LinkPickerSheet({ onClose }) {
       onChangeQuery={setQuery}
       items={[...orders, ...customers]}
       renderRow={renderRow}
+      lookupState={lookupState}
       onClose={onClose}
     />
   );
