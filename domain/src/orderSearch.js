@@ -29,5 +29,3 @@ export function removePluralEnding(term) {
 export function hasRecordNumber(order, { listName, number }) {
   return listName ? order[listName].some((document) => document.number === number) : order.number === number;
 }
-
-export * from './searchQuery.js';

@@ -1,30 +1,18 @@
-import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
-import { useDispatch, useSelector } from 'react-redux';
 
-import { fetchOrder } from '../../actions/historyActions';
 import { RowFrame } from '../../components/lists/ListRow';
 import PlateBadge from '../../components/PlateBadge';
 import Row, { Fill } from '../../components/Row';
 import Text from '../../components/Text';
 import { SPACING } from '../../constants/theme';
-import { useAction } from '../../hooks/useAction';
 import { useAmountFormat } from '../../hooks/useCompany';
-import { selectOrder } from '../../store/recordSelectors';
+import { useOpenOrder } from '../../hooks/useOpenOrder';
 import { formatPlate } from '../../utils/textFormat';
 
 /** Opens the order `orderId`, and fetches it first when it is too old to be cached. */
 export default function ReportListRow({ orderId, customer, vehicle, amount, details }) {
-  const dispatch = useDispatch();
-  const navigation = useNavigation();
   const formatAmount = useAmountFormat();
-  const isOrderCached = useSelector((state) => Boolean(selectOrder(state, orderId)));
-  const [handlePress] = useAction(async () => {
-    if (!isOrderCached) {
-      await dispatch(fetchOrder(orderId));
-    }
-    navigation.navigate('Order', { orderId });
-  });
+  const [handlePress] = useOpenOrder(orderId);
 
   return (
     <RowFrame onPress={handlePress} style={styles.row}>
