@@ -2,6 +2,8 @@ import assert from 'node:assert/strict';
 import { readFileSync } from 'node:fs';
 import { test } from 'node:test';
 
+import { buildCustomerSearchText, buildVehicleSearchText, listDocumentNames } from '@hoistbook/domain';
+
 import { createApiClient, readBody } from '../../dev/testing/apiClient.js';
 import { createUser } from '../../dev/testing/factories.js';
 import { BLUE_LOGO_DATA_URL, RED_LOGO_DATA_URL } from '../../dev/testing/logoImages.js';
@@ -141,4 +143,24 @@ test('a photo and its thumbnail are served after the media cleanup', async () =>
 
   assert.deepEqual(await downloadFile(url), readFileSync(getFixturePath('media', storageKey)));
   assert.deepEqual(await downloadFile(thumbnailUrl), readFileSync(getFixturePath('media', `${storageKey}.thumbnail`)));
+});
+
+test('a released customer has the current search text', async () => {
+  const { items } = await readBody(client.get('/customers'));
+
+  assert.deepEqual(
+    items.map((customer) => customer.searchText),
+    items.map(buildCustomerSearchText),
+  );
+});
+
+test('a released vehicle has the current search text, with the names on its documents', async () => {
+  const listWords = (searchText) => searchText.split('\n').map((line) => line.split(' ').sort());
+
+  const { items } = await readBody(client.get('/vehicles'));
+
+  for (const { searchText, ...vehicle } of items) {
+    const names = RELEASED_ORDERS.filter((order) => order.vehicleId === vehicle.id).flatMap(listDocumentNames);
+    assert.deepEqual(listWords(searchText), listWords(buildVehicleSearchText(vehicle, names)));
+  }
 });
