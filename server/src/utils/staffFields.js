@@ -47,7 +47,6 @@ export const STAFF_FIELDS = {
     'color',
     'mileage',
     'lastVisitAt',
-    'searchText',
     'createdAt',
     'updatedAt',
     'syncVersion',
