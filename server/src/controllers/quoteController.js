@@ -20,6 +20,7 @@ import { editRecord } from './conflicts.js';
 import { requireOrder, requireOrderChild } from './orderAccess.js';
 import { assertLinesUnlocked, recalculateOrder, recordEvent } from './orderChanges.js';
 import { loadSnapshotSources } from './snapshotSources.js';
+import { addDocumentNames } from './vehicleEffects.js';
 
 /** A queued write is judged by the company's date when the user made it. */
 export function getWriteDate({ company, writtenAt }, order) {
@@ -38,6 +39,7 @@ export async function saveQuotes(context, order, nextOrder) {
   for (const quote of nextOrder.quotes.filter((nextQuote) => !order.quotes.includes(nextQuote))) {
     await quoteModel.updateQuote(db, { ...quote, companyId });
   }
+  await addDocumentNames(context, nextOrder);
   return recalculateOrder(context, order.id, pickFields(nextOrder, ['foundWorkAt', 'foundWorkBy']));
 }
 

@@ -18,9 +18,10 @@ import { assertAmountUnchanged } from '../utils/assertions.js';
 import { ConflictError, ValidationError } from '../utils/errors.js';
 import { voidActiveCredits } from './creditController.js';
 import { requireOrder, requireOrderChild } from './orderAccess.js';
-import { recordEvent, recalculateOrder } from './orderChanges.js';
+import { recalculateOrder, recordEvent } from './orderChanges.js';
 import { recordPayment } from './paymentController.js';
 import { loadSnapshotSources } from './snapshotSources.js';
+import { addDocumentNames } from './vehicleEffects.js';
 
 function assertReceiptCanBeIssued(order, { amountPaid, expectedTotal, expectedBalanceDue }) {
   const blocker = findReceiptBlocker(order);
@@ -47,6 +48,7 @@ export async function issueReceipt(context) {
   const number = formatDocumentNumber('R', await companyModel.takeNextNumber(db, { companyId, counter: 'receipt' }));
   const receipt = { id: randomUUID(), ...body, number, lines, total, snapshot, issuedAt: writtenAt };
   await receiptModel.insertReceipt(db, { ...receipt, ...calculatePartsCost(order.lines), companyId });
+  await addDocumentNames(context, { ...order, receipts: [receipt] });
   if (compareAmounts(body.amountPaid, 0) > 0) {
     await recordPayment(context, order, {
       id: body.paymentId,

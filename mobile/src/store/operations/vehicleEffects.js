@@ -1,6 +1,12 @@
 // The changes that a write to an order makes to its vehicle.
 
-import { calculateVehicleMileage, findLastVisitTime, listDeclinedLines } from '@hoistbook/domain';
+import {
+  buildVehicleSearchText,
+  calculateVehicleMileage,
+  findLastVisitTime,
+  listDeclinedLines,
+  listDocumentNames,
+} from '@hoistbook/domain';
 
 import { listRecordsByField } from '../recordTable';
 
@@ -20,7 +26,7 @@ export function updateVehicleMileage(editor, { order, changedOrder }) {
   }));
 }
 
-/** Updates the last visit and the declined work. Work that was declined on an order that is not cached stays. */
+/** Updates the last visit, declined work and document names. Those of an order that is not cached stay. */
 export function updateVehicleHistory(editor, order) {
   changeVehicle(editor, order, ({ vehicle, vehicleOrders }) => {
     const cachedIds = [order.id, ...vehicleOrders.map(({ id }) => id)];
@@ -30,6 +36,7 @@ export function updateVehicleHistory(editor, order) {
     return {
       lastVisitAt: findLastVisitTime(vehicleOrders),
       declinedLines: [...listDeclinedLines(readableOrders), ...olderLines],
+      searchText: buildVehicleSearchText(vehicle, readableOrders.flatMap(listDocumentNames)),
     };
   });
 }
