@@ -50,7 +50,8 @@ async function openJob(page, { user }) {
 
 test('from quote to receipt', async ({ page }) => {
   await openJob(page, await createBrakeJob());
-  await pressButton(page, 'Add line');
+  await pressButton(page, 'Add work');
+  await pressButton(page, 'New part');
   await fillFields(page, { Description: 'fro' });
   await captureScreen(page, 'line-suggestions');
   await pressButton(page, 'Close');
@@ -114,7 +115,7 @@ test('photos and videos', async ({ page, context }) => {
 test('offline and a conflict', async ({ page, context }) => {
   const job = await createBrakeJob();
   await openJob(page, job);
-  await pressButton(page, 'Change job details');
+  await pressButton(page, 'Edit order details');
   await fillFields(page, { 'What’s wrong?': 'Grinding noise and a pull to the left' });
   await context.setOffline(true);
   await pressButton(page, 'Save');

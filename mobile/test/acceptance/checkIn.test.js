@@ -80,7 +80,8 @@ test('totals: the app and the server agree on subtotal, tax and total', async ()
   const order = await createOrder(shop.client);
   await openOrder(shop, order);
 
-  await pressButton('Add line');
+  await pressButton('Add work');
+  await pressButton('New part');
   await fillFields({ Description: 'Rotors', Quantity: '2', 'Unit price': '50.00', Tax: '16' });
   await pressButton('Add another');
   await screen.findByText('Added “Rotors”.');

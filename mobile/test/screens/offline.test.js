@@ -134,7 +134,7 @@ test('another phone’s change does not disturb a form, and both edits stay', as
 
   await readBody(shop.client.patch(`/orders/${order.id}`, { intakeMileage: 61480 }));
   await setOnline(phone, true);
-  await screen.findByText('61,480 mi', { includeHiddenElements: true });
+  await screen.findByText('Toyota RAV4 · 61,480 mi', { includeHiddenElements: true });
   await pressButton('Save');
 
   const expectedFields = { complaint: 'Grinding noise and a pull to the left', intakeMileage: 61480 };
