@@ -1,26 +1,37 @@
 import { FlatList, StyleSheet } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
-import EmptyState from '../EmptyState';
+import { useScrollReset } from '../../hooks/useScrollReset';
 import SearchField from '../forms/SearchField';
 import ListToolbar from '../lists/ListToolbar';
+import SearchEmptyState from '../lists/SearchEmptyState';
 import Sheet from './Sheet';
 
 /** A searchable picker. The caller holds `query` and passes the matching `items`, which have an `id`. */
-export default function SearchSheet({ title, placeholder, query, onChangeQuery, items, renderRow, onClose }) {
+export default function SearchSheet({
+  title,
+  placeholder,
+  query,
+  onChangeQuery,
+  items,
+  renderRow,
+  lookupState,
+  onClose,
+}) {
+  const listRef = useScrollReset(query);
   return (
     <Sheet title={title} layout="list" onClose={onClose}>
       <ListToolbar>
         <SearchField placeholder={placeholder} value={query} onChangeText={onChangeQuery} autoFocus />
       </ListToolbar>
       <FlatList
+        ref={listRef}
         data={items}
+        windowSize={5}
         renderItem={({ item }) => renderRow(item)}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.list}
-        ListEmptyComponent={
-          <EmptyState icon="magnify" title="No matches" message="Check the spelling, or try fewer letters." />
-        }
+        ListEmptyComponent={<SearchEmptyState lookupState={lookupState} />}
       />
     </Sheet>
   );
