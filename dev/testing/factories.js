@@ -19,7 +19,8 @@ export function buildLine(fields) {
 }
 
 export async function getSignInCode(email) {
-  const { code } = await readBody(createApiClient().get('/dev/sign-in-code').query({ email }));
+  const localClient = createApiClient({ extraHeaders: { 'X-Forwarded-For': '127.0.0.1' } });
+  const { code } = await readBody(localClient.get('/dev/sign-in-code').query({ email }));
   return code;
 }
 
