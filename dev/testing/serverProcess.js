@@ -57,6 +57,7 @@ export function startSiblingProcess({ databaseUrl, mediaDirectory, services }, v
     DATABASE_URL: databaseUrl,
     MEDIA_DIRECTORY: mediaDirectory,
     TOKEN_SECRET: services.tokenSecret,
+    WRITES_PER_MINUTE: services.writesPerMinute,
     ...variables,
   });
 }

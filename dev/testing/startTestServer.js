@@ -6,15 +6,25 @@ import path from 'node:path';
 import { buildDatabaseUrl, dropDatabase } from '../backend/databaseAdmin.js';
 import { startDevServer } from '../backend/startDevServer.js';
 
+// Tests and benchmarks write faster than the default limit allows.
+const WRITES_PER_MINUTE = 1_000_000;
+
 /**
  * Starts the API on a temporary database, and sets TEST_API_URL and TEST_DATABASE_URL. The optional
  * `restoreData({ databaseUrl, mediaDirectory })` runs before the migrations.
  */
-export async function startTestServer({ restoreData, ...options } = {}) {
+export async function startTestServer({ restoreData, serviceOverrides, ...options } = {}) {
   const databaseUrl = buildDatabaseUrl(`hoistbook_test_${randomBytes(6).toString('hex')}`);
   const mediaDirectory = await mkdtemp(path.join(tmpdir(), 'hoistbook-media-'));
   await restoreData?.({ databaseUrl, mediaDirectory });
-  const server = await startDevServer({ databaseUrl, mediaDirectory, host: '127.0.0.1', port: 0, ...options });
+  const server = await startDevServer({
+    databaseUrl,
+    mediaDirectory,
+    host: '127.0.0.1',
+    port: 0,
+    serviceOverrides: { writesPerMinute: WRITES_PER_MINUTE, ...serviceOverrides },
+    ...options,
+  });
   const url = `http://127.0.0.1:${server.port}`;
   process.env.TEST_API_URL = url;
   process.env.TEST_DATABASE_URL = databaseUrl;

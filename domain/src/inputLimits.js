@@ -1,5 +1,6 @@
 export const INPUT_LIMITS = {
   jsonBodyBytes: 256 * 1024,
+  writesPerMinute: 1000,
   nameLength: 200,
   descriptionLength: 1000,
   longTextLength: 5000,

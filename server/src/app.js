@@ -9,24 +9,40 @@ import { handleError, handleUnknownRoute } from './middleware/errorHandler.js';
 import { requireAppVersion } from './middleware/requireAppVersion.js';
 import { requireHttps } from './middleware/requireHttps.js';
 import { routes } from './routes/index.js';
+import { createDiskMonitor } from './services/diskMonitor.js';
 import { createRateLimiter } from './services/rateLimiter.js';
 import { createTokenService } from './services/tokenService.js';
+import { createUploadTracker } from './services/uploadTracker.js';
+import { createWriteLimiter } from './services/writeLimiter.js';
 
 // The fastest levels take half the time of the default ones, for about 15% more bytes.
 const COMPRESSION_OPTIONS = {
-  threshold: '32kb',
+  threshold: '1kb',
   level: 1,
   chunkSize: 64 * 1024,
   brotli: { params: { [constants.BROTLI_PARAM_QUALITY]: 1 } },
 };
 
 /** `services` are `database`, `legalUrls`, `logger`, `mailer`, `mediaStorage` and `purchaseVerifier`. */
-export function createApp({ tokenSecret, minimumAppVersion, allowsPlainHttp = false, ...services }) {
+export function createApp({
+  tokenSecret,
+  minimumAppVersion,
+  writesPerMinute = INPUT_LIMITS.writesPerMinute,
+  allowsPlainHttp = false,
+  ...services
+}) {
   const tokenService = createTokenService(tokenSecret);
   const rateLimiter = createRateLimiter({ database: services.database, tokenService });
 
   const app = express();
-  app.locals.services = { ...services, tokenService, rateLimiter };
+  app.locals.services = {
+    ...services,
+    tokenService,
+    rateLimiter,
+    writeLimiter: createWriteLimiter(writesPerMinute),
+    diskMonitor: createDiskMonitor(),
+    uploadTracker: createUploadTracker(),
+  };
   app.set('etag', false);
   if (!allowsPlainHttp) {
     app.use(requireHttps);

@@ -48,6 +48,7 @@ const environmentSchema = z.object({
     .string()
     .regex(/^\d+\.\d+\.\d+$/, 'must be a version such as 1.1.0')
     .optional(),
+  WRITES_PER_MINUTE: z.coerce.number('must be a number').int().min(1).optional(),
   STORE_APP_ID: z.string().default('app.hoistbook'),
   APP_STORE_ISSUER_ID: z.string().optional(),
   APP_STORE_KEY_ID: z.string().optional(),

@@ -10,6 +10,9 @@ const SERVER_OPTIONS = {
   keepAliveTimeout: 75 * 1000,
 };
 
+const SILENT_SOCKET_TIMEOUT_MS = 120_000;
+const DRAIN_TIMEOUT_MS = 20_000;
+
 function createServer(app, { TLS_CERT_FILE, TLS_KEY_FILE }) {
   return TLS_CERT_FILE
     ? https.createServer({ ...SERVER_OPTIONS, cert: readFileSync(TLS_CERT_FILE), key: readFileSync(TLS_KEY_FILE) }, app)
@@ -17,15 +20,17 @@ function createServer(app, { TLS_CERT_FILE, TLS_KEY_FILE }) {
 }
 
 export async function startHttpServer(app, config) {
-  const server = createServer(app, config).listen(config.PORT, config.HOST);
+  const server = createServer(app, config).setTimeout(SILENT_SOCKET_TIMEOUT_MS).listen(config.PORT, config.HOST);
   await once(server, 'listening');
   return server;
 }
 
-/** Stops accepting connections, and resolves once the requests in progress have finished. */
-export async function drainHttpServer(server) {
+/** Stops accepting connections, and waits for the requests in progress. It disconnects them after `timeoutMs`. */
+export async function drainHttpServer(server, timeoutMs = DRAIN_TIMEOUT_MS) {
   // `close` ends only the connections that are idle at that moment.
-  const timer = setInterval(() => server.closeIdleConnections(), 100);
+  const idleTimer = setInterval(() => server.closeIdleConnections(), 100);
+  const deadlineTimer = setTimeout(() => server.closeAllConnections(), timeoutMs);
   await once(server.close(), 'close');
-  clearInterval(timer);
+  clearInterval(idleTimer);
+  clearTimeout(deadlineTimer);
 }

@@ -13,6 +13,8 @@ import { createMediaStorage } from './services/mediaStorage.js';
 import { createPurchaseVerifier } from './services/purchaseVerifier.js';
 import { createStoreVerifiers } from './services/stores/createStoreVerifiers.js';
 
+const SHUTDOWN_TIMEOUT_MS = 25_000;
+
 const config = readConfig(process.env);
 const logger = pino();
 
@@ -28,7 +30,11 @@ const services = {
   purchaseVerifier: createPurchaseVerifier(createStoreVerifiers(config)),
 };
 
-const app = createApp({ ...services, minimumAppVersion: config.MINIMUM_APP_VERSION });
+const app = createApp({
+  ...services,
+  minimumAppVersion: config.MINIMUM_APP_VERSION,
+  writesPerMinute: config.WRITES_PER_MINUTE,
+});
 app.set('trust proxy', config.TRUSTED_PROXIES);
 
 const stopSignal = once(process, 'SIGTERM');
@@ -38,5 +44,10 @@ logger.info(server.address(), 'listening');
 const stopJobs = startJobs(services);
 
 await stopSignal;
+// A job or a silent connection must not keep the process running. Every write is safe to interrupt.
+setTimeout(() => {
+  logger.error(`shutdown did not finish in ${SHUTDOWN_TIMEOUT_MS} ms`);
+  process.exit(1);
+}, SHUTDOWN_TIMEOUT_MS).unref();
 await Promise.all([drainHttpServer(server), stopJobs()]);
 await services.database.close();

@@ -20,13 +20,19 @@ async function requireQueuedMedia(context) {
   return { companyId, media };
 }
 
+function saveRequestBody({ request, services }, storageKey, { minBytes, maxBytes, verifyFile }) {
+  return services.uploadTracker.runUpload(storageKey, (signal) =>
+    services.mediaStorage.saveFile(storageKey, streamRequestBody(request, { minBytes, maxBytes, signal }), verifyFile),
+  );
+}
+
 export async function receiveFile(context) {
-  const { db, request, services } = context;
+  const { db } = context;
   const { companyId, media } = await requireQueuedMedia(context);
-  const content = streamRequestBody(request, { minBytes: media.sizeBytes, maxBytes: media.sizeBytes });
   const verifyFile = async (filePath) =>
     parseInput(createMediaSchema, { ...media, ...(await readMediaMetadata(filePath)) });
-  const { contentType, durationSec } = await services.mediaStorage.saveFile(media.storageKey, content, verifyFile);
+  const checks = { minBytes: media.sizeBytes, maxBytes: media.sizeBytes, verifyFile };
+  const { contentType, durationSec } = await saveRequestBody(context, media.storageKey, checks);
   await mediaModel.markFileStored(db, { companyId, mediaId: media.id, contentType, durationSec });
   return { ...media, contentType, durationSec };
 }
@@ -39,10 +45,10 @@ async function verifyThumbnail(filePath) {
 }
 
 export async function receiveThumbnail(context) {
-  const { db, request, services } = context;
+  const { db } = context;
   const { companyId, media } = await requireQueuedMedia(context);
-  const content = streamRequestBody(request, { minBytes: 1, maxBytes: MEDIA_LIMITS.thumbnailBytes });
-  await services.mediaStorage.saveFile(getThumbnailKey(media.storageKey), content, verifyThumbnail);
+  const checks = { minBytes: 1, maxBytes: MEDIA_LIMITS.thumbnailBytes, verifyFile: verifyThumbnail };
+  await saveRequestBody(context, getThumbnailKey(media.storageKey), checks);
   await mediaModel.markThumbnailStored(db, { companyId, mediaId: media.id });
   return { ...media, hasThumbnail: true };
 }

@@ -1,6 +1,24 @@
 import pg from 'pg';
 
-import { HttpError } from '../utils/errors.js';
+import { createKeyedQueue } from '../utils/createKeyedQueue.js';
+import { StorageError } from '../utils/StorageError.js';
+
+const POOL_SIZE = 10;
+const STATEMENT_TIMEOUT_MS = 10_000;
+const LONG_STATEMENT_TIMEOUT_MS = 10 * 60_000;
+// A connection is silent when it has not reported a statement's timeout this long after it was due.
+const RESPONSE_MARGIN_MS = 2000;
+const QUEUE_LIMITS = { maxWaitingCount: 250, timeoutMs: 10_000 };
+
+const POOL_OPTIONS = {
+  max: POOL_SIZE,
+  connectionTimeoutMillis: 10_000,
+  lock_timeout: 1500,
+  statement_timeout: STATEMENT_TIMEOUT_MS,
+  query_timeout: STATEMENT_TIMEOUT_MS + RESPONSE_MARGIN_MS,
+  // Releases the locks of a process that was suspended or disconnected during a transaction.
+  idle_in_transaction_session_timeout: 15_000,
+};
 
 const { builtins, getTypeParser } = pg.types;
 const parseTimestamp = getTypeParser(builtins.TIMESTAMPTZ);
@@ -21,19 +39,20 @@ function getStatementName(text) {
   return statementNames.get(text);
 }
 
-// The SQLSTATE classes of a lost connection, exhausted resources, a refused connection and a shutdown.
-const OUTAGE_CODE_PATTERN = /^(08|53|55|57)/;
+// The SQLSTATE codes of a lost connection, a read-only or expired transaction, a deadlock, exhausted resources, a lock
+// or statement timeout, a shutdown and an I/O error.
+const OUTAGE_CODE_PATTERN = /^(08|25006|25P03|40|53|55|57|58)/;
+const STATES_BY_CODE = { 25006: 'read_only', 53100: 'full' };
 
-/** An outage returns 503, which the app retries without limit. It rejects a write at its fifth 500. */
 function throwQueryError(error) {
   const isOutage = !(error instanceof pg.DatabaseError) || OUTAGE_CODE_PATTERN.test(error.code);
-  throw isOutage ? new HttpError(503, 'unavailable', `database is unavailable: ${error.code ?? error.message}`) : error;
+  throw isOutage ? new StorageError('database', STATES_BY_CODE[error.code] ?? 'unavailable', error) : error;
 }
 
-/** Wraps a pool or a client as the `db` that models take. `text` must not contain request data. */
-function createQueryRunner(connection) {
+/** Returns the `db` that models take. `text` must not contain request data. */
+function createQueryRunner(runQuery) {
   async function queryRows(text, values) {
-    const { rows } = await connection.query({ name: getStatementName(text), text, values }).catch(throwQueryError);
+    const { rows } = await runQuery({ name: getStatementName(text), text, values });
     return rows;
   }
 
@@ -47,31 +66,62 @@ function createQueryRunner(connection) {
 }
 
 export function createDatabase({ databaseUrl, logger }) {
-  const pool = new pg.Pool({ connectionString: databaseUrl, connectionTimeoutMillis: 10_000, types });
+  const pool = new pg.Pool({ ...POOL_OPTIONS, connectionString: databaseUrl, types });
   const logConnectionError = (error) => logger.warn({ code: error.code }, 'database connection lost');
   pool.on('error', logConnectionError);
   pool.on('connect', (client) => client.on('error', logConnectionError));
+  const enqueueRead = createKeyedQueue({ ...QUEUE_LIMITS, concurrency: 2 });
+  const enqueueWrite = createKeyedQueue({ ...QUEUE_LIMITS, concurrency: 1 });
 
-  async function runInTransaction(beginStatement, runQueries) {
+  /** After an outage the connection is closed, which rolls back: it may be silent, or lead to a demoted primary. */
+  async function runInTransaction(beginStatement, runQueries, statementTimeoutMs = STATEMENT_TIMEOUT_MS) {
     const client = await pool.connect().catch(throwQueryError);
+    const runQuery = (config) =>
+      client.query({ ...config, query_timeout: statementTimeoutMs + RESPONSE_MARGIN_MS }).catch(throwQueryError);
+    let isReusable = false;
     try {
-      await client.query(beginStatement).catch(throwQueryError);
-      const result = await runQueries(createQueryRunner(client));
-      await client.query('COMMIT').catch(throwQueryError);
+      await runQuery({ text: beginStatement });
+      const result = await runQueries(createQueryRunner(runQuery));
+      await runQuery({ text: 'COMMIT' });
+      isReusable = true;
       return result;
     } catch (error) {
-      await client.query('ROLLBACK').catch(logConnectionError);
+      if (!(error instanceof StorageError)) {
+        await runQuery({ text: 'ROLLBACK' });
+        isReusable = true;
+      }
       throw error;
     } finally {
-      client.release();
+      client.release(!isReusable);
     }
   }
 
+  const query = (config) => pool.query(config).catch(throwQueryError);
+  const runTransaction = (runQueries) => runInTransaction('BEGIN', runQueries);
+  const readSnapshot = (runQueries) => runInTransaction('BEGIN ISOLATION LEVEL REPEATABLE READ READ ONLY', runQueries);
+
   return {
-    ...createQueryRunner(pool),
-    pool,
-    runTransaction: (runQueries) => runInTransaction('BEGIN', runQueries),
-    readSnapshot: (runQueries) => runInTransaction('BEGIN ISOLATION LEVEL REPEATABLE READ READ ONLY', runQueries),
+    ...createQueryRunner(query),
+    runTransaction,
+    readSnapshot,
+    /** For libraries that take a pg pool. */
+    pool: { query },
     close: () => pool.end(),
+
+    /** A transaction whose statements can take minutes, such as the deletion of a large company. */
+    runLongTransaction(runQueries) {
+      const beginStatement = `BEGIN; SET LOCAL statement_timeout = ${LONG_STATEMENT_TIMEOUT_MS}`;
+      return runInTransaction(beginStatement, runQueries, LONG_STATEMENT_TIMEOUT_MS);
+    },
+
+    /**
+     * Returns a `db` for the requests of one company or user. Together they hold at most two connections for reads and
+     * one for writes. The others wait in memory, so that a locked or slow company leaves connections for the rest.
+     */
+    scopeTo: (ownerId) => ({
+      ...createQueryRunner((config) => enqueueRead(ownerId, () => query(config))),
+      readSnapshot: (runQueries) => enqueueRead(ownerId, () => readSnapshot(runQueries)),
+      runTransaction: (runQueries) => enqueueWrite(ownerId, () => runTransaction(runQueries)),
+    }),
   };
 }

@@ -28,7 +28,9 @@ export function handleError(error, request, response, next) {
   if (status >= 500) {
     // Only the route pattern and the stack are logged: URLs and pg's error details can hold tokens and customer data.
     const logFields = { method: request.method, route: request.route?.path, code: error.code, stack: error.stack };
-    request.app.locals.services.logger.error(logFields, 'request failed');
+    const { logger, diskMonitor } = request.app.locals.services;
+    logger.error(logFields, 'request failed');
+    diskMonitor.recordError(error);
   }
   if (response.headersSent) {
     next(error);

@@ -1,3 +1,4 @@
-export async function pingDatabase(db) {
-  await db.execute('SELECT 1');
+/** Changes nothing, but fails in a read-only database. */
+export async function probeWrite(db) {
+  await db.execute('DELETE FROM rate_limits WHERE false');
 }

@@ -59,16 +59,18 @@ export function definePublicRoute(definition) {
 
 /** A route for a signed-in user, outside any transaction. */
 export function defineUserRoute(definition) {
-  return defineRoute(definition, async (context) =>
-    callController(definition, { ...context, ...(await authenticateUser(context)) }),
-  );
+  return defineRoute(definition, async (context) => {
+    const user = await authenticateUser(context);
+    return callController(definition, { ...context, ...user, db: context.db.scopeTo(user.userId) });
+  });
 }
 
 /** An idempotent write in a transaction that locks the user's row. */
 export function defineUserWrite(definition) {
   return defineRoute(definition, async (requestContext) => {
     const user = await authenticateUser(requestContext);
-    return requestContext.db.runTransaction(async (db) => {
+    await requestContext.services.writeLimiter.countWrite(user.userId);
+    return requestContext.db.scopeTo(user.userId).runTransaction(async (db) => {
       requireRecord(await userModel.lockUser(db, user.userId), 'user', user.userId);
       const context = { ...requestContext, ...user, db };
       const recordId = await writeOnce(context, () => callController(definition, context));
@@ -82,7 +84,7 @@ export function defineCompanyRoute(definition) {
   return defineRoute(definition, async (context) => {
     const member = await authenticateMember(context);
     assertPermission(member.role, definition.permission);
-    return callController(definition, { ...context, ...member });
+    return callController(definition, { ...context, ...member, db: context.db.scopeTo(member.companyId) });
   });
 }
 
@@ -121,7 +123,8 @@ export function defineCompanyWrite(definition) {
   return defineRoute(definition, async (requestContext) => {
     const member = await authenticateMember(requestContext);
     const { userId, sessionId, companyId } = member;
-    const { record, conflict } = await requestContext.db.runTransaction(async (db) => {
+    await requestContext.services.writeLimiter.countWrite(userId);
+    const { record, conflict } = await requestContext.db.scopeTo(companyId).runTransaction(async (db) => {
       const lock = requireRecord(await companyModel.lockCompany(db, companyId), 'company', companyId);
       // A write that committed since the authentication can have changed or removed the caller's role.
       const isMemberCurrent = lock.syncVersion === member.companyVersion + 1;

@@ -2,7 +2,34 @@ import { randomUUID } from 'node:crypto';
 import { mkdir, readdir, rename, rm, stat, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
+import { StorageError } from '../utils/StorageError.js';
+
 const PARTIAL_SUFFIX = '.partial';
+const PROBE_BYTES = 4096;
+const STATES_BY_ERROR_CODE = {
+  ENOSPC: 'full',
+  EDQUOT: 'full',
+  EROFS: 'read_only',
+  EACCES: 'read_only',
+  EPERM: 'read_only',
+};
+
+/** Errors that no system call caused, such as a refusal of the content, are thrown as they are. */
+function throwWriteError(error) {
+  throw error.syscall ? new StorageError('media', STATES_BY_ERROR_CODE[error.code] ?? 'unavailable', error) : error;
+}
+
+/** Writes `content` to a temporary file beside `filePath`, and resolves to `handleFile(temporaryPath)`. */
+async function writeTemporaryFile(filePath, content, handleFile) {
+  const temporaryPath = `${filePath}.${randomUUID()}${PARTIAL_SUFFIX}`;
+  await mkdir(path.dirname(filePath), { recursive: true });
+  try {
+    await writeFile(temporaryPath, content, { flush: true });
+    return await handleFile?.(temporaryPath);
+  } finally {
+    await rm(temporaryPath, { force: true });
+  }
+}
 
 function ignoreMissingPath(error) {
   if (error.code !== 'ENOENT') {
@@ -14,7 +41,8 @@ function ignoreMissingPath(error) {
 export function createMediaStorage(mediaDirectory) {
   const rootDirectory = path.resolve(mediaDirectory);
   const getFilePath = (storageKey) => path.join(rootDirectory, storageKey);
-  const deleteFile = (storageKey) => rm(getFilePath(storageKey), { force: true });
+  const deleteFile = (storageKey) => rm(getFilePath(storageKey), { force: true }).catch(throwWriteError);
+  let currentProbe = null;
 
   async function listDirectory(directoryKey) {
     const fileNames = (await readdir(getFilePath(directoryKey)).catch(ignoreMissingPath)) ?? [];
@@ -30,18 +58,21 @@ export function createMediaStorage(mediaDirectory) {
      * Writes a Buffer or a stream. The file appears under `storageKey` only when it is complete, and when the optional
      * `verifyFile(temporaryPath)` has resolved. Resolves to the result of `verifyFile`.
      */
-    async saveFile(storageKey, content, verifyFile) {
+    saveFile(storageKey, content, verifyFile) {
       const filePath = getFilePath(storageKey);
-      const temporaryPath = `${filePath}.${randomUUID()}${PARTIAL_SUFFIX}`;
-      await mkdir(path.dirname(filePath), { recursive: true });
-      try {
-        await writeFile(temporaryPath, content, { flush: true });
+      return writeTemporaryFile(filePath, content, async (temporaryPath) => {
         const result = await verifyFile?.(temporaryPath);
         await rename(temporaryPath, filePath);
         return result;
-      } finally {
-        await rm(temporaryPath, { force: true });
-      }
+      }).catch(throwWriteError);
+    },
+
+    /** Rejects when no file can be written. Concurrent calls share one write. */
+    probeWrite() {
+      currentProbe ??= writeTemporaryFile(getFilePath('health'), Buffer.alloc(PROBE_BYTES))
+        .catch(throwWriteError)
+        .finally(() => (currentProbe = null));
+      return currentProbe;
     },
 
     /** Resolves to the storage keys of the complete files in `directoryKey`. */
