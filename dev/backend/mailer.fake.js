@@ -5,7 +5,7 @@ export function createFakeMailer({ onCode }) {
 
   return {
     async sendMail({ to, text }) {
-      const [code] = text.match(/\d{6}/);
+      const [code] = text.match(/\d[\d ]{4,}\d/);
       codesByEmail.set(to, code);
       latestEmail = to;
       onCode?.({ email: to, code });
