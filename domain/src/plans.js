@@ -4,6 +4,9 @@ import { DAY_MS } from './dates.js';
 
 export const GRACE_PERIOD_DAYS = 7;
 
+/** How long after its end a store can still charge for a subscription: a pause of 3 months, then 60 days of retries. */
+export const MAX_SUSPENSION_DAYS = 92 + 60;
+
 export const PRODUCT_IDS = { basic: 'hoistbook_basic', pro: 'hoistbook_pro' };
 
 export const PAID_PLANS = Object.keys(PRODUCT_IDS);
@@ -51,6 +54,12 @@ export function findBestSubscription(subscriptions, now) {
   const latestFirst = [...subscriptions].sort((left, right) => right.planExpiresAt.localeCompare(left.planExpiresAt));
   const isActivePro = (subscription) => subscription.plan === 'pro' && getPlanState(subscription, now) === 'active';
   return latestFirst.find(isActivePro) ?? latestFirst[0];
+}
+
+/** Whether a new purchase must replace `subscription`: it is a store's, and is paid, on hold or paused at `now`. */
+export function isOpenStoreSubscription({ source, planExpiresAt, renewalPlan }, now) {
+  const suspensionMs = renewalPlan ? MAX_SUSPENSION_DAYS * DAY_MS : 0;
+  return source !== 'grant' && now < Date.parse(planExpiresAt) + suspensionMs;
 }
 
 /**

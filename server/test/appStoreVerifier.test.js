@@ -27,11 +27,13 @@ function verifyWithAnswer(productionAnswer) {
 }
 
 test('an active subscription has the plan and end of its transaction, and the original transaction id', async () => {
-  assert.deepEqual(await verifyWithAnswer(buildAnswer()), {
+  assert.deepEqual(await verifyWithAnswer(buildAnswer({ transaction: { appAccountToken: 'buyer-id' } })), {
     sourceId: '2000000900000001',
+    accountToken: 'buyer-id',
     plan: 'pro',
     planExpiresAt: '2027-02-03T10:00:00.000Z',
     renewalPlan: 'pro',
+    hasLapsed: false,
   });
 });
 
@@ -91,3 +93,32 @@ for (const httpStatus of [401, 429, 500]) {
     await assert.rejects(verifyWithAnswer({ httpStatus }), { status: 503, code: 'store_unavailable' });
   });
 }
+
+for (const [cause, productionAnswer] of [
+  ['status 401 from production for a purchase that the sandbox does not have', { httpStatus: 401 }],
+  ['error 4000002, an invalid app identifier,', { httpStatus: 400, errorCode: 4000002 }],
+  ['error 4040003, an unknown app,', { httpStatus: 404, errorCode: 4040003 }],
+]) {
+  test(`${cause} is reported as store_unavailable`, async () => {
+    await assert.rejects(verifyWithAnswer(productionAnswer), { status: 503, code: 'store_unavailable' });
+  });
+}
+
+test('an active subscription without signedRenewalInfo counts as renewing', async () => {
+  const { planExpiresAt, renewalPlan } = await verifyWithAnswer({ ...buildAnswer(), renewal: undefined });
+
+  assert.deepEqual([planExpiresAt, renewalPlan], ['2027-02-03T10:00:00.000Z', 'pro']);
+});
+
+test('a billing grace period without signedRenewalInfo lasts until the time of the check', async () => {
+  const startTime = Date.now();
+  const answer = buildAnswer({ status: 4, transaction: { expiresDate: 0 } });
+
+  const { planExpiresAt } = await verifyWithAnswer({ ...answer, renewal: undefined });
+
+  assert.ok(Date.parse(planExpiresAt) >= startTime);
+});
+
+test('an expired subscription has no renewal plan, whatever autoRenewStatus says', async () => {
+  assert.equal((await verifyWithAnswer(buildAnswer({ status: 2 }))).renewalPlan, null);
+});

@@ -11,12 +11,19 @@ function verifyWithAnswer(purchase, purchaseToken = 'token.AO-J1_x') {
 }
 
 test('an active subscription has the plan and end of its line item', async () => {
-  assert.deepEqual(await verifyWithAnswer(buildPlayPurchase({ linkedPurchaseToken: 'previous-token' })), {
+  const purchase = buildPlayPurchase({
+    linkedPurchaseToken: 'previous-token',
+    externalAccountIdentifiers: { obfuscatedExternalAccountId: 'buyer-id' },
+  });
+
+  assert.deepEqual(await verifyWithAnswer(purchase), {
     sourceId: 'token.AO-J1_x',
     replacedSourceId: 'previous-token',
+    accountToken: 'buyer-id',
     plan: 'pro',
     planExpiresAt: '2099-02-03T10:00:00.000Z',
     renewalPlan: 'pro',
+    hasLapsed: false,
   });
 });
 
@@ -65,24 +72,32 @@ test('after a deferred downgrade has started, the plan is Basic', async () => {
   assert.equal((await verifyWithAnswer(purchase)).plan, 'basic');
 });
 
-test('an unpaid purchase is rejected as purchase_pending', async () => {
-  const purchase = buildPlayPurchase({ subscriptionState: 'SUBSCRIPTION_STATE_PENDING' });
+test('an unpaid purchase has a pending product and no plan', async () => {
+  const purchase = buildPlayPurchase({
+    subscriptionState: 'SUBSCRIPTION_STATE_PENDING',
+    item: { expiryTime: undefined },
+  });
 
-  await assert.rejects(verifyWithAnswer(purchase), { status: 409, code: 'purchase_pending' });
+  const { pendingProductId, plan } = await verifyWithAnswer(purchase);
+
+  assert.deepEqual([pendingProductId, plan], ['hoistbook_pro', undefined]);
 });
 
 test('a subscription to another product is rejected with 422', async () => {
   await assert.rejects(verifyWithAnswer(buildPlayPurchase({ item: { productId: 'other' } })), { status: 422 });
 });
 
-for (const [httpStatus, expectedStatus] of [
-  [400, 422],
-  [410, 422],
-  [403, 503],
-  [500, 503],
+for (const [httpStatus, reason, expectedStatus] of [
+  [400, 'invalid', 422],
+  [404, 'purchaseTokenNotFound', 422],
+  [410, 'purchaseTokenNoLongerValid', 422],
+  [400, 'purchaseTokenDoesNotMatchPackageName', 503],
+  [404, 'applicationNotFound', 503],
+  [403, 'projectNotLinked', 503],
+  [500, 'backendError', 503],
 ]) {
-  test(`status ${httpStatus} from the store is reported as ${expectedStatus}`, async () => {
-    await assert.rejects(verifyWithAnswer({ httpStatus }), { status: expectedStatus });
+  test(`status ${httpStatus} with the reason ${reason} is reported as ${expectedStatus}`, async () => {
+    await assert.rejects(verifyWithAnswer({ httpStatus, reason }), { status: expectedStatus });
   });
 }
 

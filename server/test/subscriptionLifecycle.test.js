@@ -7,7 +7,7 @@ import { test } from 'node:test';
 import { DAY_MS } from '@hoistbook/domain';
 
 import { createShop } from '../../dev/testing/factories.js';
-import { applyPurchase } from '../src/controllers/subscriptionChanges.js';
+import { applyPurchase, grantPlan } from '../src/controllers/subscriptionChanges.js';
 import { recheckSubscriptions } from '../src/jobs/recheckSubscriptions.js';
 import { createPurchaseVerifier } from '../src/services/purchaseVerifier.js';
 import { buildPlayPurchase, startGooglePlay } from './support/storeServers.js';
@@ -181,4 +181,103 @@ test('the 61st verification of a user in an hour returns 429', async () => {
   const response = await verifyToken(shop, 'unknown', 'android');
 
   assert.equal(response.status, 429);
+});
+
+const PENDING = { subscriptionState: 'SUBSCRIPTION_STATE_PENDING', item: { expiryTime: undefined } };
+
+async function createShopWithPendingPurchase() {
+  const shop = { ...(await createShop({ plan: 'none' })), purchaseToken: addPurchase(PENDING) };
+  await verifyToken(shop, shop.purchaseToken, 'android').expect(409, /purchase_pending/);
+  return shop;
+}
+
+test('GET /subscription reports a pending purchase, which grants nothing', async () => {
+  const shop = await createShopWithPendingPurchase();
+
+  const { plan, pendingPurchase } = await getSubscription(shop);
+
+  assert.equal(plan, 'none');
+  assert.deepEqual(pendingPurchase, {
+    platform: 'android',
+    productId: 'hoistbook_pro',
+    purchaseToken: shop.purchaseToken,
+  });
+});
+
+test('the recheck grants and acknowledges a pending purchase once it is paid', async () => {
+  const shop = await createShopWithPendingPurchase();
+  purchases.set(shop.purchaseToken, buildPlayPurchase(UNACKNOWLEDGED));
+
+  await recheckSubscriptions(services);
+
+  const { plan, pendingPurchase } = await getSubscription(shop);
+  assert.deepEqual([plan, pendingPurchase], ['pro', null]);
+  assert.equal(purchases.get(shop.purchaseToken).acknowledgementState, 'ACKNOWLEDGEMENT_STATE_ACKNOWLEDGED');
+});
+
+test('the recheck deletes a pending purchase that was cancelled', async () => {
+  const shop = await createShopWithPendingPurchase();
+  purchases.get(shop.purchaseToken).subscriptionState = 'SUBSCRIPTION_STATE_PENDING_PURCHASE_CANCELED';
+
+  await recheckSubscriptions(services);
+
+  assert.equal((await getSubscription(shop)).pendingPurchase, null);
+});
+
+test('the recheck keeps a pending purchase while the store is unreachable', async () => {
+  const shop = await createShopWithPendingPurchase();
+  purchases.set(shop.purchaseToken, { httpStatus: 500 });
+
+  await recheckSubscriptions(services);
+
+  assert.equal((await getSubscription(shop)).pendingPurchase.purchaseToken, shop.purchaseToken);
+});
+
+test('the recheck applies the end of a three-month pause within an hour', async () => {
+  const shop = await createSubscribedShop({ ...buildEndedFields(92), subscriptionState: 'SUBSCRIPTION_STATE_PAUSED' });
+  purchases.set(shop.purchaseToken, buildPlayPurchase());
+
+  await recheckAfter(shop, '59 minutes');
+
+  assert.equal(await getWriteStatus(shop), 201);
+});
+
+for (const [state, expectedCount] of [
+  ['ON_HOLD', 1],
+  ['PAUSED', 1],
+  ['EXPIRED', 0],
+]) {
+  test(`storeSubscriptions has ${expectedCount} entries for a subscription in the state ${state}`, async () => {
+    const shop = await createSubscribedShop({
+      ...buildEndedFields(20),
+      subscriptionState: `SUBSCRIPTION_STATE_${state}`,
+    });
+
+    assert.equal((await getSubscription(shop)).storeSubscriptions.length, expectedCount);
+  });
+}
+
+test('storeSubscriptions has the subscription that a grant outranks', async () => {
+  const shop = await createSubscribedShop(BASIC);
+
+  await grantPlan(services.database, { email: shop.user.email, plan: 'pro', lastDate: '2099-12-31' });
+
+  const { source, storeSubscriptions } = await getSubscription(shop);
+  assert.equal(source, 'grant');
+  assert.deepEqual(storeSubscriptions, [
+    { platform: 'android', renewalPlan: 'basic', purchaseToken: shop.purchaseToken },
+  ]);
+});
+
+test('a purchase that replaces the subscription of another owner applies to its buyer', async () => {
+  const firstShop = await createSubscribedShop();
+  const buyerShop = await createShop({ plan: 'none' });
+  const purchaseToken = addPurchase({
+    linkedPurchaseToken: firstShop.purchaseToken,
+    externalAccountIdentifiers: { obfuscatedExternalAccountId: buyerShop.user.id },
+  });
+
+  const { body } = await verifyToken(buyerShop, purchaseToken, 'android');
+
+  assert.deepEqual([body.state, (await getSubscription(firstShop)).state], ['active', 'grace']);
 });

@@ -31,7 +31,7 @@ async function applyCoverages(db, coverages) {
 
 /** Runs the optional `changeSubscriptions(db)`, and updates the plan of the owner's companies in the same transaction. */
 export function updateCoverage(database, ownerId, changeSubscriptions) {
-  return database.runTransaction(async (db) => {
+  return database.scopeTo(ownerId).runTransaction(async (db) => {
     requireRecord(await userModel.lockUser(db, ownerId), 'user', ownerId);
     await changeSubscriptions?.(db);
     await applyCoverages(db, await listCoverages(db, ownerId));

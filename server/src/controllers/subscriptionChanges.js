@@ -1,29 +1,101 @@
+import { idSchema } from '@hoistbook/domain';
+
+import * as pendingPurchaseModel from '../models/pendingPurchaseModel.js';
 import * as subscriptionModel from '../models/subscriptionModel.js';
 import * as userModel from '../models/userModel.js';
+import { UnknownPurchaseError } from '../services/stores/storeRequests.js';
 import { requireRecord } from '../utils/assertions.js';
 import { ConflictError } from '../utils/errors.js';
 import { updateCoverage } from './planCoverage.js';
 
-/** The owner is checked after the upsert, which waits for a concurrent insert of the same subscription. */
-async function saveStoreSubscription(db, subscription) {
-  const { source, sourceId, replacedSourceId, ownerId, checkedAt } = subscription;
-  await subscriptionModel.upsertSubscription(db, subscription);
-  if (await subscriptionModel.hasOtherOwner(db, { source, sourceIds: [sourceId, replacedSourceId], ownerId })) {
-    throw new ConflictError('purchase_in_use', 'the subscription of purchaseToken belongs to another owner');
-  }
-  if (replacedSourceId) {
-    await subscriptionModel.endReplacedSubscription(db, { source, sourceId: replacedSourceId, replacedAt: checkedAt });
+class PurchaseInUseError extends ConflictError {
+  constructor() {
+    super('purchase_in_use', 'the subscription of purchaseToken belongs to another owner');
   }
 }
 
-/** Stores what the store says about a purchase. The store is called outside the transaction, so no lock waits for it. */
-export async function applyPurchase({ database, logger, purchaseVerifier }, { ownerId, platform, purchaseToken }) {
+/** The app gives the store the user's id as `accountToken`. Resolves to undefined without one, or for a deleted user. */
+async function findBuyer(db, accountToken) {
+  const { data: userId } = idSchema.safeParse(accountToken);
+  return userId && userModel.findUser(db, userId);
+}
+
+/** After its own grace period a store reports the earlier end again, which must not shorten our grace period. */
+async function getPaidPeriodEnd(db, subscription) {
+  const { hasLapsed, planExpiresAt, checkedAt } = subscription;
+  const storedSubscription = hasLapsed && (await subscriptionModel.findSubscription(db, subscription));
+  if (!storedSubscription) {
+    return planExpiresAt;
+  }
+  const elapsedEndTime = Math.min(Date.parse(storedSubscription.planExpiresAt), Date.parse(checkedAt));
+  return new Date(Math.max(elapsedEndTime, Date.parse(planExpiresAt))).toISOString();
+}
+
+/** The owner is checked after the upsert, which waits for a concurrent insert of the same subscription. */
+async function saveStoreSubscription(db, subscription) {
+  const { source, replacedSourceId, ownerId, checkedAt: replacedAt } = subscription;
+  const planExpiresAt = await getPaidPeriodEnd(db, subscription);
+  await subscriptionModel.upsertSubscription(db, { ...subscription, planExpiresAt });
+  const otherOwnerIds = await subscriptionModel.listOtherOwnerIds(db, subscription);
+  if (otherOwnerIds.length > 0) {
+    throw new PurchaseInUseError();
+  }
+  if (replacedSourceId) {
+    await subscriptionModel.endReplacedSubscription(db, { source, sourceId: replacedSourceId, ownerId, replacedAt });
+  }
+}
+
+/** A store account has one subscription. When another user buys with that account, the earlier user's plan ends. */
+async function endForOtherOwners(database, subscription) {
+  const { source, checkedAt: replacedAt } = subscription;
+  const sourceIds = [subscription.sourceId, subscription.replacedSourceId].filter(Boolean);
+  for (const ownerId of await subscriptionModel.listOtherOwnerIds(database, subscription)) {
+    await updateCoverage(database, ownerId, async (db) => {
+      for (const sourceId of sourceIds) {
+        await subscriptionModel.endReplacedSubscription(db, { source, sourceId, ownerId, replacedAt });
+        await subscriptionModel.releaseSourceId(db, { source, sourceId, ownerId });
+      }
+    });
+  }
+}
+
+/** The store is called outside the transaction, so no lock waits for it. */
+async function verifyAndSavePurchase({ database, logger, purchaseVerifier }, purchase) {
+  const { ownerId, platform, purchaseToken } = purchase;
   const checkedAt = new Date().toISOString();
-  const { acknowledgePurchase, ...storeFields } = await purchaseVerifier.verifyPurchase({ platform, purchaseToken });
+  const { accountToken, pendingProductId, acknowledgePurchase, ...storeFields } =
+    await purchaseVerifier.verifyPurchase(purchase);
+  const buyer = await findBuyer(database, accountToken);
+  if (buyer && buyer.id !== ownerId) {
+    throw new PurchaseInUseError();
+  }
+  if (pendingProductId) {
+    await pendingPurchaseModel.insertPendingPurchase(database, { ...purchase, productId: pendingProductId });
+    throw new ConflictError('purchase_pending', 'the payment of purchaseToken is pending');
+  }
   const subscription = { ...storeFields, source: platform, ownerId, purchaseToken, checkedAt };
+  if (buyer) {
+    await endForOtherOwners(database, subscription);
+  }
   await updateCoverage(database, ownerId, (db) => saveStoreSubscription(db, subscription));
   // The plan is already granted, and the next recheck repeats a failed acknowledgement.
   await acknowledgePurchase?.().catch(({ message }) => logger.warn({ ownerId, message }, 'acknowledgement failed'));
+}
+
+/**
+ * Stores what the store says about `purchase`, which is `{ ownerId, platform, purchaseToken }`. A purchase whose payment
+ * is pending is kept for the recheck, until it is paid or rejected.
+ */
+export async function applyPurchase(services, purchase) {
+  try {
+    await verifyAndSavePurchase(services, purchase);
+    await pendingPurchaseModel.deletePendingPurchase(services.database, purchase);
+  } catch (error) {
+    if (error instanceof UnknownPurchaseError || error instanceof PurchaseInUseError) {
+      await pendingPurchaseModel.deletePendingPurchase(services.database, purchase);
+    }
+    throw error;
+  }
 }
 
 /**

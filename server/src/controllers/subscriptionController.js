@@ -1,6 +1,14 @@
-import { findBestSubscription, getEffectivePlan, getPlanState, PLAN_LIMITS, PRODUCT_IDS } from '@hoistbook/domain';
+import {
+  findBestSubscription,
+  getEffectivePlan,
+  getPlanState,
+  isOpenStoreSubscription,
+  PLAN_LIMITS,
+  PRODUCT_IDS,
+} from '@hoistbook/domain';
 
 import * as companyModel from '../models/companyModel.js';
+import * as pendingPurchaseModel from '../models/pendingPurchaseModel.js';
 import * as subscriptionModel from '../models/subscriptionModel.js';
 import { requireRecord } from '../utils/assertions.js';
 import { updateCoverage } from './planCoverage.js';
@@ -15,6 +23,13 @@ const NO_SUBSCRIPTION = { source: null, purchaseToken: null, plan: 'none', planE
 function getSubscriptionState(subscription, now) {
   const state = getPlanState(subscription, now);
   return state === 'active' && subscription.source !== 'grant' && !subscription.renewalPlan ? 'cancelled' : state;
+}
+
+/** Lists what a new purchase must replace, also when a grant or another store provides the plan. */
+function listStoreSubscriptions(subscriptions, now) {
+  return subscriptions
+    .filter((subscription) => isOpenStoreSubscription(subscription, now))
+    .map(({ source, renewalPlan, purchaseToken }) => ({ platform: source, renewalPlan, purchaseToken }));
 }
 
 /** `plan` and `state` are the owner's. `limits` are those of the request's company, which Basic may not cover. */
@@ -32,6 +47,8 @@ export async function getSubscription({ db, userId, companyId }) {
     source: subscription.source,
     productId: PRODUCT_IDS[subscription.plan] ?? null,
     purchaseToken: subscription.purchaseToken,
+    storeSubscriptions: listStoreSubscriptions(subscriptions, now),
+    pendingPurchase: (await pendingPurchaseModel.findPendingPurchase(db, userId)) ?? null,
     limits: PLAN_LIMITS[getEffectivePlan(company, now)],
     usage: { companies: companies.length, members: companies.find(({ id }) => id === companyId).memberCount },
     companies,

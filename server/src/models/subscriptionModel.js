@@ -22,11 +22,12 @@ export async function updateBasicChoice(db, { companyId, isBasicChoice }) {
   await db.execute('UPDATE companies SET is_basic_choice = $2 WHERE id = $1', [companyId, isBasicChoice]);
 }
 
+/** Those that renew come first. */
 export function listSubscriptions(db, ownerId) {
   return db.queryRows(
     `SELECT source, purchase_token AS "purchaseToken", plan, plan_expires_at AS "planExpiresAt",
        pro_expires_at AS "proExpiresAt", renewal_plan AS "renewalPlan"
-     FROM subscriptions WHERE owner_id = $1`,
+     FROM subscriptions WHERE owner_id = $1 ORDER BY renewal_plan IS NULL, plan_expires_at DESC`,
     [ownerId],
   );
 }
@@ -51,37 +52,56 @@ export async function upsertSubscription(db, subscription) {
   );
 }
 
-export async function hasOtherOwner(db, { source, sourceIds, ownerId }) {
-  const row = await db.queryRow(
-    `SELECT owner_id FROM subscriptions
-     WHERE source = $1 AND source_id = ANY($2) AND owner_id <> $3`,
-    [source, sourceIds, ownerId],
+export function findSubscription(db, { source, sourceId }) {
+  return db.queryRow(
+    'SELECT plan_expires_at AS "planExpiresAt" FROM subscriptions WHERE source = $1 AND source_id = $2',
+    [source, sourceId],
   );
-  return Boolean(row);
 }
 
-export async function endReplacedSubscription(db, { source, sourceId, replacedAt }) {
+/** Returns the users, other than `ownerId`, who have this subscription or the one that it replaces. */
+export async function listOtherOwnerIds(db, { source, sourceId, replacedSourceId, ownerId }) {
+  const rows = await db.queryRows(
+    `SELECT DISTINCT owner_id AS "ownerId" FROM subscriptions
+     WHERE source = $1 AND source_id IN ($2, $3) AND owner_id <> $4`,
+    [source, sourceId, replacedSourceId, ownerId],
+  );
+  return rows.map((row) => row.ownerId);
+}
+
+/** Frees the store's id for another owner. The row stays, because `ownerId` has a grace period from its end. */
+export async function releaseSourceId(db, { source, sourceId, ownerId }) {
+  await db.execute(
+    `UPDATE subscriptions SET source_id = gen_random_uuid(), purchase_token = NULL
+     WHERE source = $1 AND source_id = $2 AND owner_id = $3`,
+    [source, sourceId, ownerId],
+  );
+}
+
+export async function endReplacedSubscription(db, { source, sourceId, ownerId, replacedAt }) {
   await db.execute(
     `UPDATE subscriptions SET is_replaced = true, renewal_plan = NULL, plan_expires_at = LEAST(plan_expires_at, $3),
        pro_expires_at = CASE WHEN pro_expires_at > $3 THEN $3 ELSE pro_expires_at END
-     WHERE source = $1 AND source_id = $2`,
-    [source, sourceId, replacedAt],
+     WHERE source = $1 AND source_id = $2 AND owner_id = $4`,
+    [source, sourceId, replacedAt, ownerId],
   );
 }
 
 /**
- * A subscription is due on each hourly run from a day before its end until a day after its grace period, and otherwise
- * twice a day. Both stores stop retrying a payment 60 days after the end.
+ * A subscription is due on each hourly run from a day before its end until a day after its grace period, or for as long
+ * as it is on hold or paused. Otherwise it is due twice a day, until the store forgets it 60 days after its end.
  */
-export function listDueSubscriptions(db, gracePeriodDays) {
+export function listDueSubscriptions(db, { gracePeriodDays, maxSuspensionDays }) {
   return db.queryRows(
     `SELECT owner_id AS "ownerId", source, purchase_token AS "purchaseToken" FROM subscriptions
-     WHERE NOT is_replaced AND plan_expires_at > now() - interval '60 days' AND checked_at < now() - CASE
-       WHEN now() - plan_expires_at BETWEEN interval '-1 day' AND make_interval(days => $1::integer + 1)
-       THEN interval '30 minutes' ELSE interval '12 hours'
+     WHERE NOT is_replaced AND checked_at < now() - CASE
+       WHEN now() - plan_expires_at BETWEEN interval '-1 day'
+         AND make_interval(days => CASE WHEN renewal_plan IS NULL THEN $1::integer + 1 ELSE $2::integer END)
+       THEN interval '30 minutes'
+       WHEN now() - plan_expires_at < interval '60 days' THEN interval '12 hours'
      END
      ORDER BY checked_at`,
-    [gracePeriodDays],
+    [gracePeriodDays, maxSuspensionDays],
   );
 }
 

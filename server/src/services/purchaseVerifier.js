@@ -4,8 +4,10 @@ import { StoreUnavailableError } from './stores/storeRequests.js';
 export function createPurchaseVerifier(verifiersByPlatform) {
   return {
     /**
-     * Resolves to the store's `{ sourceId, plan, planExpiresAt, renewalPlan }` for the purchase. Google Play can add
+     * Resolves to the store's `{ sourceId, accountToken, plan, planExpiresAt, renewalPlan, hasLapsed }` for the purchase.
+     * `hasLapsed` is true when the subscription ended for lack of a renewal payment. Google Play can add
      * `replacedSourceId`, and `acknowledgePurchase`, which the caller runs after it has granted the plan.
+     * A purchase that waits for its first payment resolves to `{ accountToken, pendingProductId }`.
      */
     async verifyPurchase({ platform, purchaseToken }) {
       const verifier = verifiersByPlatform[platform];

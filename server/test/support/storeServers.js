@@ -14,6 +14,7 @@ import { createGooglePlayVerifier } from '../../src/services/stores/googlePlayVe
 const APP_ID = 'app.hoistbook';
 const APP_STORE_IDS = { bundleId: APP_ID, issuerId: 'test-issuer', keyId: 'TESTKEY123' };
 const GOOGLE_ACCESS_TOKEN = 'test-access-token';
+const INVALID_TOKEN = { httpStatus: 400, reason: 'invalid' };
 
 const appStoreKeys = generateKeyPairSync('ec', { namedCurve: 'P-256' });
 
@@ -53,11 +54,11 @@ async function startAppStoreEnvironment(answers) {
     } else if (!answer) {
       response.status(404).json({ errorCode: 4040010, errorMessage: 'Transaction id not found.' });
     } else if (answer.httpStatus) {
-      response.sendStatus(answer.httpStatus);
+      response.status(answer.httpStatus).send(answer.errorCode && { errorCode: answer.errorCode });
     } else {
       const { transaction, renewal, ...item } = answer;
       item.signedTransactionInfo = await signPayload(transaction);
-      item.signedRenewalInfo = await signPayload(renewal);
+      item.signedRenewalInfo = renewal && (await signPayload(renewal));
       response.json({ bundleId: APP_ID, data: [{ subscriptionGroupIdentifier: '1', lastTransactions: [item] }] });
     }
   });
@@ -66,7 +67,7 @@ async function startAppStoreEnvironment(answers) {
 
 /**
  * `production` and `sandbox` map a transaction id to `{ status, originalTransactionId, transaction, renewal }`, or to
- * `{ httpStatus }` for a failure.
+ * `{ httpStatus, errorCode }` for a failure.
  */
 export async function startAppStore() {
   const production = new Map();
@@ -81,8 +82,8 @@ export async function startAppStore() {
 }
 
 /**
- * `purchases` maps a purchase token to a SubscriptionPurchaseV2. For a failure, the value has `httpStatus`,
- * `acknowledgeStatus` or `dropsConnection`.
+ * `purchases` maps a purchase token to a SubscriptionPurchaseV2. For a failure, the value has `httpStatus` and
+ * `reason`, `acknowledgeStatus` or `dropsConnection`.
  */
 export async function startGooglePlay() {
   const purchases = new Map();
@@ -91,11 +92,11 @@ export async function startGooglePlay() {
     request.get('Authorization') === `Bearer ${GOOGLE_ACCESS_TOKEN}` ? next() : response.sendStatus(401),
   );
   router.get('/subscriptionsv2/tokens/:token', (request, response) => {
-    const { httpStatus, dropsConnection, ...purchase } = purchases.get(request.params.token) ?? { httpStatus: 400 };
+    const { httpStatus, reason, dropsConnection, ...purchase } = purchases.get(request.params.token) ?? INVALID_TOKEN;
     if (dropsConnection) {
       response.destroy();
     } else if (httpStatus) {
-      response.status(httpStatus).json({ error: { code: httpStatus } });
+      response.status(httpStatus).json({ error: { code: httpStatus, errors: [{ reason }] } });
     } else {
       response.json(purchase);
     }

@@ -8,25 +8,38 @@ import { decodeJwt, SignJWT } from 'jose';
 import { sendStoreRequest, StoreUnavailableError, UnknownPurchaseError } from './storeRequests.js';
 
 const STATUSES = { active: 1, expired: 2, billingRetry: 3, billingGrace: 4, revoked: 5 };
+const RENEWABLE_STATUSES = [STATUSES.active, STATUSES.billingRetry, STATUSES.billingGrace];
+const INVALID_TRANSACTION_ID = 4000006;
 const TRANSACTION_NOT_FOUND = 4040010;
 
 function getPaidPeriodEnd({ status, transaction, renewal }) {
   if (status === STATUSES.revoked) {
     return transaction.revocationDate;
   }
-  return status === STATUSES.billingGrace ? renewal.gracePeriodExpiresDate : transaction.expiresDate;
+  if (status === STATUSES.billingGrace) {
+    return renewal.gracePeriodExpiresDate ?? Date.now();
+  }
+  if (status === STATUSES.billingRetry) {
+    return Math.max(transaction.expiresDate, renewal.gracePeriodExpiresDate ?? 0);
+  }
+  return transaction.expiresDate;
 }
 
 /** The signed values come straight from Apple over TLS, so their signatures are not checked again. */
 function convertToSubscription({ status, originalTransactionId, signedTransactionInfo, signedRenewalInfo }) {
   const transaction = decodeJwt(signedTransactionInfo);
-  const renewal = decodeJwt(signedRenewalInfo);
-  const willRenew = renewal.autoRenewStatus === 1 && status !== STATUSES.revoked;
+  // Without renewal information the subscription counts as renewing, so that the app does not sell a second one.
+  const renewal = signedRenewalInfo
+    ? decodeJwt(signedRenewalInfo)
+    : { autoRenewStatus: 1, autoRenewProductId: transaction.productId };
+  const willRenew = renewal.autoRenewStatus === 1 && RENEWABLE_STATUSES.includes(status);
   return {
     sourceId: originalTransactionId,
+    accountToken: transaction.appAccountToken,
     plan: findProductPlan(transaction.productId),
     planExpiresAt: new Date(getPaidPeriodEnd({ status, transaction, renewal })).toISOString(),
     renewalPlan: willRenew ? findProductPlan(renewal.autoRenewProductId) : null,
+    hasLapsed: status === STATUSES.billingRetry || status === STATUSES.expired,
   };
 }
 
@@ -49,14 +62,18 @@ export function createAppStoreVerifier({ productionUrl, sandboxUrl, bundleId, is
   /** App Review and TestFlight buy in the sandbox. Production returns 401 until the app's first release. */
   async function findStatuses(transactionId) {
     const response = await requestStatuses(productionUrl, transactionId);
-    const mayBeInSandbox = response.status === 401 || response.body?.errorCode === TRANSACTION_NOT_FOUND;
-    return mayBeInSandbox ? requestStatuses(sandboxUrl, transactionId) : response;
+    if (response.status === 401) {
+      const sandboxResponse = await requestStatuses(sandboxUrl, transactionId);
+      // A purchase that the sandbox does not have can still be in production.
+      return sandboxResponse.ok ? sandboxResponse : response;
+    }
+    return response.body?.errorCode === TRANSACTION_NOT_FOUND ? requestStatuses(sandboxUrl, transactionId) : response;
   }
 
   return {
     async verifyPurchase({ purchaseToken }) {
       const { ok, status, body } = await findStatuses(purchaseToken);
-      if (status === 400 || body?.errorCode === TRANSACTION_NOT_FOUND) {
+      if ([INVALID_TRANSACTION_ID, TRANSACTION_NOT_FOUND].includes(body?.errorCode)) {
         throw new UnknownPurchaseError();
       }
       if (!ok) {

@@ -9,6 +9,7 @@ export class StoreUnavailableError extends HttpError {
   }
 }
 
+/** The app discards the token, so this is only for errors in which the store names the token as the cause. */
 export class UnknownPurchaseError extends ValidationError {
   constructor() {
     super({ purchaseToken: 'The store doesn’t know this purchase.' });
