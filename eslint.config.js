@@ -32,7 +32,7 @@ const APP_LAYERS = [
 const SERVER_LAYERS = [
   ['commands', 'jobs', 'routes'],
   ['controllers', 'middleware'],
-  ['models', 'services', 'views'],
+  ['imports', 'models', 'services', 'views'],
   ['database', 'utils'],
 ];
 
