@@ -3,7 +3,7 @@ import Toast from 'react-native-toast-message';
 
 import { useKeyboardHeight } from '../hooks/useKeyboardHeight';
 import ToastMessage from './ToastMessage';
-import { useIsToastInSheet } from './toastPlacement';
+import { useExtraToastOffset, useIsToastInSheet } from './toastPlacement';
 
 const FOOTER_CLEARANCE = 92;
 
@@ -19,6 +19,6 @@ const TOAST_CONFIG = { success: renderToast, error: renderToast };
 export default function ToastHost() {
   const insets = useSafeAreaInsets();
   // The library avoids the keyboard only on iOS.
-  const bottomOffset = insets.bottom + useKeyboardHeight() + FOOTER_CLEARANCE;
+  const bottomOffset = insets.bottom + useKeyboardHeight() + FOOTER_CLEARANCE + useExtraToastOffset();
   return <Toast config={TOAST_CONFIG} position="bottom" bottomOffset={bottomOffset} avoidKeyboard={false} />;
 }

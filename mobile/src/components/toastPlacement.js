@@ -3,7 +3,7 @@
 import { useEffect, useId, useSyncExternalStore } from 'react';
 
 const listeners = new Set();
-let placement = { visibleToast: null, sheetIds: [] };
+let placement = { visibleToast: null, sheetIds: [], extraOffset: 0 };
 
 function updatePlacement(changes) {
   placement = { ...placement, ...changes };
@@ -33,4 +33,18 @@ export function useSheetToast() {
   return useSyncExternalStore(subscribeToPlacement, () =>
     placement.sheetIds.at(-1) === sheetId ? placement.visibleToast : null,
   );
+}
+
+/** Raises the floating toast by `extraOffset` dp, so that it covers no button of a taller footer. */
+export function useRaisedToast(extraOffset) {
+  useEffect(() => {
+    if (extraOffset > 0) {
+      updatePlacement({ extraOffset });
+      return () => updatePlacement({ extraOffset: 0 });
+    }
+  }, [extraOffset]);
+}
+
+export function useExtraToastOffset() {
+  return useSyncExternalStore(subscribeToPlacement, () => placement.extraOffset);
 }

@@ -1,16 +1,23 @@
+import { useIsFocused } from '@react-navigation/native';
+
 import IconButton from '../../components/IconButton';
 import Row, { Fill } from '../../components/Row';
+import { useRaisedToast } from '../../components/toastPlacement';
 import { useOverlay } from '../../context/OverlayContext';
 import { useWriteAction } from '../../hooks/useWriteAction';
 import NoteSheet from '../notes/NoteSheet';
 import StepButton from './StepButton';
 import { useOrderSteps } from './useOrderSteps';
 
+// A Button and the Footer's gap, in dp.
+const OTHER_STEP_HEIGHT = 60;
+
 /** The footer of an open order: camera, note and the next step. */
 export default function OrderFooter({ order, onTakePhoto }) {
   const openOverlay = useOverlay();
   const { nextStep, otherStep } = useOrderSteps(order);
   const [handleAddNote] = useWriteAction(() => openOverlay(NoteSheet, { orderId: order.id }));
+  useRaisedToast(useIsFocused() && otherStep ? OTHER_STEP_HEIGHT : 0);
 
   return (
     <>
