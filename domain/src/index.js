@@ -13,6 +13,7 @@ export * from './linePricing.js';
 export * from './lines.js';
 export * from './media.js';
 export * from './memoize.js';
+export * from './orderLimits.js';
 export * from './orders.js';
 export * from './orderSearch.js';
 export * from './orderStatus.js';

@@ -50,7 +50,7 @@ export const ordersTable = defineTable('orders', {
     updatedAt: 'timestamp',
     syncVersion: 'integer',
   },
-  hiddenFields: { searchText: 'text' },
+  hiddenFields: { sizeBytes: 'integer', searchText: 'text' },
 });
 
 /** The select list of a whole order with its children, for a query on `orders`. */
