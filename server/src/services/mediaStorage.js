@@ -2,6 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { mkdir, readdir, rename, rm, stat, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
+import { idSchema } from '@hoistbook/domain';
+
 import { StorageError } from '../utils/StorageError.js';
 
 const PARTIAL_SUFFIX = '.partial';
@@ -31,7 +33,7 @@ async function writeTemporaryFile(filePath, content, handleFile) {
   }
 }
 
-function ignoreMissingPath(error) {
+export function ignoreMissingPath(error) {
   if (error.code !== 'ENOENT') {
     throw error;
   }
@@ -49,10 +51,30 @@ export function createMediaStorage(mediaDirectory) {
     return fileNames.map((fileName) => `${directoryKey}/${fileName}`);
   }
 
+  /** Resolves to the storage keys of the complete files in `directoryKey` and its subdirectories. */
+  async function listNestedFiles(directoryKey) {
+    const entries = (await readdir(getFilePath(directoryKey), { withFileTypes: true }).catch(ignoreMissingPath)) ?? [];
+    const storageKeys = await Promise.all(
+      entries.map((entry) => {
+        const storageKey = `${directoryKey}/${entry.name}`;
+        return entry.isDirectory() ? listNestedFiles(storageKey) : storageKey;
+      }),
+    );
+    return storageKeys.flat().filter((storageKey) => !storageKey.endsWith(PARTIAL_SUFFIX));
+  }
+
   return {
     rootDirectory,
     getFilePath,
     deleteFile,
+    listCompanyFiles: listNestedFiles,
+
+    /** Resolves to the ids of the companies that have a directory. */
+    async listCompanyIds() {
+      return (await listDirectory('.'))
+        .map((key) => path.basename(key))
+        .filter((name) => idSchema.safeParse(name).success);
+    },
 
     /**
      * Writes a Buffer or a stream. The file appears under `storageKey` only when it is complete, and when the optional
