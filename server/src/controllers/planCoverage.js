@@ -29,12 +29,16 @@ async function applyCoverages(db, coverages) {
   }
 }
 
+export async function refreshCoverage(db, ownerId) {
+  await applyCoverages(db, await listCoverages(db, ownerId));
+}
+
 /** Runs the optional `changeSubscriptions(db)`, and updates the plan of the owner's companies in the same transaction. */
 export function updateCoverage(database, ownerId, changeSubscriptions) {
   return database.scopeTo(ownerId).runTransaction(async (db) => {
     requireRecord(await userModel.lockUser(db, ownerId), 'user', ownerId);
     await changeSubscriptions?.(db);
-    await applyCoverages(db, await listCoverages(db, ownerId));
+    await refreshCoverage(db, ownerId);
   });
 }
 
