@@ -58,7 +58,7 @@ test('quick sale: 7 taps and 2 typed fields take a returning car’s oil change 
   const shop = await createShop();
   await createVehicle(shop.client, { plate: '8XPD917', mileage: 56902 });
   await createJobTemplate(shop.client, { name: 'Oil change' });
-  await openBoard(shop);
+  const { pdf } = await openBoard(shop);
   const getInputCounts = startCountingInput();
 
   await pressButton('New order');
@@ -69,6 +69,7 @@ test('quick sale: 7 taps and 2 typed fields take a returning car’s oil change 
   await pressButton('Create order');
   await pressButton('Approve and take payment');
   await pressButton('Issue and share');
+  await waitFor(() => expect(pdf.sharePdf).toHaveBeenCalled());
   await pressButton('Mark delivered');
 
   await waitFor(async () =>
