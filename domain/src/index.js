@@ -7,6 +7,7 @@ export * from './discounts.js';
 export * from './documents.js';
 export * from './enums.js';
 export * from './foundWork.js';
+export * from './imports.js';
 export * from './inputLimits.js';
 export * from './jobs.js';
 export * from './linePricing.js';
