@@ -4,6 +4,7 @@ import { expireSession } from './actions/sessionActions';
 import { createApiClient } from './api/createApiClient';
 import { createCacheStorage } from './storage/cacheStorage';
 import { logStorageErrors } from './storage/logStorageErrors';
+import { splitLargeValues } from './storage/splitLargeValues';
 import { cacheSlice } from './store/cacheSlice';
 import { connectionChanged, connectionSlice } from './store/connectionSlice';
 import { outboxSlice, reduceOutboxRevision } from './store/outboxSlice';
@@ -25,7 +26,7 @@ const reducer = combineSlices(
 
 /** Thunks get `dependencies` as their third argument. */
 export function createAppStore(deviceServices) {
-  const services = { ...deviceServices, storage: logStorageErrors(deviceServices) };
+  const services = { ...deviceServices, storage: splitLargeValues(logStorageErrors(deviceServices)) };
   const dependencies = {
     services,
     api: createApiClient({

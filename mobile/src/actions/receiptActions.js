@@ -2,8 +2,7 @@ import { compareAmounts } from '@hoistbook/domain';
 import { randomUUID } from 'expo-crypto';
 
 import { selectOrder } from '../store/recordSelectors';
-import { requestOrder, requireSyncedOrder } from '../sync/directRequests';
-import { synchronizeRecords } from '../sync/synchronizeRecords';
+import { requestOrder, requireSync, requireSyncedOrder } from '../sync/directRequests';
 import { AppError } from '../utils/AppError';
 import { requireUploadedPhotos } from './mediaActions';
 import { queuePayment } from './paymentActions';
@@ -44,10 +43,7 @@ export function issueReceipt(order, { id, paymentMethod, amountPaid }) {
 export function voidReceipt(receiptId, reason) {
   return async (dispatch) => {
     // A queued delivery needs the receipt, so it must reach the server first.
-    const { error } = await dispatch(synchronizeRecords());
-    if (error) {
-      throw error;
-    }
+    await dispatch(requireSync());
     await dispatch(requestOrder({ method: 'POST', url: `/receipts/${receiptId}/void`, data: { reason } }));
   };
 }

@@ -4,6 +4,7 @@ import axiosRetry, { exponentialDelay } from 'axios-retry';
 import { APP_VERSION } from '../config/appVersion';
 import { DEVICE_LOCALE } from '../config/deviceLocale';
 import { AppError } from '../utils/AppError';
+import { runWithIdleTimeout } from './runWithIdleTimeout';
 
 export const TIMEOUT_MS = 15_000;
 const RETRY_COUNT = 2;
@@ -48,23 +49,44 @@ function assertNotHtml({ config, headers }) {
 /**
  * Returns `sendRequest(config)`, which takes an axios config with `retryCount`. It resolves to the response body or
  * rejects with an AppError, and reports each outcome to `onConnectionChange({ isOffline, isUpdateRequired })`.
+ * `timeout` is the time without any transferred data, over all retries. So a slow download finishes.
  */
 export function createHttpClient({ apiUrl, onConnectionChange }) {
   const headers = { 'X-App-Version': APP_VERSION, 'Accept-Language': DEVICE_LOCALE };
-  const http = createAxios({ baseURL: apiUrl, timeout: TIMEOUT_MS, headers });
+  const http = createAxios({ baseURL: apiUrl, headers });
   axiosRetry(http, {
-    shouldResetTimeout: true,
     retryDelay: (retryNumber) => exponentialDelay(retryNumber, undefined, RETRY_DELAY_FACTOR_MS),
     retryCondition: isRetryable,
   });
 
-  return async ({ retryCount = RETRY_COUNT, ...config }) => {
+  function sendWithRetries({ retryCount = RETRY_COUNT, timeout: timeoutMs = TIMEOUT_MS, ...config }) {
+    const createTimeoutError = () =>
+      new AppError('offline', `${config.url} transferred no data for ${timeoutMs} ms`, { isTimeout: true });
+    const timeoutOptions = { timers: globalThis, timeoutMs, signal: config.signal, createTimeoutError };
+    return runWithIdleTimeout(timeoutOptions, ({ signal, reportProgress }) =>
+      http.request({
+        ...config,
+        signal,
+        'axios-retry': { retries: retryCount },
+        onDownloadProgress(event) {
+          reportProgress();
+          config.onDownloadProgress?.(event);
+        },
+        onUploadProgress(event) {
+          reportProgress();
+          config.onUploadProgress?.(event);
+        },
+      }),
+    );
+  }
+
+  return async (config) => {
     let response;
     try {
-      response = await http.request({ ...config, 'axios-retry': { retries: retryCount } });
+      response = await sendWithRetries(config);
       assertNotHtml(response);
     } catch (requestError) {
-      const error = convertToAppError(requestError);
+      const error = requestError instanceof AppError ? requestError : convertToAppError(requestError);
       if (error.code !== 'cancelled') {
         onConnectionChange(
           error.code === 'offline'

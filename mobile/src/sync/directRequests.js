@@ -59,13 +59,22 @@ export function requestOrder(request) {
   };
 }
 
-/** Syncs, and rejects while the order has waiting or rejected entries. Call it before numbering a document. */
-export function requireSyncedOrder(orderId) {
-  return async (dispatch, getState) => {
-    const { error } = await dispatch(synchronizeRecords());
+/** Syncs, or rejects. A timeout of the sync in progress counts as its own, so that the user never waits through two. */
+export function requireSync() {
+  return async (dispatch, getState, { syncRunner }) => {
+    const nextRun = dispatch(synchronizeRecords());
+    const earlierResult = await syncRunner.getCurrentRun();
+    const { error } = earlierResult?.error?.details?.isTimeout ? earlierResult : await nextRun;
     if (error) {
       throw error;
     }
+  };
+}
+
+/** Syncs, and rejects while the order has waiting or rejected entries. Call it before numbering a document. */
+export function requireSyncedOrder(orderId) {
+  return async (dispatch, getState) => {
+    await dispatch(requireSync());
     if (getState().outbox.some(({ type, payload }) => OPERATIONS[type].getRecordId(payload) === orderId)) {
       throw new AppError('order_not_synced', `order ${orderId} has outbox entries`);
     }

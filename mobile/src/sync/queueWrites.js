@@ -1,11 +1,14 @@
-import { pickEditableFields, pickFields } from '@hoistbook/domain';
+import { findOrderLimitMessage, pickEditableFields, pickFields } from '@hoistbook/domain';
 import { randomUUID } from 'expo-crypto';
 
 import { appendBatch } from '../storage/outboxStorage';
 import { findOperationType, OPERATIONS } from '../store/operations';
 import { selectEditedRecord, selectWriteBase } from '../store/outboxSelectors';
+import { applyEntries } from '../store/pendingTables';
 import { selectTables } from '../store/recordSelectors';
-import { selectCompany, selectCompanyId } from '../store/sessionSelectors';
+import { getRecord } from '../store/recordTable';
+import { selectCompany, selectCompanyId, selectUserId } from '../store/sessionSelectors';
+import { createFieldError } from '../utils/AppError';
 import { getChangedFields } from '../utils/formValues';
 import { getServerTime } from './clockOffset';
 import { updateSubjects } from './entrySubject';
@@ -35,6 +38,24 @@ function selectCompanySummary(state) {
   return company && pickFields(company, ['name', 'currency', 'distanceUnit']);
 }
 
+/** Throws when `entries` would take an order past a limit, so that the form keeps what was typed. */
+function assertOrderLimits(state, entries) {
+  const tables = selectTables(state);
+  const orderEntries = entries.filter(({ type }) => OPERATIONS[type].tableName === 'orders');
+  const orderIds = new Set(orderEntries.map(({ type, payload }) => OPERATIONS[type].getRecordId(payload)));
+  const orders = [...orderIds].flatMap((orderId) => getRecord(tables.orders, orderId) ?? []);
+  if (orders.length === 0) {
+    return;
+  }
+  const nextTables = applyEntries(tables, entries, { company: selectCompany(state), userId: selectUserId(state) });
+  for (const order of orders) {
+    const message = findOrderLimitMessage(getRecord(nextTables.orders, order.id) ?? order, order);
+    if (message) {
+      throw createFieldError('order', message);
+    }
+  }
+}
+
 function buildEntries(state, { writes, batchId, companyId, company, clock }) {
   const lastSequence = state.outbox.at(-1)?.sequence ?? 0;
   const entries = writes.map((write, index) => ({
@@ -49,6 +70,7 @@ function buildEntries(state, { writes, batchId, companyId, company, clock }) {
     rejection: null,
     isAccepted: false,
   }));
+  assertOrderLimits(state, entries);
   return updateSubjects(state, entries, entries);
 }
 

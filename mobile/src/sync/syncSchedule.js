@@ -10,6 +10,13 @@ import { createSyncRunner } from './syncRunner';
 const POLL_INTERVAL_MS = 10_000;
 const FIRST_RETRY_DELAY_MS = 1000;
 
+function getRetryDelayMs(error, failureCount) {
+  const retryAfterSeconds = error.details?.retryAfterSeconds;
+  return retryAfterSeconds
+    ? retryAfterSeconds * 1000
+    : Math.min(FIRST_RETRY_DELAY_MS * 2 ** failureCount, POLL_INTERVAL_MS);
+}
+
 /** Syncs now, on foreground, on reconnect, and periodically in the foreground. Returns a function that stops it. */
 export function startSyncSchedule() {
   return (dispatch, getState, { services }) => {
@@ -21,13 +28,13 @@ export function startSyncSchedule() {
 
     async function pollServer() {
       const { error } = await dispatch(synchronizeRecords());
-      const retryDelayMs = Math.min(FIRST_RETRY_DELAY_MS * 2 ** failureCount, POLL_INTERVAL_MS);
+      const delayMs = error ? getRetryDelayMs(error, failureCount) : POLL_INTERVAL_MS;
       failureCount = error ? failureCount + 1 : 0;
       clearTimeout(timer);
       if (!isRunning || AppState.currentState === 'background') {
         return;
       }
-      timer = setTimeout(pollServer, error ? retryDelayMs : POLL_INTERVAL_MS);
+      timer = setTimeout(pollServer, delayMs);
       if (!error) {
         prefetchRunner.requestRun(() => dispatch(runInBackground(prefetchBoardHistories())));
       }

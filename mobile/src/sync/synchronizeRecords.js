@@ -67,7 +67,7 @@ export function synchronizeRecords() {
         return { error: null };
       } catch (error) {
         logUnexpectedError(services, error);
-        dispatch(connectionChanged({ hasSyncFailed: error.code !== 'offline' }));
+        dispatch(connectionChanged({ hasSyncFailed: !['offline', 'rate_limited'].includes(error.code) }));
         if (error.code === 'forbidden') {
           // The user was removed from the company. If this request fails too, the next poll repeats it.
           await dispatch(runInBackground(refreshAccount()));
