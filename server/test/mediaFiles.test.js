@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { once } from 'node:events';
 import { stat } from 'node:fs/promises';
 import http from 'node:http';
 import path from 'node:path';
@@ -216,3 +217,28 @@ test('a signed URL stops working when its item is deleted', async () => {
 
   assert.equal((await download(url)).status, 404);
 });
+
+test('a second PUT to an upload URL ends the first and deletes its partial file', async () => {
+  const shop = await createProOrder(services);
+  const { uploadUrl } = await reserveUpload(shop.client, shop.order, video20s);
+  const firstResponse = once(await startPartialUpload(shop, uploadUrl), 'response');
+
+  await readBody(putFile(uploadUrl, video20s.content));
+
+  assert.equal((await firstResponse)[0].statusCode, 409);
+  assert.equal((await shop.listFileNames()).length, 1);
+});
+
+for (const [code, expectedState] of [
+  ['ENOSPC', 'full'],
+  ['EROFS', 'read_only'],
+  ['EIO', 'unavailable'],
+]) {
+  test(`${code} while saving a file has status 503 and the state ${expectedState}`, async () => {
+    const throwSystemError = () => Promise.reject(Object.assign(new Error(code), { code, syscall: 'write' }));
+
+    const result = services.mediaStorage.saveFile('company/media/photo', Buffer.alloc(1), throwSystemError);
+
+    await assert.rejects(result, { status: 503, details: { media: expectedState } });
+  });
+}

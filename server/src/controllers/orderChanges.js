@@ -1,8 +1,8 @@
-import { areLinesLocked } from '@hoistbook/domain';
+import { areLinesLocked, findOrderLimitMessage } from '@hoistbook/domain';
 
 import * as eventModel from '../models/eventModel.js';
 import * as orderModel from '../models/orderModel.js';
-import { ConflictError } from '../utils/errors.js';
+import { ConflictError, ValidationError } from '../utils/errors.js';
 
 export function assertLinesUnlocked(order) {
   if (areLinesLocked(order)) {
@@ -16,9 +16,21 @@ export async function recordEvent({ db, companyId, userId, writtenAt }, orderId,
   await eventModel.insertEvent(db, event);
 }
 
+/** The previous state of `order` is read only when it is past a limit. */
+async function assertOrderWithinLimits({ db, companyId }, order) {
+  if (findOrderLimitMessage(order)) {
+    const previousOrder = await orderModel.findOrder(db.outsideTransaction, { companyId, orderId: order.id });
+    const message = findOrderLimitMessage(order, previousOrder);
+    if (message) {
+      throw new ValidationError({ order: message });
+    }
+  }
+}
+
 /** Call it after a write to an order. Stores optional `changes` and the derived fields, and returns `orderId`. */
 export async function recalculateOrder({ db, companyId, syncVersion }, orderId, changes) {
-  const order = await orderModel.findOrder(db, { companyId, orderId });
-  await orderModel.updateOrder(db, { ...order, ...changes, syncVersion });
+  const order = { ...(await orderModel.findOrder(db, { companyId, orderId })), ...changes };
+  await assertOrderWithinLimits({ db, companyId }, order);
+  await orderModel.updateOrder(db, { ...order, syncVersion });
   return orderId;
 }

@@ -61,11 +61,12 @@ async function summarizePayments(db, period) {
 }
 
 /** Reads one database snapshot, so that the figures add up. */
-export function getSummary({ services, company, query }) {
+export function getSummary(context) {
+  const { company, query } = context;
   const period = buildPeriod(company, query);
   const generatedAt = new Date().toISOString();
 
-  return services.database.readSnapshot(async (db) => ({
+  return context.db.readSnapshot(async (db) => ({
     ...query,
     currency: company.currency,
     generatedAt,

@@ -2,14 +2,16 @@ import { hasPermission } from '@hoistbook/domain';
 
 import * as companyModel from '../models/companyModel.js';
 import * as lostEditModel from '../models/lostEditModel.js';
+import * as orderModel from '../models/orderModel.js';
 import * as syncModel from '../models/syncModel.js';
 import { NotMemberError } from '../utils/errors.js';
+import { PAGE_BYTES, takePageRows } from '../utils/pageBytes.js';
 import { redactCompany } from '../utils/redaction.js';
 import { formatSyncCursor } from '../utils/syncCursor.js';
 import { SYNCED_TYPES } from './syncedTypes.js';
 
 const PAGE_SIZE = 500;
-const TABLE_NAMES = Object.values(SYNCED_TYPES).map((syncedType) => syncedType.tableName);
+const TABLE_NAMES = Object.values(SYNCED_TYPES).flatMap((syncedType) => syncedType.tableName ?? []);
 const NO_CHANGES = Object.fromEntries([...Object.keys(SYNCED_TYPES), 'removedRecords'].map((name) => [name, []]));
 
 /** Resolves to the changed `records` of one type, and the `hiddenRecords` that the client may have cached. */
@@ -35,25 +37,46 @@ async function listChanges(context, range) {
   return changes;
 }
 
+/**
+ * Resolves to the page's `throughVersion` and `orderIds`. It ends where the first record type reaches PAGE_SIZE rows or
+ * PAGE_BYTES. `throughOrderId` is set when some orders of `throughVersion` are left for the next page.
+ */
+async function findPageRange({ db, companyId, role }, cursor, companyVersion) {
+  const orders = await orderModel.listChangedOrderSizes(db, { ...cursor, companyId, role, rowCount: PAGE_SIZE + 1 });
+  const fittingOrders = takePageRows(orders.slice(0, PAGE_SIZE));
+  const throughVersion = await syncModel.findPageEnd(db, {
+    companyId,
+    tableNames: TABLE_NAMES,
+    afterVersion: cursor.afterVersion,
+    maxVersion: fittingOrders.length < orders.length ? fittingOrders.at(-1).syncVersion : companyVersion,
+    rowCount: PAGE_SIZE,
+    byteCount: PAGE_BYTES,
+  });
+  const orderIds = fittingOrders.filter(({ syncVersion }) => syncVersion <= throughVersion).map(({ id }) => id);
+  const isVersionSplit = orders[orderIds.length]?.syncVersion === throughVersion;
+  return { throughVersion, orderIds, throughOrderId: isVersionSplit ? orderIds.at(-1) : undefined };
+}
+
 /** `progress` is the fraction of the company's versions that the client has after this page. */
-async function readPage(context, { afterVersion, baseVersion }) {
+async function readPage(context, cursor) {
   const { db, companyId, userId, sessionId, role } = context;
+  const { afterVersion, baseVersion } = cursor;
   const company = await companyModel.findMemberCompany(db, { companyId, userId });
   if (!company) {
     throw new NotMemberError(userId, companyId);
   }
-  const { companyVersion, throughVersion } = await syncModel.findPageEnd(db, {
-    companyId,
-    afterVersion,
-    tableNames: TABLE_NAMES,
-    pageSize: PAGE_SIZE,
-  });
+  const { companyVersion, prunedVersion } = await syncModel.findCompanyVersions(db, companyId);
+  if (Math.max(afterVersion, baseVersion) < prunedVersion) {
+    return { ...(await readPage(context, { afterVersion: 0, baseVersion: companyVersion })), reset: true };
+  }
+  const { throughVersion, throughOrderId, orderIds } = await findPageRange(context, cursor, companyVersion);
+  const range = { companyId, userId, sessionId, role, afterVersion, throughVersion, baseVersion, orderIds };
   return {
-    cursor: formatSyncCursor({ afterVersion: throughVersion, baseVersion }),
-    hasMore: throughVersion < companyVersion,
-    progress: throughVersion / companyVersion,
+    cursor: formatSyncCursor({ afterVersion: throughVersion, baseVersion, afterOrderId: throughOrderId }),
+    hasMore: throughVersion < companyVersion || Boolean(throughOrderId),
+    progress: (throughOrderId ? throughVersion - 1 : throughVersion) / companyVersion,
     company,
-    ...(await listChanges(context, { companyId, userId, sessionId, role, afterVersion, throughVersion, baseVersion })),
+    ...(await listChanges(context, range)),
   };
 }
 
@@ -63,19 +86,19 @@ function isCacheStale({ roleVersion, companyVersion }, { afterVersion, baseVersi
 }
 
 export async function getChanges(context) {
-  const { company, companyVersion, role, query, services } = context;
+  const { company, companyVersion, role, query } = context;
   const reset = Boolean(query.cursor) && isCacheStale(context, query.cursor);
   const knownCursor = query.cursor && !reset ? query.cursor : { afterVersion: 0, baseVersion: companyVersion };
-  const cursor = query.isRefresh ? { ...knownCursor, afterVersion: 0 } : knownCursor;
+  const cursor = query.isRefresh ? { afterVersion: 0, baseVersion: knownCursor.baseVersion } : knownCursor;
   const page =
-    cursor.afterVersion === companyVersion
+    cursor.afterVersion === companyVersion && !cursor.afterOrderId
       ? { cursor: formatSyncCursor(cursor), hasMore: false, progress: 1, company }
-      : await services.database.readSnapshot((db) => readPage({ ...context, db }, cursor));
+      : await context.db.readSnapshot((db) => readPage({ ...context, db }, cursor));
   return {
     ...NO_CHANGES,
+    reset,
     ...page,
     company: redactCompany(page.company, role),
-    reset,
     serverTime: new Date().toISOString(),
   };
 }

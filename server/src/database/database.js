@@ -70,6 +70,8 @@ export function createDatabase({ databaseUrl, logger }) {
   const logConnectionError = (error) => logger.warn({ code: error.code }, 'database connection lost');
   pool.on('error', logConnectionError);
   pool.on('connect', (client) => client.on('error', logConnectionError));
+  const query = (config) => pool.query(config).catch(throwQueryError);
+  const poolRunner = createQueryRunner(query);
   const enqueueRead = createKeyedQueue({ ...QUEUE_LIMITS, concurrency: 2 });
   const enqueueWrite = createKeyedQueue({ ...QUEUE_LIMITS, concurrency: 1 });
 
@@ -81,7 +83,7 @@ export function createDatabase({ databaseUrl, logger }) {
     let isReusable = false;
     try {
       await runQuery({ text: beginStatement });
-      const result = await runQueries(createQueryRunner(runQuery));
+      const result = await runQueries({ ...createQueryRunner(runQuery), outsideTransaction: poolRunner });
       await runQuery({ text: 'COMMIT' });
       isReusable = true;
       return result;
@@ -96,12 +98,11 @@ export function createDatabase({ databaseUrl, logger }) {
     }
   }
 
-  const query = (config) => pool.query(config).catch(throwQueryError);
   const runTransaction = (runQueries) => runInTransaction('BEGIN', runQueries);
   const readSnapshot = (runQueries) => runInTransaction('BEGIN ISOLATION LEVEL REPEATABLE READ READ ONLY', runQueries);
 
   return {
-    ...createQueryRunner(query),
+    ...poolRunner,
     runTransaction,
     readSnapshot,
     /** For libraries that take a pg pool. */

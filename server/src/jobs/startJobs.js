@@ -1,12 +1,13 @@
 import { purgeDeletedCompanyFiles } from '../controllers/companyFiles.js';
 import { cleanUpMedia } from './cleanUpMedia.js';
 import { deleteExpiredCredentials } from './deleteExpiredCredentials.js';
+import { pruneSyncHistory } from './pruneSyncHistory.js';
 import { recheckSubscriptions } from './recheckSubscriptions.js';
 
 const JOB_INTERVAL_MS = 60 * 60 * 1000;
 
 // A job takes the server's services. Every server process runs every job, so a job must be safe to run concurrently.
-const JOBS = [cleanUpMedia, deleteExpiredCredentials, purgeDeletedCompanyFiles, recheckSubscriptions];
+const JOBS = [cleanUpMedia, deleteExpiredCredentials, pruneSyncHistory, purgeDeletedCompanyFiles, recheckSubscriptions];
 
 async function runJobs(services) {
   for (const runJob of JOBS) {

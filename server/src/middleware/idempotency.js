@@ -11,7 +11,7 @@ const keyHeaderSchema = z.object({ 'idempotency-key': shortTextSchema.optional()
  * Calls `write` unless the request's Idempotency-Key is stored, and returns the id of the written record.
  * The caller's transaction must hold a lock that serializes requests with the same key.
  */
-export async function writeOnce({ db, request, userId, companyId = null }, write) {
+export async function writeOnce({ db, request, userId, sessionId, companyId = null }, write) {
   const { 'idempotency-key': key } = parseInput(keyHeaderSchema, request.headers);
   if (!key) {
     return write();
@@ -19,7 +19,8 @@ export async function writeOnce({ db, request, userId, companyId = null }, write
   const requestLine = `${request.method} ${request.path}`;
   const storedKey = await idempotencyModel.findKey(db, { userId, key });
   if (!storedKey) {
-    const insertKey = (result) => idempotencyModel.insertKey(db, { userId, key, companyId, requestLine, ...result });
+    const insertKey = (result) =>
+      idempotencyModel.insertKey(db, { userId, key, sessionId, companyId, requestLine, ...result });
     const recordId = await write().catch(async (error) => {
       if (error instanceof FieldConflictError) {
         await insertKey({ recordId: error.responseId, conflict: error.details });

@@ -8,6 +8,7 @@ import { QUOTE_JSON } from './quoteModel.js';
 import { KEPT_FEE } from './reportModel.js';
 
 const BATCH_SIZE = 200;
+const BATCH_BYTES = 4 * 1024 * 1024;
 const NIL_UUID = '00000000-0000-0000-0000-000000000000';
 
 const ORDER_LABEL_COLUMNS = `orders.number AS "orderNumber",
@@ -41,6 +42,16 @@ function buildBatchClauses(timeColumn, ...otherSortColumns) {
     ORDER BY ${sortColumns} LIMIT ${BATCH_SIZE}`;
 }
 
+/** Returns the SQL table of the first rows of `query` whose `size_bytes` reach BATCH_BYTES. */
+function limitBatchBytes(query, sortColumns) {
+  return `(
+    SELECT * FROM (
+      SELECT *, sum(size_bytes) OVER (ORDER BY ${sortColumns}) - size_bytes AS preceding_bytes FROM (${query}) AS rows
+    ) AS sized_rows
+    WHERE preceding_bytes < ${BATCH_BYTES}
+  )`;
+}
+
 export function readCustomerBatches(db, { companyId, timeZone }) {
   const query = `
     SELECT ARRAY[created_at::text, id::text] AS "sortKey", id AS "customerId", name AS "customerName", phone, email,
@@ -65,25 +76,25 @@ export function readVehicleBatches(db, { companyId, timeZone }) {
 
 /** Reads the orders opened in `period`: a row for each line, and one with a null `kind` for an order without lines. */
 export function readOrderLineBatches(db, period) {
+  const ordersQuery = `
+    SELECT ARRAY[number] AS "sortKey", id, ${ORDER_LABEL_COLUMNS}, status, complaint, intake_mileage AS mileage,
+      total, balance_due AS "balanceDue", ${KEPT_FEE} AS "cancellationFee", customer_id AS "customerId",
+      purchase_order_number AS "purchaseOrderNumber", size_bytes,
+      ${buildLocalTime('opened_at')} AS "openedAt", ${buildLocalTime('closed_at')} AS "closedAt",
+      (SELECT display_name FROM users WHERE id = orders.assigned_to) AS "technicianName",
+      (
+        SELECT coalesce(json_agg(json_build_object('number', number, 'voidedAt', voided_at)), '[]') FROM receipts
+        WHERE company_id = $1 AND order_id = orders.id
+      ) AS receipts,
+      (SELECT sum(amount) FROM credits WHERE company_id = $1 AND order_id = orders.id AND voided_at IS NULL)
+        AS "creditTotal"
+    FROM orders WHERE ${buildPeriodCondition('opened_at')} AND number > $5
+    ORDER BY number LIMIT ${BATCH_SIZE}`;
   const query = `
     SELECT batch.*, kind, description, qty, unit_price AS "unitPrice", tax_rate AS "taxRate", job_name AS "jobName",
       part_number AS "partNumber", part_condition AS "partCondition", unit_cost AS "unitCost",
       row_number() OVER (PARTITION BY "orderNumber" ORDER BY created_at, position) = 1 AS "isFirstRow"
-    FROM (
-      SELECT ARRAY[number] AS "sortKey", id, ${ORDER_LABEL_COLUMNS}, status, complaint, intake_mileage AS mileage,
-        total, balance_due AS "balanceDue", ${KEPT_FEE} AS "cancellationFee", customer_id AS "customerId",
-        purchase_order_number AS "purchaseOrderNumber",
-        ${buildLocalTime('opened_at')} AS "openedAt", ${buildLocalTime('closed_at')} AS "closedAt",
-        (SELECT display_name FROM users WHERE id = orders.assigned_to) AS "technicianName",
-        (
-          SELECT coalesce(json_agg(json_build_object('number', number, 'voidedAt', voided_at)), '[]') FROM receipts
-          WHERE company_id = $1 AND order_id = orders.id
-        ) AS receipts,
-        (SELECT sum(amount) FROM credits WHERE company_id = $1 AND order_id = orders.id AND voided_at IS NULL)
-          AS "creditTotal"
-      FROM orders WHERE ${buildPeriodCondition('opened_at')} AND number > $5
-      ORDER BY number LIMIT ${BATCH_SIZE}
-    ) AS batch
+    FROM ${limitBatchBytes(ordersQuery, '"orderNumber"')} AS batch
     LEFT JOIN order_lines ON company_id = $1 AND order_id = batch.id
     ORDER BY "orderNumber", created_at, position`;
   return readBatches(db, query, listPeriodValues(period), [0]);
@@ -145,12 +156,16 @@ export function readPaymentBatches(db, period) {
 
 /** Reads the quotes sent in `period`. A row has its `quote`, and the `order` with all quotes, which decide its state. */
 export async function* readQuoteBatches(db, period) {
+  const quotesQuery = `
+    SELECT id, order_id, sent_at, approved_at,
+      (SELECT size_bytes FROM orders WHERE company_id = $1 AND id = quotes.order_id)
+    FROM quotes WHERE ${buildBatchClauses('sent_at', 'id')}`;
   const query = `
     SELECT ARRAY[sent_at::text, id::text] AS "sortKey", id,
       ${buildLocalTime('sent_at')} AS "sentAt", ${buildLocalTime('approved_at')} AS "approvedAt",
       (SELECT json_agg(${QUOTE_JSON} ORDER BY position) FROM quotes WHERE company_id = $1 AND order_id = batch.order_id)
         AS quotes
-    FROM (SELECT id, order_id, sent_at, approved_at FROM quotes WHERE ${buildBatchClauses('sent_at', 'id')}) AS batch
+    FROM ${limitBatchBytes(quotesQuery, 'sent_at, id')} AS batch
     ORDER BY sent_at, id`;
   for await (const rows of readBatches(db, query, listPeriodValues(period), ['-infinity', NIL_UUID])) {
     yield rows.map(({ quotes, ...row }) => ({

@@ -2,7 +2,9 @@ import {
   buildOrderSearchText,
   CACHED_ORDER_DAYS,
   calculateOrderAmounts,
+  calculateOrderBytes,
   DAY_MS,
+  EMPTY_ORDER_CHILDREN,
   hasPermission,
 } from '@hoistbook/domain';
 
@@ -13,18 +15,30 @@ export async function findOrder(db, { companyId, orderId }) {
   return order;
 }
 
+/** Resolves to the orders that exist, in the sequence of `orderIds`. */
+export async function listOrdersById(db, { companyId, orderIds }) {
+  if (orderIds.length === 0) {
+    return [];
+  }
+  const orders = await queryOrders(db, 'WHERE company_id = $1 AND id = ANY ($2)', [companyId, orderIds]);
+  const ordersById = new Map(orders.map((order) => [order.id, order]));
+  return orderIds.flatMap((id) => ordersById.get(id) ?? []);
+}
+
 /**
- * Returns every order that changed after `baseVersion`, because the client may have cached it. Of the older ones it
- * returns those that are open, closed within the cached period, or (for a `role` that sees balances) not settled.
+ * Lists the `{ id, syncVersion, sizeBytes }` of the next `rowCount` orders to sync. That is every order that changed
+ * after `baseVersion`, because the client may have cached it. Of the older ones it lists those that are open, closed
+ * within the cached period, or (for a `role` that sees balances) not settled.
  */
-export function listChangedOrders(db, { companyId, afterVersion, throughVersion, baseVersion, role }) {
+export function listChangedOrderSizes(db, { companyId, afterVersion, afterOrderId, baseVersion, role, rowCount }) {
   const closedAfter = new Date(Date.now() - CACHED_ORDER_DAYS * DAY_MS);
   const includesBalances = hasPermission(role, 'manageDocuments');
-  return queryOrders(
-    db,
-    `WHERE company_id = $1 AND sync_version > $2 AND sync_version <= $3
-       AND (sync_version > $4 OR closed_at IS NULL OR closed_at > $5 OR ($6 AND balance_due <> 0))`,
-    [companyId, afterVersion, throughVersion, baseVersion, closedAfter, includesBalances],
+  return db.queryRows(
+    `SELECT id, sync_version AS "syncVersion", size_bytes AS "sizeBytes" FROM orders
+     WHERE company_id = $1 AND sync_version >= $2 AND (sync_version > $2 OR id > $3)
+       AND (sync_version > $4 OR closed_at IS NULL OR closed_at > $5 OR ($6 AND balance_due <> 0))
+     ORDER BY sync_version, id LIMIT $7`,
+    [companyId, afterVersion, afterOrderId, baseVersion, closedAfter, includesBalances, rowCount],
   );
 }
 
@@ -56,15 +70,17 @@ export function listVehicleVisits(db, { companyId, vehicleId }) {
 }
 
 export function insertOrder(db, order) {
-  return ordersTable.insertRow(db, { ...order, searchText: buildOrderSearchText(order) });
+  const sizeBytes = calculateOrderBytes({ ...order, ...EMPTY_ORDER_CHILDREN });
+  return ordersTable.insertRow(db, { ...order, searchText: buildOrderSearchText(order), sizeBytes });
 }
 
-/** Stores the order's own fields, with the amounts and search text that follow from its children. */
+/** Stores the order's own fields, with the amounts, search text and size that follow from its children. */
 export function updateOrder(db, order) {
   return ordersTable.updateRow(db, {
     ...order,
     ...calculateOrderAmounts(order),
     searchText: buildOrderSearchText(order),
+    sizeBytes: calculateOrderBytes(order),
   });
 }
 
@@ -81,3 +97,5 @@ export async function findOrderByChild(db, { companyId, childTable, childId }) {
   );
   return order;
 }
+
+export const listChangedOrders = listOrdersById;

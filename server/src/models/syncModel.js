@@ -1,21 +1,32 @@
+/** Selects the version at which the changed rows of `tableName` reach the row count $3 or the byte count $4. */
 function buildPageEndQuery(tableName) {
   return `(
-    SELECT sync_version FROM ${tableName} WHERE company_id = $1 AND sync_version > $2
-    ORDER BY sync_version OFFSET $3 - 1 LIMIT 1
+    SELECT sync_version
+    FROM (
+      SELECT sync_version, row_number() OVER earlier_rows AS row_count,
+        sum(octet_length(${tableName}::text)) OVER earlier_rows AS byte_count
+      FROM ${tableName} WHERE company_id = $1 AND sync_version > $2 AND sync_version <= $5
+      WINDOW earlier_rows AS (ORDER BY sync_version ROWS UNBOUNDED PRECEDING)
+    ) AS totals
+    WHERE row_count >= $3 OR byte_count >= $4
+    ORDER BY sync_version LIMIT 1
   )`;
 }
 
-/**
- * Returns the company's version, and the `throughVersion` at which a page ends: where the first table reaches
- * `pageSize` changed rows. The rows of one write share a version, so a page never splits a write.
- */
-export function findPageEnd(db, { companyId, tableNames, afterVersion, pageSize }) {
+export function findCompanyVersions(db, companyId) {
   return db.queryRow(
-    `SELECT sync_version AS "companyVersion",
-       LEAST(sync_version, ${[...tableNames, 'tombstones'].map(buildPageEndQuery)}) AS "throughVersion"
-     FROM companies WHERE id = $1`,
-    [companyId, afterVersion, pageSize],
+    'SELECT sync_version AS "companyVersion", pruned_version AS "prunedVersion" FROM companies WHERE id = $1',
+    [companyId],
   );
+}
+
+/** Returns the version at which the first of `tableNames` fills a page, and at most `maxVersion`. */
+export async function findPageEnd(db, { companyId, tableNames, afterVersion, maxVersion, rowCount, byteCount }) {
+  const { version } = await db.queryRow(
+    `SELECT LEAST($5::bigint, ${[...tableNames, 'tombstones'].map(buildPageEndQuery)}) AS version`,
+    [companyId, afterVersion, rowCount, byteCount, maxVersion],
+  );
+  return version;
 }
 
 export async function insertTombstones(db, { companyId, recordType, recordIds, syncVersion }) {

@@ -1,0 +1,100 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+
+import { createApiClient, readBody } from '../../dev/testing/apiClient.js';
+import { createCustomer, createShop, createUser } from '../../dev/testing/factories.js';
+import { pruneSyncHistory } from '../src/jobs/pruneSyncHistory.js';
+import { setUpTestServer } from './support/testServer.js';
+
+const { services } = await setUpTestServer();
+const { database } = services;
+
+const pullPage = (client, cursor) => readBody(client.get('/sync').query({ cursor }));
+const postCustomer = (client, key) =>
+  readBody(client.post('/customers', { name: 'Priya Nair' }).set('Idempotency-Key', key));
+
+/** Makes the company's keys, tombstones and field edits `dayCount` days older, and runs the job. */
+async function advanceDays(company, dayCount) {
+  for (const [table, column] of Object.entries({
+    idempotency_keys: 'created_at',
+    tombstones: 'created_at',
+    field_edits: 'written_at',
+  })) {
+    await database.execute(
+      `UPDATE ${table} SET ${column} = ${column} - make_interval(days => $2) WHERE company_id = $1`,
+      [company.id, dayCount],
+    );
+  }
+  await pruneSyncHistory(services);
+}
+
+const listRows = (company, table) => database.queryRows(`SELECT * FROM ${table} WHERE company_id = $1`, [company.id]);
+
+async function createDeletedCustomer(client) {
+  const { id } = await createCustomer(client);
+  await readBody(client.patch(`/customers/${id}`, { name: 'Marcus Shah' }));
+  await readBody(client.delete(`/customers/${id}`));
+}
+
+for (const [dayCount, expectedKeys] of [
+  [89, ['first', 'last']],
+  [91, ['last']],
+]) {
+  test(`after ${dayCount} days, a phone that kept writing has the keys: ${expectedKeys}`, async () => {
+    const { client, company } = await createShop();
+    await postCustomer(client, 'first');
+    await advanceDays(company, dayCount);
+    await postCustomer(client, 'last');
+
+    await pruneSyncHistory(services);
+
+    assert.deepEqual((await listRows(company, 'idempotency_keys')).map(({ key }) => key).sort(), expectedKeys);
+  });
+}
+
+test('a phone that repeats its last writes after a year doubles none, although its user kept writing', async () => {
+  const { client, company, user } = await createShop();
+  const customers = [await postCustomer(client, 'first'), await postCustomer(client, 'last')];
+  await advanceDays(company, 365);
+  await postCustomer(createApiClient(await createUser(user.email)), 'other phone');
+  await pruneSyncHistory(services);
+
+  assert.deepEqual([await postCustomer(client, 'first'), await postCustomer(client, 'last')], customers);
+});
+
+for (const [dayCount, expectedCount] of [
+  [89, 1],
+  [91, 0],
+]) {
+  test(`a record deleted ${dayCount} days ago has ${expectedCount} tombstones and field edits`, async () => {
+    const { client, company } = await createShop();
+    await createDeletedCustomer(client);
+
+    await advanceDays(company, dayCount);
+
+    assert.equal((await listRows(company, 'tombstones')).length, expectedCount);
+    assert.equal((await listRows(company, 'field_edits')).length, expectedCount);
+  });
+}
+
+test('a cursor from before a pruned deletion resets the cache', async () => {
+  const { client, company } = await createShop();
+  const customer = await createCustomer(client);
+  const { cursor } = await pullPage(client);
+  await createDeletedCustomer(client);
+  await advanceDays(company, 91);
+
+  const page = await pullPage(client, cursor);
+
+  assert.deepEqual([page.reset, page.customers], [true, [customer]]);
+});
+
+test('a cursor from after a pruned deletion keeps the cache', async () => {
+  const { client, company } = await createShop();
+  await createDeletedCustomer(client);
+  const { cursor } = await pullPage(client);
+  await advanceDays(company, 91);
+  await createCustomer(client);
+
+  assert.equal((await pullPage(client, cursor)).reset, false);
+});
