@@ -1,5 +1,5 @@
 // The record types of `GET /sync`, by the name of their array in the response:
-//   tableName                       The table whose `sync_version` pages them.
+//   tableName                       The table whose `sync_version` pages them. Orders are paged by the range's `orderIds`.
 //   listChangedRecords(db, range)   Lists the records that changed within the range of versions.
 //   permission                      Optional. A role without it gets none.
 //   canViewRecord(context, record)  Optional. A hidden record is reported as removed, with `recordType`.
@@ -35,8 +35,7 @@ export const SYNCED_TYPES = {
     presentRecord: ({ role }, vehicle) => redactVehicle(vehicle, role),
   },
   orders: {
-    tableName: 'orders',
-    listChangedRecords: orderModel.listChangedOrders,
+    listChangedRecords: orderModel.listOrdersById,
     recordType: 'order',
     canViewRecord: canViewOrder,
     presentRecord: presentOrder,
