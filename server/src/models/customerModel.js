@@ -80,10 +80,11 @@ export function updateCustomer(db, customer) {
   return customers.updateRow(db, { ...customer, searchText: buildCustomerSearchText(customer) });
 }
 
-/** Its orders are still found by the name, which they show, but no longer by the phone. */
+/** Erases all that identifies the customer but the name, which its orders still show and are found by. */
 export async function softDeleteCustomer(db, { companyId, customerId }) {
   await db.execute(
-    `UPDATE customers SET deleted_at = now(), search_text = ${getSearchColumn('customers', false)}
+    `UPDATE customers SET deleted_at = now(), phone = NULL, email = NULL, address = NULL, tax_id = NULL, notes = NULL,
+       external_id = NULL, search_text = ${getSearchColumn('customers', false)}
      WHERE company_id = $1 AND id = $2`,
     [companyId, customerId],
   );
