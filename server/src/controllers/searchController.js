@@ -2,6 +2,7 @@
 
 import {
   canSearchPrivateText,
+  canViewOrder,
   EMPTY_ORDER_CHILDREN,
   hasPermission,
   omitFields,
@@ -12,6 +13,7 @@ import {
 
 import * as customerModel from '../models/customerModel.js';
 import * as orderListModel from '../models/orderListModel.js';
+import * as orderModel from '../models/orderModel.js';
 import * as vehicleModel from '../models/vehicleModel.js';
 import { loadSearchPage } from '../utils/pagination.js';
 import { redactCustomer, redactOrder, redactVehicle } from '../utils/redaction.js';
@@ -41,6 +43,13 @@ function presentOrderSummary({ role }, summary) {
   return omitFields(redactOrder({ ...summary, ...EMPTY_ORDER_CHILDREN }, role), Object.keys(EMPTY_ORDER_CHILDREN));
 }
 
+/** An order can have been reassigned since `rows` were listed. */
+async function loadFullOrders(context, rows) {
+  const { db, companyId } = context;
+  const orders = await orderModel.listOrdersById(db, { companyId, orderIds: rows.map(({ id }) => id) });
+  return orders.filter((order) => canViewOrder(context, order)).map((order) => presentOrder(context, order));
+}
+
 export async function listOrders(context) {
   const { db, query } = context;
   const filters = { ...buildOrderFilters(context), ...buildSearchFilters(context) };
@@ -49,8 +58,10 @@ export async function listOrders(context) {
     listRows: (range) => orderListModel.listOrders(db, { ...filters, ...range }),
     getSortKey: (order) => [order.number, order.closedAt],
   });
-  const presentItem = query.view === 'summary' ? presentOrderSummary : presentOrder;
-  return { items: items.map((order) => presentItem(context, order)), nextCursor };
+  if (query.view === 'summary') {
+    return { items: items.map((summary) => presentOrderSummary(context, summary)), nextCursor };
+  }
+  return { items: await loadFullOrders(context, items), nextCursor };
 }
 
 export async function listCustomers(context) {

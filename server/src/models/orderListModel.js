@@ -1,7 +1,7 @@
 import { removePluralEnding } from '@hoistbook/domain';
 
 import { CUSTOMER_SUMMARY_JSON } from './customerModel.js';
-import { ordersTable, queryOrders } from './orderQuery.js';
+import { ordersTable } from './orderQuery.js';
 import { buildContainsPattern, getSearchColumn } from './searchSql.js';
 import { VEHICLE_SUMMARY_JSON } from './vehicleModel.js';
 
@@ -60,10 +60,18 @@ function querySummaries(db, clauses, values) {
   );
 }
 
+function querySizes(db, clauses, values) {
+  return db.queryRows(
+    `SELECT id, number, closed_at AS "closedAt", size_bytes AS "sizeBytes" FROM orders ${clauses}`,
+    values,
+  );
+}
+
 /**
  * Lists orders, newest first: closed ones by closing time, others by number. `cursor` is the `[number, closedAt]` of
  * the previous page's last row. With `assigneeId`, open orders are limited to those assigned to that user. Each of
- * `terms` must match the order, its vehicle or its customer. The `view` "summary" leaves out the children.
+ * `terms` must match the order, its vehicle or its customer. The `view` "summary" leaves out the children. Any
+ * other gives only the id, sort key and size, so that a page can end before its orders are read.
  */
 export async function listOrders(db, filters) {
   const { companyId, state, status, closedBefore, vehicleId, customerId, assigneeId, cursor } = filters;
@@ -93,5 +101,5 @@ export async function listOrders(db, filters) {
   const clauses = `WHERE ${conditions.filter(Boolean).join(' AND ')}
     ORDER BY ${state === 'closed' ? 'closed_at DESC, number DESC' : 'number DESC'}
     LIMIT ${addParameter(filters.rowCount)}`;
-  return filters.view === 'summary' ? querySummaries(db, clauses, values) : queryOrders(db, clauses, values);
+  return filters.view === 'summary' ? querySummaries(db, clauses, values) : querySizes(db, clauses, values);
 }

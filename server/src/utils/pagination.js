@@ -1,6 +1,8 @@
 import { createIntegerSchema, makeOptional, putRecordFirst, shortTextSchema } from '@hoistbook/domain';
 import * as z from 'zod';
 
+import { takePageRows } from './pageBytes.js';
+
 const CURSOR_MESSAGE = 'cursor is not a nextCursor value';
 // The sort key of an exact match, which precedes all other rows.
 const EXACT_MATCH_KEY = 'exact';
@@ -32,10 +34,10 @@ export function createSearchQuerySchema(keySchemas) {
   return createListQuerySchema(keySchemas).extend({ cursor: createCursorSchema(sortKeySchema) });
 }
 
-/** Builds a list response from up to `pageSize + 1` rows. */
+/** Builds a list response from up to `pageSize + 1` rows. A page of large records has fewer items. */
 export function buildPage(rows, pageSize, getSortKey) {
-  const items = rows.slice(0, pageSize);
-  const hasMore = rows.length > pageSize;
+  const items = takePageRows(rows.slice(0, pageSize));
+  const hasMore = rows.length > items.length;
   const nextCursor = hasMore ? Buffer.from(JSON.stringify(getSortKey(items.at(-1)))).toString('base64url') : null;
   return { items, nextCursor };
 }
