@@ -3,16 +3,44 @@ import { randomUUID } from 'expo-crypto';
 
 import { selectOrder } from '../store/recordSelectors';
 import { requestOrder, requireSync, requireSyncedOrder } from '../sync/directRequests';
+import { stageWrites } from '../sync/queueWrites';
 import { AppError } from '../utils/AppError';
 import { requireUploadedPhotos } from './mediaActions';
-import { queuePayment } from './paymentActions';
+
+/**
+ * Sends `POST /receipts`, and resolves to the order. When no response says whether the receipt was issued, or the app is
+ * terminated first, its payment is queued under the same id. The balance then shows it, and the server records it once.
+ */
+function requestReceipt(data) {
+  return async (dispatch) => {
+    const { id, orderId, paymentId, paymentMethod, amountPaid } = data;
+    const request = requestOrder({ method: 'POST', url: '/receipts', data, idempotencyKey: id });
+    if (compareAmounts(amountPaid, 0) === 0) {
+      return dispatch(request);
+    }
+    const payload = { id: paymentId, orderId, paymentMethod, amount: amountPaid };
+    const { queueStagedWrites, discardStagedWrites } = await dispatch(
+      stageWrites([{ type: 'createPayment', payload }]),
+    );
+    try {
+      const order = await dispatch(request);
+      await discardStagedWrites();
+      return order;
+    } catch (error) {
+      if (error.code === 'offline' || error.details?.status >= 500) {
+        await queueStagedWrites();
+        throw new AppError('receipt_unconfirmed', `receipt ${id} is unconfirmed: ${error.message}`);
+      }
+      await discardStagedWrites();
+      throw error;
+    }
+  };
+}
 
 /**
  * Issues the receipt `id` for the amounts of `order` that the user saw, and resolves to it. The id is also the
- * idempotency key, so a repeat after a lost response takes no second number.
- *
- * When no response says whether the receipt was issued, its payment is queued under the same id. The balance then shows
- * it, and the server records it once in either case. The action rejects with the code "receipt_unconfirmed".
+ * idempotency key, so a repeat after a lost response takes no second number. Rejects with the code "receipt_unconfirmed"
+ * when only its payment is known to be saved.
  */
 export function issueReceipt(order, { id, paymentMethod, amountPaid }) {
   return async (dispatch, getState) => {
@@ -24,19 +52,9 @@ export function issueReceipt(order, { id, paymentMethod, amountPaid }) {
     }
     await dispatch(requireUploadedPhotos(order.id));
 
-    const paymentId = randomUUID();
     const expectedAmounts = { expectedTotal: order.total, expectedBalanceDue: order.balanceDue };
-    const data = { id, orderId: order.id, paymentId, paymentMethod, amountPaid, ...expectedAmounts };
-    try {
-      return findReceipt(await dispatch(requestOrder({ method: 'POST', url: '/receipts', data, idempotencyKey: id })));
-    } catch (error) {
-      const isOutcomeUnknown = error.code === 'offline' || error.details?.status >= 500;
-      if (!isOutcomeUnknown || compareAmounts(amountPaid, 0) === 0) {
-        throw error;
-      }
-      await dispatch(queuePayment(order, { id: paymentId, paymentMethod, amount: amountPaid }));
-      throw new AppError('receipt_unconfirmed', `receipt ${id} is unconfirmed: ${error.message}`);
-    }
+    const data = { id, orderId: order.id, paymentId: randomUUID(), paymentMethod, amountPaid, ...expectedAmounts };
+    return findReceipt(await dispatch(requestReceipt(data)));
   };
 }
 

@@ -56,8 +56,8 @@ async function storeBatches(storage, userId, batchesById) {
 }
 
 /**
- * Stores the `batchesById` that `prepareUpdate(state)` returns, and then dispatches its `action`. Updates run one at a
- * time. When storage fails, the update rejects, unless `isStorageOptional` is set.
+ * Stores the `batchesById` that `prepareUpdate(state)` returns, and then dispatches its optional `action`. Updates run one
+ * at a time. When storage fails, the update rejects, unless `isStorageOptional` is set.
  */
 function runUpdate(prepareUpdate, { isStorageOptional = false } = {}) {
   return (dispatch, getState, { services: { storage }, enqueueOutboxTask }) => {
@@ -80,7 +80,9 @@ function runUpdate(prepareUpdate, { isStorageOptional = false } = {}) {
         }
       }
       assertUserIsSignedIn();
-      dispatch(action);
+      if (action) {
+        dispatch(action);
+      }
     });
   };
 }
@@ -99,4 +101,9 @@ export function appendBatch(batchId, buildEntries) {
     const batch = buildEntries(state);
     return { batchesById: new Map([[batchId, batch]]), action: outboxExtended(state.outbox.concat(batch)) };
   });
+}
+
+/** Stores `batch` without adding it to the running outbox, so that only the next launch reads it. An empty one removes it. */
+export function storeInactiveBatch(batchId, batch, options) {
+  return runUpdate(() => ({ batchesById: new Map([[batchId, batch]]) }), options);
 }

@@ -1,7 +1,7 @@
 import { findOrderLimitMessage, pickEditableFields, pickFields } from '@hoistbook/domain';
 import { randomUUID } from 'expo-crypto';
 
-import { appendBatch } from '../storage/outboxStorage';
+import { appendBatch, storeInactiveBatch } from '../storage/outboxStorage';
 import { findOperationType, OPERATIONS } from '../store/operations';
 import { selectEditedRecord, selectWriteBase } from '../store/outboxSelectors';
 import { applyEntries } from '../store/pendingTables';
@@ -74,22 +74,47 @@ function buildEntries(state, { writes, batchId, companyId, company, clock }) {
   return updateSubjects(state, entries, entries);
 }
 
+/** Returns the second argument of `buildEntries`. A sync can change the records before the outbox is updated. */
+function prepareBatch(state, writes, clock) {
+  return {
+    writes: writes.map((write) => addSeenRecords(state, write)),
+    batchId: randomUUID(),
+    companyId: selectCompanyId(state),
+    company: selectCompanySummary(state),
+    clock,
+  };
+}
+
+function queueBatch(batch) {
+  return async (dispatch) => {
+    await dispatch(appendBatch(batch.batchId, (state) => buildEntries(state, batch)));
+    dispatch(synchronizeRecords());
+  };
+}
+
 /**
  * Stores `writes`, each `{ type, payload }` with a type from OPERATIONS, and starts sending them.
  * A write also has `baseValues` when the user saw other values than the current ones, as in a form that was open.
  * Resolves once they are stored on the phone; it never waits for the network.
  */
-export function queueWrites(givenWrites) {
+export function queueWrites(writes) {
   return async (dispatch, getState, { services: { clock } }) => {
-    // A sync can change the records before the outbox is updated.
-    const writes = givenWrites.map((write) => addSeenRecords(getState(), write));
-    const companyId = selectCompanyId(getState());
-    const company = selectCompanySummary(getState());
-    const batchId = randomUUID();
-    await dispatch(
-      appendBatch(batchId, (state) => buildEntries(state, { writes, batchId, companyId, company, clock })),
-    );
-    dispatch(synchronizeRecords());
+    await dispatch(queueBatch(prepareBatch(getState(), writes, clock)));
+  };
+}
+
+/**
+ * Stores `writes` without queueing them, and resolves to the functions that decide their outcome. When the app is
+ * terminated before one is called, its next launch queues them.
+ */
+export function stageWrites(writes) {
+  return async (dispatch, getState, { services: { clock } }) => {
+    const batch = prepareBatch(getState(), writes, clock);
+    await dispatch(storeInactiveBatch(batch.batchId, buildEntries(getState(), batch)));
+    return {
+      queueStagedWrites: () => dispatch(queueBatch(batch)),
+      discardStagedWrites: () => dispatch(storeInactiveBatch(batch.batchId, [], { isStorageOptional: true })),
+    };
   };
 }
 

@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { addLine, addPayment, createOrderInStatus, createShop, getOrder } from '../../../dev/testing/factories';
 import { issueReceipt, voidReceipt } from '../../src/actions/receiptActions';
 import { buildStatusWrites } from '../../src/store/operations/statusOperations';
+import { selectOrder } from '../../src/store/recordSelectors';
 import { queueWrite, queueWrites } from '../../src/sync/queueWrites';
 import { synchronizeRecords } from '../../src/sync/synchronizeRecords';
 import { createSignedInPhone, launchStore } from '../support/phone';
@@ -67,4 +68,42 @@ test('the payment of a receipt whose request fails without an outcome is recorde
   await store.dispatch(synchronizeRecords());
 
   expect(await getOrder(client, order)).toMatchObject({ receipts: [], payments: [{ amount: '100.00' }] });
+});
+
+/** Resolves to a second store, which was launched from what the phone had stored while it awaited the response. */
+async function relaunchDuringIssue({ order, phone, receiptFields, store }) {
+  let relaunchedStore;
+  phone.network.delayNextResponse('POST /receipts', async () => {
+    relaunchedStore = await launchStore(phone);
+  });
+  await store.dispatch(issueReceipt(order, receiptFields));
+  return relaunchedStore;
+}
+
+test('a launch after termination during the request shows the payment before any sync', async () => {
+  const app = await launchWithReadyOrder();
+
+  const store = await relaunchDuringIssue(app);
+
+  expect(selectOrder(store.getState(), app.order.id).balanceDue).toBe('0.00');
+});
+
+test('a launch after termination during the request records no second payment', async () => {
+  const app = await launchWithReadyOrder();
+  const store = await relaunchDuringIssue(app);
+
+  await store.dispatch(synchronizeRecords());
+
+  expect(store.getState().outbox).toEqual([]);
+  expect((await getOrder(app.client, app.order)).payments).toHaveLength(1);
+});
+
+test('a refused receipt leaves no payment for the next launch', async () => {
+  const { client, order, phone, receiptFields, store } = await launchWithReadyOrder();
+  await addLine(client, order);
+  await expect(store.dispatch(issueReceipt(order, receiptFields))).rejects.toThrow();
+
+  const relaunchedStore = await launchStore(phone);
+
+  expect(relaunchedStore.getState().outbox).toEqual([]);
 });
