@@ -1,8 +1,9 @@
 // A credit lowers an order's price. Against a receipt it is a numbered credit note, and without one a write-off.
+// It outlasts receipts: a void replaces each credit note with a write-off, and the next receipt numbers that again.
 
 import {
   calculateChargedTotal,
-  calculateOrderAmounts,
+  calculatePaidTotal,
   findActiveReceipt,
   getActiveCredits,
   getLowerAmount,
@@ -21,40 +22,40 @@ export function canRecordCredit(order, amount) {
   return compareAmounts(amount, calculateCreditableAmount(order)) <= 0;
 }
 
+/** True for an order that is cancelled, or whose receipts are all void. */
+function isSaleReversed(order) {
+  return order.status === 'cancelled' || (order.receipts.length > 0 && !findActiveReceipt(order));
+}
+
 /**
  * Returns the credit that keeps a refund of the unsigned `amount` from becoming a debt, or null when the refund only
- * returns an overpayment or a deposit.
+ * returns an overpayment or a deposit. Refunding all that was paid for a reversed sale also credits its unpaid part.
  */
 export function calculateRefundCredit(order, amount) {
-  const amountBeyondOverpayment = sumAmounts([amount, getLowerAmount(order.balanceDue, 0)]);
-  const creditAmount = getLowerAmount(amountBeyondOverpayment, calculateCreditableAmount(order));
+  const creditsUnpaidPart = isSaleReversed(order) && compareAmounts(amount, calculatePaidTotal(order)) === 0;
+  const debtAmount = sumAmounts([amount, creditsUnpaidPart ? order.balanceDue : getLowerAmount(order.balanceDue, 0)]);
+  const creditAmount = getLowerAmount(debtAmount, calculateCreditableAmount(order));
   return isTotalFinal(order) && compareAmounts(creditAmount, 0) > 0 ? creditAmount : null;
 }
 
-/** A refund and the credit that is recorded with it have the same id. */
 export function findRefundCredit(order, refund) {
-  return getActiveCredits(order).find((credit) => credit.id === refund.id);
+  return getActiveCredits(order).find((credit) => credit.refundId === refund.id);
 }
 
 /** The server adds the `number` and `snapshot` of a credit note. */
-export function buildNewCredit(order, { id, amount, reason }, writtenAt) {
+export function buildNewCredit(order, { id, amount, reason, refundId = null }, writtenAt) {
   return {
     id,
     orderId: order.id,
     amount,
     reason,
+    refundId,
     receiptId: findActiveReceipt(order)?.id ?? null,
     number: null,
     snapshot: null,
     issuedAt: getOrderWriteTime(order, writtenAt),
     voidedAt: null,
   };
-}
-
-/** Returns `order` with the balance that a new receipt bills, because issuing one voids the earlier credits. */
-export function omitCredits(order) {
-  const uncreditedOrder = { ...order, credits: [] };
-  return { ...uncreditedOrder, ...calculateOrderAmounts(uncreditedOrder) };
 }
 
 /** A figure that is fully credited has weights of 0, and also an `amount` of 0. */

@@ -1,6 +1,6 @@
 import { compareQuoteLines, listApprovals } from './approvals.js';
 import { addDaysToLocalDate, getLocalDate } from './dates.js';
-import { getActivePayments } from './payments.js';
+import { calculatePaidTotal, getActivePayments } from './payments.js';
 import { isSameWork } from './quotedLines.js';
 import { findLatestQuote } from './quotes.js';
 import { omitFields, pickFields } from './records.js';
@@ -113,8 +113,9 @@ function buildApprovalSummary(approval) {
 export function buildReceiptSnapshot(sources, amountPaid) {
   const { company, customer, order, technicianName = null } = sources;
   const snapshot = buildSnapshot(sources);
-  const balanceDue = subtractAmounts(order.balanceDue, amountPaid);
-  const isInvoice = compareAmounts(balanceDue, 0) > 0;
+  // Credits become credit notes against this receipt, and print among its later changes.
+  const balanceDue = subtractAmounts(snapshot.totals.total, sumAmounts([calculatePaidTotal(order), amountPaid]));
+  const isInvoice = compareAmounts(order.balanceDue, amountPaid) > 0;
   return {
     ...snapshot,
     terms: company.receiptTerms,

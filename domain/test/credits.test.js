@@ -53,6 +53,10 @@ for (const [title, fields, expectedBalance] of [
 for (const [description, fields, expectedCredit] of [
   ['a paid order', { paid: '100.00' }, '25.00'],
   ['a partly paid order', { paid: '60.00' }, '25.00'],
+  ['a cancelled receipt with 25.00 paid', { status: 'cancelled', paid: '25.00' }, '100.00'],
+  ['a cancelled receipt with 60.00 paid', { status: 'cancelled', paid: '60.00' }, '25.00'],
+  ['a void receipt with 25.00 paid', { receipts: [{ voidedAt: '2027-01-01' }], paid: '25.00' }, '100.00'],
+  ['an active receipt with 25.00 paid', { paid: '25.00' }, '25.00'],
   ['an order that is overpaid by 25.00', { paid: '125.00' }, null],
   ['an order that is overpaid by 10.00', { paid: '110.00' }, '15.00'],
   ['a deposit', { status: 'in_progress', receipts: [], paid: '60.00' }, null],

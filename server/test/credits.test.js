@@ -1,6 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
+import { getActiveCredits } from '@hoistbook/domain';
+
 import { readBody } from '../../dev/testing/apiClient.js';
 import {
   addLine,
@@ -103,21 +105,60 @@ test('a credit note and its void that sync late are dated when they arrive', asy
   assert.ok(credits[0].issuedAt >= order.closedAt && credits[0].voidedAt >= order.closedAt);
 });
 
-test('voiding a receipt voids its credit notes', async () => {
+/** Resolves to a shop whose sale of 216.00 has a refund of 27.00 with a credit note, and a void receipt. */
+async function createShopWithVoidedRefund() {
   const { client, order } = await createShopWithSale();
+  const { payments } = await addPayment(client, order, { amount: '-27.00' });
+  await addCredit(client, order, { amount: '27.00', refundId: payments[1].id });
+  return { client, order: await voidReceipt(client, order) };
+}
 
-  const { credits, balanceDue } = await voidReceipt(client, await addCredit(client, order));
+const listActiveCredits = (order) => getActiveCredits(order).map(({ number, amount }) => [number, amount]);
 
-  assert.deepEqual([Boolean(credits[0].voidedAt), balanceDue], [true, '0.00']);
+test('voiding a receipt replaces its credit note with a write-off, so a refund is not owed', async () => {
+  const { order } = await createShopWithVoidedRefund();
+
+  assert.deepEqual([listActiveCredits(order), order.balanceDue], [[[null, '27.00']], '0.00']);
 });
 
-test('a receipt voids an earlier write-off, and can take the full price', async () => {
+test('a reissued receipt gets a new credit note for an earlier refund, and is no invoice', async () => {
+  const { client, order } = await createShopWithVoidedRefund();
+
+  const reissuedOrder = await issueReceipt(client, order, { amountPaid: '0' });
+
+  assert.deepEqual(listActiveCredits(reissuedOrder), [['C-000002', '27.00']]);
+  assert.deepEqual([reissuedOrder.balanceDue, reissuedOrder.receipts[1].snapshot.dueDate], ['0.00', null]);
+});
+
+test('voiding and reissuing a refunded receipt leaves billed and tax unchanged', async () => {
+  const { client, order } = await createShopWithVoidedRefund();
+
+  const { receipts, credits } = await issueReceipt(client, order, { amountPaid: '0' });
+
+  const period = { startDate: receipts[0].snapshot.issuedOn, endDate: credits[1].snapshot.issuedOn };
+  const { billedTotal, taxTotal } = await readBody(client.get('/reports/summary').query(period));
+  assert.deepEqual([billedTotal, taxTotal], ['189.00', '14.00']);
+});
+
+test('voiding a refund voids its credit, also after the receipt was reissued', async () => {
+  const { client, order } = await createShopWithVoidedRefund();
+  await issueReceipt(client, order, { amountPaid: '0' });
+
+  const changedOrder = await readBody(client.post(`/payments/${order.payments[1].id}/void`));
+
+  assert.deepEqual([listActiveCredits(changedOrder), changedOrder.balanceDue], [[], '0.00']);
+});
+
+test('write-offs above a total that has fallen become credit notes for only that total', async () => {
   const { client } = await createShop();
-  const order = await addCredit(client, await createOrderInStatus(client, 'ready'));
+  const order = await createOrderInStatus(client, 'ready');
+  await addCredit(client, order, { amount: '70.00' });
+  await addCredit(client, order, { amount: '30.00' });
+  await readBody(client.patch(`/orders/${order.id}/lines/${order.lines[0].id}`, { unitPrice: '60.00' }));
 
-  const { receipts, balanceDue } = await issueReceipt(client, order, { amountPaid: '100.00' });
+  const billedOrder = await issueReceipt(client, order, { amountPaid: '0' });
 
-  assert.deepEqual([receipts[0].snapshot.balanceDue, balanceDue], ['0.00', '0.00']);
+  assert.deepEqual(listActiveCredits(billedOrder), [['C-000001', '60.00']]);
 });
 
 test('staff get neither a credit nor its event', async () => {

@@ -69,8 +69,8 @@ export const createCreditSchema = queuedCreateSchema.extend({
   ...creditSchema.shape,
   orderId: idSchema,
   expectedBalanceDue: expectedAmountSchema,
-  // Set on a credit that is queued after a refund with the same id, so that it fails when the refund does.
-  requiresRefund: z.boolean().optional(),
+  // The credit of a refund is rejected without that refund, and is voided with it.
+  refundId: idSchema.optional(),
 });
 
 /** An `amount` of 0 removes the fee. */

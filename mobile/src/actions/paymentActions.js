@@ -3,7 +3,6 @@ import {
   calculateCreditableAmount,
   calculateRefundCredit,
   compareAmounts,
-  findRefundCredit,
   negateAmount,
 } from '@hoistbook/domain';
 import { randomUUID } from 'expo-crypto';
@@ -40,7 +39,7 @@ export function refreshBalances() {
   };
 }
 
-/** `payment` has `paymentMethod` and `amount`, and optionally `id`, `reference` and `paidAt`. */
+/** `payment` has `paymentMethod` and `amount`, and optionally `reference` and `paidAt`. */
 export function queuePayment(order, payment) {
   return queueWrites([buildCreateWrite('createPayment', order, payment)]);
 }
@@ -54,7 +53,7 @@ export function queueAccountPayment(orders, payment) {
   );
 }
 
-/** `amount` is unsigned. The credit has the refund's id, and is rejected when the refund is. */
+/** `amount` is unsigned. The credit is rejected when the refund is. */
 export function queueRefund(order, { paymentMethod, amount, lowersPrice = true, reason }) {
   const id = randomUUID();
   const writes = [buildCreateWrite('createPayment', order, { id, paymentMethod, amount: negateAmount(amount) })];
@@ -62,8 +61,7 @@ export function queueRefund(order, { paymentMethod, amount, lowersPrice = true, 
   if (creditAmount) {
     writes.push(
       buildCreateWrite('createCredit', order, {
-        id,
-        requiresRefund: true,
+        refundId: id,
         amount: creditAmount,
         reason: reason ?? DEFAULT_REFUND_REASON,
       }),
@@ -72,10 +70,8 @@ export function queueRefund(order, { paymentMethod, amount, lowersPrice = true, 
   return queueWrites(writes);
 }
 
-/** Voiding a refund also voids its credit. */
 export function queuePaymentVoid(order, payment) {
-  const types = findRefundCredit(order, payment) ? ['voidPayment', 'voidCredit'] : ['voidPayment'];
-  return queueWrites(types.map((type) => ({ type, payload: { orderId: order.id, id: payment.id } })));
+  return queueWrite('voidPayment', { orderId: order.id, id: payment.id });
 }
 
 export function queueWriteOff(order, credit) {

@@ -1,9 +1,17 @@
 import { randomUUID } from 'node:crypto';
 
-import { buildNewPayment, canKeepFee, canRecordPayment, canVoidPayment, getOrderWriteTime } from '@hoistbook/domain';
+import {
+  buildNewPayment,
+  canKeepFee,
+  canRecordPayment,
+  canVoidPayment,
+  findRefundCredit,
+  getOrderWriteTime,
+} from '@hoistbook/domain';
 
 import * as paymentModel from '../models/paymentModel.js';
 import { ConflictError } from '../utils/errors.js';
+import { recordCreditVoid } from './creditController.js';
 import { requireOrder, requireOrderChild } from './orderAccess.js';
 import { recalculateOrder, recordEvent } from './orderChanges.js';
 
@@ -41,6 +49,10 @@ export async function voidPayment(context) {
   const { amount, paymentMethod } = payment;
   await paymentModel.updatePayment(db, { companyId, id: payment.id, voidedAt: getOrderWriteTime(order, writtenAt) });
   await recordEvent(context, order.id, 'payment_voided', { amount, paymentMethod });
+  const refundCredit = findRefundCredit(order, payment);
+  if (refundCredit) {
+    await recordCreditVoid(context, order, refundCredit);
+  }
   return recalculateOrder(context, order.id);
 }
 

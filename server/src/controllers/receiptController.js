@@ -8,7 +8,7 @@ import {
   findReceiptBlocker,
   formatDocumentNumber,
   freezeLines,
-  omitCredits,
+  getActiveCredits,
   OVERPAYMENT_MESSAGE,
 } from '@hoistbook/domain';
 
@@ -16,7 +16,7 @@ import * as companyModel from '../models/companyModel.js';
 import * as receiptModel from '../models/receiptModel.js';
 import { assertAmountUnchanged } from '../utils/assertions.js';
 import { ConflictError, ValidationError } from '../utils/errors.js';
-import { voidActiveCredits } from './creditController.js';
+import { convertWriteOffsToCreditNotes, replaceCreditNotesWithWriteOffs } from './creditController.js';
 import { requireOrder, requireOrderChild } from './orderAccess.js';
 import { recalculateOrder, recordEvent } from './orderChanges.js';
 import { recordPayment } from './paymentController.js';
@@ -31,7 +31,7 @@ function assertReceiptCanBeIssued(order, { amountPaid, expectedTotal, expectedBa
   }
   assertAmountUnchanged(order, 'total', expectedTotal);
   assertAmountUnchanged(order, 'balanceDue', expectedBalanceDue);
-  if (exceedsAmountDue(omitCredits(order), amountPaid)) {
+  if (exceedsAmountDue(order, amountPaid)) {
     throw new ValidationError({ amountPaid: OVERPAYMENT_MESSAGE });
   }
 }
@@ -41,10 +41,9 @@ export async function issueReceipt(context) {
   const order = await requireOrder(context, body.orderId);
   assertReceiptCanBeIssued(order, body);
 
-  await voidActiveCredits(context, order);
   const { total } = order;
   const lines = freezeLines(order.lines);
-  const snapshot = buildReceiptSnapshot(await loadSnapshotSources(context, omitCredits(order)), body.amountPaid);
+  const snapshot = buildReceiptSnapshot(await loadSnapshotSources(context, order), body.amountPaid);
   const number = formatDocumentNumber('R', await companyModel.takeNextNumber(db, { companyId, counter: 'receipt' }));
   const receipt = { id: randomUUID(), ...body, number, lines, total, snapshot, issuedAt: writtenAt };
   await receiptModel.insertReceipt(db, { ...receipt, ...calculatePartsCost(order.lines), companyId });
@@ -57,18 +56,19 @@ export async function issueReceipt(context) {
     });
   }
   await recordEvent(context, order.id, 'receipt_issued', { number, total });
+  await convertWriteOffsToCreditNotes(context, getActiveCredits(order));
   return recalculateOrder(context, order.id);
 }
 
-/** The receipt's credit notes are voided with it. Its payment stays recorded. */
+/** The order's price and payments stay as they are. */
 export async function voidReceipt(context) {
   const { db, companyId, params, body, writtenAt } = context;
   const { order, child: receipt } = await requireOrderChild(context, 'receipts', params.id);
   if (receipt.voidedAt) {
     return order.id;
   }
-  await voidActiveCredits(context, order);
   await receiptModel.updateReceipt(db, { companyId, id: receipt.id, voidReason: body.reason, voidedAt: writtenAt });
   await recordEvent(context, order.id, 'receipt_voided', { number: receipt.number, reason: body.reason });
+  await replaceCreditNotesWithWriteOffs(context, order);
   return recalculateOrder(context, order.id);
 }

@@ -6,6 +6,7 @@ const credits = defineTable('credits', {
     orderId: 'uuid',
     amount: 'decimal',
     reason: 'text',
+    refundId: 'uuid',
     receiptId: 'uuid',
     number: 'text',
     snapshot: 'json',

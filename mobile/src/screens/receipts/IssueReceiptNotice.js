@@ -1,11 +1,4 @@
-import {
-  calculateCreditTotal,
-  calculateUnapprovedAmount,
-  findReceiptBlocker,
-  getActiveCredits,
-  hasFinalBalanceDue,
-  isOrderOverpaid,
-} from '@hoistbook/domain';
+import { calculateUnapprovedAmount, findReceiptBlocker, hasFinalBalanceDue, isOrderOverpaid } from '@hoistbook/domain';
 import { useSelector } from 'react-redux';
 
 import Notice from '../../components/Notice';
@@ -37,13 +30,6 @@ export default function IssueReceiptNotice({ order, form }) {
     return (
       <Notice tone="neutral" action={{ label: 'Record payment', onPress: handleRecordPayment }}>
         You can take the payment now and issue the receipt later.
-      </Notice>
-    );
-  }
-  if (getActiveCredits(order).length > 0) {
-    return (
-      <Notice>
-        A receipt bills the full price, and voids the {formatAmount(calculateCreditTotal(order))} written off.
       </Notice>
     );
   }

@@ -1,4 +1,4 @@
-import { findReceiptBlocker, hasFinalBalanceDue, omitCredits } from '@hoistbook/domain';
+import { findReceiptBlocker, getActiveCredits, hasFinalBalanceDue } from '@hoistbook/domain';
 import { useSelector } from 'react-redux';
 
 import Button from '../../components/Button';
@@ -13,6 +13,7 @@ import { useCompany, usePermission } from '../../hooks/useCompany';
 import { selectOrder, selectOrderCustomer } from '../../store/recordSelectors';
 import { selectIsOffline } from '../../store/sessionSelectors';
 import { formatOrderTitle } from '../../utils/textFormat';
+import CreditRow from '../payments/CreditRow';
 import PaymentRow from '../payments/PaymentRow';
 import AmountDueCard from './AmountDueCard';
 import IssueReceiptNotice from './IssueReceiptNotice';
@@ -25,7 +26,7 @@ function IssueReceiptForm({ order }) {
   const isOffline = useSelector(selectIsOffline);
   const customer = useSelector((state) => selectOrderCustomer(state, order));
   const form = useIssueReceiptForm(order);
-  const billedOrder = omitCredits(order);
+  const credits = getActiveCredits(order);
   const expectsHandoverFields =
     Boolean(customer.paymentTermDays || order.purchaseOrderNumber) || order.exitMileage !== null;
 
@@ -47,9 +48,9 @@ function IssueReceiptForm({ order }) {
     >
       <ScrollContent>
         <IssueReceiptNotice order={order} form={form} />
-        <AmountDueCard order={billedOrder} />
-        {(hasFinalBalanceDue(billedOrder) || form.hasTypedAmount) && (
-          <ReceiptPaymentCard order={billedOrder} customer={customer} form={form} />
+        <AmountDueCard order={order} />
+        {(hasFinalBalanceDue(order) || form.hasTypedAmount) && (
+          <ReceiptPaymentCard order={order} customer={customer} form={form} />
         )}
         <MoreFields isOpen={expectsHandoverFields}>
           <Card>
@@ -63,6 +64,13 @@ function IssueReceiptForm({ order }) {
           <Card title="Earlier payments" icon="history" isList>
             {order.payments.map((payment) => (
               <PaymentRow key={payment.id} order={order} payment={payment} />
+            ))}
+          </Card>
+        )}
+        {credits.length > 0 && (
+          <Card title="Taken off the price" icon="tag-minus-outline" isList>
+            {credits.map((credit) => (
+              <CreditRow key={credit.id} order={order} credit={credit} />
             ))}
           </Card>
         )}

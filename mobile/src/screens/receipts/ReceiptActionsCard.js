@@ -1,4 +1,4 @@
-import { calculatePaidTotal, compareAmounts, getActiveCredits } from '@hoistbook/domain';
+import { calculatePaidTotal, compareAmounts } from '@hoistbook/domain';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { voidReceipt } from '../../actions/receiptActions';
@@ -17,16 +17,12 @@ export default function ReceiptActionsCard({ order, receipt, onShare }) {
   const openOverlay = useOverlay();
   const isOffline = useSelector(selectIsOffline);
   const { previewDocument } = useShareDocument();
-  const voidEffect =
-    getActiveCredits(order).length > 0
-      ? 'Its credit notes are voided too, so the price goes back up.'
-      : 'Its PDF is marked VOID, with your reason.';
   const [handlePrint] = useAction(() => previewDocument({ kind: 'receipt', order, record: receipt }));
   const [handleRefund] = useWriteAction(() => openOverlay(RefundSheet, { order }));
   const [handleVoid] = useWriteAction(() =>
     openOverlay(ReasonSheet, {
       title: `Void ${receipt.number}?`,
-      message: `${voidEffect} The money taken stays recorded. This can’t be undone.`,
+      message: 'Its PDF is marked VOID, with your reason. The money taken stays recorded. This can’t be undone.',
       confirmLabel: 'Void receipt',
       onSubmit: (reason) => dispatch(voidReceipt(receipt.id, reason)),
     }),

@@ -4,7 +4,6 @@ import {
   findActiveReceipt,
   getAmountDue,
   isPaymentExpectedAtIssue,
-  omitCredits,
   OVERPAYMENT_MESSAGE,
   parseTypedInteger,
   pickFields,
@@ -43,10 +42,9 @@ export function useIssueReceiptForm(order) {
   const [id] = useState(() => randomUUID());
   const [change, setChange] = useState();
   const [isPaymentTaken, setIsPaymentTaken] = useState(false);
-  const billedOrder = omitCredits(order);
   const form = useTenderForm({
     schema: receiptTenderSchema,
-    defaultAmount: !isPaymentTaken && isPaymentExpectedAtIssue(order, customer) ? getAmountDue(billedOrder) : '0.00',
+    defaultAmount: !isPaymentTaken && isPaymentExpectedAtIssue(order, customer) ? getAmountDue(order) : '0.00',
     defaultTexts: buildTextValues(order, HANDOVER_FIELD_NAMES),
     initialChoices: { paymentMethod: getDefaultPaymentMethod([order], customer) },
     parseTexts: ({ exitMileage }) => ({ exitMileage: parseTypedInteger(exitMileage) }),
@@ -71,8 +69,8 @@ export function useIssueReceiptForm(order) {
   }
 
   async function handleSubmit(tender) {
-    const { amountPaid, change: tenderChange } = calculateTender(billedOrder, tender);
-    if (exceedsAmountDue(billedOrder, amountPaid)) {
+    const { amountPaid, change: tenderChange } = calculateTender(order, tender);
+    if (exceedsAmountDue(order, amountPaid)) {
       throw createFieldError('amount', OVERPAYMENT_MESSAGE);
     }
     if (!(await saveHandoverFields(tender)) || !(await confirmUnapprovedWork())) {
