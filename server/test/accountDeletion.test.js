@@ -2,8 +2,6 @@ import assert from 'node:assert/strict';
 import { readdir } from 'node:fs/promises';
 import { test } from 'node:test';
 
-import pg from 'pg';
-
 import { createApiClient, readBody } from '../../dev/testing/apiClient.js';
 import {
   addMember,
@@ -19,25 +17,13 @@ import {
 import { uploadLogo } from '../../dev/testing/logoImages.js';
 import { addMedia } from '../../dev/testing/mediaFactories.js';
 import { purgeDeletedCompanyFiles } from '../src/controllers/companyFiles.js';
+import { dumpTables } from './support/dumpTables.js';
 import { setUpTestServer } from './support/testServer.js';
 
 const { services, mediaDirectory } = await setUpTestServer();
 
 const deleteAccount = ({ client }) => readBody(client.delete('/account', { confirmation: 'DELETE' }));
 const listMediaPaths = () => readdir(mediaDirectory, { recursive: true });
-
-/** Returns the rows of each table in the catalog. `rate_limits` holds only keyed hashes, which expire within a day. */
-async function dumpTables() {
-  const tables = await services.database.queryRows(
-    `SELECT tablename FROM pg_tables WHERE schemaname = 'public' AND tablename <> 'rate_limits'`,
-  );
-  const rowsByTable = {};
-  for (const { tablename } of tables) {
-    const query = `SELECT record::text FROM ${pg.escapeIdentifier(tablename)} AS record ORDER BY 1`;
-    rowsByTable[tablename] = await services.database.queryRows(query);
-  }
-  return rowsByTable;
-}
 
 async function createShopWithEveryRecordType() {
   const shop = await createShop({ plan: 'pro' });
@@ -57,11 +43,11 @@ async function createShopWithEveryRecordType() {
 
 test('an owner’s deletion restores every table to its state before the sign-up', async () => {
   await createShopWithEveryRecordType();
-  const expectedTables = await dumpTables();
+  const expectedTables = await dumpTables(services.database);
 
   await deleteAccount(await createShopWithEveryRecordType());
 
-  assert.deepEqual(await dumpTables(), expectedTables);
+  assert.deepEqual(await dumpTables(services.database), expectedTables);
 });
 
 test('an owner’s deletion leaves only other owners’ files in the media directory', async () => {
@@ -115,6 +101,27 @@ test('deletion ends the sessions on other phones at once', async () => {
   assert.equal((await createApiClient().post('/auth/refresh', { refreshToken })).status, 401);
 });
 
+test('only the refresh token of a deleted account has the reason account_deleted', async () => {
+  const deletedUser = await createUser();
+  const signedOutUser = await createUser();
+  await deleteAccount(deletedUser);
+  await readBody(signedOutUser.client.delete('/auth/session'));
+
+  const getReason = async ({ client, refreshToken }) =>
+    (await client.post('/auth/refresh', { refreshToken })).body.reason;
+
+  assert.deepEqual([await getReason(deletedUser), await getReason(signedOutUser)], ['account_deleted', undefined]);
+});
+
+test('DELETE /account deletes nothing when companyIds lacks an owned company', async () => {
+  const { client } = await createShop();
+
+  const response = await client.delete('/account', { confirmation: 'DELETE', companyIds: [] });
+
+  assert.deepEqual([response.status, response.body.code], [409, 'companies_changed']);
+  assert.equal((await client.get('/sync')).status, 200);
+});
+
 test('the members of a deleted owner’s company keep their accounts', async () => {
   const shop = await createShop();
   const manager = await addMember(shop, 'manager');
@@ -157,7 +164,7 @@ test('no table keeps a deleted technician’s name or email', async () => {
 
   await deleteAccount(technician);
 
-  const databaseText = JSON.stringify(await dumpTables());
+  const databaseText = JSON.stringify(await dumpTables(services.database));
   assert.ok(!databaseText.includes('Zoltan Quist') && !databaseText.includes(technician.user.email));
 });
 

@@ -4,21 +4,41 @@ import { test } from 'node:test';
 import { createApiClient, readBody } from '../../dev/testing/apiClient.js';
 import { buildEmail, createUser, getSignInCode } from '../../dev/testing/factories.js';
 import { deleteExpiredCredentials } from '../src/jobs/deleteExpiredCredentials.js';
+import { createSmtpMailer } from '../src/services/mailer.js';
+import { HttpError } from '../src/utils/errors.js';
+import { createRecipientRefusal, startSmtpServer } from './support/smtpServer.js';
 import { setUpTestServer } from './support/testServer.js';
 
 const { services } = await setUpTestServer();
 
-const postSession = (body) => createApiClient().post('/auth/session', body);
+// Each client has its own IP address.
+const postSession = (body, client = createApiClient()) => client.post('/auth/session', body);
 const refreshSession = (refreshToken) => createApiClient().post('/auth/refresh', { refreshToken });
+const createClientAt = (address) => createApiClient({ extraHeaders: { 'X-Forwarded-For': address } });
+const buildWrongCode = (code) => code.replace(/^\d/, (digit) => (Number(digit) + 1) % 10);
 
-async function requestCode(email = buildEmail()) {
-  await readBody(postSession({ email }));
+async function requestCode(email = buildEmail(), client) {
+  await readBody(postSession({ email }, client));
   return { email, code: await getSignInCode(email) };
 }
 
-async function sendWrongCodes({ email, code }, attemptCount) {
+async function requestCodes(email, requestCount, client) {
+  for (let index = 0; index < requestCount; index += 1) {
+    await readBody(postSession({ email }, client));
+  }
+}
+
+async function sendWrongCodes({ email, code }, attemptCount, client) {
   for (let index = 0; index < attemptCount; index += 1) {
-    await postSession({ email, code: code === '000000' ? '000001' : '000000' }).expect(401);
+    await postSession({ email, code: buildWrongCode(code) }, client).expect(401);
+  }
+}
+
+/** Nine addresses each request a code, and use up its 5 attempts. */
+async function send45WrongCodes(email) {
+  for (let index = 0; index < 9; index += 1) {
+    const client = createApiClient();
+    await sendWrongCodes(await requestCode(email, client), 5, client);
   }
 }
 
@@ -28,7 +48,7 @@ test('requesting a code returns 202 without the code', async () => {
   const response = await postSession({ email });
 
   assert.equal(response.status, 202);
-  assert.deepEqual(response.body, { email });
+  assert.deepEqual(response.body, { email, codeLength: 6 });
 });
 
 test('an email in another letter case and with spaces is the same account', async () => {
@@ -44,18 +64,32 @@ test('a code works only once', async () => {
   assert.equal((await postSession(credentials)).status, 401);
 });
 
-test('a code still works after 4 wrong attempts', async () => {
-  const credentials = await requestCode();
-  await sendWrongCodes(credentials, 4);
+for (const [attemptCount, expectedStatus] of [
+  [4, 200],
+  [5, 401],
+]) {
+  test(`a code returns ${expectedStatus} after ${attemptCount} wrong attempts from its own address`, async () => {
+    const client = createApiClient();
+    const credentials = await requestCode(buildEmail(), client);
+    await sendWrongCodes(credentials, attemptCount, client);
 
-  assert.equal((await postSession(credentials)).status, 200);
-});
+    assert.equal((await postSession(credentials, client)).status, expectedStatus);
+  });
 
-test('a code stops working after 5 wrong attempts', async () => {
-  const credentials = await requestCode();
-  await sendWrongCodes(credentials, 5);
+  test(`at other addresses, a code returns ${expectedStatus} after ${attemptCount} wrong attempts`, async () => {
+    const credentials = await requestCode();
+    await sendWrongCodes(credentials, attemptCount);
 
-  assert.equal((await postSession(credentials)).status, 401);
+    assert.equal((await postSession(credentials)).status, expectedStatus);
+  });
+}
+
+test('the first code still works after a repeated request', async () => {
+  const client = createApiClient();
+  const credentials = await requestCode(buildEmail(), client);
+  await requestCode(credentials.email, client);
+
+  assert.equal((await postSession(credentials, client)).status, 200);
 });
 
 test('a code expires after 10 minutes', async () => {
@@ -65,16 +99,47 @@ test('a code expires after 10 minutes', async () => {
   assert.equal((await postSession(credentials)).status, 401);
 });
 
-test('the 6th code request for one email returns 429', async () => {
+for (const [description, firstAddress, secondAddress, expectedStatus] of [
+  ['the same address', '203.0.113.5', '203.0.113.5', 429],
+  ['the same IPv6 /64', '2001:db8:1:2::1', '2001:DB8:1:2:ffff::9', 429],
+  ['another port of an IPv4 address', '203.0.113.5:4711', '203.0.113.5:4712', 429],
+  ['another port of an IPv6 address', '[2001:db8:1:2::1]:4711', '[2001:db8:1:2::1]:4712', 429],
+  ['the IPv4-mapped form of an address', '203.0.113.5', '::ffff:203.0.113.5', 429],
+  ['another unparsable address', 'client-1', 'client-2', 429],
+  ['another IPv4 address', '203.0.113.5:4711', '203.0.113.6:4711', 202],
+  ['another IPv6 /64', '[2001:db8:1:2::1]:4711', '[2001:db8:1:3::1]:4711', 202],
+]) {
+  test(`an email’s 6th code request returns ${expectedStatus} from ${description}`, async () => {
+    const email = buildEmail();
+    await requestCodes(email, 5, createClientAt(firstAddress));
+
+    assert.equal((await postSession({ email }, createClientAt(secondAddress))).status, expectedStatus);
+  });
+}
+
+test('failed mails do not count as code requests', async (context) => {
+  const client = createApiClient();
   const email = buildEmail();
-  for (let index = 0; index < 5; index += 1) {
-    await requestCode(email);
+  const mailError = new HttpError(503, 'mail_unavailable', 'SMTP is down');
+  context.mock.method(services.logger, 'error', () => {});
+  context.mock.method(services.mailer, 'sendMail', () => Promise.reject(mailError), { times: 11 });
+  for (let index = 0; index < 11; index += 1) {
+    await postSession({ email }, client).expect(503);
   }
 
-  const response = await postSession({ email });
+  assert.deepEqual((await postSession({ email }, client)).body, { email, codeLength: 6 });
+});
 
-  assert.equal(response.status, 429);
-  assert.equal(response.body.limit, 'sign_in_codes_per_email');
+test('a relay refusal returns 503 and is logged', async (context) => {
+  const { port } = await startSmtpServer(context, createRecipientRefusal(554, '5.7.1 Relay access denied'));
+  const smtpMailer = createSmtpMailer({ smtpUrl: `smtp://127.0.0.1:${port}`, mailFrom: 'codes@shop.example' });
+  context.mock.method(services.mailer, 'sendMail', smtpMailer.sendMail);
+  const logError = context.mock.method(services.logger, 'error', () => {});
+
+  const response = await postSession({ email: buildEmail() });
+
+  assert.deepEqual([response.status, response.body.code], [503, 'mail_unavailable']);
+  assert.match(logError.mock.calls[0].arguments[0].stack, /RCPT TO .* 554 5\.7\.1/);
 });
 
 test('the 101st code request from one IP address returns 429', async () => {
@@ -88,13 +153,55 @@ test('the 101st code request from one IP address returns 429', async () => {
   assert.equal(response.body.limit, 'sign_in_codes_per_ip');
 });
 
-test('after 20 wrong codes for one email, a new correct code returns 429', async () => {
+test('the 21st wrong code from one address returns 429', async () => {
+  const strangerClient = createApiClient();
   const credentials = await requestCode();
-  await sendWrongCodes(credentials, 20);
+  await sendWrongCodes(credentials, 20, strangerClient);
 
-  const response = await postSession(await requestCode(credentials.email));
+  assert.equal((await postSession(credentials, strangerClient)).status, 429);
+});
 
-  assert.equal(response.body.limit, 'wrong_sign_in_codes_per_email');
+test('a stranger’s 5 requests and 20 wrong codes leave the user’s code valid', async () => {
+  const userClient = createApiClient();
+  const strangerClient = createApiClient();
+  const credentials = await requestCode(buildEmail(), userClient);
+  await requestCodes(credentials.email, 5, strangerClient);
+  await sendWrongCodes(credentials, 20, strangerClient);
+
+  assert.equal((await postSession(credentials, userClient)).status, 200);
+});
+
+test('after 45 wrong codes from many addresses, no short code is compared', async () => {
+  const userClient = createApiClient();
+  const credentials = await requestCode(buildEmail(), userClient);
+  await send45WrongCodes(credentials.email);
+
+  assert.equal((await postSession(credentials, userClient)).status, 401);
+});
+
+test('after 45 wrong codes from many addresses, the next code has 16 digits', async () => {
+  const email = buildEmail();
+  await send45WrongCodes(email);
+
+  assert.match((await requestCode(email)).code, /^\d{4} \d{4} \d{4} \d{4}$/);
+});
+
+test('a long code stays valid through strangers’ requests and wrong codes', async () => {
+  const email = buildEmail();
+  await requestCodes(email, 10);
+  const credentials = await requestCode(email);
+  await requestCodes(email, 10);
+  await sendWrongCodes(credentials, 10);
+
+  assert.equal((await postSession(credentials)).status, 200);
+});
+
+test('30 requests from many addresses send 11 mails', async (context) => {
+  const sendMail = context.mock.method(services.mailer, 'sendMail');
+
+  await requestCodes(buildEmail(), 30);
+
+  assert.equal(sendMail.mock.callCount(), 11);
 });
 
 test('an access token expires after 15 minutes', async (context) => {
@@ -119,12 +226,38 @@ test('a refresh token works again while its successor is unused', async () => {
   assert.equal((await refreshSession(refreshToken)).status, 200);
 });
 
-test('a refresh token stops working once its successor is used', async () => {
+test('reusing a refresh token after its successor ends the session', async () => {
   const { refreshToken } = await createUser();
   const successor = await readBody(refreshSession(refreshToken));
-  await readBody(refreshSession(successor.refreshToken));
+  const latestTokens = await readBody(refreshSession(successor.refreshToken));
 
-  assert.equal((await refreshSession(refreshToken)).status, 401);
+  await refreshSession(refreshToken).expect(401);
+
+  assert.equal((await createApiClient(latestTokens).get('/account')).status, 401);
+  assert.equal((await refreshSession(latestTokens.refreshToken)).status, 401);
+});
+
+test('using two successors of one refresh token ends the session', async () => {
+  const { client, refreshToken } = await createUser();
+  const firstSuccessor = await readBody(refreshSession(refreshToken));
+  const secondSuccessor = await readBody(refreshSession(refreshToken));
+  await readBody(refreshSession(firstSuccessor.refreshToken));
+
+  await refreshSession(secondSuccessor.refreshToken).expect(401);
+
+  assert.equal((await client.get('/account')).status, 401);
+});
+
+test('DELETE /auth/sessions ends only the user’s other sessions', async () => {
+  const currentSession = await createUser();
+  const otherSession = await createUser(currentSession.user.email);
+  const otherUser = await createUser();
+
+  await readBody(currentSession.client.delete('/auth/sessions'));
+
+  assert.equal((await otherSession.client.get('/account')).status, 401);
+  assert.equal((await currentSession.client.get('/account')).status, 200);
+  assert.equal((await otherUser.client.get('/account')).status, 200);
 });
 
 test('signing out invalidates both tokens', async () => {

@@ -15,6 +15,7 @@ const EXPECTED_RESULTS = {
   user: { anonymous: 401, otherOwner: 'ok', removedMember: 'ok', staff: 'ok', manager: 'ok', owner: 'ok' },
   members: { anonymous: 401, otherOwner: 403, removedMember: 403, staff: 'ok', manager: 'ok', owner: 'ok' },
   managers: { anonymous: 401, otherOwner: 403, removedMember: 403, staff: 403, manager: 'ok', owner: 'ok' },
+  employees: { anonymous: 401, otherOwner: 403, removedMember: 403, staff: 'ok', manager: 'ok', owner: 403 },
   owner: { anonymous: 401, otherOwner: 403, removedMember: 403, staff: 403, manager: 403, owner: 'ok' },
   secret: { anonymous: 401, otherOwner: 401, removedMember: 401, staff: 401, manager: 401, owner: 401 },
 };

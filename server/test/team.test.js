@@ -153,3 +153,27 @@ test('a write that waits for the company’s lock during the caller’s removal 
 
   assert.equal(await statusPromise, 403);
 });
+
+test('a technician who leaves loses access', async () => {
+  const { member } = await createShopWithMember('staff');
+
+  await readBody(member.client.delete('/team/me'));
+
+  assert.equal((await member.client.get('/sync')).body.reason, 'not_member');
+});
+
+test('the open orders of a technician who leaves become unassigned', async () => {
+  const { shop, member } = await createShopWithMember('staff');
+  const order = await createOrder(shop.client, { assignedTo: member.user.id });
+
+  await readBody(member.client.delete('/team/me'));
+
+  assert.equal((await getOrder(shop.client, order)).assignedTo, null);
+});
+
+test('a technician can leave a read-only company', async () => {
+  const { shop, member } = await createShopWithMember('staff');
+  await setPlan(shop, 'pro', 'expired');
+
+  assert.equal((await member.client.delete('/team/me')).status, 204);
+});

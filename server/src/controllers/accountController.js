@@ -9,7 +9,7 @@ export async function getAccount({ db, userId }) {
   };
 }
 
-/** The name is part of the user's member record in each company, so each of those is restamped for sync. */
+/** The name is part of the user's member record in each company, so each of those gets a new syncVersion. */
 export async function renameUser({ db, userId }, displayName) {
   await userModel.updateDisplayName(db, { userId, displayName });
   for (const { companyId } of await membershipModel.listUserMemberships(db, userId)) {

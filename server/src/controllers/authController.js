@@ -1,11 +1,12 @@
 import { randomBytes } from 'node:crypto';
 
 import { authenticateUser } from '../middleware/authentication.js';
+import * as deletedAccountModel from '../models/deletedAccountModel.js';
 import * as sessionModel from '../models/sessionModel.js';
 import * as userModel from '../models/userModel.js';
-import { UnauthorizedError } from '../utils/errors.js';
+import { HttpError, UnauthorizedError } from '../utils/errors.js';
 import { getAccount } from './accountController.js';
-import { redeemSignInCode, sendSignInCode } from './signInCodes.js';
+import { redeemSignInCode, sendSignInCode, verifySignInCode } from './signInCodes.js';
 
 const ACCESS_TOKEN_LIFETIME = '15m';
 const REFRESH_TOKEN_LIFETIME_DAYS = 90;
@@ -32,33 +33,52 @@ async function issueTokens(db, { tokenService, sessionId, generation }) {
 /** Without `code`, mails one. With it, starts a session, and creates the user at the first sign-in. */
 export async function signIn(context) {
   const { body, response, services } = context;
-  if (!body.code) {
-    await sendSignInCode(context, body.email);
+  const { email, code } = body;
+  if (!code) {
+    const codeLength = await sendSignInCode(context, { email, purpose: 'sign_in' });
     response.status(202);
-    return { email: body.email };
+    return { email, codeLength };
   }
-  await redeemSignInCode(context, body);
+  const codeId = await verifySignInCode(context, { email, purpose: 'sign_in', code });
   return services.database.runTransaction(async (db) => {
-    const user = await userModel.findOrCreateUser(db, {
-      email: body.email,
-      displayName: deriveDisplayName(body.email),
-    });
+    await redeemSignInCode(db, codeId);
+    const user = await userModel.findOrCreateUser(db, { email, displayName: deriveDisplayName(email) });
     const sessionId = await sessionModel.insertSession(db, user.id);
     const tokens = await issueTokens(db, { tokenService: services.tokenService, sessionId, generation: 1 });
     return { ...tokens, ...(await getAccount({ db, userId: user.id })) };
   });
 }
 
-/** The presented token stays valid until its successor is used, so that a lost response does not end the session. */
-export function refreshSession({ body, services: { database, tokenService } }) {
-  return database.runTransaction(async (db) => {
-    const storedToken = await sessionModel.findRefreshToken(db, tokenService.hashSecret(body.refreshToken));
-    if (!storedToken) {
-      throw new UnauthorizedError('refreshToken is unknown or expired');
-    }
-    await sessionModel.deleteEarlierRefreshTokens(db, storedToken);
-    return issueTokens(db, { tokenService, sessionId: storedToken.sessionId, generation: storedToken.generation + 1 });
-  });
+/**
+ * Resolves to new tokens, or to undefined when `tokenHash` is refused. A token stays valid until a successor is used, so
+ * that a lost response does not end the session. Any later use means that two clients have it, and ends the session.
+ */
+async function rotateTokens(db, { tokenService, tokenHash }) {
+  const storedToken = await sessionModel.findRefreshToken(db, tokenHash);
+  if (!storedToken) {
+    return undefined;
+  }
+  const { sessionId, generation, isSuperseded } = storedToken;
+  if (isSuperseded) {
+    await sessionModel.deleteSession(db, sessionId);
+    return undefined;
+  }
+  await sessionModel.supersedeOtherTokens(db, { sessionId, generation, tokenHash });
+  return issueTokens(db, { tokenService, sessionId, generation: generation + 1 });
+}
+
+export async function refreshSession({ body, services: { database, tokenService } }) {
+  const tokenHash = tokenService.hashSecret(body.refreshToken);
+  const tokens = await database.runTransaction((db) => rotateTokens(db, { tokenService, tokenHash }));
+  if (tokens) {
+    return tokens;
+  }
+  if (await deletedAccountModel.isDeletedAccountToken(database, tokenHash)) {
+    throw new HttpError(401, 'unauthorized', 'refreshToken belongs to a deleted account', {
+      reason: 'account_deleted',
+    });
+  }
+  throw new UnauthorizedError('refreshToken is unknown, expired or superseded');
 }
 
 /** Ends the session of `body.refreshToken`, or without one, the session of the access token. */
@@ -70,4 +90,8 @@ export async function signOut(context) {
   if (session) {
     await sessionModel.deleteSession(db, session.sessionId);
   }
+}
+
+export async function signOutOtherSessions({ db, userId, sessionId }) {
+  await sessionModel.deleteOtherSessions(db, { userId, sessionId });
 }

@@ -4,7 +4,7 @@ import * as inviteModel from '../models/inviteModel.js';
 import * as membershipModel from '../models/membershipModel.js';
 import { requireRecord } from '../utils/assertions.js';
 import { ForbiddenError } from '../utils/errors.js';
-import { listPendingInvites } from './inviteController.js';
+import { findOwnMembership, listPendingInvites } from './inviteController.js';
 import { recordEvent } from './orderChanges.js';
 
 export async function findVisibleMember({ db, companyId, role }, membershipId) {
@@ -13,12 +13,16 @@ export async function findVisibleMember({ db, companyId, role }, membershipId) {
     : undefined;
 }
 
+function assertNotOwner(member) {
+  if (member.role === 'owner') {
+    throw new ForbiddenError(`membership ${member.id} belongs to the owner`);
+  }
+}
+
 async function requireEditableMember(context) {
   const { membershipId } = context.params;
   const member = requireRecord(await findVisibleMember(context, membershipId), 'membership', membershipId);
-  if (member.role === 'owner') {
-    throw new ForbiddenError(`membership ${membershipId} belongs to the owner`);
-  }
+  assertNotOwner(member);
   return member;
 }
 
@@ -47,12 +51,21 @@ export async function changeRole(context) {
   return member.id;
 }
 
-export async function removeMember(context) {
+async function endMembership(context, member) {
   const { db, companyId, syncVersion } = context;
-  const member = await requireEditableMember(context);
   await membershipModel.deactivateMembership(db, { companyId, membershipId: member.id, syncVersion });
   await revokeInvitesVisibleTo(context, member);
   for (const order of await membershipModel.unassignOpenOrders(db, { companyId, userId: member.userId, syncVersion })) {
     await recordEvent(context, order.id, 'order_updated', { assignedTo: null });
   }
+}
+
+export async function removeMember(context) {
+  await endMembership(context, await requireEditableMember(context));
+}
+
+export async function leaveTeam(context) {
+  const member = await findOwnMembership(context, context.companyId);
+  assertNotOwner(member);
+  await endMembership(context, member);
 }

@@ -2,6 +2,7 @@ import { acceptInviteSchema } from '@hoistbook/domain';
 
 import * as inviteModel from '../models/inviteModel.js';
 import { parseInput } from '../utils/assertions.js';
+import { getClientAddress } from '../utils/clientAddress.js';
 import { authenticateUser } from './authentication.js';
 
 const WRONG_CODES_PER_USER = { name: 'wrong_invite_codes_per_user', points: 10, durationSeconds: 60 * 60 };
@@ -13,12 +14,13 @@ export async function limitWrongInviteCodes(request, response, next) {
   const { database: db, rateLimiter, tokenService } = services;
   const { userId } = await authenticateUser({ request, services, db });
   const { code } = parseInput(acceptInviteSchema, request.body ?? {});
+  const address = getClientAddress(request);
 
   await rateLimiter.consumeAttempt(WRONG_CODES_PER_USER, userId);
-  await rateLimiter.consumeAttempt(WRONG_CODES_PER_IP, request.ip);
+  await rateLimiter.consumeAttempt(WRONG_CODES_PER_IP, address);
   if (await inviteModel.findPendingInvite(db, tokenService.hashSecret(code))) {
     await rateLimiter.refundAttempt(WRONG_CODES_PER_USER, userId);
-    await rateLimiter.refundAttempt(WRONG_CODES_PER_IP, request.ip);
+    await rateLimiter.refundAttempt(WRONG_CODES_PER_IP, address);
   }
   next();
 }

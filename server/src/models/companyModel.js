@@ -73,6 +73,11 @@ export async function lockCompany(db, companyId) {
   return { company, syncVersion: companyVersion };
 }
 
+/** Foreign keys cascade to all of the company's rows. Returns false when it was already deleted. */
+export async function deleteCompany(db, companyId) {
+  return Boolean(await db.queryRow('DELETE FROM companies WHERE id = $1 RETURNING id', [companyId]));
+}
+
 export async function updateLogo(db, { companyId, logoStorageKey }) {
   await db.execute(
     `UPDATE companies SET logo_storage_key = $2, record_version = sync_version

@@ -13,6 +13,15 @@ export async function deleteExpiredSessions(db) {
   );
 }
 
+export async function deleteExpiredRefreshTokens(db) {
+  await db.execute('DELETE FROM refresh_tokens WHERE expires_at < now()');
+}
+
+export async function deleteExpiredDeletionHashes(db) {
+  await db.execute('DELETE FROM deleted_account_tokens WHERE expires_at < now()');
+  await db.execute('DELETE FROM deletion_results WHERE expires_at < now()');
+}
+
 export async function deleteExpiredRateLimits(db) {
   await db.execute('DELETE FROM rate_limits WHERE expire < $1', [Date.now()]);
 }

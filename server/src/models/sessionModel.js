@@ -13,6 +13,15 @@ export async function deleteSession(db, sessionId) {
   await db.execute('DELETE FROM sessions WHERE id = $1', [sessionId]);
 }
 
+export async function deleteOtherSessions(db, { userId, sessionId }) {
+  await db.execute('DELETE FROM sessions WHERE user_id = $1 AND id <> $2', [userId, sessionId]);
+}
+
+/** Waits for the refreshes in progress, and blocks later ones until the caller's transaction ends. */
+export async function lockUserSessions(db, userId) {
+  await db.execute('SELECT FROM sessions WHERE user_id = $1 ORDER BY id FOR UPDATE', [userId]);
+}
+
 /** Returns no row for an ended session, and one row with a null `role` when no membership matches. */
 export function listSessionMemberships(db, { sessionId, companyId }) {
   return db.queryRows(
@@ -38,7 +47,7 @@ export async function insertRefreshToken(db, { tokenHash, sessionId, generation,
 /** Locks the token's session, so that a concurrent sign-out waits for the caller's transaction. */
 export function findRefreshToken(db, tokenHash) {
   return db.queryRow(
-    `SELECT session_id AS "sessionId", generation
+    `SELECT session_id AS "sessionId", generation, is_superseded AS "isSuperseded"
      FROM refresh_tokens JOIN sessions ON sessions.id = session_id
      WHERE token_hash = $1 AND expires_at > now()
      FOR NO KEY UPDATE OF sessions`,
@@ -46,6 +55,11 @@ export function findRefreshToken(db, tokenHash) {
   );
 }
 
-export async function deleteEarlierRefreshTokens(db, { sessionId, generation }) {
-  await db.execute('DELETE FROM refresh_tokens WHERE session_id = $1 AND generation < $2', [sessionId, generation]);
+/** Marks the predecessor of `tokenHash`, and the other tokens that repeated refreshes issued for that predecessor. */
+export async function supersedeOtherTokens(db, { sessionId, generation, tokenHash }) {
+  await db.execute(
+    `UPDATE refresh_tokens SET is_superseded = true
+     WHERE session_id = $1 AND generation <= $2 AND token_hash <> $3 AND NOT is_superseded`,
+    [sessionId, generation, tokenHash],
+  );
 }

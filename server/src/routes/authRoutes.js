@@ -1,7 +1,7 @@
 import { createSessionSchema, refreshTokenSchema } from '@hoistbook/domain';
 
 import * as authController from '../controllers/authController.js';
-import { definePublicRoute } from './defineRoute.js';
+import { definePublicRoute, defineUserRoute } from './defineRoute.js';
 
 export const authRoutes = [
   definePublicRoute({
@@ -21,5 +21,10 @@ export const authRoutes = [
     path: '/auth/session',
     body: refreshTokenSchema.partial(),
     controller: authController.signOut,
+  }),
+  defineUserRoute({
+    method: 'delete',
+    path: '/auth/sessions',
+    controller: authController.signOutOtherSessions,
   }),
 ];

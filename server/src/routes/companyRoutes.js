@@ -1,8 +1,15 @@
-import { createCompanySchema, idSchema, MAX_LOGO_BYTES, updateCompanySchema } from '@hoistbook/domain';
+import {
+  createCompanySchema,
+  idSchema,
+  MAX_LOGO_BYTES,
+  typedConfirmationSchema,
+  updateCompanySchema,
+} from '@hoistbook/domain';
 import express from 'express';
 import * as z from 'zod';
 
 import * as companyController from '../controllers/companyController.js';
+import { deleteCompany } from '../controllers/companyDeletion.js';
 import * as logoController from '../controllers/logoController.js';
 import { requireRecord } from '../utils/assertions.js';
 import { defineCompanyRoute, defineCompanyWrite, defineUserWrite } from './defineRoute.js';
@@ -45,6 +52,15 @@ export const companyRoutes = [
     path: '/companies/:id',
     body: updateCompanySchema,
     controller: companyController.updateCompany,
+  }),
+  // Not a company write, because the owner's row must be locked before the company's.
+  defineCompanyRoute({
+    method: 'delete',
+    path: '/companies/:id',
+    middleware: [selectCompanyFromPath],
+    permission: 'manageCompany',
+    body: typedConfirmationSchema,
+    controller: deleteCompany,
   }),
   defineCompanyWrite({
     ...businessDetailsWrite,

@@ -6,11 +6,13 @@ import * as z from 'zod';
 import * as deletionPageController from '../controllers/deletionPageController.js';
 import { definePublicRoute } from './defineRoute.js';
 
-// The controllers validate the fields, because they answer an error with the form.
+const formFieldSchema = z.string().catch('');
+
+// The controllers validate the fields, because they return the form with each error.
 const formSubmission = {
   method: 'post',
-  middleware: [express.urlencoded()],
-  body: z.record(z.string(), z.string()),
+  middleware: [express.urlencoded(), deletionPageController.handleUnreadableForm],
+  body: z.object({ email: formFieldSchema, code: formFieldSchema, confirmation: formFieldSchema }),
 };
 
 export const pageRoutes = [
@@ -33,6 +35,12 @@ export const pageRoutes = [
     ...formSubmission,
     path: '/delete-account',
     controller: deletionPageController.requestDeletion,
+  }),
+  // A browser that restores the tab of the last step requests its URL with GET.
+  definePublicRoute({
+    method: 'get',
+    path: '/delete-account/confirm',
+    controller: ({ response }) => response.redirect('/delete-account'),
   }),
   definePublicRoute({
     ...formSubmission,

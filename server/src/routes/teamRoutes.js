@@ -31,6 +31,13 @@ export const teamRoutes = [
   }),
   defineCompanyWrite({
     method: 'delete',
+    path: '/team/me',
+    permission: 'viewShop',
+    allowsReadOnly: true,
+    controller: teamController.leaveTeam,
+  }),
+  defineCompanyWrite({
+    method: 'delete',
     path: '/team/:membershipId',
     permission: 'manageTeam',
     allowsReadOnly: true,

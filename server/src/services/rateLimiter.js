@@ -1,6 +1,27 @@
-import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
+import { RateLimiterPostgres } from 'rate-limiter-flexible';
 
 import { HttpError } from '../utils/errors.js';
+
+/** `countAttempt(limit, subject)` resolves to the subject's `{ consumedPoints, msBeforeNext }`. */
+function createAttemptConsumers(countAttempt) {
+  return {
+    /** Counts one attempt by `subject`, and throws a 429 error when it is past the limit. */
+    async consumeAttempt(limit, subject) {
+      const { consumedPoints, msBeforeNext } = await countAttempt(limit, subject);
+      if (consumedPoints > limit.points) {
+        const message = `rate limit ${limit.name} allows ${limit.points} attempts in ${limit.durationSeconds} s`;
+        const retryAfterSeconds = Math.ceil(msBeforeNext / 1000);
+        throw new HttpError(429, 'rate_limited', message, { limit: limit.name, retryAfterSeconds });
+      }
+    },
+
+    /** Counts one attempt by `subject`, and resolves to false when it is past the limit. */
+    async tryConsumeAttempt(limit, subject) {
+      const { consumedPoints } = await countAttempt(limit, subject);
+      return consumedPoints <= limit.points;
+    },
+  };
+}
 
 /** A `limit` is `{ name, points, durationSeconds }`. Subjects are stored hashed, because they are emails and IPs. */
 export function createRateLimiter({ database, tokenService }) {
@@ -17,24 +38,33 @@ export function createRateLimiter({ database, tokenService }) {
     });
   }
 
-  return {
-    /** Counts one attempt by `subject`, or throws a 429 error when it is past the limit. */
-    async consumeAttempt(limit, subject) {
-      try {
-        await createLimiter(limit).consume(tokenService.hashSecret(subject));
-      } catch (rejection) {
-        if (!(rejection instanceof RateLimiterRes)) {
-          throw rejection;
-        }
-        const message = `rate limit ${limit.name} allows ${limit.points} attempts in ${limit.durationSeconds} s`;
-        const retryAfterSeconds = Math.ceil(rejection.msBeforeNext / 1000);
-        throw new HttpError(429, 'rate_limited', message, { limit: limit.name, retryAfterSeconds });
-      }
-    },
+  function countAttempt(limit, subject) {
+    return createLimiter(limit).penalty(tokenService.hashSecret(subject));
+  }
 
-    /** Takes back an attempt that succeeded, for limits that only count failures. */
-    async refundAttempt(limit, subject) {
-      await createLimiter(limit).reward(tokenService.hashSecret(subject));
-    },
-  };
+  /** Takes back an attempt, for limits that only count some outcomes. */
+  async function refundAttempt(limit, subject) {
+    await createLimiter(limit).reward(tokenService.hashSecret(subject));
+  }
+
+  async function hasAttemptsLeft(limit, subject) {
+    const usage = await createLimiter(limit).get(tokenService.hashSecret(subject));
+    return !usage || usage.remainingPoints > 0;
+  }
+
+  /** Returns a rate limiter for one operation, whose `refundAllAttempts` takes back every attempt that it counted. */
+  function createRefundableScope() {
+    const attempts = [];
+    return {
+      ...createAttemptConsumers(async (limit, subject) => {
+        const usage = await countAttempt(limit, subject);
+        attempts.push({ limit, subject });
+        return usage;
+      }),
+      hasAttemptsLeft,
+      refundAllAttempts: () => Promise.all(attempts.map(({ limit, subject }) => refundAttempt(limit, subject))),
+    };
+  }
+
+  return { ...createAttemptConsumers(countAttempt), refundAttempt, createRefundableScope };
 }

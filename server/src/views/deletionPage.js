@@ -58,7 +58,7 @@ export function renderEmailStep({ email = '', errorMessage } = {}) {
 export function renderCodeStep({ email = '', code = '', confirmation = '', errorMessage }) {
   return renderPage(
     'Check your email',
-    `<p>We sent a 6-digit code to ${escapeHtml(email)}. Deleting your account can’t be undone.</p>
+    `<p>We sent a code to ${escapeHtml(email)}. Deleting your account can’t be undone.</p>
     <form method="post" action="/delete-account/confirm">
       <input name="email" type="hidden" value="${escapeHtml(email)}">
       <label>Code

@@ -19,3 +19,10 @@ export async function startSmtpServer(testContext, options) {
   testContext.after(() => smtpServer.close());
   return { port: smtpServer.server.address().port, messages };
 }
+
+/** Returns options for `startSmtpServer` that refuse every recipient. */
+export function createRecipientRefusal(responseCode, responseText) {
+  return {
+    onRcptTo: (recipient, session, callback) => callback(Object.assign(new Error(responseText), { responseCode })),
+  };
+}
