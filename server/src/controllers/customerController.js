@@ -3,6 +3,8 @@ import { randomUUID } from 'node:crypto';
 import { buildNewRecord, listCustomerChildren } from '@hoistbook/domain';
 
 import * as customerModel from '../models/customerModel.js';
+import * as fieldEditModel from '../models/fieldEditModel.js';
+import * as lostEditModel from '../models/lostEditModel.js';
 import * as orderModel from '../models/orderModel.js';
 import * as reminderModel from '../models/reminderModel.js';
 import * as syncModel from '../models/syncModel.js';
@@ -39,6 +41,13 @@ export async function updateCustomer(context) {
   );
 }
 
+/** Lost edits hold earlier contact details, and field edits hold unkeyed hashes of the current ones. */
+async function eraseCustomer({ db, companyId, syncVersion }, customerId) {
+  await customerModel.softDeleteCustomer(db, { companyId, customerId });
+  await lostEditModel.dismissRecordLostEdits(db, { companyId, recordId: customerId, syncVersion });
+  await fieldEditModel.deleteFieldEdits(db, { companyId, recordId: customerId });
+}
+
 /** Also deletes the customer's reminders and vehicles, which frees the plates. */
 export async function deleteCustomer(context) {
   const { db, companyId, params, syncVersion } = context;
@@ -56,7 +65,7 @@ export async function deleteCustomer(context) {
 
   await vehicleModel.softDeleteVehicles(db, { companyId, vehicleIds });
   await reminderModel.deleteReminders(db, { companyId, customerId, syncVersion });
-  await customerModel.softDeleteCustomer(db, { companyId, customerId });
+  await eraseCustomer(context, customerId);
   await orderModel.updateSyncVersions(db, { companyId, customerId, vehicleIds, syncVersion });
   await syncModel.insertTombstones(db, { companyId, recordType: 'vehicle', recordIds: vehicleIds, syncVersion });
   await syncModel.insertTombstones(db, { companyId, recordType: 'customer', recordIds: [customerId], syncVersion });

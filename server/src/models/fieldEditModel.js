@@ -6,6 +6,10 @@ export function listFieldEdits(db, { companyId, recordId }) {
   );
 }
 
+export async function deleteFieldEdits(db, { companyId, recordId }) {
+  await db.execute('DELETE FROM field_edits WHERE company_id = $1 AND record_id = $2', [companyId, recordId]);
+}
+
 /** `valueHashes` has one hash for each of `fieldNames`. */
 export async function saveFieldEdits(db, { companyId, recordId, fieldNames, valueHashes, authorId, writtenAt }) {
   await db.execute(

@@ -28,6 +28,14 @@ export function listChangedLostEdits(db, { companyId, afterVersion, throughVersi
   );
 }
 
+export async function dismissRecordLostEdits(db, { companyId, recordId, syncVersion }) {
+  await db.execute(
+    `UPDATE lost_edits SET lost_values = NULL, deleted_record = NULL, sync_version = $3
+     WHERE company_id = $1 AND record_id = $2 AND lost_values IS NOT NULL`,
+    [companyId, recordId, syncVersion],
+  );
+}
+
 export async function dismissLostEdit(db, { companyId, lostEditId, authorId, syncVersion }) {
   await db.execute(
     `UPDATE lost_edits SET lost_values = NULL, deleted_record = NULL, sync_version = $4

@@ -22,7 +22,7 @@ export function useDeleteCustomer(customer) {
   return useDeleteRecord({
     write: { type: 'deleteCustomer', payload: { id: customer.id } },
     name: customer.name,
-    consequence: `${debtWarning}Their vehicles and reminders are deleted too. Past orders, quotes and receipts stay in History.`,
+    consequence: `${debtWarning}Their contact details, vehicles and reminders are deleted too. Past orders, quotes and receipts stay in History.`,
     openOrder,
   });
 }
