@@ -10,6 +10,7 @@ import { connectionChanged, connectionSlice } from './store/connectionSlice';
 import { outboxSlice, reduceOutboxRevision } from './store/outboxSlice';
 import { sessionSlice } from './store/sessionSlice';
 import { unreadableValuesSlice } from './store/unreadableValuesSlice';
+import { unsavedFormsSlice } from './store/unsavedFormsSlice';
 import { uploadsSlice } from './store/uploadsSlice';
 import { createSyncRunner } from './sync/syncRunner';
 import { createSerialQueue } from './utils/createSerialQueue';
@@ -20,6 +21,7 @@ const reducer = combineSlices(
   outboxSlice,
   sessionSlice,
   unreadableValuesSlice,
+  unsavedFormsSlice,
   uploadsSlice,
   { outboxRevision: reduceOutboxRevision },
 );
@@ -32,7 +34,7 @@ export function createAppStore(deviceServices) {
     api: createApiClient({
       ...services,
       onConnectionChange: (connection) => store.dispatch(connectionChanged(connection)),
-      onSessionExpired: () => store.dispatch(expireSession()),
+      onSessionExpired: (reason) => store.dispatch(expireSession(reason)),
     }),
     cacheStorage: createCacheStorage(services),
     enqueueOutboxTask: createSerialQueue(),

@@ -16,9 +16,10 @@ export function restoreSession() {
   };
 }
 
+/** It is not retried, so that a mail failure is shown within one request timeout. */
 export function requestSignInCode(email) {
   return (dispatch, getState, { api }) =>
-    api.sendPublicRequest({ method: 'POST', url: '/auth/session', data: { email } });
+    api.sendPublicRequest({ method: 'POST', url: '/auth/session', data: { email }, retryCount: 0 });
 }
 
 export function signIn({ email, code }) {
@@ -55,13 +56,27 @@ export function signOut(userId) {
   };
 }
 
-/** Signs out because the server refused the session. The outbox and uploads stay for this user's next sign-in. */
-export function expireSession() {
-  return async (dispatch, getState) => {
+export function signOutOtherPhones() {
+  return (dispatch, getState, { api }) => api.sendRequest({ method: 'DELETE', url: '/auth/sessions' });
+}
+
+/**
+ * Signs out because the server refused the session. The outbox and uploads stay for this user's next sign-in, unless the
+ * server's `reason` is that the account was deleted.
+ */
+export function expireSession(reason) {
+  return async (dispatch, getState, { services }) => {
     const user = selectUser(getState());
-    if (user) {
-      const unsyncedCount = selectUnsyncedCount(getState());
-      await dispatch(closeSession(`${user.id}/cache/`, { email: user.email, unsyncedCount }));
+    if (!user) {
+      return;
+    }
+    const isAccountDeleted = reason === 'account_deleted';
+    const expiredSession = { email: user.email, unsyncedCount: selectUnsyncedCount(getState()), isAccountDeleted };
+    if (isAccountDeleted) {
+      await dispatch(closeSession(`${user.id}/`, expiredSession));
+      await deleteUploadFiles(services, user.id);
+    } else {
+      await dispatch(closeSession(`${user.id}/cache/`, expiredSession));
     }
   };
 }

@@ -4,7 +4,7 @@ import { AppError } from '../utils/AppError';
 import { createSerialQueue } from '../utils/createSerialQueue';
 import { createHttpClient } from './createHttpClient';
 
-/** Creates the app's one API client. It calls `onSessionExpired` when the server refuses the refresh token. */
+/** Creates the app's one API client. It calls `onSessionExpired(reason)` when the server refuses the refresh token. */
 export function createApiClient({ apiUrl, tokenStorage, onConnectionChange, onSessionExpired }) {
   const sendPublicRequest = createHttpClient({ apiUrl, onConnectionChange });
   // Token tasks run one at a time, so that a slow read or save cannot undo a sign-out.
@@ -48,7 +48,7 @@ export function createApiClient({ apiUrl, tokenStorage, onConnectionChange, onSe
       await saveTokens(await sendPublicRequest({ method: 'POST', url: '/auth/refresh', data, signal }));
     } catch (error) {
       if (error.code === 'unauthorized') {
-        onSessionExpired();
+        onSessionExpired(error.details.reason);
       }
       throw error;
     } finally {

@@ -1,6 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 import DeleteAccountScreen from '../screens/account/DeleteAccountScreen';
+import { useAccountPolling } from '../screens/account/useAccountPolling';
 import CreateCompanyScreen from '../screens/company/CreateCompanyScreen';
 import AcceptInviteScreen from '../screens/team/AcceptInviteScreen';
 
@@ -8,6 +9,8 @@ const Stack = createNativeStackNavigator();
 
 /** The screens of a user who has no membership. */
 export default function OnboardingNavigator() {
+  useAccountPolling();
+
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="CreateCompany" component={CreateCompanyScreen} />

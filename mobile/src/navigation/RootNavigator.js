@@ -10,7 +10,7 @@ import UpgradeSheet from '../screens/plan/UpgradeSheet';
 import FirstSyncScreen from '../screens/sync/FirstSyncScreen';
 import RestoreScreen from '../screens/sync/RestoreScreen';
 import UpdatePrompt from '../screens/sync/UpdatePrompt';
-import { useRemovalToast } from '../screens/team/useRemovalToast';
+import { useMembershipToasts } from '../screens/team/useMembershipToasts';
 import { selectCompanyId, selectRole } from '../store/sessionSelectors';
 import { startSyncSchedule } from '../sync/syncSchedule';
 import OnboardingNavigator from './OnboardingNavigator';
@@ -44,7 +44,7 @@ export default function RootNavigator() {
   const role = useSelector(selectRole);
   const StageComponent = COMPONENTS_BY_STAGE[stage];
 
-  useRemovalToast();
+  useMembershipToasts();
   useEffect(() => (companyId ? dispatch(startSyncSchedule()) : undefined), [dispatch, companyId]);
 
   // The key discards the screens and overlays of the previous user, company or role.

@@ -1,5 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
 
+import { selectUnsyncedEntries } from './outboxSelectors';
 import { selectCompany } from './sessionSelectors';
 
 /** The user's memberships, in which the open company has its current name. */
@@ -16,3 +17,8 @@ export const selectOwnerMemberships = createSelector([selectMemberships], (membe
 );
 
 export const selectOwnedCompanyCount = (state) => selectOwnerMemberships(state).length;
+
+/** The number of the changes, photos and videos of `companyId` that exist only on this phone. */
+export function selectCompanyUnsyncedCount(state, companyId) {
+  return [...selectUnsyncedEntries(state), ...state.uploads].filter((item) => item.companyId === companyId).length;
+}

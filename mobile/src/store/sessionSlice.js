@@ -11,7 +11,7 @@ export const sessionSlice = createSlice({
     accountReceived(state, { payload: { user, memberships } }) {
       Object.assign(state, { user, memberships });
     },
-    /** After a forced sign-out, the payload is `{ email, unsyncedCount }`. */
+    /** After a forced sign-out, the payload is `{ email, unsyncedCount, isAccountDeleted }`. */
     sessionClosed: (state, { payload: expiredSession }) => ({ ...SIGNED_OUT, expiredSession }),
   },
 });

@@ -54,6 +54,10 @@ export function applyAccount({ user, memberships }, preferredCompanyId) {
 
 export function refreshAccount(preferredCompanyId) {
   return async (dispatch, getState, { api }) => {
-    await dispatch(applyAccount(await api.sendRequest({ url: '/account' }), preferredCompanyId));
+    const { memberships } = getState().session;
+    const account = await api.sendRequest({ url: '/account' });
+    // A response from before a company was created, joined or left would undo that on this phone.
+    const mayBeStale = getState().session.memberships !== memberships;
+    await dispatch(mayBeStale ? refreshAccount(preferredCompanyId) : applyAccount(account, preferredCompanyId));
   };
 }

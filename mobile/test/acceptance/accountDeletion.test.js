@@ -46,7 +46,7 @@ test('account deletion wipes the phone, even when the response is lost', async (
   expect(screen.getByLabelText('Email')).toHaveDisplayValue('');
 });
 
-test('account deletion without a connection says so and keeps the user signed in', async () => {
+test('account deletion without a connection shows the error message and keeps the user signed in', async () => {
   const { phone } = await openDeleteAccount();
   await setOnline(phone, false);
 

@@ -1,32 +1,30 @@
-import { deleteAccountSchema } from '@hoistbook/domain';
+import { typedConfirmationSchema } from '@hoistbook/domain';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { deleteAccount } from '../../actions/accountActions';
 import Card from '../../components/Card';
 import SubmitButton from '../../components/forms/SubmitButton';
 import TextField from '../../components/forms/TextField';
-import Icon from '../../components/Icon';
-import ListRow from '../../components/lists/ListRow';
 import Screen from '../../components/Screen';
 import ScrollContent from '../../components/ScrollContent';
 import { usePermission } from '../../hooks/useCompany';
 import { useForm } from '../../hooks/useForm';
 import { selectOwnerMemberships } from '../../store/accountSelectors';
 import { showToast } from '../../utils/toast';
-import { openSubscriptionPage } from '../plan/storeLinks';
 import ExportRow from '../settings/ExportRow';
+import CancelSubscriptionRow from './CancelSubscriptionRow';
 import DeletionEffectsCard from './DeletionEffectsCard';
 
 /** Also works for a user who has no company. */
 export default function DeleteAccountScreen() {
   const dispatch = useDispatch();
-  const ownsCompany = useSelector(selectOwnerMemberships).length > 0;
+  const ownedCompanyIds = useSelector(selectOwnerMemberships).map(({ companyId }) => companyId);
   const ownsOpenCompany = usePermission('manageCompany');
   const form = useForm({
-    schema: deleteAccountSchema,
+    schema: typedConfirmationSchema,
     initialValues: { confirmation: '' },
     async onSubmit(data) {
-      await dispatch(deleteAccount(data));
+      await dispatch(deleteAccount({ ...data, companyIds: ownedCompanyIds }));
       showToast('Your account was deleted.');
     },
   });
@@ -35,16 +33,9 @@ export default function DeleteAccountScreen() {
     <Screen title="Delete account" footer={<SubmitButton form={form}>Delete my account</SubmitButton>}>
       <ScrollContent>
         <DeletionEffectsCard />
-        {ownsCompany && (
+        {ownedCompanyIds.length > 0 && (
           <Card title="Before you go" icon="clipboard-check-outline" isList>
-            <ListRow
-              icon="credit-card-off-outline"
-              title="Cancel your subscription"
-              subtitle="The store keeps billing you until you cancel it there."
-              role="link"
-              trailing={<Icon name="open-in-new" />}
-              onPress={openSubscriptionPage}
-            />
+            <CancelSubscriptionRow />
             {ownsOpenCompany && <ExportRow />}
           </Card>
         )}

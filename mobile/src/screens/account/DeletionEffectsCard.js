@@ -5,9 +5,9 @@ import ListRow from '../../components/lists/ListRow';
 import { selectMemberships } from '../../store/accountSelectors';
 import { selectUnsyncedCount } from '../../store/outboxSelectors';
 import { selectUser } from '../../store/sessionSelectors';
-import { formatCount } from '../../utils/numberFormat';
+import UnsyncedChangesRow from './UnsyncedChangesRow';
 
-function describeEffect({ role, companyName }) {
+export function describeEffect({ role, companyName }) {
   return role === 'owner'
     ? {
         icon: 'storefront-remove-outline',
@@ -32,9 +32,7 @@ export default function DeletionEffectsCard() {
       {memberships.map((membership) => (
         <ListRow key={membership.id} {...describeEffect(membership)} />
       ))}
-      {unsyncedCount > 0 && (
-        <ListRow icon="cloud-off-outline" title={`${formatCount(unsyncedCount, 'change')} that didn’t sync yet`} />
-      )}
+      <UnsyncedChangesRow unsyncedCount={unsyncedCount} />
     </Card>
   );
 }

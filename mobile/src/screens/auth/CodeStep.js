@@ -1,4 +1,4 @@
-import { signInCodeSchema } from '@hoistbook/domain';
+import { SHORT_CODE_LENGTH, signInCodeSchema } from '@hoistbook/domain';
 import { useDispatch } from 'react-redux';
 import * as z from 'zod';
 
@@ -17,7 +17,7 @@ import { showToast } from '../../utils/toast';
 const schema = z.object({ code: signInCodeSchema });
 const WRONG_CODE_MESSAGE = 'That code is wrong or has expired. Check it, or get a new one.';
 
-export default function CodeStep({ email, onBack }) {
+export default function CodeStep({ email, codeLength = SHORT_CODE_LENGTH, onCodeSent, onBack }) {
   const dispatch = useDispatch();
   const form = useForm({
     schema,
@@ -31,13 +31,13 @@ export default function CodeStep({ email, onBack }) {
     },
   });
   const [handleResend, isResending] = useAction(async () => {
-    await dispatch(requestSignInCode(email));
-    showToast('We sent a new code.');
+    onCodeSent(await dispatch(requestSignInCode(email)));
+    showToast('Sent. Use the code in the newest email.');
   });
   useBackButton(onBack);
 
   return (
-    <BrandScreen title="Check your email" message={`We sent a 6-digit code to ${email}.`}>
+    <BrandScreen title="Check your email" message={`We sent a ${codeLength}-digit code to ${email}.`}>
       <TextField
         form={form}
         name="code"

@@ -9,7 +9,17 @@ import Notice from '../../components/Notice';
 import { useForm } from '../../hooks/useForm';
 import { formatCount } from '../../utils/numberFormat';
 
-function describeExpiredSession({ email, unsyncedCount }) {
+function describeDeletedAccount({ email, unsyncedCount }) {
+  const message = `The account ${email} was deleted, so its data was removed from this phone`;
+  return unsyncedCount > 0
+    ? `${message}, with ${formatCount(unsyncedCount, 'change')} that hadn’t synced.`
+    : `${message}.`;
+}
+
+function describeExpiredSession({ email, unsyncedCount, isAccountDeleted }) {
+  if (isAccountDeleted) {
+    return describeDeletedAccount({ email, unsyncedCount });
+  }
   const reason = 'You were signed out because your sign-in is no longer valid.';
   return unsyncedCount > 0
     ? `${reason} Sign in as ${email} to sync the ${formatCount(unsyncedCount, 'change')} saved on this phone.`
@@ -22,8 +32,7 @@ export default function EmailStep({ initialEmail, expiredSession, onCodeSent }) 
     schema: createSessionSchema,
     initialValues: { email: initialEmail },
     async onSubmit({ email }) {
-      await dispatch(requestSignInCode(email));
-      onCodeSent(email);
+      onCodeSent(await dispatch(requestSignInCode(email)));
     },
   });
 

@@ -6,16 +6,17 @@ import EmailStep from './EmailStep';
 
 export default function SignInScreen() {
   const expiredSession = useSelector((state) => state.session.expiredSession);
-  const [email, setEmail] = useState(expiredSession?.email ?? '');
-  const [isCodeSent, setIsCodeSent] = useState(false);
+  const [email, setEmail] = useState(expiredSession && !expiredSession.isAccountDeleted ? expiredSession.email : '');
+  const [sentCode, setSentCode] = useState(null);
 
-  function handleCodeSent(recipient) {
-    setEmail(recipient);
-    setIsCodeSent(true);
+  /** `response` is `{ email, codeLength }`. */
+  function handleCodeSent(response) {
+    setEmail(response.email);
+    setSentCode(response);
   }
 
-  return isCodeSent ? (
-    <CodeStep email={email} onBack={() => setIsCodeSent(false)} />
+  return sentCode ? (
+    <CodeStep {...sentCode} onCodeSent={handleCodeSent} onBack={() => setSentCode(null)} />
   ) : (
     <EmailStep initialEmail={email} expiredSession={expiredSession} onCodeSent={handleCodeSent} />
   );

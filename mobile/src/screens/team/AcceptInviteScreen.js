@@ -66,7 +66,7 @@ export default function AcceptInviteScreen() {
             name="displayName"
             label="Your name"
             kind="name"
-            hint="Your team sees this on jobs and notes."
+            hint="Your team sees this on orders and notes."
             submitsForm
           />
         </Card>

@@ -14,17 +14,16 @@ import { useWriteAction } from '../../hooks/useWriteAction';
 import { selectUserId } from '../../store/sessionSelectors';
 import { showToast } from '../../utils/toast';
 import RoleField from './RoleField';
+import { useLeaveTeam } from './useLeaveTeam';
 
 const INVITES_WARNING = 'Unused invite codes stop working, because managers can see them.';
 
-function buildRemovalPrompt(member, isSelf) {
-  const consequence = isSelf
-    ? 'You lose access to this shop, and your open orders become unassigned.'
-    : 'They lose access at once, and their open orders become unassigned.';
+function buildRemovalPrompt(member) {
+  const consequence = 'They lose access at once, and their open orders become unassigned.';
   return {
-    title: isSelf ? 'Leave this team?' : `Remove ${member.displayName}?`,
+    title: `Remove ${member.displayName}?`,
     message: member.role === 'manager' ? `${consequence} ${INVITES_WARNING}` : consequence,
-    confirmLabel: isSelf ? 'Leave team' : 'Remove member',
+    confirmLabel: 'Remove member',
   };
 }
 
@@ -40,8 +39,9 @@ export default function MemberSheet({ member, onClose }) {
     onClose();
     showToast(`${member.displayName} is now a ${ROLE_LABELS[role].toLowerCase()}.`);
   });
+  const [handleLeave, isLeaving] = useLeaveTeam();
   const [handleRemove, isRemoving] = useAction(async () => {
-    if (await askConfirmation(buildRemovalPrompt(member, isSelf))) {
+    if (await askConfirmation(buildRemovalPrompt(member))) {
       await dispatch(removeMember(member));
       onClose();
       showToast(`${member.displayName} is no longer on the team.`);
@@ -54,7 +54,7 @@ export default function MemberSheet({ member, onClose }) {
       onClose={onClose}
       footer={
         <Columns>
-          <Button variant="secondary" isLoading={isRemoving} onPress={handleRemove}>
+          <Button variant="secondary" isLoading={isLeaving || isRemoving} onPress={isSelf ? handleLeave : handleRemove}>
             {isSelf ? 'Leave' : 'Remove'}
           </Button>
           <Button disabled={role === member.role} isLoading={isChangingRole} onPress={handleChangeRole}>
