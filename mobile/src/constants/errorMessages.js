@@ -10,6 +10,8 @@ export const ERROR_MESSAGES = {
   update_required: 'Update Hoistbook to continue.',
   route_not_found: 'Your shop’s server doesn’t support this yet. Try again once it’s updated.',
   unavailable: 'The server isn’t available right now. Try again in a few minutes.',
+  mail_unavailable: 'We can’t send email right now. Try again in a few minutes.',
+  companies_changed: 'You own a shop that wasn’t listed, so nothing was deleted. Check it and try again.',
   timeout: 'The server didn’t respond. Try again.',
   payload_too_large: 'This is too large to send.',
   duplicate_id: 'This is already saved.',

@@ -1,6 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 import DeleteAccountScreen from '../screens/account/DeleteAccountScreen';
+import DeleteCompanyScreen from '../screens/account/DeleteCompanyScreen';
 import BusinessDetailsScreen from '../screens/company/BusinessDetailsScreen';
 import CreateCompanyScreen from '../screens/company/CreateCompanyScreen';
 import { useLogoPrefetch } from '../screens/company/useLogos';
@@ -57,6 +58,7 @@ export default function ShopNavigator() {
       <Stack.Screen name="CustomerForm" component={CustomerFormScreen} />
       <Stack.Screen name="CustomerVehicles" component={CustomerVehiclesScreen} />
       <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
+      <Stack.Screen name="DeleteCompany" component={DeleteCompanyScreen} />
       <Stack.Screen name="Export" component={ExportScreen} />
       <Stack.Screen name="IntakeForm" component={IntakeFormScreen} />
       <Stack.Screen name="IssueReceipt" component={IssueReceiptScreen} />

@@ -20,8 +20,11 @@ import ShopLogo from '../company/ShopLogo';
 import SavedJobsRow from '../savedJobs/SavedJobsRow';
 import AddCompanyRow from './AddCompanyRow';
 import CompanyRows from './CompanyRows';
+import DeleteCompanyRow from './DeleteCompanyRow';
 import ExportRow from './ExportRow';
 import JoinCompanyRow from './JoinCompanyRow';
+import LeaveCompanyRow from './LeaveCompanyRow';
+import SignOutOthersRow from './SignOutOthersRow';
 
 export default function SettingsScreen({ navigation }) {
   const dispatch = useDispatch();
@@ -31,6 +34,7 @@ export default function SettingsScreen({ navigation }) {
   const canManageDocuments = usePermission('manageDocuments');
   const canManageOrders = usePermission('manageOrders');
   const canExport = usePermission('viewReports');
+  const isOwner = usePermission('manageCompany');
   const handleSignOut = useSignOut();
 
   // Another phone can have changed the name or the memberships. Without a connection, the stored ones stay.
@@ -75,9 +79,11 @@ export default function SettingsScreen({ navigation }) {
           <CompanyRows />
           <AddCompanyRow />
           <JoinCompanyRow />
+          {isOwner ? <DeleteCompanyRow /> : <LeaveCompanyRow />}
         </Card>
         <Card isList>
           <ListRow icon="logout" title="Sign out" onPress={handleSignOut} />
+          <SignOutOthersRow />
           <ListRow
             icon="trash-can-outline"
             title="Delete account"
