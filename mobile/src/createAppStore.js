@@ -8,6 +8,7 @@ import { splitLargeValues } from './storage/splitLargeValues';
 import { cacheSlice } from './store/cacheSlice';
 import { connectionChanged, connectionSlice } from './store/connectionSlice';
 import { outboxSlice, reduceOutboxRevision } from './store/outboxSlice';
+import { purchaseSlice } from './store/purchaseSlice';
 import { sessionSlice } from './store/sessionSlice';
 import { unreadableValuesSlice } from './store/unreadableValuesSlice';
 import { unsavedFormsSlice } from './store/unsavedFormsSlice';
@@ -19,6 +20,7 @@ const reducer = combineSlices(
   cacheSlice,
   connectionSlice,
   outboxSlice,
+  purchaseSlice,
   sessionSlice,
   unreadableValuesSlice,
   unsavedFormsSlice,

@@ -1,7 +1,8 @@
-// A purchase is stored on the phone until the server has answered for it, so a lost connection loses no payment.
+// A purchase is stored on the phone until the server has accepted or rejected it, so a lost connection loses no payment.
 
 import { isTransientStatus } from '../api/createHttpClient';
 import { readOptionalValue, serializeValue } from '../storage/storedValues';
+import { purchaseDeferred, purchaseResolved } from '../store/purchaseSlice';
 import { selectUserId } from '../store/sessionSelectors';
 import { runInBackground } from '../sync/synchronizeRecords';
 import { AppError } from '../utils/AppError';
@@ -9,55 +10,66 @@ import { verifyPurchase } from './subscriptionActions';
 
 const RETRY_INTERVAL_MS = 5 * 60_000;
 
-const selectPurchaseKey = (state) => `${selectUserId(state)}/unverifiedPurchase`;
+const buildPurchaseKey = (userId) => `${userId}/unverifiedPurchase`;
 
 function canSucceedLater({ code, details }) {
   return code === 'purchase_pending' || code === 'unauthorized' || isTransientStatus(details?.status);
 }
 
+function removeStoredPurchase(purchaseKey) {
+  return async (dispatch, getState, { services: { storage } }) => {
+    await storage.removeItem(purchaseKey);
+    dispatch(purchaseResolved());
+  };
+}
+
 /** Resolves to the subscription, or to null when no purchase is waiting. */
 export function verifyStoredPurchase() {
   return async (dispatch, getState, { services }) => {
-    const { storage } = services;
-    const purchaseKey = selectPurchaseKey(getState());
+    const userId = selectUserId(getState());
+    const purchaseKey = buildPurchaseKey(userId);
     const purchase = await readOptionalValue(services, purchaseKey);
     if (!purchase) {
       return null;
     }
     try {
       const subscription = await dispatch(verifyPurchase(purchase));
-      await storage.removeItem(purchaseKey);
+      await dispatch(removeStoredPurchase(purchaseKey));
       return subscription;
     } catch (error) {
       if (!canSucceedLater(error)) {
-        await storage.removeItem(purchaseKey);
+        await dispatch(removeStoredPurchase(purchaseKey));
         throw error;
       }
+      dispatch(purchaseDeferred({ userId, purchase }));
       throw error.code === 'purchase_pending' ? error : new AppError('purchase_unconfirmed', error.message);
     }
   };
 }
 
-function submitPurchase(purchase) {
+export function submitPurchase(purchase) {
   return async (dispatch, getState, { services: { storage } }) => {
-    await storage.setItem(selectPurchaseKey(getState()), serializeValue(purchase));
+    await storage.setItem(buildPurchaseKey(selectUserId(getState())), serializeValue(purchase));
     return dispatch(verifyStoredPurchase());
   };
 }
 
-/** Returns the token that the store must replace, so that the owner does not pay for two subscriptions. */
-function findReplacedToken(product, { source, state, renewalPlan, purchaseToken }) {
-  const isInSameStore = source === product.platform;
-  if (!isInSameStore && state === 'active' && renewalPlan) {
-    throw new AppError('billed_by_other_store', `the subscription renews on ${source}, not on ${product.platform}`);
+/** Returns the token that the store must replace. Throws when a purchase would make the owner pay twice. */
+function findReplacedToken(product, { storeSubscriptions, pendingPurchase }) {
+  if (pendingPurchase) {
+    throw new AppError('purchase_pending', `the payment of ${pendingPurchase.productId} is pending`);
   }
-  return isInSameStore && (renewalPlan || state === 'cancelled') ? purchaseToken : undefined;
+  if (storeSubscriptions.some(({ platform, renewalPlan }) => platform !== product.platform && renewalPlan)) {
+    throw new AppError('billed_by_other_store', `a subscription renews in a store other than ${product.platform}`);
+  }
+  return storeSubscriptions.find(({ platform }) => platform === product.platform)?.purchaseToken;
 }
 
 /** Opens the store's purchase sheet. Resolves to the new subscription, or to null when the user cancels. */
 export function purchaseProduct(product, currentSubscription) {
   return async (dispatch, getState, { services: { billing } }) => {
-    const purchase = await billing.purchase(product.productId, findReplacedToken(product, currentSubscription));
+    const replacedToken = findReplacedToken(product, currentSubscription);
+    const purchase = await billing.purchase(product.productId, replacedToken, selectUserId(getState()));
     return purchase && dispatch(submitPurchase(purchase));
   };
 }

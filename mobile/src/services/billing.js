@@ -18,7 +18,11 @@ export const billing = {
   /** Resolves to the store's Products. */
   getProducts: rejectAsUnavailable,
 
-  /** Takes `productId` and the token of the purchase that it replaces, if any. Resolves to a Purchase, or null on cancel. */
+  /**
+   * Takes `productId`, the token of the purchase that it replaces, if any, and `accountToken`, a UUID for StoreKit's
+   * `appAccountToken` and Google Play's `setObfuscatedAccountId`. Resolves to a Purchase, also for one that Google Play
+   * reports as pending, or to null on cancel.
+   */
   purchase: rejectAsUnavailable,
 
   /** Resolves to the store account's Purchases. */

@@ -5,9 +5,18 @@ import { readBody } from '../../../dev/testing/apiClient';
 import { addMember, createShop, setPlan } from '../../../dev/testing/factories';
 import { findHeading, openBoard, openDrawerItem, pressButton, pressText, setOnline } from '../support/app';
 
+const VERIFY_REQUEST = 'POST /subscription/verify';
+
 async function openPlan(shop) {
   const phone = await openBoard(shop);
   await openDrawerItem('Plan');
+  return phone;
+}
+
+async function buyProWhileStoreIsUnavailable() {
+  const phone = await openPlan(await createShop({ plan: 'none' }));
+  phone.network.stubResponse(VERIFY_REQUEST, { status: 503, body: { code: 'store_unavailable' } });
+  await pressButton('Get Pro');
   return phone;
 }
 
@@ -41,7 +50,7 @@ describe('upgrade prompt', () => {
     expect((await readBody(shop.client.get('/subscription'))).plan).toBe('none');
   });
 
-  test('a manager is told to ask the owner', async () => {
+  test('the prompt of a manager refers to the owner', async () => {
     const shop = await createShop();
     const manager = await addMember(shop, 'manager');
     await setPlan(shop, 'basic', 'expired');
@@ -85,6 +94,34 @@ describe('Plan screen', () => {
 
     await screen.findByLabelText('Companies: 2, over the limit of 1');
     expect((await readBody(shop.client.get(`/companies/${id}`))).plan).toBe('basic');
+  });
+
+  test('a company that Basic does not cover names the one that it covers', async () => {
+    const shop = await createShop({ plan: 'pro' });
+    const company = await readBody(shop.client.post('/companies', { name: 'Second Motors' }));
+    await setPlan(shop, 'basic');
+
+    await openPlan({ ...shop, company });
+
+    expect(await screen.findByText(/^Basic covers Test Motors, not this shop/)).toBeVisible();
+  });
+
+  test('an unconfirmed purchase replaces the offers', async () => {
+    await buyProWhileStoreIsUnavailable();
+
+    expect(await screen.findByText('Confirming Pro')).toBeVisible();
+    expect(screen.queryByText('Get Basic')).toBeNull();
+  });
+
+  test('Check now confirms a purchase once the server reaches the store', async () => {
+    const { network } = await buyProWhileStoreIsUnavailable();
+    await screen.findByText('Confirming Pro');
+    network.removeStub(VERIFY_REQUEST);
+
+    await pressButton('Check now');
+
+    expect(await screen.findByLabelText('Team members: 1 of 15')).toBeVisible();
+    await waitFor(() => expect(screen.queryAllByText('Confirming Pro')).toHaveLength(0));
   });
 
   test('Restore purchases applies the subscription of the store account', async () => {

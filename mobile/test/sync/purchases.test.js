@@ -43,13 +43,39 @@ async function buyProWhileDisconnecting({ phone, store }) {
   });
 }
 
-test('a plan change passes the token of the current subscription to the store', async () => {
+test('a plan change passes the token of the current subscription and the id of the buyer to the store', async () => {
   const { shop, phone, store } = await launchOwnerStore('basic');
   jest.spyOn(phone.billing, 'purchase');
 
   await buyProduct(store);
 
-  expect(phone.billing.purchase).toHaveBeenCalledWith('hoistbook_pro', `fake:basic:active:${shop.user.id}`);
+  expect(phone.billing.purchase).toHaveBeenCalledWith(
+    'hoistbook_pro',
+    `fake:basic:active:${shop.user.id}`,
+    shop.user.id,
+  );
+});
+
+test.each([
+  ['a grant outranks', { source: 'grant', state: 'active', purchaseToken: null }],
+  ['is on hold', { state: 'expired' }],
+])('a purchase replaces a subscription that %s', async (description, fields) => {
+  const { shop, phone, store } = await launchOwnerStore('basic');
+  jest.spyOn(phone.billing, 'purchase');
+  const subscription = await store.dispatch(fetchSubscription());
+
+  await store.dispatch(purchaseProduct(PRO_PRODUCT, { ...subscription, ...fields }));
+
+  expect(phone.billing.purchase.mock.lastCall[1]).toBe(`fake:basic:active:${shop.user.id}`);
+});
+
+test('the store is not opened while a payment is pending', async () => {
+  const { store } = await launchOwnerStore('none');
+  const subscription = { storeSubscriptions: [], pendingPurchase: UNKNOWN_PURCHASE };
+
+  await expect(store.dispatch(purchaseProduct(PRO_PRODUCT, subscription))).rejects.toMatchObject({
+    code: 'purchase_pending',
+  });
 });
 
 test('the store is not opened while the other store bills the plan', async () => {

@@ -2,13 +2,14 @@ import { PLAN_LIMITS } from '@hoistbook/domain';
 import { useSelector } from 'react-redux';
 
 import Card from '../../components/Card';
+import Notice from '../../components/Notice';
 import Pill from '../../components/Pill';
 import Row, { Fill } from '../../components/Row';
 import Text from '../../components/Text';
 import { PLAN_LABELS } from '../../constants/labels';
 import { selectOwnedCompanyCount } from '../../store/accountSelectors';
 import { selectActiveMembers } from '../../store/sessionSelectors';
-import { describePeriodEnd, SUBSCRIPTION_STATE_DISPLAY } from './subscriptionDisplay';
+import { describePeriodEnd, findOtherBasicCompany, SUBSCRIPTION_STATE_DISPLAY } from './subscriptionDisplay';
 import UsageRow from './UsageRow';
 
 export default function CurrentPlanCard({ subscription }) {
@@ -16,6 +17,7 @@ export default function CurrentPlanCard({ subscription }) {
   const companyCount = useSelector(selectOwnedCompanyCount);
   const { plan, state } = subscription;
   const limits = PLAN_LIMITS[plan];
+  const otherBasicCompany = findOtherBasicCompany(subscription);
 
   return (
     <Card>
@@ -30,9 +32,14 @@ export default function CurrentPlanCard({ subscription }) {
         </Fill>
         {state !== 'none' && <Pill {...SUBSCRIPTION_STATE_DISPLAY[state]} />}
       </Row>
+      {otherBasicCompany && (
+        <Notice tone="info" icon="store-outline">
+          Basic covers {otherBasicCompany.name}, not this shop. Move it here, or upgrade to Pro to cover both.
+        </Notice>
+      )}
       {state !== 'none' && state !== 'expired' && (
         <>
-          <UsageRow label="Team members" count={memberCount} limit={limits.members} />
+          <UsageRow label="Team members" count={otherBasicCompany?.memberCount ?? memberCount} limit={limits.members} />
           <UsageRow label="Companies" count={companyCount} limit={limits.companies} />
           <UsageRow
             label={limits.video ? 'Photos or videos per order' : 'Photos per order'}

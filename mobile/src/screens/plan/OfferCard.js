@@ -8,7 +8,7 @@ import { PLAN_LABELS } from '../../constants/labels';
 import { COLORS } from '../../constants/theme';
 import { PLAN_FEATURES } from './planDisplay';
 
-/** A plan's features, with the title and price of `product` once the store has answered. `children` go below them. */
+/** A plan's features, with the title and price of `product` once the store has responded. `children` go below them. */
 export default function OfferCard({ plan, product, children }) {
   return (
     <Card style={plan === 'pro' && styles.highlighted}>

@@ -1,5 +1,6 @@
 import { getPlanState, PAID_PLANS } from '@hoistbook/domain';
 import { useIsFocused } from '@react-navigation/native';
+import { useSelector } from 'react-redux';
 
 import Button from '../../components/Button';
 import DrawerScreen from '../../components/DrawerScreen';
@@ -8,6 +9,7 @@ import ScrollContent from '../../components/ScrollContent';
 import Text from '../../components/Text';
 import { useCompany } from '../../hooks/useCompany';
 import { useNow } from '../../hooks/useNow';
+import { selectUnconfirmedPurchase } from '../../store/purchaseSlice';
 import BasicCompanyCard from './BasicCompanyCard';
 import CurrentPlanCard from './CurrentPlanCard';
 import OfferCard from './OfferCard';
@@ -15,11 +17,12 @@ import { describeRenewalTerms } from './planDisplay';
 import StoreAccountCard from './StoreAccountCard';
 import StoreErrorNotice from './StoreErrorNotice';
 import { getOfferLabel } from './subscriptionDisplay';
+import UnconfirmedPurchaseCard from './UnconfirmedPurchaseCard';
 import { useProducts } from './useProducts';
 import { usePurchase } from './usePurchase';
 import { useSubscription } from './useSubscription';
 
-/** Returns what the cached company says about the subscription. The screen shows it until the server answers. */
+/** Returns the subscription fields of the cached company. The screen shows them until the server responds. */
 function getCachedSubscription(company, now) {
   return { plan: company.plan, state: getPlanState(company, now), renewsAt: company.planExpiresAt, companies: [] };
 }
@@ -31,16 +34,24 @@ export default function PlanScreen() {
   const { productsByPlan, storeError, reloadProducts } = useProducts();
   const getButtonProps = usePurchase(setSubscription);
   const subscription = fetchedSubscription ?? getCachedSubscription(company, now);
+  const unconfirmedPurchase = useSelector(selectUnconfirmedPurchase) ?? subscription.pendingPurchase;
   const offers = PAID_PLANS.map((plan) => ({
     plan,
     product: productsByPlan[plan],
     label: getOfferLabel(plan, subscription),
-  })).filter((offer) => offer.label);
+  })).filter((offer) => offer.label && !unconfirmedPurchase);
 
   return (
     <DrawerScreen title="Plan">
       <ScrollContent canRefresh onRefresh={() => Promise.all([reloadSubscription(), reloadProducts()])}>
-        <CurrentPlanCard subscription={subscription} />
+        {unconfirmedPurchase && (
+          <UnconfirmedPurchaseCard
+            purchase={unconfirmedPurchase}
+            isPaymentPending={Boolean(subscription.pendingPurchase)}
+            onCheck={reloadSubscription}
+          />
+        )}
+        {(subscription.state !== 'none' || !unconfirmedPurchase) && <CurrentPlanCard subscription={subscription} />}
         {subscription.plan === 'basic' && subscription.companies.length > 1 && (
           <BasicCompanyCard companies={subscription.companies} onChange={setSubscription} />
         )}

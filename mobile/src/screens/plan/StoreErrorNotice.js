@@ -1,7 +1,7 @@
 import Notice from '../../components/Notice';
 import { getErrorMessage } from '../../utils/AppError';
 
-/** Says why the store's prices are missing. Renders nothing without `error`. */
+/** Shows why the store's prices are missing. Renders nothing without `error`. */
 export default function StoreErrorNotice({ error, onRetry }) {
   if (!error) {
     return null;

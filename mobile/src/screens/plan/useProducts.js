@@ -7,7 +7,7 @@ function indexByPlan(products) {
   return Object.fromEntries(products.map((product) => [findProductPlan(product.productId), product]));
 }
 
-/** Asks the store for its products. `productsByPlan` is empty until it answers, and while there is a `storeError`. */
+/** Asks the store for its products. `productsByPlan` is empty until it responds, and while there is a `storeError`. */
 export function useProducts() {
   const { billing } = useServices();
   const [result, setResult] = useState({ productsByPlan: {}, storeError: null });

@@ -1,16 +1,19 @@
 import { useCallback, useEffect, useState } from 'react';
-import { useDispatch } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
 
 import { fetchSubscription } from '../../actions/subscriptionActions';
 import { useCompany } from '../../hooks/useCompany';
+import { selectUnconfirmedPurchase } from '../../store/purchaseSlice';
 
 /**
- * Fetches the owner's subscription while `isEnabled`, and again when the company's plan changes. `subscription` is
- * null until the server answers, and callers show the cached company meanwhile, so a failed fetch shows no error.
+ * Fetches the owner's subscription while `isEnabled`, and again when the company's plan or the unconfirmed purchase
+ * changes. `subscription` is null until the server responds, and callers show the cached company meanwhile, so a failed
+ * fetch shows no error.
  */
 export function useSubscription(isEnabled) {
   const dispatch = useDispatch();
   const { plan, planExpiresAt } = useCompany();
+  const unconfirmedToken = useSelector(selectUnconfirmedPurchase)?.purchaseToken;
   const [subscription, setSubscription] = useState(null);
   const reloadSubscription = useCallback(
     () => dispatch(fetchSubscription()).then(setSubscription, () => {}),
@@ -21,7 +24,7 @@ export function useSubscription(isEnabled) {
     if (isEnabled) {
       reloadSubscription();
     }
-  }, [isEnabled, plan, planExpiresAt, reloadSubscription]);
+  }, [isEnabled, plan, planExpiresAt, unconfirmedToken, reloadSubscription]);
 
   return { subscription, setSubscription, reloadSubscription };
 }
