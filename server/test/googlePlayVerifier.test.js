@@ -5,7 +5,7 @@ import { buildPlayPurchase, startGooglePlay } from './support/storeServers.js';
 
 const { verifier, purchases } = await startGooglePlay();
 
-function verifyWithAnswer(purchase, purchaseToken = 'token.AO-J1_x') {
+function verifyWithResponse(purchase, purchaseToken = 'token.AO-J1_x') {
   purchases.set(purchaseToken, purchase);
   return verifier.verifyPurchase({ purchaseToken });
 }
@@ -16,7 +16,7 @@ test('an active subscription has the plan and end of its line item', async () =>
     externalAccountIdentifiers: { obfuscatedExternalAccountId: 'buyer-id' },
   });
 
-  assert.deepEqual(await verifyWithAnswer(purchase), {
+  assert.deepEqual(await verifyWithResponse(purchase), {
     sourceId: 'token.AO-J1_x',
     replacedSourceId: 'previous-token',
     accountToken: 'buyer-id',
@@ -28,7 +28,7 @@ test('an active subscription has the plan and end of its line item', async () =>
 });
 
 test('a token with URL syntax stays one path segment', async () => {
-  const { plan } = await verifyWithAnswer(buildPlayPurchase(), '../a/b?c=#d');
+  const { plan } = await verifyWithResponse(buildPlayPurchase(), '../a/b?c=#d');
 
   assert.equal(plan, 'pro');
 });
@@ -39,16 +39,16 @@ test('a cancelled subscription is paid until expiryTime and has no renewal plan'
     item: { autoRenewingPlan: {} },
   });
 
-  const { planExpiresAt, renewalPlan } = await verifyWithAnswer(purchase);
+  const { planExpiresAt, renewalPlan } = await verifyWithResponse(purchase);
 
   assert.deepEqual([planExpiresAt, renewalPlan], ['2099-02-03T10:00:00.000Z', null]);
 });
 
 for (const state of ['ON_HOLD', 'PAUSED', 'EXPIRED']) {
-  test(`the paid period has ended in the state ${state}, whatever expiryTime says`, async () => {
+  test(`the paid period has ended in the state ${state}, regardless of expiryTime`, async () => {
     const purchase = buildPlayPurchase({ subscriptionState: `SUBSCRIPTION_STATE_${state}` });
 
-    const { planExpiresAt } = await verifyWithAnswer(purchase);
+    const { planExpiresAt } = await verifyWithResponse(purchase);
 
     assert.ok(Date.parse(planExpiresAt) <= Date.now());
   });
@@ -60,7 +60,7 @@ test('a deferred downgrade keeps Pro and renews as Basic', async () => {
   });
   purchase.lineItems.push({ productId: 'hoistbook_basic', autoRenewingPlan: { autoRenewEnabled: true } });
 
-  const { plan, renewalPlan } = await verifyWithAnswer(purchase);
+  const { plan, renewalPlan } = await verifyWithResponse(purchase);
 
   assert.deepEqual([plan, renewalPlan], ['pro', 'basic']);
 });
@@ -69,7 +69,7 @@ test('after a deferred downgrade has started, the plan is Basic', async () => {
   const purchase = buildPlayPurchase({ item: { productId: 'hoistbook_basic' } });
   purchase.lineItems.push({ productId: 'hoistbook_pro', expiryTime: '2026-01-03T10:00:00Z', autoRenewingPlan: {} });
 
-  assert.equal((await verifyWithAnswer(purchase)).plan, 'basic');
+  assert.equal((await verifyWithResponse(purchase)).plan, 'basic');
 });
 
 test('an unpaid purchase has a pending product and no plan', async () => {
@@ -78,13 +78,13 @@ test('an unpaid purchase has a pending product and no plan', async () => {
     item: { expiryTime: undefined },
   });
 
-  const { pendingProductId, plan } = await verifyWithAnswer(purchase);
+  const { pendingProductId, plan } = await verifyWithResponse(purchase);
 
   assert.deepEqual([pendingProductId, plan], ['hoistbook_pro', undefined]);
 });
 
 test('a subscription to another product is rejected with 422', async () => {
-  await assert.rejects(verifyWithAnswer(buildPlayPurchase({ item: { productId: 'other' } })), { status: 422 });
+  await assert.rejects(verifyWithResponse(buildPlayPurchase({ item: { productId: 'other' } })), { status: 422 });
 });
 
 for (const [httpStatus, reason, expectedStatus] of [
@@ -97,10 +97,10 @@ for (const [httpStatus, reason, expectedStatus] of [
   [500, 'backendError', 503],
 ]) {
   test(`status ${httpStatus} with the reason ${reason} is reported as ${expectedStatus}`, async () => {
-    await assert.rejects(verifyWithAnswer({ httpStatus, reason }), { status: expectedStatus });
+    await assert.rejects(verifyWithResponse({ httpStatus, reason }), { status: expectedStatus });
   });
 }
 
 test('a lost connection is reported as store_unavailable', async () => {
-  await assert.rejects(verifyWithAnswer({ dropsConnection: true }), { status: 503, code: 'store_unavailable' });
+  await assert.rejects(verifyWithResponse({ dropsConnection: true }), { status: 503, code: 'store_unavailable' });
 });

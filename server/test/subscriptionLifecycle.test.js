@@ -90,13 +90,13 @@ test('a purchase that replaces the subscription of another owner is rejected and
   assert.equal(purchases.get(purchaseToken).acknowledgementState, 'ACKNOWLEDGEMENT_STATE_PENDING');
 });
 
-test('a slow answer of the store does not overwrite a newer one', async () => {
+test('a slow response of the store does not overwrite a newer one', async () => {
   const shop = await createSubscribedShop(buildEndedFields(1));
   async function verifyDuringRenewal(purchase) {
-    const staleAnswer = await purchaseVerifier.verifyPurchase(purchase);
+    const staleResponse = await purchaseVerifier.verifyPurchase(purchase);
     purchases.set(shop.purchaseToken, buildPlayPurchase());
     await verifyToken(shop, shop.purchaseToken, 'android');
-    return staleAnswer;
+    return staleResponse;
   }
 
   await applyPurchase(
@@ -143,7 +143,7 @@ test('the recheck skips a subscription that was checked recently and is far from
   assert.equal((await getSubscription(shop)).plan, 'pro');
 });
 
-test('a recheck without news does not restamp the company', async () => {
+test('a recheck without changes keeps the syncVersion of the company', async () => {
   const shop = await createSubscribedShop();
   const { company } = await getSubscription(shop);
 

@@ -19,7 +19,7 @@ async function listCoverages(db, ownerId) {
   }));
 }
 
-/** Restamps only the companies whose plan changes, so that a recheck without changes causes no sync. */
+/** Updates only the companies whose plan changes, so that a recheck without changes causes no sync. */
 async function applyCoverages(db, coverages) {
   for (const { company, coverage } of coverages) {
     if (coverage.plan !== company.plan || coverage.planExpiresAt !== company.planExpiresAt) {

@@ -83,7 +83,7 @@ async function verifyAndSavePurchase({ database, logger, purchaseVerifier }, pur
 }
 
 /**
- * Stores what the store says about `purchase`, which is `{ ownerId, platform, purchaseToken }`. A purchase whose payment
+ * Stores the store's state of `purchase`, which is `{ ownerId, platform, purchaseToken }`. A purchase whose payment
  * is pending is kept for the recheck, until it is paid or rejected.
  */
 export async function applyPurchase(services, purchase) {

@@ -32,7 +32,7 @@ export function listSubscriptions(db, ownerId) {
   );
 }
 
-/** Changes nothing when the stored row has another owner, was replaced, or has a newer answer of the store. */
+/** Changes nothing when the stored row has another owner, was replaced, or has a newer response of the store. */
 export async function upsertSubscription(db, subscription) {
   const { source, sourceId, ownerId, purchaseToken, plan, planExpiresAt, renewalPlan, checkedAt } = subscription;
   const proExpiresAt = plan === 'pro' ? planExpiresAt : null;

@@ -43,20 +43,20 @@ function signPayload(payload) {
   return new SignJWT(payload).setProtectedHeader({ alg: 'ES256' }).sign(appStoreKeys.privateKey);
 }
 
-async function startAppStoreEnvironment(answers) {
+async function startAppStoreEnvironment(stubs) {
   const app = express();
   app.get('/inApps/v1/subscriptions/:transactionId', async (request, response) => {
-    const answer = answers.get(request.params.transactionId);
+    const stub = stubs.get(request.params.transactionId);
     if (!(await hasAppStoreToken(request))) {
       response.sendStatus(401);
     } else if (!/^\d+$/.test(request.params.transactionId)) {
       response.status(400).json({ errorCode: 4000006, errorMessage: 'Invalid transaction id.' });
-    } else if (!answer) {
+    } else if (!stub) {
       response.status(404).json({ errorCode: 4040010, errorMessage: 'Transaction id not found.' });
-    } else if (answer.httpStatus) {
-      response.status(answer.httpStatus).send(answer.errorCode && { errorCode: answer.errorCode });
+    } else if (stub.httpStatus) {
+      response.status(stub.httpStatus).send(stub.errorCode && { errorCode: stub.errorCode });
     } else {
-      const { transaction, renewal, ...item } = answer;
+      const { transaction, renewal, ...item } = stub;
       item.signedTransactionInfo = await signPayload(transaction);
       item.signedRenewalInfo = renewal && (await signPayload(renewal));
       response.json({ bundleId: APP_ID, data: [{ subscriptionGroupIdentifier: '1', lastTransactions: [item] }] });
