@@ -15,7 +15,7 @@ export const databaseUrlSchema = z.url({ protocol: /^postgres(ql)?$/, error: 'mu
 
 const pageUrlSchema = z.url({ protocol: /^https$/, error: 'must be an https:// URL' });
 
-const existingPathSchema = z.string('is required').refine(existsSync, 'must be an existing path');
+export const existingPathSchema = z.string('is required').refine(existsSync, 'must be an existing path');
 
 const secretSchema = z
   .string('is required')

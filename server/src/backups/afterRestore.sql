@@ -1,0 +1,28 @@
+-- Runs in the transaction that loads a backup, before any migration. It must suit the schema of every older backup.
+
+-- The dump clears it.
+RESET search_path;
+
+UPDATE companies SET
+  next_order_no = GREATEST(next_order_no, "nextOrderNo"),
+  next_quote_no = GREATEST(next_quote_no, "nextQuoteNo"),
+  next_receipt_no = GREATEST(next_receipt_no, "nextReceiptNo"),
+  next_credit_no = GREATEST(next_credit_no, "nextCreditNo")
+FROM restore_input, json_to_recordset(recorded_counters)
+  AS recorded ("companyId" uuid, "nextOrderNo" integer, "nextQuoteNo" integer, "nextReceiptNo" integer, "nextCreditNo" integer)
+WHERE companies.id = recorded."companyId";
+
+UPDATE companies SET
+  next_order_no = next_order_no + skip_count,
+  next_quote_no = next_quote_no + skip_count,
+  next_receipt_no = next_receipt_no + skip_count,
+  next_credit_no = next_credit_no + skip_count
+FROM restore_input;
+
+-- Any of these may have been used or revoked after the backup. A phone whose session ends also deletes its cache.
+DELETE FROM sessions;
+DELETE FROM sign_in_codes;
+DELETE FROM invites;
+
+-- The media cleanup starts its delay again.
+DELETE FROM unreferenced_files;
