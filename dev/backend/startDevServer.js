@@ -8,7 +8,9 @@ import cors from 'cors';
 import express from 'express';
 import { pino } from 'pino';
 
+import { requireSameHost } from './accessGuards.js';
 import { createDatabaseIfMissing } from './databaseAdmin.js';
+import { createDevRouter } from './devRoutes.js';
 import { createFakeMailer } from './mailer.fake.js';
 import { fakePurchaseVerifier } from './purchaseVerifier.fake.js';
 
@@ -16,15 +18,8 @@ function createDevApp(services) {
   const app = express();
   // Tests on this machine give each client its own address in X-Forwarded-For.
   app.set('trust proxy', 'loopback');
-  app.use(cors({ maxAge: 3600 }));
-  app.get('/dev/sign-in-code', (request, response) => {
-    const latestCode = services.mailer.getLatestCode(request.query.email?.toString().trim().toLowerCase());
-    response.status(latestCode.code ? 200 : 404).json(latestCode);
-  });
-  app.delete('/dev/rate-limits', async (request, response) => {
-    await services.database.execute('DELETE FROM rate_limits');
-    response.status(204).end();
-  });
+  app.use(requireSameHost, cors({ origin: true, maxAge: 3600 }));
+  app.use('/dev', createDevRouter(services));
   app.use(createApp({ ...services, allowsPlainHttp: true }));
   return app;
 }

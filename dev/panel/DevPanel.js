@@ -21,7 +21,9 @@ export default function DevPanel({ services, onRelaunch }) {
   async function handleOpen() {
     setIsOpen(true);
     const { email, code } = await fetchSignInCode(services.apiUrl);
-    setStatusText(code ? `Latest sign-in code: ${code} (${email})` : 'No sign-in code has been requested.');
+    setStatusText(
+      code ? `Latest sign-in code: ${code} (${email})` : 'Sign-in codes appear in the dev server’s terminal.',
+    );
   }
 
   async function handleSignIn(email) {

@@ -1,10 +1,10 @@
 import { createAppStore } from '@hoistbook/mobile/src/createAppStore';
 import { requestSignInCode, signIn } from '@hoistbook/mobile/src/actions/sessionActions';
 
-/** Resolves to `{ email, code }` for `email`, or without it, for the latest request. */
+/** Resolves to `{ email, code }` for `email`, or without it, for the latest request. Empty without a code. */
 export async function fetchSignInCode(apiUrl, email) {
   const response = await fetch(`${apiUrl}/dev/sign-in-code${email ? `?email=${encodeURIComponent(email)}` : ''}`);
-  return response.json();
+  return response.ok ? response.json() : {};
 }
 
 /** Stores a session for `email` through the app's own sign-in. The app opens it at its next launch. */

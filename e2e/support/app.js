@@ -1,4 +1,3 @@
-import { createApiClient } from '../../dev/testing/apiClient.js';
 import { getSignInCode } from '../../dev/testing/factories.js';
 
 export function pressButton(page, name) {
@@ -57,7 +56,7 @@ export async function launchApp(page) {
 
 /** Launches the app and signs in through its screens. */
 export async function signIn(page, email) {
-  await createApiClient().delete('/dev/rate-limits');
+  await fetch(`${process.env.TEST_API_URL}/dev/rate-limits`, { method: 'DELETE' });
   await launchApp(page);
   await fillFields(page, { Email: email });
   await pressButton(page, 'Sign in');
