@@ -13,7 +13,7 @@ import {
   sendQuote,
 } from '../../dev/testing/factories.js';
 import { addMedia, MEDIA_FIXTURES, requestSignedUrl } from '../../dev/testing/mediaFactories.js';
-import { cleanUpMedia } from '../src/jobs/cleanUpMedia.js';
+import { cleanUpAfter } from './support/mediaCleanup.js';
 import { setUpTestServer } from './support/testServer.js';
 
 const { services } = await setUpTestServer();
@@ -26,7 +26,7 @@ async function deleteCustomerPhoto(order, numberDocument) {
   await readBody(client.patch(path, { isCustomerVisible: true }));
   await numberDocument?.(client, order);
   await readBody(client.delete(path));
-  await cleanUpMedia(services);
+  await cleanUpAfter(services, '14 days');
   return path;
 }
 
