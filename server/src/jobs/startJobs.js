@@ -3,11 +3,19 @@ import { cleanUpMedia } from './cleanUpMedia.js';
 import { deleteExpiredCredentials } from './deleteExpiredCredentials.js';
 import { pruneSyncHistory } from './pruneSyncHistory.js';
 import { recheckSubscriptions } from './recheckSubscriptions.js';
+import { recordCounters } from './recordCounters.js';
 
 const JOB_INTERVAL_MS = 60 * 60 * 1000;
 
 // A job takes the server's services. Every server process runs every job, so a job must be safe to run concurrently.
-const JOBS = [cleanUpMedia, deleteExpiredCredentials, pruneSyncHistory, purgeDeletedCompanyFiles, recheckSubscriptions];
+const JOBS = [
+  recordCounters,
+  cleanUpMedia,
+  deleteExpiredCredentials,
+  pruneSyncHistory,
+  purgeDeletedCompanyFiles,
+  recheckSubscriptions,
+];
 
 async function runJobs(services) {
   for (const runJob of JOBS) {
