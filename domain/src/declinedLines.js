@@ -1,7 +1,7 @@
 import Big from 'big.js';
 
 import { getApprovalStates, listApprovedLines } from './approvals.js';
-import { buildWorkKey } from './lines.js';
+import { areInDifferentJobs, buildWorkKey } from './lines.js';
 import { isSameWork, matchQuotedLines } from './quotedLines.js';
 import { findApprovedQuote } from './quotes.js';
 import { compareAmounts } from './totals.js';
@@ -17,12 +17,19 @@ function subtractLines(lines, approvedLines) {
   return lines.map(subtractApprovedQty).filter((line) => Number(line.qty) > 0 && !line.isShopSupplies);
 }
 
+/** A rejected line stays on its order, where its job can have been renamed since the quote. */
+function applyCurrentJobName(order, quotedLine) {
+  const line = order.lines.find(({ id }) => id === quotedLine.id);
+  return line?.jobName ? { ...quotedLine, jobName: line.jobName } : quotedLine;
+}
+
 /** For each answered quote: the `lines` that it offered beyond the `approvedLines`, and the `time` of the answer. */
 function listDeclinedGroups(order) {
   const quotes = order.quotes.filter(({ status }) => status === 'accepted' || status === 'rejected');
   return quotes.map((quote, index) => {
     const approvedLines = listApprovedLines({ quotes: quotes.slice(0, index + 1) });
-    return { quote, approvedLines, lines: subtractLines(quote.lines, approvedLines), time: quote.updatedAt };
+    const lines = subtractLines(quote.lines, approvedLines).map((line) => applyCurrentJobName(order, line));
+    return { quote, approvedLines, lines, time: quote.updatedAt };
   });
 }
 
@@ -40,14 +47,14 @@ function listAgreedWork(order) {
   return quote ? [{ lines: listApprovedLines(order), time: quote.updatedAt }] : [];
 }
 
-/** Maps each line id and work key to the `{ id, qty, time }` of the lines of `lineGroups` that have it. */
+/** Maps each line id and work key to the `{ line, time }` of the lines of `lineGroups` that have it. */
 function indexLines(lineGroups) {
   const index = new Map();
   for (const { lines, time } of lineGroups) {
     for (const line of lines) {
       for (const key of [line.id, buildWorkKey(line)]) {
         const occurrences = index.get(key) ?? [];
-        occurrences.push({ id: line.id, qty: line.qty, time });
+        occurrences.push({ line, time });
         index.set(key, occurrences);
       }
     }
@@ -67,12 +74,18 @@ export function listDeclinedLines(orders) {
   const declinedGroups = orders.flatMap(listDeclinedGroups).sort((left, right) => (left.time < right.time ? 1 : -1));
   const index = indexLines([...declinedGroups.map(restoreQuotedQuantities), ...orders.flatMap(listAgreedWork)]);
 
+  const listOccurrences = (line) => [
+    ...index.get(line.id),
+    ...index.get(buildWorkKey(line)).filter((occurrence) => !areInDifferentJobs(line, occurrence.line)),
+  ];
   // What was approved at the time of the refusal, such as the first 2 of 4 tires, does not settle the declined rest.
   const isSettled = (line, { approvedLines, time }) =>
-    [...index.get(line.id), ...index.get(buildWorkKey(line))].some(
+    listOccurrences(line).some(
       (occurrence) =>
         occurrence.time > time &&
-        !approvedLines.some(({ id, qty }) => id === occurrence.id && compareAmounts(occurrence.qty, qty) <= 0),
+        !approvedLines.some(
+          ({ id, qty }) => id === occurrence.line.id && compareAmounts(occurrence.line.qty, qty) <= 0,
+        ),
     );
 
   return declinedGroups.flatMap((group) =>

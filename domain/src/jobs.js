@@ -2,10 +2,9 @@
 
 import { INPUT_LIMITS } from './inputLimits.js';
 import { buildRepeatedLines, completeLineValues } from './linePricing.js';
-import { excludeExistingWork, getUndiscountedPrice } from './lines.js';
+import { areJobNamesEqual, excludeExistingWork, getUndiscountedPrice } from './lines.js';
 import { pickFields } from './records.js';
 import { templateLineSchema } from './schemas/jobTemplateSchemas.js';
-import { normalizeSearchValue } from './search.js';
 import { calculateTotals } from './totals.js';
 
 /** Lists the names in the order of each job's first line. */
@@ -28,11 +27,6 @@ export function groupLinesByJob(lines) {
   return [...jobs, { jobName: null, lines: looseLines }]
     .filter((group) => group.lines.length > 0)
     .map((group) => ({ ...group, subtotal: calculateTotals(group.lines).subtotal }));
-}
-
-/** Ignores case, accents and separators. */
-export function areJobNamesEqual(left, right) {
-  return normalizeSearchValue(left) === normalizeSearchValue(right);
 }
 
 /** Returns the name of the job of `lines` that `typedName` means, or undefined. */

@@ -32,6 +32,16 @@ export function buildWorkKey(line) {
   return `${line.kind}:${normalizeSearchValue(line.description)}`;
 }
 
+/** Ignores case, accents and separators. */
+export function areJobNamesEqual(left, right) {
+  return normalizeSearchValue(left) === normalizeSearchValue(right);
+}
+
+/** A line never stands for one of another job: front and rear brakes can both have "Brake pads" and "Labor". */
+export function areInDifferentJobs(left, right) {
+  return Boolean(left.jobName && right.jobName) && !areJobNamesEqual(left.jobName, right.jobName);
+}
+
 /** Returns the values that `line` suggests for the next use of its work. */
 export function buildLineSuggestion(line) {
   return {
@@ -45,8 +55,8 @@ export function buildLineSuggestion(line) {
 
 /** Returns the `lines` whose work is not among `existingLines`. */
 export function excludeExistingWork(lines, existingLines) {
-  const existingKeys = new Set(existingLines.map(buildWorkKey));
-  return lines.filter((line) => !existingKeys.has(buildWorkKey(line)));
+  const isDuplicate = (left, right) => buildWorkKey(left) === buildWorkKey(right) && !areInDifferentJobs(left, right);
+  return lines.filter((line) => !existingLines.some((existingLine) => isDuplicate(line, existingLine)));
 }
 
 /** Returns what turns `lines` into `targetLines`, matched by id. `changedLines` and `addedLines` are target lines. */

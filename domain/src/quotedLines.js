@@ -1,6 +1,6 @@
 // Compares an order's current lines with their frozen versions on a quote.
 
-import { buildWorkKey } from './lines.js';
+import { areInDifferentJobs, buildWorkKey } from './lines.js';
 import { omitFields, pickEditableFields } from './records.js';
 import { compareAmounts } from './totals.js';
 
@@ -29,7 +29,9 @@ export function matchQuotedLines(lines, quotedLines) {
   const lineIds = new Set(lines.map((line) => line.id));
   const versions = new Map(quotedLines.filter(({ id }) => lineIds.has(id)).map((line) => [line.id, line]));
   for (const quotedLine of quotedLines.filter(({ id }) => !lineIds.has(id))) {
-    const candidates = lines.filter((line) => !versions.has(line.id) && isSameWork(line, quotedLine));
+    const candidates = lines.filter(
+      (line) => !versions.has(line.id) && isSameWork(line, quotedLine) && !areInDifferentJobs(line, quotedLine),
+    );
     const line = candidates.find(({ jobName }) => jobName === quotedLine.jobName) ?? candidates[0];
     if (line) {
       versions.set(line.id, quotedLine);

@@ -105,6 +105,14 @@ test('an approved line that is removed and typed again twice is approved once', 
   assert.deepEqual(listStates(order), ['approved', 'unapproved']);
 });
 
+test('a job that replaces an approved one with the same descriptions is unapproved', () => {
+  const approvedOrder = buildApprovedOrder({ ...TIRES, jobName: 'Front tires' });
+
+  const order = addLines(removeLine(approvedOrder, 'tires'), { ...TIRES, id: 'rear', jobName: 'Rear tires' });
+
+  assert.deepEqual(listStates(order), ['unapproved']);
+});
+
 test('an order without a quote has unquoted lines and no unapproved amount', () => {
   const order = buildOrder({ lines: [TIRES] });
 

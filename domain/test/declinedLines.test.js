@@ -154,3 +154,32 @@ test('declined work is not offered once it is added to an open order', () => {
 test('declined work is not offered when the new order gets it anyway', () => {
   assert.deepEqual(listOfferedIds(buildOrderWithDeclinedWipers(), [{ ...WIPERS, id: undefined }]), []);
 });
+
+const REAR_PADS = { ...PADS, id: 'rear-pads', jobName: 'Rear brakes' };
+const FRONT_PADS = { ...PADS, id: 'front-pads', jobName: 'Front brakes' };
+
+function buildOrderWithDeclinedRearPads() {
+  return approveOrder(buildOrder({ lines: [WIPERS, REAR_PADS] }), ['rear-pads']);
+}
+
+for (const [jobName, expectedIds] of [
+  ['Front brakes', ['rear-pads']],
+  ['rear-brakes', []],
+  [null, []],
+]) {
+  test(`delivering the same description with jobName ${jobName} leaves ${expectedIds.length} declined lines`, () => {
+    const laterOrder = buildOrder({ status: 'delivered', closedAt: MARCH, lines: [{ ...PADS, jobName }] });
+
+    assert.deepEqual(listDeclinedIds(buildOrderWithDeclinedRearPads(), laterOrder), expectedIds);
+  });
+}
+
+test('a declined line is offered while another job has a line with its description', () => {
+  assert.deepEqual(listOfferedIds(addLines(buildOrderWithDeclinedRearPads(), FRONT_PADS)), ['rear-pads']);
+});
+
+test('rejected work is listed under the name that its job was given afterwards', () => {
+  const order = editLine(rejectOrder(buildOrder({ lines: [REAR_PADS] })), 'rear-pads', { jobName: 'Rear axle' });
+
+  assert.equal(listDeclinedLines([order])[0].jobName, 'Rear axle');
+});

@@ -54,6 +54,13 @@ test('declined work that a new order also repeats is added once', () => {
   assert.equal(calculateTotals(newLines).total, '850.00');
 });
 
+test('a declined job keeps a line whose description a repeated job also has', () => {
+  const repeatedLines = [buildLine({ description: 'Labor', jobName: 'Front brakes' })];
+  const declinedLines = [buildLine({ description: 'Labor', jobName: 'Rear brakes' })];
+
+  assert.equal(buildNewOrderLines({ company }, { repeatedLines, declinedLines }).length, 2);
+});
+
 test('a repeated order does not copy shop supplies', () => {
   assert.deepEqual(buildNewOrderLines({ company }, { repeatedLines: [buildLine({ isShopSupplies: true })] }), []);
 });
