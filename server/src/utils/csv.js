@@ -45,6 +45,13 @@ function castString(text) {
   return CONVERTED_TEXT_PATTERNS.some((pattern) => pattern.test(text)) ? `'${text}` : text;
 }
 
+/** Removes the apostrophe that `formatCsvRecords` puts before a formula or number-like text. */
+export function removeTextGuard(cell) {
+  const text = cell.slice(1);
+  const isGuarded = cell.startsWith("'") && (/^[=+\-@\t\r＝＋－＠]/.test(text) || castString(text) === cell);
+  return isGuarded ? text : cell;
+}
+
 /** The byte order mark makes Excel read the file as UTF-8. */
 export function formatCsvHeader(headers, { delimiter }) {
   return stringify([headers], { ...CSV_OPTIONS, delimiter, bom: true });

@@ -1,0 +1,26 @@
+import { once } from 'node:events';
+import { Worker } from 'node:worker_threads';
+
+import { HttpError } from '../utils/errors.js';
+import { createFileError } from './fileErrors.js';
+
+const WORKER_URL = new URL('./planWorker.js', import.meta.url);
+const RESOURCE_LIMITS = { maxYoungGenerationSizeMb: 8, maxOldGenerationSizeMb: 384 };
+
+/** Runs `planImport(input)` in a worker thread, so that a large file delays no other request. */
+export async function planImportInWorker(input) {
+  const worker = new Worker(WORKER_URL, { workerData: input, resourceLimits: RESOURCE_LIMITS });
+  try {
+    const [{ plan, httpError }] = await once(worker, 'message');
+    if (httpError) {
+      throw new HttpError(httpError.status, httpError.code, httpError.message, httpError.details);
+    }
+    return plan;
+  } catch (error) {
+    throw error.code === 'ERR_WORKER_OUT_OF_MEMORY'
+      ? createFileError('This file has too many cells. Remove the sheets and columns that you don’t need.')
+      : error;
+  } finally {
+    await worker.terminate();
+  }
+}

@@ -1,0 +1,247 @@
+import assert from 'node:assert/strict';
+import { describe, test } from 'node:test';
+
+import { Zip, ZipDeflate } from 'fflate';
+
+import { parseVehicleDescription } from '../src/imports/vehicleDescription.js';
+import { buildWorkbook, readRecords } from './support/imports.js';
+
+const readLines = (...lines) => readRecords(lines.join('\n'));
+
+function assertRefusal(content, messagePattern) {
+  return assert.rejects(readRecords(content), (error) => messagePattern.test(error.details.fieldErrors.file));
+}
+
+describe('columns', () => {
+  const HEADERS_BY_FIELD = {
+    name: ['Customer name', 'Customer full name', 'Cliente', 'Owner'],
+    company: ['Organization Name', 'Company'],
+    phone: ['Phone Number', 'Phone #', 'Mobile', 'Mobile Phone', 'Home Phone', 'Business Phone', 'Phone 1 - Value'],
+    email: ['Email Address', 'E-mail Address', 'E-mail 1 - Value', 'Email (optional)'],
+    address: ['Bill address', 'Street Address 1', 'Home Street', 'Postal Code', 'Postcode', 'Address 1 - Formatted'],
+    notes: ['Memo', 'Customer notes'],
+    externalId: ['Customer ID', 'Customer #'],
+    plate: ['License plate', 'License', 'Reg', 'reg_num', 'Placa'],
+    vehicle: ['Veículo', 'Vehicle Description', 'Year/Make/Model'],
+    mileage: ['Odometer', 'milage', 'Mileage (km)'],
+  };
+  for (const [fieldName, headers] of Object.entries(HEADERS_BY_FIELD)) {
+    for (const header of headers) {
+      test(`"${header}" is matched to ${fieldName}`, async () => {
+        const { summary } = await readLines(`Status,${header}`, 'a,b');
+
+        assert.deepEqual(summary.mapping[fieldName], [1]);
+      });
+    }
+  }
+
+  for (const headers of ['Family Name,Given Name', 'Surname,First Name', 'Apellido,Nombre', 'Name,Vorname']) {
+    test(`"${headers}" give one name`, async () => {
+      assert.deepEqual((await readLines(headers, 'Tran,Ivy')).customers, [{ name: 'Ivy Tran' }]);
+    });
+  }
+
+  test('a chosen column leaves the field that its header matches', async () => {
+    const { customers } = await readRecords('Name,Phone\nIvy,555-0104', { mapping: { notes: [1] } });
+
+    assert.deepEqual(customers, [{ name: 'Ivy', notes: '555-0104' }]);
+  });
+
+  test('a file without a header keeps its first row', async () => {
+    const { customers } = await readRecords('Ivy,555-0104,Mobile\nOmar,555-0103,Selma', { mapping: { name: [0] } });
+
+    assert.deepEqual(customers, [{ name: 'Ivy' }, { name: 'Omar' }]);
+  });
+
+  test('unknown headers are offered for mapping', async () => {
+    const { summary } = await readLines('Asiakas,Puhelin', 'Ivy,555-0104');
+
+    assert.equal(summary.needsNameColumn, true);
+    assert.deepEqual(summary.columns[0], { index: 0, header: 'Asiakas', example: 'Ivy' });
+  });
+});
+
+describe('values', () => {
+  for (const [description, year, make, model, color = ''] of [
+    ['Peugeot 2008', '', 'Peugeot', '2008'],
+    ['Peugeot 2008 2019', '2019', 'Peugeot', '2008'],
+    ['2019 Ram 1500', '2019', 'Ram', '1500'],
+    ['Honda Civic (2016)', '2016', 'Honda', 'Civic'],
+    ['2016/Honda/CR-V', '2016', 'Honda', 'CR-V'],
+    ["'09 Jeep Grand Cherokee", "'09", 'Jeep', 'Grand Cherokee'],
+    ['Red 2020 Alfa Romeo Giulia', '2020', 'Alfa Romeo', 'Giulia', 'Red'],
+  ]) {
+    test(`"${description}" is split into its parts`, () => {
+      assert.deepEqual(parseVehicleDescription(description), { year, make, model, color });
+    });
+  }
+
+  for (const [header, cell, expectedValues] of [
+    ['Phone', '555-0101 ::: 555-0102', { phone: '555-0101', notes: 'Other phone: 555-0102' }],
+    ['Phone', 'Phone: 555-0101 Mobile: 555-0102', { phone: '555-0101', notes: 'Other phone: 555-0102' }],
+    ['Phone', '030/1234567', { phone: '030/1234567' }],
+    ['Phone', '="0612345678"', { phone: '0612345678' }],
+    ['Email', 'Ivy <IVY@mail.example>', { email: 'ivy@mail.example' }],
+    ['Email', 'a@mail.example; b@mail.example', { email: 'a@mail.example', notes: 'Other email: b@mail.example' }],
+    ['Zip', '62701.0', { address: '62701' }],
+    ['Terms', 'Net 30', { paymentTermDays: 30 }],
+    ['Company', 'Grove Couriers', { notes: 'Company: Grove Couriers' }],
+  ]) {
+    test(`${header} "${cell}" is read`, async () => {
+      assert.deepEqual((await readLines(`Name,${header}`, `Ivy,${cell}`)).customers, [
+        { name: 'Ivy', ...expectedValues },
+      ]);
+    });
+  }
+
+  for (const [header, cell] of [
+    ['Phone', '2.17556E+09'],
+    ['Phone', 'ask wife'],
+    ['Email', 'ivy at home'],
+    ['Tax exempt', 'maybe'],
+    ['Plate', 'ask the owner!'],
+    ['Year', '1890'],
+    ['Mileage', 'a lot'],
+  ]) {
+    test(`${header} "${cell}" is left out and reported`, async () => {
+      const { customers, vehicles, problems } = await readLines(`Name,Vehicle,${header}`, `Ivy,Ford Ranger,${cell}`);
+
+      assert.deepEqual(customers, [{ name: 'Ivy' }]);
+      assert.deepEqual(vehicles, [{ owner: 'Ivy', make: 'Ford', model: 'Ranger' }]);
+      assert.deepEqual(problems, [[2, 'invalid_value']]);
+    });
+  }
+
+  test('the mobile number goes before the home number', async () => {
+    const { customers } = await readLines('Name,Home Phone,Mobile', 'Ivy,555-0101,555-0102');
+
+    assert.deepEqual(customers, [{ name: 'Ivy', phone: '555-0102', notes: 'Other phone: 555-0101' }]);
+  });
+
+  test('a plate without a make or model is kept and reported', async () => {
+    const { vehicles, problems } = await readLines('Name,Plate', 'Ivy,AB123');
+
+    assert.deepEqual(vehicles, [{ owner: 'Ivy', plate: 'AB123', make: 'Unknown', model: 'vehicle' }]);
+    assert.deepEqual(problems, [[2, 'incomplete_vehicle']]);
+  });
+});
+
+describe('rows', () => {
+  test('a row without a name is left out with its cells', async () => {
+    const { summary } = await readLines('Name,Phone', '', ',555-0104');
+
+    assert.deepEqual(summary.problemRows, [
+      {
+        rowNumber: 3,
+        isLeftOut: true,
+        problems: [{ code: 'no_name', message: 'It has no customer name.' }],
+        cells: ['', '555-0104'],
+      },
+    ]);
+  });
+
+  test('a row with more cells than the header is left out', async () => {
+    assert.deepEqual((await readLines('Name,Notes', 'Tran, Ivy,Pays cash')).problems, [[2, 'extra_cells']]);
+  });
+
+  for (const name of ['Total Plumbing', 'Page Turner', '24 Hour Towing', 'Null']) {
+    test(`"${name}" in the last row is a customer`, async () => {
+      assert.deepEqual((await readLines('Name,Phone', 'Ivy,555-0104', '', name)).customers[1], { name });
+    });
+  }
+
+  test('a visit without a phone or plate joins the same customer and vehicle', async () => {
+    const { customers, vehicles } = await readLines(
+      'Name,Phone,Plate,Vehicle,Mileage',
+      'Ivy,,,Ford Ranger,90k',
+      'Ivy,555-0104,AB123,Ford Ranger,80000',
+    );
+
+    assert.deepEqual(customers, [{ name: 'Ivy', phone: '555-0104' }]);
+    assert.deepEqual(vehicles, [{ owner: 'Ivy', plate: 'AB123', make: 'Ford', model: 'Ranger', mileage: 90000 }]);
+  });
+
+  test('the notes of several visits are joined once each', async () => {
+    const { customers } = await readLines('Name,Notes', 'Ivy,Pays cash', 'Ivy,Has a dog', 'Ivy,Pays cash');
+
+    assert.deepEqual(customers, [{ name: 'Ivy', notes: 'Pays cash\nHas a dog' }]);
+  });
+
+  test('two customers with one phone stay two', async () => {
+    assert.equal((await readLines('Name,Phone', 'Ivy Tran,555-0104', 'Minh Tran,555-0104')).customers.length, 2);
+  });
+
+  test('a row that fits two customers is left out', async () => {
+    const { problems } = await readLines('Name,Phone,Vehicle', 'Omar,,Kia Soul', 'Omar,555-0103,', 'Omar,555-0199,');
+
+    assert.deepEqual(problems, [[2, 'ambiguous_customer']]);
+  });
+
+  test('a second address of one customer is reported', async () => {
+    const { problems } = await readLines('Name,Phone,Address', 'Ivy,555-0104,8 Oak Court', 'Ivy,555-0104,12 Mill Road');
+
+    assert.deepEqual(problems, [[3, 'different_value']]);
+  });
+
+  test('a second owner of one plate is reported', async () => {
+    const { problems } = await readLines('Name,Plate,Vehicle', 'Ivy,AB-123,Kia Soul', 'Omar,ab123,Kia Soul');
+
+    assert.deepEqual(problems, [[3, 'different_owner']]);
+  });
+});
+
+describe('files', () => {
+  const SHEETS = {
+    Cover: [['Alder Street Garage']],
+    Cars: [
+      ['Owner', 'Plate', 'Make', 'Model'],
+      ['Ivy', 'AB123', 'Kia', 'Soul'],
+    ],
+    People: [
+      ['Name', 'Phone'],
+      ['Ivy', '555-0104'],
+    ],
+  };
+
+  test('the sheet with phone numbers is the default one', async () => {
+    const { summary } = await readRecords(await buildWorkbook(SHEETS));
+
+    assert.equal(summary.sheetName, 'People');
+    assert.deepEqual(summary.sheetNames, ['Cover', 'Cars', 'People']);
+  });
+
+  test('sheetName selects another sheet', async () => {
+    assert.equal((await readRecords(await buildWorkbook(SHEETS), { sheetName: 'Cars' })).vehicles.length, 1);
+  });
+
+  for (const [encoding, text] of [
+    ['latin1', 'Name\nRenée'],
+    ['utf16le', '\ufeffName\nIvy'],
+    ['utf16le', 'Name\nIvy'],
+  ]) {
+    test(`${JSON.stringify(text)} in ${encoding} is refused`, () =>
+      assertRefusal(Buffer.from(text, encoding), /CSV UTF-8 or \.xlsx/));
+  }
+
+  test('an unclosed quote is refused with its row number', () =>
+    assertRefusal('Name,Notes\nIvy,\nOmar,"Big\nDana,', /^Row 3 /));
+
+  test('a file with only a header is refused', () => assertRefusal('Name,Phone\n', /no rows/));
+
+  test('a truncated workbook is refused', async () => {
+    await assertRefusal((await buildWorkbook(SHEETS)).subarray(0, 1000), /damaged/);
+  });
+
+  test('50,001 rows are refused', () => assertRefusal(`Name\n${'Ivy\n'.repeat(50_001)}`, /50,000 rows/));
+
+  test('a workbook over 100 MB unzipped is refused, although it declares no size', async () => {
+    const chunks = [];
+    const zip = new Zip((error, chunk) => chunks.push(chunk));
+    const entry = new ZipDeflate('xl/worksheets/sheet1.xml', { level: 1 });
+    zip.add(entry);
+    entry.push(new Uint8Array(100 * 1024 * 1024 + 1), true);
+    zip.end();
+
+    await assertRefusal(Buffer.concat(chunks), /100 MB/);
+  });
+});
