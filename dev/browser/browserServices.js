@@ -2,6 +2,7 @@ import { createFakeImageCache } from '../imageCache.fake.js';
 import { camera } from './camera.js';
 import { csvFiles } from './csvFiles.js';
 import DateTimePicker from './DateTimePicker.js';
+import { filePicker } from './filePicker.js';
 import { mediaEncoder } from './mediaEncoder.js';
 import { mediaFiles } from './mediaFiles.js';
 import { network } from './network.js';
@@ -16,6 +17,7 @@ export const browserServices = {
   camera,
   csvFiles,
   DateTimePicker,
+  filePicker,
   imageCache: createFakeImageCache(),
   mediaEncoder,
   mediaFiles,

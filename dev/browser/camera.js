@@ -1,5 +1,6 @@
 import { AppError } from '@hoistbook/mobile/src/utils/AppError';
 
+import { chooseFiles } from './chooseFiles.js';
 import { loadVideo } from './mediaEncoder.js';
 
 async function convertToAsset(file) {
@@ -10,9 +11,7 @@ async function convertToAsset(file) {
 }
 
 async function chooseAssets(inputProperties) {
-  const input = Object.assign(document.createElement('input'), { type: 'file', ...inputProperties });
-  await new Promise((resolve) => Object.assign(input, { onchange: resolve, oncancel: resolve }).click());
-  return Promise.all([...input.files].map(convertToAsset));
+  return Promise.all((await chooseFiles(inputProperties)).map(convertToAsset));
 }
 
 /** A file dialog replaces both the photo camera and the library. */

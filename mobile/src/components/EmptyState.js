@@ -5,8 +5,8 @@ import Avatar from './Avatar';
 import Button from './Button';
 import Text from './Text';
 
-/** Fills a list or screen that has nothing to show. `action` is an optional `{ label, icon?, onPress }`. */
-export default function EmptyState({ icon, title, message, action }) {
+/** Fills a list or screen that has nothing to show. `action` and `link` are an optional `{ label, icon?, onPress }`. */
+export default function EmptyState({ icon, title, message, action, link }) {
   return (
     <View style={styles.container}>
       <Avatar icon={icon} size={88} />
@@ -19,6 +19,11 @@ export default function EmptyState({ icon, title, message, action }) {
       {action && (
         <Button icon={action.icon} onPress={action.onPress} style={styles.action}>
           {action.label}
+        </Button>
+      )}
+      {link && (
+        <Button variant="link" icon={link.icon} onPress={link.onPress}>
+          {link.label}
         </Button>
       )}
     </View>

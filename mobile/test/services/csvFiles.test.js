@@ -42,3 +42,12 @@ test('an interrupted download is not shared', async () => {
 
   expect(Sharing.shareAsync).not.toHaveBeenCalled();
 });
+
+test('shareText writes the text to the file that it shares', async () => {
+  const write = jest.spyOn(File.prototype, 'write').mockReturnValue();
+
+  await csvFiles.shareText({ text: 'Row,Reason', fileName: 'rows.csv' });
+
+  expect(write).toHaveBeenCalledWith('Row,Reason');
+  expect(Sharing.shareAsync.mock.lastCall[0]).toBe(write.mock.contexts[0].uri);
+});

@@ -1,12 +1,20 @@
 import { Pressable, StyleSheet, View } from 'react-native';
 
 import { COLORS, RADII, SPACING, TOUCH_SIZE } from '../../constants/theme';
+import Icon from '../Icon';
 import Text from '../Text';
 
 /** With `isSelected` it is one option of a choice, and without it a button. Its touch target is taller than it looks. */
-export default function Chip({ label, isSelected, role = isSelected === undefined ? 'button' : 'radio', onPress }) {
+export default function Chip({
+  label,
+  isSelected,
+  role = isSelected === undefined ? 'button' : 'radio',
+  trailingIcon,
+  onPress,
+  ...props
+}) {
   return (
-    <Pressable role={role} aria-checked={isSelected} onPress={() => onPress()} style={styles.target}>
+    <Pressable role={role} aria-checked={isSelected} onPress={() => onPress()} style={styles.target} {...props}>
       {({ pressed }) => (
         <View style={[styles.chip, isSelected && styles.selected, pressed && styles.pressed]}>
           <Text
@@ -14,9 +22,11 @@ export default function Chip({ label, isSelected, role = isSelected === undefine
             weight={isSelected ? 'bold' : 'medium'}
             color={isSelected ? 'primaryPressed' : 'text'}
             numberOfLines={1}
+            style={styles.label}
           >
             {label}
           </Text>
+          {Boolean(trailingIcon) && <Icon name={trailingIcon} size={18} color="text" style={styles.trailingIcon} />}
         </View>
       )}
     </Pressable>
@@ -27,7 +37,9 @@ const styles = StyleSheet.create({
   target: { minHeight: TOUCH_SIZE, maxWidth: '100%', justifyContent: 'center' },
   chip: {
     minWidth: TOUCH_SIZE,
+    flexDirection: 'row',
     alignItems: 'center',
+    justifyContent: 'center',
     paddingHorizontal: SPACING.md,
     paddingVertical: SPACING.sm,
     borderRadius: RADII.round,
@@ -35,6 +47,8 @@ const styles = StyleSheet.create({
     borderColor: COLORS.outline,
     backgroundColor: COLORS.card,
   },
+  label: { flexShrink: 1 },
+  trailingIcon: { marginRight: -SPACING.xs },
   selected: { borderColor: COLORS.primary, backgroundColor: COLORS.primaryTint },
   pressed: { backgroundColor: COLORS.border },
 });
