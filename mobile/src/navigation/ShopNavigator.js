@@ -9,6 +9,7 @@ import CustomerFormScreen from '../screens/customers/CustomerFormScreen';
 import CustomerScreen from '../screens/customers/CustomerScreen';
 import CustomerVehiclesScreen from '../screens/customers/CustomerVehiclesScreen';
 import ExportScreen from '../screens/export/ExportScreen';
+import ImportScreen from '../screens/import/ImportScreen';
 import MediaViewerScreen from '../screens/media/MediaViewerScreen';
 import { useUploadQueue } from '../screens/media/useUploadQueue';
 import VideoRecorderScreen from '../screens/media/VideoRecorderScreen';
@@ -60,6 +61,7 @@ export default function ShopNavigator() {
       <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
       <Stack.Screen name="DeleteCompany" component={DeleteCompanyScreen} />
       <Stack.Screen name="Export" component={ExportScreen} />
+      <Stack.Screen name="Import" component={ImportScreen} />
       <Stack.Screen name="IntakeForm" component={IntakeFormScreen} />
       <Stack.Screen name="IssueReceipt" component={IssueReceiptScreen} />
       <Stack.Screen name="LinkedReminders" component={LinkedRemindersScreen} />

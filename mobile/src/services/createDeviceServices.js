@@ -4,6 +4,7 @@ import { billing } from './billing';
 import { camera } from './camera';
 import { csvFiles } from './csvFiles';
 import DateTimePicker from './DateTimePicker';
+import { filePicker } from './filePicker';
 import { imageCache } from './imageCache';
 import { logger } from './logger';
 import { logoPicker } from './logoPicker';
@@ -26,6 +27,7 @@ export function createDeviceServices({ apiUrl }) {
     clock: Date,
     csvFiles,
     DateTimePicker,
+    filePicker,
     imageCache,
     logger,
     logoPicker,

@@ -5,6 +5,7 @@ import { customerRoutes } from './customerRoutes.js';
 import { exportRoutes } from './exportRoutes.js';
 import { foundWorkRoutes } from './foundWorkRoutes.js';
 import { healthRoutes } from './healthRoutes.js';
+import { importRoutes } from './importRoutes.js';
 import { jobTemplateRoutes } from './jobTemplateRoutes.js';
 import { lineRoutes } from './lineRoutes.js';
 import { mediaRoutes } from './mediaRoutes.js';
@@ -31,6 +32,7 @@ export const routes = [
   ...exportRoutes,
   ...foundWorkRoutes,
   ...healthRoutes,
+  ...importRoutes,
   ...jobTemplateRoutes,
   ...lineRoutes,
   ...mediaRoutes,

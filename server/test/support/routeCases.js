@@ -5,6 +5,7 @@ import { randomUUID } from 'node:crypto';
 
 import { readBody } from '../../../dev/testing/apiClient.js';
 import * as factories from '../../../dev/testing/factories.js';
+import { importFile } from '../../../dev/testing/importFactories.js';
 import { buildJobTemplate, createJobTemplate } from '../../../dev/testing/jobFactories.js';
 import { decodeDataUrl, RED_LOGO_DATA_URL, uploadLogo } from '../../../dev/testing/logoImages.js';
 import { addMedia, buildMedia, MEDIA_FIXTURES, reserveUpload } from '../../../dev/testing/mediaFactories.js';
@@ -85,6 +86,7 @@ const prepareLogo = async (shop) => ({ params: (await uploadLogo(shop)).logoStor
 const preparePurchase = ({ user }) => ({
   body: { platform: 'ios', productId: 'hoistbook_pro', purchaseToken: `fake:pro:active:${user.id}` },
 });
+const buildImportFile = () => Buffer.from(`Name\nCustomer ${randomUUID()}`);
 
 export const ROUTE_CASES = [
   ['GET /health', 'public'],
@@ -189,6 +191,9 @@ export const ROUTE_CASES = [
   ['GET /reports/summary', 'managers', () => ({ query: { startDate: '2027-01-01', endDate: '2027-01-31' } })],
   ['GET /reports/payments', 'managers', () => ({ query: { startDate: '2027-01-01', endDate: '2027-01-31' } })],
   ['GET /reports/missing-receipts', 'managers', () => ({ query: { startDate: '2027-01-01', endDate: '2027-01-31' } })],
+  ['GET /imports', 'managers'],
+  ['POST /imports/customers', 'managers', () => ({ body: buildImportFile() })],
+  ['DELETE /imports/:id', 'managers', withRecord(({ client }) => importFile(client, buildImportFile()))],
   ['GET /exports/customers.csv', 'managers'],
   ['GET /exports/vehicles.csv', 'managers'],
   ['GET /exports/orders.csv', 'managers'],

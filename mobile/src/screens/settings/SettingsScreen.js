@@ -33,6 +33,7 @@ export default function SettingsScreen({ navigation }) {
   const company = useCompany();
   const canManageDocuments = usePermission('manageDocuments');
   const canManageOrders = usePermission('manageOrders');
+  const canImport = usePermission('manageCustomers');
   const canExport = usePermission('viewReports');
   const isOwner = usePermission('manageCompany');
   const handleSignOut = useSignOut();
@@ -67,6 +68,14 @@ export default function SettingsScreen({ navigation }) {
             <PendingBadge record={company} />
           </ListRow>
           {canManageOrders && <SavedJobsRow />}
+          {canImport && (
+            <ListRow
+              icon="file-import-outline"
+              title="Import customers"
+              subtitle="And vehicles, from a spreadsheet"
+              onPress={() => navigation.navigate('Import')}
+            />
+          )}
           {canExport && <ExportRow />}
           <ListRow
             icon="cloud-sync-outline"
