@@ -3,6 +3,7 @@ import { removeKeysWithPrefix } from '../storage/storedValues';
 import { syncPageReceived } from '../store/cacheSlice';
 import { connectionChanged } from '../store/connectionSlice';
 import { selectCompanyId } from '../store/sessionSelectors';
+import { selectHasUnsavedForm } from '../store/unsavedFormsSlice';
 import { AppError } from '../utils/AppError';
 import { refreshAccount } from './account';
 import { updateCache } from './cacheUpdates';
@@ -33,6 +34,12 @@ function pullPage() {
     const page = await api.sendRequest({ url: '/sync', params, companyId, retryCount: 0 });
     await dispatch(correctClockOffset({ sentAt, receivedAt: clock.now(), serverTime: page.serverTime }));
     if (page.reset) {
+      // The role may have changed.
+      await dispatch(refreshAccount());
+      // A reset can close every screen. The cursor is unchanged, so the next poll gets the reset again.
+      if (selectHasUnsavedForm(getState())) {
+        return { ...page, hasMore: false };
+      }
       // The values that are stored beside the cache, such as report figures, may be hidden from the new role.
       await Promise.all([removeKeysWithPrefix(storage, `${cacheKey}:`), deleteCachedFiles(services)]);
     }
