@@ -1,5 +1,6 @@
 import { isCustomerPhoto, pickFields } from '@hoistbook/domain';
 
+import { TIMEOUT_MS } from '../api/createHttpClient';
 import { editUpload, removeUpload } from '../storage/uploadStorage';
 import { selectIsUploading, selectOrderMedia, selectUpload } from '../store/mediaSelectors';
 import { selectCompanyId } from '../store/sessionSelectors';
@@ -10,7 +11,6 @@ import { queueEdit, queueWrite } from '../sync/queueWrites';
 import { AppError } from '../utils/AppError';
 
 const UPLOAD_POLL_INTERVAL_MS = 200;
-const UPLOAD_WAIT_TIMEOUT_MS = 30_000;
 
 /**
  * Resolves to `{ uri, cacheKey? }` for the "file" or "thumbnail" of a media item. It asks the server only when the
@@ -68,11 +68,7 @@ export function requireUploadedPhotos(orderId) {
     const isInProgress = () =>
       selectIsUploading(getState()) && listMissingPhotos().some((item) => item.isLocal && !item.error);
 
-    for (
-      let elapsedMs = 0;
-      isInProgress() && elapsedMs < UPLOAD_WAIT_TIMEOUT_MS;
-      elapsedMs += UPLOAD_POLL_INTERVAL_MS
-    ) {
+    for (let elapsedMs = 0; isInProgress() && elapsedMs < TIMEOUT_MS; elapsedMs += UPLOAD_POLL_INTERVAL_MS) {
       await new Promise((resolve) => timers.setTimeout(resolve, UPLOAD_POLL_INTERVAL_MS));
     }
     const missingCount = listMissingPhotos().length;

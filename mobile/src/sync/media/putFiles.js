@@ -1,4 +1,5 @@
 import { TIMEOUT_MS } from '../../api/createHttpClient';
+import { runWithIdleTimeout } from '../../api/runWithIdleTimeout';
 import { getFilePath, getThumbnailPath } from '../../storage/uploadStorage';
 import { uploadProgressed } from '../../store/uploadsSlice';
 import { AppError } from '../../utils/AppError';
@@ -9,31 +10,19 @@ const SOCKET_BUFFER_BYTES = 512 * 1024;
 const SLOWEST_MS_PER_BYTE = 0.04;
 
 /** Uploads one file. Rejects with the code "timeout" when it makes no progress and gets no response for `timeoutMs`. */
-async function putFile({ apiUrl, mediaFiles, timers }, { url, timeoutMs, signal, onProgress, ...file }) {
-  const controller = new AbortController();
-  const abortTransfer = () => controller.abort();
-  let timer = timers.setTimeout(abortTransfer, signal.aborted ? 0 : timeoutMs);
-
-  function handleProgress(fraction) {
-    timers.clearTimeout(timer);
-    timer = timers.setTimeout(abortTransfer, timeoutMs);
-    onProgress?.(fraction);
-  }
-
-  signal.addEventListener('abort', abortTransfer);
-  try {
-    await mediaFiles.uploadFile({
+function putFile({ apiUrl, mediaFiles, timers }, { url, timeoutMs, signal, onProgress, ...file }) {
+  const createTimeoutError = () => new AppError('timeout', `upload made no progress for ${timeoutMs} ms`);
+  return runWithIdleTimeout({ timers, timeoutMs, signal, createTimeoutError }, (transfer) =>
+    mediaFiles.uploadFile({
       ...file,
       url: resolveSignedUrl(apiUrl, url),
-      signal: controller.signal,
-      onProgress: handleProgress,
-    });
-  } catch (error) {
-    throw controller.signal.aborted ? new AppError('timeout', `upload made no progress for ${timeoutMs} ms`) : error;
-  } finally {
-    timers.clearTimeout(timer);
-    signal.removeEventListener('abort', abortTransfer);
-  }
+      signal: transfer.signal,
+      onProgress(fraction) {
+        transfer.reportProgress();
+        onProgress?.(fraction);
+      },
+    }),
+  );
 }
 
 export function putFiles(upload, { uploadUrl, thumbnailUploadUrl }, signal) {
