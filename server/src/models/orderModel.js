@@ -97,5 +97,3 @@ export async function findOrderByChild(db, { companyId, childTable, childId }) {
   );
   return order;
 }
-
-export const listChangedOrders = listOrdersById;
