@@ -34,13 +34,13 @@ export default function CurrentPlanCard({ subscription }) {
       </Row>
       {otherBasicCompany && (
         <Notice tone="info" icon="store-outline">
-          Basic covers {otherBasicCompany.name}, not this shop. Move it here, or upgrade to Pro to cover both.
+          Basic covers {otherBasicCompany.name}, not this shop. Move it here, or get Pro for all your companies.
         </Notice>
       )}
       {state !== 'none' && state !== 'expired' && (
         <>
           <UsageRow label="Team members" count={otherBasicCompany?.memberCount ?? memberCount} limit={limits.members} />
-          <UsageRow label="Companies" count={companyCount} limit={limits.companies} />
+          <UsageRow label="Companies" count={subscription.usage?.companies ?? companyCount} limit={limits.companies} />
           <UsageRow
             label={limits.video ? 'Photos or videos per order' : 'Photos per order'}
             limit={limits.mediaPerOrder}
