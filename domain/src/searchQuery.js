@@ -44,10 +44,16 @@ export function buildOrderNumberTerm(number) {
   return `#${number}#`;
 }
 
+/** Returns 5 for "#5" or "order 5", and null for text that is not an order's number. */
+export function parseOrderNumber(text) {
+  const [, digits] = ORDER_NUMBER_PATTERN.exec(normalizeQuery(text)) ?? [];
+  return digits ? Number(digits) : null;
+}
+
 function parseSearchTerm(word) {
-  const [, orderNumber] = ORDER_NUMBER_PATTERN.exec(word) ?? [];
-  if (orderNumber) {
-    return buildOrderNumberTerm(Number(orderNumber));
+  const orderNumber = parseOrderNumber(word);
+  if (orderNumber !== null) {
+    return buildOrderNumberTerm(orderNumber);
   }
   return isNumeric(word) ? removePhonePrefix(word) : normalizeSearchValue(word);
 }
@@ -65,11 +71,11 @@ export function parseSearchTerms(query) {
  * document that `role` may search, and otherwise null. `listName` is the order's array of those documents.
  */
 export function parseRecordNumber(query, role) {
-  const text = normalizeQuery(query);
-  const [, orderNumber] = ORDER_NUMBER_PATTERN.exec(text) ?? [];
-  if (orderNumber) {
-    return { number: Number(orderNumber) };
+  const orderNumber = parseOrderNumber(query);
+  if (orderNumber !== null) {
+    return { number: orderNumber };
   }
+  const text = normalizeQuery(query);
   const [, keyword, digits] = DOCUMENT_NUMBER_PATTERN.exec(normalizeSearchValue(text)) ?? [];
   const documentType = DOCUMENT_TYPES.find(({ keywords }) => keywords.includes(keyword));
   if (!documentType || CAR_MODEL_PATTERN.test(text) || !canSearchPrivateText(role)) {

@@ -255,6 +255,7 @@ test.each([
   ['honda', { make: 'Honda' }],
   ['no plate', { hasPlate: false }],
   ['Ana Silva', { name: 'Ana Silva' }],
+  ['order 5', {}],
 ])('New vehicle takes the search "%s" as %j', (query, expectedValues) => {
   expect(guessValuesFromQuery(query)).toEqual(expectedValues);
 });

@@ -1,5 +1,4 @@
 import { screen } from '@testing-library/react-native';
-import { ScrollView } from 'react-native';
 
 import { createOrder, createShop, createVehicle } from '../../../dev/testing/factories';
 import { createPastOrder } from '../../../dev/testing/historyFactories';
@@ -62,16 +61,4 @@ test('a number that no order has finds no matches', async () => {
   await typeQuery('#5');
 
   expect(await screen.findByText('No matches')).toBeVisible();
-});
-
-test('a new search starts at the top of its list', async () => {
-  await openBoard(await createShop());
-  await openDrawerItem('Customers');
-  await typeQuery('web');
-  const scrollTo = jest.fn();
-  ScrollView.prototype.getScrollResponder.mockReturnValueOnce({ scrollTo });
-
-  await typeQuery('webb');
-
-  expect(scrollTo.mock.calls).toEqual([[{ y: 0, animated: false }]]);
 });

@@ -2,15 +2,14 @@ import { SectionList, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { COLORS, RADII, SPACING } from '../../constants/theme';
-import { useScrollReset } from '../../hooks/useScrollReset';
 import Row from '../Row';
 import SyncRefreshControl from '../SyncRefreshControl';
 import Text from '../Text';
 
 const ADD_BUTTON_CLEARANCE = 92;
-// In screen heights. The default of 21 renders over 100 rows that are out of sight, and again for each keystroke.
+// In screen heights. The default of 21 renders over 100 off-screen rows. At 3, VirtualizedList can stop adding rows
+// after a fast scroll.
 const WINDOW_SIZE = 5;
-const SEARCH_WINDOW_SIZE = 2;
 
 function renderSectionHeader({ section: { title, count } }) {
   if (!title) {
@@ -35,7 +34,6 @@ function renderSectionHeader({ section: { title, count } }) {
  */
 export default function GroupedList({ sections, renderRow, query, header, emptyState, onRefresh, ...listProps }) {
   const insets = useSafeAreaInsets();
-  const listRef = useScrollReset(query);
 
   function renderItem({ item, index, section }) {
     return (
@@ -49,15 +47,15 @@ export default function GroupedList({ sections, renderRow, query, header, emptyS
 
   return (
     <SectionList
-      ref={listRef}
+      key={query}
       sections={sections.filter((section) => section.data.length > 0)}
       renderItem={renderItem}
       renderSectionHeader={renderSectionHeader}
       ListHeaderComponent={header}
       ListEmptyComponent={emptyState}
       refreshControl={<SyncRefreshControl onRefresh={onRefresh} />}
-      initialNumToRender={20}
-      windowSize={query ? SEARCH_WINDOW_SIZE : WINDOW_SIZE}
+      initialNumToRender={query ? 8 : 20}
+      windowSize={WINDOW_SIZE}
       stickySectionHeadersEnabled={false}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + ADD_BUTTON_CLEARANCE }]}

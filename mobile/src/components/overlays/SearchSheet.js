@@ -1,7 +1,6 @@
 import { FlatList, StyleSheet } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
-import { useScrollReset } from '../../hooks/useScrollReset';
 import SearchField from '../forms/SearchField';
 import ListToolbar from '../lists/ListToolbar';
 import SearchEmptyState from '../lists/SearchEmptyState';
@@ -18,14 +17,13 @@ export default function SearchSheet({
   lookupState,
   onClose,
 }) {
-  const listRef = useScrollReset(query);
   return (
     <Sheet title={title} layout="list" onClose={onClose}>
       <ListToolbar>
         <SearchField placeholder={placeholder} value={query} onChangeText={onChangeQuery} autoFocus />
       </ListToolbar>
       <FlatList
-        ref={listRef}
+        key={query}
         data={items}
         windowSize={5}
         renderItem={({ item }) => renderRow(item)}

@@ -36,7 +36,6 @@ function CustomerList({ query }) {
         { key: 'customers', title: query ? 'Matches' : 'All customers', count: customers.length, data: customers },
       ]}
       renderRow={(customer) => <CustomerLinkRow customer={customer} />}
-      initialNumToRender={12}
       emptyState={
         <SearchEmptyState
           {...(!query && NO_CUSTOMERS)}

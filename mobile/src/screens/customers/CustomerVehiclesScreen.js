@@ -22,6 +22,7 @@ export default function CustomerVehiclesScreen({ navigation, route }) {
         <SearchField placeholder="Plate, make or model" value={query} onChangeText={setQuery} />
       </ListToolbar>
       <GroupedList
+        query={query}
         sections={[{ key: 'vehicles', data: vehicles }]}
         renderRow={(vehicle) => (
           <VehicleRow vehicle={vehicle} onPress={() => navigation.navigate('Vehicle', { vehicleId: vehicle.id })} />

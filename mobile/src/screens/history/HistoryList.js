@@ -53,7 +53,6 @@ function HistoryList({ query, filterName, onChangeFilter }) {
           ...monthSections,
         ]}
         renderRow={(order) => <HistoryRow order={order} />}
-        initialNumToRender={8}
         keyboardDismissMode="on-drag"
         onEndReached={loadState === 'partial' ? loadNextPage : undefined}
         emptyState={

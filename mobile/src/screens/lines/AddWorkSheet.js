@@ -102,6 +102,7 @@ export default function AddWorkSheet({ orderId, onClose }) {
         />
       </View>
       <GroupedList
+        query={query}
         sections={[
           { key: 'jobs', title: 'Saved jobs', count: templates.length, data: templates.slice(0, leadingJobCount) },
           { key: 'lines', title: 'Past lines', data: suggestions },

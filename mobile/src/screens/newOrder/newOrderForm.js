@@ -7,6 +7,7 @@ import {
   createVehicleSchema,
   isPlatePlaceholder,
   normalizeSearchValue,
+  parseOrderNumber,
   vehicleFields,
 } from '@hoistbook/domain';
 import { randomUUID } from 'expo-crypto';
@@ -34,6 +35,9 @@ export function isPhoneNumber(text) {
 /** Moves the search text to the field that it most likely belongs in. */
 export function guessValuesFromQuery(query) {
   const text = query.trim();
+  if (parseOrderNumber(text) !== null) {
+    return {};
+  }
   if (isPhoneNumber(text)) {
     return { phone: text };
   }

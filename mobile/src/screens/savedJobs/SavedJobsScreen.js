@@ -32,6 +32,7 @@ export default function SavedJobsScreen({ navigation }) {
         <SearchField placeholder="Job, part or labor" value={query} onChangeText={setQuery} />
       </ListToolbar>
       <GroupedList
+        query={query}
         sections={[
           { key: 'jobs', title: query ? 'Matches' : 'Most used first', count: templates.length, data: templates },
         ]}
