@@ -17,7 +17,7 @@ import {
   setClockToUpgradeTime,
 } from '../../dev/testing/releases/releasedData.js';
 import { restoreReleasedData } from '../../dev/testing/releases/restoreReleasedData.js';
-import { cleanUpMedia } from '../src/jobs/cleanUpMedia.js';
+import { cleanUpAfter } from './support/mediaCleanup.js';
 import { setUpTestServer } from './support/testServer.js';
 
 // A migration may rebuild these.
@@ -137,7 +137,7 @@ test('the replaced logo of an old receipt is served', async () => {
 
 test('a photo and its thumbnail are served after the media cleanup', async () => {
   const [{ id, storageKey }] = findOrder(5).media;
-  await cleanUpMedia(services);
+  await cleanUpAfter(services, '14 days');
 
   const { url, thumbnailUrl } = await readBody(client.get(`/media/${id}`));
 
