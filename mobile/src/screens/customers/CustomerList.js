@@ -28,6 +28,7 @@ function CustomerList({ query }) {
   const lookupState = useNumberLookup(query);
   const canManage = usePermission('manageCustomers');
   const [handleAdd] = useWriteAction(() => navigation.navigate('CustomerForm'));
+  const importLink = { label: 'Import from a spreadsheet', onPress: () => navigation.navigate('Import') };
 
   return (
     <GroupedList
@@ -41,6 +42,7 @@ function CustomerList({ query }) {
           {...(!query && NO_CUSTOMERS)}
           lookupState={lookupState}
           action={canManage && { label: 'Add a customer', icon: 'plus', onPress: handleAdd }}
+          link={canManage && !query && importLink}
         />
       }
     />
