@@ -20,11 +20,21 @@ export function pickGroupedFields(recordType, record, fieldNames) {
   return pickEditableFields(recordType, pickFields(record, fieldNames.flatMap(listGroupedNames)));
 }
 
+/** Returns the values with which a create restores the deleted `record`. */
+export function pickRestorableValues(recordType, record) {
+  return { ...pickEditableFields(recordType, record), createdAt: record.createdAt };
+}
+
 /** Lists the fields of `baseValues` that have another value in `record`. */
 export function listChangedFieldNames(recordType, record, baseValues) {
   return Object.keys(pickEditableFields(recordType, baseValues)).filter(
     (fieldName) => !areValuesEqual(record[fieldName], baseValues[fieldName]),
   );
+}
+
+/** Two phones that each record an arrival agree, although their times differ. */
+function areValuesCompatible(fieldName, storedValue, newValue) {
+  return areValuesEqual(storedValue, newValue) || (fieldName === 'arrivedAt' && Boolean(storedValue && newValue));
 }
 
 /**
@@ -38,7 +48,7 @@ export function decideEdit({ record, values, baseValues, writtenAt, getEdit }) {
     return { refusedNames: writtenAt < record.updatedAt ? fieldNames : [], overwrittenNames: [] };
   }
   const conflictingNames = fieldNames.filter(
-    (name) => !areValuesEqual(record[name], baseValues[name]) && !areValuesEqual(record[name], values[name]),
+    (name) => !areValuesEqual(record[name], baseValues[name]) && !areValuesCompatible(name, record[name], values[name]),
   );
   const newerNames = conflictingNames.filter((name) => writtenAt < getEdit(name).writtenAt).flatMap(listGroupedNames);
   return {
@@ -57,6 +67,16 @@ export function decideDeletion({ recordType, record, baseValues, writtenAt, getE
   }
   const overwrittenNames = listChangedFieldNames(recordType, record, baseValues);
   return { refusedNames: overwrittenNames.filter((name) => writtenAt < getEdit(name).writtenAt), overwrittenNames };
+}
+
+/**
+ * Lists those of `fieldNames` whose value in `record` a user had not seen at `seenAt`. A field of `baseValues` is
+ * compared by value, and any other by the time of its edit.
+ */
+export function listUnseenFieldNames({ record, fieldNames, baseValues = {}, seenAt, getEdit }) {
+  return fieldNames.filter((name) =>
+    name in baseValues ? !areValuesEqual(record[name], baseValues[name]) : getEdit(name).writtenAt > seenAt,
+  );
 }
 
 /** Returns `{ recordType, record }` for each record of `recordsByType`, such as `{ line: order.lines }`. */

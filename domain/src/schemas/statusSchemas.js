@@ -1,9 +1,9 @@
 import * as z from 'zod';
 
 import { ORDER_STATUSES } from '../enums.js';
-import { makeOptional, queuedWriteSchema, reasonSchema } from './fields.js';
+import { makeOptional, queuedEditSchema, reasonSchema } from './fields.js';
 
-export const changeStatusSchema = queuedWriteSchema.extend({
+export const changeStatusSchema = queuedEditSchema.extend({
   fromStatus: z.enum(ORDER_STATUSES),
   status: z.enum(ORDER_STATUSES),
   overrideReason: makeOptional(reasonSchema),

@@ -1,4 +1,4 @@
-import { buildBaseChildren, pickEditableFields, pickFields } from '@hoistbook/domain';
+import { buildBaseChildren, pickEditableFields, pickFields, pickRestorableValues } from '@hoistbook/domain';
 import { createSelector } from '@reduxjs/toolkit';
 
 import { createOutboxFilter } from './createOutboxFilter';
@@ -7,6 +7,9 @@ import { findOperationType, OPERATIONS } from './operations';
 import { selectTables } from './recordSelectors';
 import { listRecords } from './recordTable';
 import { selectCompany } from './sessionSelectors';
+
+// An edit of these types stores its whole record, so that it can restore one that another phone deleted meanwhile.
+const RESTORABLE_RECORD_TYPES = ['line', 'note', 'jobTemplate', 'reminder'];
 
 /** The waiting and rejected entries of all of the user's companies. */
 export const selectUnsyncedEntries = createOutboxFilter((entry) => !entry.isAccepted);
@@ -19,12 +22,12 @@ function convertLostEdit(lostEdit, tables) {
   const updateType = findOperationType(recordType, 'update');
   const { tableName, findEditedRecord } = OPERATIONS[updateType];
   const ids = { id: recordId, ...(tableName === 'orders' && orderId && { orderId }) };
-  const isDeleted = Boolean(deletedRecord) && !findEditedRecord(tables, ids);
+  const needsCreate = RESTORABLE_RECORD_TYPES.includes(recordType) && deletedRecord && !findEditedRecord(tables, ids);
   return {
     id,
     companyId,
-    type: isDeleted ? findOperationType(recordType, 'create') : updateType,
-    payload: { ...ids, ...(isDeleted && deletedRecord), ...lostValues },
+    type: needsCreate ? findOperationType(recordType, 'create') : updateType,
+    payload: { ...ids, ...(needsCreate && deletedRecord), ...lostValues },
     updatedAt: writtenAt,
     rejection: { code: 'conflict', details: { winnerId } },
     isLostEdit: true,
@@ -59,7 +62,7 @@ export function selectEditedRecord(state, { type, payload }) {
   return OPERATIONS[type].findEditedRecord?.({ ...selectTables(state), company: selectCompany(state) }, payload);
 }
 
-/** Returns the `baseValues` and `baseChildren` of `write`: what the phone shows of the records that it replaces. */
+/** Returns the `baseValues`, `baseChildren` and `baseRecord` of `write`: what the phone shows of the records it changes. */
 export function selectWriteBase(state, write) {
   const { kind, recordType, listChildren } = OPERATIONS[write.type];
   const record = selectEditedRecord(state, write);
@@ -67,7 +70,10 @@ export function selectWriteBase(state, write) {
     return {};
   }
   if (kind === 'update') {
-    return { baseValues: pickFields(record, Object.keys(pickEditableFields(recordType, write.payload))) };
+    return {
+      baseValues: pickFields(record, Object.keys(pickEditableFields(recordType, write.payload))),
+      baseRecord: RESTORABLE_RECORD_TYPES.includes(recordType) ? pickRestorableValues(recordType, record) : undefined,
+    };
   }
   const baseChildren = listChildren && buildBaseChildren(listChildren(selectTables(state), record));
   return { baseValues: pickEditableFields(recordType, record), baseChildren };

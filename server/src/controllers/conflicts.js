@@ -6,11 +6,14 @@ import {
   decideDeletion,
   decideEdit,
   listChangedFieldNames,
+  listEditableFieldNames,
   listUnseenChildren,
+  listUnseenFieldNames,
   omitFields,
   pickEditableFields,
   pickFields,
   pickGroupedFields,
+  pickRestorableValues,
 } from '@hoistbook/domain';
 
 import * as fieldEditModel from '../models/fieldEditModel.js';
@@ -36,7 +39,7 @@ export async function recordFieldEdits({ db, companyId, userId, writtenAt }, rec
 }
 
 /** Stores one lost edit for each author of the values of `record` in `fieldNames`. */
-async function saveLostEdits(context, { recordType, record, fieldNames, getEdit, deletedRecord = null }) {
+async function saveLostEdits(context, { recordType, record, fieldNames, getEdit, isDeleted = false }) {
   const { db, companyId, userId, sessionId, syncVersion } = context;
   for (const authorId of new Set(fieldNames.map((name) => getEdit(name).authorId).filter(Boolean))) {
     const authoredNames = fieldNames.filter((name) => getEdit(name).authorId === authorId);
@@ -47,7 +50,7 @@ async function saveLostEdits(context, { recordType, record, fieldNames, getEdit,
       recordId: record.id,
       orderId: record.orderId ?? null,
       lostValues: pickGroupedFields(recordType, record, authoredNames),
-      deletedRecord,
+      deletedRecord: isDeleted ? pickRestorableValues(recordType, record) : null,
       authorId,
       writtenAt: getEdit(authoredNames[0]).writtenAt,
       winnerId: userId,
@@ -97,8 +100,22 @@ export async function resolveItemDeletion(context, { recordType, record, baseVal
     const winnerId = getEdit(refusedNames[0]).authorId;
     throw new FieldConflictError({ responseId: record.orderId, refusedFields: refusedNames, winnerId });
   }
-  const deletedRecord = { ...pickEditableFields(recordType, record), createdAt: record.createdAt };
-  await saveLostEdits(context, { recordType, record, fieldNames: overwrittenNames, getEdit, deletedRecord });
+  await saveLostEdits(context, { recordType, record, fieldNames: overwrittenNames, getEdit, isDeleted: true });
+}
+
+/**
+ * For a write that always applies, and whose side effect turns `record` into `nextRecord`, or without one deletes it.
+ * Keeps the replaced values that the caller had not seen. `baseValues` and `seenAt` are those of `listUnseenFieldNames`.
+ */
+export async function keepReplacedValues(context, { recordType, record, nextRecord, baseValues, seenAt }) {
+  const replacedNames = nextRecord
+    ? listChangedFieldNames(recordType, record, nextRecord)
+    : listEditableFieldNames(recordType);
+  if (replacedNames.length > 0) {
+    const getEdit = await loadFieldEdits(context, record);
+    const fieldNames = listUnseenFieldNames({ record, fieldNames: replacedNames, baseValues, seenAt, getEdit });
+    await saveLostEdits(context, { recordType, record, fieldNames, getEdit, isDeleted: !nextRecord });
+  }
 }
 
 /** A request without `baseValues` has seen whatever was written before it. */

@@ -14,7 +14,7 @@ import * as orderModel from '../models/orderModel.js';
 import { requireRecord } from '../utils/assertions.js';
 import { ConflictError, ForbiddenError, NotFoundError, PlanLimitError } from '../utils/errors.js';
 import { createMediaKey } from '../utils/mediaKeys.js';
-import { editRecord } from './conflicts.js';
+import { editRecord, resolveItemDeletion } from './conflicts.js';
 import { signDownloadUrls, signUploadUrls } from './mediaUrls.js';
 import { findVisibleOrder, requireOrder, requireOrderChild, requireOrderForAttachment } from './orderAccess.js';
 import { recalculateOrder } from './orderChanges.js';
@@ -109,8 +109,10 @@ export async function updateMedia(context) {
 
 /** The cleanup job removes the files, except a photo that a document prints. */
 export async function deleteMedia(context) {
-  const { db, companyId } = context;
-  const { id: mediaId, orderId } = await requireEditableMedia(context);
+  const { db, companyId, body } = context;
+  const media = await requireEditableMedia(context);
+  const { id: mediaId, orderId } = media;
+  await resolveItemDeletion(context, { recordType: 'media', record: media, baseValues: body.baseValues });
   if (isPhotoInDocument(await orderModel.findOrder(db, { companyId, orderId }), mediaId)) {
     await mediaModel.insertDocumentPhoto(db, { companyId, mediaId });
   }

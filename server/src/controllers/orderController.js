@@ -7,6 +7,7 @@ import {
   canChangeOrderCustomer,
   canDeleteOrder,
   canEditOrderFields,
+  canHoldOrder,
   getOrderMileage,
   listChangedFieldNames,
   listOrderChildren,
@@ -100,6 +101,11 @@ export async function updateOrder(context) {
     const newValues = pickFields(changes, listChangedFieldNames('order', order, changes));
     if (newValues.arrivedAt === null && !canBookOrder(order)) {
       throw new ValidationError({ arrivedAt: 'Work on this order has started, so the vehicle has arrived.' });
+    }
+    if (newValues.holdReason && !canHoldOrder(order)) {
+      throw new ConflictError('conflict', `order ${order.id} cannot be on hold in status ${order.status}`, {
+        record: order,
+      });
     }
     await assertAssigneeIsMember(context, newValues.assignedTo);
     if (newValues.customerId) {

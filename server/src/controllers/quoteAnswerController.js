@@ -10,6 +10,7 @@ import {
   hasSameAnswer,
   listLineDifferences,
   listQuoteFollowUps,
+  matchQuotedLines,
   pickFields,
 } from '@hoistbook/domain';
 
@@ -17,7 +18,7 @@ import * as quoteModel from '../models/quoteModel.js';
 import * as reminderModel from '../models/reminderModel.js';
 import { assertAmountUnchanged } from '../utils/assertions.js';
 import { ConflictError, ValidationError } from '../utils/errors.js';
-import { editRecord } from './conflicts.js';
+import { editRecord, keepReplacedValues } from './conflicts.js';
 import { requireOrderChild } from './orderAccess.js';
 import { assertLinesUnlocked, recalculateOrder, recordEvent } from './orderChanges.js';
 import { saveOrderLines } from './orderLines.js';
@@ -72,6 +73,21 @@ async function completeFollowUps({ db, companyId, syncVersion }, orderId) {
   }
 }
 
+/** Declining removes or reverts a line, with any cost, part number or job that it got after its quote was sent. */
+async function keepDeclinedEdits(context, order, answeredOrder) {
+  const quote = findLatestQuote(answeredOrder);
+  const versions = matchQuotedLines(order.lines, quote.lines);
+  for (const line of order.lines) {
+    await keepReplacedValues(context, {
+      recordType: 'line',
+      record: line,
+      nextRecord: answeredOrder.lines.find(({ id }) => id === line.id),
+      baseValues: versions.get(line.id),
+      seenAt: quote.sentAt,
+    });
+  }
+}
+
 /** An answer is final. Repeating it leaves the first record of who approved, how and when. Accepting a draft numbers it. */
 export async function answerQuote(context) {
   const { params, body, writtenAt } = context;
@@ -88,6 +104,7 @@ export async function answerQuote(context) {
 
   const answeredOrder = applyAnswer(sentOrder, quote.id, body, writtenAt);
   if (body.declinedLineIds.length > 0) {
+    await keepDeclinedEdits(context, order, answeredOrder);
     await saveOrderLines(context, order, answeredOrder.lines);
   }
   await recordAnswerEvent(context, answeredOrder);

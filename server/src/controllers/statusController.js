@@ -9,6 +9,7 @@ import {
 
 import * as membershipModel from '../models/membershipModel.js';
 import { ConflictError, ForbiddenError } from '../utils/errors.js';
+import { keepReplacedValues } from './conflicts.js';
 import { findVisibleCustomer } from './customerController.js';
 import { requireOrder } from './orderAccess.js';
 import { recalculateOrder, recordEvent } from './orderChanges.js';
@@ -57,8 +58,16 @@ export async function changeStatus(context) {
     await assertOrderCanReopen(context, order);
   }
 
+  const changes = buildStatusChanges(order, status, writtenAt, body);
+  await keepReplacedValues(context, {
+    recordType: 'order',
+    record: order,
+    nextRecord: { ...order, ...changes },
+    baseValues: body.baseValues,
+    seenAt: writtenAt,
+  });
   await recordEvent(context, order.id, 'status_changed', { fromStatus, status, overrideReason });
-  await recalculateOrder(context, order.id, buildStatusChanges(order, status, writtenAt, body));
+  await recalculateOrder(context, order.id, changes);
   if (!isOrderOpen(order)) {
     await unassignRemovedMember(context, order.assignedTo);
   }

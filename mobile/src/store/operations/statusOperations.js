@@ -1,4 +1,4 @@
-import { buildStatusChanges, isOrderOpen, listStatusSteps } from '@hoistbook/domain';
+import { buildStatusChanges, isOrderOpen, listStatusSteps, pickFields } from '@hoistbook/domain';
 
 import { defineOrderOperation } from './orderChildOperations';
 import { updateVehicleHistory } from './vehicleEffects';
@@ -34,5 +34,7 @@ export function buildStatusWrites(order, targetStatus, { requiresApproval, ...la
       ...(requiresApproval && step.status === 'in_progress' && { requiresApproval }),
       ...(step.status === targetStatus && lastStepFields),
     },
+    // A step can end a hold.
+    baseValues: pickFields(order, ['holdReason', 'holdUntil']),
   }));
 }
