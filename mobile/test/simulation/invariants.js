@@ -1,3 +1,4 @@
+import { OPERATIONS } from '../../src/store/operations';
 import { fetchServerState, getParentId, listAllRecords, selectPhoneState } from './shopRecords';
 import { listValues, listWrittenValues } from './typedValues';
 
@@ -30,7 +31,7 @@ export function classifyWrites(
   const serverRecordsById = indexById(listAllRecords(serverState));
   const restorations = phones
     .flatMap((phone) => phone.reappliedEntries)
-    .filter(({ type }) => type.startsWith('create'));
+    .filter(({ type }) => OPERATIONS[type].kind === 'create');
   const wasDeleted = (id) => !serverRecordsById[id] || restorations.some(({ payload }) => payload.id === id);
   const replacedValues = writes.flatMap((write) => write.replacedValues);
 
@@ -48,10 +49,10 @@ export function classifyWrites(
     if (reappliedEntries.some((entry) => entry.id === id)) {
       return 'reapplied';
     }
-    if (type.startsWith('update') && listValues(payload).some((value) => replacedValues.includes(value))) {
+    if (OPERATIONS[type].kind === 'update' && listValues(payload).some((value) => replacedValues.includes(value))) {
       return 'replaced';
     }
-    return type.startsWith('delete') && wasDeleted(payload.id) ? 'alreadyDeleted' : 'lost';
+    return OPERATIONS[type].kind === 'delete' && wasDeleted(payload.id) ? 'alreadyDeleted' : 'lost';
   }
   return writes.map((write) => ({ ...write, outcome: getOutcome(write) }));
 }
@@ -62,7 +63,7 @@ export function isAccepted({ outcome }) {
 
 /** The server can apply one field of an edit and refuse the other. */
 export function mayBeApplied(write) {
-  return isAccepted(write) || (write.type.startsWith('update') && listValues(write.payload).length > 1);
+  return isAccepted(write) || (OPERATIONS[write.type].kind === 'update' && listValues(write.payload).length > 1);
 }
 
 /** The server has the records that accepted writes created, or restored, and did not delete. */

@@ -1,6 +1,7 @@
 import * as fc from 'fast-check';
 
 import { readBody } from '../../../dev/testing/apiClient';
+import { OPERATIONS } from '../../src/store/operations';
 import { selectEditedRecord, selectRejectedEntries } from '../../src/store/outboxSelectors';
 import { selectOrder } from '../../src/store/recordSelectors';
 import { queueWrite } from '../../src/sync/queueWrites';
@@ -36,7 +37,7 @@ const retryRejectedWrite = defineResolution(async (phone, entry) => {
   const { store } = phone;
   const isConflict = entry.rejection.code === 'conflict';
   const order = entry.payload.orderId && selectOrder(store.getState(), entry.payload.orderId);
-  const target = entry.type.startsWith('create') ? order : selectEditedRecord(store.getState(), entry);
+  const target = OPERATIONS[entry.type].kind === 'create' ? order : selectEditedRecord(store.getState(), entry);
   if (isConflict && target) {
     await dispatchWrite(phone, entry, applyEntryAgain(entry));
     phone.reappliedEntries.push(entry);

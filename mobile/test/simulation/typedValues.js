@@ -2,6 +2,7 @@
 
 import { pickFields } from '@hoistbook/domain';
 
+import { OPERATIONS } from '../../src/store/operations';
 import { selectRejectedEntries } from '../../src/store/outboxSelectors';
 import { getParentId, listAllRecords, selectPhoneState } from './shopRecords';
 
@@ -31,7 +32,7 @@ export function listReplacedValues(phone, { type, payload }) {
   const shownRecords = listAllRecords(selectPhoneState(phone.store.getState()));
   const seenRecords = [...shownRecords, ...phone.writes.map((write) => write.payload)];
   const seenVersions = seenRecords.filter(({ id }) => id === payload.id);
-  if (type.startsWith('delete')) {
+  if (OPERATIONS[type].kind === 'delete') {
     const shownChildren = shownRecords.filter((record) => getParentId(record) === payload.id);
     return [...seenVersions, ...shownChildren].flatMap(listValues);
   }
@@ -45,7 +46,7 @@ export function listReplacedValues(phone, { type, payload }) {
  * An author's own edit replaces a value even when the server refuses that edit.
  */
 export function classifyValues(phone, { serverState, appliedWrites }) {
-  const ownEdits = phone.writes.filter(({ type }) => type.startsWith('update'));
+  const ownEdits = phone.writes.filter(({ type }) => OPERATIONS[type].kind === 'update');
   const valuesByOutcome = {
     stored: listAllRecords(serverState).flatMap(listValues),
     shown: listWrittenValues(selectRejectedEntries(phone.store.getState())),
