@@ -12,7 +12,7 @@ export class AppError extends Error {
 /** Returns the text to show for any thrown value, or for a stored `{ code, details }`. */
 export function getErrorMessage(error) {
   const [fieldError] = Object.values(error.details?.fieldErrors ?? {});
-  return fieldError ?? ERROR_MESSAGES[error.code] ?? DEFAULT_ERROR_MESSAGE;
+  return fieldError ?? ERROR_MESSAGES[error.details?.reason] ?? ERROR_MESSAGES[error.code] ?? DEFAULT_ERROR_MESSAGE;
 }
 
 /** Creates an error that `useForm` shows beside the field `fieldName`. */

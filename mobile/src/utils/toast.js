@@ -15,6 +15,10 @@ export function showWarningToast(message, action) {
   Toast.show({ type: 'error', text1: message, props: { action }, visibilityTime: LONG_DURATION_MS });
 }
 
+export function hideToast() {
+  Toast.hide();
+}
+
 export function showErrorToast(error) {
   showWarningToast(getErrorMessage(error));
 }

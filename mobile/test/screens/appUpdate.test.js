@@ -4,6 +4,7 @@ import { readBody } from '../../../dev/testing/apiClient';
 import { createCustomer, createShop } from '../../../dev/testing/factories';
 import ErrorBoundary from '../../src/components/ErrorBoundary';
 import { ServicesContext } from '../../src/context/ServicesContext';
+import { extractTypedValues } from '../../src/screens/sync/entryValues';
 import { synchronizeRecords } from '../../src/sync/synchronizeRecords';
 import { findHeading, launchApp, pressButton } from '../support/app';
 import { launchStore } from '../support/phone';
@@ -95,6 +96,12 @@ describe.each([
     expect(await screen.findByText('A change that can’t be read')).toBeOnTheScreen();
     expect(screen.getByText('Priya Nair')).toBeOnTheScreen();
   });
+});
+
+test('the typed text of a truncated write is shown without JSON escapes', () => {
+  expect(extractTypedValues('{"payload":{"text":"Pads\\n17\\" rims')).toEqual([
+    { label: 'Note', text: 'Pads\n17" rims' },
+  ]);
 });
 
 test('a storage error is logged', async () => {

@@ -8,12 +8,15 @@ import { createApiClient, readBody } from '../../../dev/testing/apiClient';
 import {
   addLine,
   addMember,
+  answerQuote,
   createCustomer,
   createOrder,
   createShop,
   createVehicle,
   getOrder,
 } from '../../../dev/testing/factories';
+import { createJobTemplate } from '../../../dev/testing/jobFactories';
+import { createQuotedOrder, createTwoLineOrder } from '../../../dev/testing/quoteFactories';
 import { buildCreateLineWrite } from '../../src/store/operations/lineOperations';
 import { selectRejectedEntries } from '../../src/store/outboxSelectors';
 import { refreshAccount } from '../../src/sync/account';
@@ -163,7 +166,7 @@ test('applying an edit of a line that was removed unseen restores the line', asy
   await syncWrites(otherApp, removeAndUndo[0]);
   await reviewAfterReconnect(app, 'Dana Ruiz removed this after you changed it.');
 
-  await pressButton('Apply my change again');
+  await pressButton('Add it back with my change');
 
   await screen.findByText('Nothing is waiting');
   expect((await getOrder(shop.client, order)).lines).toMatchObject([
@@ -198,6 +201,15 @@ describe('deleting an order that got a note and a line on another phone', () => 
 
     expect(screen.getByText('Pump leaks')).toBeOnTheScreen();
     expect(screen.getByText('Front brake pads')).toBeOnTheScreen();
+  });
+
+  test('is dropped without a prompt when the user keeps the order', async () => {
+    const shop = await reviewRefusedDeletion();
+
+    await pressButton('Keep it');
+
+    await screen.findByText('Nothing is waiting');
+    expect(await listServerRecords(shop, '/orders')).toHaveLength(1);
   });
 
   test('succeeds when the user repeats it', async () => {
@@ -299,20 +311,109 @@ test.each([
   },
 );
 
-test('changes from a shop that the user was removed from are listed under its name, with the reason', async () => {
-  const oldShop = await createShop({ name: 'Old Motors' });
-  const manager = await addMember(oldShop, 'manager');
-  const app = await openStore(manager);
-  await queueOffline(app, buildCustomerWrite('Priya Nair'));
-  await readBody(oldShop.client.delete(`/team/${manager.membership.id}`));
-  await reconnectAndSync(app);
-  const { code } = await readBody((await createShop()).client.post('/team', { role: 'manager' }));
-  await readBody(createApiClient(manager).post('/invites/accept', { code }));
-  await app.store.dispatch(refreshAccount());
-  launchApp(app.phone);
+describe('a change and a photo from a shop that the user was removed from', () => {
+  async function reviewInAnotherShop() {
+    const oldShop = await createShop({ name: 'Old Motors' });
+    const order = await createOrder(oldShop.client);
+    const manager = await addMember(oldShop, 'manager');
+    const app = await openStore(manager);
+    await queueOffline(app, buildCustomerWrite('Priya Nair'));
+    await queueFile({ ...app, order });
+    await readBody(oldShop.client.delete(`/team/${manager.membership.id}`));
+    await reconnectAndSync(app);
+    const { code } = await readBody((await createShop()).client.post('/team', { role: 'manager' }));
+    await readBody(createApiClient(manager).post('/invites/accept', { code }));
+    await app.store.dispatch(refreshAccount());
+    launchApp(app.phone);
+    await pressButton('2 changes didn’t sync');
+  }
 
-  await pressButton('1 change didn’t sync');
+  test('are listed under its name', async () => {
+    await reviewInAnotherShop();
 
-  expect(await findHeading('Old Motors: 1')).toBeOnTheScreen();
-  expect(screen.getByText(/^You’re no longer on this shop’s team/)).toBeOnTheScreen();
+    expect(await findHeading('Old Motors: 2')).toBeOnTheScreen();
+  });
+
+  test('each show the reason', async () => {
+    await reviewInAnotherShop();
+
+    expect(await screen.findAllByText(/You’re no longer on this shop’s team/)).toHaveLength(2);
+  });
+});
+
+describe('an edit that arrives after the customer declined its line', () => {
+  async function reviewRefusedEdit() {
+    const shop = await createShop();
+    const order = await createQuotedOrder(shop.client);
+    const lineId = order.lines[1].id;
+    const app = await openStore(shop);
+    await queueOffline(app, { type: 'updateLine', payload: { orderId: order.id, id: lineId, unitPrice: '25.00' } });
+    await answerQuote(shop.client, order, { declinedLineIds: [lineId] });
+    await reviewAfterReconnect(app, 'Wiper blades didn’t sync.');
+    return { shop, order };
+  }
+
+  test('shows the reason', async () => {
+    await reviewRefusedEdit();
+
+    expect(await screen.findByText(/^The customer declined this line/)).toBeOnTheScreen();
+  });
+
+  test('can add the line back', async () => {
+    const { shop, order } = await reviewRefusedEdit();
+
+    await pressButton('Add it back with my change');
+
+    await screen.findByText('Nothing is waiting');
+    const { lines } = await getOrder(shop.client, order);
+    expect(lines[1]).toMatchObject({ description: 'Wiper blades', unitPrice: '25.00' });
+  });
+});
+
+test('a job name that lost is applied again to all lines of the job', async () => {
+  const shop = await createShop();
+  const order = await createTwoLineOrder(shop.client);
+  const buildRename = (jobName) =>
+    order.lines.map(({ id }) => ({ type: 'updateLine', payload: { orderId: order.id, id, jobName } }));
+  const app = await openStore(shop);
+  const otherApp = await openSecondPhone(shop);
+  await syncWrites(app, ...buildRename('Front brakes'));
+  await syncWrites(otherApp, ...buildRename('Brake job'));
+  await reviewAfterReconnect(app, 'Dana Ruiz changed this after you did.');
+
+  await pressButton('Apply my change again');
+
+  await screen.findByText('Nothing is waiting');
+  expect((await getOrder(shop.client, order)).lines.map((line) => line.jobName)).toEqual([
+    'Front brakes',
+    'Front brakes',
+  ]);
+});
+
+describe('a new price in a saved job', () => {
+  async function queuePriceEdit() {
+    const shop = await createShop();
+    const { id, lines } = await createJobTemplate(shop.client);
+    const buildPriceEdit = (unitPrice) => ({
+      type: 'updateJobTemplate',
+      payload: { id, lines: lines.with(1, { ...lines[1], unitPrice }) },
+    });
+    const otherApp = await openSecondPhone(shop);
+    const app = await openStore(shop);
+    await queueOffline(app, buildPriceEdit('70.00'));
+    return { shop, app, otherApp, id, buildPriceEdit };
+  }
+
+  test('can add the job back after another phone deleted it', async () => {
+    const { shop, app, otherApp, id } = await queuePriceEdit();
+    await syncWrites(otherApp, { type: 'deleteJobTemplate', payload: { id } });
+    await reviewAfterReconnect(app, 'It was deleted.');
+
+    await pressButton('Add it back with my change');
+
+    await screen.findByText('Nothing is waiting');
+    expect(await listServerRecords(shop, '/job-templates')).toMatchObject([
+      { name: 'Front brakes', lines: [{}, { unitPrice: '70.00' }, {}] },
+    ]);
+  });
 });

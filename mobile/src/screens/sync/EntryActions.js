@@ -14,7 +14,7 @@ import { selectEntryRecord } from '../../sync/entrySubject';
 import { discardEntries, retryEntry } from '../../sync/resolveEntries';
 import { buildDiscardPrompt } from './discardPrompt';
 import EntryEditSheet from './EntryEditSheet';
-import { selectEntryFixes } from './entryFixes';
+import { keepRecord, selectCanResend, selectEntryFixes } from './entryFixes';
 import { getEntryTitle } from './entryTypes';
 import { listTypedFieldNames } from './entryValues';
 import { selectIsBlockedByParent } from './rejectionMessages';
@@ -25,7 +25,8 @@ const ROUTES_BY_TABLE = {
   orders: { name: 'Order', idParameter: 'orderId' },
 };
 
-export default function EntryActions({ entry, isCompanyOpen }) {
+export default function EntryActions({ entries, isCompanyOpen }) {
+  const [entry] = entries;
   const navigation = useNavigation();
   const store = useStore();
   const dispatch = useDispatch();
@@ -36,20 +37,25 @@ export default function EntryActions({ entry, isCompanyOpen }) {
     (state) => (isRejected && isCompanyOpen ? selectEntryFixes(state, entry) : []),
     shallowEqual,
   );
+  const canResend = useSelector((state) => isRejected && selectCanResend(state, entry));
   const canRetry = useSelector(
-    (state) => isRejected && entry.rejection.code !== 'conflict' && !selectIsBlockedByParent(state, entry),
+    (state) => canResend && entry.rejection.code !== 'conflict' && !selectIsBlockedByParent(state, entry),
   );
   const recordId = useSelector((state) => selectEntryRecord(state, entry)?.id);
   const route = recordId && ROUTES_BY_TABLE[OPERATIONS[entry.type].tableName];
-  const canRevise = isRejected && isCompanyOpen && listTypedFieldNames(entry).length > 0;
+  const canRevise = canResend && entries.length === 1 && isCompanyOpen && listTypedFieldNames(entry).length > 0;
 
   const handleOpen = () => navigation.navigate(route.name, { [route.idParameter]: recordId });
-  const [handleFix] = useAction((fix) => fix.applyFix({ entry, state: store.getState(), dispatch, openOverlay }));
+  const [handleFix] = useAction(async (fix) => {
+    for (const fixedEntry of entries) {
+      await fix.applyFix({ entry: fixedEntry, state: store.getState(), dispatch, openOverlay });
+    }
+  });
   const [handleRetry] = useAction(() => dispatch(retryEntry(entry)));
   const [handleDiscard] = useAction(async () => {
-    const entries = listEntryWithDependents(store.getState().outbox, entry);
-    if (await askConfirmation(buildDiscardPrompt(store.getState(), entries))) {
-      await dispatch(discardEntries(entries));
+    const linkedEntries = listEntryWithDependents(store.getState().outbox, entry);
+    if (await askConfirmation(buildDiscardPrompt(store.getState(), linkedEntries))) {
+      await dispatch(discardEntries([...linkedEntries, ...entries.slice(1)]));
     }
   });
 
@@ -58,7 +64,7 @@ export default function EntryActions({ entry, isCompanyOpen }) {
     route && { label: isRejected ? 'View' : 'Edit', onPress: handleOpen },
     canRevise && { label: 'Edit', onPress: () => openOverlay(EntryEditSheet, { entry }) },
     canRetry && { label: 'Retry', onPress: handleRetry },
-    { label: 'Discard', onPress: handleDiscard },
+    !fixes.includes(keepRecord) && { label: 'Discard', onPress: handleDiscard },
   ];
 
   return (

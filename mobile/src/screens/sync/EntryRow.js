@@ -1,11 +1,12 @@
 import { areValuesEqual } from '@hoistbook/domain';
 import { memo } from 'react';
-import { useSelector } from 'react-redux';
+import { shallowEqual, useSelector } from 'react-redux';
 
 import Notice from '../../components/Notice';
 import { selectCompanyId } from '../../store/sessionSelectors';
 import { selectRecordName } from '../../sync/entrySubject';
 import { formatDayAndTime } from '../../utils/dateFormat';
+import { formatCount } from '../../utils/numberFormat';
 import { capitalizeText, joinDetails } from '../../utils/textFormat';
 import EntryActions from './EntryActions';
 import EntryFrame from './EntryFrame';
@@ -24,22 +25,32 @@ function RejectionNotice({ entry }) {
   );
 }
 
-function EntryRow({ entry }) {
+/** A row of several lines is named after their order. */
+function selectSubject(state, [entry, ...otherEntries]) {
+  if (otherEntries.length > 0) {
+    return selectRecordName(state, { ...entry, payload: { orderId: entry.payload.orderId } });
+  }
+  return entry.subject ?? selectRecordName(state, entry);
+}
+
+/** `entries` is one entry, or the same edit of several lines. */
+function EntryRow({ entries }) {
+  const [entry] = entries;
   const isCompanyOpen = useSelector(selectCompanyId) === entry.companyId;
-  const subject = useSelector((state) => entry.subject ?? selectRecordName(state, entry));
+  const subject = useSelector((state) => selectSubject(state, entries));
   const values = useSelector((state) => selectEntryValues(state, entry), areValuesEqual);
 
   return (
     <EntryFrame
       icon={ENTRY_TYPES[entry.type].icon}
-      title={getEntryTitle(entry)}
+      title={entries.length > 1 ? `${formatCount(entries.length, 'line')} edited` : getEntryTitle(entry)}
       details={joinDetails(subject, capitalizeText(formatDayAndTime(entry.updatedAt)))}
     >
       {entry.rejection && <RejectionNotice entry={entry} />}
       <ValueList values={values} />
-      <EntryActions entry={entry} isCompanyOpen={isCompanyOpen} />
+      <EntryActions entries={entries} isCompanyOpen={isCompanyOpen} />
     </EntryFrame>
   );
 }
 
-export default memo(EntryRow);
+export default memo(EntryRow, (props, nextProps) => shallowEqual(props.entries, nextProps.entries));

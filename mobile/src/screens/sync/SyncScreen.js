@@ -1,8 +1,8 @@
+import { useFocusEffect } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 
 import Button from '../../components/Button';
-import Card from '../../components/Card';
 import EmptyState from '../../components/EmptyState';
 import GroupedList from '../../components/lists/GroupedList';
 import Notice from '../../components/Notice';
@@ -11,24 +11,27 @@ import { SPACING } from '../../constants/theme';
 import { useOverlay } from '../../context/OverlayContext';
 import { useAction } from '../../hooks/useAction';
 import { useCompany } from '../../hooks/useCompany';
-import { selectUploads } from '../../store/mediaSelectors';
 import { selectUnsentEntries } from '../../store/outboxSelectors';
 import { synchronizeRecords } from '../../sync/synchronizeRecords';
-import MediaGrid from '../media/MediaGrid';
+import { hideToast } from '../../utils/toast';
 import EntryRow from './EntryRow';
 import { selectSyncSections } from './syncSections';
 import UnreadableValueRow from './UnreadableValueRow';
 import UpdateScreen from './UpdateScreen';
+import UploadsRow from './UploadsRow';
 
-function renderRow(item) {
-  return item.unreadableValue ? <UnreadableValueRow value={item.unreadableValue} /> : <EntryRow entry={item} />;
+function renderRow({ entries, uploads, unreadableValue }) {
+  if (entries) {
+    return <EntryRow entries={entries} />;
+  }
+  return uploads ? <UploadsRow uploads={uploads} /> : <UnreadableValueRow value={unreadableValue} />;
 }
 
-function ListHeader({ uploads }) {
+function ListHeader() {
   const openOverlay = useOverlay();
   const { isOffline, isUpdateRequired, hasSyncFailed, hasCacheSaveFailed } = useSelector((state) => state.connection);
   return (
-    <View style={(isOffline || hasSyncFailed || hasCacheSaveFailed || uploads.length > 0) && styles.header}>
+    <View style={(isOffline || isUpdateRequired || hasSyncFailed || hasCacheSaveFailed) && styles.header}>
       {isOffline && (
         <Notice tone="dark" icon="cloud-off-outline">
           You’re offline. Keep working: changes are saved on this phone and sync when you’re connected.
@@ -47,11 +50,6 @@ function ListHeader({ uploads }) {
       {hasCacheSaveFailed && (
         <Notice icon="database-alert-outline">This phone is out of space. Free some up to keep working.</Notice>
       )}
-      {uploads.length > 0 && (
-        <Card title="Photos and videos to upload" icon="cloud-upload-outline">
-          <MediaGrid items={uploads} />
-        </Card>
-      )}
     </View>
   );
 }
@@ -59,7 +57,6 @@ function ListHeader({ uploads }) {
 export default function SyncScreen() {
   const dispatch = useDispatch();
   const company = useCompany();
-  const uploads = useSelector(selectUploads);
   const sections = useSelector(selectSyncSections);
   const waitingEntries = useSelector(selectUnsentEntries);
   const [handleSync, isSyncing] = useAction(async () => {
@@ -68,6 +65,8 @@ export default function SyncScreen() {
       throw error;
     }
   });
+  // The toast that leads here would cover the row that it is about.
+  useFocusEffect(hideToast);
 
   return (
     <Screen
@@ -80,18 +79,16 @@ export default function SyncScreen() {
       }
     >
       <GroupedList
-        header={<ListHeader uploads={uploads} />}
+        header={<ListHeader />}
         sections={sections}
         renderRow={renderRow}
         initialNumToRender={6}
         emptyState={
-          uploads.length > 0 ? null : (
-            <EmptyState
-              icon="cloud-check-outline"
-              title="Nothing is waiting"
-              message="Every change from this phone has reached your shop."
-            />
-          )
+          <EmptyState
+            icon="cloud-check-outline"
+            title="Nothing is waiting"
+            message="Every change from this phone has reached your shop."
+          />
         }
       />
     </Screen>

@@ -2,6 +2,7 @@ import { useEffect } from 'react';
 import { useSelector } from 'react-redux';
 
 import { useOverlay } from '../../context/OverlayContext';
+import { hideToast } from '../../utils/toast';
 import UpdateScreen from './UpdateScreen';
 
 /** Opens the Update screen when the server starts to refuse this version of the app. */
@@ -11,6 +12,7 @@ export default function UpdatePrompt() {
 
   useEffect(() => {
     if (isUpdateRequired) {
+      hideToast();
       openOverlay(UpdateScreen);
     }
   }, [isUpdateRequired, openOverlay]);

@@ -2,16 +2,18 @@
 // `applyFix({ entry, state, dispatch, openOverlay })` runs it.
 
 import { findStatusBlocker, getLocalDate, getPreviousStatus } from '@hoistbook/domain';
+import { randomUUID } from 'expo-crypto';
 
 import ActionSheet from '../../components/overlays/ActionSheet';
 import { isCreate } from '../../store/entryLinks';
-import { OPERATIONS } from '../../store/operations';
+import { findOperationType, OPERATIONS } from '../../store/operations';
 import { selectEditedRecord } from '../../store/outboxSelectors';
 import { selectOrder, selectVehicle } from '../../store/recordSelectors';
 import { selectActiveMembers, selectCompany, selectRole } from '../../store/sessionSelectors';
 import { selectEntryRecord } from '../../sync/entrySubject';
 import {
   applyEntryAgain,
+  discardEntries,
   moveEntryToOrder,
   moveVehicleToCustomer,
   repeatStatusStep,
@@ -23,25 +25,57 @@ import CustomerPickerSheet from '../customers/CustomerPickerSheet';
 import UpgradeSheet from '../plan/UpgradeSheet';
 import { mergeVehicles } from './mergeVehicles';
 import OrderPickerSheet from './OrderPickerSheet';
-import { selectIsBlockedByParent } from './rejectionMessages';
+import { selectIsBlockedByParent, selectIsHoldBlocked } from './rejectionMessages';
 import VehiclePickerSheet from './VehiclePickerSheet';
 
 const ORDER_ITEM_TYPES = ['createLine', 'createNote', 'createPayment'];
 
-const reapplyEdit = {
-  label: 'Apply my change again',
-  isApplicable: (entry, state) =>
-    entry.rejection.code === 'conflict' &&
-    OPERATIONS[entry.type].kind !== 'delete' &&
-    (isCreate(entry) ? selectEntryRecord(state, entry) : selectEditedRecord(state, entry)),
-  applyFix: ({ entry, dispatch }) => dispatch(applyEntryAgain(entry)),
+/** False when sending the rejected `entry` again, with any values, would fail for the same reason. */
+export function selectCanResend(state, entry) {
+  const { code, details } = entry.rejection;
+  if (code === 'conflict') {
+    const record = isCreate(entry) ? selectEntryRecord(state, entry) : selectEditedRecord(state, entry);
+    return Boolean(record) && !selectIsHoldBlocked(state, entry);
+  }
+  if (code === 'not_found') {
+    return Boolean(details.mayBeHidden || selectEditedRecord(state, entry)) || selectIsBlockedByParent(state, entry);
+  }
+  return true;
+}
+
+/** Queues the loser of a conflict again, if it is an operation of `kind`. */
+function defineRepeatFix(label, kind) {
+  return {
+    label,
+    isApplicable: (entry, state) =>
+      entry.rejection.code === 'conflict' && OPERATIONS[entry.type].kind === kind && selectCanResend(state, entry),
+    applyFix: ({ entry, dispatch }) => dispatch(applyEntryAgain(entry)),
+  };
+}
+
+const repeatDeletion = defineRepeatFix('Delete anyway', 'delete');
+
+export const keepRecord = {
+  label: 'Keep it',
+  isApplicable: repeatDeletion.isApplicable,
+  applyFix: ({ entry, dispatch }) => dispatch(discardEntries([entry])),
 };
 
-const repeatDeletion = {
-  label: 'Delete anyway',
+const isOrderItem = ({ type }) => OPERATIONS[type].tableName === 'orders';
+
+const restoreEditedRecord = {
+  label: 'Add it back with my change',
   isApplicable: (entry, state) =>
-    entry.rejection.code === 'conflict' && OPERATIONS[entry.type].kind === 'delete' && selectEditedRecord(state, entry),
-  applyFix: reapplyEdit.applyFix,
+    entry.rejection.code === 'not_found' &&
+    entry.baseRecord &&
+    !selectEditedRecord(state, entry) &&
+    (!isOrderItem(entry) || selectEntryRecord(state, entry)),
+  applyFix({ entry, dispatch }) {
+    const type = findOperationType(OPERATIONS[entry.type].recordType, 'create');
+    // Quotes refer to a line by its id. The id of a deleted top-level record has a tombstone, and is not used again.
+    const id = isOrderItem(entry) ? entry.payload.id : randomUUID();
+    return dispatch(applyEntryAgain({ ...entry, type, payload: { ...entry.baseRecord, ...entry.payload, id } }));
+  },
 };
 
 function defineRestoreFix(label, firstType) {
@@ -144,7 +178,10 @@ const renewPlan = {
 /** The first one that applies is the main action. */
 const FIXES = [
   renewPlan,
-  reapplyEdit,
+  defineRepeatFix('Apply my change again', 'update'),
+  defineRepeatFix(restoreEditedRecord.label, 'create'),
+  restoreEditedRecord,
+  keepRecord,
   repeatDeletion,
   reapplyStatus,
   mergeVehicles,

@@ -8,6 +8,8 @@ import { formatDayAndTime } from '../../utils/dateFormat';
 import { capitalizeText, formatPlate, formatVehicleName, joinDetails } from '../../utils/textFormat';
 import { ENTRY_FIELDS } from './entryFields';
 
+const EMPTY_TEXT = 'None';
+
 const NEW_CHILD_DISPLAY = {
   line: ({ description }) => ({ label: 'Line', text: description }),
   note: ({ text }) => ({ label: 'Note', text }),
@@ -17,7 +19,7 @@ const NEW_CHILD_DISPLAY = {
 };
 
 // The parts of a stored entry that have values which its user did not type.
-const CONTEXT_PATTERN = /"(company|baseValues)":\{[^}]*\}/g;
+const CONTEXT_PATTERN = /"(company|baseValues|baseRecord)":\{[^}]*\}/g;
 
 /** Returns the `currency` and `distanceUnit` that the entry's values are in. */
 export const selectEntryCompany = (state, entry) => entry.company ?? selectCompany(state);
@@ -51,6 +53,16 @@ function listUnseenValues(state, { type, baseValues = {}, baseChildren = {} }, r
   ];
 }
 
+/** Returns `values` without the `lines` of a saved job that `otherValues` also has, so that the difference shows. */
+function omitSharedLines(values, otherValues) {
+  if (!values.lines || !otherValues?.lines) {
+    return values;
+  }
+  const isShared = (line) => otherValues.lines.some((other) => listChangedFieldNames('line', line, other).length === 0);
+  const lines = values.lines.filter((line) => !isShared(line));
+  return { ...values, lines: lines.length > 0 ? lines : null };
+}
+
 /** Returns `{ label, text, winningText }` for each value of `entry`. `winningText` is set for the loser of a conflict. */
 export function selectEntryValues(state, entry) {
   const { kind } = OPERATIONS[entry.type];
@@ -58,22 +70,25 @@ export function selectEntryValues(state, entry) {
   const isConflict = entry.rejection?.code === 'conflict' && entry.companyId === selectCompanyId(state);
   const winningRecord = isConflict ? selectEditedRecord(state, entry) : undefined;
   const formatField = (record, name) =>
-    (record[name] ?? null) === null ? 'None' : ENTRY_FIELDS[name].formatValue(record[name], company, state);
+    (record[name] ?? null) === null ? EMPTY_TEXT : ENTRY_FIELDS[name].formatValue(record[name], company, state);
 
   const values =
     kind === 'delete' && winningRecord
       ? listUnseenValues(state, entry, winningRecord, formatField)
       : listEnteredNames(entry).map((name) => ({
           label: ENTRY_FIELDS[name].label,
-          text: formatField(entry.payload, name),
-          winningText: winningRecord && formatField(winningRecord, name),
+          text: formatField(omitSharedLines(entry.payload, winningRecord), name),
+          winningText: winningRecord && formatField(omitSharedLines(winningRecord, entry.payload), name),
         }));
-  return values.filter(({ text }) => text);
+  return values.filter(({ text, winningText }) => text && (text !== EMPTY_TEXT || winningText !== EMPTY_TEXT));
 }
+
+/** JSON.parse would throw on a truncated string. */
+const unescapeText = (text) => text.replace(/\\(.)/g, (match, character) => (character === 'n' ? '\n' : character));
 
 /** Returns `{ label, text }` for each typed value that can still be found in the `text` of an unreadable value. */
 export function extractTypedValues(text) {
   return [...text.replace(CONTEXT_PATTERN, '').matchAll(/"(\w+)":"((?:[^"\\]|\\.)*)/g)]
     .filter(([, name]) => ENTRY_FIELDS[name]?.input)
-    .map(([, name, value]) => ({ label: ENTRY_FIELDS[name].label, text: value }));
+    .map(([, name, value]) => ({ label: ENTRY_FIELDS[name].label, text: unescapeText(value) }));
 }

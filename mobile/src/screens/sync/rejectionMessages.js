@@ -1,8 +1,12 @@
+import { canHoldOrder } from '@hoistbook/domain';
+
 import { ORDER_STATUS_DISPLAY } from '../../constants/labels';
 import { hasParentEntry } from '../../store/entryLinks';
 import { OPERATIONS } from '../../store/operations';
+import { selectEditedRecord } from '../../store/outboxSelectors';
 import { selectOrder, selectVehicleByPlate } from '../../store/recordSelectors';
 import { selectCompanyId, selectMemberName, selectUserId } from '../../store/sessionSelectors';
+import { selectEntryRecord } from '../../sync/entrySubject';
 import { getErrorMessage } from '../../utils/AppError';
 import { formatMileage, formatMoney } from '../../utils/numberFormat';
 import { formatVehicleName } from '../../utils/textFormat';
@@ -17,27 +21,55 @@ const MISSING_PARENT_MESSAGES = {
   createReminder: 'The order or customer that it links to was deleted.',
 };
 
-function describeWinner(state, winnerId, action) {
-  if (winnerId === selectUserId(state)) {
-    return `You ${action} this later on another phone.`;
-  }
-  return `${winnerId ? selectMemberName(state, winnerId) : 'Someone else'} ${action} this after you ${action === 'changed' ? 'did' : 'changed it'}.`;
+const DECLINED_LINE_MESSAGE = 'The customer declined this line, so it’s no longer on the order.';
+
+/** True for a hold on an order that is now ready or closed. */
+export function selectIsHoldBlocked(state, { type, payload }) {
+  const order = type === 'updateOrder' && payload.holdReason && selectOrder(state, payload.id);
+  return Boolean(order) && !canHoldOrder(order);
 }
 
-function describeConflict(state, { companyId, type, payload, rejection: { details } }) {
-  const { kind } = OPERATIONS[type];
-  const order = type === 'changeStatus' && selectOrder(state, payload.orderId);
-  if (order) {
-    return `Someone else changed this order. Its status is now ${ORDER_STATUS_DISPLAY[order.status].label}.`;
+function selectIsLineDeclined(state, { payload: { orderId, id } }) {
+  const order = orderId && selectOrder(state, orderId);
+  return (
+    Boolean(order) &&
+    order.quotes.some((quote) => quote.declinedLineIds?.includes(id)) &&
+    !order.lines.some((line) => line.id === id)
+  );
+}
+
+function describeWinner(state, entry) {
+  const winnerId = entry.companyId === selectCompanyId(state) && entry.rejection.details.winnerId;
+  const isRemoved = Boolean(entry.isLostEdit) && !selectEditedRecord(state, entry);
+  if (winnerId === selectUserId(state)) {
+    return `You ${isRemoved ? 'removed' : 'changed'} this later on another phone.`;
   }
-  if (kind === 'delete') {
+  const winnerName = winnerId ? selectMemberName(state, winnerId) : 'Someone else';
+  return isRemoved ? `${winnerName} removed this after you changed it.` : `${winnerName} changed this after you did.`;
+}
+
+function describeConflict(state, entry) {
+  const record = selectEntryRecord(state, entry);
+  if (entry.type === 'changeStatus' && record) {
+    return `Someone else changed this order. Its status is now ${ORDER_STATUS_DISPLAY[record.status].label}.`;
+  }
+  if (selectIsHoldBlocked(state, entry)) {
+    return `Another phone moved this order to ${ORDER_STATUS_DISPLAY[record.status].label}, so it isn’t on hold.`;
+  }
+  if (OPERATIONS[entry.type].kind === 'delete') {
     return 'It wasn’t deleted, because it has changes that you hadn’t seen.';
   }
-  const winnerId = companyId === selectCompanyId(state) && details.winnerId;
-  return describeWinner(state, winnerId, kind === 'create' ? 'removed' : 'changed');
+  return selectIsLineDeclined(state, entry) ? DECLINED_LINE_MESSAGE : describeWinner(state, entry);
 }
 
-/** Each function can return a message that says more than the code's general one. */
+function describeMissingRecord(state, entry) {
+  if (selectIsLineDeclined(state, entry)) {
+    return DECLINED_LINE_MESSAGE;
+  }
+  return MISSING_PARENT_MESSAGES[entry.type] ?? (!entry.rejection.details.mayBeHidden && 'It was deleted.');
+}
+
+/** Each function returns a message that is more specific than the code's general one, or a falsy value. */
 const DESCRIBERS_BY_CODE = {
   conflict: describeConflict,
   forbidden: (state, entry) =>
@@ -60,7 +92,7 @@ const DESCRIBERS_BY_CODE = {
     const approvedTotal = formatMoney(entry.payload.expectedTotal, selectEntryCompany(state, entry).currency);
     return `The customer saw ${approvedTotal}, but the lines changed on another phone. Discard this, then record the approval again from the order.`;
   },
-  not_found: (state, { type }) => MISSING_PARENT_MESSAGES[type],
+  not_found: describeMissingRecord,
   limit: () => 'The shop’s plan has ended. This syncs as soon as the plan is renewed.',
   internal: () => 'The server couldn’t save this. Retry in a few minutes.',
 };
