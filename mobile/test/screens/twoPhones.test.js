@@ -292,7 +292,7 @@ test.each([
   ['first', reconnectAndSync],
   ['second', () => {}],
 ])(
-  'the phone whose check-in of a returning car arrives %s is told of the other order',
+  'the phone whose check-in of a returning car arrives %s shows a toast about the other order',
   async (arrivalOrder, syncFirst) => {
     const shop = await createShop();
     const vehicle = await createVehicle(shop.client, { plate: 'AB-123' });
@@ -403,6 +403,16 @@ describe('a new price in a saved job', () => {
     await queueOffline(app, buildPriceEdit('70.00'));
     return { shop, app, otherApp, id, buildPriceEdit };
   }
+
+  test('that lost is shown with the winning price, without the unchanged lines', async () => {
+    const { app, otherApp, buildPriceEdit } = await queuePriceEdit();
+    await syncWrites(otherApp, buildPriceEdit('75.00'));
+
+    await reviewAfterReconnect(app, 'Dana Ruiz changed this after you did.');
+
+    expect(screen.getByText('Front rotors: 2 × $70.00')).toBeOnTheScreen();
+    expect(screen.getByText('Saved now: Front rotors: 2 × $75.00')).toBeOnTheScreen();
+  });
 
   test('can add the job back after another phone deleted it', async () => {
     const { shop, app, otherApp, id } = await queuePriceEdit();

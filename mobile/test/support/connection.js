@@ -80,7 +80,7 @@ export async function createConnection() {
     loseNextResponse: (requestLine = ANY_REQUEST) => responseHooks.set(requestLine, (response) => response.destroy()),
     /** The server handles the next such request, and the phone gets the response once `runMeanwhile()` has resolved. */
     delayNextResponse: (requestLine, runMeanwhile) => responseHooks.set(requestLine, () => runMeanwhile()),
-    /** Answers such requests with `{ status, body }`, without the server, until `removeStub` is called. */
+    /** Responds to such requests with `{ status, body }`, without the server, until `removeStub` is called. */
     stubResponse: (requestLine, stubbedResponse) => stubbedResponses.set(requestLine, stubbedResponse),
     removeStub: (requestLine) => stubbedResponses.delete(requestLine),
     setOnline(nextIsOnline) {

@@ -23,7 +23,8 @@ import {
   parseDecimalInput,
   parseQuantityInput,
 } from '../../utils/numberFormat';
-import { capitalizeText } from '../../utils/textFormat';
+import { capitalizeText, joinDetails } from '../../utils/textFormat';
+import { describeLineExtras } from '../lines/lineDisplay';
 
 function defineTypedField(label, input, formatValue = String) {
   return { label, formatValue, input: { formatText: String, parseText: (text) => text, ...input } };
@@ -56,6 +57,16 @@ const defineFlagField = (label) => ({ label, formatValue: (isSet) => (isSet ? 'Y
 const formatLocalDate = (localDate) => formatDate(parseLocalDate(localDate));
 const QUANTITY_INPUT = { kind: 'decimal', formatText: formatDecimalInput, parseText: parseQuantityInput };
 const formatInstant = (instant) => capitalizeText(formatDayAndTime(instant));
+
+function formatJobLines(lines, company) {
+  const formatLine = (line) =>
+    joinDetails(
+      `${line.description}: ${formatNumber(line.qty)} × ${formatAmount(line.unitPrice, company)}`,
+      describeLineExtras(line, company.currency),
+      line.unitCost && `cost ${formatAmount(line.unitCost, company)}`,
+    );
+  return lines.map(formatLine).join('\n');
+}
 
 /** The payload fields in screen order. A test requires one for each editable field; null hides a field. */
 export const ENTRY_FIELDS = {
@@ -103,7 +114,7 @@ export const ENTRY_FIELDS = {
   kind: { label: 'Type', formatValue: (kind) => LINE_KIND_LABELS[kind] },
   qty: defineTypedField('Quantity', QUANTITY_INPUT, formatNumber),
   unitPrice: defineAmountField('Unit price'),
-  listUnitPrice: { label: 'List price', formatValue: formatAmount },
+  listUnitPrice: { label: 'Before discount', formatValue: formatAmount },
   taxRate: defineRateField('Tax'),
   hasFlatPrice: { label: 'Flat price', formatValue: (isFlat) => isFlat && 'Yes' },
   hasOwnPrice: null,
@@ -111,7 +122,7 @@ export const ENTRY_FIELDS = {
   partNumber: defineTypedField('Part number', { kind: 'code' }),
   partCondition: { label: 'Condition', formatValue: (condition) => PART_CONDITION_LABELS[condition] },
   unitCost: defineAmountField('Cost'),
-  lines: { label: 'Lines', formatValue: (lines) => lines.map((line) => line.description).join(', ') },
+  lines: { label: 'Lines', formatValue: formatJobLines },
 
   text: defineTypedField('Note', { multiline: true }),
   caption: defineTypedField('Caption'),
