@@ -49,7 +49,7 @@ export function cacheOrderResponse(order, earlierCache) {
     );
 }
 
-/** Sends a write that answers with an order, and caches that order. */
+/** Sends a write that returns an order, and caches that order. */
 export function requestOrder(request) {
   return async (dispatch, getState) => {
     const { cache } = getState();

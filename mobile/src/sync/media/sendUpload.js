@@ -64,7 +64,7 @@ function attemptUpload(upload, signal) {
   };
 }
 
-/** A transfer can also break while the server is reachable. A sync tells the two cases apart. */
+/** A transfer can also break while the server is reachable. A sync distinguishes the two cases. */
 function isConnectionLost(error) {
   return async (dispatch) =>
     error.code === 'offline' && (await dispatch(synchronizeRecords())).error?.code === 'offline';
