@@ -63,6 +63,14 @@ export const createPaymentSchema = queuedCreateSchema.extend({
   ),
 });
 
+/** `id` and `orderId` are those of the payment that receives `amount`. */
+export const moveOverpaymentSchema = queuedCreateSchema.extend({
+  orderId: idSchema,
+  sourceOrderId: idSchema,
+  sourcePaymentId: idSchema.optional(),
+  amount: positiveAmountSchema,
+});
+
 export const creditSchema = z.object({ amount: positiveAmountSchema, reason: reasonSchema });
 
 export const createCreditSchema = queuedCreateSchema.extend({
