@@ -18,6 +18,7 @@ export * from './orderLimits.js';
 export * from './orders.js';
 export * from './orderSearch.js';
 export * from './orderStatus.js';
+export * from './overpayments.js';
 export * from './partsCost.js';
 export * from './payments.js';
 export * from './permissions.js';

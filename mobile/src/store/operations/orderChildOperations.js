@@ -2,6 +2,17 @@ import { buildNewRecord, deriveOrderFields, pickEditableFields } from '@hoistboo
 
 import { getRecord } from '../recordTable';
 
+/** Replaces a cached order with `changeOrder(order)`, and recalculates its amounts. */
+export function changePendingOrder(editor, orderId, changeOrder) {
+  const order = editor.getRecord('orders', orderId);
+  if (order) {
+    const changedOrder = deriveOrderFields(changeOrder(order));
+    // Staff get no payments, and so no balance.
+    const balanceDue = order.balanceDue && changedOrder.balanceDue;
+    editor.putRecord('orders', { ...changedOrder, balanceDue, isPending: true });
+  }
+}
+
 /**
  * Defines a write that changes an existing order. Its payload has `orderId`. `changeOrder(order, payload, write, editor)`
  * returns the changed order, whose amounts are then recalculated.
@@ -11,15 +22,8 @@ export function defineOrderOperation({ changeOrder, ...operation }) {
     kind: 'action',
     tableName: 'orders',
     getRecordId: ({ orderId }) => orderId,
-    applyWrite(editor, payload, write) {
-      const order = editor.getRecord('orders', payload.orderId);
-      if (order) {
-        const changedOrder = deriveOrderFields(changeOrder(order, payload, write, editor));
-        // Staff get no payments, and so no balance.
-        const balanceDue = order.balanceDue && changedOrder.balanceDue;
-        editor.putRecord('orders', { ...changedOrder, balanceDue, isPending: true });
-      }
-    },
+    applyWrite: (editor, payload, write) =>
+      changePendingOrder(editor, payload.orderId, (order) => changeOrder(order, payload, write, editor)),
     ...operation,
   };
 }
