@@ -115,7 +115,7 @@ test.describe('a quote', () => {
     expect(text).toContain('Declined work -$117.99 Approved total $238.61');
   });
 
-  test('that is rejected says so and has no signature line', async ({ page }) => {
+  test('that is rejected prints its status and no signature line', async ({ page }) => {
     const { client, order } = await createShopWithOrder();
     const quotedOrder = await answerQuote(client, await sendQuote(client, order), { status: 'rejected' });
 

@@ -35,7 +35,7 @@ export function listAskedItems(order, quote) {
   return compareQuoteLines(order, quote).filter(({ line, isApproved }) => !isApproved && !line.isShopSupplies);
 }
 
-/** Returns the message that says why `declinedLineIds` cannot be declined on `quote`, or null when they can. */
+/** Returns the error message if `declinedLineIds` cannot be declined on `quote`, and otherwise null. */
 export function findDeclineError({ order, quote, declinedLineIds }) {
   const declinedItems = compareQuoteLines(order, quote).filter(({ line }) => declinedLineIds.includes(line.id));
   if (declinedItems.length < declinedLineIds.length) {
@@ -51,7 +51,7 @@ export function findDeclineError({ order, quote, declinedLineIds }) {
   return approvedLines.length === 0 ? 'Keep at least one line, or mark the quote rejected.' : null;
 }
 
-/** Returns the message that says why `approvedAt` cannot be the time of an approval, or null when it can. */
+/** Returns the error message if `approvedAt` cannot be the time of an approval, and otherwise null. */
 export function findApprovalTimeError({ order, approvedAt, writtenAt }) {
   if (approvedAt > writtenAt) {
     return 'Choose a time that has already passed.';

@@ -8,7 +8,7 @@ import { AppError } from '../utils/AppError';
 import { requireUploadedPhotos } from './mediaActions';
 
 /**
- * Sends `POST /receipts`, and resolves to the order. When no response says whether the receipt was issued, or the app is
+ * Sends `POST /receipts`, and resolves to the order. When no response confirms or refuses the receipt, or the app is
  * terminated first, its payment is queued under the same id. The balance then shows it, and the server records it once.
  */
 function requestReceipt(data) {

@@ -5,7 +5,7 @@ import { formatDayAndTime } from '../utils/dateFormat';
 import { showErrorToast, showToast } from '../utils/toast';
 import { enableAlerts } from './alertActions';
 
-/** Queues a new reminder, and then asks for the notification permission. It does not wait for the answer. */
+/** Queues a new reminder, and then asks for the notification permission. It does not await the result. */
 export function addReminder(fields) {
   return async (dispatch) => {
     await dispatch(queueWrite('createReminder', { id: randomUUID(), ...fields }));

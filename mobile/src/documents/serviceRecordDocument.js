@@ -39,7 +39,7 @@ function buildVisitGroup(order, format) {
 
 /**
  * Lists the vehicle's delivered `orders`. The record goes to later owners, so it has no customer, price, complaint or
- * note. With `isComplete` false, it says that older visits may be missing.
+ * note. With `isComplete` false, it prints a warning that older visits may be missing.
  */
 export function buildServiceRecordDocument({ vehicle, orders, isComplete, snapshot, format }) {
   const title = vehicle.hasPlate ? vehicle.plate : formatVehicleName(vehicle);

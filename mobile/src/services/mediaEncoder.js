@@ -12,7 +12,7 @@ async function saveJpeg(source, options) {
   return uri;
 }
 
-/** Until the player is ready, iOS answers a request for frames with an empty array. */
+/** Until the player is ready, iOS returns an empty array of frames. */
 function waitUntilReady(player) {
   let timer;
   return new Promise((resolve, reject) => {

@@ -77,7 +77,7 @@ describe('the approval sheet', () => {
   test.each([
     ['As quoted, $130.00', { total: '130.00', quotes: [{ status: 'accepted' }] }],
     ['Revised, $90.00', { total: '90.00', quotes: [{ status: 'replaced' }, { status: 'accepted', total: '90.00' }] }],
-  ])('says how the order differs from the quote, and records "%s"', async (choice, expectedOrder) => {
+  ])('shows how the order differs from the quote, and records "%s"', async (choice, expectedOrder) => {
     const shop = await createShop();
     const order = await createQuotedOrder(shop.client);
     await editLine(shop.client, order.lines[0], { unitPrice: '90.00' });

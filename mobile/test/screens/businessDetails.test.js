@@ -157,7 +157,7 @@ test('lowering the next order number shows an error beside the field', async () 
   expect(await screen.findByText('Numbers only go up. Enter 2 or more.')).toBeOnTheScreen();
 });
 
-test('a locked currency says why', async () => {
+test('a locked currency shows the reason', async () => {
   const shop = await createShop();
   await addPayment(shop.client, await createOrderInStatus(shop.client, 'received'));
   await openBusinessDetails(shop);

@@ -105,7 +105,7 @@ test('reaching the end of the list fetches the next page', async () => {
   await waitFor(() => expect(network.requestLines.filter((line) => line === 'GET /orders')).toHaveLength(2));
 });
 
-test('offline, it says that it shows only cached orders', async () => {
+test('offline, it shows a notice that only cached orders are listed', async () => {
   const phone = await openBoard(await createShop());
   await setOnline(phone, false);
 

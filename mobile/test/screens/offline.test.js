@@ -46,7 +46,7 @@ test('a cold start without a network opens the board from the cache', async () =
   expect(await screen.findByText('Offline')).toBeVisible();
 });
 
-test('a history that is not cached says so, and is not shown as empty', async () => {
+test('a history that is not cached shows an offline message, and no empty state', async () => {
   const shop = await createShop();
   await createCustomer(shop.client);
   await launchOffline(shop);

@@ -217,7 +217,7 @@ describe('a sent quote', () => {
 });
 
 describe('an order that has grown past its approval', () => {
-  test('says by how much, and sends a revision without changing its status', async () => {
+  test('shows the difference, and sends a revision without changing its status', async () => {
     const shop = await createShop();
     const order = await addLine(shop.client, await createOrderInStatus(shop.client, 'in_progress'), WIPER_LINE);
     const phone = await openOrder(shop, order);

@@ -307,7 +307,7 @@ test('rejected work can be billed without an approval', async () => {
   expect((await getOrder(client, order)).quotes).toMatchObject([{ status: 'rejected' }]);
 });
 
-test('an order that is paid and delivered without a receipt says that it needs one', async () => {
+test('an order that is paid and delivered without a receipt shows that it needs one', async () => {
   const shop = await createShop();
   await openOrder(
     shop,

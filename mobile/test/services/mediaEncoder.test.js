@@ -17,7 +17,7 @@ function createNativeObject(fields) {
   return object;
 }
 
-/** Every file URI decodes to `fileSize`. The URI of a saved image tells its size and format. */
+/** Every file URI decodes to `fileSize`. The URI of a saved image encodes its size and format. */
 function mockManipulator(fileSize) {
   ImageManipulator.manipulate.mockImplementation((source) => {
     let { width, height } = typeof source === 'string' ? fileSize : source;

@@ -48,7 +48,7 @@ describe('late responses', () => {
     expect(selectOrders(store.getState())).toEqual([]);
   });
 
-  test('the answer to a direct write does not bring back a deleted order', async () => {
+  test('the response to a direct write does not bring back a deleted order', async () => {
     const { store, order } = await deleteOrderDuring('POST /notes');
 
     await store.dispatch(requestOrder({ method: 'POST', url: '/notes', data: { orderId: order.id, text: 'Late' } }));

@@ -11,7 +11,7 @@ export const NOT_CACHED = {
   message: 'Connect to look through older orders.',
 };
 
-/** An EmptyState that says "No matches" by default, once the `lookupState` of `useNumberLookup` is complete. */
+/** An EmptyState that shows "No matches" by default, once the `lookupState` of `useNumberLookup` is complete. */
 export default function SearchEmptyState({ lookupState = 'complete', ...props }) {
   if (lookupState === 'loading') {
     return <ActivityIndicator aria-label="Looking up the number" color={COLORS.primary} style={styles.spinner} />;

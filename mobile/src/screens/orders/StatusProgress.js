@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { COLORS, RADII, SPACING } from '../../constants/theme';
 
-/** One segment for each status of the flow. It is decorative: the status pill beside it says the same. */
+/** One segment for each status of the flow. It is decorative: the status pill beside it names the status. */
 export default function StatusProgress({ status }) {
   const currentIndex = STATUS_FLOW.indexOf(status);
   return (

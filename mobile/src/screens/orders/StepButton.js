@@ -12,7 +12,7 @@ import ArrivalSheet from './ArrivalSheet';
 import FoundWorkSheet from './FoundWorkSheet';
 import { useMoveOrder } from './useMoveOrder';
 
-/** Takes a `step` of `useOrderSteps`, or says who has to take it. */
+/** Takes a `step` of `useOrderSteps`, or shows its `waitingMessage`. */
 export default function StepButton({ order, step, variant }) {
   const navigation = useNavigation();
   const dispatch = useDispatch();

@@ -33,7 +33,7 @@ function hasPendingApproval(order) {
 }
 
 /**
- * Returns `moveOrder(targetStatus, lastStepFields?)`. It queues every step to that status, or says what blocks one and
+ * Returns `moveOrder(targetStatus, lastStepFields?)`. It queues every step to that status, or shows the blocker and
  * offers the fix.
  */
 export function useMoveOrder(order) {

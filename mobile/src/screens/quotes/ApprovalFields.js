@@ -21,7 +21,7 @@ export function parseApprovalValues({ approvalContact, approvedAt, signaturePath
     : { ...values, signaturePath };
 }
 
-/** The fields of an approval `form` that say who approved, how and when. */
+/** The fields of an approval `form` for the approver, the method and the time. */
 export default function ApprovalFields({ form, order }) {
   const pickApprovalTime = useApprovalTimePicker(order);
   const { approvalMethod, approvedAt, signaturePath } = form.values;

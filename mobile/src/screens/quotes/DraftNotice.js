@@ -2,7 +2,7 @@ import { areLinesLocked, isQuoteUnanswered } from '@hoistbook/domain';
 
 import Notice from '../../components/Notice';
 
-/** Says why the draft cannot be issued, or which quote it replaces. */
+/** Shows why the draft cannot be issued, or which quote it replaces. */
 export default function DraftNotice({ order }) {
   if (areLinesLocked(order)) {
     return <Notice>This order is closed or has a receipt, so it can’t get another quote.</Notice>;

@@ -14,7 +14,7 @@ import { useCompany } from '../../hooks/useCompany';
 import { useWriteAction } from '../../hooks/useWriteAction';
 import { formatQuoteTotal } from './quoteDisplay';
 
-/** Says how `quote` relates to the order as it is now. It renders nothing when there is nothing to explain. */
+/** Shows how `quote` relates to the order as it is now. It renders nothing when there is nothing to explain. */
 export default function IssuedQuoteNotice({ order, quote, status }) {
   const navigation = useNavigation();
   const dispatch = useDispatch();

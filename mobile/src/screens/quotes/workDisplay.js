@@ -35,7 +35,7 @@ export function formatChargedPrice(line, currency) {
   return isFlatLabor(line) ? priceText : `${formatLineQuantity(line)}\u00a0×\u00a0${priceText}`;
 }
 
-/** Says how `line` differs from its `earlierLine`, as in "4 × $100.00 instead of 2 × $100.00". */
+/** Describes how `line` differs from its `earlierLine`, as in "4 × $100.00 instead of 2 × $100.00". */
 export function describeLineChange(line, earlierLine, currency) {
   function describeVersion(version) {
     const workText = [version.partCondition, `“${version.description}”`].filter(Boolean).join(' ');

@@ -4,7 +4,7 @@ import { useAmountFormat, useCompany } from '../../hooks/useCompany';
 import { formatPercent } from '../../utils/numberFormat';
 import AmountRow from './AmountRow';
 
-/** Says what the tax is on, unless the card's first row already does. */
+/** Describes the taxed amount, unless the card's first row already does. */
 function describeTaxes({ taxByRate, reversalCount }, formatAmount) {
   const describeBase = ({ taxRate, taxableAmount }) => `${formatPercent(taxRate)} on ${formatAmount(taxableAmount)}`;
   if (taxByRate.length === 1) {

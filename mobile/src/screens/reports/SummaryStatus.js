@@ -4,7 +4,7 @@ import Notice from '../../components/Notice';
 import { COLORS } from '../../constants/theme';
 import { formatDayAndTime } from '../../utils/dateFormat';
 
-/** Says why the period's figures are missing or stale. `report` comes from `useReportSummary`. */
+/** Shows why the period's figures are missing or stale. `report` comes from `useReportSummary`. */
 export default function SummaryStatus({ report: { summary, isOffline, hasFailed, refresh } }) {
   const ageText = summary && `These figures are from ${formatDayAndTime(summary.generatedAt)}.`;
 
