@@ -23,7 +23,7 @@ export function canRecordCredit(order, amount) {
 }
 
 /** True for an order that is cancelled, or whose receipts are all void. */
-function isSaleReversed(order) {
+export function isSaleReversed(order) {
   return order.status === 'cancelled' || (order.receipts.length > 0 && !findActiveReceipt(order));
 }
 

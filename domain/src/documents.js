@@ -122,7 +122,7 @@ export function buildReceiptSnapshot(sources, amountPaid) {
     technicianName,
     approvals: listApprovals(order).map(buildApprovalSummary),
     earlierPayments: getActivePayments(order).map((payment) =>
-      pickFields(payment, ['amount', 'paymentMethod', 'paidAt']),
+      pickFields(payment, ['amount', 'paymentMethod', 'paidAt', 'counterpart']),
     ),
     balanceDue,
     dueDate: isInvoice ? addDaysToLocalDate(snapshot.issuedOn, customer.paymentTermDays ?? 0) : null,

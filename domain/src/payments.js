@@ -137,6 +137,7 @@ export function buildNewPayment(order, { id, amount, paymentMethod, reference = 
     amount,
     paymentMethod,
     reference,
+    counterpart: null,
     paidAt: getOrderWriteTime(order, paidAt && paidAt < writtenAt ? paidAt : writtenAt),
     voidedAt: null,
   };

@@ -22,12 +22,19 @@ function listFrozenPayments(order, receipt) {
   return matches.filter(Boolean);
 }
 
-function buildPaymentChange({ amount, paymentMethod, reference, paidAt }) {
-  return { type: 'payment', occurredAt: paidAt, amount, paymentMethod, reference };
+function buildPaymentChange({ amount, paymentMethod, reference, counterpart, paidAt }) {
+  return { type: 'payment', occurredAt: paidAt, amount, paymentMethod, reference, counterpart };
 }
 
-function buildVoidChange({ amount, paymentMethod, reference, voidedAt }) {
-  return { type: 'paymentVoid', occurredAt: voidedAt, amount: negateAmount(amount), paymentMethod, reference };
+function buildVoidChange({ amount, paymentMethod, reference, counterpart, voidedAt }) {
+  return {
+    type: 'paymentVoid',
+    occurredAt: voidedAt,
+    amount: negateAmount(amount),
+    paymentMethod,
+    reference,
+    counterpart,
+  };
 }
 
 function buildCreditChange({ amount, number, reason, issuedAt }) {

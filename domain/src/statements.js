@@ -54,16 +54,18 @@ function buildStatementItem(order, today, timeZone) {
   };
 }
 
-/** Returns the open items of a customer's `orders`, oldest first. `balanceDue` is `unpaidTotal` less `overpaidTotal`. */
+/** Returns the open items of a customer's `orders`, oldest first. `balanceDue` and `overdueTotal` are net of overpayments. */
 export function buildStatement(orders, today, timeZone) {
   const unsettledOrders = listUnsettledOrders(orders);
   const items = unsettledOrders.map((order) => buildStatementItem(order, today, timeZone));
+  const overpaidTotal = negateAmount(sumBalances(unsettledOrders.filter(isOrderOverpaid)));
+  const overdueBalance = sumBalances(items.filter((item) => item.overdueDayCount > 0));
   return {
     date: today,
     items,
     unpaidTotal: sumBalances(unsettledOrders.filter(isOrderUnpaid)),
-    overdueTotal: sumBalances(items.filter((item) => item.overdueDayCount > 0)),
-    overpaidTotal: negateAmount(sumBalances(unsettledOrders.filter(isOrderOverpaid))),
+    overdueTotal: subtractAmounts(overdueBalance, getLowerAmount(overpaidTotal, overdueBalance)),
+    overpaidTotal,
     balanceDue: sumBalances(unsettledOrders),
   };
 }

@@ -63,7 +63,9 @@ test('a receipt lists the earlier payments that are not void', () => {
   const payment = { amount: '30.00', paymentMethod: 'cash', paidAt: ISSUED_AT };
   const payments = [payment, { ...payment, amount: '300.00', voidedAt: ISSUED_AT }];
 
-  assert.deepEqual(buildReceiptSnapshot(buildSources({ order: { payments } }), '0.00').earlierPayments, [payment]);
+  assert.deepEqual(buildReceiptSnapshot(buildSources({ order: { payments } }), '0.00').earlierPayments, [
+    { ...payment, counterpart: null },
+  ]);
 });
 
 test('a receipt’s balance is what remains after its own payment', () => {

@@ -4,7 +4,10 @@ ALTER TABLE companies ADD COLUMN next_credit_no integer NOT NULL DEFAULT 1;
 
 ALTER TABLE customers ADD COLUMN payment_term_days integer;
 
-ALTER TABLE payments ADD COLUMN reference text;
+ALTER TABLE payments
+  ADD COLUMN reference text,
+  -- For an overpayment that moved between orders: the id, orderId and orderNumber of the opposite payment.
+  ADD COLUMN counterpart json;
 
 ALTER TABLE orders
   ADD COLUMN purchase_order_number text,

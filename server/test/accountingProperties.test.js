@@ -11,6 +11,7 @@ import {
   findActiveReceipt,
   getActiveCredits,
   getActivePayments,
+  getAmountDue,
   groupBalancesByAge,
   needsReceipt,
   negateAmount,
@@ -22,7 +23,14 @@ import {
 import fc from 'fast-check';
 
 import { readBody } from '../../dev/testing/apiClient.js';
-import { addPayment, changeStatus, createShop, createVehicle, issueReceipt } from '../../dev/testing/factories.js';
+import {
+  addPayment,
+  changeStatus,
+  createShop,
+  createVehicle,
+  getOrder,
+  issueReceipt,
+} from '../../dev/testing/factories.js';
 import { addCredit, voidReceipt } from '../../dev/testing/receiptFactories.js';
 import { createReadyOrder, getSummary, readExportRows, runAtTime } from './support/accounting.js';
 import { setUpTestServer } from './support/testServer.js';
@@ -38,7 +46,7 @@ const ALL_DAYS = { startDate: FIRST_DATE, endDate: '2020-01-27' };
 // In UTC, this time is on the next date.
 const getEveningTime = (date) => `${date}T20:00:00-08:00`;
 
-/** Each takes an order and a step, and returns a falsy value when it does not apply to that order. */
+/** Each takes an order and a step, and sends no request when it does not apply to that order. */
 const OPERATIONS = {
   issueReceipt: (client, order) => !findActiveReceipt(order) && issueReceipt(client, order, { amountPaid: '0' }),
   voidReceipt: (client, order) => findActiveReceipt(order) && voidReceipt(client, order),
@@ -50,8 +58,15 @@ const OPERATIONS = {
     const amount = calculateShare(calculatePaidTotal(order), fraction);
     return amount && addPayment(client, order, { amount: negateAmount(amount), paymentMethod: 'card', updatedAt });
   },
+  async moveOverpayment(client, order, { otherOrder, updatedAt }) {
+    await addPayment(client, order, { amount: sumAmounts([getAmountDue(order), '7.77']), updatedAt });
+    const move = { sourceOrderId: order.id, orderId: otherOrder.id, amount: '7.77', updatedAt };
+    return readBody(client.post('/overpayment-moves', move));
+  },
   voidPayment(client, order, { updatedAt }) {
-    const payment = getActivePayments(order).find((candidate) => canVoidPayment(order, candidate));
+    const payment = getActivePayments(order).find(
+      (candidate) => !candidate.counterpart && canVoidPayment(order, candidate),
+    );
     return payment && readBody(client.post(`/payments/${payment.id}/void`, { updatedAt }));
   },
   addCredit(client, order, { fraction, updatedAt }) {
@@ -107,13 +122,14 @@ async function createDeliveredOrders(client, linesByOrder) {
 /** Runs `history` for one customer of a new shop, and calls `closeDay(client, date)` at the end of each day. */
 async function runHistory({ linesByOrder, stepsByDay }, closeDay) {
   const { client } = await createShop({ timeZone: TIME_ZONE });
-  const orders = await runAtTime(getEveningTime(FIRST_DATE), () => createDeliveredOrders(client, linesByOrder));
+  let orders = await runAtTime(getEveningTime(FIRST_DATE), () => createDeliveredOrders(client, linesByOrder));
   for (const [dayIndex, steps] of stepsByDay.entries()) {
     const date = addDaysToLocalDate(FIRST_DATE, dayIndex);
     await runAtTime(getEveningTime(date), async () => {
       for (const step of steps) {
-        const order = orders[step.orderIndex];
-        orders[step.orderIndex] = (await OPERATIONS[step.operationName](client, order, step)) || order;
+        const otherOrder = orders.at(step.orderIndex - 1);
+        await OPERATIONS[step.operationName](client, orders[step.orderIndex], { ...step, otherOrder });
+        orders = await Promise.all(orders.map((order) => getOrder(client, order)));
       }
     });
     await closeDay?.(client, date);

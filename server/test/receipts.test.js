@@ -218,7 +218,7 @@ test('a replacement has a new number and lists the money taken on the void recei
 
   assert.equal(replacement.number, 'R-000002');
   assert.deepEqual(replacement.snapshot.earlierPayments, [
-    { amount: '100.00', paymentMethod: 'card', paidAt: voidedOrder.payments[0].paidAt },
+    { amount: '100.00', paymentMethod: 'card', paidAt: voidedOrder.payments[0].paidAt, counterpart: null },
   ]);
 });
 

@@ -1,4 +1,5 @@
 import {
+  allocateOverpayments,
   allocatePayment,
   calculateCreditableAmount,
   calculateRefundCredit,
@@ -44,13 +45,26 @@ export function queuePayment(order, payment) {
   return queueWrites([buildCreateWrite('createPayment', order, payment)]);
 }
 
-/** Queues one payment for each of `orders` that gets a share of `payment.amount`. */
+function buildMoveWrite({ sourceOrder, order, amount }) {
+  return buildCreateWrite('moveOverpayment', order, {
+    sourceOrderId: sourceOrder.id,
+    sourcePaymentId: randomUUID(),
+    amount,
+  });
+}
+
+/** Settles the unpaid ones of a customer's `orders` with the overpaid ones. */
+export function queueOverpaymentMoves(orders) {
+  return queueWrites(allocateOverpayments(orders).moves.map(buildMoveWrite));
+}
+
+/** Moves the overpayments of `orders`, and then queues one payment for each order that gets a share of `payment.amount`. */
 export function queueAccountPayment(orders, payment) {
-  return queueWrites(
-    allocatePayment(orders, payment.amount).map(({ order, amount }) =>
-      buildCreateWrite('createPayment', order, { ...payment, amount }),
-    ),
+  const { moves, unpaidOrders } = allocateOverpayments(orders);
+  const paymentWrites = allocatePayment(unpaidOrders, payment.amount).map(({ order, amount }) =>
+    buildCreateWrite('createPayment', order, { ...payment, amount }),
   );
+  return queueWrites([...moves.map(buildMoveWrite), ...paymentWrites]);
 }
 
 /** `amount` is unsigned. The credit is rejected when the refund is. */

@@ -8,7 +8,8 @@ import {
 } from '@hoistbook/domain';
 
 import { PAYMENT_METHOD_LABELS } from '../constants/labels';
-import { joinDetails } from '../utils/textFormat';
+import { formatPaymentMove } from '../utils/paymentFormat';
+import { capitalizeText, joinDetails } from '../utils/textFormat';
 import { buildBalanceRow, formatApprovalDetails, listSubtotalRows, renderTerms } from './billingSections';
 import { renderFindings } from './findings';
 import { html, renderText } from './html';
@@ -58,12 +59,19 @@ function renderApprovals({ approval, approvals = approval ? [approval] : [] }, f
   );
 }
 
+function describeEarlierPayment(payment, dateText) {
+  if (payment.counterpart) {
+    return joinDetails(capitalizeText(formatPaymentMove(payment)), dateText);
+  }
+  return joinDetails(
+    `${isRefund(payment) ? 'Refunded' : 'Paid'} ${dateText}`,
+    PAYMENT_METHOD_LABELS[payment.paymentMethod],
+  );
+}
+
 function listPaymentRows({ amountPaid, paymentMethod, snapshot }, format) {
   const earlierRows = snapshot.earlierPayments.map((payment) => ({
-    label: joinDetails(
-      `${isRefund(payment) ? 'Refunded' : 'Paid'} ${format.formatDate(payment.paidAt)}`,
-      PAYMENT_METHOD_LABELS[payment.paymentMethod],
-    ),
+    label: describeEarlierPayment(payment, format.formatDate(payment.paidAt)),
     amount: payment.amount,
   }));
   const label = joinDetails(
@@ -78,9 +86,13 @@ function describeChange(change) {
     return joinDetails(change.number ? `Credit note ${change.number}` : 'Credit', change.reason);
   }
   // The amount of a void has the opposite sign of its payment.
-  const [positiveLabel, negativeLabel] =
-    change.type === 'payment' ? ['Payment', 'Refund'] : ['Refund voided', 'Payment voided'];
-  const label = compareAmounts(change.amount, 0) > 0 ? positiveLabel : negativeLabel;
+  const isVoid = change.type === 'paymentVoid';
+  const payment = { ...change, amount: isVoid ? negateAmount(change.amount) : change.amount };
+  if (payment.counterpart) {
+    return joinDetails(`Overpayment ${formatPaymentMove(payment)}`, isVoid && 'voided');
+  }
+  const noun = isRefund(payment) ? 'Refund' : 'Payment';
+  const label = isVoid ? `${noun} voided` : noun;
   return joinDetails(label, PAYMENT_METHOD_LABELS[change.paymentMethod], change.reference);
 }
 

@@ -96,9 +96,14 @@ function applyResults(outbox, results, openCompanyId) {
   return entries;
 }
 
-function buildResponse({ entry: { type, payload }, error, record = error?.details.record }) {
+/** The response of a write that changes several orders has the others in `relatedOrders`. */
+function listResponses({ entry: { type, payload }, error, record = error?.details.record }) {
   const { tableName, getRecordId } = OPERATIONS[type];
-  return { tableName, id: getRecordId(payload), record };
+  if (!record?.relatedOrders) {
+    return [{ tableName, id: getRecordId(payload), record }];
+  }
+  const { relatedOrders, ...writtenOrder } = record;
+  return [writtenOrder, ...relatedOrders].map((order) => ({ tableName, id: order.id, record: order }));
 }
 
 /** The cache gets each change before its entry is removed, so the change is always on screen. */
@@ -111,7 +116,7 @@ export function storeResults(allResults) {
     const openCompanyId = selectCompanyId(getState());
     const responses = results
       .filter(({ entry, error }) => entry.companyId === openCompanyId && (!error || error.details.record))
-      .map(buildResponse);
+      .flatMap(listResponses);
     await dispatch(updateCache(responsesReceived({ cacheKey: getState().cache.cacheKey, responses })));
     // A full disk must not stop the outbox. An entry whose result was not stored is sent again after a restart, with
     // the same Idempotency-Key.

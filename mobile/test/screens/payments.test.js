@@ -10,6 +10,7 @@ import {
   getOrder,
   issueReceipt,
 } from '../../../dev/testing/factories';
+import { createOverpaidAccount } from '../../../dev/testing/receiptFactories';
 import {
   fillFields,
   findHeading,
@@ -257,4 +258,32 @@ test('a customer’s statement is shared with their open invoices', async () => 
 
   await waitFor(() => expect(phone.pdf.sharePdf).toHaveBeenCalled());
   expect(phone.pdf.sharePdf.mock.calls[0][0].html).toMatch(/R-000001.*R-000002.*\$200\.00/s);
+});
+
+/** Opens the page of a customer with one order that is overpaid by 30.00, and an `unpaidOrder` of 100.00. */
+async function openOverpaidAccount() {
+  const shop = await createShop();
+  const { unpaidOrder } = await createOverpaidAccount(shop.client);
+  await openBoard(shop);
+  await openDrawerItem('Customers');
+  await pressText('Owes $70.00');
+  return { client: shop.client, unpaidOrder };
+}
+
+test('paying the statement’s balance also uses the overpayment that lowered it', async () => {
+  const { client, unpaidOrder } = await openOverpaidAccount();
+
+  await pressButton('Record payment');
+  await pressButton('Save');
+
+  await waitForServerOrder(client, unpaidOrder, { payments: [{ amount: '30.00' }, { amount: '70.00' }] });
+});
+
+test('an overpayment is used without a new payment', async () => {
+  const { client, unpaidOrder } = await openOverpaidAccount();
+
+  await pressText('Use the $30.00 overpaid');
+  await pressButton('Use it');
+
+  await waitForServerOrder(client, unpaidOrder, { balanceDue: '70.00' });
 });

@@ -6,8 +6,8 @@ import {
   getOrder,
   issueReceipt,
 } from '../../../dev/testing/factories';
-import { addCredit, voidReceipt } from '../../../dev/testing/receiptFactories';
-import { queuePaymentVoid, queueRefund, queueWriteOff } from '../../src/actions/paymentActions';
+import { addCredit, createOverpaidAccount, voidReceipt } from '../../../dev/testing/receiptFactories';
+import { queueOverpaymentMoves, queuePaymentVoid, queueRefund, queueWriteOff } from '../../src/actions/paymentActions';
 import { selectOrder } from '../../src/store/recordSelectors';
 import { synchronizeRecords } from '../../src/sync/synchronizeRecords';
 import { listEntryStates, openStore, reconnectAndSync } from '../support/syncedStore';
@@ -95,4 +95,17 @@ test('a balance that another phone has written off is not written off twice', as
   await reconnectAndSync(app);
 
   expect(listEntryStates(app.store)).toEqual(['total_changed']);
+});
+
+test('a moved overpayment stays off its order when the pull after it fails', async () => {
+  const shop = await createShop();
+  const { overpaidOrder, unpaidOrder } = await createOverpaidAccount(shop.client);
+  const { phone, store } = await openStore(shop);
+  phone.network.stubResponse('GET /sync', { status: 404, body: 'Not the API' });
+
+  await store.dispatch(queueOverpaymentMoves([overpaidOrder, unpaidOrder]));
+  await store.dispatch(synchronizeRecords());
+
+  expect(listEntryStates(store)).toEqual([]);
+  expect(selectOrder(store.getState(), overpaidOrder.id).balanceDue).toBe('0.00');
 });

@@ -1,8 +1,10 @@
 import { randomUUID } from 'node:crypto';
 
 import {
+  buildMovedPayments,
   buildNewPayment,
   canKeepFee,
+  canMoveOverpayment,
   canRecordPayment,
   canVoidPayment,
   findRefundCredit,
@@ -12,14 +14,20 @@ import {
 import * as paymentModel from '../models/paymentModel.js';
 import { ConflictError } from '../utils/errors.js';
 import { recordCreditVoid } from './creditController.js';
-import { requireOrder, requireOrderChild } from './orderAccess.js';
+import { findVisibleOrder, requireOrder, requireOrderChild } from './orderAccess.js';
 import { recalculateOrder, recordEvent } from './orderChanges.js';
 
-export async function recordPayment(context, order, { id = randomUUID(), ...values }) {
-  const { db, companyId, writtenAt } = context;
-  const { amount, paymentMethod } = values;
-  await paymentModel.insertPayment(db, { ...buildNewPayment(order, { ...values, id }, writtenAt), companyId });
-  await recordEvent(context, order.id, 'payment_recorded', { amount, paymentMethod });
+function recordPaymentEvent(context, eventType, { orderId, amount, paymentMethod, counterpart }) {
+  return recordEvent(context, orderId, eventType, { amount, paymentMethod, ...(counterpart && { counterpart }) });
+}
+
+async function storePayment(context, payment) {
+  await paymentModel.insertPayment(context.db, { ...payment, companyId: context.companyId });
+  await recordPaymentEvent(context, 'payment_recorded', payment);
+}
+
+export function recordPayment(context, order, { id = randomUUID(), ...values }) {
+  return storePayment(context, buildNewPayment(order, { ...values, id }, context.writtenAt));
 }
 
 /** Money that was received is recorded in every status and above the balance, because the write can arrive late. */
@@ -37,23 +45,58 @@ export async function createPayment(context) {
   return recalculateOrder(context, order.id);
 }
 
-export async function voidPayment(context) {
-  const { db, companyId, params, writtenAt } = context;
-  const { order, child: payment } = await requireOrderChild(context, 'payments', params.id);
-  if (payment.voidedAt) {
-    return order.id;
+/** A move and its void change two orders. So an order that has moves is returned with the others, as `relatedOrders`. */
+export async function findOrderWithCounterparts(context, orderId) {
+  const order = await findVisibleOrder(context, orderId);
+  const relatedOrderIds = new Set(order?.payments.flatMap(({ counterpart }) => counterpart?.orderId ?? []));
+  const relatedOrders = [];
+  for (const relatedOrderId of relatedOrderIds) {
+    relatedOrders.push(await requireOrder(context, relatedOrderId));
   }
+  return relatedOrders.length > 0 ? { ...order, relatedOrders } : order;
+}
+
+export async function moveOverpayment(context) {
+  const { body, writtenAt } = context;
+  const sourceOrder = await requireOrder(context, body.sourceOrderId);
+  const targetOrder = await requireOrder(context, body.orderId);
+  if (!canMoveOverpayment(sourceOrder, targetOrder, body.amount)) {
+    const message = `order ${sourceOrder.id} is not another order of the same customer that is overpaid by ${body.amount}`;
+    throw new ConflictError('overpayment_required', message);
+  }
+  const move = { id: randomUUID(), sourcePaymentId: randomUUID(), ...body };
+  const { sourcePayment, targetPayment } = buildMovedPayments(sourceOrder, targetOrder, move, writtenAt);
+  await storePayment(context, sourcePayment);
+  await storePayment(context, targetPayment);
+  await recalculateOrder(context, sourceOrder.id);
+  return recalculateOrder(context, targetOrder.id);
+}
+
+async function recordPaymentVoid(context, order, payment) {
+  const { db, companyId, writtenAt } = context;
   if (!canVoidPayment(order, payment)) {
     throw new ConflictError('payment_refunded', `voiding payment ${payment.id} makes the paid total negative`);
   }
-  const { amount, paymentMethod } = payment;
   await paymentModel.updatePayment(db, { companyId, id: payment.id, voidedAt: getOrderWriteTime(order, writtenAt) });
-  await recordEvent(context, order.id, 'payment_voided', { amount, paymentMethod });
+  await recordPaymentEvent(context, 'payment_voided', payment);
   const refundCredit = findRefundCredit(order, payment);
   if (refundCredit) {
     await recordCreditVoid(context, order, refundCredit);
   }
   return recalculateOrder(context, order.id);
+}
+
+/** Also voids the credit of a refund, and the counterpart of a moved overpayment. */
+export async function voidPayment(context) {
+  const { order, child: payment } = await requireOrderChild(context, 'payments', context.params.id);
+  if (payment.voidedAt) {
+    return order.id;
+  }
+  if (payment.counterpart) {
+    const counterpart = await requireOrderChild(context, 'payments', payment.counterpart.id);
+    await recordPaymentVoid(context, counterpart.order, counterpart.child);
+  }
+  return recordPaymentVoid(context, order, payment);
 }
 
 export async function setCancellationFee(context) {

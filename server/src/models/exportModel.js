@@ -145,6 +145,7 @@ export function readTaxBatches(db, period) {
 export function readPaymentBatches(db, period) {
   const query = `
     SELECT ARRAY[paid_at::text, position::text] AS "sortKey", amount, payment_method AS "paymentMethod", reference,
+      (counterpart ->> 'orderNumber')::integer AS "counterpartOrderNumber",
       ${buildLocalTime('paid_at')} AS "paidAt", ${buildLocalTime('voided_at')} AS "voidedAt", ${ORDER_LABEL_COLUMNS},
       (SELECT number FROM receipts WHERE company_id = $1 AND order_id = orders.id AND voided_at IS NULL)
         AS "receiptNumber"

@@ -7,6 +7,7 @@ const payments = defineTable('payments', {
     amount: 'decimal',
     paymentMethod: 'text',
     reference: 'text',
+    counterpart: 'json',
     paidAt: 'timestamp',
     voidedAt: 'timestamp',
   },

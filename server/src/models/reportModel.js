@@ -10,8 +10,8 @@ const POSTED_CONDITION = buildPeriodCondition('posted_at');
 // Every other ledger entry is a reversal: a credit note or a void.
 const SALE_CONDITION = `(document_type = 'receipt' AND NOT is_void)`;
 
-// A void payment was recorded by mistake. No money moved, so it counts on no day.
-const COLLECTED_CONDITION = `${buildPeriodCondition('paid_at')} AND voided_at IS NULL`;
+// No money was taken or returned for a void payment, or for an overpayment that moved between orders.
+const COLLECTED_CONDITION = `${buildPeriodCondition('paid_at')} AND voided_at IS NULL AND counterpart IS NULL`;
 
 const DELIVERED_CONDITION = `${buildPeriodCondition('closed_at')} AND status = 'delivered'`;
 

@@ -1,4 +1,10 @@
-import { cancellationFeeSchema, createCreditSchema, createPaymentSchema, queuedWriteSchema } from '@hoistbook/domain';
+import {
+  cancellationFeeSchema,
+  createCreditSchema,
+  createPaymentSchema,
+  moveOverpaymentSchema,
+  queuedWriteSchema,
+} from '@hoistbook/domain';
 
 import * as creditController from '../controllers/creditController.js';
 import { findVisibleOrder } from '../controllers/orderAccess.js';
@@ -21,7 +27,16 @@ export const paymentRoutes = [
     permission: 'manageDocuments',
     body: queuedWriteSchema,
     controller: paymentController.voidPayment,
-    findRecord: findVisibleOrder,
+    findRecord: paymentController.findOrderWithCounterparts,
+  }),
+  defineCompanyWrite({
+    method: 'post',
+    path: '/overpayment-moves',
+    permission: 'manageDocuments',
+    body: moveOverpaymentSchema,
+    controller: paymentController.moveOverpayment,
+    findRecord: paymentController.findOrderWithCounterparts,
+    status: 201,
   }),
   defineCompanyWrite({
     method: 'post',

@@ -69,4 +69,5 @@ export const PAYMENT_COLUMNS = {
   Voided: (row) => row.voidedAt,
   'Voided amount': (row) => row.voidedAt && buildDecimalCell(row.amount),
   Reference: (row) => row.reference,
+  'Moved to or from order': (row) => row.counterpartOrderNumber,
 };

@@ -1,4 +1,4 @@
-import { isOrderUnpaid, sumBalances } from '@hoistbook/domain';
+import { allocateOverpayments, sumBalances } from '@hoistbook/domain';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
@@ -22,7 +22,7 @@ export default function OrderCustomerRow({ order }) {
   const customer = useSelector((state) => selectOrderCustomer(state, order));
   const vehicle = useSelector((state) => selectOrderVehicle(state, order));
   const unsettledOrders = useSelector((state) => selectUnsettledOrders(state, order.customerId));
-  const otherUnpaidOrders = unsettledOrders.filter((other) => other.id !== order.id && isOrderUnpaid(other));
+  const otherUnpaidOrders = allocateOverpayments(unsettledOrders.filter((other) => other.id !== order.id)).unpaidOrders;
 
   return (
     <Row style={styles.row}>

@@ -1,6 +1,7 @@
 import { APPROVAL_METHOD_LABELS, ORDER_STATUS_DISPLAY, PAYMENT_METHOD_LABELS } from '../../constants/labels';
 import { formatDay, formatDayAndTime, formatShortDate, formatTime, parseLocalDate } from '../../utils/dateFormat';
 import { formatCount, formatNumber } from '../../utils/numberFormat';
+import { formatPaymentMove } from '../../utils/paymentFormat';
 import { capitalizeText } from '../../utils/textFormat';
 
 /** For each field of an `order_updated` payload, a function of its new value and the formatters. */
@@ -50,9 +51,13 @@ function describeApproval(payload, { formatAmount }) {
   return details.filter(Boolean).join(', ');
 }
 
-function describePayment({ amount, paymentMethod }, { formatAmount }) {
+function describePayment({ amount, paymentMethod, counterpart }, { formatAmount }) {
+  const amountText = formatAmount(amount.replace('-', ''));
+  if (counterpart) {
+    return `an overpayment of ${amountText} ${formatPaymentMove({ amount, counterpart })}`;
+  }
   const noun = amount.startsWith('-') ? 'refund' : 'payment';
-  return `a ${noun} of ${formatAmount(amount.replace('-', ''))} (${PAYMENT_METHOD_LABELS[paymentMethod].toLowerCase()})`;
+  return `a ${noun} of ${amountText} (${PAYMENT_METHOD_LABELS[paymentMethod].toLowerCase()})`;
 }
 
 function describeTimeCorrection({ number, previousApprovedAt, approvedAt }) {

@@ -1,4 +1,5 @@
 import {
+  allocateOverpayments,
   allocatePayment,
   compareAmounts,
   OVERPAYMENT_MESSAGE,
@@ -27,7 +28,7 @@ import PaymentMethodChips from './PaymentMethodChips';
 import { useBalanceGuard } from './useBalanceGuard';
 import { getDefaultPaymentMethod, useTenderForm } from './useTenderForm';
 
-/** Records one payment that settles the customer's unpaid orders, oldest first. */
+/** Records one payment that settles the customer's unpaid orders, oldest first, after any overpayment has. */
 export default function AccountPaymentSheet({ customer, onClose }) {
   const dispatch = useDispatch();
   const askConfirmation = useConfirm();
@@ -49,10 +50,11 @@ export default function AccountPaymentSheet({ customer, onClose }) {
     initialChoices: { paymentMethod, paidAt: null },
     onSubmit: handleSubmit,
   });
-  const allocations = form.tender ? allocatePayment(orders, form.tender.amount) : [];
+  const { moves, unpaidOrders } = allocateOverpayments(orders);
+  const allocations = form.tender ? allocatePayment(unpaidOrders, form.tender.amount) : [];
 
   async function handleSubmit(payment) {
-    const paidOrders = allocatePayment(orders, payment.amount).map(({ order }) => order);
+    const paidOrders = allocatePayment(unpaidOrders, payment.amount).map(({ order }) => order);
     if (paidOrders.length === 0) {
       throw createFieldError('amount', OVERPAYMENT_MESSAGE);
     }
@@ -83,7 +85,7 @@ export default function AccountPaymentSheet({ customer, onClose }) {
         orders={allocations.map(({ order }) => order)}
         autoFocus={Boolean(customer.paymentTermDays)}
       />
-      {allocations.length > 0 && <AllocationSummary allocations={allocations} balanceDue={balanceDue} />}
+      {allocations.length > 0 && <AllocationSummary moves={moves} allocations={allocations} balanceDue={balanceDue} />}
     </Sheet>
   );
 }

@@ -27,8 +27,8 @@ function AllocationLine({ order, amount }) {
   );
 }
 
-/** Shows the result of `allocatePayment`, and what it leaves of the customer's `balanceDue`. */
-export default function AllocationSummary({ allocations, balanceDue }) {
+/** Shows the `moves` of `allocateOverpayments`, the result of `allocatePayment`, and what it leaves of the customer's `balanceDue`. */
+export default function AllocationSummary({ moves, allocations, balanceDue }) {
   const formatAmount = useAmountFormat();
   const olderAllocations = allocations.slice(0, -MAX_LINE_COUNT);
   const remainingBalance = subtractAmounts(balanceDue, sumAllocations(allocations));
@@ -36,6 +36,11 @@ export default function AllocationSummary({ allocations, balanceDue }) {
   return (
     <View>
       <Text weight="medium">Pays {formatCount(allocations.length, 'order')}, oldest first</Text>
+      {moves.length > 0 && (
+        <Text variant="small" color="secondaryText">
+          The {formatAmount(sumAllocations(moves))} overpaid earlier is used first.
+        </Text>
+      )}
       {olderAllocations.length > 0 && (
         <AmountLine
           label={formatCount(olderAllocations.length, 'older order')}

@@ -1,4 +1,4 @@
-import { buildStatement, compareAmounts } from '@hoistbook/domain';
+import { buildStatement, compareAmounts, getLowerAmount, negateAmount } from '@hoistbook/domain';
 import { useMemo, useState } from 'react';
 import { useSelector } from 'react-redux';
 
@@ -13,6 +13,7 @@ import { useWriteAction } from '../../hooks/useWriteAction';
 import { selectCustomer } from '../../store/recordSelectors';
 import AccountPaymentSheet from './AccountPaymentSheet';
 import { selectUnsettledOrders } from './balanceSelectors';
+import OverpaymentRow from './OverpaymentRow';
 import StatementRow from './StatementRow';
 
 const COLLAPSED_ROW_COUNT = 5;
@@ -34,12 +35,13 @@ export default function CustomerBalanceCard({ customerId }) {
   if (orders.length === 0) {
     return null;
   }
-  const { items, unpaidTotal, overpaidTotal } = statement;
-  const hasUnpaidOrders = compareAmounts(unpaidTotal, 0) > 0;
+  const { items, unpaidTotal, overpaidTotal, balanceDue } = statement;
+  const movableAmount = getLowerAmount(unpaidTotal, overpaidTotal);
+  const isOverpaid = compareAmounts(balanceDue, 0) < 0;
   const visibleItems = isExpanded ? items : items.slice(0, COLLAPSED_ROW_COUNT);
   return (
     <Card
-      title={hasUnpaidOrders ? `Owes ${formatAmount(unpaidTotal)}` : `Overpaid ${formatAmount(overpaidTotal)}`}
+      title={isOverpaid ? `Overpaid ${formatAmount(negateAmount(balanceDue))}` : `Owes ${formatAmount(balanceDue)}`}
       icon="cash-clock"
       isList
       action={{ label: 'Share statement', onPress: handleShare }}
@@ -50,7 +52,8 @@ export default function CustomerBalanceCard({ customerId }) {
       {visibleItems.length < items.length && (
         <ListRow title={`Show all ${items.length}`} onPress={() => setIsExpanded(true)} />
       )}
-      {hasUnpaidOrders && (
+      {compareAmounts(movableAmount, 0) > 0 && <OverpaymentRow orders={orders} amount={movableAmount} />}
+      {compareAmounts(balanceDue, 0) > 0 && (
         <RowFrame>
           <Button variant="secondary" icon="cash" onPress={handlePayment}>
             Record payment

@@ -10,18 +10,36 @@ import { useAmountFormat } from '../../hooks/useCompany';
 import { useConfirm } from '../../hooks/useConfirm';
 import { useWriteAction } from '../../hooks/useWriteAction';
 import { formatDayAndTime } from '../../utils/dateFormat';
+import { formatPaymentMove } from '../../utils/paymentFormat';
 import { capitalizeText, joinDetails } from '../../utils/textFormat';
 import { VOID_DISPLAY } from './balanceDisplay';
 import RowAmount from './RowAmount';
 
 const METHOD_ICONS = { cash: 'cash', card: 'credit-card-outline', transfer: 'bank-outline', other: 'wallet-outline' };
 
-/** A payment or refund. Pressing it offers to void it. */
+/** Returns the row's `icon` and `title`, and the `noun` and `voidEffect` for the confirmation of a void. */
+function describePayment(order, payment) {
+  if (payment.counterpart) {
+    const title = capitalizeText(formatPaymentMove(payment));
+    return { icon: 'swap-horizontal', title, noun: 'move', voidEffect: 'It goes back to the order that was overpaid.' };
+  }
+  const noun = isRefund(payment) ? 'refund' : 'payment';
+  return {
+    icon: isRefund(payment) ? 'cash-refund' : METHOD_ICONS[payment.paymentMethod],
+    title: `${PAYMENT_METHOD_LABELS[payment.paymentMethod]} ${noun}`,
+    noun,
+    voidEffect: findRefundCredit(order, payment)
+      ? 'The price that it lowered goes back up.'
+      : 'It stops counting toward the balance.',
+  };
+}
+
+/** A payment, refund or moved overpayment. Pressing it offers to void it. */
 export default function PaymentRow({ order, payment }) {
   const dispatch = useDispatch();
   const askConfirmation = useConfirm();
   const formatAmount = useAmountFormat();
-  const noun = isRefund(payment) ? 'refund' : 'payment';
+  const { icon, title, noun, voidEffect } = describePayment(order, payment);
 
   const [handleVoid] = useWriteAction(async () => {
     if (!canVoidPayment(order, payment)) {
@@ -31,9 +49,7 @@ export default function PaymentRow({ order, payment }) {
     const amount = formatAmount(isRefund(payment) ? negateAmount(payment.amount) : payment.amount);
     const isConfirmed = await askConfirmation({
       title: `Void this ${noun} of ${amount}?`,
-      message: findRefundCredit(order, payment)
-        ? 'Use this for a mistake. The price that it lowered goes back up.'
-        : 'Use this for a mistake. It stops counting toward the balance.',
+      message: `Use this for a mistake. ${voidEffect}`,
       confirmLabel: `Void ${noun}`,
       cancelLabel: 'Keep it',
     });
@@ -44,8 +60,8 @@ export default function PaymentRow({ order, payment }) {
 
   return (
     <ListRow
-      icon={isRefund(payment) ? 'cash-refund' : METHOD_ICONS[payment.paymentMethod]}
-      title={`${PAYMENT_METHOD_LABELS[payment.paymentMethod]} ${noun}`}
+      icon={icon}
+      title={title}
       subtitle={joinDetails(capitalizeText(formatDayAndTime(payment.paidAt)), payment.reference)}
       trailing={<RowAmount value={formatAmount(payment.amount)} status={payment.voidedAt && VOID_DISPLAY} />}
       onPress={payment.voidedAt ? undefined : handleVoid}

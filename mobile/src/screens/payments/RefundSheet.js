@@ -3,6 +3,7 @@ import {
   calculateRefundCredit,
   canRecordPayment,
   isOrderOverpaid,
+  isSaleReversed,
   negateAmount,
   refundTenderSchema,
   subtractAmounts,
@@ -31,6 +32,13 @@ const PRICE_OPTIONS = [
   { value: false, label: 'Still owed' },
 ];
 
+function getDefaultAmount(order) {
+  if (isOrderOverpaid(order)) {
+    return negateAmount(order.balanceDue);
+  }
+  return isSaleReversed(order) ? calculatePaidTotal(order) : '';
+}
+
 export default function RefundSheet({ order: initialOrder, onClose }) {
   const dispatch = useDispatch();
   const formatAmount = useAmountFormat();
@@ -38,7 +46,7 @@ export default function RefundSheet({ order: initialOrder, onClose }) {
   const paidTotal = calculatePaidTotal(order);
   const form = useTenderForm({
     schema: refundTenderSchema,
-    defaultAmount: isOrderOverpaid(order) ? negateAmount(order.balanceDue) : '',
+    defaultAmount: getDefaultAmount(order),
     defaultTexts: { reason: '' },
     initialChoices: { paymentMethod: getDefaultPaymentMethod([order]), lowersPrice: true },
     async onSubmit(refund) {
@@ -64,7 +72,7 @@ export default function RefundSheet({ order: initialOrder, onClose }) {
         form={form}
         label="Amount refunded"
         hint={`The customer has paid ${formatAmount(paidTotal)}.`}
-        autoFocus={!isOrderOverpaid(order)}
+        autoFocus={!getDefaultAmount(order)}
       />
       {creditAmount && (
         <ChipGroup

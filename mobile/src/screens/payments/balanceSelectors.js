@@ -1,4 +1,4 @@
-import { isOrderUnpaid, listUnsettledOrders, sumBalances } from '@hoistbook/domain';
+import { compareAmounts, listUnsettledOrders, sumBalances } from '@hoistbook/domain';
 import { createSelector } from '@reduxjs/toolkit';
 
 import { selectOrders } from '../../store/recordSelectors';
@@ -18,8 +18,8 @@ const selectUnsettledOrdersByCustomerId = createSelector([selectOrders], (orders
 export const selectUnsettledOrders = (state, customerId) =>
   selectUnsettledOrdersByCustomerId(state)[customerId] ?? NO_ORDERS;
 
-/** Returns the sum of the customer's unpaid orders, or null when there is none. Overpayments do not offset it. */
+/** Returns the sum of the customer's unpaid orders less their overpayments, or null when nothing remains. */
 export function selectCustomerBalanceDue(state, customerId) {
-  const unpaidOrders = selectUnsettledOrders(state, customerId).filter(isOrderUnpaid);
-  return unpaidOrders.length > 0 ? sumBalances(unpaidOrders) : null;
+  const balanceDue = sumBalances(selectUnsettledOrders(state, customerId));
+  return compareAmounts(balanceDue, 0) > 0 ? balanceDue : null;
 }

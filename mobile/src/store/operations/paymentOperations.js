@@ -1,6 +1,20 @@
-import { buildNewCredit, buildNewPayment, canKeepFee, findRefundCredit, getOrderWriteTime } from '@hoistbook/domain';
+import {
+  buildMovedPayments,
+  buildNewCredit,
+  buildNewPayment,
+  canKeepFee,
+  canMoveOverpayment,
+  findRefundCredit,
+  getOrderWriteTime,
+} from '@hoistbook/domain';
 
-import { addOrderItem, changeOrderItem, defineOrderOperation } from './orderChildOperations';
+import {
+  addOrderItem,
+  changeOrderItem,
+  changePendingOrder,
+  defineOrderOperation,
+  findOrderItem,
+} from './orderChildOperations';
 
 function voidOrderItem(order, arrayName, id, { updatedAt }) {
   return changeOrderItem(order, arrayName, id, (item) => ({
@@ -10,10 +24,28 @@ function voidOrderItem(order, arrayName, id, { updatedAt }) {
 }
 
 /** Voiding a refund also voids its credit. */
-function voidPayment(order, { id }, write) {
+function voidPayment(order, id, write) {
   const changedOrder = voidOrderItem(order, 'payments', id, write);
   const refundCredit = findRefundCredit(order, { id });
   return refundCredit ? voidOrderItem(changedOrder, 'credits', refundCredit.id, write) : changedOrder;
+}
+
+/** Voiding a moved overpayment also voids its counterpart. */
+function applyPaymentVoid(editor, payload, write) {
+  const payment = findOrderItem(editor.getRecord('orders', payload.orderId), 'payments', payload.id);
+  for (const { orderId, id } of [payment, payment?.counterpart].filter(Boolean)) {
+    changePendingOrder(editor, orderId, (order) => voidPayment(order, id, write));
+  }
+}
+
+function applyOverpaymentMove(editor, payload, { updatedAt }) {
+  const sourceOrder = editor.getRecord('orders', payload.sourceOrderId);
+  const targetOrder = editor.getRecord('orders', payload.orderId);
+  if (sourceOrder && targetOrder && canMoveOverpayment(sourceOrder, targetOrder, payload.amount)) {
+    for (const payment of Object.values(buildMovedPayments(sourceOrder, targetOrder, payload, updatedAt))) {
+      changePendingOrder(editor, payment.orderId, (order) => addOrderItem(order, 'payments', payment, 'paidAt'));
+    }
+  }
 }
 
 export const paymentOperations = {
@@ -26,7 +58,11 @@ export const paymentOperations = {
   }),
   voidPayment: defineOrderOperation({
     buildRequest: ({ id }) => ({ method: 'POST', url: `/payments/${id}/void` }),
-    changeOrder: voidPayment,
+    applyWrite: applyPaymentVoid,
+  }),
+  moveOverpayment: defineOrderOperation({
+    buildRequest: (data) => ({ method: 'POST', url: '/overpayment-moves', data }),
+    applyWrite: applyOverpaymentMove,
   }),
   createCredit: defineOrderOperation({
     kind: 'create',
