@@ -33,7 +33,7 @@ function migrateOrder(order) {
     quotes: order.quotes.map(
       addDefaults({ approvalContact: null, signaturePath: null, suppliesRate: '0', dismissedLineIds: [] }),
     ),
-    payments: order.payments.map(addDefaults({ reference: null })),
+    payments: order.payments.map(addDefaults({ reference: null, counterpart: null })),
     credits: [],
   };
 }

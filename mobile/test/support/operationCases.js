@@ -9,7 +9,7 @@ import { createJobTemplate } from '../../../dev/testing/jobFactories';
 import { RED_LOGO_DATA_URL, uploadLogo } from '../../../dev/testing/logoImages';
 import { addMedia } from '../../../dev/testing/mediaFactories';
 import { createOrderWithDeclinedWipers, createRevisedTireOrder } from '../../../dev/testing/quoteFactories';
-import { addCredit } from '../../../dev/testing/receiptFactories';
+import { addCredit, moveOverpayment, prepareOverpaymentMove } from '../../../dev/testing/receiptFactories';
 
 const APPROVAL = { status: 'accepted', approvedByName: 'Marcus Webb', approvalMethod: 'in_person' };
 
@@ -185,6 +185,8 @@ export const OPERATION_CASES = [
   ['voidCredit', '', withItem(createCreditedOrder, 'credits')],
   ['setCancellationFee', '', withOrder(createCancelledPaidOrder, { amount: '4.00' })],
   ['voidPayment', '', withItem(createPaidOrder, 'payments')],
+  ['moveOverpayment', '', prepareOverpaymentMove],
+  ['voidPayment', 'of a moved overpayment', moveOverpayment],
   [
     'createReminder',
     'for an order',

@@ -10,7 +10,7 @@ import { buildJobTemplate, createJobTemplate } from '../../../dev/testing/jobFac
 import { decodeDataUrl, RED_LOGO_DATA_URL, uploadLogo } from '../../../dev/testing/logoImages.js';
 import { addMedia, buildMedia, MEDIA_FIXTURES, reserveUpload } from '../../../dev/testing/mediaFactories.js';
 import { createDraft, createOrderWithDeclinedWipers } from '../../../dev/testing/quoteFactories.js';
-import { addCredit } from '../../../dev/testing/receiptFactories.js';
+import { addCredit, prepareOverpaymentMove } from '../../../dev/testing/receiptFactories.js';
 
 const { photo, thumbnail } = MEDIA_FIXTURES;
 
@@ -153,6 +153,7 @@ export const ROUTE_CASES = [
   ['POST /receipts/:id/void', 'managers', withRecord(createReceipt, { reason: 'Wrong name' })],
   ['POST /payments', 'managers', withOrderId({ paymentMethod: 'cash', amount: '10' })],
   ['POST /payments/:id/void', 'managers', withRecord(createPayment)],
+  ['POST /overpayment-moves', 'managers', async (shop) => ({ body: await prepareOverpaymentMove(shop) })],
   ['POST /credits', 'managers', withOrderId({ amount: '10', reason: 'Goodwill' })],
   ['POST /credits/:id/void', 'managers', withRecord(createCredit)],
   ['POST /orders/:id/cancellation-fee', 'managers', withRecord(createCancelledOrder, { amount: '0' })],

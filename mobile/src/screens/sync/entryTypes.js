@@ -9,6 +9,7 @@ import {
   createPaymentSchema,
   createReminderSchema,
   createVehicleSchema,
+  moveOverpaymentSchema,
   updateCompanySchema,
   updateMediaSchema,
 } from '@hoistbook/domain';
@@ -61,6 +62,7 @@ export const ENTRY_TYPES = {
   },
   answerQuote: { ...QUOTE, getTitle: ({ status }) => (status === 'accepted' ? 'Quote approved' : 'Quote rejected') },
   createPayment: { ...PAYMENT, getTitle: ({ amount }) => (amount.startsWith('-') ? 'Refund' : 'Payment') },
+  moveOverpayment: { icon: 'swap-horizontal', schema: moveOverpaymentSchema, getTitle: () => 'Overpayment used' },
   voidPayment: { ...PAYMENT, getTitle: () => 'Payment voided' },
   updateMedia: { icon: 'camera-outline', schema: updateMediaSchema, getTitle: () => 'Photo or video edited' },
   createCredit: { ...CREDIT, getTitle: () => 'Price lowered' },
