@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { buildIdentity, createCustomerIndex } from './customerIndex.js';
 import { mergeCustomerValues, mergeVehicleValues } from './mergeValues.js';
 import { excludeRow, reportProblem } from './rowProblems.js';
-import { createVehicleIndex, getVehicleNames } from './vehicleIndex.js';
+import { createVehicleIndex, DEFAULT_VEHICLE_NAMES } from './vehicleIndex.js';
 
 /** Rows that say more about their customer go first, so that a row with only a name is compared with all of them. */
 function sortByDetail(rows) {
@@ -67,7 +67,8 @@ function mergeVehicles(rows, { vehicleIndex, isOwnExport }) {
 function completeVehicles(vehicles, rows) {
   const rowsByNumber = new Map(rows.map((row) => [row.rowNumber, row]));
   for (const vehicle of vehicles.filter(({ make, model }) => !make || !model)) {
-    Object.assign(vehicle, getVehicleNames(vehicle));
+    vehicle.make ??= DEFAULT_VEHICLE_NAMES.make;
+    vehicle.model ??= DEFAULT_VEHICLE_NAMES.model;
     const message = `The make or model is missing, so the vehicle is named “${vehicle.make} ${vehicle.model}”.`;
     reportProblem(rowsByNumber.get(vehicle.rowNumber), 'incomplete_vehicle', message);
   }

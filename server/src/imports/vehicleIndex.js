@@ -1,17 +1,16 @@
 import { buildPlateKey, normalizeSearchValue } from '@hoistbook/domain';
 
 /** A vehicle must have a make and a model. The defaults read as "Unknown vehicle" or "Honda vehicle". */
-export function getVehicleNames({ make = 'Unknown', model = 'vehicle' }) {
-  return { make, model };
-}
+export const DEFAULT_VEHICLE_NAMES = { make: 'Unknown', model: 'vehicle' };
 
-function buildDescriptionKey(vehicle) {
-  const { make, model } = getVehicleNames(vehicle);
-  return `${vehicle.customerId}\n${vehicle.year ?? ''}\n${normalizeSearchValue(`${make}${model}`)}`;
-}
+const DESCRIPTION_FIELD_NAMES = ['year', 'make', 'model', 'color'];
 
-function areCompatible(left, right) {
-  return !left || !right || normalizeSearchValue(left) === normalizeSearchValue(right);
+/** True when the vehicles agree in each part of the description that both have. */
+function haveCompatibleDescriptions(left, right) {
+  return DESCRIPTION_FIELD_NAMES.every((name) => {
+    const values = [left[name], right[name]].filter((value) => value && value !== DEFAULT_VEHICLE_NAMES[name]);
+    return values.length < 2 || normalizeSearchValue(String(values[0])) === normalizeSearchValue(String(values[1]));
+  });
 }
 
 /** Finds the record that a vehicle of the file is. A vehicle without a plate has no `plate` here. */
@@ -19,7 +18,7 @@ export function createVehicleIndex() {
   const recordsByPlate = new Map();
   const recordsByPlateKey = new Map();
   const recordsByVin = new Map();
-  const recordsByDescription = new Map();
+  const recordsByOwnerId = new Map();
 
   /** Makes the plate and VIN of `vehicle` find `record`, unless they already find another. */
   function addMatch(record, { plate, vin }) {
@@ -34,12 +33,9 @@ export function createVehicleIndex() {
 
   function addRecord(record) {
     addMatch(record, record);
-    const key = buildDescriptionKey(record);
-    if (recordsByDescription.has(key)) {
-      recordsByDescription.get(key).push(record);
-    } else {
-      recordsByDescription.set(key, [record]);
-    }
+    const ownerRecords = recordsByOwnerId.get(record.customerId) ?? [];
+    ownerRecords.push(record);
+    recordsByOwnerId.set(record.customerId, ownerRecords);
   }
 
   /**
@@ -47,15 +43,16 @@ export function createVehicleIndex() {
    * but the one with exactly that plate, which is unique in a company.
    */
   function findMatch(vehicle, canMatch = () => true) {
-    const { plate, vin, color } = vehicle;
+    const { plate, vin } = vehicle;
     const similarRecords = [plate && recordsByPlateKey.get(buildPlateKey(plate)), recordsByVin.get(vin)];
     const record = recordsByPlate.get(plate) ?? similarRecords.filter(Boolean).find(canMatch);
     if (record || plate) {
       return record;
     }
-    return recordsByDescription
-      .get(buildDescriptionKey(vehicle))
-      ?.find((other) => !(vin && other.vin) && areCompatible(color, other.color) && canMatch(other));
+    const candidates = (recordsByOwnerId.get(vehicle.customerId) ?? []).filter(
+      (other) => !(vin && other.vin) && canMatch(other) && haveCompatibleDescriptions(vehicle, other),
+    );
+    return candidates.find((other) => other.year === vehicle.year) ?? candidates[0];
   }
 
   return { addRecord, addMatch, findMatch };
