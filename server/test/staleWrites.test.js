@@ -9,6 +9,7 @@ import {
   addMember,
   answerQuote,
   changeStatus,
+  createCustomer,
   createOrder,
   createOrderInStatus,
   createShop,
@@ -89,4 +90,16 @@ test('a conflict on that note does not reveal the reassigned order', async () =>
   const { body } = await patchNote({ text: 'Rotors too', updatedAt: getTimeHoursAgo(1) });
 
   assert.deepEqual([body.code, body.record], ['conflict', null]);
+});
+
+test('an edit that stored nothing can be sent again with the same Idempotency-Key', async () => {
+  const { client } = await createShop();
+  const { id } = await createCustomer(client);
+  const sendEdit = (updatedAt) =>
+    client.patch(`/customers/${id}`, { notes: 'Texts', updatedAt }).set('Idempotency-Key', 'edit');
+  const refusal = await sendEdit(getTimeHoursAgo(1));
+
+  const { status, body } = await sendEdit(new Date().toISOString());
+
+  assert.deepEqual([refusal.status, status, body.notes], [409, 200, 'Texts']);
 });

@@ -76,7 +76,8 @@ export async function editRecord(context, { recordType, record, responseId = rec
     getEdit,
   });
   const changes = omitFields(values, refusedNames);
-  if (Object.keys(changes).length > 0) {
+  const hasChanges = Object.keys(changes).length > 0;
+  if (hasChanges) {
     await saveChanges({ ...changes, updatedAt: record.updatedAt > writtenAt ? record.updatedAt : writtenAt });
     await saveLostEdits(context, { recordType, record, fieldNames: overwrittenNames, getEdit });
     await recordFieldEdits(context, record.id, pickFields(changes, listChangedFieldNames(recordType, record, changes)));
@@ -86,6 +87,7 @@ export async function editRecord(context, { recordType, record, responseId = rec
       responseId,
       refusedFields: refusedNames,
       winnerId: getEdit(refusedNames[0]).authorId,
+      isPartlyApplied: hasChanges,
     });
   }
   return responseId;

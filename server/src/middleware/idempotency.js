@@ -22,7 +22,7 @@ export async function writeOnce({ db, request, userId, sessionId, companyId = nu
     const insertKey = (result) =>
       idempotencyModel.insertKey(db, { userId, key, sessionId, companyId, requestLine, ...result });
     const recordId = await write().catch(async (error) => {
-      if (error instanceof FieldConflictError) {
+      if (error instanceof FieldConflictError && error.isPartlyApplied) {
         await insertKey({ recordId: error.responseId, conflict: error.details });
       }
       throw error;

@@ -46,9 +46,10 @@ export class ConflictError extends HttpError {
 
 /** Some fields of an edit lost a conflict. Its other fields are committed, and the response has record `responseId`. */
 export class FieldConflictError extends ConflictError {
-  constructor({ responseId, refusedFields, winnerId }) {
+  constructor({ responseId, refusedFields, winnerId, isPartlyApplied = false }) {
     super('conflict', `the stored values of ${refusedFields.join(', ')} are newer`, { refusedFields, winnerId });
     this.responseId = responseId;
+    this.isPartlyApplied = isPartlyApplied;
   }
 }
 
