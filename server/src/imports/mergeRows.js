@@ -5,7 +5,7 @@ import { mergeCustomerValues, mergeVehicleValues } from './mergeValues.js';
 import { excludeRow, reportProblem } from './rowProblems.js';
 import { createVehicleIndex, DEFAULT_VEHICLE_NAMES } from './vehicleIndex.js';
 
-/** Rows that say more about their customer go first, so that a row with only a name is compared with all of them. */
+/** Rows with more customer fields go first, so that a row with only a name is compared with all of them. */
 function sortByDetail(rows) {
   const countDetails = ({ customer: { name, externalId, phones, emails } }) =>
     name ? [name, externalId, phones[0], emails[0]].filter(Boolean).length : 0;
