@@ -135,6 +135,20 @@ test.describe('a revised quote', () => {
     );
   });
 
+  for (const quote of [APPROVAL, { status: 'rejected' }, { status: 'replaced' }]) {
+    test(`with status ${quote.status} no longer asks for approval`, async ({ page }) => {
+      expect(await printText(page, buildRevisionContent([TIRES, ALIGNMENT], quote))).toMatch(
+        /Alignment · added in this quote .+ Added in this quote \$80\.00/,
+      );
+    });
+  }
+
+  test('that only lowers a price ends with its total', async ({ page }) => {
+    expect(await printText(page, buildRevisionContent([{ ...TIRES, unitPrice: '90.00' }]))).toContain(
+      'Total (USD) $180.00 Customer approval',
+    );
+  });
+
   test('with a declined increase counts the approved quantity in its approved total', async ({ page }) => {
     const content = buildRevisionContent([{ ...TIRES, qty: '4' }, ALIGNMENT], {
       ...APPROVAL,

@@ -144,9 +144,9 @@ test('a photo is whole and on the page of its caption', async ({ printContents }
   }
 });
 
-test('a quote with 8 photos and 60 lines is under 3 MB', async ({ page, printContents }) => {
+test('a quote with 8 photos and 60 lines is under 3 MB', async ({ page, printEngine, printContents }) => {
   const photos = await Promise.all(
-    Array.from({ length: 8 }, () => page.evaluate(createNoisePhoto, calculatePhotoMaxSide(8))),
+    Array.from({ length: 8 }, () => page.evaluate(createNoisePhoto, calculatePhotoMaxSide(8, printEngine))),
   );
 
   const [{ sizeBytes }] = await printContents([buildQuoteContent({ photos, lines: buildPlainLines(60) })]);

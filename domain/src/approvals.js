@@ -22,8 +22,10 @@ function calculateCoveredAmount(line, approvedLine) {
  */
 function compareWithApproval(lines, approvedLines) {
   const versions = matchQuotedLines(lines, approvedLines);
+  const hasApprovedLabor = lines.some((line) => line.kind === 'labor' && versions.has(line.id));
   return lines.map((line) => {
-    const approvedLine = versions.get(line.id);
+    // Shop supplies were approved for their labor.
+    const approvedLine = line.isShopSupplies && !hasApprovedLabor ? undefined : versions.get(line.id);
     if (approvedLine && isLineAsQuoted(line, approvedLine)) {
       return { line, approvedLine, isApproved: true, unapprovedAmount: '0.00' };
     }
@@ -102,6 +104,12 @@ export function listApprovals(order) {
 /** Compares each line of `quote` with what was approved before it. The items are those of `compareWithApproval`. */
 export function compareQuoteLines(order, quote) {
   return compareWithApproval(quote.lines, listApprovedLinesBefore(order, quote));
+}
+
+/** Splits the total of `quote` into the `earlierTotal` that earlier approvals cover, and the `askedAmount`. */
+export function splitQuoteTotal(order, quote) {
+  const askedAmount = sumAmounts(compareQuoteLines(order, quote).map((item) => item.unapprovedAmount));
+  return { earlierTotal: subtractAmounts(calculateTotals(quote.lines).total, askedAmount), askedAmount };
 }
 
 /** An order is immutable, and its screen reads these results once for each row. */

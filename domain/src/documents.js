@@ -1,12 +1,12 @@
-import { compareQuoteLines, listApprovals } from './approvals.js';
+import { compareQuoteLines, listApprovals, splitQuoteTotal } from './approvals.js';
 import { addDaysToLocalDate, getLocalDate } from './dates.js';
+import { isCustomerPhoto, MAX_DOCUMENT_PHOTO_COUNT } from './media.js';
 import { calculatePaidTotal, getActivePayments } from './payments.js';
 import { isSameWork } from './quotedLines.js';
 import { findLatestQuote } from './quotes.js';
 import { omitFields, pickFields } from './records.js';
 import {
   calculateLineAmount,
-  calculateTotals,
   calculateTotalsBreakdown,
   compareAmounts,
   subtractAmounts,
@@ -14,7 +14,6 @@ import {
 } from './totals.js';
 
 export const DEFAULT_DOCUMENT_LOCALE = 'en-US';
-export const MAX_DOCUMENT_PHOTO_COUNT = 8;
 
 /** Formats counter value 123 with prefix "Q" as "Q-000123". */
 export function formatDocumentNumber(prefix, counterValue) {
@@ -40,14 +39,17 @@ function buildIssueTime(instant, timeZone) {
   return { issuedAt: new Date(instant).toISOString(), issuedOn: getLocalDate(instant, timeZone) };
 }
 
-/** Keeps the newest photos, because a revision is about the latest findings. */
-function buildFindings({ notes = [], media = [] }) {
-  const photos = media.filter((item) => item.isCustomerVisible && item.kind === 'photo' && item.uploadState === 'done');
+/**
+ * Keeps the newest photos, because a revision is about the latest findings. `queuedPhotos` are those that the phone
+ * showed on the draft before their upload finished.
+ */
+function buildFindings({ order: { notes = [], media = [] }, queuedPhotos = [] }) {
+  const storedPhotos = media.filter((item) => isCustomerPhoto(item) && item.uploadState === 'done');
+  const isStored = (photo) => storedPhotos.some(({ id }) => id === photo.id);
+  const photos = [...storedPhotos, ...queuedPhotos.filter((photo) => !isStored(photo))];
   return {
     notes: notes.filter((note) => note.isCustomerVisible).map((note) => note.text),
-    photos: photos
-      .slice(-MAX_DOCUMENT_PHOTO_COUNT)
-      .map((photo) => pickFields(photo, ['id', 'storageKey', 'contentType', 'caption'])),
+    photos: photos.slice(-MAX_DOCUMENT_PHOTO_COUNT).map((photo) => pickFields(photo, ['id', 'caption'])),
   };
 }
 
@@ -69,15 +71,15 @@ function buildSnapshot(sources) {
       'promisedAt',
       'purchaseOrderNumber',
     ]),
-    findings: buildFindings(order),
+    findings: buildFindings(sources),
     totals: calculateTotalsBreakdown(order.lines),
   };
 }
 
 /** Returns the approved version of each line that has one, and their share of the total, or null without any. */
 function buildEarlierApproval(order) {
-  const comparisons = compareQuoteLines(order, { lines: order.lines });
-  const lines = comparisons
+  const draft = { lines: order.lines };
+  const lines = compareQuoteLines(order, draft)
     .filter(({ line, approvedLine }) => approvedLine && isSameWork(line, approvedLine))
     .map(({ line, approvedLine, isApproved }) => ({
       ...pickFields(approvedLine, ['qty', 'quoteNumber', 'approvedAt']),
@@ -85,10 +87,7 @@ function buildEarlierApproval(order) {
       amount: calculateLineAmount(approvedLine),
       isIncreased: !isApproved,
     }));
-  const unapprovedTotal = sumAmounts(comparisons.map(({ unapprovedAmount }) => unapprovedAmount));
-  return lines.length > 0
-    ? { lines, total: subtractAmounts(calculateTotals(order.lines).total, unapprovedTotal) }
-    : null;
+  return lines.length > 0 ? { lines, total: splitQuoteTotal(order, draft).earlierTotal } : null;
 }
 
 /** Freezes what a quote prints besides its lines. `sources` is `{ company, customer, vehicle, order, issuedAt }`. */

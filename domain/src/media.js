@@ -1,6 +1,7 @@
 import { PLAN_LIMITS } from './plans.js';
 
 export const BYTES_PER_MEGABYTE = 1024 * 1024;
+export const MAX_DOCUMENT_PHOTO_COUNT = 8;
 
 export const MEDIA_LIMITS = {
   megabytesByKind: { photo: 10, video: 100 },

@@ -15,6 +15,7 @@ import {
   listLineDifferences,
   listMissingApprovedLines,
   listUnapprovedLines,
+  splitQuoteTotal,
 } from '../src/index.js';
 import {
   addLines,
@@ -247,3 +248,17 @@ for (const [title, signaturePath, isValid] of [
     assert.equal(approvalSchema.shape.signaturePath.safeParse(signaturePath).success, isValid);
   });
 }
+
+test('a revision with more parts at a lower price asks for the added parts at that price', () => {
+  const order = sendQuote(editLine(buildApprovedOrder(TIRES), 'tires', { qty: '3', unitPrice: '90.00' }));
+
+  assert.deepEqual(splitQuoteTotal(order, order.quotes[1]), { earlierTotal: '198.00', askedAmount: '99.00' });
+});
+
+test('shop supplies lose their approval when all approved labor is replaced', () => {
+  const otherLabor = { ...ALIGNMENT, id: 'rotation', description: 'Tire rotation' };
+
+  const order = addLines(removeLine(buildApprovedOrder(ALIGNMENT, SUPPLIES), 'alignment'), otherLabor);
+
+  assert.equal(calculateUnapprovedAmount(order), '100.00');
+});

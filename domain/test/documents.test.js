@@ -129,6 +129,17 @@ test('findings omit private photos, videos and unfinished uploads', () => {
   assert.deepEqual(listFrozenPhotoIds(media), []);
 });
 
+test('findings have each queued photo once, also one whose upload has finished since', () => {
+  const sources = buildSources({ order: { media: [buildPhoto({ id: 'uploaded' })] } });
+
+  const { findings } = buildQuoteSnapshot({ ...sources, queuedPhotos: [{ id: 'uploaded' }, { id: 'queued' }] });
+
+  assert.deepEqual(
+    findings.photos.map(({ id }) => id),
+    ['uploaded', 'queued'],
+  );
+});
+
 test('findings have the newest 8 photos', () => {
   const media = Array.from({ length: 10 }, (_, id) => buildPhoto({ id }));
 

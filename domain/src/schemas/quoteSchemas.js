@@ -2,6 +2,7 @@ import * as z from 'zod';
 
 import { APPROVAL_METHODS } from '../enums.js';
 import { INPUT_LIMITS } from '../inputLimits.js';
+import { MAX_DOCUMENT_PHOTO_COUNT } from '../media.js';
 import {
   amountSchema,
   createTextSchema,
@@ -16,6 +17,7 @@ import {
   timestampSchema,
 } from './fields.js';
 import { lineFields } from './lineSchemas.js';
+import { mediaFields } from './mediaSchemas.js';
 
 /** A signature is SVG path data, of M and L commands, in a box of `width` by `height`. */
 export const SIGNATURE_FORMAT = { width: 300, height: 100, maxLength: 12_000 };
@@ -36,6 +38,9 @@ export const expectedLineSchema = z
   .object(lineFields)
   .pick({ kind: true, description: true, qty: true, unitPrice: true, partCondition: true })
   .extend({ id: idSchema, taxRate: taxRateSchema });
+
+/** A photo that the draft showed to the customer, and whose upload had not finished. */
+const queuedPhotoSchema = z.object({ id: idSchema, caption: mediaFields.caption });
 
 /** `validUntil` is edited on a draft, and `approvedAt` on an accepted quote. */
 export const quoteFields = { validUntil: localDateSchema.optional(), approvedAt: timestampSchema.optional() };
@@ -64,6 +69,7 @@ export const updateQuoteSchema = queuedEditSchema
     declinedLineIds: lineIdsSchema.default([]),
     expectedTotal: expectedAmountSchema,
     expectedLines: z.array(expectedLineSchema).max(INPUT_LIMITS.linesPerOrder).optional(),
+    queuedPhotos: z.array(queuedPhotoSchema).max(MAX_DOCUMENT_PHOTO_COUNT).optional(),
   })
   .refine(({ validUntil, status, approvedAt }) => Boolean(validUntil) !== Boolean(status ?? approvedAt), {
     path: ['status'],

@@ -1,13 +1,17 @@
 import { buildIssuerSnapshot, buildQuoteSnapshot, getLocalDate } from '@hoistbook/domain';
+import { Platform } from 'react-native';
 
 import { DEVICE_LOCALE } from '../config/deviceLocale';
 import { buildDocument } from '../documents/buildDocument';
 import { calculatePhotoMaxSide } from '../documents/findings';
+import { selectQueuedCustomerPhotos, selectUpload } from '../store/mediaSelectors';
 import { selectOrder, selectOrderCustomer, selectOrderVehicle } from '../store/recordSelectors';
 import { selectCompany } from '../store/sessionSelectors';
 import { AppError } from '../utils/AppError';
 import { loadLogoDataUrl } from './logoActions';
 import { loadMediaSource } from './mediaActions';
+
+const PRINT_ENGINE = Platform.OS === 'ios' ? 'webkit' : 'chromium';
 
 /** Builds the snapshot of a document that has no number: a draft quote, statement, report or service record. */
 function buildCurrentSnapshot(state, { kind, order }, issuedAt) {
@@ -15,14 +19,19 @@ function buildCurrentSnapshot(state, { kind, order }, issuedAt) {
   if (kind !== 'quote') {
     return buildIssuerSnapshot(sources);
   }
-  const customer = selectOrderCustomer(state, order);
-  return buildQuoteSnapshot({ ...sources, order, customer, vehicle: selectOrderVehicle(state, order) });
+  return buildQuoteSnapshot({
+    ...sources,
+    order,
+    customer: selectOrderCustomer(state, order),
+    vehicle: selectOrderVehicle(state, order),
+    queuedPhotos: selectQueuedCustomerPhotos(state, order.id),
+  });
 }
 
 /** Resolves to `photo` with its `dataUrl`. */
 function loadPhoto(photo, maxSide) {
   return async (dispatch, getState, { services }) => {
-    const source = await dispatch(loadMediaSource(photo, 'file'));
+    const source = await dispatch(loadMediaSource(selectUpload(getState(), photo.id) ?? photo, 'file'));
     const { uri, dataUrl } = await services.mediaEncoder.encodeDocumentPhoto(source.uri, maxSide);
     await services.mediaFiles.deleteCacheFile(uri);
     return { ...photo, dataUrl };
@@ -33,7 +42,7 @@ function loadPhoto(photo, maxSide) {
 function loadPhotos(photos) {
   return async (dispatch) => {
     const results = await Promise.allSettled(
-      photos.map((photo) => dispatch(loadPhoto(photo, calculatePhotoMaxSide(photos.length)))),
+      photos.map((photo) => dispatch(loadPhoto(photo, calculatePhotoMaxSide(photos.length, PRINT_ENGINE)))),
     );
     return results.flatMap((result) => result.value ?? []);
   };

@@ -1,8 +1,8 @@
-import { isCustomerPhoto, pickFields } from '@hoistbook/domain';
+import { pickFields } from '@hoistbook/domain';
 
 import { TIMEOUT_MS } from '../api/createHttpClient';
 import { editUpload, removeUpload } from '../storage/uploadStorage';
-import { selectIsUploading, selectOrderMedia, selectUpload } from '../store/mediaSelectors';
+import { selectIsUploading, selectQueuedCustomerPhotos, selectUpload } from '../store/mediaSelectors';
 import { selectCompanyId } from '../store/sessionSelectors';
 import { getServerTime } from '../sync/clockOffset';
 import { sendRequest } from '../sync/directRequests';
@@ -63,8 +63,7 @@ export function editMediaItem(item, data) {
  */
 export function requireUploadedPhotos(orderId) {
   return async (dispatch, getState, { services: { timers } }) => {
-    const listMissingPhotos = () =>
-      selectOrderMedia(getState(), orderId).filter((item) => isCustomerPhoto(item) && item.uploadState !== 'done');
+    const listMissingPhotos = () => selectQueuedCustomerPhotos(getState(), orderId);
     const isInProgress = () =>
       selectIsUploading(getState()) && listMissingPhotos().some((item) => item.isLocal && !item.error);
 

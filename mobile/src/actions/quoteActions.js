@@ -5,11 +5,13 @@ import {
   getQuoteOfCurrentLines,
   isOrderBefore,
   listLineDifferences,
+  MAX_DOCUMENT_PHOTO_COUNT,
   pickFields,
   pickQuotedValues,
 } from '@hoistbook/domain';
 import { randomUUID } from 'expo-crypto';
 
+import { selectQueuedCustomerPhotos } from '../store/mediaSelectors';
 import { buildCreateLineWrite } from '../store/operations/lineOperations';
 import { buildStatusWrites } from '../store/operations/statusOperations';
 import { selectOrder, selectOrderCustomer } from '../store/recordSelectors';
@@ -51,7 +53,8 @@ function buildRestoreWrite(orderId, { line, quotedLine }) {
 }
 
 /** A draft is stored first. A sent quote first gets back its changed and removed lines; added lines stay unapproved. */
-function buildAcceptWrites(order, quote, approval) {
+function buildAcceptWrites(state, quote, approval) {
+  const order = selectOrder(state, quote.orderId);
   const payload = { orderId: order.id, id: quote.id, status: 'accepted', ...approval, expectedTotal: quote.total };
   const differences = listLineDifferences(order.lines, quote.lines);
   if (quote.status !== 'draft') {
@@ -66,7 +69,12 @@ function buildAcceptWrites(order, quote, approval) {
   const expectedLines = quote.lines
     .filter((line) => !line.isShopSupplies)
     .map((line) => pickFields(line, Object.keys(expectedLineSchema.shape)));
-  return [...buildDraftWrites(order, quote), { type: 'answerQuote', payload: { ...payload, expectedLines } }];
+  // Uploads follow the outbox, so the server numbers the draft before it has these.
+  const queuedPhotos = selectQueuedCustomerPhotos(state, order.id)
+    .slice(-MAX_DOCUMENT_PHOTO_COUNT)
+    .map((photo) => pickFields(photo, ['id', 'caption']));
+  const answerWrite = { type: 'answerQuote', payload: { ...payload, expectedLines, queuedPhotos } };
+  return [...buildDraftWrites(order, quote), answerWrite];
 }
 
 function assertApprovalTime(times) {
@@ -111,7 +119,7 @@ export function acceptQuote(quote, approval, { startsWork = false } = {}) {
     const order = selectOrder(getState(), quote.orderId);
     assertApprovalTime({ order, approvedAt: approval.approvedAt, writtenAt: getServerTimestamp(getState(), clock) });
     const startWrites = startsWork ? buildAdvanceWrites(order, 'in_progress', { requiresApproval: true }) : [];
-    await dispatch(queueWrites([...buildAcceptWrites(order, quote, approval), ...startWrites]));
+    await dispatch(queueWrites([...buildAcceptWrites(getState(), quote, approval), ...startWrites]));
   };
 }
 

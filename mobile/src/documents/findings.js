@@ -4,12 +4,12 @@ import { renderDetails } from './sections';
 const COLUMN_COUNT = 3;
 // Longer notes get the page's width instead of a column beside the first photos.
 const MAX_COLUMN_NOTES_LENGTH = 200;
-// WebKit stores photos in a PDF without loss, at up to 3 bytes a pixel. This limit keeps the file under 3 MB.
-const MAX_TOTAL_PIXEL_COUNT = 820_000;
+// These keep a PDF under 3 MB. Chromium stores a photo's JPEG, and WebKit its pixels, at up to 3 bytes each.
+const MAX_PIXEL_COUNTS_BY_ENGINE = { chromium: 3_300_000, webkit: 820_000 };
 
 /** Returns the greatest side, in pixels, of each photo in a document with `photoCount` photos. */
-export function calculatePhotoMaxSide(photoCount) {
-  return Math.floor(Math.sqrt(MAX_TOTAL_PIXEL_COUNT / photoCount));
+export function calculatePhotoMaxSide(photoCount, printEngine) {
+  return Math.floor(Math.sqrt(MAX_PIXEL_COUNTS_BY_ENGINE[printEngine] / photoCount));
 }
 
 function renderPhoto({ dataUrl, caption }) {

@@ -11,26 +11,26 @@ import { renderBanner, renderDetails, renderReference, renderStamp, renderSummar
 
 const SIGNATURE_VIEW_BOX = `0 0 ${SIGNATURE_FORMAT.width} ${SIGNATURE_FORMAT.height}`;
 
-// A quote in a state with a `warning` can no longer be signed.
+// Only a quote in a state with `isOpen` asks for approval. One with a `warning` has no lines for a signature.
 const STATES = {
-  draft: { label: 'Not sent' },
-  sent: { label: 'Awaiting approval' },
+  draft: { label: 'Not sent', isOpen: true },
+  sent: { label: 'Awaiting approval', isOpen: true },
   accepted: { label: 'Approved' },
   rejected: { label: 'Declined', warning: 'The customer declined this quote.' },
   replaced: { label: 'Replaced', warning: 'A newer quote replaces this one.' },
   expired: { label: 'Expired', warning: 'This quote is no longer valid. Ask us for a new one.' },
 };
 
-function listTotalRows({ currency, totals: { total }, earlierApproval }) {
+function listTotalRows({ currency, totals: { total }, earlierApproval }, { isOpen }) {
   const totalRow = { label: `Total (${currency})`, amount: total, className: 'total' };
-  if (!earlierApproval) {
+  if (!earlierApproval || compareAmounts(earlierApproval.total, total) === 0) {
     return [totalRow];
   }
-  return [
-    { ...totalRow, className: 'strong' },
-    { label: 'Approved before', amount: earlierApproval.total },
-    { label: 'To approve now', amount: subtractAmounts(total, earlierApproval.total), className: 'total' },
-  ];
+  const earlierRow = { label: 'Approved before', amount: earlierApproval.total };
+  const amount = subtractAmounts(total, earlierApproval.total);
+  return isOpen
+    ? [{ ...totalRow, className: 'strong' }, earlierRow, { label: 'To approve now', amount, className: 'total' }]
+    : [totalRow, earlierRow, { label: 'Added in this quote', amount }];
 }
 
 /** Without a `signaturePath`, the lines are empty, for signing on paper. */
@@ -71,12 +71,15 @@ export function buildQuoteDocument(content) {
   ];
   const signature = (quote.signaturePath || !state.warning) && renderSignature(content);
   const closing = [
-    renderSummary({ remarks, amountRows: [...listSubtotalRows(content), ...listTotalRows(snapshot)] }, format),
+    renderSummary({ remarks, amountRows: [...listSubtotalRows(content), ...listTotalRows(snapshot, state)] }, format),
     quote.status === 'accepted' ? renderApproval(content, signature) : signature,
   ];
   const lines = quote.lines.map((line) => ({ ...line, isDeclined: quote.declinedLineIds?.includes(line.id) }));
   const sections = snapshot.earlierApproval
-    ? listRevisionSections(lines, snapshot.earlierApproval, format)
+    ? listRevisionSections(content, {
+        lines,
+        askedDetail: state.isOpen ? 'needs your approval' : 'added in this quote',
+      })
     : [{ lines }];
 
   return {

@@ -1,3 +1,4 @@
+import { isCustomerPhoto } from '@hoistbook/domain';
 import { createSelector } from '@reduxjs/toolkit';
 
 import { selectOrder } from './recordSelectors';
@@ -16,6 +17,11 @@ export const selectOrderMedia = createSelector(
     const remoteItems = serverItems.filter((item) => !localItems.some(({ id }) => id === item.id));
     return [...remoteItems, ...localItems].sort((left, right) => left.createdAt.localeCompare(right.createdAt));
   },
+);
+
+/** Returns the photos that the order's next document should print, and that are not on the server yet. */
+export const selectQueuedCustomerPhotos = createSelector([selectOrderMedia], (items) =>
+  items.filter((item) => isCustomerPhoto(item) && item.uploadState !== 'done'),
 );
 
 /** The outbox gets the connection first. An upload also waits while the creation of its order is rejected. */

@@ -1,8 +1,11 @@
 import { waitFor } from '@testing-library/react-native';
 
 import { readBody } from '../../../dev/testing/apiClient';
+import { addLine, getOrder } from '../../../dev/testing/factories';
 import { buildMedia } from '../../../dev/testing/mediaFactories';
+import { loadDocumentContent } from '../../src/actions/documentActions';
 import { editMediaItem, requireUploadedPhotos } from '../../src/actions/mediaActions';
+import { approveInPerson } from '../../src/actions/quoteActions';
 import { uploadRequeued } from '../../src/store/uploadsSlice';
 import { synchronizeRecords } from '../../src/sync/synchronizeRecords';
 import { AppError } from '../../src/utils/AppError';
@@ -63,6 +66,30 @@ test('a retried upload keeps a later edit from another phone', async () => {
 
   await waitFor(() => expect(listUploads(context.store)).toEqual([]));
   expect(await context.listServerMedia()).toMatchObject([{ uploadState: 'done', isCustomerVisible: false }]);
+});
+
+describe('a queued customer photo', () => {
+  test('is in the preview of a draft', async () => {
+    const { store, order } = await queueCustomerPhoto();
+
+    const { photos } = await store.dispatch(loadDocumentContent({ kind: 'quote', order }));
+
+    expect(photos).toMatchObject([{ caption: 'Weep hole' }]);
+  });
+
+  test('is in a quote that is approved in person', async () => {
+    const context = await queueCustomerPhoto();
+    const { shop, order, store } = context;
+    await failTransfer(context);
+    const pricedOrder = await addLine(shop.client, order);
+    await store.dispatch(synchronizeRecords());
+
+    await store.dispatch(approveInPerson(pricedOrder));
+    await store.dispatch(synchronizeRecords());
+
+    const { quotes } = await getOrder(shop.client, order);
+    expect(quotes[0].snapshot.findings.photos).toEqual([{ id: listUploads(store)[0].id, caption: 'Weep hole' }]);
+  });
 });
 
 describe('requireUploadedPhotos', () => {

@@ -20,6 +20,7 @@ export async function loadSnapshotSources(context, order) {
     company: context.company,
     customer: (await findVisibleCustomer(context, order.customerId)) ?? order.customer,
     vehicle: (await findVisibleVehicle(context, order.vehicleId)) ?? order.vehicle,
+    queuedPhotos: context.body.queuedPhotos,
     technicianName: technician?.displayName,
     deviceLocale: context.request && getRequestLocale(context.request),
     issuedAt: getOrderWriteTime(order, context.writtenAt),

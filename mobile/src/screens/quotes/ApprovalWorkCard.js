@@ -1,4 +1,11 @@
-import { calculateTotals, isFlatLabor, listApprovedLinesAfter, listAskedItems, sumAmounts } from '@hoistbook/domain';
+import {
+  calculateTotals,
+  isFlatLabor,
+  listApprovedLinesAfter,
+  listAskedItems,
+  subtractAmounts,
+  sumAmounts,
+} from '@hoistbook/domain';
 
 import Card from '../../components/Card';
 import Icon from '../../components/Icon';
@@ -23,6 +30,14 @@ export default function ApprovalWorkCard({ order, quote, declinedLineIds, onChan
   const formatTotal = (lines) => formatMoney(calculateTotals(lines).total, currency);
   const hasTax = Number(calculateTotals(quote.lines).taxTotal) > 0;
 
+  /** Where the customer accepts a change to `lockedLine`, only the share that the change keeps counts. */
+  function calculateLockedAmount(lockedLine) {
+    const change = [...askedItems.values()].find(({ approvedLine }) => approvedLine?.id === lockedLine.id);
+    return change && !declinedLineIds.includes(change.line.id)
+      ? subtractAmounts(calculateTotals([change.line]).total, change.unapprovedAmount)
+      : calculateTotals([lockedLine]).total;
+  }
+
   function describeLines(lines) {
     const declinedCount = lines.filter((line) => declinedLineIds.includes(line.id)).length;
     const earlierLines = lines.map((line) => askedItems.get(line.id).approvedLine).filter(Boolean);
@@ -39,7 +54,7 @@ export default function ApprovalWorkCard({ order, quote, declinedLineIds, onChan
     }
     const priceText = isFlatLabor(lines[0]) ? 'Flat price' : formatChargedPrice(lines[0], currency);
     const sizeText = lines.length > 1 ? formatCount(lines.length, 'line') : priceText;
-    return joinDetails(lockedLines.length > 0 && 'New', sizeText);
+    return joinDetails(lockedLines.length > 0 && 'Added', sizeText);
   }
 
   return (
@@ -50,7 +65,7 @@ export default function ApprovalWorkCard({ order, quote, declinedLineIds, onChan
           leading={<Icon name="lock-outline" size={24} />}
           title={title}
           subtitle={`Approved ${formatShortDate(lines.at(-1).approvedAt)}`}
-          value={formatTotal(lines)}
+          value={formatMoney(sumAmounts(lines.map(calculateLockedAmount)), currency)}
         />
       ))}
       <WorkChecklist

@@ -94,11 +94,12 @@ export function DraftFindingsCard({ order }) {
 
 /** The notes and photos that the PDF of an issued quote prints. It renders nothing without any. */
 export function QuoteFindingsCard({ order, quote }) {
+  const galleryItems = useSelector((state) => selectOrderMedia(state, order.id));
   const { notes = [], photos = [] } = quote.snapshot?.findings ?? {};
 
   function renderPhoto({ id }, label) {
     // A document keeps the file of a photo that has left the gallery.
-    const item = order.media.find((media) => media.id === id) ?? { id, kind: 'photo', uploadState: 'done' };
+    const item = galleryItems.find((media) => media.id === id) ?? { id, kind: 'photo', uploadState: 'done' };
     return (
       <View accessible role="img" aria-label={label} style={styles.tile}>
         <MediaThumbnail item={item} />

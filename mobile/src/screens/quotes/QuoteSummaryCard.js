@@ -1,4 +1,4 @@
-import { calculateApprovedTotal, listAskedItems, subtractAmounts } from '@hoistbook/domain';
+import { listApprovedLinesAfter, splitQuoteTotal } from '@hoistbook/domain';
 
 import Columns from '../../components/Columns';
 import LabeledValue from '../../components/LabeledValue';
@@ -28,10 +28,9 @@ function describeDates(quote, status) {
 /** Splits the total of a revision. It renders nothing for a quote that asks for all of its work, or for none. */
 function RevisionAmounts({ order, quote }) {
   const currency = getQuoteCurrency(quote, useCompany());
-  const askedIds = listAskedItems(order, quote).map(({ line }) => line.id);
-  const earlierTotal = calculateApprovedTotal(order, { ...quote, declinedLineIds: askedIds });
-  const addedAmount = subtractAmounts(calculateApprovedTotal(order, quote), earlierTotal);
-  if (Number(earlierTotal) === 0 || Number(addedAmount) <= 0) {
+  const lines = listApprovedLinesAfter(order, quote);
+  const { earlierTotal, askedAmount } = splitQuoteTotal(order, { ...quote, lines });
+  if (Number(earlierTotal) === 0 || Number(askedAmount) === 0) {
     return null;
   }
   return (
@@ -39,7 +38,7 @@ function RevisionAmounts({ order, quote }) {
       <LabeledValue label="Approved before" value={formatMoney(earlierTotal, currency)} />
       <LabeledValue
         label={quote.status === 'accepted' ? 'Added' : 'Asked now'}
-        value={formatMoney(addedAmount, currency)}
+        value={formatMoney(askedAmount, currency)}
       />
     </Columns>
   );
