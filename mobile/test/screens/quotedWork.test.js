@@ -6,6 +6,7 @@ import {
   addMember,
   advanceOrder,
   answerQuote,
+  createOrder,
   createOrderInStatus,
   createShop,
   getOrder,
@@ -17,6 +18,7 @@ import {
   createQuotedOrder,
   createRevisedTireOrder,
   createTwoLineOrder,
+  editLine,
 } from '../../../dev/testing/quoteFactories';
 import { buildQuoteSections } from '../../src/screens/quotes/quoteSections';
 import {
@@ -47,6 +49,18 @@ describe('discounts', () => {
         { unitPrice: '26.25', listUnitPrice: '30.00' },
       ]),
     );
+  });
+
+  test('the sheet says that an amount adds to the discount of a line', async () => {
+    const shop = await createShop();
+    const order = await createTwoLineOrder(shop.client);
+    await editLine(shop.client, order.lines[0], { unitPrice: '80.00', listUnitPrice: '100.00' });
+    await openOrder(shop, order);
+
+    await pressButton('Discount all lines');
+    await pressText('Amount');
+
+    expect(screen.getByText('Some lines have their own $20.00 off. This amount is on top of that.')).toBeVisible();
   });
 
   test('a discount on one line leaves the others unchanged', async () => {
@@ -178,4 +192,27 @@ test('on a revision, only the lines that were not approved before can be decline
   await pressButton('Mark accepted');
 
   expect(await screen.findByRole('checkbox')).toHaveTextContent(/Caliper/);
+});
+
+test('the approval sheet counts nothing for approved work that the revision replaces', async () => {
+  const shop = await createShop();
+  const order = await createOrderInStatus(shop.client, 'in_progress');
+  await editLine(shop.client, order.lines[0], { description: 'Ceramic pads', unitPrice: '130.00' });
+  await openOrder(shop, await sendQuote(shop.client, order));
+
+  await pressButton('Open quote');
+  await pressButton('Mark accepted');
+
+  expect(await screen.findByText('$0.00')).toBeVisible();
+});
+
+test('Remove tax clears the tax on the order of a tax-exempt customer', async () => {
+  const shop = await createShop();
+  const order = await addLine(shop.client, await createOrder(shop.client), { taxRate: '0.1' });
+  await readBody(shop.client.patch(`/customers/${order.customerId}`, { isTaxExempt: true }));
+  await openOrder(shop, order);
+
+  await pressButton('Remove tax');
+
+  await waitFor(async () => expect((await getOrder(shop.client, order)).total).toBe('100.00'));
 });

@@ -1,6 +1,7 @@
 import {
   applyDiscount,
   applyShopSupplies,
+  calculateDiscountTotal,
   calculateMaxDiscount,
   calculateTotals,
   createAmountDiscountSchema,
@@ -8,6 +9,7 @@ import {
   parseTypedPercent,
   percentDiscountSchema,
   removeDiscount,
+  subtractAmounts,
 } from '@hoistbook/domain';
 import { useState } from 'react';
 import { useDispatch } from 'react-redux';
@@ -40,6 +42,18 @@ function getDiscountScope(order, { lineId, jobName }) {
   return jobName
     ? { title: 'Discount this job', name: jobName, lines: listJobLines(order.lines, jobName) }
     : { title: 'Discount all lines', lines: order.lines };
+}
+
+/** Says what a new discount does to those that `lines` have. */
+function describeCurrentDiscounts(lines, { isPercent, formatAmount }) {
+  const ownAmount = calculateDiscountTotal(applyDiscount(lines, { discountRate: '0' }));
+  const sharedAmount = subtractAmounts(calculateDiscountTotal(lines), ownAmount);
+  const ownEffect = isPercent ? 'Each keeps the larger discount.' : 'This amount is on top of that.';
+  const sentences = [
+    Number(sharedAmount) > 0 && `This replaces the current discount of ${formatAmount(sharedAmount)}.`,
+    Number(ownAmount) > 0 && `Some lines have their own ${formatAmount(ownAmount)} off. ${ownEffect}`,
+  ];
+  return sentences.filter(Boolean).join(' ');
 }
 
 /** Sets the discount of the line `lineId`, of the job `jobName`, or without either of all the order's lines. */
@@ -98,11 +112,7 @@ export default function DiscountSheet({ orderId, lineId, jobName, onClose }) {
       }
     >
       {Boolean(name) && <Text numberOfLines={2}>{name}</Text>}
-      {hasDiscount && (
-        <Text color="secondaryText">
-          A new discount replaces the current one.{lines.length > 1 && ' A line keeps a larger discount of its own.'}
-        </Text>
-      )}
+      {hasDiscount && <Text color="secondaryText">{describeCurrentDiscounts(lines, { isPercent, formatAmount })}</Text>}
       <ChipGroup label="Discount type" options={TYPE_OPTIONS} value={isPercent} onChange={setIsPercent} />
       {isPercent ? (
         <>

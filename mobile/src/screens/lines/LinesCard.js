@@ -1,11 +1,4 @@
-import {
-  areLinesLocked,
-  compareAmounts,
-  groupLinesByJob,
-  isOrderOpen,
-  listJobLines,
-  listJobNames,
-} from '@hoistbook/domain';
+import { areLinesLocked, groupLinesByJob, isOrderOpen, listJobLines, listJobNames } from '@hoistbook/domain';
 import { useState } from 'react';
 
 import Card from '../../components/Card';
@@ -20,6 +13,7 @@ import JobSection from './JobSection';
 import LineRow from './LineRow';
 import LineSheet from './LineSheet';
 import LinkRow from './LinkRow';
+import TaxExemptionRow from './TaxExemptionRow';
 import TotalsRow from './TotalsRow';
 import { useJobActions } from './useJobActions';
 import { useShopSupplies } from './useShopSupplies';
@@ -44,7 +38,6 @@ export default function LinesCard({ order, renderBadge }) {
   const isLocked = areLinesLocked(order);
   const canEdit = canManage && !isLocked;
   const hasLines = order.lines.length > 0;
-  const isTaxExempt = pricing.customer?.isTaxExempt && compareAmounts(order.taxTotal, 0) === 0;
   const jobNames = listJobNames(order.lines);
   const looseLines = listJobLines(order.lines, null);
   const [isExpanded, toggleJob] = useExpandedJobs(jobNames);
@@ -110,11 +103,11 @@ export default function LinesCard({ order, renderBadge }) {
         group.jobName ? renderJob(group) : group.lines.map(renderLooseLine),
       )}
       {hasLines ? (
-        <TotalsRow totals={order} currency={currency} taxLabel={taxLabel} />
+        <TotalsRow lines={order.lines} currency={currency} taxLabel={taxLabel} />
       ) : (
         <MessageRow>No parts or labor yet.</MessageRow>
       )}
-      {hasLines && isTaxExempt && <MessageRow>This customer is tax exempt.</MessageRow>}
+      {hasLines && pricing.customer?.isTaxExempt && <TaxExemptionRow order={order} canEdit={canEdit} />}
       <LinkRow
         links={[
           canEdit && hasLines && { label: 'Discount all lines', onPress: handleDiscount },

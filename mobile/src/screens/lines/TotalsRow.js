@@ -1,3 +1,4 @@
+import { calculateDiscountTotal, calculateTotals, negateAmount } from '@hoistbook/domain';
 import { StyleSheet, View } from 'react-native';
 
 import { RowFrame } from '../../components/lists/ListRow';
@@ -5,12 +6,18 @@ import Text from '../../components/Text';
 import { SPACING } from '../../constants/theme';
 import { formatMoney } from '../../utils/numberFormat';
 
-/** `totals` has `subtotal`, `taxTotal` and `total`. */
-export default function TotalsRow({ totals, currency, taxLabel }) {
+export default function TotalsRow({ lines, currency, taxLabel }) {
+  const totals = calculateTotals(lines);
+  const discountTotal = calculateDiscountTotal(lines);
   const total = formatMoney(totals.total, currency);
   return (
     <RowFrame style={styles.row}>
       <View>
+        {Number(discountTotal) > 0 && (
+          <Text variant="small" color="secondaryText">
+            Discount {formatMoney(negateAmount(discountTotal), currency)}
+          </Text>
+        )}
         <Text variant="small" color="secondaryText">
           Subtotal {formatMoney(totals.subtotal, currency)}
         </Text>

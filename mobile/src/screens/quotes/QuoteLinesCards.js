@@ -1,43 +1,20 @@
-import { calculateTotals, groupLinesByJob, listApprovedLinesAfter, listAskedItems } from '@hoistbook/domain';
-import { useState } from 'react';
+import { listApprovedLinesAfter, listAskedItems } from '@hoistbook/domain';
 
 import Card from '../../components/Card';
 import MessageRow from '../../components/lists/MessageRow';
 import { useCompany } from '../../hooks/useCompany';
 import { formatMoney } from '../../utils/numberFormat';
-import JobSection from '../lines/JobSection';
-import LineRow from '../lines/LineRow';
+import ReadOnlyLines from '../lines/ReadOnlyLines';
 import TotalsRow from '../lines/TotalsRow';
 import { describeLineChange } from './workDisplay';
 
 /** Rows for the jobs and loose lines of `lines`, and then a note for each changed line among the `askedItems`. */
 function WorkRows({ lines, askedItems = [], currency }) {
-  const [collapsedJobs, setCollapsedJobs] = useState([]);
   const changedItems = askedItems.filter(({ approvedLine }) => approvedLine);
-
-  function renderJob(job) {
-    const isExpanded = !collapsedJobs.includes(job.jobName);
-    const toggledJobs = isExpanded
-      ? [...collapsedJobs, job.jobName]
-      : collapsedJobs.filter((name) => name !== job.jobName);
-    return (
-      <JobSection
-        key={job.jobName}
-        job={job}
-        currency={currency}
-        isExpanded={isExpanded}
-        onToggle={() => setCollapsedJobs(toggledJobs)}
-      />
-    );
-  }
 
   return (
     <>
-      {groupLinesByJob(lines).flatMap((group) =>
-        group.jobName
-          ? renderJob(group)
-          : group.lines.map((line) => <LineRow key={line.id} line={line} currency={currency} />),
-      )}
+      <ReadOnlyLines lines={lines} currency={currency} />
       {changedItems.map(({ line, approvedLine }) => (
         <MessageRow key={line.id}>
           {line.description}: {describeLineChange(line, approvedLine, currency)}, which was approved before.
@@ -61,7 +38,7 @@ export default function QuoteLinesCards({ order, quote }) {
   const isSplit = earlierLines.length > 0 && newItems.length > 0;
   const mainLines = isSplit ? lines.filter((line) => !earlierLines.includes(line)) : lines;
   const askedTitle = quote.status === 'accepted' ? 'Approved with this quote' : 'Asked now';
-  const totalsRow = <TotalsRow totals={calculateTotals(lines)} currency={currency} taxLabel={taxLabel} />;
+  const totalsRow = <TotalsRow lines={lines} currency={currency} taxLabel={taxLabel} />;
 
   return (
     <>

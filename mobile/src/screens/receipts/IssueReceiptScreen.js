@@ -74,7 +74,7 @@ function IssueReceiptForm({ order }) {
             ))}
           </Card>
         )}
-        <ReceiptLinesCard lines={order.lines} totals={order} currency={currency} taxLabel={taxLabel} />
+        <ReceiptLinesCard lines={order.lines} currency={currency} taxLabel={taxLabel} />
       </ScrollContent>
     </Screen>
   );

@@ -1,14 +1,12 @@
 import Card from '../../components/Card';
-import LineRow from '../lines/LineRow';
+import ReadOnlyLines from '../lines/ReadOnlyLines';
 import TotalsRow from '../lines/TotalsRow';
 
-export default function ReceiptLinesCard({ lines, totals, currency, taxLabel }) {
+export default function ReceiptLinesCard({ lines, currency, taxLabel }) {
   return (
     <Card title="Parts and labor" icon="wrench-outline" isList>
-      {lines.map((line) => (
-        <LineRow key={line.id} line={line} currency={currency} />
-      ))}
-      <TotalsRow totals={totals} currency={currency} taxLabel={taxLabel} />
+      <ReadOnlyLines lines={lines} currency={currency} />
+      <TotalsRow lines={lines} currency={currency} taxLabel={taxLabel} />
     </Card>
   );
 }

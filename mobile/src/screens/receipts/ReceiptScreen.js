@@ -56,7 +56,7 @@ function ReceiptDetails({ order, receipt, change }) {
   const { shareDocument } = useShareDocument();
   const now = useNow();
   const { snapshot } = receipt;
-  const { currency, taxLabel, totals } = snapshot;
+  const { currency, taxLabel } = snapshot;
   const dueText = !receipt.voidedAt && isOrderUnpaid(order) && `due ${formatDay(parseLocalDate(getDueDate(order)))}`;
   const [handleShare] = useAction(() => shareDocument({ kind: 'receipt', order, record: receipt }));
 
@@ -84,7 +84,7 @@ function ReceiptDetails({ order, receipt, change }) {
             <SuggestedReminderRow order={order} kind="nextService" />
           </Card>
         )}
-        <ReceiptLinesCard lines={receipt.lines} totals={totals} currency={currency} taxLabel={taxLabel} />
+        <ReceiptLinesCard lines={receipt.lines} currency={currency} taxLabel={taxLabel} />
         {!receipt.voidedAt && <PaymentsCard order={order} listsReceipts={false} />}
         <ReceiptActionsCard order={order} receipt={receipt} onShare={handleShare} />
       </ScrollContent>

@@ -1,9 +1,4 @@
-import {
-  calculateLineAmount,
-  calculateUnapprovedAmount,
-  isQuoteRejected,
-  listUnapprovedLines,
-} from '@hoistbook/domain';
+import { calculateTotals, calculateUnapprovedAmount, isQuoteRejected, listUnapprovedLines } from '@hoistbook/domain';
 import { View } from 'react-native';
 
 import Button from '../../components/Button';
@@ -12,6 +7,7 @@ import Sheet from '../../components/overlays/Sheet';
 import Text from '../../components/Text';
 import { useAmountFormat } from '../../hooks/useCompany';
 import AmountLine from '../payments/AmountLine';
+import { listWorkItems } from '../quotes/workDisplay';
 
 /** Closes with "approve", with "issue", or when dismissed with undefined. */
 export default function UnapprovedWorkSheet({ order, onClose }) {
@@ -31,11 +27,11 @@ export default function UnapprovedWorkSheet({ order, onClose }) {
     >
       <Text color="secondaryText">
         {isQuoteRejected(order) && 'The customer rejected the quote. '}
-        The total is {formatAmount(calculateUnapprovedAmount(order))} more than the customer approved.
+        No approval covers {formatAmount(calculateUnapprovedAmount(order))} of the total.
       </Text>
       <View>
-        {listUnapprovedLines(order).map((line) => (
-          <AmountLine key={line.id} label={line.description} value={formatAmount(calculateLineAmount(line))} />
+        {listWorkItems(listUnapprovedLines(order)).map(({ key, title, lines }) => (
+          <AmountLine key={key} label={title} value={formatAmount(calculateTotals(lines).total)} />
         ))}
       </View>
     </Sheet>

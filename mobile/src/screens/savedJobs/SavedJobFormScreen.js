@@ -1,4 +1,4 @@
-import { buildRepeatedLines, calculateTotals, createJobTemplateSchema, pickEditableFields } from '@hoistbook/domain';
+import { buildRepeatedLines, createJobTemplateSchema, pickEditableFields } from '@hoistbook/domain';
 import { useDispatch } from 'react-redux';
 
 import { saveJobTemplate } from '../../actions/jobActions';
@@ -102,7 +102,7 @@ export default function SavedJobFormScreen({ route: { params } }) {
             <LineRow key={index} line={line} currency={currency} onPress={() => handleEdit(index)} />
           ))}
           {lines.length > 0 ? (
-            <TotalsRow totals={calculateTotals(pricedLines)} currency={currency} taxLabel={taxLabel} />
+            <TotalsRow lines={pricedLines} currency={currency} taxLabel={taxLabel} />
           ) : (
             <MessageRow>No parts or labor yet.</MessageRow>
           )}
