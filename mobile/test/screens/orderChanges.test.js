@@ -51,7 +51,7 @@ describe('a technician', () => {
     expect(await findHeading('Approved work')).toBeVisible();
     expect(screen.getByText('× 2')).toBeVisible();
     expect(screen.getByText('Not approved yet. Don’t start.')).toBeVisible();
-    expect(screen.getByText('Tires (more than 2) · Alignment')).toBeVisible();
+    expect(screen.getByText('Tires, more than 2 · Alignment')).toBeVisible();
     expect(screen.queryByText(/\$/)).toBeNull();
   });
 

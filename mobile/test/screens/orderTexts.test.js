@@ -28,7 +28,7 @@ describe('listWaitingWork', () => {
   test('names only the new line of a partly approved job', async () => {
     const order = await addUnapprovedLine({ jobName: 'Brakes', description: 'Caliper' });
 
-    expect(listWaitingWork(order)).toMatchObject([{ names: ['Caliper'] }]);
+    expect(listWaitingWork(order)).toMatchObject([{ names: ['Caliper (Brakes)'] }]);
   });
 });
 

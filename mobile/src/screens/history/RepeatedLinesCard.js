@@ -1,7 +1,7 @@
 import Card from '../../components/Card';
 import MessageRow from '../../components/lists/MessageRow';
 import { useCompany } from '../../hooks/useCompany';
-import LineRow from '../lines/LineRow';
+import ReadOnlyLines from '../lines/ReadOnlyLines';
 
 export default function RepeatedLinesCard({ lines }) {
   const { currency } = useCompany();
@@ -10,9 +10,7 @@ export default function RepeatedLinesCard({ lines }) {
   }
   return (
     <Card title="Same parts and labor" icon="repeat" isList>
-      {lines.map((line, index) => (
-        <LineRow key={index} line={line} currency={currency} />
-      ))}
+      <ReadOnlyLines lines={lines.map((line, index) => ({ ...line, id: index }))} currency={currency} />
       <MessageRow>At today’s rates, without discounts. You can edit them on the order.</MessageRow>
     </Card>
   );

@@ -51,7 +51,7 @@ function getApprovalStep(order, { today, canIssueDocuments }) {
   const quote = order.quotes.findLast((candidate) => getQuoteStatus(candidate, today) === 'sent');
   return quote
     ? {
-        label: 'Record customer’s answer',
+        label: 'Record answer',
         icon: 'check-decagram-outline',
         screen: 'Quote',
         params: { quoteId: quote.id },

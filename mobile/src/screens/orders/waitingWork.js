@@ -8,6 +8,7 @@ import {
 } from '@hoistbook/domain';
 
 import { formatNumber } from '../../utils/numberFormat';
+import { formatLineTitle } from '../quotes/workDisplay';
 
 const TITLES_BY_STATE = {
   rejected: 'The customer said no. Don’t start.',
@@ -16,13 +17,14 @@ const TITLES_BY_STATE = {
 
 /** `approvedLine` is the smaller version of `line` that may be done, if there is one. */
 function formatLineName(line, approvedLine) {
+  const title = formatLineTitle(line);
   if (!approvedLine) {
-    return line.description;
+    return title;
   }
   const unit = line.kind === 'labor' ? ' h' : '';
   return Number(line.qty) > Number(approvedLine.qty)
-    ? `${line.description} (more than ${formatNumber(approvedLine.qty)}${unit})`
-    : `${line.description} (at a higher price)`;
+    ? `${title}, more than ${formatNumber(approvedLine.qty)}${unit}`
+    : `${title}, at a higher price`;
 }
 
 /** Names a job that waits as a whole, and otherwise each of its waiting `lines`. */

@@ -4,13 +4,13 @@ import Text from '../../components/Text';
 import { useAmountFormat, useCompany } from '../../hooks/useCompany';
 import { formatMoney } from '../../utils/numberFormat';
 import { getQuoteCurrency } from './quoteDisplay';
-import { describeLineChange } from './workDisplay';
+import { describeLineChange, formatLineTitle } from './workDisplay';
 
 function describeDifference({ line, quotedLine }, currency) {
   if (!line) {
-    return `${quotedLine.description}: removed`;
+    return `${formatLineTitle(quotedLine)}: removed`;
   }
-  return `${line.description}: ${quotedLine ? describeLineChange(line, quotedLine, currency) : 'added'}`;
+  return `${formatLineTitle(line)}: ${quotedLine ? describeLineChange(line, quotedLine, currency) : 'added'}`;
 }
 
 /**

@@ -6,7 +6,7 @@ import { useCompany } from '../../hooks/useCompany';
 import { formatMoney } from '../../utils/numberFormat';
 import ReadOnlyLines from '../lines/ReadOnlyLines';
 import TotalsRow from '../lines/TotalsRow';
-import { describeLineChange } from './workDisplay';
+import { describeLineChange, formatLineTitle } from './workDisplay';
 
 /** Rows for the jobs and loose lines of `lines`, and then a note for each changed line among the `askedItems`. */
 function WorkRows({ lines, askedItems = [], currency }) {
@@ -17,7 +17,7 @@ function WorkRows({ lines, askedItems = [], currency }) {
       <ReadOnlyLines lines={lines} currency={currency} />
       {changedItems.map(({ line, approvedLine }) => (
         <MessageRow key={line.id}>
-          {line.description}: {describeLineChange(line, approvedLine, currency)}, which was approved before.
+          {formatLineTitle(line)}: {describeLineChange(line, approvedLine, currency)}, which was approved before.
         </MessageRow>
       ))}
     </>

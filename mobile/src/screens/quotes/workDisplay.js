@@ -7,8 +7,8 @@ import { formatLineQuantity } from '../lines/lineDisplay';
 
 const MAX_NAMED_ITEM_COUNT = 2;
 
-/** The line can be only a part of its job, so the job's name alone would mislead. */
-function formatLineTitle({ jobName, description }) {
+/** Names a line apart from its job. Two jobs can have lines with the same description. */
+export function formatLineTitle({ jobName, description }) {
   return jobName && !areJobNamesEqual(jobName, description) ? `${description} (${jobName})` : description;
 }
 
