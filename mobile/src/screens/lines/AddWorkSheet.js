@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { addSavedJob } from '../../actions/jobActions';
@@ -26,6 +26,8 @@ import { useSheetOrder } from './useSheetOrder';
 
 const MAX_SUGGESTION_COUNT = 10;
 const MAX_MATCHING_JOB_COUNT = 2;
+// From this window height in dp, three saved jobs fit above the keyboard.
+const MIN_AUTO_FOCUS_HEIGHT = 700;
 
 /** Returns the field of a new line that the user fills in after its description. */
 function getNextFieldName({ kind, unitPrice }) {
@@ -44,6 +46,8 @@ export default function AddWorkSheet({ orderId, onClose }) {
   const description = query.trim();
   // In a search, past lines must show above the keyboard too.
   const leadingJobCount = description && suggestions.length > 0 ? MAX_MATCHING_JOB_COUNT : templates.length;
+  const { height } = useWindowDimensions();
+  const hasRoomForKeyboard = height >= MIN_AUTO_FOCUS_HEIGHT && !vehicle?.declinedLines.length;
 
   const [addWork] = useAction(async (action) => {
     await dispatch(action);
@@ -95,7 +99,7 @@ export default function AddWorkSheet({ orderId, onClose }) {
           placeholder="Job, part or labor"
           value={query}
           onChangeText={setQuery}
-          autoFocus
+          autoFocus={templates.length === 0 || hasRoomForKeyboard}
           autoCapitalize="sentences"
           returnKeyType={description ? 'next' : 'done'}
           onSubmitEditing={() => description && startLine('part')}
