@@ -32,6 +32,10 @@ module.exports = {
     },
   },
   plugins: [
+    // iOS 27 stops an app without a scene manifest at launch.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
+    // Expo applies an earlier plugin's changes last.
+    '../mobile/plugins/withoutPushEntitlement.js',
     [
       'expo-splash-screen',
       { image: '../mobile/assets/splash-icon.png', imageWidth: 180, backgroundColor: BRAND_COLOR },
@@ -51,6 +55,7 @@ module.exports = {
     ],
     'expo-localization',
     ['expo-notifications', { icon: '../mobile/assets/notification-icon.png', color: BRAND_COLOR }],
+    '../mobile/plugins/withAccentColor.js',
     '../mobile/plugins/withAsyncStorageSize.js',
   ],
 };

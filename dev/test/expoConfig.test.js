@@ -37,3 +37,19 @@ test('Android declares only the permissions that the app uses', () => {
     'WRITE_EXTERNAL_STORAGE', // The photo camera on Android 9 and older
   ]);
 });
+
+test('iOS has a scene manifest', () => {
+  assert.ok(ios.infoPlist.UIApplicationSceneManifest.UISceneConfigurations);
+});
+
+test('iOS has no push entitlement', () => {
+  assert.equal(ios.entitlements['aps-environment'], undefined);
+});
+
+test('Android’s dialogs have the app’s color', () => {
+  const findValue = (items, name) => items.find(({ $: attributes }) => attributes.name === name);
+  const themeItems = findValue(android.styles.resources.style, 'AppTheme').item;
+
+  assert.equal(findValue(themeItems, 'colorAccent')._, '@color/colorPrimary');
+  assert.equal(findValue(android.colors.resources.color, 'colorPrimary')._, '#DC2626');
+});
