@@ -1,5 +1,5 @@
 import { buildStatusWrites } from '../store/operations/statusOperations';
-import { getServerTime } from '../sync/clockOffset';
+import { getServerTimestamp } from '../sync/clockOffset';
 import { buildEditWrite, queueEdit, queueWrites } from '../sync/queueWrites';
 import { approveInPerson } from './quoteActions';
 
@@ -15,7 +15,7 @@ export function endHold(order) {
 /** Checks in the vehicle of a booked `order`. `mileageFields` has `intakeMileage` and its confirmation. */
 export function recordArrival(order, mileageFields) {
   return (dispatch, getState, { services: { clock } }) => {
-    const data = { ...mileageFields, arrivedAt: new Date(getServerTime(getState(), clock)).toISOString() };
+    const data = { ...mileageFields, arrivedAt: getServerTimestamp(getState(), clock) };
     return dispatch(queueEdit('updateOrder', { ids: { id: order.id }, record: order, data }));
   };
 }

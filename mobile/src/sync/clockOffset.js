@@ -8,6 +8,10 @@ export function getServerTime(state, clock) {
   return clock.now() + state.connection.clockOffsetMs;
 }
 
+export function getServerTimestamp(state, clock) {
+  return new Date(getServerTime(state, clock)).toISOString();
+}
+
 export function restoreClockOffset() {
   return async (dispatch, getState, { services }) => {
     const clockOffsetMs = (await readOptionalValue(services, CLOCK_OFFSET_KEY)) ?? 0;

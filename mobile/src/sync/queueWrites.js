@@ -10,13 +10,13 @@ import { getRecord } from '../store/recordTable';
 import { selectCompany, selectCompanyId, selectUserId } from '../store/sessionSelectors';
 import { createFieldError } from '../utils/AppError';
 import { getChangedFields } from '../utils/formValues';
-import { getServerTime } from './clockOffset';
+import { getServerTimestamp } from './clockOffset';
 import { updateSubjects } from './entrySubject';
 import { synchronizeRecords } from './synchronizeRecords';
 
 /** Returns the server's current time, but never one before that of the record which `write` edits. */
 export function getWriteTime(state, write, clock) {
-  const now = new Date(getServerTime(state, clock)).toISOString();
+  const now = getServerTimestamp(state, clock);
   const editedRecord = selectEditedRecord(state, write);
   return editedRecord?.updatedAt > now ? editedRecord.updatedAt : now;
 }
