@@ -27,18 +27,31 @@ export function buildMileageEventPayload(vehicle, order) {
   return getOrderMileage(order) === null ? { previousMileage: vehicle.mileage } : {};
 }
 
+export function findMileageEvent({ events }) {
+  return events.findLast((event) => 'previousMileage' in event.eventPayload);
+}
+
+function listMileages(orders) {
+  return orders.map((order) => (order ? getOrderMileage(order) : null));
+}
+
+/** Lists the orders other than `id` that have a mileage, oldest first. */
+function listOtherVisits(vehicleOrders, { id }) {
+  return vehicleOrders
+    .filter((other) => other.id !== id && getOrderMileage(other) !== null)
+    .sort((left, right) => (getVisitTime(left) < getVisitTime(right) ? -1 : 1));
+}
+
 /**
  * Returns the mileage of `vehicle` once `order` becomes `changedOrder`. `order` is undefined for a create, and
- * `changedOrder` for a delete. `vehicleOrders` are the vehicle's orders, with their ids, times and mileages.
+ * `changedOrder` for a delete. `vehicleOrders` are the vehicle's orders, with their ids, times, mileages and events.
  */
 export function calculateVehicleMileage({ vehicle, vehicleOrders, order, changedOrder }) {
-  const [oldMileage, newMileage] = [order, changedOrder].map((version) => (version ? getOrderMileage(version) : null));
+  const [oldMileage, newMileage] = listMileages([order, changedOrder]);
   if (oldMileage === newMileage) {
     return vehicle.mileage;
   }
-  const otherVisits = vehicleOrders
-    .filter((other) => other.id !== (order ?? changedOrder).id && getOrderMileage(other) !== null)
-    .sort((left, right) => (getVisitTime(left) < getVisitTime(right) ? -1 : 1));
+  const otherVisits = listOtherVisits(vehicleOrders, order ?? changedOrder);
   const findVisitAfter = (time) => otherVisits.findLast((visit) => getVisitTime(visit) > time);
 
   if (newMileage !== null) {
@@ -47,9 +60,31 @@ export function calculateVehicleMileage({ vehicle, vehicleOrders, order, changed
   if (oldMileage !== vehicle.mileage) {
     return vehicle.mileage;
   }
-  const { createdAt, eventPayload } = order.events.findLast((event) => 'previousMileage' in event.eventPayload);
+  const { createdAt, eventPayload } = findMileageEvent(order);
   const laterVisit = findVisitAfter(createdAt);
   return laterVisit ? getOrderMileage(laterVisit) : eventPayload.previousMileage;
+}
+
+/**
+ * Later visits keep the mileage of `order` as their `previousMileage`. Lists their events with the mileage that replaces
+ * it, so that a corrected or removed mileage never returns. The arguments are those of `calculateVehicleMileage`.
+ */
+export function listCorrectedMileageEvents({ vehicleOrders, order, changedOrder }) {
+  const [oldMileage, newMileage] = listMileages([order, changedOrder]);
+  if (oldMileage === null) {
+    return [];
+  }
+  const { createdAt, eventPayload } = findMileageEvent(order);
+  const laterVisits = listOtherVisits(vehicleOrders, order).filter(
+    (visit) => findMileageEvent(visit).createdAt >= createdAt,
+  );
+  const previousMileage = newMileage ?? eventPayload.previousMileage;
+  // A visit that read the same mileage is its source for the visits after it.
+  const hasOtherSource = (index) => listMileages(laterVisits.slice(0, index)).includes(oldMileage);
+  return laterVisits
+    .map(findMileageEvent)
+    .filter((event, index) => event.eventPayload.previousMileage === oldMileage && !hasOtherSource(index))
+    .map((event) => ({ ...event, eventPayload: { ...event.eventPayload, previousMileage } }));
 }
 
 /** Returns the one of `vehicles` that has `vin`, or `plate` apart from its dashes. Either can be missing. */

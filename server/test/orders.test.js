@@ -156,6 +156,39 @@ test('clearing the intake mileage returns the vehicle to the earlier mileage', a
   assert.equal(await getMileage(client, vehicle), 62_000);
 });
 
+const MILEAGE_CORRECTIONS = [
+  ['corrected', (client, url) => client.patch(url, { intakeMileage: 62_000, confirmLowerMileage: true }), 62_000],
+  ['cleared', (client, url) => client.patch(url, { intakeMileage: null }), 50_000],
+  ['deleted with its order', (client, url) => client.delete(url), 50_000],
+];
+
+for (const [description, sendCorrection, expectedMileage] of MILEAGE_CORRECTIONS) {
+  test(`a mistyped mileage that was ${description} does not return when a later visit’s is cleared`, async () => {
+    const { client } = await createShop();
+    const vehicle = await createVehicle(client, { mileage: 50_000 });
+    const order = await createOrder(client, { vehicle, intakeMileage: 620_000 });
+    const laterOrder = await createOrder(client, { vehicle, intakeMileage: 63_000, confirmLowerMileage: true });
+    await readBody(sendCorrection(client, `/orders/${order.id}`));
+
+    await readBody(client.patch(`/orders/${laterOrder.id}`, { intakeMileage: null }));
+
+    assert.equal(await getMileage(client, vehicle), expectedMileage);
+  });
+}
+
+test('a mileage that two visits read returns after the first of them is deleted', async () => {
+  const { client } = await createShop();
+  const vehicle = await createVehicle(client, { mileage: 50_000 });
+  const firstOrder = await createOrder(client, { vehicle, intakeMileage: 60_000 });
+  await createOrder(client, { vehicle, intakeMileage: 60_000 });
+  const lastOrder = await createOrder(client, { vehicle, intakeMileage: 70_000 });
+  await readBody(client.delete(`/orders/${firstOrder.id}`));
+
+  await readBody(client.patch(`/orders/${lastOrder.id}`, { intakeMileage: null }));
+
+  assert.equal(await getMileage(client, vehicle), 60_000);
+});
+
 test('clearing the mileage of a booking returns the one that was recorded before its arrival', async () => {
   const { client } = await createShop();
   const vehicle = await createVehicle(client, { mileage: 60_000 });

@@ -4,11 +4,13 @@ import {
   buildVehicleSearchText,
   calculateVehicleMileage,
   findLastVisitTime,
+  listCorrectedMileageEvents,
   listDeclinedLines,
   listDocumentNames,
 } from '@hoistbook/domain';
 
 import * as declinedLineModel from '../models/declinedLineModel.js';
+import * as eventModel from '../models/eventModel.js';
 import * as orderModel from '../models/orderModel.js';
 import * as vehicleModel from '../models/vehicleModel.js';
 
@@ -17,6 +19,9 @@ export async function updateVehicleMileage({ db, companyId, syncVersion }, { veh
   const vehicleOrders = await orderModel.listVehicleVisits(db, { companyId, vehicleId: vehicle.id });
   const mileage = calculateVehicleMileage({ vehicle, vehicleOrders, order, changedOrder });
   await vehicleModel.updateDerivedFields(db, { companyId, id: vehicle.id, mileage, syncVersion });
+  for (const event of listCorrectedMileageEvents({ vehicleOrders, order, changedOrder })) {
+    await eventModel.updateMileageEvent(db, { ...event, companyId, syncVersion });
+  }
 }
 
 /** Updates the last visit and the declined work, after an answer to a quote or after an order closes or reopens. */

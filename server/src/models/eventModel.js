@@ -10,3 +10,13 @@ export async function insertEvent(db, { companyId, orderId, eventType, actorId, 
     [companyId, orderId, eventType, actorId, eventPayload, createdAt],
   );
 }
+
+/** Replaces the payload of the order's event at `createdAt` that has a `previousMileage`, and makes phones pull the order. */
+export async function updateMileageEvent(db, { companyId, orderId, createdAt, eventPayload, syncVersion }) {
+  await db.execute(
+    `WITH changed_order AS (UPDATE orders SET sync_version = $5 WHERE company_id = $1 AND id = $2)
+     UPDATE order_events SET event_payload = $4
+     WHERE company_id = $1 AND order_id = $2 AND created_at = $3 AND event_payload ? 'previousMileage'`,
+    [companyId, orderId, createdAt, eventPayload, syncVersion],
+  );
+}

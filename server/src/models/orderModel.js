@@ -8,6 +8,7 @@ import {
   hasPermission,
 } from '@hoistbook/domain';
 
+import { EVENT_JSON } from './eventModel.js';
 import { ordersTable, queryOrders } from './orderQuery.js';
 
 export async function findOrder(db, { companyId, orderId }) {
@@ -60,10 +61,15 @@ export async function updateSyncVersions(db, { companyId, customerId, vehicleIds
   );
 }
 
+/** The `events` of a visit are those that have a `previousMileage`. */
 export function listVehicleVisits(db, { companyId, vehicleId }) {
   return db.queryRows(
     `SELECT id, status, opened_at AS "openedAt", arrived_at AS "arrivedAt", closed_at AS "closedAt",
-       intake_mileage AS "intakeMileage", exit_mileage AS "exitMileage"
+       intake_mileage AS "intakeMileage", exit_mileage AS "exitMileage",
+       ARRAY(
+         SELECT ${EVENT_JSON} FROM order_events
+         WHERE company_id = $1 AND order_id = orders.id AND event_payload ? 'previousMileage' ORDER BY position
+       ) AS events
      FROM orders WHERE company_id = $1 AND vehicle_id = $2`,
     [companyId, vehicleId],
   );

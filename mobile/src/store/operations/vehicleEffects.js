@@ -4,17 +4,32 @@ import {
   buildVehicleSearchText,
   calculateVehicleMileage,
   findLastVisitTime,
+  findMileageEvent,
+  listCorrectedMileageEvents,
   listDeclinedLines,
   listDocumentNames,
 } from '@hoistbook/domain';
 
 import { listRecordsByField } from '../recordTable';
 
+function listVehicleOrders(editor, order) {
+  const cachedOrders = listRecordsByField(editor.tables.orders, 'vehicleId', order.vehicleId);
+  return cachedOrders.map((cachedOrder) => (cachedOrder.id === order.id ? order : cachedOrder));
+}
+
+function replaceMileageEvent(editor, newEvent) {
+  const order = editor.getRecord('orders', newEvent.orderId);
+  const oldEvent = findMileageEvent(order);
+  editor.putRecord('orders', {
+    ...order,
+    events: order.events.map((event) => (event === oldEvent ? newEvent : event)),
+  });
+}
+
 function changeVehicle(editor, order, getChanges) {
   const vehicle = editor.getRecord('vehicles', order.vehicleId);
   if (vehicle) {
-    const cachedOrders = listRecordsByField(editor.tables.orders, 'vehicleId', vehicle.id);
-    const vehicleOrders = cachedOrders.map((cachedOrder) => (cachedOrder.id === order.id ? order : cachedOrder));
+    const vehicleOrders = listVehicleOrders(editor, order);
     editor.putRecord('vehicles', { ...vehicle, ...getChanges({ vehicle, vehicleOrders }) });
   }
 }
@@ -24,6 +39,10 @@ export function updateVehicleMileage(editor, { order, changedOrder }) {
   changeVehicle(editor, order ?? changedOrder, (records) => ({
     mileage: calculateVehicleMileage({ ...records, order, changedOrder }),
   }));
+  const vehicleOrders = listVehicleOrders(editor, order ?? changedOrder);
+  for (const event of listCorrectedMileageEvents({ vehicleOrders, order, changedOrder })) {
+    replaceMileageEvent(editor, event);
+  }
 }
 
 /** Updates the last visit, declined work and document names. Those of an order that is not cached stay. */
