@@ -72,7 +72,7 @@ test('the last line, the name and state of a quote, its total and its signature 
   }
 });
 
-test('the page with the total of a void receipt says that it is void', async ({ printContents }) => {
+test('the page with the total of a void receipt prints the void label', async ({ printContents }) => {
   const receipt = { voidedAt: ISSUED_AT, voidReason: 'Wrong name' };
 
   const pdfs = await printContents(
