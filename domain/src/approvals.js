@@ -1,16 +1,17 @@
 // An approval covers particular lines at a quantity and price. Everything here is derived from the order's quotes.
 
+import { getLowerAmount } from './payments.js';
 import { isLineAsQuoted, isSameWork, listLineDifferences, matchQuotedLines, pickQuotedValues } from './quotedLines.js';
 import { findApprovedQuote, findLatestQuote } from './quotes.js';
-import { calculateLineAmount, calculateTotals, compareAmounts, subtractAmounts, sumAmounts } from './totals.js';
+import { calculateSuppliesAmount } from './shopSupplies.js';
+import { calculateTotals, compareAmounts, subtractAmounts, sumAmounts } from './totals.js';
 
 const calculateLineTotal = (line) => calculateTotals([line]).total;
-const getLowerValue = (left, right) => (compareAmounts(left, right) <= 0 ? left : right);
 
 /** Returns the amount of `line`, with tax, that `approvedLine` covers. Labor is approved as an amount, a part by unit. */
 function calculateCoveredAmount(line, approvedLine) {
-  const sharedFields = line.kind === 'part' && { qty: getLowerValue(line.qty, approvedLine.qty) };
-  return getLowerValue(
+  const sharedFields = line.kind === 'part' && { qty: getLowerAmount(line.qty, approvedLine.qty) };
+  return getLowerAmount(
     calculateLineTotal({ ...line, ...sharedFields }),
     calculateLineTotal({ ...approvedLine, ...sharedFields }),
   );
@@ -40,12 +41,11 @@ function compareWithApproval(lines, approvedLines) {
 
 /** Lowers the shop supplies in `lines` to `suppliesRate` of their labor. The quoted amount already has the cap. */
 function reduceSupplies(lines, suppliesRate) {
-  const { subtotal } = calculateTotals(lines.filter((line) => line.kind === 'labor'));
   return lines.flatMap((line) => {
     if (!line.isShopSupplies) {
       return [line];
     }
-    const unitPrice = getLowerValue(line.unitPrice, calculateLineAmount({ qty: suppliesRate, unitPrice: subtotal }));
+    const unitPrice = calculateSuppliesAmount({ suppliesRate, suppliesCap: line.unitPrice }, lines);
     return Number(unitPrice) > 0 ? [{ ...line, unitPrice }] : [];
   });
 }
@@ -79,7 +79,7 @@ export function listApprovedLines(order) {
 }
 
 /** Returns the lines that were approved when `quote` was issued. For a draft, those are the ones approved now. */
-export function listApprovedLinesBefore(order, quote) {
+function listApprovedLinesBefore(order, quote) {
   const index = order.quotes.findIndex(({ id, status }) => id === quote.id && status !== 'draft');
   return listApprovedLines(index === -1 ? order : { quotes: order.quotes.slice(0, index) });
 }

@@ -4,7 +4,7 @@ import { randomUUID } from 'expo-crypto';
 import { readOptionalValue, serializeValue } from '../storage/storedValues';
 import { saveUpload } from '../storage/uploadStorage';
 import { selectCompanyId, selectUserId } from '../store/sessionSelectors';
-import { getServerTime } from '../sync/clockOffset';
+import { getServerTimestamp } from '../sync/clockOffset';
 import { AppError } from '../utils/AppError';
 
 const getCaptureTargetKey = (state) => `${selectUserId(state)}/captureTarget`;
@@ -44,7 +44,7 @@ function queueAsset(target, capturedAsset) {
     const asset = capturedAsset.kind === 'photo' ? await encodePhoto(services, capturedAsset) : capturedAsset;
     const fields = await validateAsset(services, asset);
     const thumbnailUri = await createThumbnail(services, asset);
-    const createdAt = new Date(getServerTime(getState(), services.clock)).toISOString();
+    const createdAt = getServerTimestamp(getState(), services.clock);
     const upload = { ...target, ...fields, id: randomUUID(), hasThumbnail: Boolean(thumbnailUri), createdAt };
     await dispatch(saveUpload(upload, { uri: asset.uri, thumbnailUri }));
   };

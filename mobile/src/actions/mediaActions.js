@@ -4,7 +4,7 @@ import { TIMEOUT_MS } from '../api/createHttpClient';
 import { editUpload, removeUpload } from '../storage/uploadStorage';
 import { selectIsUploading, selectQueuedCustomerPhotos, selectUpload } from '../store/mediaSelectors';
 import { selectCompanyId } from '../store/sessionSelectors';
-import { getServerTime } from '../sync/clockOffset';
+import { getServerTimestamp } from '../sync/clockOffset';
 import { sendRequest } from '../sync/directRequests';
 import { MEDIA_VARIANTS, resolveSignedUrl } from '../sync/media/mediaSources';
 import { queueEdit, queueWrite } from '../sync/queueWrites';
@@ -50,7 +50,7 @@ export function editMediaItem(item, data) {
   return (dispatch, getState, { services: { clock } }) => {
     const upload = selectUpload(getState(), item.id);
     if (upload) {
-      const updatedAt = new Date(getServerTime(getState(), clock)).toISOString();
+      const updatedAt = getServerTimestamp(getState(), clock);
       return dispatch(editUpload(upload, { ...data, updatedAt }));
     }
     return dispatch(queueEdit('updateMedia', { ids: pickFields(item, ['orderId', 'id']), record: item, data }));

@@ -16,14 +16,12 @@ import { buildCreateLineWrite } from '../store/operations/lineOperations';
 import { buildStatusWrites } from '../store/operations/statusOperations';
 import { selectOrder, selectOrderCustomer } from '../store/recordSelectors';
 import { selectCompany } from '../store/sessionSelectors';
-import { getServerTime } from '../sync/clockOffset';
+import { getServerTimestamp } from '../sync/clockOffset';
 import { requestOrder, requireSyncedOrder } from '../sync/directRequests';
 import { buildDeleteItemWrite, buildEditWrite, queueEdit, queueWrite, queueWrites } from '../sync/queueWrites';
 import { AppError, createFieldError } from '../utils/AppError';
 import { showErrorToast, showToast } from '../utils/toast';
 import { requireUploadedPhotos } from './mediaActions';
-
-const getServerTimestamp = (state, clock) => new Date(getServerTime(state, clock)).toISOString();
 
 /** Returns the steps to `status`, unless the order has reached it. Each step gets `stepFields`. */
 function buildAdvanceWrites(order, status, stepFields) {
