@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { setTimeout } from 'node:timers/promises';
 
 import { createApiClient } from '../../dev/testing/apiClient.js';
 import { buildEmail, createShop, createUser, getSignInCode } from '../../dev/testing/factories.js';
@@ -118,8 +119,12 @@ test('a sign-in code cannot delete the account', async () => {
   assert.match(response.text, /That code is wrong or has expired/);
 });
 
-test('both requests of a double tap show that the account was deleted', async () => {
+test('a double tap shows the result twice, also when the deletion outlasts the lock timeout', async (context) => {
   const fields = await requestDeletion((await createShop()).user.email);
+  const { runLongTransaction } = services.database;
+  context.mock.method(services.database, 'runLongTransaction', (runQueries) =>
+    runLongTransaction((db) => runQueries(db).finally(() => setTimeout(2000))),
+  );
 
   const responses = await Promise.all([confirmDeletion(fields), confirmDeletion(fields)]);
 

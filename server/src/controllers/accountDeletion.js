@@ -7,6 +7,7 @@ import * as syncModel from '../models/syncModel.js';
 import * as userModel from '../models/userModel.js';
 import { ConflictError } from '../utils/errors.js';
 import { purgeDeletedCompanyFiles } from './companyFiles.js';
+import { enqueueDeletion } from './deletionQueue.js';
 
 /** Makes the company's other phones drop the member, and show the member's open orders as unassigned. */
 async function leaveCompany(db, { companyId, userId, membershipId, syncVersion }) {
@@ -45,8 +46,10 @@ export async function deleteAccountRows(db, { userId, confirmedCompanyIds }) {
 
 /** Files are deleted after the commit. If that is interrupted, the hourly job finishes it. */
 export async function deleteAccount({ services, userId, body }) {
-  await services.database.runLongTransaction((db) =>
-    deleteAccountRows(db, { userId, confirmedCompanyIds: body.companyIds }),
+  await enqueueDeletion(userId, () =>
+    services.database.runLongTransaction((db) =>
+      deleteAccountRows(db, { userId, confirmedCompanyIds: body.companyIds }),
+    ),
   );
   await purgeDeletedCompanyFiles(services);
 }

@@ -9,6 +9,7 @@ import { UnauthorizedError } from '../utils/errors.js';
 import { renderCodeStep, renderEmailStep, renderResultStep } from '../views/deletionPage.js';
 import { deleteAccountRows } from './accountDeletion.js';
 import { purgeDeletedCompanyFiles } from './companyFiles.js';
+import { enqueueDeletion } from './deletionQueue.js';
 import { redeemSignInCode, sendSignInCode, verifySignInCode } from './signInCodes.js';
 
 const CODE_PURPOSE = 'delete_account';
@@ -68,8 +69,7 @@ async function deleteAccountByEmail(db, { email, codeId, formHash }) {
 }
 
 /** Resolves to `{ hadAccount }`. A double tap or reload gets the first result, unless `email` has signed up since. */
-async function deleteAccountOnce(context, { email, code }) {
-  const formHash = context.services.tokenService.hashSecret(`deletion:${email}:${code}`);
+async function deleteAccountOnce(context, { email, code, formHash }) {
   try {
     const codeId = await verifySignInCode(context, { email, purpose: CODE_PURPOSE, code });
     return await context.services.database.runLongTransaction((db) =>
@@ -88,7 +88,8 @@ async function deleteAccountOnce(context, { email, code }) {
 export async function confirmDeletion(context) {
   try {
     const { email, code } = parseInput(confirmDeletionSchema, context.body);
-    const { hadAccount } = await deleteAccountOnce(context, { email, code });
+    const formHash = context.services.tokenService.hashSecret(`deletion:${email}:${code}`);
+    const { hadAccount } = await enqueueDeletion(formHash, () => deleteAccountOnce(context, { email, code, formHash }));
     await purgeDeletedCompanyFiles(context.services);
     context.response.send(renderResultStep({ email, hadAccount }));
   } catch (error) {

@@ -19,12 +19,14 @@ const SUBSCRIPTION_NOTICE = `Deleting an account doesn’t cancel its subscripti
   <a href="https://apps.apple.com/account/subscriptions">App Store</a> or on
   <a href="https://play.google.com/store/account/subscriptions">Google Play</a>.`;
 
+/** Sets a referrer policy, because with helmet's "no-referrer" a browser posts the forms with `Origin: null`. */
 function renderPage(title, content) {
   return `<!doctype html>
     <html lang="en">
       <head>
         <meta charset="utf-8">
         <meta name="viewport" content="width=device-width, initial-scale=1">
+        <meta name="referrer" content="same-origin">
         <title>${title} · Hoistbook</title>
         <style>${STYLES}</style>
       </head>
