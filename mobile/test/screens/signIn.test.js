@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { createApiClient } from '../../../dev/testing/apiClient';
 import { buildEmail, getSignInCode } from '../../../dev/testing/factories';
 import { fillFields, findHeading, launchApp, pressButton } from '../support/app';
 import { createPhone } from '../support/phone';
@@ -27,7 +28,29 @@ test('a wrong code shows a message beside the field', async () => {
   expect(await screen.findByText('That code is wrong or has expired. Check it, or get a new one.')).toBeVisible();
 });
 
-test('signing in without a connection says so', async () => {
+test('a mail failure is shown after one request', async () => {
+  const phone = await createPhone();
+  phone.network.stubResponse('POST /auth/session', { status: 503, body: { code: 'mail_unavailable' } });
+
+  await submitEmail(phone, buildEmail());
+
+  expect(await screen.findByText('We can’t send email right now. Try again in a few minutes.')).toBeOnTheScreen();
+  expect(phone.network.requestLines).toEqual(['POST /auth/session']);
+});
+
+test('a user signs in with a long code after strangers have used up the short ones', async () => {
+  const email = buildEmail();
+  await Promise.all(Array.from({ length: 10 }, () => createApiClient().post('/auth/session', { email })));
+  await submitEmail(await createPhone(), email);
+  await screen.findByText(`We sent a 16-digit code to ${email}.`);
+
+  await fillFields({ Code: await getSignInCode(email) });
+  await pressButton('Continue');
+
+  expect(await findHeading('Create company')).toBeVisible();
+});
+
+test('signing in without a connection shows the error message', async () => {
   const phone = await createPhone();
   phone.network.setOnline(false);
 

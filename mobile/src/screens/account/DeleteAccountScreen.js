@@ -24,7 +24,15 @@ export default function DeleteAccountScreen() {
     schema: typedConfirmationSchema,
     initialValues: { confirmation: '' },
     async onSubmit(data) {
-      await dispatch(deleteAccount({ ...data, companyIds: ownedCompanyIds }));
+      try {
+        await dispatch(deleteAccount({ ...data, companyIds: ownedCompanyIds }));
+      } catch (error) {
+        // The list now has another shop, so a second tap must not be enough.
+        if (error.code === 'companies_changed') {
+          form.resetForm({ confirmation: '' });
+        }
+        throw error;
+      }
       showToast('Your account was deleted.');
     },
   });
