@@ -18,7 +18,7 @@ test('work that is accepted and started offline does not start when another phon
 
   await setOnline(phone, true);
 
-  await waitFor(() => expect(screen.queryByText('Mark ready')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('Mark ready')).not.toBeOnTheScreen());
   expect((await getOrder(shop.client, order)).status).toBe('awaiting_approval');
 });
 
