@@ -1,6 +1,7 @@
 -- Up Migration
 
-ALTER TABLE companies ADD COLUMN next_credit_no integer NOT NULL DEFAULT 1;
+-- The restore of an earlier backup has already added it.
+ALTER TABLE companies ADD COLUMN IF NOT EXISTS next_credit_no integer NOT NULL DEFAULT 1;
 
 ALTER TABLE customers ADD COLUMN payment_term_days integer;
 
