@@ -3,6 +3,9 @@
 -- The dump clears it.
 RESET search_path;
 
+-- The schema of release 1.0.0 lacks it.
+ALTER TABLE companies ADD COLUMN IF NOT EXISTS next_credit_no integer NOT NULL DEFAULT 1;
+
 UPDATE companies SET
   next_order_no = GREATEST(next_order_no, "nextOrderNo"),
   next_quote_no = GREATEST(next_quote_no, "nextQuoteNo"),
@@ -24,5 +27,8 @@ DELETE FROM sessions;
 DELETE FROM sign_in_codes;
 DELETE FROM invites;
 
--- The media cleanup starts its delay again.
-DELETE FROM unreferenced_files;
+-- The media cleanup starts its delay again. The schema of release 1.0.0 lacks the table.
+SELECT to_regclass('unreferenced_files') IS NOT NULL AS has_unreferenced_files \gset
+\if :has_unreferenced_files
+  DELETE FROM unreferenced_files;
+\endif
