@@ -1,4 +1,15 @@
-const PLATE_PLACEHOLDERS = ['NONE', 'NOPLATE', 'N/A', 'TBD', 'UNKNOWN'];
+const PLATE_PLACEHOLDERS = [
+  'NONE',
+  'NOPLATE',
+  'NOPLATES',
+  'NOTAG',
+  'NOTAGS',
+  'TEMP',
+  'TEMPTAG',
+  'N/A',
+  'TBD',
+  'UNKNOWN',
+];
 
 /** Uppercases `plate` and replaces each run of inner spaces and dashes with one dash. */
 export function normalizePlate(plate) {

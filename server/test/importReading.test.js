@@ -14,15 +14,33 @@ function assertRefusal(content, messagePattern) {
 
 describe('columns', () => {
   const HEADERS_BY_FIELD = {
-    name: ['Customer name', 'Customer full name', 'Cliente', 'Owner'],
+    name: ['Customer name', 'Customer full name', 'Cliente', 'Owner', 'Customer/Company'],
     company: ['Organization Name', 'Company'],
-    phone: ['Phone Number', 'Phone #', 'Mobile', 'Mobile Phone', 'Home Phone', 'Business Phone', 'Phone 1 - Value'],
+    phone: [
+      'Phone Number',
+      'Phone #',
+      'Home #',
+      'Work #',
+      'Mobile',
+      'Mobile Phone',
+      'Home Phone',
+      'Business Phone',
+      'Phone 1 - Value',
+    ],
     email: ['Email Address', 'E-mail Address', 'E-mail 1 - Value', 'Email (optional)'],
-    address: ['Bill address', 'Street Address 1', 'Home Street', 'Postal Code', 'Postcode', 'Address 1 - Formatted'],
+    address: [
+      'Bill address',
+      'Street Address 1',
+      'Home Street',
+      'Postal Code',
+      'Postcode',
+      'City/State/Zip',
+      'Address 1 - Formatted',
+    ],
     notes: ['Memo', 'Customer notes'],
     externalId: ['Customer ID', 'Customer #'],
-    plate: ['License plate', 'License', 'Reg', 'reg_num', 'Placa'],
-    vehicle: ['Veículo', 'Vehicle Description', 'Year/Make/Model'],
+    plate: ['License plate', 'License', 'Reg', 'reg_num', 'Plate/Tag', 'Placa'],
+    vehicle: ['Veículo', 'Truck', 'Vehicle Description', 'Year/Make/Model'],
     mileage: ['Odometer', 'milage', 'Mileage (km)'],
   };
   for (const [fieldName, headers] of Object.entries(HEADERS_BY_FIELD)) {
@@ -67,6 +85,7 @@ describe('values', () => {
     ['Peugeot 2008 2019', '2019', 'Peugeot', '2008'],
     ['2019 Ram 1500', '2019', 'Ram', '1500'],
     ['Honda Civic (2016)', '2016', 'Honda', 'Civic'],
+    ['2021 Kia Soul (green)', '2021', 'Kia', 'Soul', 'green'],
     ['2016/Honda/CR-V', '2016', 'Honda', 'CR-V'],
     ["'09 Jeep Grand Cherokee", "'09", 'Jeep', 'Grand Cherokee'],
     ['Red 2020 Alfa Romeo Giulia', '2020', 'Alfa Romeo', 'Giulia', 'Red'],
@@ -243,5 +262,78 @@ describe('files', () => {
     zip.end();
 
     await assertRefusal(Buffer.concat(chunks), /100 MB/);
+  });
+});
+
+describe('a list that is kept by hand', () => {
+  for (const headers of [
+    'Vehicle 1,Plate 1,Vehicle 2,Plate 2',
+    'Car,Tag,Car #2,Tag #2',
+    'Car,Plate,2nd car,Car 2 plate',
+  ]) {
+    test(`"${headers}" give a row two vehicles`, async () => {
+      const { vehicles } = await readLines(`Name,${headers}`, 'Ann,Honda Fit,AA1,Ford Edge,BB2', 'Joe,Kia Rio,CC3,,');
+
+      assert.deepEqual(vehicles, [
+        { plate: 'AA1', make: 'Honda', model: 'Fit', owner: 'Ann' },
+        { plate: 'BB2', make: 'Ford', model: 'Edge', owner: 'Ann' },
+        { plate: 'CC3', make: 'Kia', model: 'Rio', owner: 'Joe' },
+      ]);
+    });
+  }
+
+  test('a ditto mark repeats the cell above it', async () => {
+    const { vehicles } = await readLines('Name,Vehicle', 'Ann,Honda Fit', '"""",Ford Edge', 'ditto,Kia Rio');
+
+    assert.deepEqual(
+      vehicles.map(({ owner }) => owner),
+      ['Ann', 'Ann', 'Ann'],
+    );
+  });
+
+  test('an index letter is no customer', async () => {
+    const { customers } = await readLines('Name,Phone', 'A,', 'Abbott,555-0101', 'J,555-0102');
+
+    assert.deepEqual(
+      customers.map(({ name }) => name),
+      ['Abbott', 'J'],
+    );
+  });
+
+  test('the examples come from rows that are imported', async () => {
+    const { summary } = await readLines('Name,Phone', 'A,', 'Abbott,555-0101');
+
+    assert.equal(summary.examples.name, 'Abbott');
+  });
+
+  test('"Lee, Ann" and "Ann Lee" with one phone are one customer', async () => {
+    const { customers } = await readLines('Name,Phone', 'Ann Lee,217-555-0120', '"Lee, Ann",2175550120');
+
+    assert.deepEqual(customers, [{ name: 'Ann Lee', phone: '217-555-0120' }]);
+  });
+
+  test('two phones that only a space separates are split', async () => {
+    const { customers } = await readLines('Name,Phone', 'Ann,217-555-0108 (217) 555-0109');
+
+    assert.deepEqual(customers, [{ name: 'Ann', phone: '217-555-0108', notes: 'Other phone: (217) 555-0109' }]);
+  });
+
+  test('two vehicles with a temporary tag are both imported without a plate', async () => {
+    const { vehicles } = await readLines('Name,Vehicle,Tag', 'Ann,Kia Soul,TEMP', 'Joe,Kia Rio,temp');
+
+    assert.deepEqual(vehicles, [
+      { make: 'Kia', model: 'Soul', owner: 'Ann' },
+      { make: 'Kia', model: 'Rio', owner: 'Joe' },
+    ]);
+  });
+
+  test('the state of a plate is no address', async () => {
+    assert.deepEqual((await readLines('Name,License #,State', 'Ann,AA1,IL')).customers, [{ name: 'Ann' }]);
+  });
+
+  test('"ST" is the state of an address', async () => {
+    const { customers } = await readLines('Name,City,ST,Zip', 'Ann,Springfield,IL,62701');
+
+    assert.equal(customers[0].address, 'Springfield, IL 62701');
   });
 });

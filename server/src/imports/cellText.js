@@ -6,7 +6,8 @@ const EMPTY_CELL_PATTERN = /^([-–—_.?*=\s]+|#?n\/a)$/i;
 // These can be names, so they are placeholders only in other fields.
 const PLACEHOLDER_PATTERN = /^(na|n\.a\.|nan|none|null|nil|unknown|tbd|no (phone|e-?mail|vin))$/i;
 const PHONE_LABEL_PATTERN = /\b(?:phone|tel|mobile|cell|home|work|office|other|main|fax)\.?\s*:/gi;
-const PHONE_SEPARATOR_PATTERN = /:::|[\n;,/|]|\bor\b/;
+// A space separates only complete numbers, as in "217-555-0108 217-555-0109".
+const PHONE_SEPARATOR_PATTERN = /:::|[\n;,/|]|\bor\b|(?<=\d{3}[-.]\d{4}) (?=\(?\d{3}[-.)])/;
 const MIN_PHONE_DIGIT_COUNT = 7;
 const TRUE_WORDS = [
   'yes',

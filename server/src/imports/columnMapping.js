@@ -3,6 +3,7 @@
 import { IMPORT_FIELD_LABELS } from '@hoistbook/domain';
 
 import { ValidationError } from '../utils/errors.js';
+import { VEHICLE_COLUMN_TYPES } from './columnTypes.js';
 
 // In order of preference. Beside a first or last name, "Name" is the other part.
 const NAME_LAYOUTS = [
@@ -19,17 +20,32 @@ const NAME_LAYOUTS = [
 const PHONE_TYPES = ['mainPhone', 'mobilePhone', 'phone', 'otherPhone'];
 const ADDRESS_TYPES = ['address', 'street', 'street2', 'city', 'state', 'postalCode', 'country'];
 
+function listVehicleNumbers(columns) {
+  return [...new Set(columns.map((column) => column.vehicleNumber))];
+}
+
+/** Lists the index of each vehicle's first column of `type`. */
+function listVehicleIndexes(columns, type) {
+  return listVehicleNumbers(columns).flatMap(
+    (vehicleNumber) =>
+      columns.find((column) => column.type === type && column.vehicleNumber === vehicleNumber)?.index ?? [],
+  );
+}
+
 function buildDefaultMapping(columns) {
   const listIndexes = (type) => columns.filter((column) => column.type === type).map((column) => column.index);
   const listFirstIndexes = (types) => types.flatMap((type) => listIndexes(type).slice(0, 1));
   const hasTypes = (types) => listFirstIndexes(types).length === types.length;
   const nameTypes = hasTypes(['name', 'firstName', 'lastName']) ? ['name'] : NAME_LAYOUTS.find(hasTypes);
+  // Without another part of an address, a state is that of the plate.
+  const hasAddress = columns.some(({ type }) => type !== 'state' && ADDRESS_TYPES.includes(type));
   return {
     ...Object.fromEntries(Object.keys(IMPORT_FIELD_LABELS).map((name) => [name, listFirstIndexes([name])])),
+    ...Object.fromEntries(VEHICLE_COLUMN_TYPES.map((type) => [type, listVehicleIndexes(columns, type)])),
     name: listFirstIndexes(nameTypes ?? []),
     phone: PHONE_TYPES.flatMap(listIndexes),
     email: listIndexes('email'),
-    address: listFirstIndexes(ADDRESS_TYPES),
+    address: hasAddress ? listFirstIndexes(ADDRESS_TYPES) : [],
     notes: listIndexes('notes'),
   };
 }
@@ -46,6 +62,19 @@ export function resolveMapping(columns, chosenMapping = {}) {
       fieldName,
       chosenMapping[fieldName] ?? indexes.filter((index) => !chosenIndexes.includes(index)),
     ]),
+  );
+}
+
+/** Returns one mapping of the vehicle fields for each vehicle that a row can have. */
+export function listVehicleMappings(columns, mapping) {
+  const getVehicleNumber = (index) => columns.find((column) => column.index === index).vehicleNumber;
+  return listVehicleNumbers(columns).map((vehicleNumber) =>
+    Object.fromEntries(
+      VEHICLE_COLUMN_TYPES.map((type) => [
+        type,
+        mapping[type].filter((index) => getVehicleNumber(index) === vehicleNumber),
+      ]),
+    ),
   );
 }
 

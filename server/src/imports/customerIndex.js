@@ -10,6 +10,12 @@ export function buildPhoneKey(phone) {
   return extractDigits(phone).slice(-9);
 }
 
+/** "Lee, Ann" can also be "Ann Lee". */
+function listNameKeys(name, nameKey) {
+  const [lastName, firstName] = name.split(',');
+  return firstName ? [nameKey, normalizeSearchValue(`${firstName} ${lastName}`)] : [nameKey];
+}
+
 /** `customer` is a record, or a row's customer with its lists of `phones` and `emails`. */
 export function buildIdentity({ name = '', externalId, address, phone, email, phones = [phone], emails = [email] }) {
   const nameKey = normalizeSearchValue(name) || name;
@@ -21,7 +27,7 @@ export function buildIdentity({ name = '', externalId, address, phone, email, ph
     nameKey,
     externalId,
     address,
-    contactKeys: identifiers.map((identifier) => `${nameKey}\n${identifier}`),
+    contactKeys: listNameKeys(name, nameKey).flatMap((key) => identifiers.map((identifier) => `${key}\n${identifier}`)),
     detailNames: Object.keys(details).filter((detailName) => details[detailName]),
   };
 }

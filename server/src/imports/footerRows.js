@@ -1,5 +1,6 @@
 const TOTAL_PATTERN =
   /^(grand |sub-?)?(total(s|es)?|sum|count)( (of )?(customers|clients|vehicles|records|rows))?[\s:=(]*[\d.,]*\)?$/i;
+const INDEX_LETTER_PATTERN = /^[-= ]*[A-Z][-= ]*$/;
 const FOOTNOTE_PATTERNS = [
   /^[^\p{L}\p{N}]+$/u, // a divider
   /^(report |file )?(generated|generation date|exported|printed|prepared|created|downloaded|(last )?updated)\b( (on|by|at|from|with)\b|\W*(\d|$))/i,
@@ -10,7 +11,7 @@ const FOOTNOTE_PATTERNS = [
   /^(as of )?(\d{1,2}[-/.]\d{1,2}[-/.]\d{2,4}|\d{4}-\d\d-\d\d)/i,
 ];
 
-/** True for a report's total, date or footnote. `name` is the text of the row's name columns. */
+/** True for a report's total, date or footnote, or a heading of an alphabetical list. `name` is the text of the row's name columns. */
 export function isFooterRow({ cells }, name) {
   const [firstCell, ...otherCells] = cells.filter(Boolean);
   // A date or remark before the name belongs to a record.
@@ -19,6 +20,9 @@ export function isFooterRow({ cells }, name) {
   }
   if (TOTAL_PATTERN.test(firstCell)) {
     return otherCells.every((cell) => /^[\d\s.,\p{Sc}]+( \p{L}+)?$/u.test(cell));
+  }
+  if (INDEX_LETTER_PATTERN.test(firstCell)) {
+    return otherCells.length === 0;
   }
   return otherCells.length <= 1 && FOOTNOTE_PATTERNS.some((pattern) => pattern.test(firstCell));
 }

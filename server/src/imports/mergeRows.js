@@ -16,11 +16,11 @@ function sortByDetail(rows) {
 function mergeCustomers(rows, { customerIndex, vehicleIndex }) {
   const records = new Set();
   for (const row of sortByDetail(rows)) {
-    const { rowNumber, customer, vehicle } = row;
+    const { rowNumber, customer, vehicles } = row;
     const identity = buildIdentity(customer);
     const matches = customerIndex.listMatches(identity);
     const ownsVehicle = ({ id }) =>
-      vehicle && vehicleIndex.findMatch({ ...vehicle, customerId: id })?.customerId === id;
+      vehicles.some((vehicle) => vehicleIndex.findMatch({ ...vehicle, customerId: id })?.customerId === id);
     const match = matches.length > 1 ? matches.find(ownsVehicle) : matches[0];
     if (!match && matches.length > 1) {
       excludeRow(row, 'ambiguous_customer');
@@ -41,14 +41,16 @@ function mergeVehicles(rows, { vehicleIndex, isOwnExport }) {
   const records = new Set();
   // Hoistbook's own export has one row for each vehicle, also for two that look the same.
   const canMatch = (record) => !isOwnExport || !records.has(record);
-  for (const row of [...rows.filter(({ vehicle }) => vehicle.plate), ...rows.filter(({ vehicle }) => !vehicle.plate)]) {
-    const vehicle = { id: randomUUID(), rowNumber: row.rowNumber, customerId: row.owner.id, ...row.vehicle };
+  const entries = rows.flatMap((row) => row.vehicles.map((values) => ({ row, values })));
+  const hasPlate = ({ values }) => Boolean(values.plate);
+  for (const { row, values } of [...entries.filter(hasPlate), ...entries.filter((entry) => !hasPlate(entry))]) {
+    const vehicle = { id: randomUUID(), rowNumber: row.rowNumber, customerId: row.owner.id, ...values };
     const match = vehicleIndex.findMatch(vehicle, canMatch);
     if (!match) {
       vehicleIndex.addRecord(vehicle);
       records.add(vehicle);
     } else if (match.customerId === vehicle.customerId) {
-      mergeVehicleValues(row, match);
+      mergeVehicleValues(row, match, vehicle);
       vehicleIndex.addMatch(match, vehicle);
       records.add(match);
     } else {
@@ -86,7 +88,7 @@ export function mergeRows(rows, { storedRecords, isOwnExport }) {
 
   const customerRows = rows.filter((row) => !row.isLeftOut);
   const customers = mergeCustomers(customerRows, { customerIndex, vehicleIndex });
-  const vehicleRows = rows.filter((row) => !row.isLeftOut && row.vehicle);
+  const vehicleRows = rows.filter((row) => !row.isLeftOut && row.vehicles.length > 0);
   const vehicles = mergeVehicles(vehicleRows, { vehicleIndex, isOwnExport });
   completeVehicles(vehicles, vehicleRows);
   return { customers, vehicles };

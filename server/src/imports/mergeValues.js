@@ -71,9 +71,9 @@ export function mergeCustomerValues(row, record) {
 }
 
 /** Of several visits, the one with the highest mileage is the latest. */
-export function mergeVehicleValues(row, record) {
-  const { mileage } = row.vehicle;
-  mergeFields(row, record, row.vehicle, ['plate', 'vin', 'year', 'make', 'model', 'color']);
+export function mergeVehicleValues(row, record, vehicle) {
+  const { mileage } = vehicle;
+  mergeFields(row, record, vehicle, ['plate', 'vin', 'year', 'make', 'model', 'color']);
   if (mileage === undefined || mileage <= (record.mileage ?? -1)) {
     return;
   }

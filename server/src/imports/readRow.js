@@ -83,10 +83,11 @@ function readVehicle(row, reader, { isOwnExport }) {
 }
 
 /**
- * Adds the `customer`, `vehicle`, `problems` and `isLeftOut` of a table's row. `layout` is the table with its `mapping`.
+ * Adds the `customer`, `vehicles`, `problems` and `isLeftOut` of a table's row. `layout` is the table with its `mapping`
+ * and `vehicleMappings`.
  */
 export function readRow({ rowNumber, cells }, layout) {
-  const row = { rowNumber, cells, problems: [], isLeftOut: false, customer: undefined, vehicle: undefined };
+  const row = { rowNumber, cells, problems: [], isLeftOut: false, customer: undefined, vehicles: [] };
   const reader = createFieldReader(row, layout);
   if (isFooterRow(row, reader.readText('name') || reader.readText('company'))) {
     excludeRow(row, 'not_a_record');
@@ -94,7 +95,9 @@ export function readRow({ rowNumber, cells }, layout) {
     excludeRow(row, 'extra_cells');
   } else {
     row.customer = readCustomer(reader, layout);
-    row.vehicle = readVehicle(row, reader, layout);
+    row.vehicles = layout.vehicleMappings.flatMap(
+      (mapping) => readVehicle(row, createFieldReader(row, { ...layout, mapping }), layout) ?? [],
+    );
     if (!row.customer.name && !row.customer.externalId) {
       excludeRow(row, 'no_name');
     }

@@ -3,13 +3,14 @@ import { IMPORT_LIMITS } from '@hoistbook/domain';
 import { ValidationError } from '../utils/errors.js';
 import { CUSTOMER_COLUMNS, VEHICLE_COLUMNS } from '../views/recordColumns.js';
 import { resolveMapping } from './columnMapping.js';
-import { findColumnType } from './columnTypes.js';
+import { findColumnType, findVehicleNumber } from './columnTypes.js';
 import { createFileError, createLimitError } from './fileErrors.js';
 import { compareHeaders, findHeader } from './findHeader.js';
 import { readCsvRows } from './readCsv.js';
 import { readWorkbookSheets } from './readWorkbook.js';
 
 const ZIP_SIGNATURE = [0x50, 0x4b, 0x03, 0x04];
+const DITTO_PATTERN = /^(["“”〃]+|''|ditto|same as above)$/i;
 
 /** Resolves to the sheets that are not empty. A CSV file is one sheet with a null `name`. */
 async function readSheets(bytes) {
@@ -34,6 +35,7 @@ function listColumns(headers, rows) {
       index,
       header: headers[index] || `Column ${formatColumnLetters(index)}`,
       type: findColumnType(headers[index] ?? ''),
+      vehicleNumber: findVehicleNumber(headers[index] ?? ''),
       example,
     }))
     .filter(({ index, example }) => headers[index] || example);
@@ -45,6 +47,17 @@ function isExportHeader(headers) {
   return headers.includes('Customer ID') && [CUSTOMER_COLUMNS, VEHICLE_COLUMNS].map(Object.keys).some(matchesExport);
 }
 
+/** Replaces each ditto mark in `rows` with the cell above it. */
+function resolveDittoMarks(rows) {
+  for (const [rowIndex, { cells }] of rows.entries()) {
+    for (const [index, cell] of cells.entries()) {
+      if (DITTO_PATTERN.test(cell)) {
+        cells[index] = rows[rowIndex - 1]?.cells[index] ?? '';
+      }
+    }
+  }
+}
+
 function buildTable(sheet) {
   const header = findHeader(sheet.rows);
   const headers = sheet.rows[header.rowIndex] ?? [];
@@ -53,11 +66,15 @@ function buildTable(sheet) {
   const rows = sheet.rows
     .map((cells, index) => ({ rowNumber: index + 1, cells }))
     .filter(({ cells }, index) => index > header.rowIndex && hasValues(cells));
+  const isOwnExport = isExportHeader(headers);
+  if (!isOwnExport) {
+    resolveDittoMarks(rows);
+  }
   return {
     sheetName: sheet.name,
     header,
     headerCellCount: headers.length || Infinity,
-    isOwnExport: isExportHeader(headers),
+    isOwnExport,
     columns: listColumns(headers, rows),
     rows,
   };

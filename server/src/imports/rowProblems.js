@@ -6,7 +6,7 @@ const MAX_QUOTED_LENGTH = 60;
 
 const EXCLUSION_MESSAGES = {
   no_name: 'It has no customer name.',
-  not_a_record: 'It looks like a total, date or footnote, not a customer.',
+  not_a_record: 'It looks like a heading, total, date or footnote, not a customer.',
   extra_cells: 'It has more cells than the header, so its values may be in the wrong columns.',
   unknown_customer: 'It has no name, and no customer has its Customer ID. Import the customers first.',
   ambiguous_customer: 'Several customers could be this one. Add a phone number to say which.',

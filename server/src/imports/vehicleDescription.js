@@ -1,6 +1,8 @@
 const LEADING_YEAR_PATTERN = /^((?:19|20)\d\d|['’]?\d\d)(?:[ /-]|$)/;
 const TRAILING_YEAR_PATTERN = /(?:^|[ /])((?:19|20)\d\d|['’]\d\d)$/;
-const LEADING_COLOR_PATTERN = /^(black|white|silver|gr[ae]y|red|blue|green|gold|brown|beige|tan|orange|yellow) /i;
+const COLOR = '(black|white|silver|gr[ae]y|red|blue|green|gold|brown|beige|tan|orange|yellow)';
+const LEADING_COLOR_PATTERN = new RegExp(`^${COLOR} `, 'i');
+const TRAILING_COLOR_PATTERN = new RegExp(` ${COLOR}$`, 'i');
 // The make is the first word, apart from these.
 const MAKE_PATTERN =
   /^(alfa romeo|aston martin|great wall|harley davidson|land rover|mercedes benz|range rover|rolls royce|[^ /]+)(?:[ /]|$)/i;
@@ -21,7 +23,7 @@ export function parseVehicleDescription(description) {
 
   const colorBeforeYear = extractPart(LEADING_COLOR_PATTERN);
   const leadingYear = extractPart(LEADING_YEAR_PATTERN);
-  const color = colorBeforeYear || extractPart(LEADING_COLOR_PATTERN);
+  const color = colorBeforeYear || extractPart(LEADING_COLOR_PATTERN) || extractPart(TRAILING_COLOR_PATTERN);
   const make = extractPart(MAKE_PATTERN);
   const canEndWithYear = !leadingYear && !YEAR_LIKE_MODEL_PATTERN.test(`${make} ${remainingText}`);
   const year = canEndWithYear ? extractPart(TRAILING_YEAR_PATTERN) : leadingYear;
