@@ -120,8 +120,19 @@ export const DEMO_OPEN_ORDERS = [
     promisedDay: 1,
   },
   { job: DEMO_JOBS.suspension, status: 'in_progress', openedDay: -1, promisedDay: 0 },
-  { job: DEMO_JOBS.wheelBearing, status: 'in_progress', openedDay: -1, promisedDay: 2 },
+  {
+    job: DEMO_JOBS.wheelBearing,
+    status: 'in_progress',
+    openedDay: -1,
+    promisedDay: 2,
+    holdReason: 'Waiting for parts',
+  },
   { job: DEMO_JOBS.service, status: 'ready', openedDay: -1 },
   { job: DEMO_JOBS.battery, status: 'ready', openedDay: -2 },
   { job: DEMO_JOBS.brakeFluid, status: 'awaiting_approval', openedDay: -1, promisedDay: 1 },
+];
+
+export const DEMO_BOOKINGS = [
+  { job: DEMO_JOBS.service, bookedDay: 1, bookedHour: 9 },
+  { job: DEMO_JOBS.brakes, bookedDay: 3, bookedHour: 13 },
 ];

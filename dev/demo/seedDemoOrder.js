@@ -64,6 +64,7 @@ export async function seedDemoOrder({ company, manager, technician, templateIdsB
     intakeMileage: visit.intakeMileage,
     assignedTo: visit.assignedTo,
     promisedAt: visit.promisedAt,
+    holdReason: visit.holdReason,
   });
   for (const step of listStatusSteps({ status: 'received' }, status === 'cancelled' ? 'awaiting_approval' : status)) {
     await prerequisitesByStatus[step.status]?.();

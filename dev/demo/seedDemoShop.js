@@ -1,10 +1,11 @@
 import { createCustomer } from '@hoistbook/server/src/controllers/customerController.js';
 import { createJobTemplate } from '@hoistbook/server/src/controllers/jobTemplateController.js';
+import { createOrder } from '@hoistbook/server/src/controllers/orderController.js';
 import { createVehicle } from '@hoistbook/server/src/controllers/vehicleController.js';
 
 import { createDemoCompany, DEMO_COMPANY, renewDemoPlan } from './createDemoCompany.js';
 import { DEMO_STREETS, DEMO_VEHICLES } from './demoCustomers.js';
-import { DEMO_JOBS, DEMO_OPEN_ORDERS } from './demoJobs.js';
+import { DEMO_BOOKINGS, DEMO_JOBS, DEMO_OPEN_ORDERS } from './demoJobs.js';
 import { getTimeOnDay } from './demoTime.js';
 import { seedDemoOrder } from './seedDemoOrder.js';
 import { seedDemoReminders } from './seedDemoReminders.js';
@@ -86,17 +87,32 @@ async function seedHistory(shop, vehicles) {
 
 async function seedOpenOrders(shop, vehicles) {
   const assignees = [null, shop.technician, shop.technician, shop.manager, shop.technician, shop.owner];
-  for (const [index, { job, status, openedDay, promisedDay }] of [...DEMO_OPEN_ORDERS.entries()].reverse()) {
+  for (const [index, { job, status, openedDay, promisedDay, holdReason }] of [
+    ...DEMO_OPEN_ORDERS.entries(),
+  ].reverse()) {
     const openedAt = Math.min(getTimeOnDay(openedDay, 8), Date.now() - HOUR_MS);
     await seedDemoOrder(shop, {
       vehicle: vehicles[index],
       job,
       status,
+      holdReason,
       openedAt,
       endedAt: openedAt + 8 * HOUR_MS,
       intakeMileage: calculateMileage(vehicles[index], openedDay),
       assignedTo: assignees[index % assignees.length]?.id,
       promisedAt: promisedDay === undefined ? null : new Date(getTimeOnDay(promisedDay, 17)).toISOString(),
+    });
+  }
+}
+
+async function seedBookings({ manager, write }, vehicles) {
+  for (const [index, { job, bookedDay, bookedHour }] of DEMO_BOOKINGS.entries()) {
+    const { id: vehicleId, customerId } = vehicles.at(-1 - index);
+    const bookedFor = new Date(getTimeOnDay(bookedDay, bookedHour)).toISOString();
+    await write(createOrder, {
+      user: manager,
+      body: { customerId, vehicleId, complaint: job.complaint, arrivedAt: null, bookedFor },
+      writtenAt: new Date().toISOString(),
     });
   }
 }
@@ -113,6 +129,7 @@ export async function seedDemoShop(services) {
     const vehicles = await seedVehicles(shop);
     await seedHistory(shop, vehicles);
     await seedOpenOrders(shop, vehicles);
+    await seedBookings(shop, vehicles);
     await seedDemoReminders(db, shop);
   });
   await renewDemoPlan(services);

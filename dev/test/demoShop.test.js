@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 
-import { OPEN_STATUSES } from '@hoistbook/domain';
+import { isOrderBooked, isOrderOnHold, OPEN_STATUSES } from '@hoistbook/domain';
 
 import { DEMO_ACCOUNTS } from '../demo/demoAccounts.js';
 import { seedDemoShop } from '../demo/seedDemoShop.js';
@@ -17,6 +17,12 @@ test('the demo shop has an order in every open status', async () => {
   const { items } = await readBody(client.get('/orders?state=open'));
 
   assert.deepEqual(new Set(items.map((order) => order.status)), new Set(OPEN_STATUSES));
+});
+
+test('the demo shop has bookings and an order on hold', async () => {
+  const { items } = await readBody(client.get('/orders?state=open'));
+
+  assert.deepEqual([items.filter(isOrderBooked).length, items.filter(isOrderOnHold).length], [2, 1]);
 });
 
 test('the demo shop has saved jobs that its orders have used', async () => {
