@@ -1,7 +1,7 @@
 import { IMPORT_LIMIT_MESSAGES, IMPORT_LIMITS } from '@hoistbook/domain';
 import Papa from 'papaparse';
 
-import { sendRequest } from '../sync/directRequests';
+import { requireSync, sendRequest } from '../sync/directRequests';
 import { synchronizeRecords } from '../sync/synchronizeRecords';
 import { createFieldError } from '../utils/AppError';
 
@@ -22,7 +22,7 @@ export function pickImportFile() {
 function sendFile({ file, mapping, sheetName }, { isPreview }) {
   return async (dispatch) => {
     // The server must know this phone's new customers, or it would add them again.
-    await dispatch(synchronizeRecords());
+    await dispatch(requireSync());
     return dispatch(
       sendRequest({
         ...LONG_REQUEST,
@@ -64,10 +64,7 @@ export function fetchRecentImports() {
 export function undoImport(importId) {
   return async (dispatch) => {
     // This phone's waiting changes can use imported records, which must then stay.
-    const { error } = await dispatch(synchronizeRecords());
-    if (error) {
-      throw error;
-    }
+    await dispatch(requireSync());
     const result = await dispatch(sendRequest({ ...LONG_REQUEST, method: 'DELETE', url: `/imports/${importId}` }));
     await dispatch(synchronizeRecords());
     return result;

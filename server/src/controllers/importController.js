@@ -45,12 +45,12 @@ async function runImport(context, bytes) {
   return writeImport({ ...context, companyVersion }, plan);
 }
 
-export async function importCustomers(context) {
+export function importCustomers(context) {
   assertCompanyIsWritable(context.company);
-  const bytes = await readFileBytes(context.request);
-  return enqueueCompanyImport(context.companyId, () =>
-    enqueueProcessImport(process.pid, () => runImport(context, bytes)),
-  );
+  return enqueueCompanyImport(context.companyId, async () => {
+    const bytes = await readFileBytes(context.request);
+    return enqueueProcessImport(process.pid, () => runImport(context, bytes));
+  });
 }
 
 export async function listImports({ db, companyId }) {
