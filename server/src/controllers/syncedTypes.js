@@ -1,7 +1,7 @@
 // The record types of `GET /sync`, by the name of their array in the response:
 //   tableName                       The table whose `sync_version` pages them. Orders are paged by the range's `orderIds`.
 //   listChangedRecords(db, range)   Lists the records that changed within the range of versions.
-//   permission                      Optional. A role without it gets none.
+//   permission                      Optional. A role without it gets none, and no removal of `recordType`.
 //   canViewRecord(context, record)  Optional. A hidden record is reported as removed, with `recordType`.
 //   presentRecord(context, record)  Optional. Returns the record as the caller may read it.
 
@@ -48,11 +48,13 @@ export const SYNCED_TYPES = {
   jobTemplates: {
     tableName: 'job_templates',
     listChangedRecords: jobTemplateModel.listChangedJobTemplates,
+    recordType: 'jobTemplate',
     permission: 'manageOrders',
   },
   reminders: {
     tableName: 'reminders',
     listChangedRecords: reminderModel.listChangedReminders,
+    recordType: 'reminder',
     permission: 'manageReminders',
   },
   lostEdits: {
