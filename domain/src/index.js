@@ -1,4 +1,5 @@
 export * from './approvals.js';
+export * from './compareStrings.js';
 export * from './conflicts.js';
 export * from './credits.js';
 export * from './dates.js';
