@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import { createApiClient, readBody } from '../../dev/testing/apiClient.js';
-import { createCustomer, createShop, createUser } from '../../dev/testing/factories.js';
+import { createCustomer, createShop, createUser, createVehicle } from '../../dev/testing/factories.js';
 import { pruneSyncHistory } from '../src/jobs/pruneSyncHistory.js';
 import { setUpTestServer } from './support/testServer.js';
 
@@ -30,10 +30,10 @@ async function advanceDays(company, dayCount) {
 
 const listRows = (company, table) => database.queryRows(`SELECT * FROM ${table} WHERE company_id = $1`, [company.id]);
 
-async function createDeletedCustomer(client) {
-  const { id } = await createCustomer(client);
-  await readBody(client.patch(`/customers/${id}`, { name: 'Marcus Shah' }));
-  await readBody(client.delete(`/customers/${id}`));
+async function createDeletedVehicle(client, fields) {
+  const { id } = await createVehicle(client, fields);
+  await readBody(client.patch(`/vehicles/${id}`, { color: 'Blue' }));
+  await readBody(client.delete(`/vehicles/${id}`));
 }
 
 for (const [dayCount, expectedKeys] of [
@@ -68,7 +68,7 @@ for (const [dayCount, expectedCount] of [
 ]) {
   test(`a record deleted ${dayCount} days ago has ${expectedCount} tombstones and field edits`, async () => {
     const { client, company } = await createShop();
-    await createDeletedCustomer(client);
+    await createDeletedVehicle(client);
 
     await advanceDays(company, dayCount);
 
@@ -81,7 +81,7 @@ test('a cursor from before a pruned deletion resets the cache', async () => {
   const { client, company } = await createShop();
   const customer = await createCustomer(client);
   const { cursor } = await pullPage(client);
-  await createDeletedCustomer(client);
+  await createDeletedVehicle(client, { customerId: customer.id });
   await advanceDays(company, 91);
 
   const page = await pullPage(client, cursor);
@@ -91,7 +91,7 @@ test('a cursor from before a pruned deletion resets the cache', async () => {
 
 test('a cursor from after a pruned deletion keeps the cache', async () => {
   const { client, company } = await createShop();
-  await createDeletedCustomer(client);
+  await createDeletedVehicle(client);
   const { cursor } = await pullPage(client);
   await advanceDays(company, 91);
   await createCustomer(client);

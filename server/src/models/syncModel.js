@@ -22,6 +22,10 @@ export function findCompanyVersions(db, companyId) {
 
 /** Returns the version at which the first of `tableNames` fills a page, and at most `maxVersion`. */
 export async function findPageEnd(db, { companyId, tableNames, afterVersion, maxVersion, rowCount, byteCount }) {
+  // A page has at least one version.
+  if (maxVersion <= afterVersion + 1) {
+    return maxVersion;
+  }
   const { version } = await db.queryRow(
     `SELECT LEAST($5::bigint, ${[...tableNames, 'tombstones'].map(buildPageEndQuery)}) AS version`,
     [companyId, afterVersion, rowCount, byteCount, maxVersion],
