@@ -66,3 +66,15 @@ test('no cost reaches a technician through an order, a suggestion or a saved job
   assert.equal(page.orders[0].lines.length, 1);
   assert.doesNotMatch(JSON.stringify(page), /"41\.37"/);
 });
+
+test('a technician’s sync does not list a deleted saved job', async () => {
+  const owner = await createShop();
+  const { client } = await addMember(owner, 'staff');
+  const { id } = await createJobTemplate(owner.client);
+  const { cursor } = await readBody(client.get('/sync'));
+  await readBody(owner.client.delete(`/job-templates/${id}`));
+
+  const { removedRecords } = await readBody(client.get('/sync').query({ cursor }));
+
+  assert.deepEqual(removedRecords, []);
+});

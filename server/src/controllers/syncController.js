@@ -14,11 +14,12 @@ const PAGE_SIZE = 500;
 const TABLE_NAMES = Object.values(SYNCED_TYPES).flatMap((syncedType) => syncedType.tableName ?? []);
 const NO_CHANGES = Object.fromEntries([...Object.keys(SYNCED_TYPES), 'removedRecords'].map((name) => [name, []]));
 
+const canReadType = (role, { permission }) => !permission || hasPermission(role, permission);
+
 /** Resolves to the changed `records` of one type, and the `hiddenRecords` that the client may have cached. */
 async function listTypeChanges(context, syncedType, range) {
-  const { permission, recordType, canViewRecord = () => true, presentRecord } = syncedType;
-  const isPermitted = !permission || hasPermission(context.role, permission);
-  const rows = isPermitted ? await syncedType.listChangedRecords(context.db, range) : [];
+  const { recordType, canViewRecord = () => true, presentRecord } = syncedType;
+  const rows = canReadType(context.role, syncedType) ? await syncedType.listChangedRecords(context.db, range) : [];
   return {
     records: rows.filter((row) => canViewRecord(context, row)).map((row) => presentRecord?.(context, row) ?? row),
     hiddenRecords: rows
@@ -27,8 +28,14 @@ async function listTypeChanges(context, syncedType, range) {
   };
 }
 
+async function listVisibleTombstones({ db, role }, range) {
+  const hiddenTypes = Object.values(SYNCED_TYPES).filter((syncedType) => !canReadType(role, syncedType));
+  const tombstones = await syncModel.listTombstones(db, range);
+  return tombstones.filter(({ type }) => !hiddenTypes.some(({ recordType }) => recordType === type));
+}
+
 async function listChanges(context, range) {
-  const changes = { removedRecords: await syncModel.listTombstones(context.db, range) };
+  const changes = { removedRecords: await listVisibleTombstones(context, range) };
   for (const [name, syncedType] of Object.entries(SYNCED_TYPES)) {
     const { records, hiddenRecords } = await listTypeChanges(context, syncedType, range);
     changes[name] = records;
