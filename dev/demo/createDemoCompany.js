@@ -1,10 +1,12 @@
 import { createCompany } from '@hoistbook/server/src/controllers/companyController.js';
+import { uploadLogo } from '@hoistbook/server/src/controllers/logoController.js';
 import { applyPurchase } from '@hoistbook/server/src/controllers/subscriptionChanges.js';
 import { lockCompany } from '@hoistbook/server/src/models/companyModel.js';
 import { insertMembership } from '@hoistbook/server/src/models/membershipModel.js';
 import { findOrCreateUser } from '@hoistbook/server/src/models/userModel.js';
 
 import { DEMO_ACCOUNTS } from './demoAccounts.js';
+import { readDemoImage } from './demoImages.js';
 
 export const DEMO_COMPANY = {
   id: 'de300000-0000-4000-8000-000000000001',
@@ -41,6 +43,7 @@ export async function createDemoCompany(db, services) {
     return controller({ ...lock, ...input, db, services, companyId, userId: user.id, role: user.role });
   }
 
+  await write(uploadLogo, { query: {}, request: { body: await readDemoImage('logo.png') } });
   return { company, owner, manager, technician, write };
 }
 

@@ -1,7 +1,7 @@
 // Each row is [name, plate, year, make, model, color]. Rows with the same name belong to one customer.
 export const DEMO_VEHICLES = [
   ['Priya Nair', '7KLM204', 2018, 'Honda', 'Civic', 'Blue'],
-  ['Lakeview Roofing', 'TRK-5581', 2020, 'Ford', 'F-150', 'White'],
+  ['Lakeview Schools', 'TRK-5581', 2020, 'Ford', 'F-150', 'White'],
   ['Marcus Webb', '8XPD917', 2019, 'Toyota', 'RAV4', 'Silver'],
   ['Elena Ruiz', 'GHT-3320', 2012, 'Subaru', 'Outback', 'Green'],
   ['Tom Okafor', '6BNA442', 2021, 'Mazda', 'CX-5', 'Red'],
@@ -10,8 +10,8 @@ export const DEMO_VEHICLES = [
   ['Grace Kim', 'MNP-7745', 2022, 'Hyundai', 'Tucson', 'Gray'],
   ['Walter Jennings', '3CFD118', 2014, 'Chevrolet', 'Silverado', 'Brown'],
   ['Aisha Rahman', '9VBH562', 2020, 'Volkswagen', 'Jetta', 'White'],
-  ['Lakeview Roofing', 'TRK-5582', 2019, 'Ford', 'Transit', 'White'],
-  ['Lakeview Roofing', 'TRK-6104', 2022, 'Ram', '2500', 'White'],
+  ['Lakeview Schools', 'TRK-5582', 2019, 'Ford', 'Transit', 'White'],
+  ['Lakeview Schools', 'TRK-6104', 2022, 'Ram', '2500', 'White'],
   ['Marcus Webb', '4HJS385', 2013, 'Honda', 'Fit', 'Yellow'],
   ['José Hernández', '2DLW871', 2015, 'Nissan', 'Altima', 'Silver'],
   ['Nora Fitzgerald', 'KDS-2291', 2018, 'Volvo', 'XC60', 'Blue'],
@@ -40,6 +40,16 @@ export const DEMO_VEHICLES = [
   ['Curtis Bell', 'DGA-7381', 2015, 'Jeep', 'Cherokee', 'Black'],
   ['Dana Schultz', '3HPY924', 2019, 'Subaru', 'Forester', 'Green'],
   ['Emmett Cole', '9QSD056', 2017, 'Chevrolet', 'Malibu', 'White'],
+  ['Nina Castellano', null, 2016, 'Honda', 'Accord', 'Gray'],
 ];
+
+export const DEMO_CUSTOMER_DETAILS = {
+  'Lakeview Schools': {
+    isTaxExempt: true,
+    taxId: 'E9912-3456',
+    paymentTermDays: 30,
+    notes: 'Needs a PO number on every invoice.',
+  },
+};
 
 export const DEMO_STREETS = ['Birch Lane', 'Cedar Avenue', 'Lakeview Drive', 'Maple Street', 'Orchard Road'];

@@ -1,4 +1,4 @@
-const buildPart = (description, qty, unitPrice, fields) => ({
+export const buildPart = (description, qty, unitPrice, fields) => ({
   kind: 'part',
   description,
   qty,
@@ -8,7 +8,7 @@ const buildPart = (description, qty, unitPrice, fields) => ({
 });
 const buildLabor = (description, qty) => ({ kind: 'labor', description, qty, unitPrice: '110.00' });
 
-// A job's `declinedLine` is quoted and turned down. Its `revisionLine` is found after the approval, and quoted again.
+// A job's `declinedLine` is quoted and turned down.
 export const DEMO_JOBS = {
   oilChange: {
     name: 'Oil change',
@@ -38,14 +38,17 @@ export const DEMO_JOBS = {
     name: 'Battery',
     complaint: 'Battery keeps dying',
     note: 'Battery fails the load test. Charging system is fine at 14.2 V.',
-    lines: [buildPart('Battery, group 35', '1', '174.00'), buildLabor('Test and replace battery', '0.5')],
+    lines: [
+      buildPart('Battery, group 35', '1', '174.00', { partNumber: 'BT-35' }),
+      buildLabor('Test and replace battery', '0.5'),
+    ],
   },
   airConditioning: {
     name: 'A/C condenser',
     complaint: 'A/C blows warm',
     note: 'Dye shows a leak at the condenser.',
     lines: [
-      buildPart('A/C condenser', '1', '189.00'),
+      buildPart('A/C condenser', '1', '189.00', { partNumber: 'CN-3790' }),
       buildPart('Refrigerant, pound', '1.5', '32.00'),
       buildLabor('Replace condenser and recharge', '2.2'),
     ],
@@ -55,8 +58,8 @@ export const DEMO_JOBS = {
     complaint: 'Ticking from the engine, timing belt is due',
     note: 'Belt is cracked and the water pump is weeping.',
     lines: [
-      buildPart('Timing belt kit', '1', '265.00'),
-      buildPart('Water pump', '1', '118.00'),
+      buildPart('Timing belt kit', '1', '265.00', { partNumber: 'TK-304' }),
+      buildPart('Water pump', '1', '118.00', { partNumber: 'WP-9225', partCondition: 'rebuilt' }),
       buildPart('Coolant, gallon', '2', '21.00'),
       buildLabor('Replace timing belt and water pump', '4.5'),
     ],
@@ -67,7 +70,7 @@ export const DEMO_JOBS = {
     note: 'Code P0302. The misfire follows the coil when swapped.',
     lines: [
       buildLabor('Engine diagnosis', '1'),
-      buildPart('Ignition coil', '1', '72.00'),
+      buildPart('Ignition coil', '1', '72.00', { partNumber: 'IC-511' }),
       buildPart('Spark plugs', '4', '13.50'),
       buildLabor('Replace coil and plugs', '0.9'),
     ],
@@ -76,7 +79,7 @@ export const DEMO_JOBS = {
     name: 'Sway bar links',
     complaint: 'Clunk over bumps, front left',
     lines: [
-      buildPart('Sway bar links', '2', '38.00'),
+      buildPart('Sway bar links', '2', '38.00', { partNumber: 'SL-7502' }),
       buildLabor('Replace sway bar links', '1'),
       buildLabor('Wheel alignment', '1'),
     ],
@@ -95,7 +98,10 @@ export const DEMO_JOBS = {
   wheelBearing: {
     name: 'Wheel bearing',
     complaint: 'Humming noise above 40 mph',
-    lines: [buildPart('Wheel bearing hub', '1', '146.00'), buildLabor('Replace wheel bearing', '1.6')],
+    lines: [
+      buildPart('Wheel bearing hub', '1', '146.00', { partNumber: 'HB-5132' }),
+      buildLabor('Replace wheel bearing', '1.6'),
+    ],
   },
   inspection: {
     name: 'State inspection',
@@ -106,33 +112,3 @@ export const DEMO_JOBS = {
     ],
   },
 };
-
-// The cars on the board, in the order of the first rows of DEMO_VEHICLES. Days are relative to today.
-export const DEMO_OPEN_ORDERS = [
-  { job: DEMO_JOBS.oilChange, status: 'received', openedDay: 0, promisedDay: 0 },
-  { job: DEMO_JOBS.misfire, status: 'received', openedDay: 0, promisedDay: 2 },
-  { job: DEMO_JOBS.brakes, status: 'diagnosing', openedDay: -1, promisedDay: 0 },
-  { job: DEMO_JOBS.timingBelt, status: 'awaiting_approval', openedDay: -4, promisedDay: -1 },
-  {
-    job: { ...DEMO_JOBS.airConditioning, revisionLine: buildPart('Receiver drier', '1', '58.00') },
-    status: 'in_progress',
-    openedDay: -2,
-    promisedDay: 1,
-  },
-  { job: DEMO_JOBS.suspension, status: 'in_progress', openedDay: -1, promisedDay: 0 },
-  {
-    job: DEMO_JOBS.wheelBearing,
-    status: 'in_progress',
-    openedDay: -1,
-    promisedDay: 2,
-    holdReason: 'Waiting for parts',
-  },
-  { job: DEMO_JOBS.service, status: 'ready', openedDay: -1 },
-  { job: DEMO_JOBS.battery, status: 'ready', openedDay: -2 },
-  { job: DEMO_JOBS.brakeFluid, status: 'awaiting_approval', openedDay: -1, promisedDay: 1 },
-];
-
-export const DEMO_BOOKINGS = [
-  { job: DEMO_JOBS.service, bookedDay: 1, bookedHour: 9 },
-  { job: DEMO_JOBS.brakes, bookedDay: 3, bookedHour: 13 },
-];
