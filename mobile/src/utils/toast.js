@@ -1,3 +1,4 @@
+import { AccessibilityInfo, Platform } from 'react-native';
 import Toast from 'react-native-toast-message';
 
 import { getErrorMessage } from './AppError';
@@ -5,14 +6,22 @@ import { getErrorMessage } from './AppError';
 const SHORT_DURATION_MS = 3000;
 const LONG_DURATION_MS = 7000;
 
+function presentToast({ type, message, action, visibilityTime }) {
+  Toast.show({ type, text1: message, props: { action }, visibilityTime });
+  // Only Android announces the toast's `aria-live` region.
+  if (Platform.OS === 'ios') {
+    AccessibilityInfo.announceForAccessibilityWithOptions(message, { queue: true });
+  }
+}
+
 /** `action` is an optional `{ label, onPress }`, such as Undo. */
 export function showToast(message, action) {
   const visibilityTime = action ? LONG_DURATION_MS : SHORT_DURATION_MS;
-  Toast.show({ type: 'success', text1: message, props: { action }, visibilityTime });
+  presentToast({ type: 'success', message, action, visibilityTime });
 }
 
 export function showWarningToast(message, action) {
-  Toast.show({ type: 'error', text1: message, props: { action }, visibilityTime: LONG_DURATION_MS });
+  presentToast({ type: 'error', message, action, visibilityTime: LONG_DURATION_MS });
 }
 
 export function hideToast() {
