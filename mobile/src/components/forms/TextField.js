@@ -17,6 +17,9 @@ const KEYBOARD_PROPS = {
   decimal: { inputMode: 'decimal', selectTextOnFocus },
 };
 
+// iOS scrolls a form to the caret only if the field itself cannot scroll, so a multiline field grows with its text.
+const MULTILINE_PROPS = { multiline: true, scrollEnabled: false };
+
 /**
  * The text field `name` of a `useForm` form. `kind` is a key of KEYBOARD_PROPS, and `suffix` a unit such as "%".
  * The return key moves to the field `nextField`, or submits the form when `submitsForm` is set.
@@ -50,13 +53,12 @@ export default function TextField({
         onChangeText={(text) => form.setValue(name, text)}
         onBlur={() => form.values[name] !== '' && form.markTouched(name)}
         error={Boolean(error)}
-        multiline={multiline}
         right={suffix ? <TextInput.Affix text={suffix} /> : undefined}
         activeOutlineColor={COLORS.slate}
         outlineStyle={styles.outline}
         contentStyle={multiline ? styles.multiline : styles.singleLine}
         {...KEYBOARD_PROPS[kind]}
-        {...(!multiline && returnKeyProps)}
+        {...(multiline ? MULTILINE_PROPS : returnKeyProps)}
         {...inputProps}
       />
       <FieldMessage error={error} hint={hint} />
@@ -67,5 +69,5 @@ export default function TextField({
 const styles = StyleSheet.create({
   outline: { borderRadius: RADII.control },
   singleLine: { minWidth: 0 },
-  multiline: { minHeight: 76, maxHeight: 160 },
+  multiline: { minHeight: 76 },
 });
