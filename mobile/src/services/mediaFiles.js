@@ -15,6 +15,13 @@ function deleteIfExists(fileOrDirectory) {
   }
 }
 
+/** The iOS picker keeps the original of each video that it compresses. A photo here can be a capture not yet queued. */
+function deletePickedVideos() {
+  const pickerDirectory = new Directory(Paths.cache, 'ImagePicker');
+  const files = pickerDirectory.exists ? pickerDirectory.list() : [];
+  files.filter((file) => file.type?.startsWith('video/')).forEach(deleteIfExists);
+}
+
 function parseErrorBody(body) {
   try {
     return JSON.parse(body);
@@ -48,7 +55,8 @@ export const mediaFiles = {
     const options = {
       httpMethod: 'PUT',
       headers: { 'Content-Type': contentType },
-      sessionType: 'foreground',
+      // iOS suspends a foreground session when the phone locks.
+      sessionType: 'background',
       signal,
       onProgress: ({ bytesSent, totalBytes }) => onProgress?.(bytesSent / totalBytes),
     };
@@ -70,9 +78,10 @@ export const mediaFiles = {
     await Sharing.shareAsync(copy.uri, { mimeType: contentType, dialogTitle: fileName });
   },
 
-  /** Also deletes the originals that expo-print keeps of shared PDFs. */
+  /** Also deletes the originals that expo-print keeps of shared PDFs, and expo-image-picker of videos. */
   async deleteSharedCopies() {
     deleteIfExists(getSharingDirectory());
     deleteIfExists(new Directory(Paths.cache, 'Print'));
+    deletePickedVideos();
   },
 };

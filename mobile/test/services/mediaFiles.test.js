@@ -51,14 +51,14 @@ test('deleteDirectory deletes its files, and can be repeated', async () => {
   expect(new File(await mediaFiles.getUri(UPLOAD.filePath)).exists).toBe(false);
 });
 
-test('uploadFile sends a foreground PUT with the content type as a header', async () => {
+test('uploadFile sends a background PUT with the content type as a header', async () => {
   const upload = mockUploadResponse(200);
 
   await mediaFiles.uploadFile(UPLOAD);
 
   expect(upload.mock.lastCall).toMatchObject([
     UPLOAD.url,
-    { httpMethod: 'PUT', sessionType: 'foreground', headers: { 'Content-Type': 'video/quicktime' } },
+    { httpMethod: 'PUT', sessionType: 'background', headers: { 'Content-Type': 'video/quicktime' } },
   ]);
 });
 
@@ -116,6 +116,29 @@ test('deleteSharedCopies deletes what shareFile copied', async () => {
   await mediaFiles.deleteSharedCopies();
 
   expect(new File(Sharing.shareAsync.mock.lastCall[0]).exists).toBe(false);
+});
+
+function createPickedFile(contentType) {
+  jest.spyOn(File.prototype, 'type', 'get').mockReturnValue(contentType);
+  const file = new File(Paths.cache, 'ImagePicker', randomUUID());
+  file.create({ intermediates: true });
+  return file;
+}
+
+test('deleteSharedCopies deletes the original of a picked video', async () => {
+  const video = createPickedFile('video/quicktime');
+
+  await mediaFiles.deleteSharedCopies();
+
+  expect(video.exists).toBe(false);
+});
+
+test('deleteSharedCopies keeps a captured photo that is not queued yet', async () => {
+  const photo = createPickedFile('image/jpeg');
+
+  await mediaFiles.deleteSharedCopies();
+
+  expect(photo.exists).toBe(true);
 });
 
 test.each([
