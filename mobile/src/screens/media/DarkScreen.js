@@ -8,7 +8,7 @@ import { COLORS, SPACING } from '../../constants/theme';
 export default function DarkScreen({ footer, children, ...headerProps }) {
   const insets = useSafeAreaInsets();
   return (
-    <View style={styles.screen}>
+    <View style={[styles.screen, { paddingLeft: insets.left, paddingRight: insets.right }]}>
       <Header leading="close" color="black" {...headerProps} />
       <View style={styles.content}>{children}</View>
       <View style={[styles.footer, { paddingBottom: insets.bottom + SPACING.md }]}>{footer}</View>

@@ -1,11 +1,12 @@
 import { MEDIA_LIMITS } from '@hoistbook/domain';
 import { usePreventRemove } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useStore } from 'react-redux';
 
 import { queueAssets, selectCaptureTarget } from '../../actions/captureActions';
 import IconButton from '../../components/IconButton';
+import { SPACING } from '../../constants/theme';
 import { useServices } from '../../context/ServicesContext';
 import { useAction } from '../../hooks/useAction';
 import DarkMessage from './DarkMessage';
@@ -54,15 +55,6 @@ export default function VideoRecorderScreen({ navigation, route }) {
           onPress={() => setIsLightOn(!isLightOn)}
         />
       }
-      footer={
-        cameraState !== 'failed' && (
-          <RecordButton
-            isRecording={isRecording}
-            isBusy={cameraState === 'starting' || (hasUnsavedVideo && !isRecording)}
-            onPress={isRecording ? handleStop : handleRecord}
-          />
-        )
-      }
     >
       <VideoCamera
         ref={cameraRef}
@@ -72,11 +64,24 @@ export default function VideoRecorderScreen({ navigation, route }) {
         onError={() => setCameraState('failed')}
       />
       {isRecording && <RecordingCountdown startedAt={recordingStartedAt} />}
-      {cameraState === 'failed' && (
+      {cameraState === 'failed' ? (
         <DarkMessage icon="camera-off-outline">
           The camera didn’t start. Close any other app that’s using it and try again.
         </DarkMessage>
+      ) : (
+        <View style={styles.controls}>
+          <RecordButton
+            isRecording={isRecording}
+            isBusy={cameraState === 'starting' || (hasUnsavedVideo && !isRecording)}
+            onPress={isRecording ? handleStop : handleRecord}
+          />
+        </View>
       )}
     </DarkScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  // In landscape, a footer would leave little height for the viewfinder.
+  controls: { position: 'absolute', bottom: SPACING.lg, alignSelf: 'center' },
+});
