@@ -1,18 +1,20 @@
 /**
  * Resolves to `runTransfer({ signal, reportProgress })`. Its `signal` aborts with the optional outer `signal`, and after
- * `timeoutMs` without progress. Then this rejects with `createTimeoutError()`.
+ * `timeoutMs` without progress. Then this rejects with `createTimeoutError()`. A timeout that expires while the optional
+ * `isPaused()` returns true starts again.
  */
-export async function runWithIdleTimeout({ timers, timeoutMs, signal, createTimeoutError }, runTransfer) {
+export async function runWithIdleTimeout({ timers, timeoutMs, signal, isPaused, createTimeoutError }, runTransfer) {
   const controller = new AbortController();
   const abortTransfer = () => controller.abort();
-  let timer = timers.setTimeout(abortTransfer, timeoutMs);
+  const handleTimeout = () => (isPaused?.() ? reportProgress() : abortTransfer());
+  let timer = timers.setTimeout(handleTimeout, timeoutMs);
   let isRunning = true;
 
   // A throttled progress event can arrive after the transfer has ended.
   function reportProgress() {
     if (isRunning) {
       timers.clearTimeout(timer);
-      timer = timers.setTimeout(abortTransfer, timeoutMs);
+      timer = timers.setTimeout(handleTimeout, timeoutMs);
     }
   }
 

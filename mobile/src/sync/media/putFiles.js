@@ -1,3 +1,5 @@
+import { AppState } from 'react-native';
+
 import { TIMEOUT_MS } from '../../api/createHttpClient';
 import { runWithIdleTimeout } from '../../api/runWithIdleTimeout';
 import { getFilePath, getThumbnailPath } from '../../storage/uploadStorage';
@@ -9,20 +11,29 @@ import { resolveSignedUrl } from './mediaSources';
 const SOCKET_BUFFER_BYTES = 512 * 1024;
 const SLOWEST_MS_PER_BYTE = 0.04;
 
+// The OS continues the upload of a suspended app, whose overdue timers can fire before it receives the progress.
+const isInBackground = () => AppState.currentState === 'background';
+
 /** Uploads one file. Rejects with the code "timeout" when it makes no progress and gets no response for `timeoutMs`. */
 function putFile({ apiUrl, mediaFiles, timers }, { url, timeoutMs, signal, onProgress, ...file }) {
   const createTimeoutError = () => new AppError('timeout', `upload made no progress for ${timeoutMs} ms`);
-  return runWithIdleTimeout({ timers, timeoutMs, signal, createTimeoutError }, (transfer) =>
-    mediaFiles.uploadFile({
-      ...file,
-      url: resolveSignedUrl(apiUrl, url),
-      signal: transfer.signal,
-      onProgress(fraction) {
-        transfer.reportProgress();
-        onProgress?.(fraction);
-      },
-    }),
-  );
+  const timeoutOptions = { timers, timeoutMs, signal, isPaused: isInBackground, createTimeoutError };
+  return runWithIdleTimeout(timeoutOptions, async (transfer) => {
+    const appStateSubscription = AppState.addEventListener('change', transfer.reportProgress);
+    try {
+      await mediaFiles.uploadFile({
+        ...file,
+        url: resolveSignedUrl(apiUrl, url),
+        signal: transfer.signal,
+        onProgress(fraction) {
+          transfer.reportProgress();
+          onProgress?.(fraction);
+        },
+      });
+    } finally {
+      appStateSubscription.remove();
+    }
+  });
 }
 
 export function putFiles(upload, { uploadUrl, thumbnailUploadUrl }, signal) {
