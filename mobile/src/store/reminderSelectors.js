@@ -1,3 +1,4 @@
+import { compareStrings } from '@hoistbook/domain';
 import { createSelector } from '@reduxjs/toolkit';
 
 import { formatOrderTitle, joinDetails } from '../utils/textFormat';
@@ -5,8 +6,7 @@ import { selectCustomer, selectOrder, selectTables } from './recordSelectors';
 import { listRecords } from './recordTable';
 
 export function compareByDueTime(left, right) {
-  const fieldName = left.dueAt === right.dueAt ? 'id' : 'dueAt';
-  return left[fieldName] < right[fieldName] ? -1 : 1;
+  return compareStrings(left.dueAt, right.dueAt) || compareStrings(left.id, right.id);
 }
 
 const selectReminders = createSelector([(state) => selectTables(state).reminders], listRecords);
@@ -18,7 +18,7 @@ export const selectPendingReminders = createSelector([selectReminders], (reminde
 
 /** Most recently changed first. */
 export const selectDoneReminders = createSelector([selectReminders], (reminders) =>
-  reminders.filter((reminder) => reminder.done).sort((left, right) => (left.updatedAt < right.updatedAt ? 1 : -1)),
+  reminders.filter((reminder) => reminder.done).sort((left, right) => compareStrings(right.updatedAt, left.updatedAt)),
 );
 
 /** Returns "Order #1042 · Elena Ruiz", "Elena Ruiz", or an empty string for a reminder without a link. */

@@ -1,4 +1,4 @@
-import { CACHED_ORDER_DAYS, compareAmounts, DAY_MS, isOrderOpen } from '@hoistbook/domain';
+import { CACHED_ORDER_DAYS, compareAmounts, compareStrings, DAY_MS, isOrderOpen } from '@hoistbook/domain';
 
 import { historyTrimmed } from '../store/cacheSlice';
 import { refersToRecord } from '../store/entryLinks';
@@ -28,7 +28,7 @@ function sortByPriority(orders, historyIds) {
   const getHistoryIndex = ({ vehicleId, customerId }) =>
     Math.max(indexById.get(vehicleId) ?? -1, indexById.get(customerId) ?? -1);
   return orders.sort(
-    (left, right) => getHistoryIndex(right) - getHistoryIndex(left) || (left.closedAt < right.closedAt ? 1 : -1),
+    (left, right) => getHistoryIndex(right) - getHistoryIndex(left) || compareStrings(right.closedAt, left.closedAt),
   );
 }
 

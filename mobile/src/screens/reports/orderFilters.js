@@ -1,4 +1,4 @@
-import { isOrderInShop } from '@hoistbook/domain';
+import { compareStrings, isOrderInShop } from '@hoistbook/domain';
 import { createSelector } from '@reduxjs/toolkit';
 
 import { selectOpenOrders } from '../../store/recordSelectors';
@@ -16,5 +16,5 @@ export function filterOpenOrders(openOrders, { status, assignedTo, isLate }, now
 
 /** The open orders whose vehicle has arrived, longest stay first. */
 export const selectOrdersInShop = createSelector([selectOpenOrders], (orders) =>
-  orders.filter(isOrderInShop).sort((left, right) => (left.arrivedAt < right.arrivedAt ? -1 : 1)),
+  orders.filter(isOrderInShop).sort((left, right) => compareStrings(left.arrivedAt, right.arrivedAt)),
 );
