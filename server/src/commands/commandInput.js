@@ -1,12 +1,4 @@
-import path from 'node:path';
-
 import { getFieldErrors } from '@hoistbook/domain';
-import * as z from 'zod';
-
-/** npm runs a workspace's script in that workspace, and keeps the caller's directory in INIT_CWD. */
-export const pathArgumentSchema = z
-  .string('is required')
-  .transform((argument) => path.resolve(process.env.INIT_CWD ?? '', argument));
 
 export function exitWithError(...lines) {
   console.error(lines.join('\n'));

@@ -1,26 +1,10 @@
-import * as z from 'zod';
-
 import { restoreBackup } from '../backups/backups.js';
-import { databaseUrlSchema, existingPathSchema } from '../config.js';
-import { exitWithError, parseCommandInput, pathArgumentSchema } from './commandInput.js';
+import { parseBackupInput } from './backupInput.js';
+import { exitWithError } from './commandInput.js';
 
-const usage = 'Usage: npm run restore -w server -- <backupDirectory>';
-const schema = z.object({
-  DATABASE_URL: databaseUrlSchema,
-  MEDIA_DIRECTORY: existingPathSchema,
-  backupDirectory: pathArgumentSchema,
-});
-
-const { DATABASE_URL, MEDIA_DIRECTORY, backupDirectory } = parseCommandInput(
-  { schema, usage },
-  { backupDirectory: process.argv[2] },
-);
+const options = parseBackupInput('Usage: npm run restore -w server -- <backupDirectory>');
 try {
-  const { createdAt, fileCount, skipCount } = await restoreBackup({
-    databaseUrl: DATABASE_URL,
-    mediaDirectory: MEDIA_DIRECTORY,
-    backupDirectory,
-  });
+  const { createdAt, fileCount, skipCount } = await restoreBackup(options);
   console.log(`Restored the database of ${createdAt} and ${fileCount} missing files.`);
   console.log(`Everyone is signed out, and each counter skips ${skipCount} numbers.`);
 } catch (error) {
