@@ -2,7 +2,7 @@ import { getLocalDate } from '@hoistbook/domain';
 import { getLocales } from 'expo-localization';
 
 import { selectCompany } from '../store/sessionSelectors';
-import { synchronizeRecords } from '../sync/synchronizeRecords';
+import { requireSync } from '../sync/directRequests';
 
 /** The phone's region can differ from that of its language, as for US English in Germany. */
 function getRegionalLocale() {
@@ -16,10 +16,7 @@ export function shareExport(exportName, period) {
   return async (dispatch, getState, { api, services }) => {
     const company = selectCompany(getState());
     // The sync puts this phone's waiting changes in the file, and refreshes an expired access token.
-    const { error } = await dispatch(synchronizeRecords());
-    if (error) {
-      throw error;
-    }
+    await dispatch(requireSync());
     const dates = period && { startDate: period.startDate, endDate: period.endDate };
     const query = new URLSearchParams({ locale: getRegionalLocale(), ...dates });
     const dateSuffix = period ? `${period.startDate}-to-${period.endDate}` : getLocalDate(Date.now(), company.timeZone);

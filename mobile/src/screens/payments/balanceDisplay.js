@@ -13,7 +13,7 @@ export function describeBalance(order) {
 }
 
 /** Returns the Pill props for the balance of a billed order. */
-export function getBalanceDisplay(order) {
+function getBalanceDisplay(order) {
   if (isOrderUnpaid(order)) {
     return { label: 'Unpaid', tone: 'warning' };
   }
