@@ -25,6 +25,11 @@ const MAX_PHONE_DIGIT_COUNT = 8;
 
 const isNumeric = (text) => /^\d+$/.test(normalizeSearchValue(text));
 
+/** True for text that has only digits, and enough of them for a whole phone number. */
+export function isPhoneNumber(text) {
+  return /^\p{Nd}{7,}$/u.test(normalizeSearchValue(text));
+}
+
 function normalizeQuery(query) {
   return normalizeNumerals(query).toLowerCase().replace(ORDER_PREFIX_PATTERN, '#');
 }
@@ -61,8 +66,8 @@ function parseSearchTerm(word) {
 /** Returns the terms that a matching record's search texts all contain. The term of "#42" is only in order 42's. */
 export function parseSearchTerms(query) {
   const text = normalizeQuery(query);
-  const isPhoneNumber = isNumeric(text) && !text.includes('#');
-  const words = isPhoneNumber ? [text] : (text.match(WORD_PATTERN) ?? []);
+  const isOneNumber = isNumeric(text) && !text.includes('#');
+  const words = isOneNumber ? [text] : (text.match(WORD_PATTERN) ?? []);
   return words.map(parseSearchTerm).filter(Boolean);
 }
 

@@ -196,6 +196,20 @@ test('the buyer of a vehicle can be given a phone', async () => {
   await waitForServerRecord(shop, '/customers?search=priya', { items: [{ phone: '555-0131' }] });
 });
 
+test('a buyer who was searched by phone gets that phone and the typed name', async () => {
+  const { shop } = await createShopWithVehicle();
+  await openCustomers(shop, 'Marcus Webb', 'AB-123');
+  await pressButton('More actions');
+  await pressButton('Move to another customer');
+  await fillFields({ 'Name, phone or plate': '217 555 0888' });
+  await pressText('Add a new customer with this phone');
+
+  await fillFields({ 'Buyer’s name': 'Priya Nair' });
+  await pressButton('Move');
+
+  await waitForServerRecord(shop, '/customers?search=priya', { items: [{ phone: '217 555 0888' }] });
+});
+
 test('making a customer tax exempt removes the tax from their open order', async () => {
   const shop = await createShop({ partTaxRate: '0.08' });
   const order = await addLine(shop.client, await createOrder(shop.client), { taxRate: '0.08' });

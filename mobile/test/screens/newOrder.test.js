@@ -222,6 +222,41 @@ test('a booking is saved with its time and without the hidden mileage', async ()
   expect(await listOrders(shop)).toMatchObject([{ arrivedAt: null, bookedFor, intakeMileage: null }]);
 });
 
+test('an order that is started under Booked is a booking, and the board returns there', async () => {
+  const shop = await createShop();
+  await createVehicle(shop.client, { plate: 'AB-123' });
+  await openBoard(shop);
+  await pressButton('Booked: 0');
+  await pressButton('New order');
+  await fillFields({ 'Plate, name or phone': 'ab1' });
+  await pressText('AB-123');
+  await fillFields({ 'What’s wrong?': 'Rattle' });
+
+  await pressButton('Book it');
+
+  await pressButton('Back');
+  expect(await screen.findByRole('button', { name: 'AB-123' })).toHaveTextContent(/Booked/);
+});
+
+test('a vehicle that was booked without a plate gets it on arrival', async () => {
+  const shop = await createShop();
+  const vehicle = await createVehicle(shop.client, { hasPlate: false });
+  await createOrder(shop.client, { vehicle, arrivedAt: null });
+  await openBoard(shop);
+  await pressButton('Booked: 1');
+  await pressText('No plate');
+  await pressButton('Arrived');
+
+  await fillFields({ Plate: 'ab 123' });
+  await pressButton('Check in');
+
+  await waitFor(async () =>
+    expect(await listOrders(shop)).toMatchObject([
+      { arrivedAt: expect.any(String), vehicle: { plate: 'AB-123', hasPlate: true } },
+    ]),
+  );
+});
+
 test('the mileage 851206 after 84200 needs a confirmation', async () => {
   const shop = await createShop();
   await createVehicle(shop.client, { plate: 'AB-123', mileage: 84200 });

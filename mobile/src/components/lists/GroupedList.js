@@ -2,6 +2,7 @@ import { SectionList, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { COLORS, RADII, SPACING } from '../../constants/theme';
+import { formatNumber } from '../../utils/numberFormat';
 import Row from '../Row';
 import SyncRefreshControl from '../SyncRefreshControl';
 import Text from '../Text';
@@ -21,7 +22,7 @@ function renderSectionHeader({ section: { title, count } }) {
         {title}
       </Text>
       <Text variant="caption" color="secondaryText">
-        {count}
+        {count > 0 && formatNumber(count)}
       </Text>
     </Row>
   );

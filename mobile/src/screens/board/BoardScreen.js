@@ -21,7 +21,8 @@ import BoardNotice from './BoardNotice';
 import BoardRow from './BoardRow';
 import { BOARD_FILTERS, buildSection } from './boardSections';
 
-const [IN_SHOP_FILTER] = BOARD_FILTERS;
+const IN_SHOP_FILTER = BOARD_FILTERS.at(0);
+const BOOKED_FILTER = BOARD_FILTERS.at(-1);
 
 export default function BoardScreen({ navigation }) {
   const [filter, setFilter] = useState(IN_SHOP_FILTER);
@@ -41,8 +42,11 @@ export default function BoardScreen({ navigation }) {
 
   // The view is reset so that it shows the new order afterwards.
   const [handleNewOrder] = useWriteAction(() => {
-    navigation.navigate('NewOrder', { query });
-    resetView({ showsSearch: false });
+    const isBooked = filter === BOOKED_FILTER;
+    navigation.navigate('NewOrder', { query, isBooked });
+    if (!isBooked) {
+      resetView({ showsSearch: false });
+    }
   });
 
   return (

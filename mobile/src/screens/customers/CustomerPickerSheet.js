@@ -1,4 +1,4 @@
-import { createCustomerSchema } from '@hoistbook/domain';
+import { createCustomerSchema, isPhoneNumber } from '@hoistbook/domain';
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 
@@ -8,19 +8,26 @@ import { useNumberLookup } from '../../hooks/useNumberLookup';
 import { useCustomerSearch } from '../../hooks/useRecordSearch';
 import CustomerRow from './CustomerRow';
 
-/** Closes with the picked customer. With `offersNewCustomer`, that can be an unsaved `{ id, name, isNew }`. */
+/** Returns an unsaved customer whose `phone` or `name` is `query`, or undefined if it is neither. */
+function buildNewCustomer(id, query) {
+  const fieldName = isPhoneNumber(query) ? 'phone' : 'name';
+  const { data, success } = createCustomerSchema.shape[fieldName].safeParse(query);
+  return success ? { id, [fieldName]: data, isNew: true } : undefined;
+}
+
+/** Closes with the picked customer. With `offersNewCustomer`, that can be an unsaved one, which has `isNew`. */
 export default function CustomerPickerSheet({ title, offersNewCustomer = false, onClose }) {
   const [query, setQuery] = useState('');
   const customers = useCustomerSearch(query);
   const lookupState = useNumberLookup(query);
   const [newCustomerId] = useState(randomUUID);
-  const newName = offersNewCustomer && createCustomerSchema.shape.name.safeParse(query).data;
+  const newCustomer = offersNewCustomer && buildNewCustomer(newCustomerId, query);
 
   function renderRow(customer) {
     return customer.isNew ? (
       <ListRow
         icon="account-plus-outline"
-        title={`Add “${customer.name}” as a new customer`}
+        title={customer.name ? `Add “${customer.name}” as a new customer` : 'Add a new customer with this phone'}
         onPress={() => onClose(customer)}
       />
     ) : (
@@ -33,7 +40,7 @@ export default function CustomerPickerSheet({ title, offersNewCustomer = false, 
       placeholder="Name, phone or plate"
       query={query}
       onChangeQuery={setQuery}
-      items={newName ? [...customers, { id: newCustomerId, name: newName, isNew: true }] : customers}
+      items={newCustomer ? [...customers, newCustomer] : customers}
       renderRow={renderRow}
       lookupState={lookupState}
       onClose={onClose}

@@ -1,3 +1,4 @@
+import { isPhoneNumber } from '@hoistbook/domain';
 import { useSelector } from 'react-redux';
 
 import Card from '../../components/Card';
@@ -6,7 +7,6 @@ import { useCustomersByNameOrPhone } from '../../hooks/useRecordSearch';
 import { selectCustomer } from '../../store/recordSelectors';
 import CustomerNotesRow from '../customers/CustomerNotesRow';
 import CustomerRow from '../customers/CustomerRow';
-import { isPhoneNumber } from './newOrderForm';
 
 const MIN_QUERY_LENGTH = 2;
 const MAX_MATCH_COUNT = 3;

@@ -40,7 +40,7 @@ function selectInitialChoice(state, { vehicleId, customerId }) {
 
 /**
  * `route.params` can preselect `vehicleId` or `customerId`, prefill the search with `query`, copy the lines of
- * `repeatedOrderId`, or add the vehicle's `declinedLines`.
+ * `repeatedOrderId`, add the vehicle's `declinedLines`, or start a booking with `isBooked`.
  */
 export default function NewOrderScreen({ navigation, route: { params = {} } }) {
   const store = useStore();
@@ -59,7 +59,7 @@ export default function NewOrderScreen({ navigation, route: { params = {} } }) {
   const isSearching = !vehicle && !choice.isNewVehicle;
   const form = useForm({
     schema: getNewOrderSchema(recordIds),
-    initialValues: { ...EMPTY_VALUES, complaint: work.complaint },
+    initialValues: { ...EMPTY_VALUES, complaint: work.complaint, isBooked: params.isBooked ?? false },
     parseValues: (values) => parseIntakeValues(parseVehicleValues(values)),
     onSubmit: handleSubmit,
   });
@@ -92,6 +92,11 @@ export default function NewOrderScreen({ navigation, route: { params = {} } }) {
     setChoice({});
     setAddedDeclinedLines([]);
     form.setValue('intakeMileage', '');
+  }
+
+  function handleSearchInstead() {
+    setQuery(form.values.plate || query);
+    handleChangeVehicle();
   }
 
   function handleNewVehicle(customerId) {
@@ -145,7 +150,7 @@ export default function NewOrderScreen({ navigation, route: { params = {} } }) {
             <Card
               title="New vehicle"
               icon="car-outline"
-              action={{ label: 'Search instead', onPress: handleChangeVehicle }}
+              action={{ label: 'Search instead', onPress: handleSearchInstead }}
             >
               <VehicleFields form={form} nextField={choice.customerId ? 'complaint' : 'name'} />
             </Card>

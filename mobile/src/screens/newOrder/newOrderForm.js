@@ -5,6 +5,7 @@ import {
   createCustomerSchema,
   createOrderSchema,
   createVehicleSchema,
+  isPhoneNumber,
   isPlatePlaceholder,
   normalizeSearchValue,
   parseOrderNumber,
@@ -27,10 +28,6 @@ export function getNewOrderSchema({ vehicleId, customerId }) {
 }
 
 export const EMPTY_VALUES = { ...buildVehicleValues(), name: '', phone: '', ...buildIntakeValues() };
-
-export function isPhoneNumber(text) {
-  return /^\p{Nd}{7,}$/u.test(normalizeSearchValue(text));
-}
 
 /** Moves the search text to the field that it most likely belongs in. */
 export function guessValuesFromQuery(query) {

@@ -15,7 +15,7 @@ import { useForm } from '../../hooks/useForm';
 import { selectCustomer, selectOpenOrders } from '../../store/recordSelectors';
 import { formatOrderTitle, formatVehicleLabel, joinDetails } from '../../utils/textFormat';
 
-const schema = createCustomerSchema.pick({ phone: true });
+const schema = createCustomerSchema.pick({ name: true, phone: true });
 
 function describeOrder(order, formatAmount) {
   const paidTotal = calculatePaidTotal(order);
@@ -36,16 +36,17 @@ export default function MoveVehicleSheet({ vehicle, customer, onClose }) {
   );
   const form = useForm({
     schema,
-    initialValues: { phone: '' },
-    async onSubmit({ phone }) {
-      await dispatch(moveVehicle({ vehicle, orders: movesOrders ? orders : [], customer, phone }));
+    initialValues: { name: customer.name ?? '', phone: '' },
+    async onSubmit({ name, phone }) {
+      const buyer = { ...customer, name };
+      await dispatch(moveVehicle({ vehicle, orders: movesOrders ? orders : [], customer: buyer, phone }));
       onClose();
     },
   });
 
   return (
     <Sheet
-      title={`Move ${formatVehicleLabel(vehicle)} to ${customer.name}?`}
+      title={`Move ${formatVehicleLabel(vehicle)} to ${customer.name ?? 'a new customer'}?`}
       hasChanges={form.isDirty}
       onClose={onClose}
       footer={
@@ -60,6 +61,7 @@ export default function MoveVehicleSheet({ vehicle, customer, onClose }) {
       <Text color="secondaryText">
         It belongs to {ownerName} now. Orders that are closed or have a receipt keep the customer they were made for.
       </Text>
+      {!customer.name && <TextField form={form} name="name" label="Buyer’s name" kind="name" autoFocus />}
       {!customer.phone && <TextField form={form} name="phone" label="Buyer’s phone" kind="phone" />}
       {orders.length > 0 && (
         <Checkbox
