@@ -1,6 +1,9 @@
+import { randomUUID } from 'node:crypto';
+
 import { readBody } from '../../../dev/testing/apiClient';
 import { addLine, addMember, createCustomer, createOrder, createShop, getOrder } from '../../../dev/testing/factories';
 import { addMedia } from '../../../dev/testing/mediaFactories';
+import { selectRejectionMessage } from '../../src/screens/sync/rejectionMessages';
 import { selectCustomers, selectOpenOrders } from '../../src/store/recordSelectors';
 import { queueWrites } from '../../src/sync/queueWrites';
 import { synchronizeRecords } from '../../src/sync/synchronizeRecords';
@@ -167,6 +170,20 @@ describe('deleting', () => {
     await reconnectAndSync(app);
 
     expect(listEntryStates(app.store)).toEqual(['not_found']);
+  });
+
+  test('a demoted manager’s note on a hidden order is not explained as a deleted order', async () => {
+    const shop = await createShop();
+    const manager = await addMember(shop, 'manager');
+    const order = await createOrder(shop.client);
+    const app = await openStore(manager);
+    await queueOffline(app, { type: 'createNote', payload: { orderId: order.id, id: randomUUID(), text: 'Leak' } });
+    await readBody(shop.client.patch(`/team/${manager.membership.id}`, { role: 'staff' }));
+
+    await reconnectAndSync(app);
+
+    const state = app.store.getState();
+    expect(selectRejectionMessage(state, state.outbox[0])).toMatch(/no longer available to you/);
   });
 
   test('a technician’s delete of their photo is applied after the order was reassigned', async () => {

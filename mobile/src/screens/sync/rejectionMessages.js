@@ -66,7 +66,7 @@ function describeMissingRecord(state, entry) {
   if (selectIsLineDeclined(state, entry)) {
     return DECLINED_LINE_MESSAGE;
   }
-  return MISSING_PARENT_MESSAGES[entry.type] ?? (!entry.rejection.details.mayBeHidden && 'It was deleted.');
+  return !entry.rejection.details.mayBeHidden && (MISSING_PARENT_MESSAGES[entry.type] ?? 'It was deleted.');
 }
 
 /** Each function returns a message that is more specific than the code's general one, or a falsy value. */
