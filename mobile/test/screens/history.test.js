@@ -23,7 +23,7 @@ async function openHistory(shop) {
 }
 
 function waitUntilLoaded() {
-  return waitFor(() => expect(screen.queryByLabelText('Loading older orders')).toBeNull());
+  return waitFor(() => expect(screen.queryByLabelText('Loading older orders')).not.toBeOnTheScreen());
 }
 
 test('orders are grouped by month, newest first', async () => {
