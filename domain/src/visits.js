@@ -13,8 +13,13 @@ export function isOrderBooked({ status, arrivedAt }) {
   return OPEN_STATUSES.includes(status) && arrivedAt === null;
 }
 
-export function isOrderInShop({ status, arrivedAt }) {
-  return OPEN_STATUSES.includes(status) && arrivedAt !== null;
+/** True for a delivered order that was reopened although its vehicle has left. */
+export function isOrderInCorrection({ status, previousDeliveryAt }) {
+  return OPEN_STATUSES.includes(status) && Boolean(previousDeliveryAt);
+}
+
+export function isOrderInShop(order) {
+  return OPEN_STATUSES.includes(order.status) && !isOrderBooked(order) && !isOrderInCorrection(order);
 }
 
 /** A booking is missed one hour after `bookedFor`. `now` is in epoch milliseconds. */

@@ -1,7 +1,14 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { buildVisitChanges, isBookingMissed, isOrderBooked, isOrderInShop, isOrderOnHold } from '../src/index.js';
+import {
+  buildVisitChanges,
+  isBookingMissed,
+  isOrderBooked,
+  isOrderInCorrection,
+  isOrderInShop,
+  isOrderOnHold,
+} from '../src/index.js';
 import { buildOrder } from './support/records.js';
 
 const BOOKED_FOR = '2026-05-04T09:00:00.000Z';
@@ -14,6 +21,12 @@ test('an open order without an arrival is booked and not in the shop', () => {
   const order = buildBooking();
 
   assert.deepEqual([isOrderBooked(order), isOrderInShop(order)], [true, false]);
+});
+
+test('an order that is reopened for a correction is not in the shop', () => {
+  const order = buildOrder({ status: 'ready', previousDeliveryAt: CHANGED_AT });
+
+  assert.deepEqual([isOrderInCorrection(order), isOrderInShop(order)], [true, false]);
 });
 
 test('a cancelled booking is no longer booked', () => {

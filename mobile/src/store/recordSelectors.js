@@ -43,10 +43,10 @@ export const selectOrderVehicle = (state, order) => selectVehicle(state, order.v
 
 export const selectVehicleByPlate = (state, plate) => selectVehicles(state).find((vehicle) => vehicle.plate === plate);
 
-/** Prefers an order that is in the shop to a booked one. */
+/** Prefers an order that is in the shop to a booked one, and both to one that is being corrected. */
 export function selectVehicleOpenOrder(state, vehicleId) {
   const orders = selectOpenOrders(state).filter((order) => order.vehicleId === vehicleId);
-  return orders.find(isOrderInShop) ?? orders[0];
+  return orders.find(isOrderInShop) ?? orders.find(isOrderBooked) ?? orders[0];
 }
 
 /**
@@ -55,7 +55,9 @@ export function selectVehicleOpenOrder(state, vehicleId) {
  */
 export function selectOtherOpenOrder(state, order) {
   const isSameVisit = (other) =>
-    isOrderBooked(order) ? isOrderBooked(other) && other.bookedFor === order.bookedFor : isOrderInShop(other);
+    isOrderBooked(order)
+      ? isOrderBooked(other) && other.bookedFor === order.bookedFor
+      : isOrderInShop(order) && isOrderInShop(other);
   return selectOpenOrders(state).find(
     (other) => other.vehicleId === order.vehicleId && other.id !== order.id && isSameVisit(other),
   );

@@ -4,6 +4,7 @@ import { addDays } from 'date-fns/addDays';
 import { readBody } from '../../../dev/testing/apiClient';
 import {
   answerQuote,
+  changeStatus,
   createCustomer,
   createOrder,
   createOrderInStatus,
@@ -35,6 +36,17 @@ test('an order past its promised time is marked late', async () => {
   await openBoardWithTwoOrders();
 
   expect(screen.getByRole('button', { name: 'GHT-33' })).toHaveTextContent(/Late · /);
+});
+
+test('an order that is reopened for a correction is listed apart, and no tile counts it', async () => {
+  const shop = await createShop();
+  const order = await createOrderInStatus(shop.client, 'delivered');
+  await changeStatus(shop.client, order, 'ready');
+
+  await openBoard(shop);
+
+  expect(await findHeading('Being corrected: 1')).toBeVisible();
+  expect(screen.getAllByRole('button', { name: /^(In shop|Due|Ready|Booked): 0$/ })).toHaveLength(4);
 });
 
 test('a tile filters the board', async () => {

@@ -1,4 +1,4 @@
-import { isOrderBooked, isOrderOpen } from '@hoistbook/domain';
+import { isOrderBooked, isOrderInCorrection, isOrderOpen } from '@hoistbook/domain';
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -25,6 +25,9 @@ function describeStay(order, now) {
   }
   if (!isOrderOpen(order)) {
     return formatShortDate(order.closedAt);
+  }
+  if (isOrderInCorrection(order)) {
+    return `Left ${formatShortDate(order.previousDeliveryAt)}`;
   }
   const dayCount = countDaysInShop(order, now);
   return dayCount === 0 ? 'In today' : formatCount(dayCount, 'day');

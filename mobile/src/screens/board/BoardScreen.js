@@ -89,7 +89,9 @@ export default function BoardScreen({ navigation }) {
       <GroupedList
         key={filter.label}
         query={query}
-        sections={query.trim() ? [buildSection('Matches', orders)] : filter.buildSections(filterOrders(filter), now)}
+        sections={
+          query.trim() ? [buildSection('Matches', orders)] : filter.buildSections(filterOrders(filter), now, orders)
+        }
         renderRow={(order) => <BoardRow order={order} now={now} />}
         emptyState={
           <BoardEmptyState

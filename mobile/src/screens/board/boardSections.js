@@ -1,4 +1,4 @@
-import { isBookingMissed, isOrderBooked, isOrderInShop, OPEN_STATUSES } from '@hoistbook/domain';
+import { isBookingMissed, isOrderBooked, isOrderInCorrection, isOrderInShop, OPEN_STATUSES } from '@hoistbook/domain';
 
 import { ORDER_STATUS_DISPLAY } from '../../constants/labels';
 import { formatDayWithWeekday } from '../../utils/dateFormat';
@@ -39,8 +39,13 @@ function buildBookingSections(orders, now) {
   return [...datedSections, buildSection('No date', undatedOrders)];
 }
 
+/** The default view also lists the orders that are being corrected, which no tile counts. */
+function buildInShopSections(orders, now, openOrders) {
+  return [...buildStatusSections(orders), buildSection('Being corrected', openOrders.filter(isOrderInCorrection))];
+}
+
 export const BOARD_FILTERS = [
-  { label: 'In shop', matchesOrder: isOrderInShop, buildSections: buildStatusSections },
+  { label: 'In shop', matchesOrder: isOrderInShop, buildSections: buildInShopSections },
   {
     label: 'Due',
     matchesOrder: (order, now) => isOrderDueToday(order, now) || isOrderLate(order, now),
@@ -49,7 +54,7 @@ export const BOARD_FILTERS = [
   },
   {
     label: 'Ready',
-    matchesOrder: (order) => order.status === 'ready',
+    matchesOrder: (order) => isOrderInShop(order) && order.status === 'ready',
     buildSections: buildStatusSections,
     emptyState: {
       icon: 'key-outline',

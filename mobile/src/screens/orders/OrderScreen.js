@@ -1,4 +1,4 @@
-import { isOrderBooked, isOrderOpen } from '@hoistbook/domain';
+import { isOrderBooked, isOrderInCorrection, isOrderOpen } from '@hoistbook/domain';
 import { useSelector } from 'react-redux';
 
 import MissingRecordScreen from '../../components/MissingRecordScreen';
@@ -34,6 +34,9 @@ function describeStay(order, now) {
   }
   if (isOrderBooked(order)) {
     return order.bookedFor ? `booked for ${formatDayAndTime(order.bookedFor)}` : 'booked, no date';
+  }
+  if (isOrderInCorrection(order)) {
+    return `left ${formatShortDate(order.previousDeliveryAt)}`;
   }
   const dayCount = countDaysInShop(order, now);
   return dayCount > 0 ? `${formatCount(dayCount, 'day')} in shop` : 'arrived today';

@@ -1,4 +1,4 @@
-import { isOrderBooked } from '@hoistbook/domain';
+import { isOrderBooked, isOrderInCorrection } from '@hoistbook/domain';
 import { useSelector } from 'react-redux';
 
 import ListRow from '../../components/lists/ListRow';
@@ -10,7 +10,7 @@ import { describeBooking } from '../../utils/orderTiming';
 import { formatPlate, formatVehicleName } from '../../utils/textFormat';
 
 function describeVisit({ lastVisitAt }, openOrder) {
-  if (openOrder) {
+  if (openOrder && !isOrderInCorrection(openOrder)) {
     return isOrderBooked(openOrder) ? describeBooking(openOrder) : 'In the shop now';
   }
   return lastVisitAt && `Last visit ${formatShortDate(lastVisitAt)}`;

@@ -1,4 +1,4 @@
-import { isOrderBooked, isOrderInShop, isOrderOpen } from '@hoistbook/domain';
+import { isOrderBooked, isOrderInCorrection, isOrderInShop, isOrderOpen } from '@hoistbook/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useSelector } from 'react-redux';
 
@@ -73,6 +73,11 @@ function VehicleDetails({ vehicle }) {
         )}
         <OpenOrdersCard title="In the shop now" icon="car-wrench" orders={history.orders.filter(isOrderInShop)} />
         <OpenOrdersCard title="Booked" icon="calendar-blank-outline" orders={history.orders.filter(isOrderBooked)} />
+        <OpenOrdersCard
+          title="Being corrected"
+          icon="pencil-outline"
+          orders={history.orders.filter(isOrderInCorrection)}
+        />
         <DeclinedWorkCard vehicle={vehicle} />
         <OrderHistoryCard
           title="Service history"
