@@ -35,7 +35,17 @@ export function isCustomerPhoto({ kind, isCustomerVisible }) {
   return kind === 'photo' && Boolean(isCustomerVisible);
 }
 
+/** A draft has no `snapshot`, and one of release 1.0.0 has no findings. */
+export function hasSnapshotPhoto(snapshot, mediaId) {
+  return Boolean(snapshot?.findings?.photos.some(({ id }) => id === mediaId));
+}
+
 /** True when a numbered quote or receipt of `order` prints the photo `mediaId`. */
 export function isPhotoInDocument({ quotes, receipts }, mediaId) {
-  return [...quotes, ...receipts].some(({ snapshot }) => snapshot?.findings?.photos.some(({ id }) => id === mediaId));
+  return [...quotes, ...receipts].some(({ snapshot }) => hasSnapshotPhoto(snapshot, mediaId));
+}
+
+export function removeSnapshotPhoto(snapshot, mediaId) {
+  const photos = snapshot.findings.photos.filter(({ id }) => id !== mediaId);
+  return { ...snapshot, findings: { ...snapshot.findings, photos } };
 }

@@ -73,3 +73,12 @@ test('a quote’s deleted photo returns 404 to another company', async () => {
 
   assert.equal((await otherShop.client.get(path)).status, 404);
 });
+
+test('a quote keeps an uploaded photo that a second phone also deletes', async () => {
+  const order = await createOrderWithLine();
+  const path = await deleteCustomerPhoto(order, sendQuote);
+
+  await client.delete(path, { orderId: order.id });
+
+  assert.equal((await getOrder(client, order)).quotes[0].snapshot.findings.photos.length, 1);
+});

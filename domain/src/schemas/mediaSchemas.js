@@ -1,7 +1,7 @@
 import * as z from 'zod';
 
 import { BYTES_PER_MEGABYTE, MEDIA_LIMITS, MEDIA_TYPES } from '../media.js';
-import { makeOptional, queuedCreateSchema, queuedEditSchema, shortTextSchema } from './fields.js';
+import { idSchema, makeOptional, queuedCreateSchema, queuedEditSchema, shortTextSchema } from './fields.js';
 
 const { megabytesByKind, videoSeconds, videoToleranceSeconds } = MEDIA_LIMITS;
 
@@ -39,3 +39,5 @@ export const createMediaSchema = queuedCreateSchema
   .superRefine(checkLimitsOfKind);
 
 export const updateMediaSchema = queuedEditSchema.extend(mediaFields).partial();
+
+export const deleteMediaSchema = queuedEditSchema.extend({ orderId: idSchema.optional() });

@@ -4,7 +4,7 @@ import { readBody } from '../../../dev/testing/apiClient';
 import { addLine, getOrder } from '../../../dev/testing/factories';
 import { buildMedia } from '../../../dev/testing/mediaFactories';
 import { loadDocumentContent } from '../../src/actions/documentActions';
-import { editMediaItem, requireUploadedPhotos } from '../../src/actions/mediaActions';
+import { deleteMediaItem, editMediaItem, requireUploadedPhotos } from '../../src/actions/mediaActions';
 import { approveInPerson } from '../../src/actions/quoteActions';
 import { uploadRequeued } from '../../src/store/uploadsSlice';
 import { synchronizeRecords } from '../../src/sync/synchronizeRecords';
@@ -89,6 +89,24 @@ describe('a queued customer photo', () => {
 
     const { quotes } = await getOrder(shop.client, order);
     expect(quotes[0].snapshot.findings.photos).toEqual([{ id: listUploads(store)[0].id, caption: 'Weep hole' }]);
+  });
+
+  test.each([
+    ['before its upload starts', () => {}],
+    ['after its upload failed', failTransfer],
+  ])('leaves a quote that was approved in person when it is deleted %s', async (title, attemptUpload) => {
+    const context = await queueCustomerPhoto();
+    const { shop, order, store } = context;
+    await attemptUpload(context);
+    const pricedOrder = await addLine(shop.client, order);
+    await store.dispatch(synchronizeRecords());
+    await store.dispatch(approveInPerson(pricedOrder));
+
+    await store.dispatch(deleteMediaItem(listUploads(store)[0]));
+    await store.dispatch(synchronizeRecords());
+
+    const { quotes } = await getOrder(shop.client, order);
+    expect(quotes[0].snapshot.findings.photos).toEqual([]);
   });
 });
 

@@ -1,16 +1,20 @@
 import { randomUUID } from 'node:crypto';
 
 import {
+  canAttachToOrder,
   canChangeAuthoredItem,
   findMediaPlanLimit,
   getEffectivePlan,
   getOrderWriteTime,
   hasPermission,
+  hasSnapshotPhoto,
   isPhotoInDocument,
+  removeSnapshotPhoto,
 } from '@hoistbook/domain';
 
 import * as mediaModel from '../models/mediaModel.js';
 import * as orderModel from '../models/orderModel.js';
+import * as quoteModel from '../models/quoteModel.js';
 import { requireRecord } from '../utils/assertions.js';
 import { ConflictError, ForbiddenError, NotFoundError, PlanLimitError } from '../utils/errors.js';
 import { createMediaKey } from '../utils/mediaKeys.js';
@@ -107,13 +111,42 @@ export async function updateMedia(context) {
   });
 }
 
-/** The cleanup job removes the files, except a photo that a document prints. */
+/** A quote that is approved in person lists photos before their upload. This removes one whose file will never arrive. */
+async function removeQueuedPhoto({ db, companyId }, order, mediaId) {
+  for (const { id, snapshot } of order.quotes.filter((quote) => hasSnapshotPhoto(quote.snapshot, mediaId))) {
+    await quoteModel.updateQuote(db, { companyId, id, snapshot: removeSnapshotPhoto(snapshot, mediaId) });
+  }
+}
+
+/** For an item that has no slot yet, and so is known only to the quotes of the order `body.orderId`. */
+async function deleteUnreservedMedia(context) {
+  const { db, companyId, params, body } = context;
+  const order = await orderModel.findOrder(db, { companyId, orderId: body.orderId });
+  if (!order || !canAttachToOrder(context, order) || !isPhotoInDocument(order, params.id)) {
+    throw new NotFoundError('media', params.id, { mayBeHidden: false });
+  }
+  await removeQueuedPhoto(context, order, params.id);
+  return recalculateOrder(context, order.id);
+}
+
+async function hasMediaRow({ db, companyId }, mediaId) {
+  const ids = { companyId, mediaId };
+  return Boolean((await mediaModel.findMedia(db, ids)) ?? (await mediaModel.findDocumentPhoto(db, ids)));
+}
+
+/** The cleanup job removes the files, except an uploaded photo that a document prints. */
 export async function deleteMedia(context) {
-  const { db, companyId, body } = context;
+  const { db, companyId, params, body } = context;
+  if (body.orderId && !(await hasMediaRow(context, params.id))) {
+    return deleteUnreservedMedia(context);
+  }
   const media = await requireEditableMedia(context);
   const { id: mediaId, orderId } = media;
   await resolveItemDeletion(context, { recordType: 'media', record: media, baseValues: body.baseValues });
-  if (isPhotoInDocument(await orderModel.findOrder(db, { companyId, orderId }), mediaId)) {
+  const order = await orderModel.findOrder(db, { companyId, orderId });
+  if (media.uploadState !== 'done') {
+    await removeQueuedPhoto(context, order, mediaId);
+  } else if (isPhotoInDocument(order, mediaId)) {
     await mediaModel.insertDocumentPhoto(db, { companyId, mediaId });
   }
   await mediaModel.deleteMedia(db, { companyId, mediaId });

@@ -1,4 +1,4 @@
-import { createMediaSchema, MEDIA_TYPES, queuedEditSchema, updateMediaSchema } from '@hoistbook/domain';
+import { createMediaSchema, deleteMediaSchema, MEDIA_TYPES, updateMediaSchema } from '@hoistbook/domain';
 import * as z from 'zod';
 
 import * as mediaController from '../controllers/mediaController.js';
@@ -44,7 +44,7 @@ export const mediaRoutes = [
     method: 'delete',
     path: '/media/:id',
     permission: 'workOnOrders',
-    body: queuedEditSchema,
+    body: deleteMediaSchema,
     controller: mediaController.deleteMedia,
     findRecord: findVisibleOrder,
   }),

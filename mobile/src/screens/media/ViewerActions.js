@@ -37,8 +37,8 @@ export default function ViewerActions({ item, index }) {
   });
 
   async function confirmDeletion() {
-    const isInDocument = order && isPhotoInDocument(order, item.id);
-    const message = `This can’t be undone.${isInDocument ? ' A quote or receipt that prints it keeps it.' : ''}`;
+    const staysInDocument = order && item.uploadState === 'done' && isPhotoInDocument(order, item.id);
+    const message = `This can’t be undone.${staysInDocument ? ' A quote or receipt that prints it keeps it.' : ''}`;
     const prompt = { title: `Delete this ${item.kind}?`, message, confirmLabel: 'Delete' };
     if (await askConfirmation(prompt)) {
       await dispatch(deleteMediaItem(item));
