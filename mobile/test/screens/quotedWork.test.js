@@ -218,12 +218,12 @@ test('Remove tax clears the tax on the order of a tax-exempt customer', async ()
   await waitFor(async () => expect((await getOrder(shop.client, order)).total).toBe('100.00'));
 });
 
-test('Add work opens without the keyboard when it has saved jobs and declined work', async () => {
+test('Add work opens ready for typing when it has saved jobs and declined work', async () => {
   const shop = await createShop();
   await createJobTemplate(shop.client);
   await openOrder(shop, await createOrderWithDeclinedWipers(shop.client));
 
   await pressButton('Add work');
 
-  expect(await screen.findByPlaceholderText('Job, part or labor')).toHaveProp('autoFocus', false);
+  expect(await screen.findByPlaceholderText('Job, part or labor')).toHaveProp('autoFocus', true);
 });

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { addSavedJob } from '../../actions/jobActions';
@@ -26,8 +26,6 @@ import { useSheetOrder } from './useSheetOrder';
 
 const MAX_SUGGESTION_COUNT = 10;
 const MAX_MATCHING_JOB_COUNT = 2;
-// From this window height in dp, three saved jobs fit above the keyboard.
-const MIN_AUTO_FOCUS_HEIGHT = 700;
 
 /** Returns the field of a new line that the user fills in after its description. */
 function getNextFieldName({ kind, unitPrice }) {
@@ -46,8 +44,6 @@ export default function AddWorkSheet({ orderId, onClose }) {
   const description = query.trim();
   // In a search, past lines must show above the keyboard too.
   const leadingJobCount = description && suggestions.length > 0 ? MAX_MATCHING_JOB_COUNT : templates.length;
-  const { height } = useWindowDimensions();
-  const hasRoomForKeyboard = height >= MIN_AUTO_FOCUS_HEIGHT && !vehicle?.declinedLines.length;
 
   const [addWork] = useAction(async (action) => {
     await dispatch(action);
@@ -99,7 +95,7 @@ export default function AddWorkSheet({ orderId, onClose }) {
           placeholder="Job, part or labor"
           value={query}
           onChangeText={setQuery}
-          autoFocus={templates.length === 0 || hasRoomForKeyboard}
+          autoFocus
           autoCapitalize="sentences"
           returnKeyType={description ? 'next' : 'done'}
           onSubmitEditing={() => description && startLine('part')}
@@ -107,6 +103,14 @@ export default function AddWorkSheet({ orderId, onClose }) {
       </View>
       <GroupedList
         query={query}
+        header={
+          vehicle &&
+          !description && (
+            <View style={styles.notices}>
+              <DeclinedWorkNotices vehicle={vehicle} onAdd={(lines) => addWork(addLines(orderId, lines))} />
+            </View>
+          )
+        }
         sections={[
           { key: 'jobs', title: 'Saved jobs', count: templates.length, data: templates.slice(0, leadingJobCount) },
           { key: 'lines', title: 'Past lines', data: suggestions },
@@ -125,11 +129,6 @@ export default function AddWorkSheet({ orderId, onClose }) {
         style={styles.list}
         contentContainerStyle={[styles.padded, styles.listContent]}
       />
-      {vehicle && !description && (
-        <View style={[styles.padded, styles.notices]}>
-          <DeclinedWorkNotices vehicle={vehicle} onAdd={(lines) => addWork(addLines(orderId, lines))} />
-        </View>
-      )}
     </Sheet>
   );
 }
@@ -140,5 +139,5 @@ const styles = StyleSheet.create({
   list: { flexGrow: 0, maxHeight: 316 },
   listContent: { paddingBottom: SPACING.sm },
   message: { paddingVertical: SPACING.xl, textAlign: 'center' },
-  notices: { gap: SPACING.sm, paddingVertical: SPACING.xs },
+  notices: { gap: SPACING.sm, paddingTop: SPACING.sm },
 });
