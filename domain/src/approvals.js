@@ -1,7 +1,14 @@
 // An approval covers particular lines at a quantity and price. Everything here is derived from the order's quotes.
 
 import { getLowerAmount } from './payments.js';
-import { isLineAsQuoted, isSameWork, listLineDifferences, matchQuotedLines, pickQuotedValues } from './quotedLines.js';
+import {
+  applyTaxExemption,
+  isLineAsQuoted,
+  isSameWork,
+  listLineDifferences,
+  matchQuotedLines,
+  pickQuotedValues,
+} from './quotedLines.js';
 import { findApprovedQuote, findLatestQuote } from './quotes.js';
 import { calculateSuppliesAmount } from './shopSupplies.js';
 import { calculateTotals, compareAmounts, subtractAmounts, sumAmounts } from './totals.js';
@@ -56,7 +63,7 @@ function applyApproval(earlierLines, quote) {
   const lines = compareWithApproval(quote.lines, earlierLines).flatMap(({ line, approvedLine, isApproved }) => {
     if (quote.declinedLineIds.includes(line.id)) {
       // Release 1.0.0 let an answer decline an unchanged approved line, which withdrew its approval.
-      return approvedLine && !isApproved ? [approvedLine] : [];
+      return approvedLine && !isApproved ? [applyTaxExemption(line, approvedLine)] : [];
     }
     const { quoteNumber, approvedAt } = isApproved ? approvedLine : approval;
     return [{ ...line, quoteNumber, approvedAt }];
@@ -155,7 +162,9 @@ export const getApprovalStates = memoizeByOrder((order) => {
 export function listApprovedWork(order) {
   return compareOrderLines(order)
     .filter(({ line, approvedLine }) => !line.isShopSupplies && approvedLine && isSameWork(line, approvedLine))
-    .map(({ line, approvedLine, isApproved }) => (isApproved ? line : { ...line, ...pickQuotedValues(approvedLine) }));
+    .map(({ line, approvedLine, isApproved }) =>
+      isApproved ? line : { ...line, ...pickQuotedValues(line, approvedLine) },
+    );
 }
 
 /** Returns the order's unapproved and rejected lines, without shop supplies. */

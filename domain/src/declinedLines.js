@@ -2,7 +2,7 @@ import Big from 'big.js';
 
 import { getApprovalStates, listApprovedLines } from './approvals.js';
 import { areInDifferentJobs, buildWorkKey } from './lines.js';
-import { isSameWork, matchQuotedLines } from './quotedLines.js';
+import { getCurrentCost, isSameWork, matchQuotedLines } from './quotedLines.js';
 import { findApprovedQuote } from './quotes.js';
 import { compareAmounts } from './totals.js';
 
@@ -17,10 +17,10 @@ function subtractLines(lines, approvedLines) {
   return lines.map(subtractApprovedQty).filter((line) => Number(line.qty) > 0 && !line.isShopSupplies);
 }
 
-/** A rejected line stays on its order, where its job can have been renamed since the quote. */
-function applyCurrentJobName(order, quotedLine) {
+/** A rejected line stays on its order, where its job and cost can have changed since the quote. */
+function applyCurrentJobAndCost(order, quotedLine) {
   const line = order.lines.find(({ id }) => id === quotedLine.id);
-  return line?.jobName ? { ...quotedLine, jobName: line.jobName } : quotedLine;
+  return line ? { ...quotedLine, jobName: line.jobName, unitCost: getCurrentCost(line, quotedLine) } : quotedLine;
 }
 
 /** For each answered quote: the `lines` that it offered beyond the `approvedLines`, and the `time` of the answer. */
@@ -28,7 +28,7 @@ function listDeclinedGroups(order) {
   const quotes = order.quotes.filter(({ status }) => status === 'accepted' || status === 'rejected');
   return quotes.map((quote, index) => {
     const approvedLines = listApprovedLines({ quotes: quotes.slice(0, index + 1) });
-    const lines = subtractLines(quote.lines, approvedLines).map((line) => applyCurrentJobName(order, line));
+    const lines = subtractLines(quote.lines, approvedLines).map((line) => applyCurrentJobAndCost(order, line));
     return { quote, approvedLines, lines, time: quote.updatedAt };
   });
 }

@@ -20,7 +20,7 @@ export function formatDocumentNumber(prefix, counterValue) {
   return `${prefix}-${String(counterValue).padStart(6, '0')}`;
 }
 
-/** Returns `lines` as a document stores them. */
+/** Returns `lines` as a receipt stores them. A quote keeps the costs, because its lines can return to an order. */
 export function freezeLines(lines) {
   return lines.map((line) => omitFields(line, ['unitCost']));
 }

@@ -15,6 +15,11 @@ export function getDefaultTaxRate({ company, customer }, kind) {
   return kind === 'labor' ? company.laborTaxRate : company.partTaxRate;
 }
 
+/** Returns `line` as a tax-exempt customer gets it. */
+export function removeLineTax(line) {
+  return { ...line, taxRate: '0', hasOwnTaxRate: false };
+}
+
 /** Returns the price of a part that costs `unitCost`, or null when the company has no markup. */
 export function calculateMarkedUpPrice({ partsMarkupRate }, unitCost) {
   return compareAmounts(partsMarkupRate, 0) > 0 ? roundAmount(new Big(partsMarkupRate).plus(1).times(unitCost)) : null;

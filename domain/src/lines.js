@@ -37,9 +37,25 @@ export function areJobNamesEqual(left, right) {
   return normalizeSearchValue(left) === normalizeSearchValue(right);
 }
 
-/** A line never stands for one of another job: front and rear brakes can both have "Brake pads" and "Labor". */
+/** True when the description has each word of the job's name, ignoring plurals: "Rear brake pads" in "Rear brakes". */
+function isJobInDescription({ jobName, description }) {
+  const words = jobName.split(/\s+/).map((word) => normalizeSearchValue(word).replace(/s$/, ''));
+  return words.every((word) => normalizeSearchValue(description).includes(word));
+}
+
+/**
+ * For two lines with one work key. Any job can have "Brake pads" or "Labor", so a job's line matches none of another
+ * job, and matches a line without a job only if their description names the job.
+ */
 export function areInDifferentJobs(left, right) {
-  return Boolean(left.jobName && right.jobName) && !areJobNamesEqual(left.jobName, right.jobName);
+  if (left.jobName && right.jobName) {
+    return !areJobNamesEqual(left.jobName, right.jobName);
+  }
+  return [left, right].some((line) => line.jobName && !isJobInDescription(line));
+}
+
+export function isDiagnosisLine({ description, jobName }) {
+  return buildSearchText([description, jobName]).includes('diagnos');
 }
 
 /** Returns the values that `line` suggests for the next use of its work. */

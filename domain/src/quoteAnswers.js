@@ -1,6 +1,5 @@
 import { compareQuoteLines, listApprovedLinesAfter } from './approvals.js';
-import { freezeLines } from './documents.js';
-import { isLineAsQuoted, matchQuotedLines, pickQuotedValues } from './quotedLines.js';
+import { getCurrentCost, isLineAsQuoted, matchQuotedLines, pickQuotedValues } from './quotedLines.js';
 import { getQuoteStatus, isQuoteUnanswered } from './quotes.js';
 import { pickFields } from './records.js';
 import { getOrderWriteTime } from './writeTimes.js';
@@ -78,7 +77,7 @@ export function issueDraft(order, quoteId, issueFields, updatedAt) {
     ...draft,
     ...issueFields,
     status: 'sent',
-    lines: freezeLines(order.lines),
+    lines: order.lines,
     total: order.total,
     sentAt: getOrderWriteTime(order, updatedAt),
     updatedAt,
@@ -100,7 +99,15 @@ function declineLines(order, quote, { declinedLineIds, updatedAt }) {
     if (!item || !isLineAsQuoted(line, item.line)) {
       return [line];
     }
-    return item.approvedLine ? [{ ...line, ...pickQuotedValues(item.approvedLine), updatedAt }] : [];
+    return item.approvedLine ? [{ ...line, ...pickQuotedValues(line, item.approvedLine), updatedAt }] : [];
+  });
+}
+
+/** Returns the lines of `quote` with the costs that they have on `order`, so that a declined part keeps its latest one. */
+function copyCurrentCosts(order, quote) {
+  return quote.lines.map((quotedLine) => {
+    const line = order.lines.find(({ id }) => id === quotedLine.id);
+    return line ? { ...quotedLine, unitCost: getCurrentCost(line, quotedLine) } : quotedLine;
   });
 }
 
@@ -117,7 +124,7 @@ export function applyAnswer(order, quoteId, answer, updatedAt) {
     approvedAt: getOrderWriteTime(order, approvedAt),
   };
   return {
-    ...changeQuote(order, quoteId, { status, ...approval, updatedAt }),
+    ...changeQuote(order, quoteId, { status, ...approval, lines: copyCurrentCosts(order, quote), updatedAt }),
     lines: declineLines(order, quote, { declinedLineIds, updatedAt }),
   };
 }

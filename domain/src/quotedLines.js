@@ -1,5 +1,6 @@
 // Compares an order's current lines with their frozen versions on a quote.
 
+import { removeLineTax } from './linePricing.js';
 import { areInDifferentJobs, buildWorkKey } from './lines.js';
 import { omitFields, pickEditableFields } from './records.js';
 import { compareAmounts } from './totals.js';
@@ -10,15 +11,29 @@ export function isSameWork(line, quotedLine) {
   return hasQuotedCondition && buildWorkKey(line) === buildWorkKey(quotedLine);
 }
 
-/** True when `line` is the work of `quotedLine` at the same quantity, price and tax rate. */
+/** Returns `quotedLine` without tax if `line` now has none by default, as after its customer became tax exempt. */
+export function applyTaxExemption(line, quotedLine) {
+  const isExempt =
+    line.kind === quotedLine.kind && line.hasOwnTaxRate === false && compareAmounts(line.taxRate, 0) === 0;
+  return isExempt && compareAmounts(quotedLine.taxRate, 0) > 0 ? removeLineTax(quotedLine) : quotedLine;
+}
+
+/** Returns the cost of the part on `quotedLine`, which is that of `line` unless it has become other work. */
+export function getCurrentCost(line, quotedLine) {
+  return (isSameWork(line, quotedLine) ? line : quotedLine).unitCost ?? null;
+}
+
+/** True when `line` is the work of `quotedLine` at the same quantity, price and, unless now exempt, tax rate. */
 export function isLineAsQuoted(line, quotedLine) {
-  const hasQuotedValue = (fieldName) => compareAmounts(line[fieldName], quotedLine[fieldName]) === 0;
+  const expectedLine = applyTaxExemption(line, quotedLine);
+  const hasQuotedValue = (fieldName) => compareAmounts(line[fieldName], expectedLine[fieldName]) === 0;
   return isSameWork(line, quotedLine) && ['qty', 'unitPrice', 'taxRate'].every(hasQuotedValue);
 }
 
-/** Returns the values that restore a line to `quotedLine`. The line keeps its job and its cost. */
-export function pickQuotedValues(quotedLine) {
-  return { partCondition: null, ...omitFields(pickEditableFields('line', quotedLine), ['jobName', 'unitCost']) };
+/** Returns the values that restore `line` to `quotedLine`. It keeps its job and any tax exemption. */
+export function pickQuotedValues(line, quotedLine) {
+  const values = omitFields(pickEditableFields('line', applyTaxExemption(line, quotedLine)), ['jobName']);
+  return { partCondition: null, ...values, unitCost: getCurrentCost(line, quotedLine) };
 }
 
 /**

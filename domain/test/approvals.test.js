@@ -15,6 +15,7 @@ import {
   listLineDifferences,
   listMissingApprovedLines,
   listUnapprovedLines,
+  removeLineTax,
   splitQuoteTotal,
 } from '../src/index.js';
 import {
@@ -261,4 +262,35 @@ test('shop supplies lose their approval when all approved labor is replaced', ()
   const order = addLines(removeLine(buildApprovedOrder(ALIGNMENT, SUPPLIES), 'alignment'), otherLabor);
 
   assert.equal(calculateUnapprovedAmount(order), '100.00');
+});
+
+test('an approved part that was removed is listed with its cost', () => {
+  const order = removeLine(buildApprovedOrder({ ...TIRES, unitCost: '60.00' }), 'tires');
+
+  assert.equal(listMissingApprovedLines(order)[0].unitCost, '60.00');
+});
+
+test('declining a change to another part restores the cost of the approved one', () => {
+  const approvedOrder = buildApprovedOrder({ ...TIRES, unitCost: '60.00' });
+
+  const order = approveOrder(editLine(approvedOrder, 'tires', { description: 'Wheels', unitCost: '90.00' }), ['tires']);
+
+  assert.equal(order.lines[0].unitCost, '60.00');
+});
+
+for (const [title, hasOwnTaxRate, expected] of [
+  ['keeps a tax exemption', false, ['0', '200.00']],
+  ['reverts a typed tax rate', true, ['0.1', '220.00']],
+]) {
+  test(`declining an increase ${title}`, () => {
+    const changes = { qty: '4', taxRate: '0', hasOwnTaxRate };
+
+    const order = approveOrder(editLine(buildApprovedOrder(TIRES), 'tires', changes), ['tires']);
+
+    assert.deepEqual([order.lines[0].taxRate, calculateApprovedTotal(order, order.quotes[1])], expected);
+  });
+}
+
+test('a tax exemption is not a difference from the quoted lines', () => {
+  assert.deepEqual(listLineDifferences([removeLineTax(TIRES)], [TIRES]), []);
 });

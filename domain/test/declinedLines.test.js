@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import { changeDismissedLines, listDeclinedLines, listOfferedLines } from '../src/index.js';
-import { addLines, approveOrder, editLine, rejectOrder } from './support/quoteSteps.js';
+import { addLines, answerQuote, approveOrder, editLine, rejectOrder, sendQuote } from './support/quoteSteps.js';
 import { buildLine, buildOrder } from './support/records.js';
 
 const PADS = buildLine({ id: 'pads', description: 'Pads' });
@@ -165,7 +165,7 @@ function buildOrderWithDeclinedRearPads() {
 for (const [jobName, expectedIds] of [
   ['Front brakes', ['rear-pads']],
   ['rear-brakes', []],
-  [null, []],
+  [null, ['rear-pads']],
 ]) {
   test(`delivering the same description with jobName ${jobName} leaves ${expectedIds.length} declined lines`, () => {
     const laterOrder = buildOrder({ status: 'delivered', closedAt: MARCH, lines: [{ ...PADS, jobName }] });
@@ -182,4 +182,32 @@ test('rejected work is listed under the name that its job was given afterwards',
   const order = editLine(rejectOrder(buildOrder({ lines: [REAR_PADS] })), 'rear-pads', { jobName: 'Rear axle' });
 
   assert.equal(listDeclinedLines([order])[0].jobName, 'Rear axle');
+});
+
+for (const [description, expectedIds] of [
+  ['Labor', ['declined']],
+  ['Rear brake labor', []],
+]) {
+  test(`a loose "${description}" leaves ${expectedIds.length} such lines of the declined job "Rear brakes" on offer`, () => {
+    const looseLine = buildLine({ id: 'loose', kind: 'labor', description });
+    const lines = [WIPERS, { ...looseLine, id: 'declined', jobName: 'Rear brakes' }];
+
+    const order = addLines(approveOrder(buildOrder({ lines }), ['declined']), looseLine);
+
+    assert.deepEqual(listOfferedIds(order), expectedIds);
+  });
+}
+
+test('a declined part has the cost that it got after its quote was sent', () => {
+  const sentOrder = editLine(sendQuote(buildOrder({ lines: [PADS, WIPERS] })), 'wipers', { unitCost: '12.50' });
+
+  const order = answerQuote(sentOrder, { declinedLineIds: ['wipers'] });
+
+  assert.equal(listDeclinedLines([order])[0].unitCost, '12.50');
+});
+
+test('a rejected part has the cost that it got afterwards', () => {
+  const order = editLine(rejectOrder(buildOrder({ lines: [PADS] })), 'pads', { unitCost: '41.37' });
+
+  assert.equal(listDeclinedLines([order])[0].unitCost, '41.37');
 });

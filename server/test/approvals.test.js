@@ -245,3 +245,14 @@ test('dismissing the work of another vehicle returns 422', async () => {
 
   assert.deepEqual(body.fieldErrors, { quoteId: 'This quote is for another vehicle.' });
 });
+
+test('the vehicle’s declined work has the cost of a declined part', async () => {
+  const { client } = await createShop();
+  const order = await createQuotedOrder(client);
+  await editLine(client, order.lines[1], { unitCost: '12.50' });
+
+  await answerQuote(client, order, { declinedLineIds: [order.lines[1].id] });
+
+  const { declinedLines } = await readBody(client.get(`/vehicles/${order.vehicleId}`));
+  assert.equal(declinedLines[0].unitCost, '12.50');
+});

@@ -76,7 +76,7 @@ test('two phones that record the same arrival have no conflict', async () => {
   assert.deepEqual(await listLostValues(owner), []);
 });
 
-for (const changes of [{ partNumber: 'WB-22' }, { unitCost: '12.50' }]) {
+for (const changes of [{ partNumber: 'WB-22' }, { jobName: 'Wipers' }]) {
   test(`declining a line keeps the ${Object.keys(changes)} that it got after the quote was sent`, async () => {
     const { owner, manager } = await createTeam();
     const order = await createQuotedOrder(owner);

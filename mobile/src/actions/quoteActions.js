@@ -46,7 +46,7 @@ function buildRestoreWrite(orderId, { line, quotedLine }) {
   if (!quotedLine) {
     return buildDeleteItemWrite('deleteLine', line);
   }
-  const changes = pickQuotedValues(quotedLine);
+  const changes = pickQuotedValues(line, quotedLine);
   return buildEditWrite('updateLine', { ids: { orderId, id: line.id }, record: line, changes });
 }
 

@@ -1,3 +1,4 @@
+import { removeLineTax } from '@hoistbook/domain';
 import { useDispatch } from 'react-redux';
 
 import { editLines } from '../../actions/lineActions';
@@ -5,13 +6,10 @@ import MessageRow from '../../components/lists/MessageRow';
 import { useWriteAction } from '../../hooks/useWriteAction';
 import LinkRow from './LinkRow';
 
-/** For the order of a tax-exempt customer. A line that returns to a quote from before the exemption has tax again. */
+/** For the order of a tax-exempt customer. Lines from before the exemption can still have tax. */
 export default function TaxExemptionRow({ order, canEdit }) {
   const dispatch = useDispatch();
-  const [handleRemoveTax] = useWriteAction(() => {
-    const untaxedLines = order.lines.map((line) => ({ ...line, taxRate: '0', hasOwnTaxRate: false }));
-    return dispatch(editLines(order.lines, untaxedLines));
-  });
+  const [handleRemoveTax] = useWriteAction(() => dispatch(editLines(order.lines, order.lines.map(removeLineTax))));
 
   if (Number(order.taxTotal) === 0) {
     return <MessageRow>This customer is tax exempt.</MessageRow>;

@@ -1,4 +1,4 @@
-import { buildSearchText, listUnapprovedLines } from '@hoistbook/domain';
+import { isDiagnosisLine, listUnapprovedLines } from '@hoistbook/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useDispatch } from 'react-redux';
 
@@ -6,8 +6,6 @@ import { advanceOrder } from '../../actions/quoteActions';
 import { useOverlay } from '../../context/OverlayContext';
 import DiagnosisFeeSheet from './DiagnosisFeeSheet';
 import { useRecordApproval } from './useRecordApproval';
-
-const isDiagnosis = (line) => /diagnos/.test(buildSearchText([line.description, line.jobName]));
 
 /**
  * Returns `billDiagnosis()` for an order whose quote was rejected. The customer approves only the diagnosis, the other
@@ -20,10 +18,10 @@ export function useDiagnosisBilling(order) {
   const recordApproval = useRecordApproval(order);
 
   return async function billDiagnosis() {
-    if (!order.lines.some(isDiagnosis) && !(await openOverlay(DiagnosisFeeSheet, { orderId: order.id }))) {
+    if (!order.lines.some(isDiagnosisLine) && !(await openOverlay(DiagnosisFeeSheet, { orderId: order.id }))) {
       return;
     }
-    const declinedLines = listUnapprovedLines(order).filter((line) => !isDiagnosis(line));
+    const declinedLines = listUnapprovedLines(order).filter((line) => !isDiagnosisLine(line));
     if (await recordApproval(declinedLines.map((line) => line.id))) {
       await dispatch(advanceOrder(order.id, 'ready', { requiresApproval: true }));
       navigation.popTo('Order', { orderId: order.id });
