@@ -210,7 +210,7 @@ describe('declined work under Add work', () => {
     await openDeclinedJob();
 
     await pressButton('Dismiss');
-    await waitFor(() => expect(screen.queryByText(/Cooling, \$120\.00$/)).toBeNull());
+    await waitFor(() => expect(screen.queryByText(/Cooling, \$120\.00$/)).not.toBeOnTheScreen());
     await pressText('Undo');
 
     expect(await screen.findByText(/Cooling, \$120\.00$/)).toBeVisible();

@@ -1,5 +1,4 @@
 import { areLinesLocked, groupLinesByJob, isOrderOpen, listJobLines, listJobNames } from '@hoistbook/domain';
-import { useState } from 'react';
 
 import Card from '../../components/Card';
 import MessageRow from '../../components/lists/MessageRow';
@@ -15,19 +14,9 @@ import LineSheet from './LineSheet';
 import LinkRow from './LinkRow';
 import TaxExemptionRow from './TaxExemptionRow';
 import TotalsRow from './TotalsRow';
+import { useExpandedJobs } from './useExpandedJobs';
 import { useJobActions } from './useJobActions';
 import { useShopSupplies } from './useShopSupplies';
-
-/** Returns `[isExpanded(jobName), toggleJob(jobName)]`. Several jobs start collapsed, and one that is added later expanded. */
-function useExpandedJobs(jobNames) {
-  const [collapsedNames, setCollapsedNames] = useState(jobNames.length > 1 ? jobNames : []);
-  const isExpanded = (jobName) => !collapsedNames.includes(jobName);
-  const toggleJob = (jobName) =>
-    setCollapsedNames(
-      isExpanded(jobName) ? [...collapsedNames, jobName] : collapsedNames.filter((name) => name !== jobName),
-    );
-  return [isExpanded, toggleJob];
-}
 
 /** The order's jobs, loose lines and totals. The optional `renderBadge(lines)` returns the pill of a job or loose line. */
 export default function LinesCard({ order, renderBadge }) {
@@ -40,7 +29,7 @@ export default function LinesCard({ order, renderBadge }) {
   const hasLines = order.lines.length > 0;
   const jobNames = listJobNames(order.lines);
   const looseLines = listJobLines(order.lines, null);
-  const [isExpanded, toggleJob] = useExpandedJobs(jobNames);
+  const [isExpanded, toggleJob] = useExpandedJobs(jobNames.length > 1 ? jobNames : []);
   const jobActions = useJobActions(order);
   const supplies = useShopSupplies(order, pricing);
   const [handleAdd] = useWriteAction(() => openOverlay(AddWorkSheet, { orderId: order.id }));

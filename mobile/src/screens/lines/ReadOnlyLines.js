@@ -1,25 +1,21 @@
 import { groupLinesByJob } from '@hoistbook/domain';
-import { useState } from 'react';
 
 import JobSection from './JobSection';
 import LineRow from './LineRow';
+import { useExpandedJobs } from './useExpandedJobs';
 
 /** Rows of a list card for the jobs and loose lines of `lines`. A job can be collapsed. */
 export default function ReadOnlyLines({ lines, currency }) {
-  const [collapsedJobs, setCollapsedJobs] = useState([]);
+  const [isExpanded, toggleJob] = useExpandedJobs();
 
   function renderJob(job) {
-    const isExpanded = !collapsedJobs.includes(job.jobName);
-    const toggledJobs = isExpanded
-      ? [...collapsedJobs, job.jobName]
-      : collapsedJobs.filter((name) => name !== job.jobName);
     return (
       <JobSection
         key={job.jobName}
         job={job}
         currency={currency}
-        isExpanded={isExpanded}
-        onToggle={() => setCollapsedJobs(toggledJobs)}
+        isExpanded={isExpanded(job.jobName)}
+        onToggle={() => toggleJob(job.jobName)}
       />
     );
   }

@@ -9,12 +9,13 @@ import { PART_CONDITION_LABELS } from '../../constants/labels';
 import { SPACING } from '../../constants/theme';
 import { formatNumber } from '../../utils/numberFormat';
 import { joinDetails } from '../../utils/textFormat';
+import { formatLineQuantity } from '../lines/lineDisplay';
 
 function describeLine(line) {
   if (line.kind === 'part') {
     return joinDetails(`× ${formatNumber(line.qty)}`, line.partNumber, PART_CONDITION_LABELS[line.partCondition]);
   }
-  return isHourlyLabor(line) ? `${formatNumber(line.qty)} h` : '';
+  return isHourlyLabor(line) ? formatLineQuantity(line) : '';
 }
 
 /** A technician's list of `lines` by job, without prices. */

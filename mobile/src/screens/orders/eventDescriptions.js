@@ -67,7 +67,7 @@ function describeTimeCorrection({ number, previousApprovedAt, approvedAt }) {
 
 /** For each `eventType`, a function of the event's payload and `{ formatAmount, getMemberName }`. */
 export const EVENT_DESCRIPTIONS = {
-  order_created: () => 'Checked the vehicle in',
+  order_created: () => 'Opened the order',
   order_updated: describeOrderChanges,
   status_changed: describeStatusChange,
   ready_for_quote: () => 'Found more work to quote',

@@ -7,13 +7,13 @@ import SearchField from '../../components/forms/SearchField';
 import Icon from '../../components/Icon';
 import GroupedList from '../../components/lists/GroupedList';
 import ListToolbar from '../../components/lists/ListToolbar';
+import SearchEmptyState from '../../components/lists/SearchEmptyState';
 import Screen from '../../components/Screen';
 import { usePricing } from '../../hooks/usePricing';
 import { useWriteAction } from '../../hooks/useWriteAction';
 import { selectMatchingJobTemplates } from '../../store/jobTemplateSelectors';
 import JobTemplateRow from './JobTemplateRow';
 
-const NO_MATCHES = { icon: 'magnify', title: 'No matches', message: 'Check the spelling, or try fewer letters.' };
 const NO_JOBS = {
   icon: 'bookmark-outline',
   title: 'No saved jobs yet',
@@ -25,6 +25,7 @@ export default function SavedJobsScreen({ navigation }) {
   const [query, setQuery] = useState('');
   const templates = useSelector((state) => selectMatchingJobTemplates(state, query));
   const [handleOpen] = useWriteAction((templateId) => navigation.navigate('SavedJobForm', { templateId }));
+  const createAction = { label: 'Create a job', icon: 'plus', onPress: handleOpen };
 
   return (
     <Screen title="Saved jobs">
@@ -45,10 +46,7 @@ export default function SavedJobsScreen({ navigation }) {
           />
         )}
         emptyState={
-          <EmptyState
-            {...(query ? NO_MATCHES : NO_JOBS)}
-            action={{ label: 'Create a job', icon: 'plus', onPress: handleOpen }}
-          />
+          query ? <SearchEmptyState action={createAction} /> : <EmptyState {...NO_JOBS} action={createAction} />
         }
       />
       <AddButton label="New saved job" onPress={handleOpen} />
