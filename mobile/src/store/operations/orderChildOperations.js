@@ -1,4 +1,4 @@
-import { buildNewRecord, deriveOrderFields, pickEditableFields } from '@hoistbook/domain';
+import { buildNewRecord, deriveOrderFields, getOrderWriteTime, pickEditableFields } from '@hoistbook/domain';
 
 import { getRecord } from '../recordTable';
 
@@ -65,8 +65,10 @@ export function defineOrderChildOperations({
       kind: 'create',
       recordType,
       buildRequest: (data) => ({ method: 'POST', url: getUrl(data.orderId), data }),
-      changeOrder: (order, payload, { updatedAt, userId }) =>
-        addOrderItem(order, arrayName, buildNewRecord(recordType, { ...payload, authorId: userId }, updatedAt)),
+      changeOrder(order, payload, { updatedAt, userId }) {
+        const item = buildNewRecord(recordType, { ...payload, authorId: userId }, getOrderWriteTime(order, updatedAt));
+        return addOrderItem(order, arrayName, item);
+      },
     }),
     update: defineOrderOperation({
       kind: 'update',
