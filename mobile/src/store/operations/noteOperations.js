@@ -1,25 +1,9 @@
-import { buildNewRecord, getOrderWriteTime } from '@hoistbook/domain';
+import { defineOrderChildOperations } from './orderChildOperations';
 
-import { addOrderItem, defineOrderChildOperations, defineOrderOperation } from './orderChildOperations';
-
-const operations = defineOrderChildOperations({
-  recordType: 'note',
-  arrayName: 'notes',
-  getUrl: () => '/notes',
-});
-
-function addNote(order, payload, { updatedAt, userId }) {
-  const note = buildNewRecord('note', { ...payload, authorId: userId }, getOrderWriteTime(order, updatedAt));
-  return addOrderItem(order, 'notes', note);
-}
+const operations = defineOrderChildOperations({ recordType: 'note', arrayName: 'notes', getUrl: () => '/notes' });
 
 export const noteOperations = {
-  createNote: defineOrderOperation({
-    kind: 'create',
-    recordType: 'note',
-    buildRequest: operations.create.buildRequest,
-    changeOrder: addNote,
-  }),
+  createNote: operations.create,
   updateNote: operations.update,
   deleteNote: operations.delete,
 };
