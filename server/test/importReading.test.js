@@ -282,6 +282,13 @@ describe('a list that is kept by hand', () => {
     });
   }
 
+  test('a second vehicle in one cell is reported', async () => {
+    const { vehicles, problems } = await readLines('Name,Vehicle', 'Ann,2011 Ram 1500 & 2015 Ford Focus');
+
+    assert.deepEqual(vehicles, [{ year: 2011, make: 'Ram', model: '1500', owner: 'Ann' }]);
+    assert.deepEqual(problems, [[2, 'invalid_value']]);
+  });
+
   test('a ditto mark repeats the cell above it', async () => {
     const { vehicles } = await readLines('Name,Vehicle', 'Ann,Honda Fit', '"""",Ford Edge', 'ditto,Kia Rio');
 

@@ -4,7 +4,7 @@ import { splitEmails, splitPhones } from './cellText.js';
 import { createFieldReader } from './fieldReader.js';
 import { isFooterRow } from './footerRows.js';
 import { excludeRow, reportOmittedValue } from './rowProblems.js';
-import { parseVehicleDescription } from './vehicleDescription.js';
+import { parseVehicleDescription, splitVehicleDescriptions } from './vehicleDescription.js';
 
 /** Joins the parts as "8 Oak Court, Springfield, IL 62701", unless the first part is already the whole address. */
 function readAddress(reader, { mapping, columns }) {
@@ -45,9 +45,24 @@ function readCustomer(reader, layout) {
   };
 }
 
+/** Returns the first vehicle of the cell, and reports any others. */
+function readDescription(row, readText) {
+  const [description, ...otherDescriptions] = splitVehicleDescriptions(readText('vehicle'));
+  for (const value of otherDescriptions) {
+    reportOmittedValue(row, {
+      code: 'invalid_value',
+      fieldName: 'vehicle',
+      value,
+      reason: 'Give each vehicle its own row.',
+    });
+  }
+  return description;
+}
+
 /** A part's own column goes before the description. The Make column alone can also hold a description. */
-function readVehicleTexts({ readText }) {
-  const [description, year, make, model, color] = ['vehicle', 'year', 'make', 'model', 'color'].map(readText);
+function readVehicleTexts(row, { readText }) {
+  const description = readDescription(row, readText);
+  const [year, make, model, color] = ['year', 'make', 'model', 'color'].map(readText);
   const includesMake = description.toLowerCase().includes(make.toLowerCase());
   const parts = parseVehicleDescription(includesMake ? description : `${make} ${description}`);
   return {
@@ -61,7 +76,7 @@ function readVehicleTexts({ readText }) {
 /** Returns undefined for a row without a vehicle. */
 function readVehicle(row, reader, { isOwnExport }) {
   const { readText, parseValue } = reader;
-  const texts = readVehicleTexts(reader);
+  const texts = readVehicleTexts(row, reader);
   const plateText = readText('plate');
   const plate = !isOwnExport && isPlatePlaceholder(plateText) ? undefined : parseValue('plate', plateText);
   const vin = parseValue('vin');

@@ -7,6 +7,13 @@ const TRAILING_COLOR_PATTERN = new RegExp(` ${COLOR}$`, 'i');
 const MAKE_PATTERN =
   /^(alfa romeo|aston martin|great wall|harley davidson|land rover|mercedes benz|range rover|rolls royce|[^ /]+)(?:[ /]|$)/i;
 const YEAR_LIKE_MODEL_PATTERN = /^(peugeot 2008|bmw 2002)$/i;
+// A separator that is followed by a year and a make.
+const VEHICLE_SEPARATOR_PATTERN = / ?(?:[;,/&+]| and) ?(?=(?:19|20)\d\d \p{L})/iu;
+
+/** Splits "2011 Ram 1500; 2015 Ford Focus". Only a description that starts with a year can have several vehicles. */
+export function splitVehicleDescriptions(text) {
+  return LEADING_YEAR_PATTERN.test(text) ? text.split(VEHICLE_SEPARATOR_PATTERN) : [text];
+}
 
 /** Splits text such as "2011 Land Rover Defender" or "Peugeot 208 (2019)". A missing part is an empty string. */
 export function parseVehicleDescription(description) {
