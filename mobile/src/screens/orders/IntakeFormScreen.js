@@ -10,7 +10,7 @@ import { useForm } from '../../hooks/useForm';
 import { useInitialRecord } from '../../hooks/useInitialRecord';
 import { useMileageConfirmation } from '../../hooks/useMileageConfirmation';
 import { selectOrder, selectVehicle } from '../../store/recordSelectors';
-import { getServerTime } from '../../sync/clockOffset';
+import { getServerTimestamp } from '../../sync/clockOffset';
 import { queueEdit } from '../../sync/queueWrites';
 import { getChangedFields } from '../../utils/formValues';
 import { formatOrderTitle } from '../../utils/textFormat';
@@ -37,7 +37,7 @@ export default function IntakeFormScreen({ route }) {
       return;
     }
     const hasJustArrived = isOrderBooked(order) && !form.values.isBooked;
-    const arrival = hasJustArrived && { arrivedAt: new Date(getServerTime(store.getState(), clock)).toISOString() };
+    const arrival = hasJustArrived && { arrivedAt: getServerTimestamp(store.getState(), clock) };
     await store.dispatch(
       queueEdit('updateOrder', {
         ids: { id: order.id },

@@ -45,6 +45,12 @@ export function updateVehicleMileage(editor, { order, changedOrder }) {
   }
 }
 
+/** The vehicle's last visit can be an order that is not cached. It stays, unless it is the delivery of `order`. */
+function listRecordedVisit(editor, { lastVisitAt }, order) {
+  const { closedAt } = editor.getRecord('orders', order.id) ?? order;
+  return lastVisitAt && lastVisitAt !== closedAt ? [{ status: 'delivered', closedAt: lastVisitAt }] : [];
+}
+
 /** Updates the last visit, declined work and document names. Those of an order that is not cached stay. */
 export function updateVehicleHistory(editor, order) {
   changeVehicle(editor, order, ({ vehicle, vehicleOrders }) => {
@@ -53,7 +59,7 @@ export function updateVehicleHistory(editor, order) {
     const readableOrders = vehicleOrders.filter(({ quotes }) => quotes.every((quote) => quote.orderId));
     const olderLines = vehicle.declinedLines.filter((line) => !cachedIds.includes(line.orderId));
     return {
-      lastVisitAt: findLastVisitTime(vehicleOrders),
+      lastVisitAt: findLastVisitTime([...vehicleOrders, ...listRecordedVisit(editor, vehicle, order)]),
       declinedLines: [...listDeclinedLines(readableOrders), ...olderLines],
       searchText: buildVehicleSearchText(vehicle, readableOrders.flatMap(listDocumentNames)),
     };
