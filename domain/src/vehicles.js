@@ -1,3 +1,4 @@
+import { compareStrings } from './compareStrings.js';
 import { DAY_MS } from './dates.js';
 import { buildPlateKey } from './plates.js';
 
@@ -39,7 +40,7 @@ function listMileages(orders) {
 function listOtherVisits(vehicleOrders, { id }) {
   return vehicleOrders
     .filter((other) => other.id !== id && getOrderMileage(other) !== null)
-    .sort((left, right) => (getVisitTime(left) < getVisitTime(right) ? -1 : 1));
+    .sort((left, right) => compareStrings(getVisitTime(left), getVisitTime(right)));
 }
 
 /**

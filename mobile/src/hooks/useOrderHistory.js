@@ -1,3 +1,4 @@
+import { compareStrings } from '@hoistbook/domain';
 import { useCallback, useEffect, useMemo, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 
@@ -43,7 +44,7 @@ export function useOrderHistory(fieldName, id, { isPreview = false } = {}) {
     () =>
       cachedOrders
         .filter((order) => order[fieldName] === id)
-        .sort((left, right) => (getOrderDate(left) < getOrderDate(right) ? 1 : -1)),
+        .sort((left, right) => compareStrings(getOrderDate(right), getOrderDate(left))),
     [cachedOrders, fieldName, id],
   );
   const unfinishedState = isOffline ? 'incomplete' : fetchState;

@@ -1,6 +1,6 @@
 // These selectors return the server's records with the waiting writes applied. Changed records have `isPending`.
 
-import { isOrderBooked, isOrderInShop, isOrderOpen } from '@hoistbook/domain';
+import { compareStrings, isOrderBooked, isOrderInShop, isOrderOpen } from '@hoistbook/domain';
 import { createSelector } from '@reduxjs/toolkit';
 
 import { createIncrementalSort } from './createIncrementalSort';
@@ -32,7 +32,7 @@ export const selectOrders = createSelector([selectOrderTable], listRecords);
 
 /** Oldest first. */
 export const selectOpenOrders = createSelector([selectOrders], (orders) =>
-  orders.filter(isOrderOpen).sort((left, right) => (left.openedAt < right.openedAt ? -1 : 1)),
+  orders.filter(isOrderOpen).sort((left, right) => compareStrings(left.openedAt, right.openedAt)),
 );
 
 /** For a deleted customer, returns the order's own summary, which has only `id` and `name`. */
@@ -66,7 +66,7 @@ export function selectOtherOpenOrder(state, order) {
 /** A search text starts with the normalized name, and comparing it is far cheaper than `localeCompare`. */
 export const selectSortedCustomers = createSelector(
   [selectCustomers],
-  createIncrementalSort((left, right) => (left.searchText < right.searchText ? -1 : 1)),
+  createIncrementalSort((left, right) => compareStrings(left.searchText, right.searchText)),
 );
 
 const NO_VEHICLES = [];

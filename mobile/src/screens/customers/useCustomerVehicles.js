@@ -1,3 +1,4 @@
+import { compareStrings } from '@hoistbook/domain';
 import { useMemo } from 'react';
 import { useSelector } from 'react-redux';
 
@@ -9,7 +10,7 @@ function sortByActivity(vehicles, openOrders) {
   const activeIds = new Set(openOrders.map((order) => order.vehicleId));
   const getTime = ({ lastVisitAt, createdAt }) => lastVisitAt ?? createdAt;
   return [...vehicles].sort(
-    (left, right) => activeIds.has(right.id) - activeIds.has(left.id) || (getTime(left) < getTime(right) ? 1 : -1),
+    (left, right) => activeIds.has(right.id) - activeIds.has(left.id) || compareStrings(getTime(right), getTime(left)),
   );
 }
 

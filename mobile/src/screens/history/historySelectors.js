@@ -1,4 +1,4 @@
-import { isOrderOpen, isOrderUnpaid } from '@hoistbook/domain';
+import { compareStrings, isOrderOpen, isOrderUnpaid } from '@hoistbook/domain';
 import { createSelector } from '@reduxjs/toolkit';
 import { startOfMonth } from 'date-fns/startOfMonth';
 
@@ -24,10 +24,7 @@ export const HISTORY_FILTERS = {
 };
 
 function compareNewestFirst(left, right) {
-  if (left.closedAt === right.closedAt) {
-    return right.number - left.number;
-  }
-  return left.closedAt < right.closedAt ? 1 : -1;
+  return compareStrings(right.closedAt, left.closedAt) || right.number - left.number;
 }
 
 const selectClosedOrders = createSelector([selectOrders], (orders) =>
