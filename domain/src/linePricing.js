@@ -8,7 +8,7 @@ import { compareAmounts, roundAmount } from './totals.js';
 
 const hasLaborRate = (company) => compareAmounts(company.laborRate, 0) > 0;
 
-export function getDefaultTaxRate({ company, customer }, kind) {
+function getDefaultTaxRate({ company, customer }, kind) {
   if (customer?.isTaxExempt) {
     return '0';
   }
