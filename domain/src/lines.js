@@ -38,7 +38,7 @@ export function areJobNamesEqual(left, right) {
 }
 
 /** True when the description has each word of the job's name, ignoring plurals: "Rear brake pads" in "Rear brakes". */
-function isJobInDescription({ jobName, description }) {
+export function isJobInDescription({ jobName, description }) {
   const words = jobName.split(/\s+/).map((word) => normalizeSearchValue(word).replace(/s$/, ''));
   return words.every((word) => normalizeSearchValue(description).includes(word));
 }

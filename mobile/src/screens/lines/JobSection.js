@@ -13,7 +13,7 @@ import { describeLineExtras, formatLinePrice, formatLineQuantity } from './lineD
 
 const CHEVRON_SIZE = 22;
 
-function JobLineRow({ line, currency, onPress }) {
+function JobLineRow({ line, currency, badge, onPress }) {
   const priceText =
     line.kind === 'labor' && !line.hasOwnPrice ? formatLineQuantity(line) : formatLinePrice(line, currency);
   return (
@@ -25,6 +25,7 @@ function JobLineRow({ line, currency, onPress }) {
         <Text variant="small" color="secondaryText" style={styles.shrinking}>
           {joinDetails(priceText, describeLineExtras(line, currency))}
         </Text>
+        {badge}
       </Fill>
       <Text variant="small" color="secondaryText">
         {formatMoney(calculateLineAmount(line), currency)}
@@ -34,7 +35,16 @@ function JobLineRow({ line, currency, onPress }) {
 }
 
 /** A `job` of `groupLinesByJob`: its name and subtotal, and while `isExpanded` its lines and then `children`. */
-export default function JobSection({ job, currency, badge, isExpanded, onToggle, onPressLine, children }) {
+export default function JobSection({
+  job,
+  currency,
+  badge,
+  renderLineBadge,
+  isExpanded,
+  onToggle,
+  onPressLine,
+  children,
+}) {
   return (
     <>
       <RowFrame aria-expanded={isExpanded} onPress={onToggle} style={styles.row}>
@@ -53,6 +63,7 @@ export default function JobSection({ job, currency, badge, isExpanded, onToggle,
           <JobLineRow
             key={line.id}
             line={line}
+            badge={renderLineBadge?.(line)}
             currency={currency}
             onPress={onPressLine && (() => onPressLine(line))}
           />

@@ -1,4 +1,11 @@
-import { areLinesLocked, groupLinesByJob, isOrderOpen, listJobLines, listJobNames } from '@hoistbook/domain';
+import {
+  areLinesLocked,
+  groupLinesByJob,
+  isOrderOpen,
+  listJobLines,
+  listJobNames,
+  listUnapprovedLines,
+} from '@hoistbook/domain';
 
 import Card from '../../components/Card';
 import MessageRow from '../../components/lists/MessageRow';
@@ -18,7 +25,7 @@ import { useExpandedJobs } from './useExpandedJobs';
 import { useJobActions } from './useJobActions';
 import { useShopSupplies } from './useShopSupplies';
 
-/** The order's jobs, loose lines and totals. The optional `renderBadge(lines)` returns the pill of a job or loose line. */
+/** The order's jobs, loose lines and totals. The optional `renderBadge(lines)` returns the pill of a job or line. */
 export default function LinesCard({ order, renderBadge }) {
   const openOverlay = useOverlay();
   const pricing = usePricing(order.customerId);
@@ -29,6 +36,7 @@ export default function LinesCard({ order, renderBadge }) {
   const hasLines = order.lines.length > 0;
   const jobNames = listJobNames(order.lines);
   const looseLines = listJobLines(order.lines, null);
+  const unapprovedLines = listUnapprovedLines(order);
   const [isExpanded, toggleJob] = useExpandedJobs(jobNames.length > 1 ? jobNames : []);
   const jobActions = useJobActions(order);
   const supplies = useShopSupplies(order, pricing);
@@ -38,12 +46,14 @@ export default function LinesCard({ order, renderBadge }) {
 
   function renderJob(job) {
     const { jobName, lines } = job;
+    const hasApprovedLine = lines.some((line) => !unapprovedLines.includes(line));
     return (
       <JobSection
         key={jobName}
         job={job}
         currency={currency}
         badge={renderBadge?.(lines)}
+        renderLineBadge={(line) => hasApprovedLine && unapprovedLines.includes(line) && renderBadge?.([line])}
         isExpanded={isExpanded(jobName)}
         onToggle={() => toggleJob(jobName)}
         onPressLine={canEdit ? handleEdit : undefined}

@@ -53,7 +53,8 @@ export default function ApprovalWorkCard({ order, quote, declinedLineIds, onChan
         : describeLineChange(lines[0], earlierLines[0], currency);
     }
     const priceText = isFlatLabor(lines[0]) ? 'Flat price' : formatChargedPrice(lines[0], currency);
-    const sizeText = lines.length > 1 ? formatCount(lines.length, 'line') : priceText;
+    const taxText = Number(lines[0].taxRate) > 0 ? ' plus tax' : '';
+    const sizeText = lines.length > 1 ? formatCount(lines.length, 'line') : `${priceText}${taxText}`;
     return joinDetails(lockedLines.length > 0 && 'Added', sizeText);
   }
 

@@ -1,4 +1,4 @@
-import { areJobNamesEqual, groupLinesByJob, isFlatLabor, isSameWork } from '@hoistbook/domain';
+import { groupLinesByJob, isFlatLabor, isJobInDescription, isSameWork } from '@hoistbook/domain';
 
 import { formatShortDate } from '../../utils/dateFormat';
 import { formatCount, formatMoney, formatPercent } from '../../utils/numberFormat';
@@ -9,7 +9,7 @@ const MAX_NAMED_ITEM_COUNT = 2;
 
 /** Names a line apart from its job. Two jobs can have lines with the same description. */
 export function formatLineTitle({ jobName, description }) {
-  return jobName && !areJobNamesEqual(jobName, description) ? `${description} (${jobName})` : description;
+  return jobName && !isJobInDescription({ jobName, description }) ? `${description} (${jobName})` : description;
 }
 
 /** Returns `{ key, title, lines }` for each job with several of `lines`, and for each other line. */
