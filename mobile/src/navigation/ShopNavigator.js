@@ -1,4 +1,5 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { Platform } from 'react-native';
 
 import DeleteAccountScreen from '../screens/account/DeleteAccountScreen';
 import DeleteCompanyScreen from '../screens/account/DeleteCompanyScreen';
@@ -35,11 +36,14 @@ import AcceptInviteScreen from '../screens/team/AcceptInviteScreen';
 import VehicleFormScreen from '../screens/vehicles/VehicleFormScreen';
 import VehicleScreen from '../screens/vehicles/VehicleScreen';
 import DrawerNavigator from './DrawerNavigator';
+import { STACK_OPTIONS } from './stackOptions';
 
 const Stack = createNativeStackNavigator();
 
 // The back swipe of iOS would compete with the viewer's paging and panning.
 const FULL_SCREEN_OPTIONS = { animation: 'fade', gestureEnabled: false };
+// Android takes a video's rotation from the display, and iOS from the accelerometer.
+const RECORDER_OPTIONS = { ...FULL_SCREEN_OPTIONS, ...Platform.select({ android: { orientation: 'all' } }) };
 
 export default function ShopNavigator() {
   useLogoPrefetch();
@@ -49,7 +53,7 @@ export default function ShopNavigator() {
   useUploadQueue();
 
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
+    <Stack.Navigator screenOptions={STACK_OPTIONS}>
       <Stack.Screen name="Drawer" component={DrawerNavigator} />
       <Stack.Screen name="AcceptInvite" component={AcceptInviteScreen} />
       <Stack.Screen name="Balances" component={BalancesScreen} />
@@ -79,7 +83,7 @@ export default function ShopNavigator() {
       <Stack.Screen name="Sync" component={SyncScreen} />
       <Stack.Screen name="Vehicle" component={VehicleScreen} />
       <Stack.Screen name="VehicleForm" component={VehicleFormScreen} />
-      <Stack.Screen name="VideoRecorder" component={VideoRecorderScreen} options={FULL_SCREEN_OPTIONS} />
+      <Stack.Screen name="VideoRecorder" component={VideoRecorderScreen} options={RECORDER_OPTIONS} />
     </Stack.Navigator>
   );
 }
