@@ -1,6 +1,7 @@
 import Big from 'big.js';
 
 import { getApprovalStates, listApprovedLines } from './approvals.js';
+import { compareStrings } from './compareStrings.js';
 import { areInDifferentJobs, buildWorkKey } from './lines.js';
 import { getCurrentCost, isSameWork, matchQuotedLines } from './quotedLines.js';
 import { findApprovedQuote } from './quotes.js';
@@ -71,7 +72,9 @@ function buildDeclinedLine({ createdAt, updatedAt, ...line }, quote) {
  * delivered later, newest first. Work that was declined on several quotes is listed for the newest one.
  */
 export function listDeclinedLines(orders) {
-  const declinedGroups = orders.flatMap(listDeclinedGroups).sort((left, right) => (left.time < right.time ? 1 : -1));
+  const declinedGroups = orders
+    .flatMap(listDeclinedGroups)
+    .sort((left, right) => compareStrings(right.time, left.time));
   const index = indexLines([...declinedGroups.map(restoreQuotedQuantities), ...orders.flatMap(listAgreedWork)]);
 
   const listOccurrences = (line) => [

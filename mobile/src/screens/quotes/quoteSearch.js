@@ -1,4 +1,4 @@
-import { parseRecordNumber } from '@hoistbook/domain';
+import { compareStrings, parseRecordNumber } from '@hoistbook/domain';
 import { createSelector } from '@reduxjs/toolkit';
 
 import { selectOrderMatcher } from '../../store/orderSearch';
@@ -11,7 +11,7 @@ import { listVisibleQuotes } from './quoteDisplay';
 const selectQuoteItems = createSelector([selectOrders], (orders) =>
   orders
     .flatMap((order) => listVisibleQuotes(order).map((quote) => ({ id: quote.id, order, quote })))
-    .sort((left, right) => (left.quote.updatedAt < right.quote.updatedAt ? 1 : -1)),
+    .sort((left, right) => compareStrings(right.quote.updatedAt, left.quote.updatedAt)),
 );
 
 /** The item of an exact quote number, or all items of the order that any other exact number belongs to. */
