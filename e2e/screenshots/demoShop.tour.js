@@ -7,6 +7,7 @@ import {
   closeShareDialog,
   fillFields,
   getHeading,
+  getShareDialog,
   openDrawerItem,
   pressButton,
   pressOption,
@@ -81,11 +82,55 @@ test('check-in and customers', async ({ page }) => {
   await captureScreen(page, 'vehicle-form');
 });
 
+test('found work, a revision and a quote with a photo', async ({ page }) => {
+  await signInAs(page, 'owner');
+  await pressRow(page, '8XPD917');
+  await pressButton(page, 'Add the work');
+  await captureScreen(page, 'add-work');
+  await page.reload();
+  await pressRow(page, '6BNA442');
+  await captureScreen(page, 'order-revision');
+  await pressRow(page, /Q-\d+.*Accepted/);
+  await captureScreen(page, 'quote-signed');
+  await page.reload();
+  await pressRow(page, 'GHT-3320');
+  await pressButton(page, 'Record answer');
+  await pressButton(page, 'Share PDF');
+  await getShareDialog(page, 'Q-').waitFor();
+  await captureScreen(page, 'quote-pdf-findings');
+});
+
+test('a rejected quote, declined work, a hold, a discount and bookings', async ({ page }) => {
+  await signInAs(page, 'owner');
+  const platesByScreenName = {
+    'order-rejected': '9VBH562',
+    'order-declined': 'JWL-0917',
+    'order-hold': '5RTE630',
+    'order-discount': 'MNP-7745',
+  };
+  for (const [screenName, plate] of Object.entries(platesByScreenName)) {
+    await pressRow(page, plate);
+    await captureScreen(page, screenName);
+    await pressButton(page, 'Back');
+  }
+  await pressButton(page, /^Booked/);
+  await captureScreen(page, 'board-booked');
+});
+
+test('a customer on account and a credit note', async ({ page }) => {
+  await signInAs(page, 'owner');
+  await openDrawerItem(page, 'Customers');
+  await fillFields(page, { 'Name, phone or plate': 'Lakeview' });
+  await pressRow(page, 'Lakeview Schools');
+  await captureScreen(page, 'customer-on-account');
+  await page.reload();
+  await openDrawerItem(page, 'History');
+  await pressRow(page, 'KDS-2291');
+  await captureSection(page, 'Payments', 'order-credit-note');
+});
+
 test('quotes, history and reports', async ({ page, context }) => {
   await signInAs(page, 'owner');
-  await pressRow(page, '6BNA442');
-  await captureScreen(page, 'order-over-approval');
-  await pressButton(page, 'Back');
   await openDrawerItem(page, 'Quotes');
   await captureScreen(page, 'quotes');
   await openDrawerItem(page, 'History');

@@ -28,7 +28,9 @@ import { captureScreen, captureSection } from './capture.js';
 
 const { photo, thumbnail, video20s } = MEDIA_FIXTURES;
 
-async function createBrakeJob({ name = 'Marcus Webb', lines = DEMO_JOBS.brakes.lines } = {}) {
+const buildJobLines = (job) => job.lines.map((line) => ({ ...line, jobName: job.name }));
+
+async function createBrakeJob({ name = 'Marcus Webb', lines = buildJobLines(DEMO_JOBS.brakes) } = {}) {
   const shop = await createShop({ ...DEMO_COMPANY, id: undefined, plan: 'pro' });
   const customer = await createCustomer(shop.client, { name, phone: '(217) 555-0152' });
   const vehicle = await createVehicle(shop.client, { customerId: customer.id, plate: '8XPD917', year: 2019 });
@@ -49,7 +51,7 @@ async function openJob(page, { user }) {
 }
 
 test('from quote to receipt', async ({ page }) => {
-  await openJob(page, await createBrakeJob());
+  await openJob(page, await createBrakeJob({ lines: [DEMO_JOBS.brakes, DEMO_JOBS.brakeFluid].flatMap(buildJobLines) }));
   await pressButton(page, 'Add work');
   await pressButton(page, 'New part');
   await fillFields(page, { Description: 'fro' });
@@ -68,6 +70,7 @@ test('from quote to receipt', async ({ page }) => {
   await pressButton(page, 'Move order');
   await captureScreen(page, 'quote-sent');
   await pressButton(page, 'Mark accepted');
+  await page.getByRole('checkbox', { name: DEMO_JOBS.brakeFluid.name }).click();
   await pressOption(page, 'By phone');
   await captureScreen(page, 'quote-approval');
   await pressButton(page, 'Record approval');
