@@ -83,6 +83,11 @@ export default defineConfig([
             'MemberExpression[property.name!="next"] > CallExpression.object[arguments.length=0][callee.property.name=/^(keys|values|entries)$/]',
           message: 'Hermes does not implement iterator helpers.',
         },
+        {
+          selector:
+            'CallExpression[callee.property.name="sort"] ConditionalExpression > [operator="-"][argument.value=1]',
+          message: 'A comparator must return 0 for ties, or Hermes orders them differently. Use compareStrings.',
+        },
       ],
     },
   },
