@@ -1,6 +1,7 @@
 import { test } from '@playwright/test';
 
 import { DEMO_COMPANY } from '../../dev/demo/createDemoCompany.js';
+import { DEMO_PHOTOS, readDemoImage } from '../../dev/demo/demoImages.js';
 import { DEMO_JOBS } from '../../dev/demo/demoJobs.js';
 import { readBody } from '../../dev/testing/apiClient.js';
 import {
@@ -45,13 +46,23 @@ async function createBrakeJob({ name = 'Marcus Webb', lines = buildJobLines(DEMO
   return { ...shop, order: await getOrder(shop.client, order) };
 }
 
+async function addBrakeFindings({ client, order }) {
+  await readBody(client.post('/notes', { orderId: order.id, text: DEMO_JOBS.brakes.note, isCustomerVisible: true }));
+  for (const { fileName, caption } of [DEMO_PHOTOS.scoredRotor, DEMO_PHOTOS.wornPads]) {
+    const media = await addMedia(client, order, { file: { ...photo, content: await readDemoImage(fileName) } });
+    await readBody(client.patch(`/media/${media.id}`, { caption, isCustomerVisible: true }));
+  }
+}
+
 async function openJob(page, { user }) {
   await signIn(page, user.email);
   await pressRow(page, '8XPD917');
 }
 
 test('from quote to receipt', async ({ page }) => {
-  await openJob(page, await createBrakeJob({ lines: [DEMO_JOBS.brakes, DEMO_JOBS.brakeFluid].flatMap(buildJobLines) }));
+  const job = await createBrakeJob({ lines: [DEMO_JOBS.brakes, DEMO_JOBS.brakeFluid].flatMap(buildJobLines) });
+  await addBrakeFindings(job);
+  await openJob(page, job);
   await pressButton(page, 'Add work');
   await pressButton(page, 'New part');
   await fillFields(page, { Description: 'fro' });
