@@ -1,8 +1,10 @@
 import NativeDateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, render, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
+import { Provider as StoreProvider } from 'react-redux';
 
 import { ServicesContext } from '../../src/context/ServicesContext';
+import { createAppStore } from '../../src/createAppStore';
 import DateTimePicker from '../../src/services/DateTimePicker';
 import { pressButton } from '../support/app';
 import { timers } from '../support/timers';
@@ -40,9 +42,11 @@ const { pickDateAndTime, dismissPicker } = Platform.select({
 function openPicker() {
   return new Promise((resolve) => {
     render(
-      <ServicesContext value={{ timers }}>
-        <DateTimePicker title="When" mode="datetime" value={new Date('2027-03-01T09:00:00Z')} onClose={resolve} />
-      </ServicesContext>,
+      <StoreProvider store={createAppStore({})}>
+        <ServicesContext value={{ timers }}>
+          <DateTimePicker title="When" mode="datetime" value={new Date('2027-03-01T09:00:00Z')} onClose={resolve} />
+        </ServicesContext>
+      </StoreProvider>,
     );
   });
 }
