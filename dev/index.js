@@ -1,9 +1,8 @@
 import App from '@hoistbook/mobile/src/App';
 import { createDeviceServices } from '@hoistbook/mobile/src/services/createDeviceServices';
 import { registerRootComponent } from 'expo';
-import Constants from 'expo-constants';
 import { useState } from 'react';
-import { LogBox, Platform } from 'react-native';
+import { LogBox, NativeModules, Platform } from 'react-native';
 
 import { createFakeBilling } from './billing.fake.js';
 import { browserServices } from './browser/browserServices.js';
@@ -16,7 +15,9 @@ const isBrowser = Platform.OS === 'web';
 
 /** The API runs on the computer that serves this bundle. Browser tests set its port in `globalThis.TEST_API_PORT`. */
 function getApiUrl() {
-  const hostname = isBrowser ? window.location.hostname : Constants.expoConfig.hostUri.split(':')[0];
+  const hostname = isBrowser
+    ? window.location.hostname
+    : new URL(NativeModules.SourceCode.getConstants().scriptURL).hostname;
   return `http://${hostname}:${globalThis.TEST_API_PORT ?? process.env.EXPO_PUBLIC_API_PORT ?? 4000}`;
 }
 

@@ -12,11 +12,7 @@ const { stdout } = await promisify(execFile)('npx', ['expo', 'config', '--type',
 const { ios, android } = JSON.parse(stdout)._internal.modResults;
 
 test('iOS has the app’s own text for the camera, the microphone and photos, and no other permission text', () => {
-  // Expo applies expo-dev-client's plugin to every workspace. Its build phase deletes this text from a release build.
-  const isDevClientText = (text) => text.startsWith('Expo Dev Launcher');
-  const texts = Object.entries(ios.infoPlist).filter(
-    ([key, text]) => key.endsWith('UsageDescription') && !isDevClientText(text),
-  );
+  const texts = Object.entries(ios.infoPlist).filter(([key]) => key.endsWith('UsageDescription'));
 
   assert.deepEqual(Object.fromEntries(texts), {
     NSCameraUsageDescription: 'Hoistbook uses the camera to add photos and videos of a vehicle to its order.',
