@@ -5,6 +5,9 @@ import { mergeCustomerValues, mergeVehicleValues } from './mergeValues.js';
 import { excludeRow, reportProblem } from './rowProblems.js';
 import { createVehicleIndex, DEFAULT_VEHICLE_NAMES } from './vehicleIndex.js';
 
+/** `randomUUID` returns a concatenation that takes ten times the memory of the flat copy. */
+const createId = () => Buffer.from(randomUUID()).toString();
+
 /** Rows with more customer fields go first, so that a row with only a name is compared with all of them. */
 function sortByDetail(rows) {
   const countDetails = ({ customer: { name, externalId, phones, emails } }) =>
@@ -27,7 +30,7 @@ function mergeCustomers(rows, { customerIndex, vehicleIndex }) {
     } else if (!match && !customer.name) {
       excludeRow(row, 'unknown_customer');
     } else {
-      row.owner = match ?? { id: randomUUID(), rowNumber, name: customer.name, externalId: customer.externalId };
+      row.owner = match ?? { id: createId(), rowNumber, name: customer.name, externalId: customer.externalId };
       mergeCustomerValues(row, row.owner);
       customerIndex.addMatch(row.owner, identity);
       records.add(row.owner);
@@ -44,7 +47,7 @@ function mergeVehicles(rows, { vehicleIndex, isOwnExport }) {
   const entries = rows.flatMap((row) => row.vehicles.map((values) => ({ row, values })));
   const hasPlate = ({ values }) => Boolean(values.plate);
   for (const { row, values } of [...entries.filter(hasPlate), ...entries.filter((entry) => !hasPlate(entry))]) {
-    const vehicle = { id: randomUUID(), rowNumber: row.rowNumber, customerId: row.owner.id, ...values };
+    const vehicle = { id: createId(), rowNumber: row.rowNumber, customerId: row.owner.id, ...values };
     const match = vehicleIndex.findMatch(vehicle, canMatch);
     if (!match) {
       vehicleIndex.addRecord(vehicle);

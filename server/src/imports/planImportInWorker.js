@@ -5,7 +5,7 @@ import { HttpError } from '../utils/errors.js';
 import { createFileError } from './fileErrors.js';
 
 const WORKER_URL = new URL('./planWorker.js', import.meta.url);
-const RESOURCE_LIMITS = { maxYoungGenerationSizeMb: 8, maxOldGenerationSizeMb: 384 };
+const RESOURCE_LIMITS = { maxYoungGenerationSizeMb: 3, maxOldGenerationSizeMb: 384 };
 const PLAN_TIMEOUT_MS = 90_000;
 const RESOURCE_ERROR_CODES = ['ERR_WORKER_OUT_OF_MEMORY', 'ABORT_ERR'];
 
