@@ -49,17 +49,25 @@ async function listChanges(context, range) {
  * PAGE_BYTES. `throughOrderId` is set when some orders of `throughVersion` are left for the next page.
  */
 async function findPageRange({ db, companyId, role }, cursor, companyVersion) {
-  const orders = await orderModel.listChangedOrderSizes(db, { ...cursor, companyId, role, rowCount: PAGE_SIZE + 1 });
-  const fittingOrders = takePageRows(orders.slice(0, PAGE_SIZE));
-  const throughVersion = await syncModel.findPageEnd(db, {
+  const maxVersion = await syncModel.findPageEnd(db, {
     companyId,
     tableNames: TABLE_NAMES,
     afterVersion: cursor.afterVersion,
-    maxVersion: fittingOrders.length < orders.length ? fittingOrders.at(-1).syncVersion : companyVersion,
+    maxVersion: companyVersion,
     rowCount: PAGE_SIZE,
     byteCount: PAGE_BYTES,
   });
-  const orderIds = fittingOrders.filter(({ syncVersion }) => syncVersion <= throughVersion).map(({ id }) => id);
+  // Without `maxVersion`, each page of customers would scan all of the old orders that sync skips.
+  const orders = await orderModel.listChangedOrderSizes(db, {
+    ...cursor,
+    companyId,
+    role,
+    maxVersion,
+    rowCount: PAGE_SIZE + 1,
+  });
+  const fittingOrders = takePageRows(orders.slice(0, PAGE_SIZE));
+  const throughVersion = fittingOrders.length < orders.length ? fittingOrders.at(-1).syncVersion : maxVersion;
+  const orderIds = fittingOrders.map(({ id }) => id);
   const isVersionSplit = orders[orderIds.length]?.syncVersion === throughVersion;
   return { throughVersion, orderIds, throughOrderId: isVersionSplit ? orderIds.at(-1) : undefined };
 }

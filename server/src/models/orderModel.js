@@ -31,15 +31,18 @@ export async function listOrdersById(db, { companyId, orderIds }) {
  * after `baseVersion`, because the client may have cached it. Of the older ones it lists those that are open, closed
  * within the cached period, or (for a `role` that sees balances) not settled.
  */
-export function listChangedOrderSizes(db, { companyId, afterVersion, afterOrderId, baseVersion, role, rowCount }) {
+export function listChangedOrderSizes(
+  db,
+  { companyId, afterVersion, afterOrderId, maxVersion, baseVersion, role, rowCount },
+) {
   const closedAfter = new Date(Date.now() - CACHED_ORDER_DAYS * DAY_MS);
   const includesBalances = hasPermission(role, 'manageDocuments');
   return db.queryRows(
     `SELECT id, sync_version AS "syncVersion", size_bytes AS "sizeBytes" FROM orders
-     WHERE company_id = $1 AND sync_version >= $2 AND (sync_version > $2 OR id > $3)
+     WHERE company_id = $1 AND sync_version BETWEEN $2 AND $8 AND (sync_version > $2 OR id > $3)
        AND (sync_version > $4 OR closed_at IS NULL OR closed_at > $5 OR ($6 AND balance_due <> 0))
      ORDER BY sync_version, id LIMIT $7`,
-    [companyId, afterVersion, afterOrderId, baseVersion, closedAfter, includesBalances, rowCount],
+    [companyId, afterVersion, afterOrderId, baseVersion, closedAfter, includesBalances, rowCount, maxVersion],
   );
 }
 
