@@ -3,7 +3,7 @@ import { OPERATIONS } from '../store/operations';
 import { needsRetry, storeResults } from './entryResults';
 
 // Storing results reapplies the whole outbox. So a long outbox stores the results of this fraction of it at a time.
-const CHUNK_FRACTION = 1 / 20;
+const CHUNK_FRACTION = 1 / 10;
 
 const selectSendableEntries = createOutboxFilter(
   ({ rejection, isAccepted, companyId }, openCompanyId) => !rejection && (!isAccepted || companyId === openCompanyId),
