@@ -6,12 +6,15 @@ import { getErrorMessage } from './AppError';
 const SHORT_DURATION_MS = 3000;
 const LONG_DURATION_MS = 7000;
 
-function presentToast({ type, message, action, visibilityTime }) {
-  Toast.show({ type, text1: message, props: { action }, visibilityTime });
-  // Only Android announces the toast's `aria-live` region.
+/** Only Android announces the toast's `aria-live` region. */
+function announceMessage(message) {
   if (Platform.OS === 'ios') {
     AccessibilityInfo.announceForAccessibilityWithOptions(message, { queue: true });
   }
+}
+
+function presentToast({ type, message, action, visibilityTime }) {
+  Toast.show({ type, text1: message, props: { action }, visibilityTime, onShow: () => announceMessage(message) });
 }
 
 /** `action` is an optional `{ label, onPress }`, such as Undo. */

@@ -1,6 +1,7 @@
-import { render, screen } from '@testing-library/react-native';
+import { act, render, screen } from '@testing-library/react-native';
 import { AccessibilityInfo, Platform } from 'react-native';
 
+import ToastHost from '../../src/components/ToastHost';
 import Touchable from '../../src/components/Touchable';
 import { showToast, showWarningToast } from '../../src/utils/toast';
 
@@ -9,7 +10,9 @@ afterEach(() => jest.clearAllMocks());
 test.each([showToast, showWarningToast])(
   '%p announces its message on iOS, which has no live regions',
   (showMessage) => {
-    showMessage('Line removed');
+    render(<ToastHost />);
+
+    act(() => showMessage('Line removed'));
 
     const messages = AccessibilityInfo.announceForAccessibilityWithOptions.mock.calls.map(([message]) => message);
     expect(messages).toEqual(Platform.select({ ios: ['Line removed'], android: [] }));
