@@ -10,9 +10,11 @@ import {
   issueReceipt,
   sendQuote,
 } from '../../dev/testing/factories.js';
+import { readRecordedCounters } from '../src/backups/counters.js';
+import { recordCounters } from '../src/jobs/recordCounters.js';
 import { setUpTestServer } from './support/testServer.js';
 
-await setUpTestServer();
+const { services } = await setUpTestServer();
 
 const patchCompany = ({ client, company }, fields) => client.patch(`/companies/${company.id}`, fields);
 const getCompany = ({ client, company }) => readBody(client.get(`/companies/${company.id}`));
@@ -124,6 +126,23 @@ test('raised counters number the next order, quote and receipt', async () => {
   const order = await createOrderInStatus(shop.client, 'delivered');
 
   assert.deepEqual([order.number, order.quotes[0].number, order.receipts[0].number], [1042, 'Q-000318', 'R-007000']);
+});
+
+test('a raised counter is recorded for a restore before the response', async () => {
+  const shop = await createShop();
+
+  await readBody(patchCompany(shop, { nextReceiptNo: 7000 }));
+
+  assert.deepEqual(await readRecordedCounters(services.mediaStorage, shop.company.id), { nextReceiptNo: 7000 });
+});
+
+test('the hourly job records the counter of a used number', async () => {
+  const { client, company } = await createShop();
+  await createOrderInStatus(client, 'received');
+
+  await recordCounters(services);
+
+  assert.deepEqual(await readRecordedCounters(services.mediaStorage, company.id), { nextOrderNo: 2 });
 });
 
 for (const fieldName of ['nextOrderNo', 'nextQuoteNo', 'nextReceiptNo']) {

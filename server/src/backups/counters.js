@@ -22,7 +22,7 @@ export async function readRecordedCounters(mediaStorage, companyId) {
   return text ? JSON.parse(text) : {};
 }
 
-/** A recorded counter never decreases, even when the server runs on an older database. */
+/** Call it under the company's lock. A recorded counter never decreases, even on an older database. */
 export async function raiseRecordedCounters(mediaStorage, company) {
   const recordedCounters = await readRecordedCounters(mediaStorage, company.id);
   const raisedNames = COUNTER_FIELD_NAMES.filter((name) => company[name] > (recordedCounters[name] ?? 1));

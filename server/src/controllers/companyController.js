@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
-import { COMPANY_DEFAULTS, getLoweredCounterErrors } from '@hoistbook/domain';
+import { COMPANY_DEFAULTS, COUNTER_FIELD_NAMES, getLoweredCounterErrors } from '@hoistbook/domain';
 
+import { raiseRecordedCounters } from '../backups/counters.js';
 import * as companyModel from '../models/companyModel.js';
 import * as membershipModel from '../models/membershipModel.js';
 import { ConflictError, ValidationError } from '../utils/errors.js';
@@ -45,7 +46,7 @@ async function assertCurrencyUnlocked({ db, companyId }) {
 }
 
 export function updateCompany(context) {
-  const { db, company, syncVersion } = context;
+  const { db, services, company, syncVersion } = context;
   return editRecord(context, { recordType: 'company', record: company }, async (changes) => {
     const updatedCompany = { ...company, ...changes };
     assertCountersNotLowered(company, changes);
@@ -53,5 +54,9 @@ export function updateCompany(context) {
       await assertCurrencyUnlocked(context);
     }
     await companyModel.updateCompany(db, { ...updatedCompany, recordVersion: syncVersion });
+    // An owner can raise a counter by more than a restore skips.
+    if (COUNTER_FIELD_NAMES.some((name) => updatedCompany[name] > company[name])) {
+      await raiseRecordedCounters(services.mediaStorage, updatedCompany);
+    }
   });
 }
