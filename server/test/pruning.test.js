@@ -1,8 +1,9 @@
 import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 
 import { createApiClient, readBody } from '../../dev/testing/apiClient.js';
-import { createCustomer, createShop, createUser, createVehicle } from '../../dev/testing/factories.js';
+import { createCustomer, createOrder, createShop, createUser, createVehicle } from '../../dev/testing/factories.js';
 import { pruneSyncHistory } from '../src/jobs/pruneSyncHistory.js';
 import { setUpTestServer } from './support/testServer.js';
 
@@ -60,6 +61,35 @@ test('a phone that repeats its last writes after a year doubles none, although i
   await pruneSyncHistory(services);
 
   assert.deepEqual([await postCustomer(client, 'first'), await postCustomer(client, 'last')], customers);
+});
+
+test('the keys of a session’s last day are deleted after 400 days', async () => {
+  const { client, company } = await createShop();
+  await postCustomer(client, 'last');
+
+  await advanceDays(company, 401);
+
+  assert.deepEqual(await listRows(company, 'idempotency_keys'), []);
+});
+
+test('a key of release 1.0.0, which has no session, is deleted after 400 days', async () => {
+  const { client, company } = await createShop();
+  await postCustomer(client, 'first');
+  await database.execute('UPDATE idempotency_keys SET session_id = NULL WHERE company_id = $1', [company.id]);
+
+  await advanceDays(company, 401);
+
+  assert.deepEqual(await listRows(company, 'idempotency_keys'), []);
+});
+
+test('a payment that is repeated after its key was deleted is stored once', async () => {
+  const { client, company } = await createShop();
+  const payment = { id: randomUUID(), orderId: (await createOrder(client)).id, paymentMethod: 'cash', amount: '10.00' };
+  const postPayment = () => readBody(client.post('/payments', payment).set('Idempotency-Key', 'last'));
+  await postPayment();
+  await advanceDays(company, 401);
+
+  assert.equal((await postPayment()).payments.length, 1);
 });
 
 for (const [dayCount, expectedCount] of [

@@ -1,6 +1,6 @@
 /**
  * A phone sends its writes in order, so only its last ones can be waiting to be repeated. The keys of a session's last
- * day of writes in each company therefore stay, however long that phone is away.
+ * day of writes in each company therefore stay, for a phone that is away longer.
  */
 export async function deleteConfirmedKeys(db, createdBefore) {
   await db.execute(
@@ -11,6 +11,15 @@ export async function deleteConfirmedKeys(db, createdBefore) {
          WHERE session_id = old_keys.session_id AND company_id = old_keys.company_id
        )
        FOR UPDATE SKIP LOCKED
+     )`,
+    [createdBefore],
+  );
+}
+
+export async function deleteExpiredKeys(db, createdBefore) {
+  await db.execute(
+    `DELETE FROM idempotency_keys WHERE (user_id, key) IN (
+       SELECT user_id, key FROM idempotency_keys WHERE created_at < $1 FOR UPDATE SKIP LOCKED
      )`,
     [createdBefore],
   );
