@@ -1,8 +1,9 @@
 import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 
 import { readBody } from '../../dev/testing/apiClient.js';
-import { createOrderInStatus, createShop, getOrder } from '../../dev/testing/factories.js';
+import { addPayment, createOrderInStatus, createShop, getOrder } from '../../dev/testing/factories.js';
 import { moveOverpayment, prepareOverpaymentMove } from '../../dev/testing/receiptFactories.js';
 import { readExportRows, runAtTime } from './support/accounting.js';
 import { setUpTestServer } from './support/testServer.js';
@@ -33,6 +34,36 @@ for (const idName of ['id', 'sourcePaymentId']) {
     assert.deepEqual(await getBalances(shop.client, move), ['-30.00', '100.00']);
   });
 }
+
+/** Resolves to the body of a move to an order that already has the overpayment of a third one. */
+async function prepareSecondMove({ client }) {
+  const { orderId } = await moveOverpayment({ client });
+  const { vehicleId, customerId } = await getOrder(client, { id: orderId });
+  const order = await createOrderInStatus(client, 'delivered', { vehicle: { id: vehicleId, customerId } });
+  await addPayment(client, order, { amount: '5.00' });
+  return { id: randomUUID(), orderId, sourceOrderId: order.id, amount: '5.00' };
+}
+
+const listOrderIds = ({ id, relatedOrders }) => [id, ...relatedOrders.map((order) => order.id)];
+
+test('a move returns only the two orders that it changed', async () => {
+  const { client } = await createShop();
+  const move = await prepareSecondMove({ client });
+
+  const order = await readBody(client.post('/overpayment-moves', move));
+
+  assert.deepEqual(listOrderIds(order), [move.orderId, move.sourceOrderId]);
+});
+
+test('voiding a move returns only the two orders that it changed', async () => {
+  const { client } = await createShop();
+  const move = await prepareSecondMove({ client });
+  await readBody(client.post('/overpayment-moves', move));
+
+  const order = await readBody(client.post(`/payments/${move.id}/void`));
+
+  assert.deepEqual(listOrderIds(order), [move.orderId, move.sourceOrderId]);
+});
 
 for (const [description, getChanges] of [
   ['above the overpayment', () => ({ amount: '30.01' })],

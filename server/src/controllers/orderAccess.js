@@ -24,14 +24,19 @@ export async function requireOrder(context, orderId) {
   return requireRecord(await findVisibleOrder(context, orderId), 'order', orderId);
 }
 
-/** Returns `{ order, child }`. `childTable` is also the name of the order's array, such as "quotes". */
-export async function requireOrderChild(context, childTable, childId) {
+/** Returns `{ order, child }`, or `{}`. `childTable` is also the name of the order's array, such as "quotes". */
+export async function findVisibleOrderChild(context, childTable, childId) {
   const row = await orderModel.findOrderByChild(context.db, { companyId: context.companyId, childTable, childId });
   if (!row || !canViewOrder(context, row)) {
-    throw new NotFoundError(childTable, childId);
+    return {};
   }
   const order = presentOrder(context, row);
   return { order, child: order[childTable].find((child) => child.id === childId) };
+}
+
+export async function requireOrderChild(context, childTable, childId) {
+  const { order, child } = await findVisibleOrderChild(context, childTable, childId);
+  return { order: requireRecord(order, childTable, childId), child };
 }
 
 /** Returns the unredacted order that the caller adds a note or media to. */

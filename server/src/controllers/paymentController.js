@@ -14,7 +14,7 @@ import {
 import * as paymentModel from '../models/paymentModel.js';
 import { ConflictError } from '../utils/errors.js';
 import { recordCreditVoid } from './creditController.js';
-import { findVisibleOrder, requireOrder, requireOrderChild } from './orderAccess.js';
+import { findVisibleOrderChild, requireOrder, requireOrderChild } from './orderAccess.js';
 import { recalculateOrder, recordEvent } from './orderChanges.js';
 
 function recordPaymentEvent(context, eventType, { orderId, amount, paymentMethod, counterpart }) {
@@ -45,17 +45,15 @@ export async function createPayment(context) {
   return recalculateOrder(context, order.id);
 }
 
-/** A move and its void change two orders. So an order that has moves is returned with the others, as `relatedOrders`. */
-export async function findOrderWithCounterparts(context, orderId) {
-  const order = await findVisibleOrder(context, orderId);
-  const relatedOrderIds = new Set(order?.payments.flatMap(({ counterpart }) => counterpart?.orderId ?? []));
-  const relatedOrders = [];
-  for (const relatedOrderId of relatedOrderIds) {
-    relatedOrders.push(await requireOrder(context, relatedOrderId));
-  }
-  return relatedOrders.length > 0 ? { ...order, relatedOrders } : order;
+/** A move and its void change two orders. The order of the payment's counterpart is returned in `relatedOrders`. */
+export async function findPaymentOrders(context, paymentId) {
+  const { order, child: payment } = await findVisibleOrderChild(context, 'payments', paymentId);
+  return payment?.counterpart
+    ? { ...order, relatedOrders: [await requireOrder(context, payment.counterpart.orderId)] }
+    : order;
 }
 
+/** Returns the id of the payment that the target order gets. */
 export async function moveOverpayment(context) {
   const { body, writtenAt } = context;
   const sourceOrder = await requireOrder(context, body.sourceOrderId);
@@ -69,7 +67,8 @@ export async function moveOverpayment(context) {
   await storePayment(context, sourcePayment);
   await storePayment(context, targetPayment);
   await recalculateOrder(context, sourceOrder.id);
-  return recalculateOrder(context, targetOrder.id);
+  await recalculateOrder(context, targetOrder.id);
+  return targetPayment.id;
 }
 
 async function recordPaymentVoid(context, order, payment) {

@@ -27,7 +27,7 @@ export const paymentRoutes = [
     permission: 'manageDocuments',
     body: queuedWriteSchema,
     controller: paymentController.voidPayment,
-    findRecord: paymentController.findOrderWithCounterparts,
+    findRecord: (context) => paymentController.findPaymentOrders(context, context.request.params.id),
   }),
   defineCompanyWrite({
     method: 'post',
@@ -35,7 +35,7 @@ export const paymentRoutes = [
     permission: 'manageDocuments',
     body: moveOverpaymentSchema,
     controller: paymentController.moveOverpayment,
-    findRecord: paymentController.findOrderWithCounterparts,
+    findRecord: paymentController.findPaymentOrders,
     status: 201,
   }),
   defineCompanyWrite({
