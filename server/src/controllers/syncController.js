@@ -53,7 +53,7 @@ async function findPageRange({ db, companyId, role }, cursor, companyVersion) {
     companyId,
     tableNames: TABLE_NAMES,
     afterVersion: cursor.afterVersion,
-    maxVersion: companyVersion,
+    companyVersion,
     rowCount: PAGE_SIZE,
     byteCount: PAGE_BYTES,
   });

@@ -20,15 +20,15 @@ export function findCompanyVersions(db, companyId) {
   );
 }
 
-/** Returns the version at which the first of `tableNames` fills a page, and at most `maxVersion`. */
-export async function findPageEnd(db, { companyId, tableNames, afterVersion, maxVersion, rowCount, byteCount }) {
+/** Returns the version at which the first of `tableNames` fills a page, and at most `companyVersion`. */
+export async function findPageEnd(db, { companyId, tableNames, afterVersion, companyVersion, rowCount, byteCount }) {
   // A page has at least one version.
-  if (maxVersion <= afterVersion + 1) {
-    return maxVersion;
+  if (companyVersion <= afterVersion + 1) {
+    return companyVersion;
   }
   const { version } = await db.queryRow(
     `SELECT LEAST($5::bigint, ${[...tableNames, 'tombstones'].map(buildPageEndQuery)}) AS version`,
-    [companyId, afterVersion, rowCount, byteCount, maxVersion],
+    [companyId, afterVersion, rowCount, byteCount, companyVersion],
   );
   return version;
 }
