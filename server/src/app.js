@@ -52,7 +52,6 @@ export function createApp({
     app.use(requireAppVersion(minimumAppVersion));
   }
   app.use(compression(COMPRESSION_OPTIONS));
-  app.use(express.json({ limit: INPUT_LIMITS.jsonBodyBytes }));
   for (const { method, path, handlers } of routes) {
     app[method](path, handlers);
   }

@@ -4,9 +4,9 @@ import * as userModel from '../models/userModel.js';
 import { findVisibleCustomer } from './customerController.js';
 import { findVisibleVehicle } from './vehicleController.js';
 
-/** Returns the first tag of the Accept-Language header, or undefined when that is not a locale, such as "*". */
-function getRequestLocale(request) {
-  return companyFields.locale.safeParse(request.acceptsLanguages()[0]).data;
+/** Returns undefined when `languageTag` is not a locale, such as "*". */
+function parseLocale(languageTag) {
+  return companyFields.locale.safeParse(languageTag).data;
 }
 
 /**
@@ -22,7 +22,7 @@ export async function loadSnapshotSources(context, order) {
     vehicle: (await findVisibleVehicle(context, order.vehicleId)) ?? order.vehicle,
     queuedPhotos: context.body.queuedPhotos,
     technicianName: technician?.displayName,
-    deviceLocale: context.request && getRequestLocale(context.request),
+    deviceLocale: parseLocale(context.acceptedLanguage),
     issuedAt: getOrderWriteTime(order, context.writtenAt),
   };
 }

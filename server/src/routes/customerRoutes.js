@@ -9,6 +9,7 @@ import {
 import * as customerController from '../controllers/customerController.js';
 import * as searchController from '../controllers/searchController.js';
 import { createSearchQuerySchema } from '../utils/pagination.js';
+import { parseLargeJsonBody } from '../middleware/jsonBody.js';
 import { defineCompanyRoute, defineCompanyWrite } from './defineRoute.js';
 
 export const customerRoutes = [
@@ -46,6 +47,7 @@ export const customerRoutes = [
     method: 'delete',
     path: '/customers/:id',
     permission: 'manageCustomers',
+    bodyParser: parseLargeJsonBody,
     body: queuedDeleteSchema,
     controller: customerController.deleteCustomer,
   }),

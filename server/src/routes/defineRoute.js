@@ -1,7 +1,8 @@
 // A route definition has these keys:
 //   method, path       The Express method and path. Every path parameter is a UUID.
 //   query, body        Zod schemas. The controller gets their output.
-//   middleware         Express handlers that run first, such as a body parser.
+//   bodyParser         The Express handlers that read the body. The default is `parseJsonBody`.
+//   middleware         Express handlers that run after it.
 //   permission         For company routes: the caller's role must have it.
 //   allowsReadOnly     For company writes: the write also works without a plan.
 //   controller         Takes the context. Returns the response body, or for a write the id of the written record.
@@ -12,6 +13,7 @@ import { hasPermission, idSchema, isCompanyReadOnly } from '@hoistbook/domain';
 
 import { assertPermission, authenticateMember, authenticateUser } from '../middleware/authentication.js';
 import { writeOnce } from '../middleware/idempotency.js';
+import { parseJsonBody } from '../middleware/jsonBody.js';
 import * as companyModel from '../models/companyModel.js';
 import * as userModel from '../models/userModel.js';
 import { parseInput, requireRecord } from '../utils/assertions.js';
@@ -30,11 +32,12 @@ function callController(definition, context) {
   const body = definition.body && parseInput(definition.body, request.body ?? {});
   const now = new Date().toISOString();
   const writtenAt = body?.updatedAt && body.updatedAt < now ? body.updatedAt : now;
-  return definition.controller({ ...context, params, query, body, writtenAt });
+  const [acceptedLanguage] = request.acceptsLanguages();
+  return definition.controller({ ...context, params, query, body, writtenAt, acceptedLanguage });
 }
 
 function defineRoute(definition, getResponseBody) {
-  const { middleware = [], status = 200 } = definition;
+  const { bodyParser = parseJsonBody, middleware = [], status = 200 } = definition;
 
   async function handleRequest(request, response) {
     const { services } = request.app.locals;
@@ -50,7 +53,7 @@ function defineRoute(definition, getResponseBody) {
     }
   }
 
-  return { ...definition, handlers: [...middleware, handleRequest] };
+  return { ...definition, handlers: [bodyParser, ...middleware, handleRequest] };
 }
 
 export function definePublicRoute(definition) {

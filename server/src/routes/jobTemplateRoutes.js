@@ -9,6 +9,7 @@ import {
 
 import * as jobTemplateController from '../controllers/jobTemplateController.js';
 import { createListQuerySchema } from '../utils/pagination.js';
+import { parseLargeJsonBody } from '../middleware/jsonBody.js';
 import { defineCompanyRoute, defineCompanyWrite } from './defineRoute.js';
 
 export const jobTemplateRoutes = [
@@ -29,6 +30,7 @@ export const jobTemplateRoutes = [
     method: 'post',
     path: '/job-templates',
     permission: 'manageOrders',
+    bodyParser: parseLargeJsonBody,
     body: createJobTemplateSchema,
     controller: jobTemplateController.createJobTemplate,
     findRecord: jobTemplateController.findVisibleJobTemplate,
@@ -38,6 +40,7 @@ export const jobTemplateRoutes = [
     method: 'patch',
     path: '/job-templates/:id',
     permission: 'manageOrders',
+    bodyParser: parseLargeJsonBody,
     body: updateJobTemplateSchema,
     controller: jobTemplateController.updateJobTemplate,
     findRecord: jobTemplateController.findVisibleJobTemplate,
@@ -46,6 +49,7 @@ export const jobTemplateRoutes = [
     method: 'delete',
     path: '/job-templates/:id',
     permission: 'manageOrders',
+    bodyParser: parseLargeJsonBody,
     body: queuedEditSchema,
     controller: jobTemplateController.deleteJobTemplate,
   }),

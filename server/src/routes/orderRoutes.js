@@ -3,6 +3,7 @@ import { changeStatusSchema, createOrderSchema, queuedDeleteSchema, updateOrderS
 import { findVisibleOrder } from '../controllers/orderAccess.js';
 import * as orderController from '../controllers/orderController.js';
 import * as statusController from '../controllers/statusController.js';
+import { parseLargeJsonBody } from '../middleware/jsonBody.js';
 import { defineCompanyRoute, defineCompanyWrite } from './defineRoute.js';
 
 export const orderRoutes = [
@@ -33,6 +34,7 @@ export const orderRoutes = [
     method: 'delete',
     path: '/orders/:id',
     permission: 'manageOrders',
+    bodyParser: parseLargeJsonBody,
     body: queuedDeleteSchema,
     controller: orderController.deleteOrder,
   }),

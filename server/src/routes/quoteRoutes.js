@@ -10,6 +10,7 @@ import { findVisibleOrder } from '../controllers/orderAccess.js';
 import * as quoteAnswerController from '../controllers/quoteAnswerController.js';
 import * as quoteController from '../controllers/quoteController.js';
 import { findVisibleVehicle } from '../controllers/vehicleController.js';
+import { parseLargeJsonBody } from '../middleware/jsonBody.js';
 import { defineCompanyWrite } from './defineRoute.js';
 
 export const quoteRoutes = [
@@ -34,6 +35,7 @@ export const quoteRoutes = [
     method: 'patch',
     path: '/quotes/:id',
     permission: 'manageDocuments',
+    bodyParser: parseLargeJsonBody,
     body: updateQuoteSchema,
     controller: quoteAnswerController.updateQuote,
     findRecord: findVisibleOrder,
