@@ -1,4 +1,5 @@
 import { File } from 'expo-file-system';
+import { Platform } from 'react-native';
 
 export const filePicker = {
   /**
@@ -11,6 +12,10 @@ export const filePicker = {
       return null;
     }
     const content = file.size > maxBytes ? null : await file.arrayBuffer();
+    // iOS returns a copy, which would stay on the phone after sign-out. Android returns the user's own document.
+    if (Platform.OS === 'ios') {
+      file.delete();
+    }
     // Android names a document by an id, which ends in its file name only for some providers.
     const [name = null] = /[^:/]+\.\w+$/.exec(file.name) ?? [];
     return { name, content };
