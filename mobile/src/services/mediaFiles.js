@@ -78,7 +78,7 @@ export const mediaFiles = {
     await Sharing.shareAsync(copy.uri, { mimeType: contentType, dialogTitle: fileName });
   },
 
-  /** Also deletes the originals that expo-print keeps of shared PDFs, and expo-image-picker of videos. */
+  /** Also deletes any PDF that is left in expo-print's directory, and the originals of picked videos. */
   async deleteSharedCopies() {
     deleteIfExists(getSharingDirectory());
     deleteIfExists(new Directory(Paths.cache, 'Print'));

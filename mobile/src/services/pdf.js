@@ -1,5 +1,6 @@
 // A document is `{ html, fileName, page: { width, height, margin } }`, with lengths in points.
 
+import { File } from 'expo-file-system';
 import * as Print from 'expo-print';
 import * as Sharing from 'expo-sharing';
 import { Platform } from 'react-native';
@@ -24,10 +25,9 @@ function buildPrintOptions({ html, page: { width, height, margin } }) {
 }
 
 async function renderFile(document) {
-  // The printed file is not moved, because in Expo Go on Android it is outside the directories that the app may use.
-  const { base64 } = await Print.printToFileAsync({ ...buildPrintOptions(document), base64: true });
+  const { uri } = await Print.printToFileAsync(buildPrintOptions(document));
   const file = prepareSharedFile(document.fileName);
-  file.write(base64, { encoding: 'base64' });
+  await new File(uri).move(file, { overwrite: true });
   return file.uri;
 }
 

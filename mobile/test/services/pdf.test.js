@@ -14,10 +14,16 @@ function createNativeError(code) {
   return Object.assign(new Error(code), { code });
 }
 
+async function printToFile({ html }) {
+  const file = new File(Paths.cache, 'printed.pdf');
+  file.write(html);
+  return { uri: file.uri };
+}
+
 beforeEach(() => {
   Print.printAsync.mockReset();
   Sharing.shareAsync.mockReset();
-  Print.printToFileAsync.mockReset().mockImplementation(async ({ html }) => ({ base64: btoa(html) }));
+  Print.printToFileAsync.mockReset().mockImplementation(printToFile);
 });
 
 test('the page gets its size, and its margins from one source', async () => {
@@ -34,7 +40,6 @@ test('the page gets its size, and its margins from one source', async () => {
   expect(Print.printToFileAsync).toHaveBeenCalledWith({
     width: 595,
     height: 842,
-    base64: true,
     ...expectedOptions[Platform.OS],
   });
 });
