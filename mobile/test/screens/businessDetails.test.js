@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { readBody } from '../../../dev/testing/apiClient';
 import { addMember, addPayment, createOrderInStatus, createShop, sendQuote } from '../../../dev/testing/factories';
@@ -41,8 +41,7 @@ test('the pickers set the currency, the time zone and the paper', async () => {
   await fillFields({ 'City, country or zone': 'são paulo' });
   await pressText('Sao Paulo');
   await pressButton('Paper: Letter');
-  fireEvent(screen.getByLabelText('Paper'), 'valueChange', 'a4');
-  await pressButton('Done');
+  await pressText('A4');
   await pressButton('Save');
 
   await waitForCompany(shop, { currency: 'BRL', timeZone: 'America/Sao_Paulo', paperSize: 'a4' });

@@ -1,35 +1,38 @@
 import { Picker } from '@react-native-picker/picker';
-import { useState } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 
 import { COLORS, SPACING, TEXT_STYLES, TOUCH_SIZE } from '../../constants/theme';
 import { useOverlay } from '../../context/OverlayContext';
-import Button from '../Button';
+import ListRow from '../lists/ListRow';
 import Sheet from '../overlays/Sheet';
+import SelectionMark from '../SelectionMark';
+import { buildOptions } from './ChipGroup';
 import FieldFrame from './FieldFrame';
 import SelectField from './SelectField';
 
-function renderItems(labelsByValue) {
-  return Object.entries(labelsByValue).map(([value, label]) => <Picker.Item key={value} value={value} label={label} />);
-}
-
-function WheelSheet({ label, labelsByValue, initialValue, onClose }) {
-  const [value, setValue] = useState(initialValue);
+function ChoiceSheet({ title, labelsByValue, selectedValue, onClose }) {
   return (
-    <Sheet title={label} onClose={onClose} footer={<Button onPress={() => onClose(value)}>Done</Button>}>
-      <Picker accessibilityLabel={label} selectedValue={value} onValueChange={setValue} itemStyle={styles.wheelItem}>
-        {renderItems(labelsByValue)}
-      </Picker>
+    <Sheet title={title} layout="rows" onClose={onClose}>
+      {buildOptions(labelsByValue).map(({ value, label }) => (
+        <ListRow
+          key={value}
+          role="radio"
+          aria-checked={value === selectedValue}
+          title={label}
+          trailing={<SelectionMark isSelected={value === selectedValue} />}
+          onPress={() => onClose(value)}
+        />
+      ))}
     </Sheet>
   );
 }
 
-/** The iOS picker is a wheel, which is too tall for a form, so it opens in a sheet. */
-function WheelField({ form, name, label, labelsByValue }) {
+/** On iOS, Picker's wheel can crash the app: https://github.com/react-native-picker/picker/issues/627 */
+function SheetField({ form, name, label, labelsByValue }) {
   const openOverlay = useOverlay();
 
   async function handlePress() {
-    const value = await openOverlay(WheelSheet, { label, labelsByValue, initialValue: form.values[name] });
+    const value = await openOverlay(ChoiceSheet, { title: label, labelsByValue, selectedValue: form.values[name] });
     if (value) {
       form.setValue(name, value);
     }
@@ -49,17 +52,18 @@ function DropdownField({ form, name, label, labelsByValue }) {
         dropdownIconColor={COLORS.secondaryText}
         style={styles.dropdown}
       >
-        {renderItems(labelsByValue)}
+        {buildOptions(labelsByValue).map((option) => (
+          <Picker.Item key={option.value} {...option} />
+        ))}
       </Picker>
     </FieldFrame>
   );
 }
 
 /** The field `name` of a `useForm` form, for a short choice. Props: `form`, `name`, `label`, `labelsByValue`. */
-export default Platform.select({ ios: WheelField, default: DropdownField });
+export default Platform.select({ ios: SheetField, default: DropdownField });
 
 const styles = StyleSheet.create({
-  wheelItem: { color: COLORS.text },
   dropdown: {
     minHeight: TOUCH_SIZE,
     marginHorizontal: SPACING.md - 1,
