@@ -1,6 +1,6 @@
 // An upload is stored under `<userId>/uploads/<id>`, which is both its storage key and the directory of its files.
 
-import { MEDIA_TYPES, omitFields } from '@hoistbook/domain';
+import { compareStrings, MEDIA_TYPES, omitFields } from '@hoistbook/domain';
 import * as z from 'zod';
 
 import { QUEUED_STATUS, uploadAdded, uploadEdited, uploadRemoved } from '../store/uploadsSlice';
@@ -26,7 +26,7 @@ export async function readUploads(services, userId) {
     formatName: 'uploads',
     itemSchema: uploadSchema,
   });
-  result.items.sort((left, right) => left.createdAt.localeCompare(right.createdAt));
+  result.items.sort((left, right) => compareStrings(left.createdAt, right.createdAt));
   return result;
 }
 

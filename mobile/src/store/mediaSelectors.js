@@ -1,4 +1,4 @@
-import { isCustomerPhoto } from '@hoistbook/domain';
+import { compareStrings, isCustomerPhoto } from '@hoistbook/domain';
 import { createSelector } from '@reduxjs/toolkit';
 
 import { selectOrder } from './recordSelectors';
@@ -15,7 +15,7 @@ export const selectOrderMedia = createSelector(
   (serverItems = [], uploads, orderId) => {
     const localItems = uploads.filter((upload) => upload.orderId === orderId);
     const remoteItems = serverItems.filter((item) => !localItems.some(({ id }) => id === item.id));
-    return [...remoteItems, ...localItems].sort((left, right) => left.createdAt.localeCompare(right.createdAt));
+    return [...remoteItems, ...localItems].sort((left, right) => compareStrings(left.createdAt, right.createdAt));
   },
 );
 

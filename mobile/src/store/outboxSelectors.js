@@ -1,4 +1,10 @@
-import { buildBaseChildren, pickEditableFields, pickFields, pickRestorableValues } from '@hoistbook/domain';
+import {
+  buildBaseChildren,
+  compareStrings,
+  pickEditableFields,
+  pickFields,
+  pickRestorableValues,
+} from '@hoistbook/domain';
 import { createSelector } from '@reduxjs/toolkit';
 
 import { createOutboxFilter } from './createOutboxFilter';
@@ -37,7 +43,7 @@ function convertLostEdit(lostEdit, tables) {
 const selectLostEdits = createSelector([(state) => selectTables(state).lostEdits], (table) =>
   listRecords(table)
     .filter(({ recordType, lostValues }) => lostValues && findOperationType(recordType, 'update'))
-    .sort((left, right) => left.writtenAt.localeCompare(right.writtenAt)),
+    .sort((left, right) => compareStrings(left.writtenAt, right.writtenAt)),
 );
 
 /** The rejected entries of the outbox, and then the open company's edits that another phone replaced unseen. */

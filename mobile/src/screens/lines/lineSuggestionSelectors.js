@@ -1,4 +1,4 @@
-import { buildLineSuggestion, buildWorkKey, splitSearchWords } from '@hoistbook/domain';
+import { buildLineSuggestion, buildWorkKey, compareStrings, splitSearchWords } from '@hoistbook/domain';
 import { createSelector } from '@reduxjs/toolkit';
 
 import { OPERATIONS } from '../../store/operations';
@@ -6,7 +6,7 @@ import { createSearchSelector } from '../../store/recordSearch';
 import { selectTables, selectWaitingEntries } from '../../store/recordSelectors';
 import { getRecord, listRecords } from '../../store/recordTable';
 
-const compareCreationTimes = (left, right) => left.createdAt.localeCompare(right.createdAt);
+const compareCreationTimes = (left, right) => compareStrings(left.createdAt, right.createdAt);
 
 const selectSyncedSuggestions = createSelector([(state) => state.cache.tables.lineSuggestions], (table) => {
   const suggestions = listRecords(table).filter(({ useCount }) => useCount > 0);
