@@ -38,8 +38,10 @@ test('Android declares only the permissions that the app uses', () => {
   ]);
 });
 
-test('iOS has a scene manifest', () => {
-  assert.ok(ios.infoPlist.UIApplicationSceneManifest.UISceneConfigurations);
+test('iOS has a scene manifest with Expo’s scene delegate', () => {
+  const [scene] = ios.infoPlist.UIApplicationSceneManifest.UISceneConfigurations.UIWindowSceneSessionRoleApplication;
+
+  assert.equal(scene.UISceneDelegateClassName, 'EXExpoAppSceneDelegate');
 });
 
 test('iOS has no push entitlement', () => {
@@ -52,4 +54,12 @@ test('Android’s dialogs have the app’s color', () => {
 
   assert.equal(findValue(themeItems, 'colorAccent')._, '@color/colorPrimary');
   assert.equal(findValue(android.colors.resources.color, 'colorPrimary')._, '#DC2626');
+});
+
+test('Android’s AsyncStorage holds 256 MB', () => {
+  assert.equal(android.gradleProperties.find(({ key }) => key === 'AsyncStorage_db_size_in_MB').value, '256');
+});
+
+test('Android does not back up the shop’s data', () => {
+  assert.equal(android.manifest.manifest.application[0].$['android:allowBackup'], 'false');
 });
