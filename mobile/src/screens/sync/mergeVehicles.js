@@ -1,4 +1,4 @@
-import { normalizeSearchValue } from '@hoistbook/domain';
+import { normalizeSearchValue, pickEditableFields } from '@hoistbook/domain';
 
 import ActionSheet from '../../components/overlays/ActionSheet';
 import {
@@ -19,8 +19,9 @@ const areTextsEqual = (left, right) => normalizeSearchValue(left) === normalizeS
 
 /** True when `typedCustomer` has the name of `owner`, and nothing else but a phone number that `owner` can take. */
 function isDuplicateCustomer(state, { typedCustomer, owner }) {
-  const { id, name, phone, email, address, taxId, notes } = typedCustomer;
-  const hasOtherData = email || address || taxId || notes || selectCustomerVehicles(state, id).length > 0;
+  const { name, phone, ...otherFields } = pickEditableFields('customer', typedCustomer);
+  const hasOtherData =
+    Object.values(otherFields).some(Boolean) || selectCustomerVehicles(state, typedCustomer.id).length > 0;
   return (
     !hasOtherData && areTextsEqual(name, owner.name) && (!phone || !owner.phone || areTextsEqual(phone, owner.phone))
   );
