@@ -11,20 +11,21 @@ export const DISCARD_PROMPT = {
   cancelLabel: 'Keep',
 };
 
-/** Names money, photos and videos, because the user cannot enter those again from memory. */
+/** Names payments, refunds, photos and videos, because the user cannot enter those again from memory. */
 function listDependentNames(state, [rootEntry, ...dependentEntries]) {
   const { currency } = selectEntryCompany(state, rootEntry);
   const uploads = selectDependentUploads(state, [rootEntry, ...dependentEntries]);
-  const moneyEntries = dependentEntries.filter(({ payload }) => payload.amount);
+  const paymentEntries = dependentEntries.filter(({ type }) => type === 'createPayment');
   const countUploads = (kind) => uploads.filter((upload) => upload.kind === kind).length;
   const countsByNoun = {
     photo: countUploads('photo'),
     video: countUploads('video'),
-    'later change': dependentEntries.length - moneyEntries.length,
+    'later change': dependentEntries.length - paymentEntries.length,
   };
   return [
-    ...moneyEntries.map(
-      (entry) => `a ${getEntryTitle(entry).toLowerCase()} of ${formatMoney(entry.payload.amount, currency)}`,
+    ...paymentEntries.map(
+      (entry) =>
+        `a ${getEntryTitle(entry).toLowerCase()} of ${formatMoney(entry.payload.amount.replace('-', ''), currency)}`,
     ),
     ...Object.entries(countsByNoun)
       .filter(([, count]) => count > 0)

@@ -40,6 +40,10 @@ export function selectCanResend(state, entry) {
   if (code === 'not_found') {
     return Boolean(details.mayBeHidden || selectEditedRecord(state, entry)) || selectIsBlockedByParent(state, entry);
   }
+  const { orderId, expectedBalanceDue } = entry.payload;
+  if (code === 'total_changed' && expectedBalanceDue) {
+    return selectOrder(state, orderId)?.balanceDue === expectedBalanceDue;
+  }
   return true;
 }
 

@@ -69,6 +69,15 @@ function describeMissingRecord(state, entry) {
   return !entry.rejection.details.mayBeHidden && (MISSING_PARENT_MESSAGES[entry.type] ?? 'It was deleted.');
 }
 
+/** An approval has an `expectedTotal`, and a write-off an `expectedBalanceDue`. */
+function describeChangedAmount(state, entry) {
+  const { expectedTotal, expectedBalanceDue } = entry.payload;
+  const amountText = formatMoney(expectedTotal ?? expectedBalanceDue, selectEntryCompany(state, entry).currency);
+  return expectedTotal
+    ? `The customer saw ${amountText}, but the lines changed on another phone. Discard this, then record the approval again from the order.`
+    : `The balance was ${amountText}, but changed on another phone. Discard this, then check what’s still due on the order.`;
+}
+
 /** Each function returns a message that is more specific than the code's general one, or a falsy value. */
 const DESCRIBERS_BY_CODE = {
   conflict: describeConflict,
@@ -88,10 +97,7 @@ const DESCRIBERS_BY_CODE = {
     );
     return `The mileage is lower than the last one recorded, ${mileage}.`;
   },
-  total_changed(state, entry) {
-    const approvedTotal = formatMoney(entry.payload.expectedTotal, selectEntryCompany(state, entry).currency);
-    return `The customer saw ${approvedTotal}, but the lines changed on another phone. Discard this, then record the approval again from the order.`;
-  },
+  total_changed: describeChangedAmount,
   not_found: describeMissingRecord,
   limit: () => 'The shop’s plan has ended. This syncs as soon as the plan is renewed.',
   internal: () => 'The server couldn’t save this. Retry in a few minutes.',
