@@ -1,22 +1,24 @@
 // What the user can do with outbox entries on the Sync screen. A retried entry keeps its id, so it cannot double a write.
 
+import { listEditableFieldNames } from '@hoistbook/domain';
+
 import { updateOutbox } from '../storage/outboxStorage';
 import { removeUpload } from '../storage/uploadStorage';
 import { isCreate, refersToRecord } from '../store/entryLinks';
 import { unreadableValueRemoved } from '../store/unreadableValuesSlice';
 import { updateSubjects } from './entrySubject';
 import { getWriteTime, queueWrite } from './queueWrites';
+import { changePayload, recalculateEntries } from './recalculateEntries';
 import { listEntriesToRetry, requeueEntries } from './requeueEntries';
 import { synchronizeRecords } from './synchronizeRecords';
-
-const OPTIONAL_VEHICLE_FIELD_NAMES = ['vin', 'year', 'color', 'mileage'];
 
 /** Replaces the outbox with `getEntries(state)`, and sends `firstEntry` and its related entries again. */
 function rewriteAndRetry(firstEntry, getEntries) {
   return async (dispatch) => {
     await dispatch(
       updateOutbox((state) => {
-        const entries = requeueEntries(getEntries(state), listEntriesToRetry(state.outbox, firstEntry));
+        const rewrittenEntries = recalculateEntries(state, getEntries(state));
+        const entries = requeueEntries(rewrittenEntries, listEntriesToRetry(state.outbox, firstEntry));
         const previousEntries = new Set(state.outbox);
         return updateSubjects(
           state,
@@ -27,10 +29,6 @@ function rewriteAndRetry(firstEntry, getEntries) {
     );
     dispatch(synchronizeRecords());
   };
-}
-
-function changePayload(entry, changes) {
-  return { ...entry, payload: { ...entry.payload, ...changes } };
 }
 
 export function retryEntry(rejectedEntry) {
@@ -86,7 +84,7 @@ export function moveVehicleToCustomer(rejectedEntry, customerId) {
 /** Returns the details that `vehicleEntries` have and `vehicle` lacks. */
 function collectMissingDetails(vehicleEntries, vehicle) {
   const typedFields = Object.assign({}, ...vehicleEntries.map((entry) => entry.payload));
-  const missingNames = OPTIONAL_VEHICLE_FIELD_NAMES.filter((name) => vehicle[name] === null && typedFields[name]);
+  const missingNames = listEditableFieldNames('vehicle').filter((name) => vehicle[name] === null && typedFields[name]);
   return Object.fromEntries(missingNames.map((name) => [name, typedFields[name]]));
 }
 

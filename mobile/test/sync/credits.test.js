@@ -8,7 +8,10 @@ import {
 } from '../../../dev/testing/factories';
 import { addCredit, createOverpaidAccount, voidReceipt } from '../../../dev/testing/receiptFactories';
 import { queueOverpaymentMoves, queuePaymentVoid, queueRefund, queueWriteOff } from '../../src/actions/paymentActions';
+import { selectCanResend } from '../../src/screens/sync/entryFixes';
+import { selectRejectionMessage } from '../../src/screens/sync/rejectionMessages';
 import { selectOrder } from '../../src/store/recordSelectors';
+import { reviseEntry } from '../../src/sync/resolveEntries';
 import { synchronizeRecords } from '../../src/sync/synchronizeRecords';
 import { listEntryStates, openStore, reconnectAndSync } from '../support/syncedStore';
 
@@ -74,6 +77,18 @@ test('the credit of a rejected refund is rejected too', async () => {
   expect(listEntryStates(app.store)).toEqual(['refund_exceeds_paid', 'refund_required']);
 });
 
+test('correcting the amount of a rejected refund also corrects its credit', async () => {
+  const { app, client, order, dispatchOffline } = await openOfflineStore(createDeliveredOrder);
+  await dispatchOffline(queueRefund(order, REFUND));
+  await addPayment(client, order, { amount: '-90.00' });
+  await reconnectAndSync(app);
+
+  await app.store.dispatch(reviseEntry(app.store.getState().outbox[0], { amount: '-10.00' }));
+  await reconnectAndSync(app);
+
+  expect((await getOrder(client, order)).credits).toMatchObject([{ amount: '10.00' }]);
+});
+
 test('voiding a refund voids its credit note', async () => {
   const { app, client, order, dispatchOffline } = await openOfflineStore(createDeliveredOrder);
   const refundedOrder = await dispatchOffline(queueRefund(order, REFUND));
@@ -87,14 +102,31 @@ test('voiding a refund voids its credit note', async () => {
   });
 });
 
-test('a balance that another phone has written off is not written off twice', async () => {
-  const { app, client, order, dispatchOffline } = await openOfflineStore(createUnpaidOrder);
-  await dispatchOffline(queueWriteOff(order, { amount: '40.00', reason: 'Unpaid balance' }));
-  await addCredit(client, order, { amount: '40.00' });
+describe('a write-off of a balance that another phone has written off', () => {
+  /** Resolves to the store that has the second write-off. */
+  async function writeOffTwice() {
+    const { app, client, order, dispatchOffline } = await openOfflineStore(createUnpaidOrder);
+    await dispatchOffline(queueWriteOff(order, { amount: '40.00', reason: 'Unpaid balance' }));
+    await addCredit(client, order, { amount: '40.00' });
+    await reconnectAndSync(app);
+    return app.store;
+  }
 
-  await reconnectAndSync(app);
+  test('is rejected', async () => {
+    expect(listEntryStates(await writeOffTwice())).toEqual(['total_changed']);
+  });
 
-  expect(listEntryStates(app.store)).toEqual(['total_changed']);
+  test('has a message that names the balance', async () => {
+    const state = (await writeOffTwice()).getState();
+
+    expect(selectRejectionMessage(state, state.outbox[0])).toMatch(/^The balance was \$40\.00, but/);
+  });
+
+  test('offers no Edit or Retry', async () => {
+    const state = (await writeOffTwice()).getState();
+
+    expect(selectCanResend(state, state.outbox[0])).toBe(false);
+  });
 });
 
 test('a moved overpayment stays off its order when the pull after it fails', async () => {
