@@ -51,6 +51,15 @@ describe('buildCustomerMessage', () => {
     expect(message).toContain('The revised quote for your Toyota RAV4 comes to $520.00. May we go ahead?');
   });
 
+  test('does not offer the price of an expired quote', async () => {
+    const message = await buildMessage(async (client) => {
+      const order = await createOrderInStatus(client, 'awaiting_approval');
+      return { ...order, quotes: [{ ...order.quotes[0], validUntil: '2020-01-01' }] };
+    });
+
+    expect(message).toBe('Hi, this is Test Motors. How would you like us to go on with your Toyota RAV4?');
+  });
+
   test('thanks the customer for an approval', async () => {
     const message = await buildMessage(async (client) =>
       answerQuote(client, await createOrderInStatus(client, 'awaiting_approval')),

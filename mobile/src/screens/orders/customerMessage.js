@@ -1,12 +1,19 @@
-import { compareAmounts, findApprovedQuote, isOrderBefore, isOrderBooked } from '@hoistbook/domain';
+import {
+  compareAmounts,
+  findApprovedQuote,
+  getLocalDate,
+  getQuoteStatus,
+  isOrderBefore,
+  isOrderBooked,
+} from '@hoistbook/domain';
 
 import { formatDayAndTime } from '../../utils/dateFormat';
 import { formatMoney } from '../../utils/numberFormat';
 import { formatGreeting } from '../../utils/textFormat';
 
-/** Returns null unless the order waits for the answer to a quote. */
-function describeQuote(order, { vehicleName, currency }) {
-  const quote = order.quotes.findLast(({ status }) => status === 'sent');
+/** Returns null unless the order waits for the answer to an unexpired quote. */
+function describeQuote(order, { vehicleName, currency, today }) {
+  const quote = order.quotes.findLast((candidate) => getQuoteStatus(candidate, today) === 'sent');
   if (!quote || !isOrderBefore(order, 'ready')) {
     return null;
   }
@@ -38,7 +45,11 @@ function describeStatus(order, { vehicleName, currency }) {
 
 /** Returns the prefilled text message to the customer about `order`. */
 export function buildCustomerMessage({ order, vehicle, company }) {
-  const terms = { vehicleName: `${vehicle.make} ${vehicle.model}`, currency: company.currency };
+  const terms = {
+    vehicleName: `${vehicle.make} ${vehicle.model}`,
+    currency: company.currency,
+    today: getLocalDate(Date.now(), company.timeZone),
+  };
   const describeOrder = isOrderBooked(order) ? describeBooking : describeStatus;
   return `${formatGreeting(company)} ${describeQuote(order, terms) ?? describeOrder(order, terms)}`;
 }
