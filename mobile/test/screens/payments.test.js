@@ -179,6 +179,20 @@ test('No charge delivers an order with nothing owed, offline too', async () => {
   });
 });
 
+test('No charge shows a payment that another phone took, and delivers nothing yet', async () => {
+  const shop = await createShop();
+  const order = await createOrderInStatus(shop.client, 'ready');
+  await openOrder(shop, order);
+  await pressButton('More actions');
+  await pressText('No charge');
+  await addPayment(shop.client, order, { amount: '40.00' });
+
+  await pressButton('Deliver at no charge');
+
+  expect(await screen.findByText('The balance changed on another phone. $60.00 is due now.')).toBeVisible();
+  await waitForServerOrder(shop.client, order, { status: 'ready' });
+});
+
 test('the deposit of a cancelled order is kept as a fee', async () => {
   const { client, order } = await openPaidOrder('diagnosing', '40.00');
   await pressButton('More actions');

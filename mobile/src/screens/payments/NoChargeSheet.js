@@ -7,22 +7,27 @@ import Sheet from '../../components/overlays/Sheet';
 import Text from '../../components/Text';
 import { useAmountFormat } from '../../hooks/useCompany';
 import { useForm } from '../../hooks/useForm';
+import BalanceChangeNotice from './BalanceChangeNotice';
 import ReasonFields from './ReasonFields';
+import { useOrderBalanceGuard } from './useBalanceGuard';
 
 const REASONS = ['Warranty', 'Goodwill', 'Shop vehicle'];
 const schema = creditSchema.pick({ reason: true });
 
 /** Delivers a ready order with nothing owed and no receipt. */
-export default function NoChargeSheet({ order, onClose }) {
+export default function NoChargeSheet({ order: initialOrder, onClose }) {
   const dispatch = useDispatch();
   const formatAmount = useAmountFormat();
+  const { order, hasBalanceChanged, checkBalance } = useOrderBalanceGuard(initialOrder);
   const paidTotal = calculatePaidTotal(order);
   const form = useForm({
     schema,
     initialValues: { reason: REASONS[0] },
     async onSubmit({ reason }) {
-      await dispatch(queueNoChargeDelivery(order, reason));
-      onClose();
+      if (await checkBalance()) {
+        await dispatch(queueNoChargeDelivery(order, reason));
+        onClose();
+      }
     },
   });
 
@@ -33,6 +38,7 @@ export default function NoChargeSheet({ order, onClose }) {
       onClose={onClose}
       footer={<SubmitButton form={form}>Deliver at no charge</SubmitButton>}
     >
+      {hasBalanceChanged && !form.isSubmitting && <BalanceChangeNotice balanceDue={order.balanceDue} />}
       <Text color="secondaryText">
         The customer owes nothing for this {formatAmount(order.total)} of work.
         {compareAmounts(paidTotal, 0) > 0 && ` The ${formatAmount(paidTotal)} they paid is left to refund.`}
