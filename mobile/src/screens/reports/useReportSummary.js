@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useEffect, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 
-import { isSamePeriod, readStoredSummaries, refreshSummary } from '../../actions/reportActions';
+import { isSamePeriod, listLatestSummaries, readStoredSummaries, refreshSummary } from '../../actions/reportActions';
 import { selectIsOffline } from '../../store/sessionSelectors';
 
 /** Returns the last fetched `summary` of `period`, if any. While the screen shows, each synced change refreshes it. */
@@ -12,14 +12,14 @@ export function useReportSummary(period) {
   const isFocused = useIsFocused();
   const isOffline = useSelector(selectIsOffline);
   const syncCursor = useSelector((state) => state.cache.cursor);
-  const [summaries, setSummaries] = useState(null);
+  const [summaries, setSummaries] = useState([]);
   const [hasFailed, setHasFailed] = useState(false);
 
   const refresh = useCallback(
     () =>
       dispatch(refreshSummary({ startDate, endDate }))
-        .then((refreshedSummaries) => {
-          setSummaries(refreshedSummaries);
+        .then((summary) => {
+          setSummaries((current) => listLatestSummaries([summary, ...current]));
           setHasFailed(false);
         })
         .catch(() => setHasFailed(true)),
@@ -27,7 +27,9 @@ export function useReportSummary(period) {
   );
 
   useEffect(() => {
-    dispatch(readStoredSummaries()).then((storedSummaries) => setSummaries((current) => current ?? storedSummaries));
+    dispatch(readStoredSummaries()).then((storedSummaries) =>
+      setSummaries((current) => listLatestSummaries([...current, ...storedSummaries])),
+    );
   }, [dispatch]);
 
   useEffect(() => {
