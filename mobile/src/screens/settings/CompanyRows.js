@@ -6,39 +6,37 @@ import ListRow from '../../components/lists/ListRow';
 import SelectionMark from '../../components/SelectionMark';
 import { ROLE_LABELS } from '../../constants/labels';
 import { useAction } from '../../hooks/useAction';
-import { selectMemberships } from '../../store/accountSelectors';
-import { selectUnsyncedEntries } from '../../store/outboxSelectors';
+import { selectCompanyUnsyncedCount, selectMemberships } from '../../store/accountSelectors';
 import { selectCompanyId } from '../../store/sessionSelectors';
 import { formatCount } from '../../utils/numberFormat';
 import { joinDetails } from '../../utils/textFormat';
+
+function CompanyRow({ membership: { companyId, companyName, role }, onPress }) {
+  const isOpen = useSelector(selectCompanyId) === companyId;
+  const unsyncedCount = useSelector((state) => selectCompanyUnsyncedCount(state, companyId));
+  return (
+    <ListRow
+      role="radio"
+      aria-checked={isOpen}
+      leading={<Avatar name={companyName} size={40} />}
+      title={companyName}
+      subtitle={joinDetails(ROLE_LABELS[role], unsyncedCount > 0 && `${formatCount(unsyncedCount, 'change')} to sync`)}
+      trailing={<SelectionMark isSelected={isOpen} />}
+      onPress={onPress}
+    />
+  );
+}
 
 /** The company switcher, as rows of a list card. It renders nothing for a user with one membership. */
 export default function CompanyRows() {
   const dispatch = useDispatch();
   const memberships = useSelector(selectMemberships);
-  const openCompanyId = useSelector(selectCompanyId);
-  const entries = useSelector(selectUnsyncedEntries);
   const [handleSwitch] = useAction((companyId) => dispatch(switchCompany(companyId)));
 
   if (memberships.length < 2) {
     return null;
   }
-  return memberships.map(({ companyId, companyName, role }) => {
-    const unsyncedCount = entries.filter((entry) => entry.companyId === companyId).length;
-    return (
-      <ListRow
-        key={companyId}
-        role="radio"
-        aria-checked={companyId === openCompanyId}
-        leading={<Avatar name={companyName} size={40} />}
-        title={companyName}
-        subtitle={joinDetails(
-          ROLE_LABELS[role],
-          unsyncedCount > 0 && `${formatCount(unsyncedCount, 'change')} to sync`,
-        )}
-        trailing={<SelectionMark isSelected={companyId === openCompanyId} />}
-        onPress={() => handleSwitch(companyId)}
-      />
-    );
-  });
+  return memberships.map((membership) => (
+    <CompanyRow key={membership.id} membership={membership} onPress={() => handleSwitch(membership.companyId)} />
+  ));
 }
