@@ -1,4 +1,5 @@
 import { INPUT_LIMITS } from './inputLimits.js';
+import { getActivePayments } from './payments.js';
 
 const ITEM_LABELS = {
   notes: 'notes',
@@ -16,9 +17,15 @@ export function calculateOrderBytes(order) {
   return countJsonBytes({ ...order, quotes });
 }
 
+function isExemptFromByteLimit(order, previousOrder) {
+  const isClosing = order.closedAt && !previousOrder.closedAt;
+  const hasPaymentChange = getActivePayments(order).length !== getActivePayments(previousOrder).length;
+  return isClosing || hasPaymentChange || calculateOrderBytes(order) <= calculateOrderBytes(previousOrder);
+}
+
 /**
  * Returns the user's message for a limit that `order` exceeds, or null. With `previousOrder`, its state before a write,
- * only what that write added counts. So an order that is past a limit can still be corrected, and closed.
+ * only what that write added counts. So an order that is past a limit can still be corrected, paid and closed.
  */
 export function findOrderLimitMessage(order, previousOrder) {
   for (const [listName, maxCount] of Object.entries(INPUT_LIMITS.itemsPerOrder)) {
@@ -26,11 +33,9 @@ export function findOrderLimitMessage(order, previousOrder) {
       return `An order can have at most ${maxCount} ${ITEM_LABELS[listName]}.`;
     }
   }
-  const byteCount = calculateOrderBytes(order);
-  if (byteCount <= INPUT_LIMITS.orderBytes) {
+  if (calculateOrderBytes(order) <= INPUT_LIMITS.orderBytes) {
     return null;
   }
-  const isExempt =
-    previousOrder && ((order.closedAt && !previousOrder.closedAt) || byteCount <= calculateOrderBytes(previousOrder));
+  const isExempt = previousOrder && isExemptFromByteLimit(order, previousOrder);
   return isExempt ? null : 'This order is full. Delete some notes or lines, or start a new order.';
 }

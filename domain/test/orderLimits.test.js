@@ -37,6 +37,16 @@ test('a full order can shrink', () => {
   assert.equal(findOrderLimitMessage(FULL_ORDER, { ...FULL_ORDER, notes: buildItems(1) }), null);
 });
 
+test('a full order takes a payment', () => {
+  assert.equal(findOrderLimitMessage({ ...FULL_ORDER, payments: buildItems(1) }, FULL_ORDER), null);
+});
+
+test('a payment of a full order can be voided', () => {
+  const order = { ...FULL_ORDER, payments: [{ voidedAt: '2026-05-02T10:00:00.000Z' }] };
+
+  assert.equal(findOrderLimitMessage(order, { ...FULL_ORDER, payments: buildItems(1) }), null);
+});
+
 test('a full order can be closed', () => {
   assert.equal(findOrderLimitMessage({ ...FULL_ORDER, closedAt: '2026-05-02T10:00:00.000Z' }, FULL_ORDER), null);
 });
