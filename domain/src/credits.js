@@ -8,7 +8,9 @@ import {
   getActiveCredits,
   getLowerAmount,
   isCancelledWithoutReceipt,
+  isOrderOverpaid,
   isTotalFinal,
+  negateAmount,
 } from './payments.js';
 import { allocateAmount, compareAmounts, subtractAmounts, sumAmounts } from './totals.js';
 import { getOrderWriteTime } from './writeTimes.js';
@@ -36,6 +38,20 @@ export function calculateRefundCredit(order, amount) {
   const debtAmount = sumAmounts([amount, creditsUnpaidPart ? order.balanceDue : getLowerAmount(order.balanceDue, 0)]);
   const creditAmount = getLowerAmount(debtAmount, calculateCreditableAmount(order));
   return isTotalFinal(order) && compareAmounts(creditAmount, 0) > 0 ? creditAmount : null;
+}
+
+/** Returns the `creditAmount`, or null, and the resulting `balanceDue` of a refund of the unsigned `amount`. */
+export function calculateRefund(order, { amount, lowersPrice }) {
+  const creditAmount = lowersPrice ? calculateRefundCredit(order, amount) : null;
+  return { creditAmount, balanceDue: subtractAmounts(sumAmounts([order.balanceDue, amount]), creditAmount ?? 0) };
+}
+
+/** Returns the overpayment, or else all that was paid for a reversed sale, or else null. */
+export function getDefaultRefundAmount(order) {
+  if (isOrderOverpaid(order)) {
+    return negateAmount(order.balanceDue);
+  }
+  return isSaleReversed(order) ? calculatePaidTotal(order) : null;
 }
 
 export function findRefundCredit(order, refund) {

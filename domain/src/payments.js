@@ -18,6 +18,10 @@ export function calculatePaidTotal(order) {
   return sumAmounts(getActivePayments(order).map((payment) => payment.amount));
 }
 
+export function hasRefundableAmount(order) {
+  return compareAmounts(calculatePaidTotal(order), 0) > 0;
+}
+
 export function getActiveCredits(order) {
   return order.credits.filter((credit) => !credit.voidedAt);
 }

@@ -1,5 +1,6 @@
 // In this file `now` is epoch milliseconds.
 
+import { compareStrings } from './compareStrings.js';
 import { DAY_MS } from './dates.js';
 
 export const GRACE_PERIOD_DAYS = 7;
@@ -51,7 +52,7 @@ export function isCompanyReadOnly(company, now) {
  * paid period, and otherwise the one that ends last. Returns undefined for an empty list.
  */
 export function findBestSubscription(subscriptions, now) {
-  const latestFirst = [...subscriptions].sort((left, right) => right.planExpiresAt.localeCompare(left.planExpiresAt));
+  const latestFirst = [...subscriptions].sort((left, right) => compareStrings(right.planExpiresAt, left.planExpiresAt));
   const isActivePro = (subscription) => subscription.plan === 'pro' && getPlanState(subscription, now) === 'active';
   return latestFirst.find(isActivePro) ?? latestFirst[0];
 }

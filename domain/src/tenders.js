@@ -45,3 +45,8 @@ export function findLastPaymentMethod(orders) {
   const payments = orders.flatMap(getActivePayments);
   return payments.sort((left, right) => Date.parse(left.paidAt) - Date.parse(right.paidAt)).at(-1)?.paymentMethod;
 }
+
+/** A customer with payment terms usually pays by transfer. `customer` is optional. */
+export function getDefaultPaymentMethod(orders, customer) {
+  return findLastPaymentMethod(orders) ?? (customer?.paymentTermDays ? 'transfer' : 'card');
+}

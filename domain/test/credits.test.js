@@ -7,8 +7,10 @@ import {
   calculateCreditableAmount,
   getLowerAmount,
   calculateOrderAmounts,
+  calculateRefund,
   calculateRefundCredit,
   calculateTotalsBreakdown,
+  getDefaultRefundAmount,
   needsReceipt,
   splitCredit,
   sumAmounts,
@@ -124,3 +126,22 @@ test('credit notes that sum to the total reverse every figure of the receipt, an
     }),
   );
 });
+
+for (const [lowersPrice, expected] of [
+  [true, { creditAmount: '25.00', balanceDue: '0.00' }],
+  [false, { creditAmount: null, balanceDue: '25.00' }],
+]) {
+  test(`a refund of 25.00 with lowersPrice ${lowersPrice} leaves ${expected.balanceDue} due`, () => {
+    assert.deepEqual(calculateRefund(buildBilledOrder({ paid: '100.00' }), { amount: '25.00', lowersPrice }), expected);
+  });
+}
+
+for (const [title, fields, expectedAmount] of [
+  ['an overpaid order', { paid: '130.00' }, '30.00'],
+  ['a cancelled order with a receipt', { status: 'cancelled', paid: '60.00' }, '60.00'],
+  ['a paid order', { paid: '100.00' }, null],
+]) {
+  test(`the default refund of ${title} is ${expectedAmount}`, () => {
+    assert.equal(getDefaultRefundAmount(buildBilledOrder(fields)), expectedAmount);
+  });
+}
