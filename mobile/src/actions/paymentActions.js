@@ -2,7 +2,7 @@ import {
   allocateOverpayments,
   allocatePayment,
   calculateCreditableAmount,
-  calculateRefundCredit,
+  calculateRefund,
   compareAmounts,
   negateAmount,
 } from '@hoistbook/domain';
@@ -71,7 +71,7 @@ export function queueAccountPayment(orders, payment) {
 export function queueRefund(order, { paymentMethod, amount, lowersPrice = true, reason }) {
   const id = randomUUID();
   const writes = [buildCreateWrite('createPayment', order, { id, paymentMethod, amount: negateAmount(amount) })];
-  const creditAmount = lowersPrice && calculateRefundCredit(order, amount);
+  const { creditAmount } = calculateRefund(order, { amount, lowersPrice });
   if (creditAmount) {
     writes.push(
       buildCreateWrite('createCredit', order, {

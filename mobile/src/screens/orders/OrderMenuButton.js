@@ -1,12 +1,11 @@
 import {
-  calculatePaidTotal,
   canCancelOrder,
   canDeleteOrder,
   canReopenOrder,
-  compareAmounts,
   findActiveReceipt,
   getNextStatus,
   getPreviousStatus,
+  hasRefundableAmount,
   isOrderOpen,
 } from '@hoistbook/domain';
 import { useSelector } from 'react-redux';
@@ -31,9 +30,7 @@ function buildCancelPrompt(order) {
   const sentences = [
     'It leaves the board. A manager can reopen it from History.',
     findActiveReceipt(order) && 'Its receipt still counts as billed until you refund it or write it off.',
-    !findActiveReceipt(order) &&
-      compareAmounts(calculatePaidTotal(order), 0) > 0 &&
-      'You can then refund the deposit, or keep it as a fee.',
+    !findActiveReceipt(order) && hasRefundableAmount(order) && 'You can then refund the deposit, or keep it as a fee.',
   ];
   return {
     title: 'Cancel this order?',

@@ -1,3 +1,5 @@
+import { isRefund } from '@hoistbook/domain';
+
 import { APPROVAL_METHOD_LABELS, ORDER_STATUS_DISPLAY, PAYMENT_METHOD_LABELS } from '../../constants/labels';
 import { formatDay, formatDayAndTime, formatShortDate, formatTime, parseLocalDate } from '../../utils/dateFormat';
 import { formatCount, formatNumber } from '../../utils/numberFormat';
@@ -56,7 +58,7 @@ function describePayment({ amount, paymentMethod, counterpart }, { formatAmount 
   if (counterpart) {
     return `an overpayment of ${amountText} ${formatPaymentMove({ amount, counterpart })}`;
   }
-  const noun = amount.startsWith('-') ? 'refund' : 'payment';
+  const noun = isRefund({ amount }) ? 'refund' : 'payment';
   return `a ${noun} of ${amountText} (${PAYMENT_METHOD_LABELS[paymentMethod].toLowerCase()})`;
 }
 

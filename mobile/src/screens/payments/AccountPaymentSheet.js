@@ -2,6 +2,7 @@ import {
   allocateOverpayments,
   allocatePayment,
   compareAmounts,
+  getDefaultPaymentMethod,
   OVERPAYMENT_MESSAGE,
   paymentTenderSchema,
   subtractAmounts,
@@ -26,7 +27,7 @@ import { selectCustomerBalanceDue, selectUnsettledOrders } from './balanceSelect
 import PaymentDetailFields, { findPaymentDateError } from './PaymentDetailFields';
 import PaymentMethodChips from './PaymentMethodChips';
 import { useBalanceGuard } from './useBalanceGuard';
-import { getDefaultPaymentMethod, useTenderForm } from './useTenderForm';
+import { useTenderForm } from './useTenderForm';
 
 /** Records one payment that settles the customer's unpaid orders, oldest first, after any overpayment has. */
 export default function AccountPaymentSheet({ customer, onClose }) {

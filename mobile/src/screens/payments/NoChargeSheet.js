@@ -1,4 +1,4 @@
-import { calculatePaidTotal, compareAmounts, creditSchema } from '@hoistbook/domain';
+import { calculatePaidTotal, creditSchema, hasRefundableAmount } from '@hoistbook/domain';
 import { useDispatch } from 'react-redux';
 
 import { queueNoChargeDelivery } from '../../actions/paymentActions';
@@ -41,7 +41,7 @@ export default function NoChargeSheet({ order: initialOrder, onClose }) {
       {hasBalanceChanged && !form.isSubmitting && <BalanceChangeNotice balanceDue={order.balanceDue} />}
       <Text color="secondaryText">
         The customer owes nothing for this {formatAmount(order.total)} of work.
-        {compareAmounts(paidTotal, 0) > 0 && ` The ${formatAmount(paidTotal)} they paid is left to refund.`}
+        {hasRefundableAmount(order) && ` The ${formatAmount(paidTotal)} they paid is left to refund.`}
       </Text>
       <ReasonFields form={form} suggestions={REASONS} />
     </Sheet>

@@ -1,5 +1,6 @@
 import {
   calculateTender,
+  getDefaultPaymentMethod,
   hasFinalBalanceDue,
   isOrderOverpaid,
   isTotalFinal,
@@ -20,7 +21,7 @@ import { buildOverpaymentPrompt } from './balanceDisplay';
 import PaymentDetailFields, { findPaymentDateError } from './PaymentDetailFields';
 import TenderFields from './TenderFields';
 import { useOrderBalanceGuard } from './useBalanceGuard';
-import { getDefaultPaymentMethod, useTenderForm } from './useTenderForm';
+import { useTenderForm } from './useTenderForm';
 
 /**
  * Records a deposit or payment, and closes with its method. With `splitDefaults`, which has `amount` and

@@ -1,8 +1,7 @@
 import {
-  calculatePaidTotal,
-  compareAmounts,
   findReceiptBlocker,
   hasFinalBalanceDue,
+  hasRefundableAmount,
   isCancelledWithoutReceipt,
   isOrderUnpaid,
   isTotalFinal,
@@ -29,12 +28,12 @@ export default function PaymentsCard({ order, listsReceipts = true }) {
   const navigation = useNavigation();
   const openOverlay = useOverlay();
   const canManage = usePermission('manageDocuments');
-  const hasPaidTotal = compareAmounts(calculatePaidTotal(order), 0) > 0;
+  const canRefund = hasRefundableAmount(order);
   const [handleIssue] = useWriteAction(() => navigation.navigate('IssueReceipt', { orderId: order.id }));
   const [handleWriteOff] = useWriteAction(() => openOverlay(WriteOffSheet, { order }));
   const [handleAdd] = useWriteAction(() => {
     const openPaymentSheet = () => openOverlay(PaymentSheet, { order });
-    if (!hasPaidTotal) {
+    if (!canRefund) {
       return openPaymentSheet();
     }
     const actions = [
@@ -68,7 +67,7 @@ export default function PaymentsCard({ order, listsReceipts = true }) {
       {order.payments.map((payment) => (
         <PaymentRow key={payment.id} order={order} payment={payment} />
       ))}
-      {hasPaidTotal && isCancelledWithoutReceipt(order) && <CancellationFeeRow order={order} />}
+      {canRefund && isCancelledWithoutReceipt(order) && <CancellationFeeRow order={order} />}
       {showsBalance && <BalanceRow order={order} />}
       {isOrderUnpaid(order) && <ListRow icon="cash-remove" title="Write off the balance" onPress={handleWriteOff} />}
     </Card>

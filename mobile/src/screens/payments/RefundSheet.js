@@ -1,13 +1,12 @@
 import {
   calculatePaidTotal,
+  calculateRefund,
   calculateRefundCredit,
   canRecordPayment,
-  isOrderOverpaid,
-  isSaleReversed,
+  getDefaultPaymentMethod,
+  getDefaultRefundAmount,
   negateAmount,
   refundTenderSchema,
-  subtractAmounts,
-  sumAmounts,
 } from '@hoistbook/domain';
 import { useDispatch } from 'react-redux';
 
@@ -25,19 +24,12 @@ import { getCreditReasonHint } from './balanceDisplay';
 import BalanceOutcome from './BalanceOutcome';
 import PaymentMethodChips from './PaymentMethodChips';
 import { useOrderBalanceGuard } from './useBalanceGuard';
-import { getDefaultPaymentMethod, useTenderForm } from './useTenderForm';
+import { useTenderForm } from './useTenderForm';
 
 const PRICE_OPTIONS = [
   { value: true, label: 'Lower the price' },
   { value: false, label: 'Still owed' },
 ];
-
-function getDefaultAmount(order) {
-  if (isOrderOverpaid(order)) {
-    return negateAmount(order.balanceDue);
-  }
-  return isSaleReversed(order) ? calculatePaidTotal(order) : '';
-}
 
 export default function RefundSheet({ order: initialOrder, onClose }) {
   const dispatch = useDispatch();
@@ -46,7 +38,7 @@ export default function RefundSheet({ order: initialOrder, onClose }) {
   const paidTotal = calculatePaidTotal(order);
   const form = useTenderForm({
     schema: refundTenderSchema,
-    defaultAmount: getDefaultAmount(order),
+    defaultAmount: getDefaultRefundAmount(order) ?? '',
     defaultTexts: { reason: '' },
     initialChoices: { paymentMethod: getDefaultPaymentMethod([order]), lowersPrice: true },
     async onSubmit(refund) {
@@ -62,7 +54,7 @@ export default function RefundSheet({ order: initialOrder, onClose }) {
   const { lowersPrice } = form.values;
   const amount = form.tender?.amount ?? paidTotal;
   const creditAmount = calculateRefundCredit(order, amount);
-  const balanceDue = subtractAmounts(sumAmounts([order.balanceDue, amount]), (lowersPrice && creditAmount) || 0);
+  const { balanceDue } = calculateRefund(order, { amount, lowersPrice });
 
   return (
     <Sheet title="Record refund" hasChanges={form.hasTypedText} onClose={onClose} footer={<SubmitButton form={form} />}>
@@ -72,7 +64,7 @@ export default function RefundSheet({ order: initialOrder, onClose }) {
         form={form}
         label="Amount refunded"
         hint={`The customer has paid ${formatAmount(paidTotal)}.`}
-        autoFocus={!getDefaultAmount(order)}
+        autoFocus={!getDefaultRefundAmount(order)}
       />
       {creditAmount && (
         <ChipGroup

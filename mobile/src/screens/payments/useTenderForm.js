@@ -1,11 +1,7 @@
-import { findLastPaymentMethod, pickFields } from '@hoistbook/domain';
+import { pickFields } from '@hoistbook/domain';
 
 import { useForm } from '../../hooks/useForm';
 import { formatDecimalInput, parseDecimalInput } from '../../utils/numberFormat';
-
-export function getDefaultPaymentMethod(orders, customer) {
-  return findLastPaymentMethod(orders) ?? (customer?.paymentTermDays ? 'transfer' : 'card');
-}
 
 /**
  * Returns a `useForm` form for an `amount` of money. The amount follows `defaultAmount`, and each other text field its

@@ -1,4 +1,4 @@
-import { calculatePaidTotal, compareAmounts } from '@hoistbook/domain';
+import { hasRefundableAmount } from '@hoistbook/domain';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { voidReceipt } from '../../actions/receiptActions';
@@ -32,9 +32,7 @@ export default function ReceiptActionsCard({ order, receipt, onShare }) {
     <Card isList>
       <ListRow icon="file-pdf-box" title="Share PDF again" onPress={onShare} />
       <ListRow icon="printer-outline" title="View or print" onPress={handlePrint} />
-      {compareAmounts(calculatePaidTotal(order), 0) > 0 && (
-        <ListRow icon="cash-refund" title="Give a refund" onPress={handleRefund} />
-      )}
+      {hasRefundableAmount(order) && <ListRow icon="cash-refund" title="Give a refund" onPress={handleRefund} />}
       {!receipt.voidedAt && (
         <ListRow
           icon="cancel"

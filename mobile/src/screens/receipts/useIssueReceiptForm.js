@@ -3,6 +3,7 @@ import {
   exceedsAmountDue,
   findActiveReceipt,
   getAmountDue,
+  getDefaultPaymentMethod,
   isPaymentExpectedAtIssue,
   OVERPAYMENT_MESSAGE,
   parseTypedInteger,
@@ -22,7 +23,7 @@ import { selectCustomer, selectVehicle } from '../../store/recordSelectors';
 import { queueEdit } from '../../sync/queueWrites';
 import { createFieldError } from '../../utils/AppError';
 import { buildTextValues, getChangedFields } from '../../utils/formValues';
-import { getDefaultPaymentMethod, useTenderForm } from '../payments/useTenderForm';
+import { useTenderForm } from '../payments/useTenderForm';
 import { useUnapprovedWorkConfirmation } from './useUnapprovedWorkConfirmation';
 
 const HANDOVER_FIELD_NAMES = ['purchaseOrderNumber', 'exitMileage'];

@@ -1,4 +1,9 @@
-import { calculatePaidTotal, canChangeOrderCustomer, compareAmounts, createCustomerSchema } from '@hoistbook/domain';
+import {
+  calculatePaidTotal,
+  canChangeOrderCustomer,
+  createCustomerSchema,
+  hasRefundableAmount,
+} from '@hoistbook/domain';
 import { useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 
@@ -21,7 +26,7 @@ function describeOrder(order, formatAmount) {
   const paidTotal = calculatePaidTotal(order);
   return joinDetails(
     formatOrderTitle(order),
-    compareAmounts(paidTotal, 0) > 0 && `${formatAmount(paidTotal)} paid moves with it`,
+    hasRefundableAmount(order) && `${formatAmount(paidTotal)} paid moves with it`,
   );
 }
 
