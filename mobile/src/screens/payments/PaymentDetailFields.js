@@ -3,17 +3,14 @@ import { startOfDay } from 'date-fns/startOfDay';
 import { subDays } from 'date-fns/subDays';
 import { View } from 'react-native';
 
-import ChipGroup from '../../components/forms/ChipGroup';
 import FieldMessage from '../../components/forms/FieldMessage';
+import PickerChips from '../../components/forms/PickerChips';
 import TextField from '../../components/forms/TextField';
-import { useOverlay } from '../../context/OverlayContext';
-import { useServices } from '../../context/ServicesContext';
 import { useNow } from '../../hooks/useNow';
 import { formatDay } from '../../utils/dateFormat';
 import { capitalizeText, formatOrderTitle } from '../../utils/textFormat';
 
 const TODAY_OPTION = { value: null, label: 'Paid today' };
-const PICK_OPTION = { value: 'pick', label: 'Pick…' };
 
 const getNoon = (date) => setHours(startOfDay(date), 12).toISOString();
 
@@ -31,24 +28,11 @@ export function findPaymentDateError(orders, paidAt) {
 
 /** The `reference` and `paidAt` of a payment for `orders`. */
 export default function PaymentDetailFields({ form, orders, autoFocus = false }) {
-  const { DateTimePicker } = useServices();
-  const openOverlay = useOverlay();
   const now = useNow();
   const { paidAt } = form.values;
   const dateOptions = [...new Set([getNoon(subDays(now, 1)), paidAt])]
     .filter(Boolean)
     .map((value) => ({ value, label: capitalizeText(formatDay(value)) }));
-
-  async function handleDateChange(value) {
-    if (value !== PICK_OPTION.value) {
-      form.setValue('paidAt', value);
-      return;
-    }
-    const date = await openOverlay(DateTimePicker, { title: 'Paid on', mode: 'date', value: new Date(paidAt ?? now) });
-    if (date) {
-      form.setValue('paidAt', getNoon(date) === getNoon(now) ? null : getNoon(date));
-    }
-  }
 
   return (
     <>
@@ -61,11 +45,13 @@ export default function PaymentDetailFields({ form, orders, autoFocus = false })
         autoFocus={autoFocus}
       />
       <View>
-        <ChipGroup
+        <PickerChips
           label="Paid on"
-          options={[TODAY_OPTION, ...dateOptions, PICK_OPTION]}
+          options={[TODAY_OPTION, ...dateOptions]}
           value={paidAt}
-          onChange={handleDateChange}
+          pickerProps={{ title: 'Paid on', mode: 'date', value: new Date(paidAt ?? now) }}
+          convertDate={(date) => (getNoon(date) === getNoon(now) ? null : getNoon(date))}
+          onChange={(value) => form.setValue('paidAt', value)}
         />
         <FieldMessage error={findPaymentDateError(orders, paidAt)} />
       </View>
