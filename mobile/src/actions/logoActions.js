@@ -25,7 +25,7 @@ function downloadLogo(logoStorageKey) {
   };
 }
 
-/** Resolves to null without a key, or when the logo is neither stored nor downloadable. Initials then stand in. */
+/** Resolves to null without a key, or when the logo is neither stored nor downloadable. Callers then show initials. */
 export function loadLogoDataUrl(logoStorageKey) {
   return async (dispatch, getState, { services }) => {
     if (!logoStorageKey) {

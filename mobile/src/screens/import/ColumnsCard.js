@@ -80,7 +80,7 @@ export default function ColumnsCard({ summary, isBusy, onChangeColumns, onChange
 }
 
 const styles = StyleSheet.create({
-  // The chip's touch target reaches into the row's padding.
+  // The chip's touch target overlaps the row's padding.
   choice: { maxWidth: '60%', marginVertical: -4 },
   busy: { opacity: 0.6, pointerEvents: 'none' },
 });

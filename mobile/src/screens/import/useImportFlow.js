@@ -8,7 +8,7 @@ import { getErrorMessage } from '../../utils/AppError';
 const INITIAL_STATE = { step: 'start' };
 
 /**
- * Leads from the `step` "start" through "preview" and "importing" to "done". `summary` is the server's latest
+ * Advances `step` from "start" through "preview" and "importing" to "done". `summary` is the server's latest
  * response for `source`, and `errorMessage` that of the latest request if it failed.
  */
 export function useImportFlow() {
@@ -37,7 +37,7 @@ export function useImportFlow() {
     return { step: 'done', source, summary: await dispatch(runImport(source)) };
   }
 
-  /** A column belongs to one field, so it leaves any field for which it was chosen earlier. */
+  /** A column belongs to one field, so it is removed from any field for which it was chosen earlier. */
   function changeColumns(fieldName, indexes) {
     const otherFields = Object.entries(source.mapping ?? {}).map(([otherName, otherIndexes]) => [
       otherName,

@@ -20,7 +20,7 @@ function describeTeamEffect({ memberCount }) {
     : 'That includes you.';
 }
 
-/** Shows what Basic changes before the store is opened, and saves the company that it will cover. Closes with true to go on. */
+/** Shows what Basic changes before the store is opened, and saves the company that it will cover. Closes with true on Continue. */
 export default function DowngradeSheet({ subscription: { companies }, onClose }) {
   const dispatch = useDispatch();
   const [basicCompany, setBasicCompany] = useState(companies.find((company) => company.isBasicCompany));

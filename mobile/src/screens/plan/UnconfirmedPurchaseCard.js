@@ -9,7 +9,7 @@ import { PLAN_LABELS } from '../../constants/labels';
 import { useAction } from '../../hooks/useAction';
 import { showSubscriptionToast } from './subscriptionDisplay';
 
-/** Takes the place of the offers, so that nobody buys twice. `onCheck` runs after each check, whatever its result. */
+/** Replaces the offers, which prevents a second purchase. `onCheck` runs after each check, whatever its result. */
 export default function UnconfirmedPurchaseCard({ purchase, isPaymentPending, onCheck }) {
   const dispatch = useDispatch();
   const planLabel = PLAN_LABELS[findProductPlan(purchase.productId)];

@@ -25,15 +25,15 @@ export default function UpgradeSheet({ limit, onClose }) {
   const { subscription } = useSubscription(limit === 'read_only' && ownsOpenCompany && ownedCompanyCount > 1);
   const otherBasicCompany = findOtherBasicCompany(subscription);
   const prompt = getUpgradePrompt({ limit, company, ownedCompanyCount, otherBasicCompany }, useNow());
-  const isLimitLifted = !prompt;
+  const isLimitRemoved = !prompt;
 
   useEffect(() => {
-    if (isLimitLifted) {
+    if (isLimitRemoved) {
       onClose(true);
     }
-  }, [isLimitLifted, onClose]);
+  }, [isLimitRemoved, onClose]);
 
-  if (isLimitLifted) {
+  if (isLimitRemoved) {
     return null;
   }
   const hasUpgrade = prompt.plans.length > 0;

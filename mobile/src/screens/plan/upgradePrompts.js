@@ -1,4 +1,4 @@
-// A prompt is `{ title, message, plans }`, where `plans` lift the limit. It is empty at a limit of Pro.
+// A prompt is `{ title, message, plans }`, where `plans` are those without the limit. It is empty at a limit of Pro.
 
 import { getEffectivePlan, PAID_PLANS, PLAN_LIMITS } from '@hoistbook/domain';
 

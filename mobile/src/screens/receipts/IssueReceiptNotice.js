@@ -9,7 +9,7 @@ import { selectIsOffline } from '../../store/sessionSelectors';
 import BalanceNotice from '../payments/BalanceNotice';
 import PaymentSheet from '../payments/PaymentSheet';
 
-/** The one thing to know or do before the receipt of `order` is issued. */
+/** The highest-priority notice for issuing the receipt of `order`, if any. */
 export default function IssueReceiptNotice({ order, form }) {
   const openOverlay = useOverlay();
   const formatAmount = useAmountFormat();

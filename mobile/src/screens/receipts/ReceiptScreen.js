@@ -27,7 +27,7 @@ import ReceiptActionsCard from './ReceiptActionsCard';
 import ReceiptFooterButton from './ReceiptFooterButton';
 import ReceiptLinesCard from './ReceiptLinesCard';
 
-/** The `change` is shown until the order moves on. */
+/** The `change` is shown until the order's status changes. */
 function ReceiptNotice({ order, receipt, change = 0 }) {
   const [initialStatus] = useState(order.status);
   if (receipt.voidedAt) {

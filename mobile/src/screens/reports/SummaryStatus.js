@@ -28,6 +28,6 @@ export default function SummaryStatus({ report: { summary, isOffline, hasFailed,
 }
 
 const styles = StyleSheet.create({
-  // Reserves the room of the tiles and the chart, so that the cards below do not jump into view.
+  // Reserves the height of the tiles and the chart, which prevents a layout shift.
   spinner: { height: 400 },
 });

@@ -65,7 +65,7 @@ export default function SyncScreen() {
       throw error;
     }
   });
-  // The toast that leads here would cover the row that it is about.
+  // The rejection toast would cover its entry's row.
   useFocusEffect(hideToast);
 
   return (

@@ -1,4 +1,4 @@
-// A fix is a way forward for a rejected entry. `isApplicable(entry, state)` selects it, and
+// A fix is an action that resolves a rejected entry. `isApplicable(entry, state)` selects it, and
 // `applyFix({ entry, state, dispatch, openOverlay })` runs it.
 
 import { findStatusBlocker, getLocalDate, getPreviousStatus } from '@hoistbook/domain';
