@@ -3,12 +3,11 @@ import { useDispatch } from 'react-redux';
 
 import { setHold } from '../../actions/orderActions';
 import ChipGroup from '../../components/forms/ChipGroup';
+import PickerChips from '../../components/forms/PickerChips';
 import SubmitButton from '../../components/forms/SubmitButton';
 import TextField from '../../components/forms/TextField';
 import Sheet from '../../components/overlays/Sheet';
 import Text from '../../components/Text';
-import { useOverlay } from '../../context/OverlayContext';
-import { useServices } from '../../context/ServicesContext';
 import { useForm } from '../../hooks/useForm';
 import { useNow } from '../../hooks/useNow';
 import { convertToLocalDate, formatUpcomingDay, parseLocalDate } from '../../utils/dateFormat';
@@ -16,7 +15,6 @@ import { capitalizeText } from '../../utils/textFormat';
 
 const REASONS = ['Waiting for parts', 'Waiting for the customer', 'At another shop'];
 const REASON_OPTIONS = REASONS.map((reason) => ({ value: reason, label: reason }));
-const PICK_OPTION = { value: 'pick', label: 'Pick…' };
 
 const holdSchema = createOrderSchema
   .pick({ holdReason: true, holdUntil: true })
@@ -24,8 +22,6 @@ const holdSchema = createOrderSchema
 
 /** `value` is a `YYYY-MM-DD` date or null. */
 function HoldDateChips({ value, onChange }) {
-  const { DateTimePicker } = useServices();
-  const openOverlay = useOverlay();
   const today = convertToLocalDate(useNow());
   const tomorrow = addDaysToLocalDate(today, 1);
   const dateOptions = [...new Set([tomorrow, value ?? tomorrow])].map((date) => ({
@@ -33,24 +29,19 @@ function HoldDateChips({ value, onChange }) {
     label: capitalizeText(formatUpcomingDay(parseLocalDate(date))),
   }));
 
-  async function pickDate() {
-    const date = await openOverlay(DateTimePicker, {
-      title: 'On hold until',
-      mode: 'date',
-      value: parseLocalDate(value >= today ? value : tomorrow),
-      minimumDate: parseLocalDate(today),
-    });
-    if (date) {
-      onChange(convertToLocalDate(date));
-    }
-  }
-
   return (
-    <ChipGroup
+    <PickerChips
       label="Until"
-      options={[{ value: null, label: 'No date' }, ...dateOptions, PICK_OPTION]}
+      options={[{ value: null, label: 'No date' }, ...dateOptions]}
       value={value}
-      onChange={(chosenValue) => (chosenValue === PICK_OPTION.value ? pickDate() : onChange(chosenValue))}
+      pickerProps={{
+        title: 'On hold until',
+        mode: 'date',
+        value: parseLocalDate(value >= today ? value : tomorrow),
+        minimumDate: parseLocalDate(today),
+      }}
+      convertDate={convertToLocalDate}
+      onChange={onChange}
     />
   );
 }
