@@ -2,18 +2,16 @@ import { useNavigation, useRoute } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING, TONES } from '../constants/theme';
-import { useCompany, usePermission } from '../hooks/useCompany';
-import { useNow } from '../hooks/useNow';
+import { usePermission } from '../hooks/useCompany';
 import Notice from './Notice';
-import { getPlanBanner } from './planBanners';
+import { usePlanBanner } from './usePlanBanner';
 
 /** The strip on drawer screens that welcomes a new company, counts down the grace period, or explains read-only. */
 export default function PlanBanner() {
   const navigation = useNavigation();
   const route = useRoute();
-  const company = useCompany();
   const isOwner = usePermission('managePlan');
-  const banner = getPlanBanner({ company, isOwner }, useNow());
+  const banner = usePlanBanner();
   if (!banner) {
     return null;
   }

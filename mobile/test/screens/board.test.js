@@ -10,6 +10,7 @@ import {
   createOrderInStatus,
   createShop,
   createVehicle,
+  setPlan,
 } from '../../../dev/testing/factories';
 import { fillFields, findHeading, findOrderScreen, openBoard, pressButton } from '../support/app';
 
@@ -35,7 +36,7 @@ test('the board groups orders by status with counts', async () => {
 test('an order past its promised time is marked late', async () => {
   await openBoardWithTwoOrders();
 
-  expect(screen.getByRole('button', { name: 'GHT-33' })).toHaveTextContent(/Late · /);
+  expect(screen.getByRole('button', { name: 'GHT-33' })).toHaveTextContent(/Elena Ruiz · late since /);
 });
 
 test('an order that is reopened for a correction is listed apart, and no tile counts it', async () => {
@@ -110,6 +111,18 @@ test('the notice opens an order whose quote was rejected', async () => {
   expect(await findOrderScreen(1)).toBeVisible();
 });
 
+test('the plan’s banner replaces the notice', async () => {
+  const shop = await createShop();
+  const order = await createOrderInStatus(shop.client, 'awaiting_approval');
+  await answerQuote(shop.client, order, { status: 'rejected' });
+  await setPlan(shop, 'basic', 'grace');
+
+  await openBoard(shop);
+
+  expect(screen.getByText(/^Basic has ended/)).toBeVisible();
+  expect(screen.queryByText(/was rejected$/)).toBeNull();
+});
+
 test('a booked order does not count as in the shop', async () => {
   const shop = await createShop();
   await createOrder(shop.client, { arrivedAt: null });
@@ -130,6 +143,18 @@ test('Booked lists missed bookings, then each day, then those without a date', a
 
   const headings = screen.getAllByRole('heading', { name: /: 1$/ });
   expect(headings.map((heading) => heading.props['aria-label'])).toEqual(['Missed: 1', 'Tomorrow: 1', 'No date: 1']);
+});
+
+test('a booked row names its day only when its heading does not', async () => {
+  const shop = await createShop();
+  const missedOrder = await createOrder(shop.client, { arrivedAt: null, bookedFor: addDays(Date.now(), -1) });
+  const upcomingOrder = await createOrder(shop.client, { arrivedAt: null, bookedFor: addDays(Date.now(), 1) });
+  await openBoard(shop);
+
+  await pressButton('Booked: 2');
+
+  expect(getRow(missedOrder)).toHaveTextContent(/yesterday/);
+  expect(getRow(upcomingOrder)).not.toHaveTextContent(/tomorrow/);
 });
 
 test('days in the shop count from the arrival', async () => {

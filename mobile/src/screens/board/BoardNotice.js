@@ -2,12 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import { shallowEqual, useSelector } from 'react-redux';
 
 import Notice from '../../components/Notice';
+import { usePlanBanner } from '../../components/usePlanBanner';
 import { selectBoardAlert } from './boardAlerts';
 
 export default function BoardNotice({ now }) {
   const navigation = useNavigation();
   const alert = useSelector((state) => selectBoardAlert(state, now), shallowEqual);
-  if (!alert) {
+  const planBanner = usePlanBanner();
+  if (!alert || planBanner) {
     return null;
   }
   const action = { label: 'Open', onPress: () => navigation.navigate('Order', { orderId: alert.orderId }) };

@@ -1,4 +1,4 @@
-import { isOrderBooked, isOrderInCorrection, isOrderOpen } from '@hoistbook/domain';
+import { isBookingMissed, isOrderBooked, isOrderInCorrection, isOrderOpen } from '@hoistbook/domain';
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -11,6 +11,7 @@ import PlateBadge from '../../components/PlateBadge';
 import Row, { Fill } from '../../components/Row';
 import Text from '../../components/Text';
 import { SPACING } from '../../constants/theme';
+import { usePermission } from '../../hooks/useCompany';
 import { selectOrderCustomer, selectOrderVehicle } from '../../store/recordSelectors';
 import { formatShortDate, formatTime, formatUpcomingDay } from '../../utils/dateFormat';
 import { formatCount } from '../../utils/numberFormat';
@@ -33,22 +34,26 @@ function describeStay(order, now) {
   return dayCount === 0 ? 'In today' : formatCount(dayCount, 'day');
 }
 
-function describeDueTime(order, now) {
-  if (isOrderBooked(order)) {
-    return order.bookedFor && formatUpcomingDay(order.bookedFor);
+function DeadlineText({ order, now }) {
+  const dueTime = isOrderDueToday(order, now) ? formatTime(order.promisedAt) : formatUpcomingDay(order.promisedAt);
+  if (!isOrderLate(order, now)) {
+    return `due ${dueTime}`;
   }
-  if (!hasOpenDeadline(order)) {
-    return null;
-  }
-  return `due ${isOrderDueToday(order, now) ? formatTime(order.promisedAt) : formatUpcomingDay(order.promisedAt)}`;
+  return (
+    <Text variant="caption" weight="bold" color="primaryPressed">
+      late since {dueTime}
+    </Text>
+  );
 }
 
-function BoardRow({ order, now }) {
+/** `isGroupedByDay` is for a list whose headings name the day of each booking that is not missed. */
+function BoardRow({ order, now, isGroupedByDay = false }) {
   const navigation = useNavigation();
   const customer = useSelector((state) => selectOrderCustomer(state, order));
   const vehicle = useSelector((state) => selectOrderVehicle(state, order));
   const technicianName = useSelector((state) => selectShortMemberName(state, order.assignedTo));
-  const isLate = isOrderLate(order, now);
+  const showsTechnician = usePermission('manageOrders');
+  const showsBookingDay = isOrderBooked(order) && order.bookedFor && (!isGroupedByDay || isBookingMissed(order, now));
   const tag = getOrderTag(order, now);
 
   return (
@@ -60,12 +65,8 @@ function BoardRow({ order, now }) {
             {vehicle.make} {vehicle.model}
           </Text>
         </Fill>
-        <Text
-          variant="small"
-          color={isLate ? 'primaryPressed' : 'secondaryText'}
-          weight={isLate ? 'medium' : undefined}
-        >
-          {joinDetails(isLate && 'Late', describeStay(order, now))}
+        <Text variant="small" color="secondaryText">
+          {describeStay(order, now)}
         </Text>
       </Row>
       <Row>
@@ -79,7 +80,17 @@ function BoardRow({ order, now }) {
       </Row>
       <Row style={styles.details}>
         <Text variant="caption" color="secondaryText" numberOfLines={2} style={styles.people}>
-          {joinDetails(customer.name, technicianName, describeDueTime(order, now))}
+          {joinDetails(
+            customer.name,
+            showsTechnician && technicianName,
+            showsBookingDay && formatUpcomingDay(order.bookedFor),
+          )}
+          {hasOpenDeadline(order) && (
+            <>
+              {' · '}
+              <DeadlineText order={order} now={now} />
+            </>
+          )}
         </Text>
         {tag && (
           <View style={styles.tag}>

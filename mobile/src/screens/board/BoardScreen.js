@@ -92,7 +92,7 @@ export default function BoardScreen({ navigation }) {
         sections={
           query.trim() ? [buildSection('Matches', orders)] : filter.buildSections(filterOrders(filter), now, orders)
         }
-        renderRow={(order) => <BoardRow order={order} now={now} />}
+        renderRow={(order) => <BoardRow order={order} now={now} isGroupedByDay={filter === BOOKED_FILTER} />}
         emptyState={
           <BoardEmptyState
             query={query}

@@ -3,6 +3,7 @@ import { useDispatch } from 'react-redux';
 
 import { enableAlerts } from '../../actions/alertActions';
 import Notice from '../../components/Notice';
+import { usePlanBanner } from '../../components/usePlanBanner';
 import { useServices } from '../../context/ServicesContext';
 import { useAction } from '../../hooks/useAction';
 import { useNow } from '../../hooks/useNow';
@@ -13,6 +14,7 @@ export default function AlertSettingsNotice() {
   const dispatch = useDispatch();
   const [permission, setPermission] = useState(null);
   const now = useNow();
+  const planBanner = usePlanBanner();
 
   // `now` changes on foreground, which is when the user returns from the settings or the system's prompt.
   useEffect(() => {
@@ -25,14 +27,17 @@ export default function AlertSettingsNotice() {
   });
   const [handleOpenAlarmSetting] = useAction(() => notifications.openExactAlarmSetting());
 
-  if (permission && !permission.granted) {
+  if (!permission || planBanner) {
+    return null;
+  }
+  if (!permission.granted) {
     return (
       <Notice tone="neutral" icon="bell-off-outline" action={{ label: 'Turn on', onPress: handleTurnOn }}>
         Alerts are off on this phone.
       </Notice>
     );
   }
-  if (permission && notifications.hasExactAlarmSetting) {
+  if (notifications.hasExactAlarmSetting) {
     return (
       <Notice tone="neutral" icon="alarm" action={{ label: 'Settings', onPress: handleOpenAlarmSetting }}>
         Alerts arriving late? Allow alarms.
