@@ -44,7 +44,6 @@ test('a new owner takes a car from check-in to delivery', async ({ page }) => {
     await pressButton(page, 'Create quote');
     await pressButton(page, 'Send');
     await closeShareDialog(page, 'Q-000001.pdf');
-    await pressButton(page, 'Move order');
   });
 
   await test.step('record the approval and repair', async () => {

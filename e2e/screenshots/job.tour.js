@@ -78,7 +78,6 @@ test('from quote to receipt', async ({ page }) => {
   await getShareDialog(page, 'Q-000001.pdf').waitFor();
   await captureScreen(page, 'quote-pdf');
   await closeShareDialog(page, 'Q-000001.pdf');
-  await pressButton(page, 'Move order');
   await captureScreen(page, 'quote-sent');
   await pressButton(page, 'Mark accepted');
   await page.getByRole('checkbox', { name: DEMO_JOBS.brakeFluid.name }).click();
@@ -148,7 +147,7 @@ test('offline and a conflict', async ({ page, context }) => {
 
 test('a 60-character name and a nine-digit total', async ({ page }) => {
   const name = 'Maximiliana Featherstonehaugh-Cholmondeley Logistics Limited';
-  const job = await createBrakeJob({ name, lines: [{ description: name, unitPrice: '123456789.00' }] });
+  const job = await createBrakeJob({ name, lines: [{ description: name, jobName: name, unitPrice: '123456789.00' }] });
   await advanceOrder(job.client, job.order, 'ready');
   await openJob(page, job);
   await captureScreen(page, 'long-order');
@@ -163,6 +162,10 @@ test('a 60-character name and a nine-digit total', async ({ page }) => {
     await openDrawerItem(page, label);
     await captureScreen(page, `long-${label.toLowerCase()}`);
   }
+  await openDrawerItem(page, 'Customers');
+  await pressRow(page, name);
+  await captureScreen(page, 'long-customer');
+  await pressButton(page, 'Back');
   await openDrawerItem(page, 'Reports');
   await page.getByLabel(/^Billed: /).waitFor();
   await captureSection(page, /\d{4}$/, 'long-reports');

@@ -16,7 +16,6 @@ test('quote approval: the move to Awaiting approval is blocked until a numbered 
 
   await pressButton('Create quote');
   await pressButton('Send');
-  await pressButton('Move order');
 
   expect(await findHeading('Quote Q-000001')).toBeVisible();
   expect(screen.getByText('Sent')).toBeVisible();

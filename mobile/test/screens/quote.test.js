@@ -53,7 +53,7 @@ describe('a draft', () => {
     await screen.findByText('Valid until Mar 1, 2099');
     await pressButton('Send');
 
-    await findHeading('Move to Awaiting approval?');
+    await findHeading('Quote Q-000001');
     expect((await getOrder(shop.client, order)).quotes).toMatchObject([{ status: 'sent', validUntil: '2099-03-01' }]);
   });
 
@@ -228,7 +228,8 @@ describe('an order that has grown past its approval', () => {
 
     await waitFor(() => expect(listSharedFileNames(phone)).toEqual(['Q-000002.pdf']));
     expect(await findHeading('Quote Q-000002')).toBeVisible();
-    expect(screen.queryByText('Move to Awaiting approval?')).toBeNull();
+    await pressButton('Back');
+    expect(await screen.findByText('In progress')).toBeVisible();
   });
 
   test('goes back to the approved lines after the revision is rejected', async () => {

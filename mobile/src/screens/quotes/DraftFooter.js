@@ -6,7 +6,6 @@ import { acceptQuote, advanceOrder, sendDraft } from '../../actions/quoteActions
 import Button from '../../components/Button';
 import Columns from '../../components/Columns';
 import { useOverlay } from '../../context/OverlayContext';
-import { useConfirm } from '../../hooks/useConfirm';
 import { useShareDocument } from '../../hooks/useShareDocument';
 import { useWriteAction } from '../../hooks/useWriteAction';
 import { selectIsOffline } from '../../store/sessionSelectors';
@@ -17,7 +16,6 @@ export default function DraftFooter({ order, draft }) {
   const navigation = useNavigation();
   const dispatch = useDispatch();
   const openOverlay = useOverlay();
-  const askConfirmation = useConfirm();
   const { shareDocument } = useShareDocument();
   const isOffline = useSelector(selectIsOffline);
   const isEmpty = draft.lines.length === 0;
@@ -25,13 +23,7 @@ export default function DraftFooter({ order, draft }) {
   const [handleSend, isSending] = useWriteAction(async () => {
     const quote = await dispatch(sendDraft(order, draft));
     const isShared = await shareDocument({ kind: 'quote', order, record: quote });
-    const movePrompt = {
-      title: 'Move to Awaiting approval?',
-      message: `The board will show that you’re waiting for an answer to ${quote.number}.`,
-      confirmLabel: 'Move order',
-      cancelLabel: 'Not now',
-    };
-    if (isShared && isOrderBefore(order, 'awaiting_approval') && (await askConfirmation(movePrompt))) {
+    if (isShared && isOrderBefore(order, 'awaiting_approval')) {
       await dispatch(advanceOrder(order.id, 'awaiting_approval'));
     }
   });
