@@ -104,7 +104,7 @@ test('a vehicle can move to another customer', async () => {
   await openCustomers(shop, 'Marcus Webb', 'AB-123');
 
   await pressButton('More actions');
-  await pressButton('Move to another customer');
+  await pressButton('Change owner');
   await pressText('Priya Nair');
   await pressButton('Move');
 
@@ -173,7 +173,7 @@ async function startMoveToNewBuyer() {
   await createOrder(shop.client, { vehicle });
   await openCustomers(shop, 'Marcus Webb', 'AB-123');
   await pressButton('More actions');
-  await pressButton('Move to another customer');
+  await pressButton('Change owner');
   await fillFields({ 'Name, phone or plate': 'Priya Nair' });
   await pressText('Add “Priya Nair” as a new customer');
   return shop;
@@ -200,7 +200,7 @@ test('a buyer who was searched by phone gets that phone and the typed name', asy
   const { shop } = await createShopWithVehicle();
   await openCustomers(shop, 'Marcus Webb', 'AB-123');
   await pressButton('More actions');
-  await pressButton('Move to another customer');
+  await pressButton('Change owner');
   await fillFields({ 'Name, phone or plate': '217 555 0888' });
   await pressText('Add a new customer with this phone');
 

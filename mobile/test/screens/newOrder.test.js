@@ -132,7 +132,7 @@ test('a sold vehicle is checked in for a new customer', async () => {
   await fillFields({ 'Plate, name or phone': 'ab1' });
   await pressText('AB-123');
 
-  await pressButton('Move to another customer');
+  await pressButton('Change owner');
   await fillFields({ 'Name, phone or plate': 'Priya Nair' });
   await pressText('Add “Priya Nair” as a new customer');
   await pressButton('Move');
@@ -170,6 +170,16 @@ test.each([
 
   await findOrderScreen(1);
   expect(await listOrders(shop)).toMatchObject([{ vehicleId: vehicle.id, customerId: vehicle.customerId }]);
+});
+
+test('a vehicle that is found by its VIN takes the typed plate', async () => {
+  const shop = await createShop();
+  await createVehicle(shop.client, { plate: 'AB-123', vin: '2T3W1RFV0KW012345' });
+  await submitNewVehicle(shop, '', { Plate: 'new 1', VIN: '2T3W1RFV0KW012345' });
+
+  await pressButton('Use this vehicle');
+
+  expect(await screen.findByText('NEW-1')).toBeVisible();
 });
 
 test('a similar plate can be saved as a different vehicle', async () => {

@@ -16,7 +16,7 @@ function SuggestedField({ form, name, label, suggestions, nextField }) {
   return (
     <View>
       <TextField form={form} name={name} label={label} kind="name" nextField={nextField} />
-      <ChipGroup options={suggestions.map((value) => ({ value, label: value }))} onChange={handlePick} />
+      <ChipGroup isSingleLine options={suggestions.map((value) => ({ value, label: value }))} onChange={handlePick} />
     </View>
   );
 }

@@ -19,7 +19,7 @@ export default function VehicleMenuButton({ vehicle }) {
   const handleMove = useMoveVehicle(vehicle);
 
   const actions = [
-    { icon: 'account-switch-outline', label: 'Move to another customer', onPress: handleMove },
+    { icon: 'account-switch-outline', label: 'Change owner', onPress: handleMove },
     { icon: 'trash-can-outline', label: 'Delete vehicle', onPress: handleDelete },
   ];
   return (

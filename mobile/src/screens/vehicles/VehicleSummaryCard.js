@@ -9,10 +9,9 @@ import { useCompany } from '../../hooks/useCompany';
 import { formatMileage } from '../../utils/numberFormat';
 import { formatPlate, formatVehicleName } from '../../utils/textFormat';
 
-const NOT_RECORDED = 'Not recorded';
-
 export default function VehicleSummaryCard({ vehicle }) {
   const { distanceUnit } = useCompany();
+  const mileage = formatMileage(vehicle.mileage, distanceUnit);
   return (
     <Card>
       <Row>
@@ -21,10 +20,12 @@ export default function VehicleSummaryCard({ vehicle }) {
           <Text variant="title">{formatVehicleName(vehicle)}</Text>
         </Fill>
       </Row>
-      <Columns>
-        <LabeledValue label="Mileage" value={formatMileage(vehicle.mileage, distanceUnit) ?? NOT_RECORDED} />
-        <LabeledValue label="Color" value={vehicle.color ?? NOT_RECORDED} />
-      </Columns>
+      {Boolean(mileage || vehicle.color) && (
+        <Columns>
+          {Boolean(mileage) && <LabeledValue label="Mileage" value={mileage} />}
+          <LabeledValue label="Color" value={vehicle.color} />
+        </Columns>
+      )}
       <LabeledValue label="VIN" value={vehicle.vin} />
       <PendingBadge record={vehicle} />
     </Card>

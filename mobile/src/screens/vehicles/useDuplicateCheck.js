@@ -2,7 +2,7 @@ import { findSimilarVehicle, normalizeSearchValue } from '@hoistbook/domain';
 import { useStore } from 'react-redux';
 
 import { useOverlay } from '../../context/OverlayContext';
-import { selectCustomer, selectVehicleByPlate, selectVehicles } from '../../store/recordSelectors';
+import { selectCustomer, selectVehicle, selectVehicleByPlate, selectVehicles } from '../../store/recordSelectors';
 import { createFieldError } from '../../utils/AppError';
 import { formatVehicleName } from '../../utils/textFormat';
 import MoveVehicleSheet from './MoveVehicleSheet';
@@ -41,9 +41,14 @@ export function useDuplicateCheck() {
     if (!vehicle) {
       return {};
     }
-    const result = await openOverlay(SimilarVehicleSheet, { vehicle, hasSameVin: Boolean(vin) && vehicle.vin === vin });
+    const isNewPlate = !id && !findSimilarVehicle(otherVehicles, { plate });
+    const result = await openOverlay(SimilarVehicleSheet, {
+      vehicle,
+      hasSameVin: Boolean(vin) && vehicle.vin === vin,
+      newPlate: isNewPlate ? plate : undefined,
+    });
     if (result?.existingVehicle && customer && !selectIsOwner(store.getState(), vehicle, customer)) {
-      await openOverlay(MoveVehicleSheet, { vehicle, customer });
+      await openOverlay(MoveVehicleSheet, { vehicle: selectVehicle(store.getState(), vehicle.id), customer });
     }
     return result;
   };

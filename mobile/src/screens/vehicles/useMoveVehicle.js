@@ -8,7 +8,7 @@ export function useMoveVehicle(vehicle) {
   const openOverlay = useOverlay();
 
   const [handleMove] = useWriteAction(async () => {
-    const customer = await openOverlay(CustomerPickerSheet, { title: 'Move to customer', offersNewCustomer: true });
+    const customer = await openOverlay(CustomerPickerSheet, { title: 'New owner', offersNewCustomer: true });
     if (customer && customer.id !== vehicle.customerId) {
       await openOverlay(MoveVehicleSheet, { vehicle, customer });
     }
