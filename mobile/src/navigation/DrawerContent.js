@@ -1,5 +1,5 @@
 import { useDrawerStatus } from '@react-navigation/drawer';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { useSelector } from 'react-redux';
 
@@ -13,6 +13,9 @@ import { useCompany } from '../hooks/useCompany';
 import { useSignOut } from '../screens/auth/useSignOut';
 import { selectRole, selectUser } from '../store/sessionSelectors';
 import { joinDetails } from '../utils/textFormat';
+
+// In a shorter window, the app's mark and name push the last items off the screen. In dp.
+const MIN_BRAND_WINDOW_HEIGHT = 700;
 
 function DrawerItem({ icon, label, style, ...props }) {
   return (
@@ -30,6 +33,7 @@ export default function DrawerContent({ items, state, navigation }) {
   const user = useSelector(selectUser);
   const role = useSelector(selectRole);
   const handleSignOut = useSignOut();
+  const showsBrand = useWindowDimensions().height >= MIN_BRAND_WINDOW_HEIGHT;
   const isClosed = useDrawerStatus() === 'closed';
   const activeName = state.routes[state.index].name;
 
@@ -37,10 +41,14 @@ export default function DrawerContent({ items, state, navigation }) {
     <SafeAreaView edges={['top', 'bottom']} aria-hidden={isClosed} style={styles.drawer}>
       <ScrollView contentContainerStyle={styles.content}>
         <View style={styles.header}>
-          <AppMark size={48} />
-          <Text variant="headline" color="white">
-            Hoistbook
-          </Text>
+          {showsBrand && (
+            <>
+              <AppMark size={48} />
+              <Text variant="headline" color="white">
+                Hoistbook
+              </Text>
+            </>
+          )}
           <Text color="white" numberOfLines={1}>
             {company.name}
           </Text>

@@ -10,13 +10,27 @@ export default function Chip({
   isSelected,
   role = isSelected === undefined ? 'button' : 'radio',
   trailingIcon,
+  fillsWidth = false,
   onPress,
   ...props
 }) {
   return (
-    <Pressable role={role} aria-checked={isSelected} onPress={() => onPress()} style={styles.target} {...props}>
+    <Pressable
+      role={role}
+      aria-checked={isSelected}
+      onPress={() => onPress()}
+      style={[styles.target, fillsWidth && styles.growingTarget]}
+      {...props}
+    >
       {({ pressed }) => (
-        <View style={[styles.chip, isSelected && styles.selected, pressed && styles.pressed]}>
+        <View
+          style={[
+            styles.chip,
+            fillsWidth && styles.growingChip,
+            isSelected && styles.selected,
+            pressed && styles.pressed,
+          ]}
+        >
           <Text
             variant="small"
             weight={isSelected ? 'bold' : 'medium'}
@@ -47,6 +61,8 @@ const styles = StyleSheet.create({
     borderColor: COLORS.outline,
     backgroundColor: COLORS.card,
   },
+  growingTarget: { flexGrow: 1 },
+  growingChip: { paddingHorizontal: SPACING.xs },
   label: { flexShrink: 1 },
   trailingIcon: { marginRight: -SPACING.xs },
   selected: { borderColor: COLORS.primary, backgroundColor: COLORS.primaryTint },

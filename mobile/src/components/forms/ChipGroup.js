@@ -10,17 +10,23 @@ export function buildOptions(labelsByValue) {
 
 /**
  * A choice among `options`, each `{ value, label }`. Without `value`, the chips are suggestions and none is selected.
- * With `isSingleLine`, chips that do not fit scroll instead of wrapping.
+ * With `isSingleLine`, chips that do not fit scroll instead of wrapping. With `fillsWidth`, a few short options share
+ * the group's width, so that they all fit on a small phone.
  */
-export default function ChipGroup({ label, options, value, isSingleLine = false, onChange }) {
+export default function ChipGroup({ label, options, value, isSingleLine = false, fillsWidth = false, onChange }) {
   const isChoice = value !== undefined;
   const chips = (
-    <View role={isChoice ? 'radiogroup' : undefined} aria-label={label} style={styles.group}>
+    <View
+      role={isChoice ? 'radiogroup' : undefined}
+      aria-label={label}
+      style={[styles.group, fillsWidth && styles.fullWidthGroup]}
+    >
       {options.map((option) => (
         <Chip
           key={option.value}
           label={option.label}
           isSelected={isChoice ? option.value === value : undefined}
+          fillsWidth={fillsWidth}
           onPress={() => onChange(option.value)}
         />
       ))}
@@ -37,4 +43,5 @@ export default function ChipGroup({ label, options, value, isSingleLine = false,
 
 const styles = StyleSheet.create({
   group: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
+  fullWidthGroup: { columnGap: SPACING.xs },
 });

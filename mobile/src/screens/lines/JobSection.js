@@ -2,6 +2,7 @@ import { calculateLineAmount } from '@hoistbook/domain';
 import { StyleSheet } from 'react-native';
 
 import Icon from '../../components/Icon';
+import LabeledAmount from '../../components/LabeledAmount';
 import { RowFrame } from '../../components/lists/ListRow';
 import PendingBadge from '../../components/PendingBadge';
 import { Fill } from '../../components/Row';
@@ -48,14 +49,13 @@ export default function JobSection({
   return (
     <>
       <RowFrame aria-expanded={isExpanded} onPress={onToggle} style={styles.row}>
-        <Fill style={styles.wrapping}>
+        <LabeledAmount amount={formatMoney(job.subtotal, currency)} labelStyle={styles.wrapping}>
           <Text variant="heading" style={styles.shrinking}>
             {job.jobName}
           </Text>
           {badge}
           <PendingBadge record={{ isPending: job.lines.some((line) => line.isPending) }} />
-        </Fill>
-        <Text weight="medium">{formatMoney(job.subtotal, currency)}</Text>
+        </LabeledAmount>
         <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={CHEVRON_SIZE} />
       </RowFrame>
       {isExpanded &&
@@ -82,5 +82,5 @@ const styles = StyleSheet.create({
     borderTopWidth: 0,
   },
   wrapping: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
-  shrinking: { flexShrink: 1 },
+  shrinking: { maxWidth: '100%' },
 });

@@ -5,14 +5,13 @@ import { useSelector } from 'react-redux';
 import Card from '../../components/Card';
 import IconButton from '../../components/IconButton';
 import Pill from '../../components/Pill';
-import PlateBadge from '../../components/PlateBadge';
-import Row, { Fill } from '../../components/Row';
+import Row from '../../components/Row';
 import Text from '../../components/Text';
 import Touchable from '../../components/Touchable';
-import { SPACING, TOUCH_SIZE } from '../../constants/theme';
+import { TOUCH_SIZE } from '../../constants/theme';
 import { selectOrderCustomer, selectOrderVehicle } from '../../store/recordSelectors';
 import { startPhoneCall } from '../../utils/contactLinks';
-import { formatPlate, formatVehicleName } from '../../utils/textFormat';
+import { formatPlate, formatVehicleName, joinDetails } from '../../utils/textFormat';
 
 /**
  * The first card of a quote or receipt: `totalText`, a Pill with the props `status`, `children`, and the customer and
@@ -37,13 +36,10 @@ export default function DocumentSummaryCard({ order, snapshot, totalText, status
           onPress={() => navigation.popTo('Order', { orderId: order.id })}
           style={styles.orderLink}
         >
-          <PlateBadge plate={formatPlate(vehicle)} />
-          <Fill>
-            <Text numberOfLines={2}>{formatVehicleName(vehicle)}</Text>
-            <Text variant="small" color="secondaryText" numberOfLines={2}>
-              {customer.name}
-            </Text>
-          </Fill>
+          <Text numberOfLines={2}>{customer.name}</Text>
+          <Text variant="small" color="secondaryText" numberOfLines={2}>
+            {joinDetails(formatPlate(vehicle), formatVehicleName(vehicle))}
+          </Text>
         </Touchable>
         {Boolean(currentCustomer.phone) && (
           <IconButton
@@ -60,5 +56,5 @@ export default function DocumentSummaryCard({ order, snapshot, totalText, status
 
 const styles = StyleSheet.create({
   totalRow: { flexWrap: 'wrap', justifyContent: 'space-between' },
-  orderLink: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, minHeight: TOUCH_SIZE },
+  orderLink: { flex: 1, justifyContent: 'center', minHeight: TOUCH_SIZE },
 });

@@ -67,12 +67,15 @@ export default function HoldSheet({ order, onClose }) {
     >
       <TextField form={form} name="holdReason" label="Reason" />
       <ChipGroup
+        isSingleLine
         label="Common reasons"
         options={REASON_OPTIONS}
         value={form.values.holdReason}
         onChange={(reason) => form.setValue('holdReason', reason)}
       />
-      <Text variant="heading">Until</Text>
+      <Text variant="small" color="secondaryText">
+        Until
+      </Text>
       <HoldDateChips value={form.values.holdUntil} onChange={(date) => form.setValue('holdUntil', date)} />
     </Sheet>
   );

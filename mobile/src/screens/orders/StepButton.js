@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useWindowDimensions } from 'react-native';
 import { useDispatch } from 'react-redux';
 
 import { approveAndMarkReady } from '../../actions/orderActions';
@@ -12,11 +13,16 @@ import ArrivalSheet from './ArrivalSheet';
 import FoundWorkSheet from './FoundWorkSheet';
 import { useMoveOrder } from './useMoveOrder';
 
+// In a narrower window, an icon makes the label wrap. In dp, at the default font size.
+const MIN_ICON_WINDOW_WIDTH = 360;
+
 /** Takes a `step` of `useOrderSteps`, or shows its `waitingMessage`. */
 export default function StepButton({ order, step, variant }) {
   const navigation = useNavigation();
   const dispatch = useDispatch();
   const openOverlay = useOverlay();
+  const { width, fontScale } = useWindowDimensions();
+  const showsIcon = width / fontScale >= MIN_ICON_WINDOW_WIDTH;
   const moveOrder = useMoveOrder(order);
   const actions = {
     addWork: () => openOverlay(AddWorkSheet, { orderId: order.id }),
@@ -47,7 +53,7 @@ export default function StepButton({ order, step, variant }) {
     );
   }
   return (
-    <Button variant={variant} icon={step.icon} onPress={handlePress}>
+    <Button variant={variant} icon={showsIcon && step.icon} onPress={handlePress}>
       {step.label}
     </Button>
   );

@@ -44,7 +44,7 @@ export default function CustomerBalanceCard({ customerId }) {
       title={isOverpaid ? `Overpaid ${formatAmount(negateAmount(balanceDue))}` : `Owes ${formatAmount(balanceDue)}`}
       icon="cash-clock"
       isList
-      action={{ label: 'Share statement', onPress: handleShare }}
+      action={{ label: 'Statement', name: 'Share statement', onPress: handleShare }}
     >
       {visibleItems.map((item) => (
         <StatementRow key={item.order.id} item={item} />

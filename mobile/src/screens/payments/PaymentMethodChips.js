@@ -6,7 +6,7 @@ const METHOD_OPTIONS = buildOptions(PAYMENT_METHOD_LABELS);
 export default function PaymentMethodChips({ form }) {
   return (
     <ChipGroup
-      isSingleLine
+      fillsWidth
       label="Payment method"
       options={METHOD_OPTIONS}
       value={form.values.paymentMethod}

@@ -1,10 +1,14 @@
 import { isOrderOverpaid } from '@hoistbook/domain';
 import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 
-import ListRow from '../../components/lists/ListRow';
+import LabeledAmount from '../../components/LabeledAmount';
+import { RowFrame } from '../../components/lists/ListRow';
 import PlateBadge from '../../components/PlateBadge';
+import { Fill } from '../../components/Row';
 import Text from '../../components/Text';
+import { SPACING } from '../../constants/theme';
 import { useAmountFormat } from '../../hooks/useCompany';
 import { selectOrderVehicle } from '../../store/recordSelectors';
 import { formatDay, formatShortDate, parseLocalDate } from '../../utils/dateFormat';
@@ -32,15 +36,20 @@ export default function StatementRow({ item }) {
   const vehicle = useSelector((state) => selectOrderVehicle(state, order));
   const textProps = overdueDayCount > 0 ? { color: 'primaryPressed', weight: 'medium' } : { color: 'secondaryText' };
   return (
-    <ListRow
-      leading={<PlateBadge plate={formatPlate(vehicle)} />}
-      title={formatBillTitle(order)}
-      value={formatAmount(order.balanceDue)}
-      onPress={() => navigation.navigate('Order', { orderId: order.id })}
-    >
-      <Text variant="small" {...textProps}>
-        {describeItem(item)}
-      </Text>
-    </ListRow>
+    <RowFrame onPress={() => navigation.navigate('Order', { orderId: order.id })} style={styles.row}>
+      <LabeledAmount amount={formatAmount(order.balanceDue)} minLabelWidth={170} labelStyle={styles.row}>
+        <PlateBadge plate={formatPlate(vehicle)} />
+        <Fill>
+          <Text>{formatBillTitle(order)}</Text>
+          <Text variant="small" {...textProps}>
+            {describeItem(item)}
+          </Text>
+        </Fill>
+      </LabeledAmount>
+    </RowFrame>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+});

@@ -41,6 +41,7 @@ export default function ApprovalFields({ form, order }) {
     <>
       <TextField form={form} name="approvedByName" label="Approved by" kind="name" />
       <ChipGroup
+        fillsWidth
         label="How it was approved"
         options={METHOD_OPTIONS}
         value={approvalMethod}

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import Icon from '../../components/Icon';
+import LabeledAmount from '../../components/LabeledAmount';
 import { Fill } from '../../components/Row';
 import Text from '../../components/Text';
 import Touchable from '../../components/Touchable';
@@ -16,22 +17,24 @@ function getCheckedState(lineIds, uncheckedIds) {
   return checkedCount > 0 && checkedCount < lineIds.length ? 'mixed' : checkedCount > 0;
 }
 
-function WorkCheckbox({ title, lines, uncheckedIds, describeLines, onChange, children }) {
+function WorkCheckbox({ title, lines, uncheckedIds, describeLines, onChange, amount }) {
   const lineIds = lines.map((line) => line.id);
   const checkedState = getCheckedState(lineIds, uncheckedIds);
   const otherIds = uncheckedIds.filter((id) => !lineIds.includes(id));
   const handlePress = () => onChange(checkedState === true ? [...otherIds, ...lineIds] : otherIds);
+  const label = (
+    <>
+      <Text numberOfLines={3}>{title}</Text>
+      <Text variant="small" color="secondaryText">
+        {describeLines(lines)}
+      </Text>
+    </>
+  );
 
   return (
     <Touchable role="checkbox" aria-checked={checkedState} style={styles.checkbox} onPress={handlePress}>
       <Icon name={CHECKBOX_ICONS[checkedState]} size={24} color={checkedState ? 'primary' : 'secondaryText'} />
-      <Fill>
-        <Text numberOfLines={3}>{title}</Text>
-        <Text variant="small" color="secondaryText">
-          {describeLines(lines)}
-        </Text>
-      </Fill>
-      {children}
+      {amount ? <LabeledAmount amount={amount}>{label}</LabeledAmount> : <Fill>{label}</Fill>}
     </Touchable>
   );
 }
@@ -39,9 +42,7 @@ function WorkCheckbox({ title, lines, uncheckedIds, describeLines, onChange, chi
 function LineCheckboxRow({ title, line, formatLines, style, ...checkboxProps }) {
   return (
     <View style={[styles.row, style]}>
-      <WorkCheckbox title={title} lines={[line]} {...checkboxProps}>
-        <Text weight="medium">{formatLines([line])}</Text>
-      </WorkCheckbox>
+      <WorkCheckbox title={title} lines={[line]} amount={formatLines([line])} {...checkboxProps} />
     </View>
   );
 }
@@ -88,10 +89,19 @@ export default function WorkChecklist({ lines, ...listProps }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', borderTopWidth: 1, borderTopColor: COLORS.border },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    borderTopWidth: 1,
+    borderTopColor: COLORS.border,
+  },
   jobLine: { borderTopWidth: 0, paddingLeft: SPACING.xl },
   checkbox: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
+    // A job's amount wraps when it would leave the checkbox less than this width.
+    flexBasis: 160,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.md,
@@ -103,6 +113,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: SPACING.xs,
     minWidth: TOUCH_SIZE,
+    minHeight: TOUCH_SIZE,
     paddingRight: SPACING.md,
   },
 });

@@ -12,6 +12,7 @@ export default function PeriodSelector({ unitLabels, selection: { unit, offset }
   return (
     <View>
       <ChipGroup
+        fillsWidth
         label="Period"
         options={buildOptions(unitLabels)}
         value={unit}

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import Row, { Fill } from '../../components/Row';
+import Row from '../../components/Row';
 import Text from '../../components/Text';
 import { SPACING } from '../../constants/theme';
 
@@ -16,16 +16,16 @@ export default function ValueList({ values }) {
           <Text variant="small" color="secondaryText" style={styles.label}>
             {label}
           </Text>
-          <Fill>
+          <View style={styles.texts}>
             <Text variant="small" weight="medium" selectable>
               {text}
             </Text>
-            {Boolean(winningText) && (
+            {Boolean(winningText) && winningText !== text && (
               <Text variant="small" color="secondaryText">
                 Saved now: {winningText}
               </Text>
             )}
-          </Fill>
+          </View>
         </Row>
       ))}
     </View>
@@ -34,6 +34,8 @@ export default function ValueList({ values }) {
 
 const styles = StyleSheet.create({
   values: { gap: SPACING.xs },
-  value: { alignItems: 'flex-start' },
-  label: { width: '36%' },
+  value: { flexWrap: 'wrap', alignItems: 'flex-start', rowGap: 0 },
+  label: { minWidth: '36%' },
+  // A text that does not fit beside its label wraps under it, at full width.
+  texts: { maxWidth: '100%' },
 });
