@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 
 import Card from '../../components/Card';
-import MessageRow from '../../components/lists/MessageRow';
 import PreviewRows from '../../components/lists/PreviewRows';
 import { usePermission } from '../../hooks/useCompany';
 import { useWriteAction } from '../../hooks/useWriteAction';
@@ -31,7 +30,6 @@ export default function CustomerVehiclesCard({ customerId }) {
         showAllLabel="Show all vehicles"
         onShowAll={() => navigation.navigate('CustomerVehicles', { customerId })}
       />
-      {vehicles.length === 0 && <MessageRow>No vehicles yet.</MessageRow>}
     </Card>
   );
 }

@@ -1,6 +1,7 @@
 import { useDispatch } from 'react-redux';
 
 import { undoImport } from '../../actions/importActions';
+import { useAction } from '../../hooks/useAction';
 import { useConfirm } from '../../hooks/useConfirm';
 import { useWriteAction } from '../../hooks/useWriteAction';
 import { showToast } from '../../utils/toast';
@@ -17,10 +18,14 @@ const CONFIRMATION = {
 export function useUndoImport(onUndone) {
   const dispatch = useDispatch();
   const askConfirmation = useConfirm();
-  return useWriteAction(async (importId) => {
+  const [runUndo, isUndoing] = useAction(async (importId) => {
+    showToast(describeUndo(await dispatch(undoImport(importId))));
+    onUndone();
+  });
+  const [handleUndo] = useWriteAction(async (importId) => {
     if (await askConfirmation(CONFIRMATION)) {
-      showToast(describeUndo(await dispatch(undoImport(importId))));
-      onUndone();
+      await runUndo(importId);
     }
   });
+  return [handleUndo, isUndoing];
 }

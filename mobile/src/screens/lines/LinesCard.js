@@ -1,5 +1,6 @@
 import {
   areLinesLocked,
+  getApprovalStates,
   groupLinesByJob,
   isOrderOpen,
   listJobLines,
@@ -16,6 +17,7 @@ import { useWriteAction } from '../../hooks/useWriteAction';
 import AddWorkSheet from './AddWorkSheet';
 import DiscountSheet from './DiscountSheet';
 import JobSection from './JobSection';
+import { getLinesTitle } from './lineDisplay';
 import LineRow from './LineRow';
 import LineSheet from './LineSheet';
 import LinkRow from './LinkRow';
@@ -25,7 +27,16 @@ import { useExpandedJobs } from './useExpandedJobs';
 import { useJobActions } from './useJobActions';
 import { useShopSupplies } from './useShopSupplies';
 
-/** The order's jobs, loose lines and totals. The optional `renderBadge(lines)` returns the pill of a job or line. */
+function hasOneApprovalState(order) {
+  const states = getApprovalStates(order);
+  const workLines = order.lines.filter((line) => !line.isShopSupplies);
+  return new Set(workLines.map((line) => states.get(line.id))).size === 1;
+}
+
+/**
+ * The order's jobs, loose lines and totals. The optional `renderBadge(lines)` returns the pill of a job or line. Without
+ * jobs, lines that all have the same approval state share one pill, under the total.
+ */
 export default function LinesCard({ order, renderBadge }) {
   const openOverlay = useOverlay();
   const pricing = usePricing(order.customerId);
@@ -37,6 +48,7 @@ export default function LinesCard({ order, renderBadge }) {
   const jobNames = listJobNames(order.lines);
   const looseLines = listJobLines(order.lines, null);
   const unapprovedLines = listUnapprovedLines(order);
+  const hasOneBadge = jobNames.length === 0 && hasOneApprovalState(order);
   const [isExpanded, toggleJob] = useExpandedJobs(jobNames.length > 1 ? jobNames : []);
   const jobActions = useJobActions(order);
   const supplies = useShopSupplies(order, pricing);
@@ -85,7 +97,7 @@ export default function LinesCard({ order, renderBadge }) {
         key={line.id}
         line={line}
         currency={currency}
-        badge={!line.isShopSupplies && renderBadge?.([line])}
+        badge={!hasOneBadge && !line.isShopSupplies && renderBadge?.([line])}
         onPress={canEdit ? () => handlePress(line) : undefined}
       />
     );
@@ -93,7 +105,7 @@ export default function LinesCard({ order, renderBadge }) {
 
   return (
     <Card
-      title={jobNames.length > 0 ? 'Work' : 'Parts and labor'}
+      title={getLinesTitle(order.lines)}
       icon="wrench-outline"
       isList
       action={canEdit && { label: '+ Add', name: 'Add work', onPress: handleAdd }}
@@ -101,10 +113,13 @@ export default function LinesCard({ order, renderBadge }) {
       {groupLinesByJob(order.lines).flatMap((group) =>
         group.jobName ? renderJob(group) : group.lines.map(renderLooseLine),
       )}
-      {hasLines ? (
-        <TotalsRow lines={order.lines} currency={currency} taxLabel={taxLabel} />
-      ) : (
-        <MessageRow>No parts or labor yet.</MessageRow>
+      {hasLines && (
+        <TotalsRow
+          lines={order.lines}
+          currency={currency}
+          taxLabel={taxLabel}
+          badge={hasOneBadge && renderBadge?.(order.lines)}
+        />
       )}
       {hasLines && pricing.customer?.isTaxExempt && <TaxExemptionRow order={order} canEdit={canEdit} />}
       <LinkRow

@@ -6,7 +6,7 @@ import Text from '../../components/Text';
 import { SPACING } from '../../constants/theme';
 import { formatMoney } from '../../utils/numberFormat';
 
-export default function TotalsRow({ lines, currency, taxLabel }) {
+export default function TotalsRow({ lines, currency, taxLabel, badge }) {
   const totals = calculateTotals(lines);
   const discountTotal = calculateDiscountTotal(lines);
   const total = formatMoney(totals.total, currency);
@@ -25,14 +25,17 @@ export default function TotalsRow({ lines, currency, taxLabel }) {
           {taxLabel} {formatMoney(totals.taxTotal, currency)}
         </Text>
       </View>
-      <Text variant="headline" aria-label={`Total ${total}`} style={styles.total}>
-        {total}
-      </Text>
+      <View style={styles.total}>
+        <Text variant="headline" aria-label={`Total ${total}`}>
+          {total}
+        </Text>
+        {badge}
+      </View>
     </RowFrame>
   );
 }
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.md },
-  total: { flexGrow: 1, textAlign: 'right' },
+  total: { flexGrow: 1, alignItems: 'flex-end' },
 });

@@ -10,6 +10,10 @@ import { PART_CONDITION_LABELS } from '../../constants/labels';
 import { formatMoney, formatNumber, formatPercent } from '../../utils/numberFormat';
 import { joinDetails } from '../../utils/textFormat';
 
+export function getLinesTitle(lines) {
+  return lines.some((line) => line.jobName) ? 'Work' : 'Parts and labor';
+}
+
 export function formatLineQuantity(line) {
   if (isFlatLabor(line)) {
     return 'flat price';

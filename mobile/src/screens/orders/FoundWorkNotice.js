@@ -13,7 +13,7 @@ import { RADII, SPACING, TONES } from '../../constants/theme';
 import { useOverlay } from '../../context/OverlayContext';
 import { useWriteAction } from '../../hooks/useWriteAction';
 import { selectOrderMedia } from '../../store/mediaSelectors';
-import { selectMemberName } from '../../store/sessionSelectors';
+import { selectShortMemberName } from '../board/boardAlerts';
 import AddWorkSheet from '../lines/AddWorkSheet';
 import MediaGrid from '../media/MediaGrid';
 
@@ -32,7 +32,7 @@ export default function FoundWorkNotice({ order }) {
   const navigation = useNavigation();
   const dispatch = useDispatch();
   const openOverlay = useOverlay();
-  const reporterName = useSelector((state) => selectMemberName(state, order.foundWorkBy));
+  const reporterName = useSelector((state) => selectShortMemberName(state, order.foundWorkBy)) ?? 'A technician';
   const findings = useFindings(order);
   const printableItems = [...findings.notes, ...findings.mediaItems.filter((item) => item.kind === 'photo')];
   const [handleClear] = useWriteAction(() => dispatch(clearFoundWork(order)));

@@ -22,16 +22,26 @@ function buildDueTimePresets(arrivalTime) {
   return [{ value: null, label: 'No date' }, ...presets];
 }
 
-function buildAssigneeOptions(members) {
+function AssigneeCard({ form, members }) {
   const options = members.map((member) => ({ value: member.userId, label: formatShortName(member, members) }));
-  return [{ value: null, label: 'No one' }, ...options];
+  return (
+    <Card title="Assign to" icon="account-hard-hat-outline">
+      <ChipGroup
+        label="Assign to"
+        options={[{ value: null, label: 'No one' }, ...options]}
+        value={form.values.assignedTo}
+        onChange={(userId) => form.setValue('assignedTo', userId)}
+      />
+    </Card>
+  );
 }
 
 /** The fields of `intakeSchema`. `vehicle` is undefined while it is being created. `children` follow the complaint. */
 export default function IntakeCards({ form, vehicle, canBook = true, autoFocus = false, children }) {
   const members = useSelector(selectActiveMembers);
   const now = useNow();
-  const { isBooked, bookedFor } = form.values;
+  const hasTeam = members.length > 1;
+  const { isBooked, bookedFor, assignedTo, purchaseOrderNumber } = form.values;
   const arrivalTime = isBooked && bookedFor ? Math.max(Date.parse(bookedFor), now) : now;
 
   return (
@@ -41,14 +51,7 @@ export default function IntakeCards({ form, vehicle, canBook = true, autoFocus =
         {children}
         <IntakeArrivalFields form={form} vehicle={vehicle} canBook={canBook} now={now} />
       </Card>
-      <Card title="Assign to" icon="account-hard-hat-outline">
-        <ChipGroup
-          label="Assign to"
-          options={buildAssigneeOptions(members)}
-          value={form.values.assignedTo}
-          onChange={(userId) => form.setValue('assignedTo', userId)}
-        />
-      </Card>
+      {hasTeam && <AssigneeCard form={form} members={members} />}
       <Card title="Promised for" icon="calendar-clock-outline">
         <DateTimeChips
           label="Promised for"
@@ -57,7 +60,8 @@ export default function IntakeCards({ form, vehicle, canBook = true, autoFocus =
           onChange={(promisedAt) => form.setValue('promisedAt', promisedAt)}
         />
       </Card>
-      <MoreFields isOpen={form.values.purchaseOrderNumber !== ''}>
+      <MoreFields isOpen={purchaseOrderNumber !== '' || (!hasTeam && assignedTo !== null)}>
+        {!hasTeam && <AssigneeCard form={form} members={members} />}
         <Card title="For the receipt" icon="file-document-outline">
           <TextField form={form} name="purchaseOrderNumber" label="PO number" kind="code" />
         </Card>

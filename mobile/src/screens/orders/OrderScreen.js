@@ -7,9 +7,9 @@ import ScrollContent from '../../components/ScrollContent';
 import { usePermission } from '../../hooks/useCompany';
 import { useNow } from '../../hooks/useNow';
 import { selectOrder, selectOrderVehicle } from '../../store/recordSelectors';
-import { formatDayAndTime, formatShortDate } from '../../utils/dateFormat';
+import { formatShortDate } from '../../utils/dateFormat';
 import { formatCount } from '../../utils/numberFormat';
-import { countDaysInShop } from '../../utils/orderTiming';
+import { countDaysInShop, isRecentlyDelivered } from '../../utils/orderTiming';
 import { formatOrderTitle, formatPlate, joinDetails } from '../../utils/textFormat';
 import RepeatJobButton from '../history/RepeatJobButton';
 import LinesCard from '../lines/LinesCard';
@@ -33,7 +33,7 @@ function describeStay(order, now) {
     return `closed ${formatShortDate(order.closedAt)}`;
   }
   if (isOrderBooked(order)) {
-    return order.bookedFor ? `booked for ${formatDayAndTime(order.bookedFor)}` : 'booked, no date';
+    return 'booked';
   }
   if (isOrderInCorrection(order)) {
     return `left ${formatShortDate(order.previousDeliveryAt)}`;
@@ -43,17 +43,18 @@ function describeStay(order, now) {
 }
 
 function ManagerSections({ order, mediaCapture }) {
+  const showsRemindersFirst = isRecentlyDelivered(order, useNow());
   return (
     <>
       <OrderNotice order={order} />
-      {!isOrderOpen(order) && <RemindersCard order={order} />}
+      {showsRemindersFirst && <RemindersCard order={order} />}
       <LinesCard order={order} renderBadge={(lines) => <ApprovalPill order={order} lines={lines} />} />
       <MediaCard order={order} mediaCapture={mediaCapture} />
       <NotesCard order={order} />
       <WorkChangesCard order={order} />
       <QuotesCard order={order} />
       <PaymentsCard order={order} />
-      {isOrderOpen(order) && <RemindersCard order={order} />}
+      {!showsRemindersFirst && <RemindersCard order={order} />}
     </>
   );
 }

@@ -1,4 +1,4 @@
-import { isOrderOnHold, isOrderOpen } from '@hoistbook/domain';
+import { isOrderBooked, isOrderOnHold, isOrderOpen } from '@hoistbook/domain';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
@@ -13,7 +13,7 @@ import { SPACING } from '../../constants/theme';
 import { usePermission } from '../../hooks/useCompany';
 import { useNow } from '../../hooks/useNow';
 import { useWriteAction } from '../../hooks/useWriteAction';
-import { selectMemberName, selectMembers } from '../../store/sessionSelectors';
+import { selectActiveMembers, selectMemberName, selectMembers } from '../../store/sessionSelectors';
 import { formatDayAndTime } from '../../utils/dateFormat';
 import { isOrderLate } from '../../utils/orderTiming';
 import { capitalizeText, formatShortName, joinDetails } from '../../utils/textFormat';
@@ -27,23 +27,32 @@ import StatusProgress from './StatusProgress';
 // A longer complaint gets a smaller font.
 const MAX_TITLE_LENGTH = 90;
 
-function selectAssigneeName(state, { assignedTo }) {
+/** Returns null for an unassigned order that is closed, or whose shop has one member. */
+function selectAssigneeName(state, order) {
+  const { assignedTo } = order;
   if (!assignedTo) {
-    return 'Unassigned';
+    return isOrderOpen(order) && selectActiveMembers(state).length > 1 ? 'Unassigned' : null;
   }
   const members = selectMembers(state);
   const assignee = members.find((member) => member.userId === assignedTo);
   return assignee ? formatShortName(assignee, members) : selectMemberName(state, assignedTo);
 }
 
+function describeSchedule(order, isLate) {
+  if (isOrderBooked(order) && order.bookedFor) {
+    return `drop-off ${formatDayAndTime(order.bookedFor)}`;
+  }
+  return order.promisedAt && `${isLate ? 'late since' : 'due'} ${formatDayAndTime(order.promisedAt)}`;
+}
+
 function ScheduleText({ order, showsAssignee }) {
   const assigneeName = useSelector((state) => selectAssigneeName(state, order));
   const isLate = isOrderLate(order, useNow());
-  const deadline =
-    order.promisedAt && isOrderOpen(order) && `${isLate ? 'was due' : 'due'} ${formatDayAndTime(order.promisedAt)}`;
   return (
     <Text variant="small" color={isLate ? 'primaryPressed' : 'secondaryText'}>
-      {capitalizeText(joinDetails(showsAssignee && assigneeName, deadline))}
+      {capitalizeText(
+        joinDetails(showsAssignee && assigneeName, isOrderOpen(order) && describeSchedule(order, isLate)),
+      )}
     </Text>
   );
 }

@@ -35,7 +35,10 @@ export default function AllocationSummary({ moves, allocations, balanceDue }) {
   const isOverpayment = compareAmounts(remainingBalance, 0) < 0;
   return (
     <View>
-      <Text weight="medium">Pays {formatCount(allocations.length, 'order')}, oldest first</Text>
+      <Text weight="medium">
+        Pays {formatCount(allocations.length, 'order')}
+        {allocations.length > 1 && ', oldest first'}
+      </Text>
       {moves.length > 0 && (
         <Text variant="small" color="secondaryText">
           The {formatAmount(sumAllocations(moves))} overpaid earlier is used first.

@@ -8,12 +8,13 @@ import { describeBalance } from './balanceDisplay';
 export default function BalanceRow({ order }) {
   const formatAmount = useAmountFormat();
   const { label, amount } = describeBalance(order);
+  const hasCredits = getActiveCredits(order).length > 0;
   return (
     <RowFrame>
-      {getActiveCredits(order).length > 0 && (
-        <AmountLine label="Price after credits" value={formatAmount(calculateChargedTotal(order))} />
+      {hasCredits && <AmountLine label="Price after credits" value={formatAmount(calculateChargedTotal(order))} />}
+      {(hasCredits || order.payments.length > 1) && (
+        <AmountLine label="Paid so far" value={formatAmount(calculatePaidTotal(order))} />
       )}
-      <AmountLine label="Paid so far" value={formatAmount(calculatePaidTotal(order))} />
       <AmountLine label={label} value={formatAmount(amount)} isTotal />
     </RowFrame>
   );

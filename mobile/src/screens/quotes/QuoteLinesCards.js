@@ -4,6 +4,7 @@ import Card from '../../components/Card';
 import MessageRow from '../../components/lists/MessageRow';
 import { useCompany } from '../../hooks/useCompany';
 import { formatMoney } from '../../utils/numberFormat';
+import { getLinesTitle } from '../lines/lineDisplay';
 import ReadOnlyLines from '../lines/ReadOnlyLines';
 import TotalsRow from '../lines/TotalsRow';
 import { describeLineChange, formatLineTitle } from './workDisplay';
@@ -47,7 +48,7 @@ export default function QuoteLinesCards({ order, quote }) {
           <WorkRows lines={earlierLines} currency={currency} />
         </Card>
       )}
-      <Card title={isSplit ? askedTitle : 'Parts and labor'} icon="wrench-outline" isList>
+      <Card title={isSplit ? askedTitle : getLinesTitle(lines)} icon="wrench-outline" isList>
         <WorkRows lines={mainLines} askedItems={newItems} currency={currency} />
         {!isSplit && totalsRow}
       </Card>

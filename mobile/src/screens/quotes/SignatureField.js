@@ -47,9 +47,17 @@ export default function SignatureField({ initialPath, onChange }) {
             <Signature path={drawing.path} />
           </View>
         </GestureDetector>
-        <Button variant="link" aria-label="Clear signature" onPress={() => setDrawing({ path: '', lastPoint: null })}>
-          Clear
-        </Button>
+        <View style={styles.clearButton}>
+          {drawing.path !== '' && (
+            <Button
+              variant="link"
+              aria-label="Clear signature"
+              onPress={() => setDrawing({ path: '', lastPoint: null })}
+            >
+              Clear
+            </Button>
+          )}
+        </View>
       </View>
     </FieldFrame>
   );
@@ -58,4 +66,6 @@ export default function SignatureField({ initialPath, onChange }) {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
   pad: { flex: 1 },
+  // The width is fixed so that the pad keeps its scale when the button appears during the first stroke.
+  clearButton: { width: 64 },
 });

@@ -47,8 +47,8 @@ function IssueReceiptForm({ order }) {
       }
     >
       <ScrollContent>
-        <IssueReceiptNotice order={order} form={form} />
         <AmountDueCard order={order} />
+        <IssueReceiptNotice order={order} form={form} />
         {(hasFinalBalanceDue(order) || form.hasTypedAmount) && (
           <ReceiptPaymentCard order={order} customer={customer} form={form} />
         )}

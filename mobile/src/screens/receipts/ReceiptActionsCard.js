@@ -32,7 +32,7 @@ export default function ReceiptActionsCard({ order, receipt, onShare }) {
     <Card isList>
       <ListRow icon="file-pdf-box" title="Share PDF again" onPress={onShare} />
       <ListRow icon="printer-outline" title="View or print" onPress={handlePrint} />
-      {hasRefundableAmount(order) && <ListRow icon="cash-refund" title="Give a refund" onPress={handleRefund} />}
+      {hasRefundableAmount(order) && <ListRow icon="cash-refund" title="Record refund" onPress={handleRefund} />}
       {!receipt.voidedAt && (
         <ListRow
           icon="cancel"

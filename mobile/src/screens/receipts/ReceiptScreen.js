@@ -68,7 +68,6 @@ function ReceiptDetails({ order, receipt, change }) {
       footer={<ReceiptFooterButton order={order} receipt={receipt} onShare={handleShare} />}
     >
       <ScrollContent canRefresh>
-        <ReceiptNotice order={order} receipt={receipt} change={change} />
         <DocumentSummaryCard
           order={order}
           snapshot={snapshot}
@@ -79,6 +78,7 @@ function ReceiptDetails({ order, receipt, change }) {
             {joinDetails(`Issued ${formatDayAndTime(receipt.issuedAt)}`, dueText)}
           </Text>
         </DocumentSummaryCard>
+        <ReceiptNotice order={order} receipt={receipt} change={change} />
         {!receipt.voidedAt && isRecentlyDelivered(order, now) && (
           <Card isList>
             <SuggestedReminderRow order={order} kind="nextService" />

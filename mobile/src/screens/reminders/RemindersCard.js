@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 
 import Card from '../../components/Card';
-import MessageRow from '../../components/lists/MessageRow';
 import PreviewRows from '../../components/lists/PreviewRows';
 import { useOverlay } from '../../context/OverlayContext';
 import { usePermission } from '../../hooks/useCompany';
@@ -47,9 +46,6 @@ export default function RemindersCard({ order, customerId = order.customerId }) 
         showAllLabel="Show all reminders"
         onShowAll={() => navigation.navigate('LinkedReminders', link)}
       />
-      {reminders.length === 0 && !suggestsNextService && (
-        <MessageRow>Get an alert when it’s time to follow up.</MessageRow>
-      )}
     </Card>
   );
 }

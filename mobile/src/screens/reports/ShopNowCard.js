@@ -53,17 +53,13 @@ export default function ShopNowCard({ openOrders, now }) {
           ))}
         </Fill>
       </Row>
-      {lateCount > 0 ? (
+      {lateCount > 0 && (
         <Notice
           tone="danger"
           icon="clock-alert-outline"
           action={{ label: 'Show late', onPress: () => showOrders('Late', { isLate: true }) }}
         >
           {formatCount(lateCount, 'vehicle is', 'vehicles are')} late.
-        </Notice>
-      ) : (
-        <Notice tone="success" icon="check">
-          Nothing is late.
         </Notice>
       )}
     </Card>

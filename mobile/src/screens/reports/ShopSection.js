@@ -17,24 +17,23 @@ export default function ShopSection() {
   const openOrders = useSelector(selectOrdersInShop);
   const handleSeeAll = () => navigation.navigate('OpenOrders', { title: 'All vehicles', filter: {} });
 
+  if (openOrders.length === 0) {
+    return null;
+  }
   return (
     <>
       <ShopNowCard openOrders={openOrders} now={now} />
-      {openOrders.length > 0 && (
-        <>
-          <Card
-            title="Longest in the shop"
-            icon="timer-sand"
-            isList
-            action={{ label: 'See all', name: 'See all vehicles', onPress: handleSeeAll }}
-          >
-            {openOrders.slice(0, LONGEST_STAY_COUNT).map((order) => (
-              <BoardRow key={order.id} order={order} now={now} />
-            ))}
-          </Card>
-          <TechnicianCard openOrders={openOrders} now={now} />
-        </>
-      )}
+      <Card
+        title="Longest in the shop"
+        icon="timer-sand"
+        isList
+        action={{ label: 'See all', name: 'See all vehicles', onPress: handleSeeAll }}
+      >
+        {openOrders.slice(0, LONGEST_STAY_COUNT).map((order) => (
+          <BoardRow key={order.id} order={order} now={now} />
+        ))}
+      </Card>
+      {openOrders.some((order) => order.assignedTo) && <TechnicianCard openOrders={openOrders} now={now} />}
     </>
   );
 }

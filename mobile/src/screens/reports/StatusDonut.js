@@ -6,7 +6,6 @@ import { COLORS } from '../../constants/theme';
 import { formatCount } from '../../utils/numberFormat';
 
 const INNER_RADIUS_RATIO = 0.68;
-const EMPTY_RING = [{ value: 1, color: COLORS.border }];
 
 /** `segments` are `{ label, value, color }`, where `value` counts vehicles. */
 export default function StatusDonut({ segments, radius }) {
@@ -18,7 +17,7 @@ export default function StatusDonut({ segments, radius }) {
     <View accessible role="img" aria-label={[formatCount(vehicleCount, 'vehicle'), ...descriptions].join('; ')}>
       <PieChart
         donut
-        data={vehicleCount > 0 ? visibleSegments : EMPTY_RING}
+        data={visibleSegments}
         radius={radius}
         innerRadius={radius * INNER_RADIUS_RATIO}
         innerCircleColor={COLORS.card}

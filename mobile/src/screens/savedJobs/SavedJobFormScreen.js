@@ -7,7 +7,6 @@ import FieldMessage from '../../components/forms/FieldMessage';
 import SubmitButton from '../../components/forms/SubmitButton';
 import TextField from '../../components/forms/TextField';
 import IconButton from '../../components/IconButton';
-import MessageRow from '../../components/lists/MessageRow';
 import Screen from '../../components/Screen';
 import ScrollContent from '../../components/ScrollContent';
 import { useOverlay } from '../../context/OverlayContext';
@@ -101,11 +100,7 @@ export default function SavedJobFormScreen({ route: { params } }) {
           {pricedLines.map((line, index) => (
             <LineRow key={index} line={line} currency={currency} onPress={() => handleEdit(index)} />
           ))}
-          {lines.length > 0 ? (
-            <TotalsRow lines={pricedLines} currency={currency} taxLabel={taxLabel} />
-          ) : (
-            <MessageRow>No parts or labor yet.</MessageRow>
-          )}
+          {lines.length > 0 && <TotalsRow lines={pricedLines} currency={currency} taxLabel={taxLabel} />}
         </Card>
         <FieldMessage
           error={form.getError('lines')}

@@ -8,19 +8,21 @@ import { selectIsOffline } from '../../store/sessionSelectors';
 import { formatShortDate } from '../../utils/dateFormat';
 import { joinDetails } from '../../utils/textFormat';
 
-function getEmptyMessage({ invites, error, isOffline }) {
+function getEmptyMessage({ error, isOffline }) {
   if (isOffline) {
     return 'Connect to see pending invites.';
   }
-  if (error) {
-    return 'Couldn’t load the invites. Pull down to try again.';
-  }
-  return invites ? 'None right now. An invite stays here until its code is used.' : 'Loading…';
+  return error ? 'Couldn’t load the invites. Pull down to try again.' : null;
 }
 
 /** `invites` and `error` come from `usePendingInvites`. */
 export default function InvitesCard({ invites, error, onOpen }) {
   const isOffline = useSelector(selectIsOffline);
+  const emptyMessage = getEmptyMessage({ error, isOffline });
+  const hasInvites = invites?.length > 0;
+  if (!hasInvites && !emptyMessage) {
+    return null;
+  }
   return (
     <Card title="Pending invites" icon="email-fast-outline" isList>
       {invites?.map((invite) => (
@@ -32,7 +34,7 @@ export default function InvitesCard({ invites, error, onOpen }) {
           onPress={() => onOpen(invite)}
         />
       ))}
-      {!invites?.length && <MessageRow>{getEmptyMessage({ invites, error, isOffline })}</MessageRow>}
+      {!hasInvites && <MessageRow>{emptyMessage}</MessageRow>}
     </Card>
   );
 }

@@ -6,7 +6,11 @@ import SelectionMark from '../../components/SelectionMark';
 import { ROLE_LABELS } from '../../constants/labels';
 
 const ROLE_OPTIONS = [
-  { role: 'staff', icon: 'account-wrench-outline', description: 'Works on their own jobs: status, notes and photos.' },
+  {
+    role: 'staff',
+    icon: 'account-wrench-outline',
+    description: 'Works on their own orders: status, notes and photos.',
+  },
   {
     role: 'manager',
     icon: 'account-tie-outline',
