@@ -19,6 +19,12 @@ export function normalizeSearchValue(text) {
     .replace(SEPARATOR_PATTERN, '');
 }
 
+/** True when `fullName` contains `typedName` from the start of a word. So "Ann" matches "Anna Lee", but not "Joanna". */
+export function matchesName(fullName, typedName) {
+  const words = fullName.split(/\s+/).map(normalizeSearchValue);
+  return words.some((word, index) => words.slice(index).join('').startsWith(normalizeSearchValue(typedName)));
+}
+
 /** Builds the text that search terms are matched against. Empty and repeated `values` are skipped. */
 export function buildSearchText(values) {
   const words = values.filter(Boolean).map((value) => normalizeSearchValue(normalizeNumerals(String(value))));

@@ -5,6 +5,7 @@ import {
   buildSearchText,
   buildVehicleSearchText,
   listDocumentNames,
+  matchesName,
   matchesSearchTerms,
   parseRecordNumber,
   parseSearchTerms,
@@ -114,3 +115,14 @@ test('a draft quote has no document name', () => {
 
   assert.deepEqual(listDocumentNames(order), []);
 });
+
+for (const [typedName, isMatch] of [
+  ['joanna obrien', true],
+  ['Jo', true],
+  ['O’Brien', true],
+  ['Ann', false],
+]) {
+  test(`matchesName returns ${isMatch} for "${typedName}" and Joanna O’Brien`, () => {
+    assert.equal(matchesName('Joanna O’Brien', typedName), isMatch);
+  });
+}
