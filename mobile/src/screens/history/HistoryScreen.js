@@ -18,7 +18,7 @@ export default function HistoryScreen() {
     <DrawerScreen title="History">
       <ListToolbar>
         <SearchField placeholder="Plate, customer, number or work" value={query} onChangeText={setQuery} />
-        <ChipGroup isSingleLine label="Show" options={FILTER_OPTIONS} value={filterName} onChange={setFilterName} />
+        <ChipGroup fillsWidth label="Show" options={FILTER_OPTIONS} value={filterName} onChange={setFilterName} />
       </ListToolbar>
       <HistoryList key={filterName} query={deferredQuery} filterName={filterName} onChangeFilter={setFilterName} />
     </DrawerScreen>
