@@ -41,6 +41,7 @@ const FEATURED_VISITS = [
     openedDay: -3,
     refund: { amount: '22.00', reason: 'Old battery returned' },
   },
+  { plate: '7PQA093', job: DEMO_JOBS.battery, status: 'ready', openedDay: -5, noChargeReason: 'Warranty' },
   {
     plate: 'GHT-3320',
     job: DEMO_JOBS.timingBelt,
@@ -74,6 +75,7 @@ const FEATURED_VISITS = [
     status: 'in_progress',
     openedDay: -1,
     promisedDay: 4,
+    depositAmount: '150.00',
     hold: { reason: 'Waiting for parts', untilDay: 3 },
   },
   {

@@ -121,6 +121,16 @@ async function holdOrder({ orderId, manager, writeAs }, { reason, untilDay }) {
   await writeAs(manager, updateOrder, orderId, { holdReason: reason, holdUntil });
 }
 
+async function takeDeposit({ visit: { paymentMethod }, orderId, manager, writeAs }, amount) {
+  await writeAs(manager, createPayment, null, { orderId, paymentMethod, amount });
+}
+
+async function deliverAtNoCharge({ orderId, manager, write, writeAs }, reason) {
+  const { total } = await write(getOrder, { params: { id: orderId } });
+  await writeAs(manager, createCredit, null, { orderId, amount: total, reason });
+  await writeAs(manager, changeStatus, orderId, { fromStatus: 'ready', status: 'delivered', overrideReason: reason });
+}
+
 /** The server dates a credit note at the current time, so its refund gets that time too. */
 async function refundOrder({ visit: { paymentMethod }, orderId, write }, { amount, reason }) {
   const refundId = randomUUID();
@@ -129,7 +139,7 @@ async function refundOrder({ visit: { paymentMethod }, orderId, write }, { amoun
   await write(createCredit, { body: { orderId, refundId, amount, reason }, writtenAt });
 }
 
-/** Takes one order to `visit.status` through the real controllers. */
+/** Takes one order to `visit.status` through the real controllers, and then applies the visit's optional steps. */
 export async function seedDemoOrder(shop, visit) {
   const context = createOrderContext(shop, visit);
   const { orderId, quoteId, manager, writeAs } = context;
@@ -146,8 +156,14 @@ export async function seedDemoOrder(shop, visit) {
   if (visit.foundWork) {
     await seedFoundWork(context, visit.foundWork);
   }
+  if (visit.depositAmount) {
+    await takeDeposit(context, visit.depositAmount);
+  }
   if (visit.hold) {
     await holdOrder(context, visit.hold);
+  }
+  if (visit.noChargeReason) {
+    await deliverAtNoCharge(context, visit.noChargeReason);
   }
   if (visit.refund) {
     await refundOrder(context, visit.refund);

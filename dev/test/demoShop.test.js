@@ -39,6 +39,7 @@ for (const [description, matchesOrder, expectedCount] of [
   ['in the shop', isOrderInShop, 10],
   ['booked', isOrderBooked, 2],
   ['on hold', isOrderOnHold, 1],
+  ['with a deposit', ({ payments }) => payments.length > 0, 1],
   ['with found work', hasFoundWork, 1],
   ['with a rejected quote', isQuoteRejected, 1],
   ['with a discount', ({ lines }) => calculateDiscountTotal(lines) !== '0.00', 1],
@@ -79,6 +80,13 @@ test('the refunded order has a credit note and no balance', async () => {
   const { credits, balanceDue } = await findFirstMatch('orders', 'C-1');
 
   assert.deepEqual([credits[0].amount, balanceDue], ['22.00', '0.00']);
+});
+
+test('the warranty order is delivered with no receipt and no balance', async () => {
+  const { items } = await readBody(client.get('/orders?search=7PQA093'));
+
+  const { status, receipts, balanceDue } = items.find(({ credits }) => credits.length > 0);
+  assert.deepEqual([status, receipts, balanceDue], ['delivered', [], '0.00']);
 });
 
 test('the demo shop has saved jobs that its orders have used', async () => {
