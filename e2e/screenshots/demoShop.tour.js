@@ -16,6 +16,12 @@ import {
 } from '../support/app.js';
 import { captureScreen, captureSection } from './capture.js';
 
+const CUSTOMER_FILE = {
+  name: 'customers.csv',
+  mimeType: 'text/csv',
+  buffer: Buffer.from('Name,Phone,Plate,Make,Model\nDana Whitfield,(217) 555-0101,ABC-1234,Honda,Civic\n'),
+};
+
 async function signInAs(page, role) {
   await signIn(page, DEMO_ACCOUNTS.find((account) => account.role === role).email);
   await getHeading(page, 'Shop board').waitFor();
@@ -153,6 +159,23 @@ test('quotes, history and reports', async ({ page, context }) => {
   await pressButton(page, 'Back');
   await context.setOffline(true);
   await captureSection(page, /\d{4}$/, 'reports-offline');
+});
+
+test('saved jobs and an import preview', async ({ page }) => {
+  await signInAs(page, 'manager');
+  await openDrawerItem(page, 'Settings');
+  await pressRow(page, 'Saved jobs');
+  await captureScreen(page, 'saved-jobs');
+  await pressRow(page, 'Front brakes');
+  await captureScreen(page, 'saved-job-form');
+  await pressButton(page, 'Close');
+  await pressButton(page, 'Back');
+  await pressRow(page, 'Import customers');
+  const chooserPromise = page.waitForEvent('filechooser');
+  await pressButton(page, 'Choose a file');
+  await (await chooserPromise).setFiles(CUSTOMER_FILE);
+  await getHeading(page, 'Columns').waitFor();
+  await captureScreen(page, 'import-preview');
 });
 
 test('reminders, team, plan and business details', async ({ page }) => {
