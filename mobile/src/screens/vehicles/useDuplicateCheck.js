@@ -1,4 +1,4 @@
-import { findSimilarVehicle, normalizeSearchValue } from '@hoistbook/domain';
+import { findSimilarVehicle, matchesName } from '@hoistbook/domain';
 import { useStore } from 'react-redux';
 
 import { useOverlay } from '../../context/OverlayContext';
@@ -16,12 +16,10 @@ function assertPlateIsUnique(state, { id, plate }) {
   }
 }
 
-/** An unsaved `customer` whose name is part of the owner's is taken to be the owner. */
+/** An unsaved `customer` whose name matches the owner's is taken to be the owner. */
 function selectIsOwner(state, vehicle, customer) {
   const ownerName = selectCustomer(state, vehicle.customerId)?.name ?? '';
-  return customer.isNew
-    ? normalizeSearchValue(ownerName).includes(normalizeSearchValue(customer.name))
-    : customer.id === vehicle.customerId;
+  return customer.isNew ? matchesName(ownerName, customer.name) : customer.id === vehicle.customerId;
 }
 
 /**
