@@ -6,10 +6,10 @@ import {
   parseRecordNumber,
   parseSearchTerms,
   putRecordFirst,
-  sortLongestFirst,
 } from '@hoistbook/domain';
-import { createSelectorCreator, lruMemoize } from '@reduxjs/toolkit';
+import { createSelector, createSelectorCreator, lruMemoize } from '@reduxjs/toolkit';
 
+import { createNarrowingSearch } from './createNarrowingSearch';
 import {
   selectCustomer,
   selectOrders,
@@ -43,39 +43,46 @@ export const selectNumberedOrder = createSearchSelector([selectOrders, selectRol
 const selectNumberedCustomer = (state, query) => selectCustomer(state, selectNumberedOrder(state, query)?.customerId);
 const selectNumberedVehicle = (state, query) => selectVehicle(state, selectNumberedOrder(state, query)?.vehicleId);
 
-/** Returns the `records` whose own search text contains every one of `terms`. */
-function filterByTerms(records, terms) {
-  return terms.reduce((matches, term) => matches.filter(({ searchText }) => searchText.includes(term)), records);
-}
-
-/** For a typed name or phone, which must not match vehicles: "Ford" is then a person. */
-export const selectCustomersByNameOrPhone = createSearchSelector([selectSortedCustomers], (customers, query) =>
-  filterByTerms(customers, parseSearchTerms(query)),
+const selectVehicleSearch = createSelector([selectVehicles], (vehicles) =>
+  createNarrowingSearch(vehicles, (term) => (vehicle) => vehicle.searchText.includes(term)),
 );
 
-/** The customers that match only together with their vehicles. */
-const selectCustomersByVehicle = createSearchSelector(
-  [selectSortedCustomers, selectVehicles, selectVehicleLookup],
-  (customers, vehicles, getVehicles, query) => {
-    const [longestTerm, ...otherTerms] = sortLongestFirst(parseSearchTerms(query));
-    if (!longestTerm) {
-      return [];
+/** A term can match the customer or any of their vehicles. */
+const selectCustomerSearch = createSelector([selectSortedCustomers, selectVehicleSearch], (customers, findVehicles) =>
+  createNarrowingSearch(customers, (term) => {
+    const ownerIds = new Set(findVehicles(term).map((vehicle) => vehicle.customerId));
+    return (customer) => customer.searchText.includes(term) || ownerIds.has(customer.id);
+  }),
+);
+
+/** `ownMatches` match by name or phone, and `vehicleMatches` only together with their vehicles. Both are sorted by name. */
+const selectCustomerMatches = createSearchSelector(
+  [selectCustomerSearch, selectVehicleLookup],
+  (findCustomers, getVehicles, query) => {
+    const terms = parseSearchTerms(query);
+    const [firstTerm = '', ...otherTerms] = terms;
+    const hasTerm = ({ id, searchText }, term) =>
+      searchText.includes(term) || getVehicles(id).some((vehicle) => vehicle.searchText.includes(term));
+    const matches = { ownMatches: [], vehicleMatches: [] };
+    for (const customer of findCustomers(firstTerm)) {
+      if (matchesSearchTerms(customer.searchText, terms)) {
+        matches.ownMatches.push(customer);
+      } else if (otherTerms.every((term) => hasTerm(customer, term))) {
+        matches.vehicleMatches.push(customer);
+      }
     }
-    const ownerIds = new Set(filterByTerms(vehicles, [longestTerm]).map((vehicle) => vehicle.customerId));
-    let matches = customers.filter(({ id, searchText }) => searchText.includes(longestTerm) || ownerIds.has(id));
-    for (const term of otherTerms) {
-      const hasTerm = ({ searchText }) => searchText.includes(term);
-      matches = matches.filter((customer) => hasTerm(customer) || getVehicles(customer.id).some(hasTerm));
-    }
-    const terms = [longestTerm, ...otherTerms];
-    return matches.filter(({ searchText }) => !matchesSearchTerms(searchText, terms));
+    return matches;
   },
 );
 
-/** The customer of an exact number, then matches of the name or phone, then matches of a vehicle, each by name. */
+/** For a typed name or phone, which must not match vehicles: "Ford" is then a person. */
+export const selectCustomersByNameOrPhone = (state, query) => selectCustomerMatches(state, query).ownMatches;
+
+/** The customer of an exact number, then matches of the name or phone, then matches of a vehicle. */
 export const selectMatchingCustomers = createSearchSelector(
-  [selectNumberedCustomer, selectCustomersByNameOrPhone, selectCustomersByVehicle],
-  (numberedCustomer, ownMatches, vehicleMatches) => putRecordFirst(numberedCustomer, ownMatches.concat(vehicleMatches)),
+  [selectNumberedCustomer, selectCustomerMatches],
+  (numberedCustomer, { ownMatches, vehicleMatches }) =>
+    putRecordFirst(numberedCustomer, ownMatches.concat(vehicleMatches)),
 );
 
 /** Returns the `vehicles` whose plate equals the joined `terms`, then starts with them, then contains them. */
@@ -93,13 +100,14 @@ function listPlateMatches(vehicles, terms) {
 /** Returns the `vehicles` that match `query` without their customer, matches of the plate first. */
 export function filterVehicles(vehicles, query) {
   const terms = parseSearchTerms(query);
-  return [...new Set([...listPlateMatches(vehicles, terms), ...filterByTerms(vehicles, terms)])];
+  const matches = vehicles.filter(({ searchText }) => matchesSearchTerms(searchText, terms));
+  return [...new Set([...listPlateMatches(matches, terms), ...matches])];
 }
 
 /** The vehicle of an exact number, then matches of the plate, then the first others in the order of their customers. */
 export const selectMatchingVehicles = createSearchSelector(
-  [selectNumberedVehicle, selectMatchingCustomers, selectVehicles, selectVehicleLookup],
-  (numberedVehicle, customers, vehicles, getVehicles, query) => {
+  [selectNumberedVehicle, selectMatchingCustomers, selectVehicleSearch, selectVehicleLookup],
+  (numberedVehicle, customers, findVehicles, getVehicles, query) => {
     const terms = parseSearchTerms(query);
     if (terms.length === 0) {
       return [];
@@ -111,7 +119,7 @@ export const selectMatchingVehicles = createSearchSelector(
           matchesSearchTerms(`${vehicle.searchText} ${customer.searchText}`, terms),
         ),
       );
-    const matches = [...new Set([...listPlateMatches(vehicles, terms), ...otherMatches])];
+    const matches = [...new Set([...listPlateMatches(findVehicles(terms[0]), terms), ...otherMatches])];
     return putRecordFirst(numberedVehicle, matches.slice(0, MAX_VEHICLE_COUNT));
   },
 );

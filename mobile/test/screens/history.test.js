@@ -80,6 +80,19 @@ test('a word from a line finds an order that is not cached', async () => {
   expect(screen.queryByText('Due for service')).toBeNull();
 });
 
+test('older orders that still match stay listed while a search loads', async () => {
+  const shop = await createShop();
+  await createPastOrder(shop.client, { complaint: 'Squeal' });
+  await createPastOrder(shop.client, { complaint: 'Due for service' });
+  await openHistory(shop);
+  await screen.findByText('Squeal');
+
+  fireEvent.changeText(screen.getByLabelText(SEARCH_LABEL), 'sque');
+
+  expect(screen.getByText('Squeal')).toBeVisible();
+  expect(screen.queryByText('Due for service')).toBeNull();
+});
+
 test('the Unpaid filter leaves out paid orders', async () => {
   const shop = await createShop();
   await createPastOrder(shop.client, { complaint: 'Squeal', isPaid: false });

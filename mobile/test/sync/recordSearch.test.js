@@ -1,7 +1,9 @@
+import { removePluralEnding } from '@hoistbook/domain';
 import * as fc from 'fast-check';
 
 import { createCustomer, createShop, createVehicle } from '../../../dev/testing/factories';
 import { createIncrementalSort } from '../../src/store/createIncrementalSort';
+import { createNarrowingSearch } from '../../src/store/createNarrowingSearch';
 import { selectMatchingCustomers, selectMatchingVehicles } from '../../src/store/recordSearch';
 import { openStore } from '../support/syncedStore';
 
@@ -44,4 +46,32 @@ test('every result of an incremental sort equals a full sort, and stays unchange
   });
 
   fc.assert(property, { seed: 1 });
+});
+
+test('every result of a narrowing search equals a search of all records', () => {
+  const words = ['bat', 'battery', 'batteries', 'brake', 'brakes'];
+  const terms = words.flatMap((word) => Array.from(word, (_, index) => word.slice(0, index + 1)));
+  const createTermMatcher = (term) => (word) => word.includes(removePluralEnding(term));
+
+  for (const previousTerm of terms) {
+    for (const term of terms) {
+      const findMatches = createNarrowingSearch(words, createTermMatcher);
+      findMatches(previousTerm);
+
+      expect(findMatches(term)).toEqual(words.filter(createTermMatcher(term)));
+    }
+  }
+});
+
+test('a longer term is checked only against the matches of the previous one', () => {
+  const checkedWords = [];
+  const findMatches = createNarrowingSearch(['brake', 'belt', 'oil'], (term) => (word) => {
+    checkedWords.push(word);
+    return word.includes(term);
+  });
+
+  findMatches('b');
+  findMatches('br');
+
+  expect(checkedWords).toEqual(['brake', 'belt', 'oil', 'brake', 'belt']);
 });

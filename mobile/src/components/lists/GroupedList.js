@@ -6,11 +6,9 @@ import { formatNumber } from '../../utils/numberFormat';
 import Row from '../Row';
 import SyncRefreshControl from '../SyncRefreshControl';
 import Text from '../Text';
+import { useListWindow } from './useListWindow';
 
 const ADD_BUTTON_CLEARANCE = 92;
-// In screen heights. The default of 21 renders over 100 off-screen rows. At 3, VirtualizedList can stop adding rows
-// after a fast scroll.
-const WINDOW_SIZE = 5;
 
 function renderSectionHeader({ section: { title, count } }) {
   if (!title) {
@@ -35,6 +33,7 @@ function renderSectionHeader({ section: { title, count } }) {
  */
 export default function GroupedList({ sections, renderRow, query, header, emptyState, onRefresh, ...listProps }) {
   const insets = useSafeAreaInsets();
+  const [key, windowProps] = useListWindow(query);
 
   function renderItem({ item, index, section }) {
     return (
@@ -48,18 +47,17 @@ export default function GroupedList({ sections, renderRow, query, header, emptyS
 
   return (
     <SectionList
-      key={query}
+      key={key}
       sections={sections.filter((section) => section.data.length > 0)}
       renderItem={renderItem}
       renderSectionHeader={renderSectionHeader}
       ListHeaderComponent={header}
       ListEmptyComponent={emptyState}
       refreshControl={<SyncRefreshControl onRefresh={onRefresh} />}
-      initialNumToRender={query ? 8 : 20}
-      windowSize={WINDOW_SIZE}
       stickySectionHeadersEnabled={false}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + ADD_BUTTON_CLEARANCE }]}
+      {...windowProps}
       {...listProps}
     />
   );

@@ -1,7 +1,5 @@
-import { ActivityIndicator, StyleSheet } from 'react-native';
-
-import { COLORS, SPACING } from '../../constants/theme';
 import EmptyState from '../EmptyState';
+import ListSpinner from './ListSpinner';
 
 const NO_MATCHES = { icon: 'magnify', title: 'No matches', message: 'Check the spelling, or try fewer letters.' };
 
@@ -14,11 +12,7 @@ export const NOT_CACHED = {
 /** An EmptyState that shows "No matches" by default, once the `lookupState` of `useNumberLookup` is complete. */
 export default function SearchEmptyState({ lookupState = 'complete', ...props }) {
   if (lookupState === 'loading') {
-    return <ActivityIndicator aria-label="Looking up the number" color={COLORS.primary} style={styles.spinner} />;
+    return <ListSpinner label="Looking up the number" />;
   }
   return <EmptyState {...NO_MATCHES} {...props} {...(lookupState === 'failed' && NOT_CACHED)} />;
 }
-
-const styles = StyleSheet.create({
-  spinner: { padding: SPACING.xl },
-});

@@ -4,6 +4,7 @@ import { SPACING } from '../../constants/theme';
 import SearchField from '../forms/SearchField';
 import ListToolbar from '../lists/ListToolbar';
 import SearchEmptyState from '../lists/SearchEmptyState';
+import { useListWindow } from '../lists/useListWindow';
 import Sheet from './Sheet';
 
 /** A searchable picker. The caller holds `query` and passes the matching `items`, which have an `id`. */
@@ -17,15 +18,16 @@ export default function SearchSheet({
   lookupState,
   onClose,
 }) {
+  const [key, windowProps] = useListWindow(query);
   return (
     <Sheet title={title} layout="list" onClose={onClose}>
       <ListToolbar>
         <SearchField placeholder={placeholder} value={query} onChangeText={onChangeQuery} autoFocus />
       </ListToolbar>
       <FlatList
-        key={query}
+        key={key}
         data={items}
-        windowSize={5}
+        {...windowProps}
         renderItem={({ item }) => renderRow(item)}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.list}

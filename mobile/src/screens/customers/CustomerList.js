@@ -22,7 +22,7 @@ const CustomerLinkRow = memo(function CustomerLinkRow({ customer }) {
   );
 });
 
-function CustomerList({ query }) {
+export default function CustomerList({ query }) {
   const navigation = useNavigation();
   const customers = useCustomerSearch(query);
   const lookupState = useNumberLookup(query);
@@ -48,5 +48,3 @@ function CustomerList({ query }) {
     />
   );
 }
-
-export default memo(CustomerList);

@@ -1,10 +1,11 @@
-import { memo, useMemo } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import GroupedList from '../../components/lists/GroupedList';
+import ListSpinner from '../../components/lists/ListSpinner';
 import Notice from '../../components/Notice';
-import { COLORS, SPACING } from '../../constants/theme';
+import { SPACING } from '../../constants/theme';
 import { useNumberLookup } from '../../hooks/useNumberLookup';
 import { selectNumberedOrder } from '../../store/recordSearch';
 import { getErrorMessage } from '../../utils/AppError';
@@ -14,7 +15,7 @@ import { buildMonthSections, HISTORY_FILTERS, selectMatchingClosedOrders } from 
 import { useOlderOrders } from './useOlderOrders';
 
 /** The order of an exact number comes first, whatever its status and the filter. */
-function HistoryList({ query, filterName, onChangeFilter }) {
+export default function HistoryList({ query, filterName, onChangeFilter }) {
   const filter = HISTORY_FILTERS[filterName];
   const params = useMemo(() => filter.params && { ...filter.params, search: query }, [filter, query]);
   const { summaries, loadState, oldestClosedAt = '', error, loadNextPage } = useOlderOrders(params);
@@ -65,11 +66,7 @@ function HistoryList({ query, filterName, onChangeFilter }) {
             />
           )
         }
-        ListFooterComponent={
-          isLoading ? (
-            <ActivityIndicator aria-label="Loading older orders" color={COLORS.primary} style={styles.spinner} />
-          ) : null
-        }
+        ListFooterComponent={isLoading ? <ListSpinner label="Loading older orders" /> : null}
       />
     </>
   );
@@ -77,7 +74,4 @@ function HistoryList({ query, filterName, onChangeFilter }) {
 
 const styles = StyleSheet.create({
   notice: { paddingVertical: SPACING.xs, paddingHorizontal: SPACING.lg },
-  spinner: { padding: SPACING.xl },
 });
-
-export default memo(HistoryList);

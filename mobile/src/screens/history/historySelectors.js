@@ -2,7 +2,7 @@ import { compareStrings, isOrderOpen, isOrderUnpaid } from '@hoistbook/domain';
 import { createSelector } from '@reduxjs/toolkit';
 import { startOfMonth } from 'date-fns/startOfMonth';
 
-import { selectOrderMatcher } from '../../store/orderSearch';
+import { createOrderSearchSelector } from '../../store/orderSearch';
 import { createSearchSelector, selectNumberedOrder } from '../../store/recordSearch';
 import { selectOrders } from '../../store/recordSelectors';
 import { formatMonth } from '../../utils/dateFormat';
@@ -33,8 +33,8 @@ const selectClosedOrders = createSelector([selectOrders], (orders) =>
 
 /** Returns the cached closed orders that match `query`, newest first, without the order of an exact number. */
 export const selectMatchingClosedOrders = createSearchSelector(
-  [selectNumberedOrder, selectClosedOrders, selectOrderMatcher],
-  (numberedOrder, orders, matchesQuery) => orders.filter((order) => order !== numberedOrder && matchesQuery(order)),
+  [selectNumberedOrder, createOrderSearchSelector(selectClosedOrders)],
+  (numberedOrder, orders) => orders.filter((order) => order !== numberedOrder),
 );
 
 /** Groups closed `orders` by the month of `closedAt`, newest first. */

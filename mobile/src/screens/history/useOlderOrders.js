@@ -4,15 +4,21 @@ import { shallowEqual, useDispatch, useSelector } from 'react-redux';
 
 import { fetchOlderOrderSummaries } from '../../actions/historyActions';
 import { SEARCH_DEBOUNCE_MS } from '../../actions/searchActions';
+import { selectOrderMatcher } from '../../store/orderSearch';
 import { selectOrder } from '../../store/recordSelectors';
 import { selectIsOffline } from '../../store/sessionSelectors';
 
-function createPaging(params) {
-  return { params, summaries: [], loadState: params ? 'loading' : 'complete' };
+/** Until the first page arrives, the list keeps the `summaries` of the previous search that still match. */
+function createPaging(params, summaries = []) {
+  return { params, summaries, loadState: params ? 'loading' : 'complete' };
 }
 
-function advancePaging({ params, summaries: earlierSummaries }, { items, nextCursor }) {
-  const summaries = [...earlierSummaries, ...items.map((item) => ({ ...item, ...EMPTY_ORDER_CHILDREN }))];
+function advancePaging({ params, cursor, summaries: shownSummaries }, { items, nextCursor }) {
+  // An unchanged order keeps its object, so that its row does not render again.
+  const findShown = (item) =>
+    shownSummaries.find(({ id, syncVersion }) => id === item.id && syncVersion === item.syncVersion);
+  const pageSummaries = items.map((item) => findShown(item) ?? { ...item, ...EMPTY_ORDER_CHILDREN });
+  const summaries = cursor ? [...shownSummaries, ...pageSummaries] : pageSummaries;
   return nextCursor
     ? { params, summaries, loadState: 'partial', cursor: nextCursor, oldestClosedAt: items.at(-1).closedAt }
     : { params, summaries, loadState: 'complete' };
@@ -31,8 +37,10 @@ function failPaging({ params, summaries, cursor }, error) {
 export function useOlderOrders(params) {
   const dispatch = useDispatch();
   const isOffline = useSelector(selectIsOffline);
+  const matchesQuery = useSelector((state) => selectOrderMatcher(state, params?.search ?? ''));
   const [storedPaging, setPaging] = useState(() => createPaging(params));
-  const paging = storedPaging.params === params ? storedPaging : createPaging(params);
+  const paging =
+    storedPaging.params === params ? storedPaging : createPaging(params, storedPaging.summaries.filter(matchesQuery));
   const { cursor, oldestClosedAt, error } = paging;
   const loadState = isOffline && paging.loadState !== 'complete' ? 'offline' : paging.loadState;
 

@@ -46,7 +46,7 @@ export default function NewOrderScreen({ navigation, route: { params = {} } }) {
   const store = useStore();
   const checkDuplicate = useDuplicateCheck();
   const confirmMileage = useMileageConfirmation();
-  const [query, setQuery] = useState(params.query ?? '');
+  const [lastQuery, setLastQuery] = useState(params.query ?? '');
   // `{ vehicleId }` for an existing vehicle, `{ isNewVehicle, customerId }` for a typed one, and `{}` while searching.
   const [choice, setChoice] = useState(() => selectInitialChoice(store.getState(), params));
   const [addedDeclinedLines, setAddedDeclinedLines] = useState(params.declinedLines ?? []);
@@ -95,11 +95,17 @@ export default function NewOrderScreen({ navigation, route: { params = {} } }) {
   }
 
   function handleSearchInstead() {
-    setQuery(form.values.plate || query);
+    setLastQuery(form.values.plate || lastQuery);
     handleChangeVehicle();
   }
 
-  function handleNewVehicle(customerId) {
+  function handlePickMatch(vehicleId, query) {
+    setLastQuery(query);
+    pickVehicle(vehicleId);
+  }
+
+  function handleNewVehicle(customerId, query = '') {
+    setLastQuery(query);
     setChoice({ isNewVehicle: true, customerId: customerId ?? params.customerId });
     if (!customerId && query.trim() !== '') {
       form.setValues(guessValuesFromQuery(query));
@@ -123,12 +129,7 @@ export default function NewOrderScreen({ navigation, route: { params = {} } }) {
           />
         )}
         {isSearching && !hasOwnVehicles && (
-          <VehicleSearchCard
-            query={query}
-            onChangeQuery={setQuery}
-            onPickVehicle={pickVehicle}
-            onNewVehicle={handleNewVehicle}
-          />
+          <VehicleSearchCard initialQuery={lastQuery} onPickVehicle={handlePickMatch} onNewVehicle={handleNewVehicle} />
         )}
         {vehicle && (
           <PickedVehicleCard

@@ -1,3 +1,5 @@
+import { useState } from 'react';
+
 import Card from '../../components/Card';
 import SearchField from '../../components/forms/SearchField';
 import ListRow from '../../components/lists/ListRow';
@@ -8,8 +10,9 @@ import VehicleMatchRows from './VehicleMatchRows';
 const MAX_CUSTOMER_COUNT = 2;
 const LOOKUP_TEXTS = { loading: 'Looking through older orders…', failed: 'Connect to look through older orders' };
 
-/** `onNewVehicle` gets the id of the vehicle's customer when the user picked one, and otherwise null. */
-export default function VehicleSearchCard({ query, onChangeQuery, onPickVehicle, onNewVehicle }) {
+/** Calls `onPickVehicle(vehicleId, query)`, or `onNewVehicle(customerId, query)` where `customerId` can be null. */
+export default function VehicleSearchCard({ initialQuery, onPickVehicle, onNewVehicle }) {
+  const [query, setQuery] = useState(initialQuery);
   const vehicles = useVehicleSearch(query);
   const customers = useCustomersByNameOrPhone(query);
   const lookupState = useNumberLookup(query);
@@ -23,26 +26,26 @@ export default function VehicleSearchCard({ query, onChangeQuery, onPickVehicle,
         <SearchField
           placeholder="Plate, name or phone"
           value={query}
-          onChangeText={onChangeQuery}
+          onChangeText={setQuery}
           autoCapitalize="words"
           autoFocus
         />
       </Card>
       <Card isList>
-        <VehicleMatchRows vehicles={vehicles} showsCustomer onPick={onPickVehicle} />
+        <VehicleMatchRows vehicles={vehicles} showsCustomer onPick={(vehicleId) => onPickVehicle(vehicleId, query)} />
         {offeredCustomers.map((customer) => (
           <ListRow
             key={customer.id}
             icon="account-plus-outline"
             title={`New vehicle for ${customer.name}`}
-            onPress={() => onNewVehicle(customer.id)}
+            onPress={() => onNewVehicle(customer.id, query)}
           />
         ))}
         <ListRow
           icon="plus"
           title="New vehicle"
           subtitle={hasQuery && vehicles.length === 0 ? noMatchText : 'First time in the shop'}
-          onPress={() => onNewVehicle(null)}
+          onPress={() => onNewVehicle(null, query)}
         />
       </Card>
     </>

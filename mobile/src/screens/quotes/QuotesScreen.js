@@ -1,120 +1,14 @@
-import { CACHED_ORDER_DAYS } from '@hoistbook/domain';
-import { useMemo, useState } from 'react';
-import { StyleSheet } from 'react-native';
-import { useSelector } from 'react-redux';
-
 import DrawerScreen from '../../components/DrawerScreen';
-import EmptyState from '../../components/EmptyState';
-import SearchField from '../../components/forms/SearchField';
-import GroupedList from '../../components/lists/GroupedList';
-import ListToolbar from '../../components/lists/ListToolbar';
-import SearchEmptyState from '../../components/lists/SearchEmptyState';
-import Row from '../../components/Row';
-import StatTile from '../../components/StatTile';
-import Text from '../../components/Text';
-import { SPACING } from '../../constants/theme';
-import { useCompanyToday } from '../../hooks/useCompany';
-import { useNumberLookup } from '../../hooks/useNumberLookup';
-import { selectNumberedOrder } from '../../store/recordSearch';
-import HistoryRow from '../history/HistoryRow';
-import QuoteRow from './QuoteRow';
-import { selectMatchingQuoteItems, selectNumberedQuoteItems } from './quoteSearch';
-import { buildQuoteSections } from './quoteSections';
+import SearchView from '../../components/lists/SearchView';
+import QuoteList from './QuoteList';
 
-const FILTERS = [
-  { label: 'All', status: null },
-  { label: 'Waiting', status: 'sent' },
-  { label: 'Accepted', status: 'accepted' },
-  { label: 'Rejected', status: 'rejected' },
-];
-
-/** Returns the items of an exact number. An order that has no quote is an item without one. */
-function useNumberedItems(query) {
-  const order = useSelector((state) => selectNumberedOrder(state, query));
-  const items = useSelector((state) => selectNumberedQuoteItems(state, query));
-  return order && items.length === 0 ? [{ id: order.id, order }] : items;
-}
-
-function moveToFirstSection(numberedItems, sections) {
-  const otherSections = sections.map((section) => {
-    const data = section.data.filter((item) => !numberedItems.includes(item));
-    return { ...section, data, count: data.length };
-  });
-  return [{ key: 'exact', title: 'Exact match', data: numberedItems }, ...otherSections];
-}
-
-export default function QuotesScreen({ navigation }) {
-  const [selectedStatus, setSelectedStatus] = useState(null);
-  const [query, setQuery] = useState('');
-  const today = useCompanyToday();
-  const items = useSelector((state) => selectMatchingQuoteItems(state, query));
-  const numberedItems = useNumberedItems(query);
-  const lookupState = useNumberLookup(query);
-  const sections = useMemo(() => buildQuoteSections(items, today), [items, today]);
-  const filterSections = (status) => sections.filter(({ key }) => status === null || key === status);
-  const countQuotes = (status) => filterSections(status).reduce((sum, { count }) => sum + count, 0);
-
-  function handleShowAll() {
-    setQuery('');
-    setSelectedStatus(null);
-  }
-
-  const emptyState =
-    selectedStatus || query.trim() ? (
-      <SearchEmptyState
-        lookupState={lookupState}
-        icon="file-search-outline"
-        title="No matching quotes"
-        message="Try another filter or search. Older quotes are on their orders in History."
-        action={{ label: 'Show all quotes', onPress: handleShowAll }}
-      />
-    ) : (
-      <EmptyState
-        icon="file-document-outline"
-        title="No quotes yet"
-        message="Open an order, add its parts and labor, then tap Create quote."
-        action={{ label: 'Go to the board', onPress: () => navigation.navigate('Board') }}
-      />
-    );
-
+export default function QuotesScreen() {
   return (
     <DrawerScreen title="Quotes">
-      <ListToolbar>
-        <SearchField placeholder="Quote number, plate or customer" value={query} onChangeText={setQuery} />
-      </ListToolbar>
-      <GroupedList
-        query={query}
-        header={
-          <Row style={styles.tiles}>
-            {FILTERS.map(({ label, status }) => (
-              <StatTile
-                key={label}
-                label={label}
-                value={countQuotes(status)}
-                isSelected={status === selectedStatus}
-                onPress={() => setSelectedStatus(status)}
-              />
-            ))}
-          </Row>
-        }
-        sections={moveToFirstSection(numberedItems, filterSections(selectedStatus))}
-        renderRow={({ order, quote }) =>
-          quote ? <QuoteRow order={order} quote={quote} today={today} showsCustomer /> : <HistoryRow order={order} />
-        }
-        emptyState={emptyState}
-        ListFooterComponent={
-          countQuotes(selectedStatus) > 0 && (
-            <Text variant="small" color="secondaryText" style={styles.footnote}>
-              Quotes of orders closed over {CACHED_ORDER_DAYS} days ago are in History.
-            </Text>
-          )
-        }
+      <SearchView
+        placeholder="Quote number, plate or customer"
+        renderResults={(query, clearQuery) => <QuoteList query={query} onClearQuery={clearQuery} />}
       />
     </DrawerScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  tiles: { alignItems: 'stretch', paddingTop: SPACING.sm },
-  footnote: { paddingTop: SPACING.lg, textAlign: 'center' },
-});

@@ -1,7 +1,7 @@
 import { compareStrings, parseRecordNumber } from '@hoistbook/domain';
 import { createSelector } from '@reduxjs/toolkit';
 
-import { selectOrderMatcher } from '../../store/orderSearch';
+import { createOrderSearchSelector } from '../../store/orderSearch';
 import { createSearchSelector, selectNumberedOrder } from '../../store/recordSearch';
 import { selectOrders } from '../../store/recordSelectors';
 import { selectRole } from '../../store/sessionSelectors';
@@ -30,9 +30,12 @@ export const selectNumberedQuoteItems = createSearchSelector(
 
 /** The items of an exact number, and then those of the orders that match. */
 export const selectMatchingQuoteItems = createSearchSelector(
-  [selectNumberedQuoteItems, selectQuoteItems, selectOrderMatcher],
-  (numberedItems, items, matchesQuery) => [
-    ...numberedItems,
-    ...items.filter((item) => !numberedItems.includes(item) && matchesQuery(item.order)),
-  ],
+  [selectNumberedQuoteItems, selectQuoteItems, createOrderSearchSelector(selectOrders)],
+  (numberedItems, items, orders) => {
+    const matchingOrders = new Set(orders);
+    return [
+      ...numberedItems,
+      ...items.filter((item) => matchingOrders.has(item.order) && !numberedItems.includes(item)),
+    ];
+  },
 );

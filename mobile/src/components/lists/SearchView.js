@@ -1,0 +1,24 @@
+import { useDeferredValue, useMemo, useState } from 'react';
+
+import SearchField from '../forms/SearchField';
+import ListToolbar from './ListToolbar';
+
+/**
+ * A search field, optional `filters`, and the list that `renderResults(query, clearQuery)` returns. It holds the typed
+ * text, so that a keystroke renders the field at once, the list afterwards, and no other part of the screen.
+ */
+export default function SearchView({ placeholder, filters, renderResults }) {
+  const [text, setText] = useState('');
+  const query = useDeferredValue(text.trim());
+  const results = useMemo(() => renderResults(query, () => setText('')), [renderResults, query]);
+
+  return (
+    <>
+      <ListToolbar>
+        <SearchField placeholder={placeholder} value={text} onChangeText={setText} />
+        {filters}
+      </ListToolbar>
+      {results}
+    </>
+  );
+}
