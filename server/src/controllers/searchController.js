@@ -79,10 +79,12 @@ export async function listCustomers(context) {
 
 export async function listVehicles(context) {
   const { db, companyId, role, query } = context;
+  const filters = buildSearchFilters(context);
+  const queryVehicles = filters.terms.length > 0 ? vehicleModel.searchVehicles : vehicleModel.listVehicles;
   const order = await findNumberedOrder(context, 'summary');
   const { items, nextCursor } = await loadSearchPage(query, {
     exactMatch: order && (await vehicleModel.findVehicle(db, { companyId, vehicleId: order.vehicleId })),
-    listRows: (range) => vehicleModel.listVehicles(db, { ...buildSearchFilters(context), ...range }),
+    listRows: (range) => queryVehicles(db, { ...filters, ...range }),
     getSortKey: (vehicle) => [vehicle.plate],
   });
   return { items: items.map((vehicle) => redactVehicle(vehicle, role)), nextCursor };

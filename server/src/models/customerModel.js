@@ -47,11 +47,15 @@ export function searchCustomers(db, { companyId, terms, includesPrivateText, cur
   const patterns = terms.map(buildContainsPattern);
   const searchColumn = getSearchColumn('customers', includesPrivateText);
   return db.queryRows(
-    `WITH candidates AS MATERIALIZED (
+    `WITH direct_matches AS (
        SELECT * FROM customers WHERE company_id = $1 AND search_text LIKE $5
+     ), candidates AS MATERIALIZED (
+       SELECT * FROM direct_matches
        UNION ALL
-       SELECT * FROM customers WHERE company_id = $1 AND search_text NOT LIKE $5
-         AND id = ANY (ARRAY(SELECT customer_id FROM vehicles WHERE company_id = $1 AND search_text LIKE $5))
+       SELECT * FROM customers WHERE company_id = $1 AND id = ANY (ARRAY(
+         SELECT customer_id FROM vehicles WHERE company_id = $1 AND search_text LIKE $5
+         EXCEPT SELECT id FROM direct_matches
+       ))
      )
      SELECT ${customers.selectList} FROM candidates AS customers
      WHERE deleted_at IS NULL AND (name, id) > ($2, $3)

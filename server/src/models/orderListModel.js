@@ -19,9 +19,7 @@ async function findCandidateIds(db, { companyId, terms }) {
        UNION ALL
        SELECT id FROM orders
        WHERE vehicle_id = ANY (ARRAY(SELECT id FROM vehicles WHERE company_id = $1 AND search_text LIKE $2))
-       UNION ALL
-       SELECT id FROM orders
-       WHERE customer_id = ANY (ARRAY(SELECT id FROM customers WHERE company_id = $1 AND search_text LIKE $2))
+         OR customer_id = ANY (ARRAY(SELECT id FROM customers WHERE company_id = $1 AND search_text LIKE $2))
        LIMIT ${MAX_CANDIDATE_COUNT + 1}`,
       [companyId, buildContainsPattern(term), buildContainsPattern(removePluralEnding(term))],
     );

@@ -43,18 +43,35 @@ export function findVehicleByPlate(db, { companyId, plate }) {
   );
 }
 
-/** `cursor` is the `[plate]` of the previous page's last row. `terms` match the vehicle and its customer. */
-export function listVehicles(db, { companyId, terms, includesPrivateText, cursor, rowCount }) {
-  const searchColumns = ['vehicles', 'customers'].map((tableName) => getSearchColumn(tableName, includesPrivateText));
+/** `cursor` is the `[plate]` of the previous page's last row. */
+export function listVehicles(db, { companyId, cursor, rowCount }) {
   return db.queryRows(
     `SELECT ${vehicles.selectList} FROM vehicles
      WHERE company_id = $1 AND deleted_at IS NULL AND plate > $2
-       AND EXISTS (
-         SELECT FROM customers WHERE company_id = $1 AND id = vehicles.customer_id
-           AND concat_ws(' ', ${searchColumns}) LIKE ALL ($3)
-       )
-     ORDER BY plate LIMIT $4`,
-    [companyId, cursor?.[0] ?? '', terms.map(buildContainsPattern), rowCount],
+     ORDER BY plate LIMIT $3`,
+    [companyId, cursor?.[0] ?? '', rowCount],
+  );
+}
+
+/** `terms` match the vehicle and its customer. The trigram indexes find candidates for the first of them. */
+export function searchVehicles(db, { companyId, terms, includesPrivateText, cursor, rowCount }) {
+  const patterns = terms.map(buildContainsPattern);
+  const searchColumn = getSearchColumn('vehicles', includesPrivateText);
+  return db.queryRows(
+    `WITH candidates AS MATERIALIZED (
+       SELECT * FROM vehicles WHERE company_id = $1 AND search_text LIKE $4
+       UNION ALL
+       SELECT * FROM vehicles WHERE search_text NOT LIKE $4
+         AND customer_id = ANY (ARRAY(SELECT id FROM customers WHERE company_id = $1 AND search_text LIKE $4))
+     )
+     SELECT ${vehicles.selectList} FROM candidates AS vehicles
+     WHERE company_id = $1 AND deleted_at IS NULL AND plate > $2
+       AND (${searchColumn} LIKE ALL ($5) OR concat_ws(' ', ${searchColumn}, (
+         SELECT ${getSearchColumn('customers', includesPrivateText)} FROM customers
+         WHERE company_id = $1 AND id = vehicles.customer_id
+       )) LIKE ALL ($5))
+     ORDER BY plate LIMIT $3`,
+    [companyId, cursor?.[0] ?? '', rowCount, patterns[0], patterns],
   );
 }
 
