@@ -17,7 +17,8 @@ import { createWriteLimiter } from './services/writeLimiter.js';
 
 // The fastest levels take half the time of the default ones, for about 15% more bytes.
 const COMPRESSION_OPTIONS = {
-  threshold: '1kb',
+  // A smaller body would shrink by about one TCP segment at most.
+  threshold: '2kb',
   level: 1,
   chunkSize: 64 * 1024,
   brotli: { params: { [constants.BROTLI_PARAM_QUALITY]: 1 } },
