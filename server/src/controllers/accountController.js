@@ -13,7 +13,7 @@ export async function getAccount({ db, userId }) {
 export async function renameUser({ db, userId }, displayName) {
   await userModel.updateDisplayName(db, { userId, displayName });
   for (const { companyId } of await membershipModel.listUserMemberships(db, userId)) {
-    const { syncVersion } = await companyModel.lockCompany(db, companyId);
+    const syncVersion = await companyModel.takeSyncVersion(db, companyId);
     await membershipModel.updateSyncVersion(db, { companyId, userId, syncVersion });
   }
 }

@@ -31,12 +31,12 @@ export async function deleteAccountRows(db, { userId, confirmedCompanyIds }) {
     assertCompaniesConfirmed(ownedCompanies, confirmedCompanyIds);
   }
   for (const { companyId, ownerId, membershipId } of companies) {
-    // `lock` is undefined when the company's owner has deleted it since the list was read.
-    const lock = await companyModel.lockCompany(db, companyId);
+    // `syncVersion` is undefined when the company's owner has deleted it since the list was read.
+    const syncVersion = await companyModel.takeSyncVersion(db, companyId);
     if (ownerId === userId) {
       await fileDeletionModel.insertPendingDeletion(db, companyId);
-    } else if (lock) {
-      await leaveCompany(db, { companyId, userId, membershipId, syncVersion: lock.syncVersion });
+    } else if (syncVersion) {
+      await leaveCompany(db, { companyId, userId, membershipId, syncVersion });
     }
   }
   await sessionModel.lockUserSessions(db, userId);

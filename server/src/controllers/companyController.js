@@ -26,7 +26,7 @@ export async function createCompany(context) {
     await renameUser(context, body.displayName);
   }
   await companyModel.insertCompany(db, { ...COMPANY_DEFAULTS, ...body, id: companyId, ownerId: userId });
-  const { syncVersion } = await companyModel.lockCompany(db, companyId);
+  const syncVersion = await companyModel.takeSyncVersion(db, companyId);
   await membershipModel.insertMembership(db, { companyId, userId, role: 'owner', syncVersion });
   await applyPlanToNewCompany(db, { ownerId: userId, companyId });
   return companyId;

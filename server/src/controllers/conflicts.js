@@ -62,7 +62,8 @@ async function saveLostEdits(context, { recordType, record, fieldNames, getEdit,
 
 /**
  * Edits `record` with the request's body. Calls `saveChanges(changes)` with the fields that apply and the new `updatedAt`,
- * and then throws if any field lost. Returns `responseId`, the id of the top-level record that contains `record`.
+ * and then throws if any field lost. `responseId` is the id of the top-level record that contains `record`. Returns that
+ * record if `saveChanges` resolves to it, and otherwise `responseId`.
  */
 export async function editRecord(context, { recordType, record, responseId = record.id }, saveChanges) {
   const { body, writtenAt } = context;
@@ -77,8 +78,12 @@ export async function editRecord(context, { recordType, record, responseId = rec
   });
   const changes = omitFields(values, refusedNames);
   const hasChanges = Object.keys(changes).length > 0;
+  let storedRecord;
   if (hasChanges) {
-    await saveChanges({ ...changes, updatedAt: record.updatedAt > writtenAt ? record.updatedAt : writtenAt });
+    storedRecord = await saveChanges({
+      ...changes,
+      updatedAt: record.updatedAt > writtenAt ? record.updatedAt : writtenAt,
+    });
     await saveLostEdits(context, { recordType, record, fieldNames: overwrittenNames, getEdit });
     await recordFieldEdits(context, record.id, pickFields(changes, listChangedFieldNames(recordType, record, changes)));
   }
@@ -90,7 +95,7 @@ export async function editRecord(context, { recordType, record, responseId = rec
       isPartlyApplied: hasChanges,
     });
   }
-  return responseId;
+  return storedRecord ?? responseId;
 }
 
 /** Call it before deleting an order's item. The delete counts as an edit of every field, and throws if it loses one. */

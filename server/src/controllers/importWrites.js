@@ -27,7 +27,7 @@ export function assertCompanyIsWritable(company) {
 /** Calls `write(db, syncVersion)` under the company's lock. */
 function runCompanyTransaction({ db: database, companyId }, write) {
   return database.runTransaction(async (db) => {
-    const { syncVersion } = requireRecord(await companyModel.lockCompany(db, companyId), 'company', companyId);
+    const syncVersion = requireRecord(await companyModel.takeSyncVersion(db, companyId), 'company', companyId);
     return write(db, syncVersion);
   });
 }

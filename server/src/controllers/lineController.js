@@ -12,25 +12,28 @@ import {
   SUPPLIES_EDIT_MESSAGE,
 } from '@hoistbook/domain';
 
+import { sortByCreation } from '../models/orderQuery.js';
 import { requireRecord } from '../utils/assertions.js';
 import { ConflictError, ValidationError } from '../utils/errors.js';
 import { editRecord, recordFieldEdits, resolveItemDeletion } from './conflicts.js';
-import { requireOrder } from './orderAccess.js';
-import { assertLinesUnlocked, recalculateOrder, recordEvent } from './orderChanges.js';
+import { requireOrder, requireStoredOrder } from './orderAccess.js';
+import { assertLinesUnlocked, recordEvent, saveOrder } from './orderChanges.js';
 import { loadPricing, saveOrderLines } from './orderLines.js';
 
 async function requireEditableLine(context) {
   const { params } = context;
-  const order = await requireOrder(context, params.id);
+  const order = await requireStoredOrder(context, params.id);
   const line = order.lines.find(({ id }) => id === params.lineId);
   requireRecord(line, 'line', params.lineId);
   assertLinesUnlocked(order);
   return { order, line };
 }
 
-async function setSuppliesRemoved(context, order, hasRemovedSupplies) {
-  await saveOrderLines(context, { ...order, hasRemovedSupplies }, order.lines);
-  return recalculateOrder(context, order.id, { hasRemovedSupplies });
+/** Stores `nextLines` and the order's own `changes`, with an event for `line`. Resolves to the stored order. */
+async function saveLineChange(context, order, { eventType, line, nextLines = order.lines, changes }) {
+  const lines = await saveOrderLines(context, { ...order, ...changes }, nextLines);
+  const event = await recordEvent(context, order.id, eventType, { description: line.description });
+  return saveOrder(context, { ...order, lines, events: sortByCreation([...order.events, event]) }, changes);
 }
 
 export async function listLines(context) {
@@ -40,11 +43,11 @@ export async function listLines(context) {
 
 export async function createLine(context) {
   const { params, body, writtenAt } = context;
-  const order = await requireOrder(context, params.id);
+  const order = await requireStoredOrder(context, params.id);
   assertLinesUnlocked(order);
-  await recordEvent(context, order.id, 'line_added', { description: body.description });
+  const eventType = 'line_added';
   if (body.id === getSuppliesLineId(order.id)) {
-    return setSuppliesRemoved(context, order, false);
+    return saveLineChange(context, order, { eventType, line: body, changes: { hasRemovedSupplies: false } });
   }
   if (exceedsLineLimit([...order.lines, body])) {
     throw new ValidationError({ lines: LINE_LIMIT_MESSAGE });
@@ -58,12 +61,11 @@ export async function createLine(context) {
     { id: randomUUID(), ...body, orderId: order.id },
     getOrderWriteTime(order, writtenAt),
   );
-  await saveOrderLines({ ...context, pricing }, order, [...order.lines, line]);
   if (body.createdAt) {
     // Other phones know a restored line, possibly with other values.
     await recordFieldEdits(context, line.id, pickEditableFields('line', line));
   }
-  return recalculateOrder(context, order.id);
+  return saveLineChange({ ...context, pricing }, order, { eventType, line, nextLines: [...order.lines, line] });
 }
 
 export async function updateLine(context) {
@@ -74,23 +76,18 @@ export async function updateLine(context) {
   return editRecord(context, { recordType: 'line', record: storedLine, responseId: order.id }, async (changes) => {
     const pricing = await loadPricing(context, order);
     const changedLine = applyLineChanges(pricing, storedLine, changes);
-    const lines = order.lines.map((line) => (line === storedLine ? changedLine : line));
-    await saveOrderLines({ ...context, pricing }, order, lines);
-    await recordEvent(context, order.id, 'line_updated', { description: changedLine.description });
-    await recalculateOrder(context, order.id);
+    const nextLines = order.lines.map((line) => (line === storedLine ? changedLine : line));
+    return saveLineChange({ ...context, pricing }, order, { eventType: 'line_updated', line: changedLine, nextLines });
   });
 }
 
 export async function deleteLine(context) {
   const { order, line } = await requireEditableLine(context);
-  if (!line.isShopSupplies) {
-    await resolveItemDeletion(context, { recordType: 'line', record: line, baseValues: context.body.baseValues });
-  }
-  await recordEvent(context, order.id, 'line_removed', { description: line.description });
+  const eventType = 'line_removed';
   if (line.isShopSupplies) {
-    return setSuppliesRemoved(context, order, true);
+    return saveLineChange(context, order, { eventType, line, changes: { hasRemovedSupplies: true } });
   }
-  const remainingLines = order.lines.filter(({ id }) => id !== line.id);
-  await saveOrderLines(context, order, remainingLines);
-  return recalculateOrder(context, order.id);
+  await resolveItemDeletion(context, { recordType: 'line', record: line, baseValues: context.body.baseValues });
+  const nextLines = order.lines.filter(({ id }) => id !== line.id);
+  return saveLineChange(context, order, { eventType, line, nextLines });
 }

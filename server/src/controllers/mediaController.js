@@ -107,7 +107,7 @@ export async function updateMedia(context) {
   const media = await requireEditableMedia(context);
   return editRecord(context, { recordType: 'media', record: media, responseId: media.orderId }, async (changes) => {
     await mediaModel.updateMedia(db, { ...changes, companyId, id: media.id });
-    await recalculateOrder(context, media.orderId);
+    return recalculateOrder(context, media.orderId);
   });
 }
 

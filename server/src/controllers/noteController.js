@@ -41,7 +41,7 @@ export async function updateNote(context) {
   const note = await requireEditableNote(context);
   return editRecord(context, { recordType: 'note', record: note, responseId: note.orderId }, async (changes) => {
     await noteModel.updateNote(db, { ...note, ...changes, companyId });
-    await recalculateOrder(context, note.orderId);
+    return recalculateOrder(context, note.orderId);
   });
 }
 

@@ -15,13 +15,26 @@ export function presentOrder({ company, role }, order) {
   return redactOrder({ ...order, quotes }, role);
 }
 
+export function presentVisibleOrder(context, order) {
+  return canViewOrder(context, order) ? presentOrder(context, order) : undefined;
+}
+
 export async function findVisibleOrder(context, orderId) {
   const order = await orderModel.findOrder(context.db, { companyId: context.companyId, orderId });
-  return order && canViewOrder(context, order) ? presentOrder(context, order) : undefined;
+  return order && presentVisibleOrder(context, order);
+}
+
+/** Returns the unredacted order, when the caller may see it. */
+export async function requireStoredOrder(context, orderId) {
+  const order = await orderModel.findOrder(context.db, { companyId: context.companyId, orderId });
+  if (!order || !canViewOrder(context, order)) {
+    throw new NotFoundError('order', orderId);
+  }
+  return order;
 }
 
 export async function requireOrder(context, orderId) {
-  return requireRecord(await findVisibleOrder(context, orderId), 'order', orderId);
+  return presentOrder(context, await requireStoredOrder(context, orderId));
 }
 
 /** Returns `{ order, child }`, or `{}`. `childTable` is also the name of the order's array, such as "quotes". */

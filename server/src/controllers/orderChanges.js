@@ -10,10 +10,10 @@ export function assertLinesUnlocked(order) {
   }
 }
 
-/** Adds an entry to the order's timeline, with the caller as its actor. */
-export async function recordEvent({ db, companyId, userId, writtenAt }, orderId, eventType, eventPayload) {
+/** Adds an entry to the order's timeline, with the caller as its actor. Resolves to the stored event. */
+export function recordEvent({ db, companyId, userId, writtenAt }, orderId, eventType, eventPayload) {
   const event = { companyId, orderId, eventType, eventPayload, actorId: userId, createdAt: writtenAt };
-  await eventModel.insertEvent(db, event);
+  return eventModel.insertEvent(db, event);
 }
 
 /** The previous state of `order` is read only when it is past a limit. */
@@ -27,10 +27,17 @@ async function assertOrderWithinLimits({ db, companyId }, order) {
   }
 }
 
-/** Call it after a write to an order. Stores optional `changes` and the derived fields, and returns `orderId`. */
-export async function recalculateOrder({ db, companyId, syncVersion }, orderId, changes) {
-  const order = { ...(await orderModel.findOrder(db, { companyId, orderId })), ...changes };
-  await assertOrderWithinLimits({ db, companyId }, order);
-  await orderModel.updateOrder(db, { ...order, syncVersion });
-  return orderId;
+/**
+ * Call it after a write to an order, with the unredacted `order` and its children as they are now stored. Stores optional
+ * `changes` and the derived fields, and resolves to the stored order.
+ */
+export async function saveOrder({ db, companyId, syncVersion }, order, changes) {
+  await assertOrderWithinLimits({ db, companyId }, { ...order, ...changes });
+  return orderModel.updateOrder(db, order, { ...changes, syncVersion });
+}
+
+/** Like `saveOrder`, for a caller that does not have the stored children. */
+export async function recalculateOrder(context, orderId, changes) {
+  const order = await orderModel.findOrder(context.db, { companyId: context.companyId, orderId });
+  return saveOrder(context, order, changes);
 }

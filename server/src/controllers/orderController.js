@@ -8,9 +8,11 @@ import {
   canDeleteOrder,
   canEditOrderFields,
   canHoldOrder,
+  EMPTY_ORDER_CHILDREN,
   getOrderMileage,
   listChangedFieldNames,
   listOrderChildren,
+  ORDER_SUMMARY_FIELDS,
   pickEditableFields,
   pickFields,
 } from '@hoistbook/domain';
@@ -35,11 +37,12 @@ async function assertAssigneeIsMember({ db, companyId }, assignedTo) {
   }
 }
 
-async function assertCustomerOwnsVehicle(context, customerId, vehicle) {
+async function requireVehicleOwner(context, customerId, vehicle) {
+  const customer = await requireCustomer(context, customerId);
   if (vehicle.customerId !== customerId) {
-    await requireCustomer(context, customerId);
     throw new ValidationError({ customerId: 'This vehicle belongs to another customer.' });
   }
+  return customer;
 }
 
 function assertRoleCanEdit({ role, userId, body }, order) {
@@ -54,7 +57,7 @@ async function moveOrderToCustomer(context, order, customerId) {
   if (!canChangeOrderCustomer(order)) {
     throw new ConflictError('order_locked', `order ${order.id} is closed or has a receipt, so customerId is fixed`);
   }
-  await assertCustomerOwnsVehicle(context, customerId, await requireVehicle(context, order.vehicleId));
+  await requireVehicleOwner(context, customerId, await requireVehicle(context, order.vehicleId));
   await reminderModel.moveOrderReminders(db, { companyId, orderId: order.id, customerId, syncVersion });
 }
 
@@ -77,21 +80,27 @@ export function getOrder(context) {
 export async function createOrder(context) {
   const { db, companyId, body, writtenAt, syncVersion } = context;
   const vehicle = await requireVehicle(context, body.vehicleId);
-  await assertCustomerOwnsVehicle(context, body.customerId, vehicle);
+  const customer = await requireVehicleOwner(context, body.customerId, vehicle);
   assertMileageConfirmed({ ...body, vehicle, mileage: body.intakeMileage });
   await assertAssigneeIsMember(context, body.assignedTo);
 
   const number = await companyModel.takeNextNumber(db, { companyId, counter: 'order' });
   const order = buildNewOrder({ id: randomUUID(), ...body, number }, writtenAt);
-  await orderModel.insertOrder(db, { ...order, companyId, syncVersion });
+  const storedFields = await orderModel.insertOrder(db, { ...order, companyId, syncVersion });
   if (getOrderMileage(order) !== null) {
     await updateVehicleMileage(context, { vehicle, changedOrder: order });
   }
-  await recordEvent(context, order.id, 'order_created', {
+  const event = await recordEvent(context, order.id, 'order_created', {
     assignedTo: order.assignedTo,
     previousMileage: vehicle.mileage,
   });
-  return order.id;
+  return {
+    ...storedFields,
+    ...EMPTY_ORDER_CHILDREN,
+    customer: pickFields(customer, ORDER_SUMMARY_FIELDS.customer),
+    vehicle: pickFields(vehicle, ORDER_SUMMARY_FIELDS.vehicle),
+    events: [event],
+  };
 }
 
 export async function updateOrder(context) {

@@ -3,6 +3,7 @@ import { applyShopSupplies, diffLines } from '@hoistbook/domain';
 import * as customerModel from '../models/customerModel.js';
 import * as lineModel from '../models/lineModel.js';
 import * as lineSuggestionModel from '../models/lineSuggestionModel.js';
+import { sortByCreation } from '../models/orderQuery.js';
 
 /** Resolves to the `pricing` that the rules of `domain` take for the lines of `order`. */
 export async function loadPricing({ db, companyId, company }, { customerId }) {
@@ -23,11 +24,15 @@ export async function saveOrderLines(context, order, nextLines) {
   if (removedLines.length > 0) {
     await lineModel.deleteLines(db, { companyId, orderId: order.id, lineIds: removedLines.map(({ id }) => id) });
   }
+  const linesById = new Map(order.lines.map((line) => [line.id, line]));
+  for (const line of removedLines) {
+    linesById.delete(line.id);
+  }
   for (const line of changedLines) {
-    await lineModel.updateLine(db, { ...line, companyId });
+    linesById.set(line.id, await lineModel.updateLine(db, { ...line, companyId }));
   }
   for (const line of addedLines) {
-    await lineModel.insertLine(db, { ...line, companyId });
+    linesById.set(line.id, await lineModel.insertLine(db, { ...line, companyId }));
   }
   await lineSuggestionModel.countLineUses(db, {
     companyId,
@@ -35,5 +40,5 @@ export async function saveOrderLines(context, order, nextLines) {
     removedLines: [...removedLines, ...replacedLines],
     syncVersion,
   });
-  return lines;
+  return sortByCreation([...linesById.values()]);
 }

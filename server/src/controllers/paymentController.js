@@ -82,7 +82,7 @@ async function recordPaymentVoid(context, order, payment) {
   if (refundCredit) {
     await recordCreditVoid(context, order, refundCredit);
   }
-  return recalculateOrder(context, order.id);
+  await recalculateOrder(context, order.id);
 }
 
 /** Also voids the credit of a refund, and the counterpart of a moved overpayment. */
@@ -95,7 +95,8 @@ export async function voidPayment(context) {
     const counterpart = await requireOrderChild(context, 'payments', payment.counterpart.id);
     await recordPaymentVoid(context, counterpart.order, counterpart.child);
   }
-  return recordPaymentVoid(context, order, payment);
+  await recordPaymentVoid(context, order, payment);
+  return order.id;
 }
 
 export async function setCancellationFee(context) {

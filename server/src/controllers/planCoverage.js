@@ -23,7 +23,7 @@ async function listCoverages(db, ownerId) {
 async function applyCoverages(db, coverages) {
   for (const { company, coverage } of coverages) {
     if (coverage.plan !== company.plan || coverage.planExpiresAt !== company.planExpiresAt) {
-      await companyModel.lockCompany(db, company.id);
+      await companyModel.takeSyncVersion(db, company.id);
       await subscriptionModel.updateCompanyPlan(db, { companyId: company.id, ...coverage });
     }
   }

@@ -108,10 +108,10 @@ export async function answerQuote(context) {
     await saveOrderLines(context, order, answeredOrder.lines);
   }
   await recordAnswerEvent(context, answeredOrder);
-  await saveQuotes(context, order, answeredOrder);
+  const storedOrder = await saveQuotes(context, order, answeredOrder);
   await completeFollowUps(context, order.id);
   await updateVehicleHistory(context, order.vehicleId);
-  return order.id;
+  return storedOrder;
 }
 
 /** The quote's `updatedAt` stays the time at which the answer was recorded. The timeline keeps the earlier value. */
@@ -125,7 +125,7 @@ async function correctApprovalTime(context) {
     await quoteModel.updateQuote(db, { companyId, id: quote.id, approvedAt });
     const eventPayload = { number: quote.number, approvedAt, previousApprovedAt: quote.approvedAt };
     await recordEvent(context, order.id, 'approval_time_corrected', eventPayload);
-    await recalculateOrder(context, order.id);
+    return recalculateOrder(context, order.id);
   });
 }
 

@@ -33,7 +33,7 @@ function assertDateNotPast(context, order, validUntil) {
   }
 }
 
-/** Stores the changed quotes of `nextOrder` and its found work flag, recalculates the order, and returns its id. */
+/** Stores the changed quotes of `nextOrder` and its found work flag. Resolves to the recalculated order. */
 export async function saveQuotes(context, order, nextOrder) {
   const { db, companyId } = context;
   for (const quote of nextOrder.quotes.filter((nextQuote) => !order.quotes.includes(nextQuote))) {
@@ -104,7 +104,7 @@ export async function changeValidUntil(context) {
   return editRecord(context, { recordType: 'quote', record: quote, responseId: order.id }, async (changes) => {
     assertDateNotPast(context, order, changes.validUntil);
     await quoteModel.updateQuote(db, { ...changes, companyId, id: quote.id });
-    await recalculateOrder(context, order.id);
+    return recalculateOrder(context, order.id);
   });
 }
 

@@ -40,10 +40,11 @@ async function assertOrderCanReopen(context, order) {
   }
 }
 
-async function unassignRemovedMember({ db, companyId, syncVersion }, userId) {
-  if (userId && !(await membershipModel.isActiveMember(db, { companyId, userId }))) {
-    await membershipModel.unassignOpenOrders(db, { companyId, userId, syncVersion });
-  }
+/** A closed order keeps an assignee who has left the team, and loses that assignee when it reopens. */
+async function findNextAssignee({ db, companyId }, order) {
+  const userId = order.assignedTo;
+  const isMember = isOrderOpen(order) || (await membershipModel.isActiveMember(db, { companyId, userId }));
+  return isMember ? userId : null;
 }
 
 export async function changeStatus(context) {
@@ -67,12 +68,10 @@ export async function changeStatus(context) {
     seenAt: writtenAt,
   });
   await recordEvent(context, order.id, 'status_changed', { fromStatus, status, overrideReason });
-  await recalculateOrder(context, order.id, changes);
-  if (!isOrderOpen(order)) {
-    await unassignRemovedMember(context, order.assignedTo);
-  }
+  const assignedTo = await findNextAssignee(context, order);
+  const storedOrder = await recalculateOrder(context, order.id, { ...changes, assignedTo });
   if (isOrderOpen(order) !== isOrderOpen({ status })) {
     await updateVehicleHistory(context, order.vehicleId);
   }
-  return order.id;
+  return storedOrder;
 }

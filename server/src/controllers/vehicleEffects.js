@@ -16,7 +16,9 @@ import * as vehicleModel from '../models/vehicleModel.js';
 
 /** `order` is undefined for a create, and `changedOrder` for a delete. */
 export async function updateVehicleMileage({ db, companyId, syncVersion }, { vehicle, order, changedOrder }) {
-  const vehicleOrders = await orderModel.listVehicleVisits(db, { companyId, vehicleId: vehicle.id });
+  // Only a correction of an earlier reading needs the events.
+  const listVisits = order ? orderModel.listVehicleVisitsWithEvents : orderModel.listVehicleVisits;
+  const vehicleOrders = await listVisits(db, { companyId, vehicleId: vehicle.id });
   const mileage = calculateVehicleMileage({ vehicle, vehicleOrders, order, changedOrder });
   await vehicleModel.updateDerivedFields(db, { companyId, id: vehicle.id, mileage, syncVersion });
   for (const event of listCorrectedMileageEvents({ vehicleOrders, order, changedOrder })) {

@@ -19,6 +19,7 @@ export function defineTable(tableName, { fields, hiddenFields, keyNames = ['comp
   const getJsonValue = (fieldName) => JSON_READERS[types[fieldName]]?.(getColumn(fieldName)) ?? getColumn(fieldName);
   const buildJsonObject = (fieldNames) =>
     `json_build_object(${fieldNames.map((name) => `'${name}', ${getJsonValue(name)}`)})`;
+  const jsonObject = buildJsonObject(Object.keys(fields));
 
   /** Returns the key columns, and then the columns of the declared fields that `row` has, with their values. */
   function listColumns(row) {
@@ -27,25 +28,41 @@ export function defineTable(tableName, { fields, hiddenFields, keyNames = ['comp
     return { columns: fieldNames.map(getColumnName), values: fieldNames.map(getValue) };
   }
 
+  function buildInsert(row) {
+    const { columns, values } = listColumns(row);
+    const parameters = columns.map((column, index) => `$${index + 1}`);
+    return { text: `INSERT INTO ${tableName} (${columns}) VALUES (${parameters})`, values };
+  }
+
+  function buildUpdate(row) {
+    const { columns, values } = listColumns(row);
+    const equations = columns.map((column, index) => `${column} = $${index + 1}`);
+    const keyCondition = equations.slice(0, keyNames.length).join(' AND ');
+    return { text: `UPDATE ${tableName} SET ${equations.slice(keyNames.length)} WHERE ${keyCondition}`, values };
+  }
+
+  async function writeRow(db, { text, values }) {
+    await db.execute(text, values);
+  }
+
+  async function writeRecord(db, { text, values }) {
+    const { record } = await db.queryRow(`${text} RETURNING ${jsonObject} AS record`, values);
+    return record;
+  }
+
   return {
     selectList: Object.keys(fields)
       .map((fieldName) => `${getColumn(fieldName)} AS "${fieldName}"`)
       .join(', '),
-    jsonObject: buildJsonObject(Object.keys(fields)),
+    jsonObject,
     buildJsonObject,
 
-    async insertRow(db, row) {
-      const { columns, values } = listColumns(row);
-      const parameters = columns.map((column, index) => `$${index + 1}`);
-      await db.execute(`INSERT INTO ${tableName} (${columns}) VALUES (${parameters})`, values);
-    },
-
+    insertRow: (db, row) => writeRow(db, buildInsert(row)),
     /** Leaves the fields that `row` lacks unchanged. */
-    async updateRow(db, row) {
-      const { columns, values } = listColumns(row);
-      const equations = columns.map((column, index) => `${column} = $${index + 1}`);
-      const keyCondition = equations.slice(0, keyNames.length).join(' AND ');
-      await db.execute(`UPDATE ${tableName} SET ${equations.slice(keyNames.length)} WHERE ${keyCondition}`, values);
-    },
+    updateRow: (db, row) => writeRow(db, buildUpdate(row)),
+
+    // These two also resolve to the record as it was stored.
+    insertRecord: (db, row) => writeRecord(db, buildInsert(row)),
+    updateRecord: (db, row) => writeRecord(db, buildUpdate(row)),
   };
 }

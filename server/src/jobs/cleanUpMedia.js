@@ -9,10 +9,10 @@ import { deleteUnreferencedFiles } from './deleteUnreferencedFiles.js';
 /** Frees the slots, and resolves to their count. A phone that still has such a file reserves a new slot. */
 function deleteAbandonedUploads(database, { companyId, reservedBefore }) {
   return database.runTransaction(async (db) => {
-    const lock = await companyModel.lockCompany(db, companyId);
+    const syncVersion = await companyModel.takeSyncVersion(db, companyId);
     const orderIds = await mediaModel.deleteAbandonedUploads(db, { companyId, reservedBefore });
     for (const orderId of new Set(orderIds)) {
-      await recalculateOrder({ db, companyId, ...lock }, orderId);
+      await recalculateOrder({ db, companyId, syncVersion }, orderId);
     }
     return orderIds.length;
   });

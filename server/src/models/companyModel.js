@@ -59,18 +59,20 @@ export function findMemberCompany(db, { companyId, userId }) {
   );
 }
 
-/** Starts a write: locks the company until the transaction ends, and returns `{ company, syncVersion }`. */
-export async function lockCompany(db, companyId) {
+/** Starts a write: locks the company until the transaction ends, and returns the write's version. */
+export async function takeSyncVersion(db, companyId) {
   const row = await db.queryRow(
-    `UPDATE companies SET sync_version = sync_version + 1 WHERE id = $1
-     RETURNING sync_version AS "companyVersion", ${COMPANY_COLUMNS}`,
+    'UPDATE companies SET sync_version = sync_version + 1 WHERE id = $1 RETURNING sync_version AS "syncVersion"',
     [companyId],
   );
-  if (!row) {
-    return undefined;
-  }
-  const { companyVersion, ...company } = row;
-  return { company, syncVersion: companyVersion };
+  return row?.syncVersion;
+}
+
+/** Like `takeSyncVersion`, but returns `{ company, syncVersion }`. */
+export async function lockCompany(db, companyId) {
+  const syncVersion = await takeSyncVersion(db, companyId);
+  const company = await db.queryRow(`SELECT ${COMPANY_COLUMNS} FROM companies WHERE id = $1`, [companyId]);
+  return company && { company, syncVersion };
 }
 
 /** Foreign keys cascade to all of the company's rows. Returns false when it was already deleted. */

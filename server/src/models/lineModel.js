@@ -36,11 +36,11 @@ export function getSuggestionId(line) {
 }
 
 export function insertLine(db, line) {
-  return lines.insertRow(db, { ...line, suggestionId: getSuggestionId(line) });
+  return lines.insertRecord(db, { ...line, suggestionId: getSuggestionId(line) });
 }
 
 export function updateLine(db, line) {
-  return lines.updateRow(db, { ...line, suggestionId: getSuggestionId(line) });
+  return lines.updateRecord(db, { ...line, suggestionId: getSuggestionId(line) });
 }
 
 export async function deleteLines(db, { companyId, orderId, lineIds }) {

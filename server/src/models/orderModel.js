@@ -11,6 +11,9 @@ import {
 import { EVENT_JSON } from './eventModel.js';
 import { ordersTable, queryOrders } from './orderQuery.js';
 
+const VISIT_COLUMNS = `id, status, opened_at AS "openedAt", arrived_at AS "arrivedAt", closed_at AS "closedAt",
+  intake_mileage AS "intakeMileage", exit_mileage AS "exitMileage"`;
+
 export async function findOrder(db, { companyId, orderId }) {
   const [order] = await queryOrders(db, 'WHERE company_id = $1 AND id = $2', [companyId, orderId]);
   return order;
@@ -64,11 +67,17 @@ export async function updateSyncVersions(db, { companyId, customerId, vehicleIds
   );
 }
 
-/** The `events` of a visit are those that have a `previousMileage`. */
 export function listVehicleVisits(db, { companyId, vehicleId }) {
+  return db.queryRows(`SELECT ${VISIT_COLUMNS} FROM orders WHERE company_id = $1 AND vehicle_id = $2`, [
+    companyId,
+    vehicleId,
+  ]);
+}
+
+/** The `events` of a visit are those that have a `previousMileage`. */
+export function listVehicleVisitsWithEvents(db, { companyId, vehicleId }) {
   return db.queryRows(
-    `SELECT id, status, opened_at AS "openedAt", arrived_at AS "arrivedAt", closed_at AS "closedAt",
-       intake_mileage AS "intakeMileage", exit_mileage AS "exitMileage",
+    `SELECT ${VISIT_COLUMNS},
        ARRAY(
          SELECT ${EVENT_JSON} FROM order_events
          WHERE company_id = $1 AND order_id = orders.id AND event_payload ? 'previousMileage' ORDER BY position
@@ -78,19 +87,27 @@ export function listVehicleVisits(db, { companyId, vehicleId }) {
   );
 }
 
+/** Resolves to the stored order's own fields. */
 export function insertOrder(db, order) {
   const sizeBytes = calculateOrderBytes({ ...order, ...EMPTY_ORDER_CHILDREN });
-  return ordersTable.insertRow(db, { ...order, searchText: buildOrderSearchText(order), sizeBytes });
+  return ordersTable.insertRecord(db, { ...order, searchText: buildOrderSearchText(order), sizeBytes });
 }
 
-/** Stores the order's own fields, with the amounts, search text and size that follow from its children. */
-export function updateOrder(db, order) {
-  return ordersTable.updateRow(db, {
-    ...order,
-    ...calculateOrderAmounts(order),
-    searchText: buildOrderSearchText(order),
-    sizeBytes: calculateOrderBytes(order),
+/**
+ * Stores `changes` to the order's own fields, and the amounts, search text and size that follow from its children.
+ * Resolves to `order` with the stored fields. A changed `customerId` does not update its `customer`.
+ */
+export async function updateOrder(db, order, changes) {
+  const changedOrder = { ...order, ...changes };
+  const storedFields = await ordersTable.updateRecord(db, {
+    ...changes,
+    ...calculateOrderAmounts(changedOrder),
+    companyId: order.companyId,
+    id: order.id,
+    searchText: buildOrderSearchText(changedOrder),
+    sizeBytes: calculateOrderBytes(changedOrder),
   });
+  return { ...order, ...storedFields };
 }
 
 export async function deleteOrder(db, { companyId, orderId }) {

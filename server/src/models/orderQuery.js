@@ -1,3 +1,5 @@
+import { compareStrings } from '@hoistbook/domain';
+
 import { defineTable } from '../database/defineTable.js';
 import { CREDIT_JSON } from './creditModel.js';
 import { CUSTOMER_SUMMARY_JSON } from './customerModel.js';
@@ -15,6 +17,11 @@ function buildChildQuery(table, jsonExpression, sortColumns = 'created_at, posit
     SELECT coalesce(json_agg(${jsonExpression} ORDER BY ${sortColumns}), '[]') FROM ${table}
     WHERE company_id = orders.company_id AND order_id = orders.id
   )`;
+}
+
+/** Sorts lines or events as a read of their order does. In `children`, newly inserted ones must come last. */
+export function sortByCreation(children) {
+  return children.toSorted((left, right) => compareStrings(left.createdAt, right.createdAt));
 }
 
 export const ordersTable = defineTable('orders', {

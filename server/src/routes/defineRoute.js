@@ -7,6 +7,7 @@
 //   allowsReadOnly     For company writes: the write also works without a plan.
 //   controller         Takes the context. Returns the response body, or for a write the id of the written record.
 //   findRecord         For writes: takes the context and that id, and returns the record as the caller may read it.
+//   presentRecord      For company writes: replaces `findRecord` when the controller returns the stored record itself.
 //   status             The success status. The default is 200, and an undefined body gives 204.
 
 import { hasPermission, idSchema, isCompanyReadOnly } from '@hoistbook/domain';
@@ -111,8 +112,9 @@ async function runCompanyWrite(definition, context) {
 /** Resolves to `{ record }`, and after a partly applied edit also to its `conflict`, so that the transaction commits. */
 async function writeRecord(definition, context) {
   try {
-    const recordId = await writeOnce(context, () => runCompanyWrite(definition, context));
-    return { record: await definition.findRecord?.(context, recordId) };
+    const result = await writeOnce(context, () => runCompanyWrite(definition, context));
+    const getRecord = result?.id ? definition.presentRecord : definition.findRecord;
+    return { record: await getRecord?.(context, result) };
   } catch (error) {
     if (!(error instanceof FieldConflictError)) {
       throw error;
@@ -128,11 +130,22 @@ export function defineCompanyWrite(definition) {
     const { userId, sessionId, companyId } = member;
     await requestContext.services.writeLimiter.countWrite(userId);
     const { record, conflict } = await requestContext.db.scopeTo(companyId).runTransaction(async (db) => {
-      const lock = requireRecord(await companyModel.lockCompany(db, companyId), 'company', companyId);
-      // A write that committed since the authentication can have changed or removed the caller's role.
-      const isMemberCurrent = lock.syncVersion === member.companyVersion + 1;
-      const { role } = isMemberCurrent ? member : await authenticateMember({ ...requestContext, db }, companyId);
-      return writeRecord(definition, { ...requestContext, ...lock, db, userId, sessionId, role, companyId });
+      const syncVersion = requireRecord(await companyModel.takeSyncVersion(db, companyId), 'company', companyId);
+      // A write that committed since the authentication can have changed the company or the caller's role.
+      const isMemberCurrent = syncVersion === member.companyVersion + 1;
+      const { role, company } = isMemberCurrent
+        ? member
+        : await authenticateMember({ ...requestContext, db }, companyId);
+      return writeRecord(definition, {
+        ...requestContext,
+        db,
+        userId,
+        sessionId,
+        role,
+        companyId,
+        company,
+        syncVersion,
+      });
     });
     if (conflict) {
       conflict.details.record = record ?? null;

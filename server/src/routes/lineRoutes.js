@@ -1,8 +1,8 @@
 import { createLineSchema, queuedEditSchema, updateLineSchema } from '@hoistbook/domain';
 
 import * as lineController from '../controllers/lineController.js';
-import { findVisibleOrder } from '../controllers/orderAccess.js';
-import { defineCompanyRoute, defineCompanyWrite } from './defineRoute.js';
+import { defineOrderWrite } from './defineOrderWrite.js';
+import { defineCompanyRoute } from './defineRoute.js';
 
 export const lineRoutes = [
   defineCompanyRoute({
@@ -11,29 +11,26 @@ export const lineRoutes = [
     permission: 'viewShop',
     controller: lineController.listLines,
   }),
-  defineCompanyWrite({
+  defineOrderWrite({
     method: 'post',
     path: '/orders/:id/lines',
     permission: 'manageOrders',
     body: createLineSchema,
     controller: lineController.createLine,
-    findRecord: findVisibleOrder,
     status: 201,
   }),
-  defineCompanyWrite({
+  defineOrderWrite({
     method: 'patch',
     path: '/orders/:id/lines/:lineId',
     permission: 'manageOrders',
     body: updateLineSchema,
     controller: lineController.updateLine,
-    findRecord: findVisibleOrder,
   }),
-  defineCompanyWrite({
+  defineOrderWrite({
     method: 'delete',
     path: '/orders/:id/lines/:lineId',
     permission: 'manageOrders',
     body: queuedEditSchema,
     controller: lineController.deleteLine,
-    findRecord: findVisibleOrder,
   }),
 ];

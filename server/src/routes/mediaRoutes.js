@@ -3,7 +3,7 @@ import * as z from 'zod';
 
 import * as mediaController from '../controllers/mediaController.js';
 import * as mediaFileController from '../controllers/mediaFileController.js';
-import { findVisibleOrder } from '../controllers/orderAccess.js';
+import { defineOrderWrite } from './defineOrderWrite.js';
 import { defineCompanyRoute, defineCompanyWrite, definePublicRoute } from './defineRoute.js';
 
 // A missing token fails verification, and so returns 401 like a wrong one.
@@ -19,12 +19,11 @@ export const mediaRoutes = [
     findRecord: mediaController.findUploadTarget,
     status: 201,
   }),
-  defineCompanyWrite({
+  defineOrderWrite({
     method: 'post',
     path: '/media/:id/done',
     permission: 'workOnOrders',
     controller: mediaController.confirmUpload,
-    findRecord: findVisibleOrder,
   }),
   defineCompanyRoute({
     method: 'get',
@@ -32,21 +31,19 @@ export const mediaRoutes = [
     permission: 'viewShop',
     controller: mediaController.getDownloadUrls,
   }),
-  defineCompanyWrite({
+  defineOrderWrite({
     method: 'patch',
     path: '/media/:id',
     permission: 'workOnOrders',
     body: updateMediaSchema,
     controller: mediaController.updateMedia,
-    findRecord: findVisibleOrder,
   }),
-  defineCompanyWrite({
+  defineOrderWrite({
     method: 'delete',
     path: '/media/:id',
     permission: 'workOnOrders',
     body: deleteMediaSchema,
     controller: mediaController.deleteMedia,
-    findRecord: findVisibleOrder,
   }),
   definePublicRoute({
     method: 'put',

@@ -1,8 +1,8 @@
 import { createNoteSchema, queuedEditSchema, updateNoteSchema } from '@hoistbook/domain';
 
 import * as noteController from '../controllers/noteController.js';
-import { findVisibleOrder } from '../controllers/orderAccess.js';
-import { defineCompanyRoute, defineCompanyWrite } from './defineRoute.js';
+import { defineOrderWrite } from './defineOrderWrite.js';
+import { defineCompanyRoute } from './defineRoute.js';
 
 export const noteRoutes = [
   defineCompanyRoute({
@@ -12,29 +12,26 @@ export const noteRoutes = [
     query: createNoteSchema.pick({ orderId: true }),
     controller: noteController.listNotes,
   }),
-  defineCompanyWrite({
+  defineOrderWrite({
     method: 'post',
     path: '/notes',
     permission: 'workOnOrders',
     body: createNoteSchema,
     controller: noteController.createNote,
-    findRecord: findVisibleOrder,
     status: 201,
   }),
-  defineCompanyWrite({
+  defineOrderWrite({
     method: 'patch',
     path: '/notes/:id',
     permission: 'workOnOrders',
     body: updateNoteSchema,
     controller: noteController.updateNote,
-    findRecord: findVisibleOrder,
   }),
-  defineCompanyWrite({
+  defineOrderWrite({
     method: 'delete',
     path: '/notes/:id',
     permission: 'workOnOrders',
     body: queuedEditSchema,
     controller: noteController.deleteNote,
-    findRecord: findVisibleOrder,
   }),
 ];

@@ -1,9 +1,9 @@
 import { changeStatusSchema, createOrderSchema, queuedDeleteSchema, updateOrderSchema } from '@hoistbook/domain';
 
-import { findVisibleOrder } from '../controllers/orderAccess.js';
 import * as orderController from '../controllers/orderController.js';
 import * as statusController from '../controllers/statusController.js';
 import { parseLargeJsonBody } from '../middleware/jsonBody.js';
+import { defineOrderWrite } from './defineOrderWrite.js';
 import { defineCompanyRoute, defineCompanyWrite } from './defineRoute.js';
 
 export const orderRoutes = [
@@ -13,22 +13,20 @@ export const orderRoutes = [
     permission: 'viewShop',
     controller: orderController.getOrder,
   }),
-  defineCompanyWrite({
+  defineOrderWrite({
     method: 'post',
     path: '/orders',
     permission: 'manageOrders',
     body: createOrderSchema,
     controller: orderController.createOrder,
-    findRecord: findVisibleOrder,
     status: 201,
   }),
-  defineCompanyWrite({
+  defineOrderWrite({
     method: 'patch',
     path: '/orders/:id',
     permission: 'workOnOrders',
     body: updateOrderSchema,
     controller: orderController.updateOrder,
-    findRecord: findVisibleOrder,
   }),
   defineCompanyWrite({
     method: 'delete',
@@ -38,12 +36,11 @@ export const orderRoutes = [
     body: queuedDeleteSchema,
     controller: orderController.deleteOrder,
   }),
-  defineCompanyWrite({
+  defineOrderWrite({
     method: 'post',
     path: '/orders/:id/status',
     permission: 'workOnOrders',
     body: changeStatusSchema,
     controller: statusController.changeStatus,
-    findRecord: findVisibleOrder,
   }),
 ];

@@ -7,18 +7,17 @@ import {
 } from '@hoistbook/domain';
 
 import * as creditController from '../controllers/creditController.js';
-import { findVisibleOrder } from '../controllers/orderAccess.js';
 import * as paymentController from '../controllers/paymentController.js';
+import { defineOrderWrite } from './defineOrderWrite.js';
 import { defineCompanyWrite } from './defineRoute.js';
 
 export const paymentRoutes = [
-  defineCompanyWrite({
+  defineOrderWrite({
     method: 'post',
     path: '/payments',
     permission: 'manageDocuments',
     body: createPaymentSchema,
     controller: paymentController.createPayment,
-    findRecord: findVisibleOrder,
     status: 201,
   }),
   defineCompanyWrite({
@@ -38,29 +37,26 @@ export const paymentRoutes = [
     findRecord: paymentController.findPaymentOrders,
     status: 201,
   }),
-  defineCompanyWrite({
+  defineOrderWrite({
     method: 'post',
     path: '/credits',
     permission: 'manageDocuments',
     body: createCreditSchema,
     controller: creditController.createCredit,
-    findRecord: findVisibleOrder,
     status: 201,
   }),
-  defineCompanyWrite({
+  defineOrderWrite({
     method: 'post',
     path: '/credits/:id/void',
     permission: 'manageDocuments',
     body: queuedWriteSchema,
     controller: creditController.voidCredit,
-    findRecord: findVisibleOrder,
   }),
-  defineCompanyWrite({
+  defineOrderWrite({
     method: 'post',
     path: '/orders/:id/cancellation-fee',
     permission: 'manageDocuments',
     body: cancellationFeeSchema,
     controller: paymentController.setCancellationFee,
-    findRecord: findVisibleOrder,
   }),
 ];

@@ -6,47 +6,43 @@ import {
   updateQuoteSchema,
 } from '@hoistbook/domain';
 
-import { findVisibleOrder } from '../controllers/orderAccess.js';
 import * as quoteAnswerController from '../controllers/quoteAnswerController.js';
 import * as quoteController from '../controllers/quoteController.js';
 import { findVisibleVehicle } from '../controllers/vehicleController.js';
 import { parseLargeJsonBody } from '../middleware/jsonBody.js';
+import { defineOrderWrite } from './defineOrderWrite.js';
 import { defineCompanyWrite } from './defineRoute.js';
 
 export const quoteRoutes = [
-  defineCompanyWrite({
+  defineOrderWrite({
     method: 'post',
     path: '/quotes',
     permission: 'manageDocuments',
     body: createQuoteSchema,
     controller: quoteController.createQuote,
-    findRecord: findVisibleOrder,
     status: 201,
   }),
-  defineCompanyWrite({
+  defineOrderWrite({
     method: 'post',
     path: '/quotes/:id/send',
     permission: 'manageDocuments',
     body: sendQuoteSchema,
     controller: quoteController.sendQuote,
-    findRecord: findVisibleOrder,
   }),
-  defineCompanyWrite({
+  defineOrderWrite({
     method: 'patch',
     path: '/quotes/:id',
     permission: 'manageDocuments',
     bodyParser: parseLargeJsonBody,
     body: updateQuoteSchema,
     controller: quoteAnswerController.updateQuote,
-    findRecord: findVisibleOrder,
   }),
-  defineCompanyWrite({
+  defineOrderWrite({
     method: 'delete',
     path: '/quotes/:id',
     permission: 'manageDocuments',
     body: queuedWriteSchema,
     controller: quoteController.deleteDraft,
-    findRecord: findVisibleOrder,
   }),
   defineCompanyWrite({
     method: 'patch',
