@@ -19,7 +19,14 @@ export function useForm({ schema, initialValues, parseValues = (values) => value
     return error ? getFieldErrors(error) : {};
   }
 
-  const formik = useFormik({ initialValues, validate: validateValues });
+  // Formik's own validation is asynchronous, and would render the form twice for each keystroke. So `formik.errors`
+  // holds only the errors of the last submit, until a value changes.
+  const formik = useFormik({ initialValues, validateOnChange: false, validateOnBlur: false });
+  const currentErrors = { ...formik.errors, ...validateValues(formik.values) };
+
+  function setValues(changes) {
+    formik.setFormikState((state) => ({ ...state, errors: {}, values: { ...state.values, ...changes } }));
+  }
 
   function showErrors(errors) {
     const touchedFields = Object.fromEntries(Object.keys(errors).map((name) => [name, true]));
@@ -51,11 +58,11 @@ export function useForm({ schema, initialValues, parseValues = (values) => value
     isSubmitting,
     /** Validates, then calls `onSubmit(data, options)`. */
     submitForm,
-    setValue: formik.setFieldValue,
-    setValues: (changes) => formik.setValues({ ...formik.values, ...changes }),
+    setValue: (name, value) => setValues({ [name]: value }),
+    setValues,
     resetForm: (values) => formik.resetForm({ values }),
-    markTouched: (name) => formik.setFieldTouched(name, true, false),
-    getError: (name) => (formik.touched[name] ? formik.errors[name] : undefined),
+    markTouched: (name) => formik.setFieldTouched(name),
+    getError: (name) => (formik.touched[name] ? currentErrors[name] : undefined),
     registerInput(name, input) {
       inputsByName.set(name, input);
     },

@@ -1,5 +1,6 @@
 import { hasPermission } from '@hoistbook/domain';
 import { createDrawerNavigator } from '@react-navigation/drawer';
+import { useNavigationState } from '@react-navigation/native';
 import { useWindowDimensions } from 'react-native';
 import { useSelector } from 'react-redux';
 
@@ -25,6 +26,12 @@ function buildScreenOptions(windowWidth) {
   };
 }
 
+/** Unmounts a screen while another drawer item is selected, so that a save does not render it. The board stays. */
+function DrawerScreenLayout({ name, children }) {
+  const isSelected = useNavigationState(({ routes, index }) => routes[index].name === name);
+  return isSelected || name === 'Board' ? children : null;
+}
+
 export default function DrawerNavigator() {
   const { width } = useWindowDimensions();
   const role = useSelector(selectRole);
@@ -34,6 +41,7 @@ export default function DrawerNavigator() {
   return (
     <Drawer.Navigator
       screenOptions={buildScreenOptions(width)}
+      screenLayout={({ route, children }) => <DrawerScreenLayout name={route.name}>{children}</DrawerScreenLayout>}
       drawerContent={(props) => <DrawerContent {...props} items={items} />}
     >
       {items.map(({ name, component }) => (
