@@ -15,11 +15,14 @@ function createProject(platform, directories) {
     preset: `jest-expo/${platform}`,
     testMatch: [`<rootDir>/test/${directories}/**/*.test.js`],
     setupFilesAfterEnv: ['<rootDir>/test/support/setupJest.js'],
+    // Reading a global is slow in Jest's sandbox.
+    sandboxInjectedGlobals: ['Array', 'Error', 'Math', 'Object'],
     // axios's React Native build needs XMLHttpRequest, which Node lacks.
     moduleNameMapper: { '^axios$': require.resolve('axios') },
     transformIgnorePatterns: [
       `/node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')}))`,
       '/node_modules/@react-native/babel-preset/',
+      '/lib/commonjs/.*\\.js$',
     ],
   };
 }
