@@ -30,11 +30,11 @@ export function startSyncSchedule() {
       const { error } = await dispatch(synchronizeRecords());
       const delayMs = error ? getRetryDelayMs(error, failureCount) : POLL_INTERVAL_MS;
       failureCount = error ? failureCount + 1 : 0;
-      clearTimeout(timer);
+      services.timers.clearTimeout(timer);
       if (!isRunning || AppState.currentState === 'background') {
         return;
       }
-      timer = setTimeout(pollServer, delayMs);
+      timer = services.timers.setTimeout(pollServer, delayMs);
       if (!error) {
         prefetchRunner.requestRun(() => dispatch(runInBackground(prefetchBoardHistories())));
       }
@@ -60,7 +60,7 @@ export function startSyncSchedule() {
 
     return () => {
       isRunning = false;
-      clearTimeout(timer);
+      services.timers.clearTimeout(timer);
       appStateSubscription.remove();
       removeConnectionListener();
     };

@@ -109,7 +109,10 @@ test('the Unpaid filter leaves out paid orders', async () => {
 test('reaching the end of the list fetches the next page', async () => {
   const shop = await createShop();
   const vehicle = await createVehicle(shop.client);
-  await Promise.all(Array.from({ length: 51 }, () => createPastOrder(shop.client, { vehicle })));
+  const updatedAt = '2020-03-15T12:00:00.000Z';
+  for (let index = 0; index < 51; index += 1) {
+    await changeStatus(shop.client, await createOrder(shop.client, { vehicle, updatedAt }), 'cancelled', { updatedAt });
+  }
   const { network } = await openHistory(shop);
   await waitUntilLoaded();
 

@@ -14,6 +14,7 @@ import {
   setOnline,
 } from '../support/app';
 import { createSignedInPhone } from '../support/phone';
+import { skipDelays } from '../support/timers';
 
 async function launchOffline(shop) {
   const phone = await createSignedInPhone(shop);
@@ -122,7 +123,10 @@ test('another phone’s order appears at the next poll', async () => {
 
   await createOrder(shop.client, { vehicle: await createVehicle(shop.client, { plate: 'AB-123' }) });
 
-  expect(await screen.findByText('AB-123')).toBeVisible();
+  await waitFor(() => {
+    skipDelays(10_000);
+    expect(screen.queryByText('AB-123')).toBeVisible();
+  });
 });
 
 test('another phone’s change does not disturb a form, and both edits stay', async () => {

@@ -121,7 +121,7 @@ describe('Plan screen', () => {
     await pressButton('Check now');
 
     expect(await screen.findByLabelText('Team members: 1 of 15')).toBeVisible();
-    await waitFor(() => expect(screen.queryAllByText('Confirming Pro')).toHaveLength(0));
+    await waitFor(() => expect(screen.queryAllByText('Confirming Pro').length).toBe(0));
   });
 
   test('Restore purchases applies the subscription of the store account', async () => {
@@ -163,6 +163,6 @@ describe('Plan screen', () => {
     await pressButton('Renew');
     await pressButton('Get Basic');
 
-    await waitFor(() => expect(screen.queryAllByText(/^Basic has ended/)).toHaveLength(0));
+    await waitFor(() => expect(screen.queryAllByText(/^Basic has ended/).length).toBe(0));
   });
 });

@@ -18,6 +18,12 @@ console.error = (message, ...details) => {
 jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
 jest.mock('react-native-reanimated', () => require('react-native-reanimated/mock'));
 jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
+// A failed request is repeated at once.
+jest.mock('axios-retry', () => ({
+  ...jest.requireActual('axios-retry'),
+  __esModule: true,
+  exponentialDelay: jest.fn(() => 0),
+}));
 jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
 jest.mock('expo-localization', () => ({
   getLocales: jest.fn(() => [{ languageTag: 'en-US', regionCode: 'US', currencyCode: 'USD', measurementSystem: 'us' }]),

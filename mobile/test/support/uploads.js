@@ -6,6 +6,9 @@ import { queueAssets, selectCaptureTarget } from '../../src/actions/captureActio
 import { selectUploads } from '../../src/store/mediaSelectors';
 import { startUploadQueue } from '../../src/sync/media/uploadQueue';
 import { createSignedInPhone, launchStore } from './phone';
+import { skipDelays } from './timers';
+
+const MAX_RETRY_DELAY_MS = 4000;
 
 const stopFunctions = [];
 
@@ -26,8 +29,11 @@ export function queueFile({ store, phone, order }, file = MEDIA_FIXTURES.photo) 
   return store.dispatch(queueAssets(target, [phone.mediaFiles.createAsset(file)]));
 }
 
-/** Starts the queue, and waits until the store's uploads match `expectedUploads`. */
+/** Starts the queue, and waits until the store's uploads match `expectedUploads`. Retries have no delay. */
 export async function runQueueUntil(store, expectedUploads) {
   stopFunctions.push(startUploadQueue(store));
-  await waitFor(() => expect(listUploads(store)).toMatchObject(expectedUploads));
+  await waitFor(() => {
+    skipDelays(MAX_RETRY_DELAY_MS);
+    expect(listUploads(store)).toMatchObject(expectedUploads);
+  });
 }

@@ -1,6 +1,8 @@
 import { EventEmitter, once } from 'node:events';
 import http from 'node:http';
 
+import { exponentialDelay } from 'axios-retry';
+
 import { createApiClient } from '../../src/api/createApiClient';
 import { createMemoryTokenStorage } from '../support/memoryStorage';
 
@@ -91,13 +93,14 @@ describe('requests', () => {
 
   test('a failing request is retried twice, with a delay that doubles', async () => {
     const { api, requests } = await startClient(() => sendUnavailable);
-    jest.spyOn(Math, 'random').mockReturnValueOnce(0).mockReturnValueOnce(0);
-    const setTimer = jest.spyOn(globalThis, 'setTimeout');
+    exponentialDelay.mockClear();
 
     await expect(api.sendRequest({ url: '/orders' })).rejects.toMatchObject({ details: { status: 503 } });
 
     expect(requests).toHaveLength(3);
-    expect(setTimer.mock.calls.map(([, delayMs]) => delayMs)).toEqual(expect.arrayContaining([400, 800]));
+    jest.spyOn(Math, 'random').mockReturnValueOnce(0).mockReturnValueOnce(0);
+    const calculateDelay = jest.requireActual('axios-retry').exponentialDelay;
+    expect(exponentialDelay.mock.calls.map((call) => calculateDelay(...call))).toEqual([400, 800]);
   });
 
   test.each([
