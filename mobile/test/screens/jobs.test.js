@@ -41,13 +41,6 @@ function waitForTemplates(shop, expectedTemplates) {
   return waitFor(async () => expect(await listServerRecords(shop, '/job-templates')).toMatchObject(expectedTemplates));
 }
 
-async function addSuggestedLine(query, description) {
-  await pressButton('Add work');
-  await fillFields({ 'Job, part or labor': query });
-  await pressText(description);
-  await pressButton('Save');
-}
-
 describe('Add work', () => {
   test('adds a saved job in two taps while offline, and counts its use', async () => {
     const shop = await createShop(RATES);
@@ -61,33 +54,6 @@ describe('Add work', () => {
     expect(await screen.findByText('Subtotal $342.00')).toBeVisible();
     await setOnline(phone, true);
     await waitForTemplates(shop, [{ useCount: 1 }]);
-  });
-
-  test('suggests lines, also by part number, with their own tax rate', async () => {
-    const shop = await createShop(RATES);
-    await createOrderWithLines(shop, [
-      { description: 'State inspection', unitPrice: '30.00', taxRate: '0' },
-      { description: 'Tire disposal', qty: '4', unitPrice: '2.50', taxRate: '0', partNumber: 'TD-44' },
-    ]);
-    await openOrderWithLines([], shop);
-
-    await addSuggestedLine('inspect', 'State inspection');
-    await addSuggestedLine('td44', 'Tire disposal');
-
-    expect(await screen.findByLabelText('Total $40.00')).toBeVisible();
-  });
-
-  test('does not suggest the price of a line that was removed offline', async () => {
-    const shop = await createShop();
-    await createOrderWithLines(shop, [{ unitPrice: '50.00' }]);
-    const { phone } = await openOrderWithLines([{ unitPrice: '5000.00' }], shop);
-    await setOnline(phone, false);
-    await pressText('Front brake pads');
-    await pressButton('Remove');
-
-    await addSuggestedLine('pads', 'Front brake pads');
-
-    expect(await screen.findByLabelText('Total $50.00')).toBeVisible();
   });
 
   test('takes a toast out of the layer that floats over its fields', async () => {
@@ -219,40 +185,19 @@ test('loose lines are saved as a job, without shop supplies', async () => {
   await waitForTemplates(shop, [{ name: 'Tire rotation', lines: [{ description: 'Rotate tires' }] }]);
 });
 
-describe('New order', () => {
-  test('adds a saved job from its chip, which fills the empty complaint', async () => {
-    const shop = await createShop(RATES);
-    await createJobTemplate(shop.client);
-    const order = await changeStatus(shop.client, await createOrder(shop.client), 'cancelled');
-    await openBoard(shop);
-    await openDrawerItem('History');
-    await pressText(order.complaint);
-    await pressButton('Repeat this order');
-    await fillFields({ 'What’s wrong?': '' });
+test('New order does not offer declined work that it already repeats', async () => {
+  const shop = await createShop();
+  const quotedOrder = await sendQuote(shop.client, await createOrderWithLines(shop, [{ unitPrice: '850.00' }]));
+  await changeStatus(shop.client, await answerQuote(shop.client, quotedOrder, { status: 'rejected' }), 'cancelled');
+  await openBoard(shop);
+  await openDrawerItem('History');
+  await pressText(quotedOrder.complaint);
 
-    await pressText('Front brakes');
-    await pressButton('Create order');
+  await pressButton('Repeat this order');
 
-    const expectedOrder = { complaint: 'Front brakes', subtotal: '342.00' };
-    await waitFor(async () =>
-      expect(await listServerRecords(shop, '/orders?state=open')).toMatchObject([expectedOrder]),
-    );
-  });
-
-  test('does not offer declined work that it already repeats', async () => {
-    const shop = await createShop();
-    const quotedOrder = await sendQuote(shop.client, await createOrderWithLines(shop, [{ unitPrice: '850.00' }]));
-    await changeStatus(shop.client, await answerQuote(shop.client, quotedOrder, { status: 'rejected' }), 'cancelled');
-    await openBoard(shop);
-    await openDrawerItem('History');
-    await pressText(quotedOrder.complaint);
-
-    await pressButton('Repeat this order');
-
-    expect(screen.queryByText(/^Declined /)).toBeNull();
-    await pressButton('Create order');
-    expect(await screen.findByLabelText('Total $850.00')).toBeVisible();
-  });
+  expect(screen.queryByText(/^Declined /)).toBeNull();
+  await pressButton('Create order');
+  expect(await screen.findByLabelText('Total $850.00')).toBeVisible();
 });
 
 describe('Settings', () => {

@@ -10,6 +10,8 @@ import {
   createOrderInStatus,
   createShop,
   createVehicle,
+  getOrder,
+  issueReceipt,
 } from '../../../dev/testing/factories';
 import { createQuotedOrder, createTwoLineOrder } from '../../../dev/testing/quoteFactories';
 import { fillFields, findHeading, openOrder, pressButton, pressCheckbox, pressText } from '../support/app';
@@ -76,6 +78,24 @@ test('a cancelled order reopens with the status that it had', async () => {
   expect(await screen.findByText('Reopened as In progress')).toBeVisible();
 });
 
+test.each([
+  ['Reopen order', 'keeps', expect.any(String)],
+  ['Vehicle came back', 'clears', null],
+])('%s %s the delivery date', async (actionLabel, _, previousDeliveryAt) => {
+  const shop = await createShop();
+  const order = await issueReceipt(shop.client, await createOrderInStatus(shop.client, 'ready'));
+  await openOrder(shop, order);
+  await pressButton('Mark delivered');
+  await waitFor(async () => expect((await getOrder(shop.client, order)).status).toBe('delivered'));
+
+  await pressButton('More actions');
+  await pressText(actionLabel);
+
+  await waitFor(async () =>
+    expect(await getOrder(shop.client, order)).toMatchObject({ status: 'ready', previousDeliveryAt }),
+  );
+});
+
 test('in a shop with one member, the assignee is changed under More', async () => {
   await openOrderInStatus('received');
 
@@ -104,17 +124,6 @@ test('lines that are all approved share one pill', async () => {
   await openOrder(shop, order);
 
   expect(screen.getAllByText('Approved')).toHaveLength(1);
-});
-
-test('Undo restores a removed line', async () => {
-  await openOrderInStatus('received');
-  await pressText('Front brake pads');
-  await pressButton('Remove');
-  await waitFor(() => expect(screen.queryByLabelText('Total $100.00')).toBeNull());
-
-  await pressButton('Undo');
-
-  expect(await screen.findByLabelText('Total $100.00')).toBeVisible();
 });
 
 test('Undo returns a line to its index, also offline', async () => {

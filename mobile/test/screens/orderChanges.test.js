@@ -25,6 +25,7 @@ import {
   pressText,
   setOnline,
 } from '../support/app';
+import { listServerRecords } from '../support/syncedStore';
 
 /** Opens the order of `createAssignedOrder(client, fields)` on its technician's phone. */
 async function openAsTechnician(createAssignedOrder) {
@@ -175,4 +176,48 @@ test('the order shows the customer’s notes and the balance of their other orde
 
   expect(await screen.findByText('Owes $60.00 on 1 other order')).toBeVisible();
   expect(screen.getByText('Texts only')).toBeVisible();
+});
+
+describe('Edit order details', () => {
+  async function openOrderDetails(orderFields) {
+    const shop = await createShop();
+    const order = await createOrder(shop.client, orderFields);
+    await openBoard(shop);
+    await pressButton('Search');
+    await fillFields({ 'Plate, customer, phone or order number': 'marcus' });
+    await pressText(order.vehicle.plate);
+    await pressButton('Edit order details');
+    return shop;
+  }
+
+  const expectServerOrder = (shop, expectedFields) =>
+    waitFor(async () => expect(await listServerRecords(shop, '/orders')).toMatchObject([expectedFields]));
+
+  test('changes the time of a missed booking', async () => {
+    const shop = await openOrderDetails({ arrivedAt: null, bookedFor: '2020-01-01T09:00:00Z' });
+
+    await pressText('Not sure yet');
+    await pressButton('Save');
+
+    await expectServerOrder(shop, { arrivedAt: null, bookedFor: null });
+  });
+
+  test('records the arrival of a booked vehicle that is here', async () => {
+    const shop = await openOrderDetails({ arrivedAt: null });
+
+    await pressText('Here now');
+    await pressButton('Save');
+
+    await expectServerOrder(shop, { arrivedAt: expect.any(String) });
+  });
+
+  test('takes a PO number behind More', async () => {
+    const shop = await openOrderDetails();
+    await pressButton(/^More$/);
+
+    await fillFields({ 'PO number': 'PO-7731' });
+    await pressButton('Save');
+
+    await expectServerOrder(shop, { purchaseOrderNumber: 'PO-7731' });
+  });
 });
