@@ -35,11 +35,12 @@ export async function runAdminQuery(text, values) {
   }
 }
 
-export async function createDatabaseIfMissing(databaseUrl) {
+export async function createDatabaseIfMissing(databaseUrl, templateName = 'template0') {
   const databaseName = getDatabaseName(databaseUrl);
   const { rowCount } = await runAdminQuery('SELECT FROM pg_database WHERE datname = $1', [databaseName]);
   if (rowCount === 0) {
-    await runAdminQuery(`CREATE DATABASE ${pg.escapeIdentifier(databaseName)} ENCODING 'UTF8' TEMPLATE template0`);
+    const [database, template] = [databaseName, templateName].map(pg.escapeIdentifier);
+    await runAdminQuery(`CREATE DATABASE ${database} ENCODING 'UTF8' TEMPLATE ${template}`);
   }
 }
 

@@ -3,20 +3,25 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
-import { buildDatabaseUrl, dropDatabase } from '../backend/databaseAdmin.js';
+import { buildDatabaseUrl, createDatabaseIfMissing, dropDatabase } from '../backend/databaseAdmin.js';
 import { startDevServer } from '../backend/startDevServer.js';
 
 // Tests and benchmarks write faster than the default limit allows.
 const WRITES_PER_MINUTE = 1_000_000;
 
+/** `runWithTestServer.js` sets the variable. Without it, the database starts empty. */
+function copyTemplateDatabase({ databaseUrl }) {
+  return createDatabaseIfMissing(databaseUrl, process.env.TEST_TEMPLATE_DATABASE);
+}
+
 /**
  * Starts the API on a temporary database, and sets TEST_API_URL and TEST_DATABASE_URL. The optional
  * `restoreData({ databaseUrl, mediaDirectory })` runs before the migrations.
  */
-export async function startTestServer({ restoreData, serviceOverrides, ...options } = {}) {
+export async function startTestServer({ restoreData = copyTemplateDatabase, serviceOverrides, ...options } = {}) {
   const databaseUrl = buildDatabaseUrl(`hoistbook_test_${randomBytes(6).toString('hex')}`);
   const mediaDirectory = await mkdtemp(path.join(tmpdir(), 'hoistbook-media-'));
-  await restoreData?.({ databaseUrl, mediaDirectory });
+  await restoreData({ databaseUrl, mediaDirectory });
   const server = await startDevServer({
     databaseUrl,
     mediaDirectory,

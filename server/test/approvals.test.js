@@ -25,9 +25,9 @@ import {
   editLine,
   WIPER_LINE,
 } from '../../dev/testing/quoteFactories.js';
-import { setUpTestServer } from './support/testServer.js';
+import { setUpSharedServer } from './support/sharedServer.js';
 
-await setUpTestServer();
+await setUpSharedServer();
 
 const HOUR_MS = 60 * 60 * 1000;
 const SIGNATURE_PATH = 'M10 10L20.5 30';

@@ -17,9 +17,9 @@ import {
   issueReceipt,
 } from '../../dev/testing/factories.js';
 import { addCredit, voidReceipt } from '../../dev/testing/receiptFactories.js';
-import { setUpTestServer } from './support/testServer.js';
+import { setUpSharedServer } from './support/sharedServer.js';
 
-await setUpTestServer();
+await setUpSharedServer();
 
 /** Resolves to a shop with a delivered `order` whose receipt of 200.00 + 16.00 tax is paid. */
 async function createShopWithSale(orderFields) {

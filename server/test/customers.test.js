@@ -10,9 +10,9 @@ import {
   createVehicle,
   getOrder,
 } from '../../dev/testing/factories.js';
-import { setUpTestServer } from './support/testServer.js';
+import { setUpSharedServer } from './support/sharedServer.js';
 
-await setUpTestServer();
+await setUpSharedServer();
 
 async function listCustomerNames(client, query) {
   const { items } = await readBody(client.get('/customers').query(query));

@@ -4,9 +4,9 @@ import { test } from 'node:test';
 import { readBody } from '../../dev/testing/apiClient.js';
 import { createShop } from '../../dev/testing/factories.js';
 import { createDraft, createTwoLineOrder } from '../../dev/testing/quoteFactories.js';
-import { setUpTestServer } from './support/testServer.js';
+import { setUpSharedServer } from './support/sharedServer.js';
 
-await setUpTestServer();
+await setUpSharedServer();
 
 for (const [header, expectedLocale] of [
   ['de-DE,en;q=0.8', 'de-DE'],

@@ -11,9 +11,9 @@ import {
   createUser,
   createVehicle,
 } from '../../dev/testing/factories.js';
-import { setUpTestServer } from './support/testServer.js';
+import { setUpSharedServer } from './support/sharedServer.js';
 
-await setUpTestServer();
+await setUpSharedServer();
 
 const getTimeHoursAgo = (hourCount) => new Date(Date.now() - hourCount * 3_600_000).toISOString();
 const [CREATION_TIME, EARLIER_TIME, LATER_TIME] = [3, 2, 1].map(getTimeHoursAgo);

@@ -14,9 +14,9 @@ import {
   getOrder,
   sendQuote,
 } from '../../dev/testing/factories.js';
-import { setUpTestServer } from './support/testServer.js';
+import { setUpSharedServer } from './support/sharedServer.js';
 
-await setUpTestServer();
+await setUpSharedServer();
 const shop = await createShop();
 const technician = await addMember(shop, 'staff');
 

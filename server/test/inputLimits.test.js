@@ -5,9 +5,9 @@ import { test } from 'node:test';
 
 import { createShop } from '../../dev/testing/factories.js';
 import { createCaseContext, ROUTE_CASES, sendCaseRequest } from './support/routeCases.js';
-import { setUpTestServer } from './support/testServer.js';
+import { setUpSharedServer } from './support/sharedServer.js';
 
-await setUpTestServer();
+await setUpSharedServer();
 
 function buildTextLimit(maxLength, expectedMessage) {
   return ['王'.repeat(maxLength), '王'.repeat(maxLength + 1), expectedMessage];

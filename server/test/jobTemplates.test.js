@@ -4,9 +4,9 @@ import { test } from 'node:test';
 import { readBody } from '../../dev/testing/apiClient.js';
 import { addLine, addMember, createOrder, createShop } from '../../dev/testing/factories.js';
 import { buildJobTemplate, createJobTemplate } from '../../dev/testing/jobFactories.js';
-import { setUpTestServer } from './support/testServer.js';
+import { setUpSharedServer } from './support/sharedServer.js';
 
-await setUpTestServer();
+await setUpSharedServer();
 
 test('a saved job’s line without taxRate follows the company’s rate', async () => {
   const { client } = await createShop({ partTaxRate: '0.0825' });

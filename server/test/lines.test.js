@@ -10,9 +10,9 @@ import {
   createShop,
   issueReceipt,
 } from '../../dev/testing/factories.js';
-import { setUpTestServer } from './support/testServer.js';
+import { setUpSharedServer } from './support/sharedServer.js';
 
-await setUpTestServer();
+await setUpSharedServer();
 
 const getLineUrl = (order) => `/orders/${order.id}/lines/${order.lines[0].id}`;
 

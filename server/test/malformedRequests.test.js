@@ -5,9 +5,9 @@ import * as fc from 'fast-check';
 
 import { routes } from '../src/routes/index.js';
 import { createCaseContext, ROUTE_CASES, sendCaseRequest } from './support/routeCases.js';
-import { setUpTestServer } from './support/testServer.js';
+import { setUpSharedServer } from './support/sharedServer.js';
 
-await setUpTestServer();
+await setUpSharedServer();
 
 const RUN_OPTIONS = { seed: Number(process.env.FUZZ_SEED ?? 1), numRuns: Number(process.env.FUZZ_RUN_COUNT ?? 20) };
 const HEADER_NAMES = [

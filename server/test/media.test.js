@@ -12,9 +12,9 @@ import {
   putFile,
   reserveUpload,
 } from '../../dev/testing/mediaFactories.js';
-import { setUpTestServer } from './support/testServer.js';
+import { setUpSharedServer } from './support/sharedServer.js';
 
-await setUpTestServer();
+await setUpSharedServer();
 
 async function createShopWithOrder(plan = 'basic') {
   const shop = await createShop({ plan });

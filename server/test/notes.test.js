@@ -3,9 +3,9 @@ import { test } from 'node:test';
 
 import { readBody } from '../../dev/testing/apiClient.js';
 import { addMember, createOrder, createShop, getOrder } from '../../dev/testing/factories.js';
-import { setUpTestServer } from './support/testServer.js';
+import { setUpSharedServer } from './support/sharedServer.js';
 
-await setUpTestServer();
+await setUpSharedServer();
 
 const postNote = (client, order) => client.post('/notes', { orderId: order.id, text: 'Pads are worn' });
 

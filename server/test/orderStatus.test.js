@@ -13,9 +13,9 @@ import {
   createOrderInStatus,
   createShop,
 } from '../../dev/testing/factories.js';
-import { setUpTestServer } from './support/testServer.js';
+import { setUpSharedServer } from './support/sharedServer.js';
 
-await setUpTestServer();
+await setUpSharedServer();
 
 const postStatus = (client, order, body) =>
   client.post(`/orders/${order.id}/status`, { fromStatus: order.status, ...body });

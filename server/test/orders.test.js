@@ -10,9 +10,9 @@ import {
   createUser,
   createVehicle,
 } from '../../dev/testing/factories.js';
-import { setUpTestServer } from './support/testServer.js';
+import { setUpSharedServer } from './support/sharedServer.js';
 
-await setUpTestServer();
+await setUpSharedServer();
 
 function postOrder(client, vehicle, fields) {
   return client.post('/orders', {

@@ -3,9 +3,9 @@ import { test } from 'node:test';
 
 import { readBody } from '../../dev/testing/apiClient.js';
 import { addMember, addPayment, changeStatus, createOrderInStatus, createShop } from '../../dev/testing/factories.js';
-import { setUpTestServer } from './support/testServer.js';
+import { setUpSharedServer } from './support/sharedServer.js';
 
-await setUpTestServer();
+await setUpSharedServer();
 
 /** Resolves to a shop with `order`, which has a total of 100.00, and its `deposit` of 40.00. */
 async function createShopWithDeposit() {

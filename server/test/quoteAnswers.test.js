@@ -21,9 +21,9 @@ import {
   createTwoLineOrder,
   WIPER_LINE,
 } from '../../dev/testing/quoteFactories.js';
-import { setUpTestServer } from './support/testServer.js';
+import { setUpSharedServer } from './support/sharedServer.js';
 
-await setUpTestServer();
+await setUpSharedServer();
 
 const PHONE_APPROVAL = { status: 'accepted', approvedByName: 'Dana Webb', approvalMethod: 'phone' };
 const COUNTER_APPROVAL = { ...PHONE_APPROVAL, approvalMethod: 'in_person' };

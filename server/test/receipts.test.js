@@ -17,9 +17,9 @@ import {
   setPlan,
 } from '../../dev/testing/factories.js';
 import { voidReceipt } from '../../dev/testing/receiptFactories.js';
-import { setUpTestServer } from './support/testServer.js';
+import { setUpSharedServer } from './support/sharedServer.js';
 
-await setUpTestServer();
+await setUpSharedServer();
 
 /** Resolves to a shop with `order`, which is ready and has a total of 100.00. */
 async function createShopWithReadyOrder(companyFields) {

@@ -5,9 +5,9 @@ import { createApiClient, readBody } from '../../dev/testing/apiClient.js';
 import { addMember, createShop } from '../../dev/testing/factories.js';
 import { routes } from '../src/routes/index.js';
 import { createCaseContext, ROUTE_CASES, sendCaseRequest } from './support/routeCases.js';
-import { setUpTestServer } from './support/testServer.js';
+import { setUpSharedServer } from './support/sharedServer.js';
 
-await setUpTestServer();
+await setUpSharedServer();
 
 // A "secret" route needs a signed URL or an emailed code, which no access token replaces.
 const EXPECTED_RESULTS = {

@@ -3,9 +3,9 @@ import { test } from 'node:test';
 
 import { readBody } from '../../dev/testing/apiClient.js';
 import { addLine, answerQuote, createOrder, createShop, sendQuote } from '../../dev/testing/factories.js';
-import { setUpTestServer } from './support/testServer.js';
+import { setUpSharedServer } from './support/sharedServer.js';
 
-await setUpTestServer();
+await setUpSharedServer();
 
 const getLineUrl = (line) => `/orders/${line.orderId}/lines/${line.id}`;
 const listSuppliesPrices = (order) => order.lines.filter((line) => line.isShopSupplies).map((line) => line.unitPrice);

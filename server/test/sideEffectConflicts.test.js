@@ -15,9 +15,9 @@ import {
 } from '../../dev/testing/factories.js';
 import { addMedia } from '../../dev/testing/mediaFactories.js';
 import { createQuotedOrder, createTwoLineOrder, editLine } from '../../dev/testing/quoteFactories.js';
-import { setUpTestServer } from './support/testServer.js';
+import { setUpSharedServer } from './support/sharedServer.js';
 
-await setUpTestServer();
+await setUpSharedServer();
 
 const HOLD = { holdReason: 'Caliper on order', holdUntil: null };
 

@@ -10,9 +10,9 @@ import {
   createShop,
   issueReceipt,
 } from '../../dev/testing/factories.js';
-import { setUpTestServer } from './support/testServer.js';
+import { setUpSharedServer } from './support/sharedServer.js';
 
-await setUpTestServer();
+await setUpSharedServer();
 
 /** Moves the vehicle of `order` to a new customer, and resolves to that customer's id. */
 async function sellVehicle(client, order) {

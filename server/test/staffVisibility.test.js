@@ -12,9 +12,9 @@ import {
   createVehicle,
   issueReceipt,
 } from '../../dev/testing/factories.js';
-import { setUpTestServer } from './support/testServer.js';
+import { setUpSharedServer } from './support/sharedServer.js';
 
-await setUpTestServer();
+await setUpSharedServer();
 
 const CONTACT_DETAILS = {
   phone: '2175550188',

@@ -17,9 +17,9 @@ import {
 } from '../../dev/testing/factories.js';
 import { addMedia } from '../../dev/testing/mediaFactories.js';
 import { createDraft, createQuotedOrder } from '../../dev/testing/quoteFactories.js';
-import { setUpTestServer } from './support/testServer.js';
+import { setUpSharedServer } from './support/sharedServer.js';
 
-await setUpTestServer();
+await setUpSharedServer();
 
 const getTimeHoursAgo = (hourCount) => new Date(Date.now() - hourCount * 3_600_000).toISOString();
 const addNote = (client, order) => readBody(client.post('/notes', { orderId: order.id, text: 'Pads worn' }));

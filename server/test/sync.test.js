@@ -6,9 +6,9 @@ import { DAY_MS } from '@hoistbook/domain';
 import { readBody } from '../../dev/testing/apiClient.js';
 import { addPayment, changeStatus, createCustomer, createOrder, createShop } from '../../dev/testing/factories.js';
 import { insertCustomersAndVehicles } from '../../dev/testing/largeShop.js';
-import { setUpTestServer } from './support/testServer.js';
+import { setUpSharedServer } from './support/sharedServer.js';
 
-await setUpTestServer();
+await setUpSharedServer();
 
 const pullPage = (client, cursor) => readBody(client.get('/sync').query({ cursor }));
 const listIds = (records) => records.map(({ id }) => id);

@@ -11,9 +11,9 @@ import {
   createVehicle,
   getOrder,
 } from '../../dev/testing/factories.js';
-import { setUpTestServer } from './support/testServer.js';
+import { setUpSharedServer } from './support/sharedServer.js';
 
-await setUpTestServer();
+await setUpSharedServer();
 
 test('POST /vehicles stores the normalized plate', async () => {
   const { client } = await createShop();

@@ -10,9 +10,9 @@ import {
   createShop,
   getOrder,
 } from '../../dev/testing/factories.js';
-import { setUpTestServer } from './support/testServer.js';
+import { setUpSharedServer } from './support/sharedServer.js';
 
-await setUpTestServer();
+await setUpSharedServer();
 
 const HOLD = { holdReason: 'Waiting for parts', holdUntil: '2090-03-06' };
 

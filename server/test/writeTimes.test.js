@@ -13,9 +13,9 @@ import {
 } from '../../dev/testing/factories.js';
 import { buildMedia } from '../../dev/testing/mediaFactories.js';
 import { addCredit } from '../../dev/testing/receiptFactories.js';
-import { setUpTestServer } from './support/testServer.js';
+import { setUpSharedServer } from './support/sharedServer.js';
 
-await setUpTestServer();
+await setUpSharedServer();
 
 const updatedAt = '2001-01-01T00:00:00.000Z';
 
