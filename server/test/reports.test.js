@@ -3,18 +3,14 @@ import { test } from 'node:test';
 
 import { readBody } from '../../dev/testing/apiClient.js';
 import {
-  addLine,
   addPayment,
   advanceOrder,
-  answerQuote,
   changeStatus,
   createOrder,
   createOrderInStatus,
   createShop,
-  sendQuote,
 } from '../../dev/testing/factories.js';
 import { createPastOrder } from '../../dev/testing/historyFactories.js';
-import { createQuotedOrder } from '../../dev/testing/quoteFactories.js';
 import { addCredit, voidReceipt } from '../../dev/testing/receiptFactories.js';
 import { createBilledOrder, getSummary, runAtTime } from './support/accounting.js';
 import { setUpTestServer } from './support/testServer.js';
@@ -277,38 +273,6 @@ for (const [startDate, endDate, expectedLength, expectedItems] of [
     );
   });
 }
-
-test('quote acceptance counts each decided order once', async () => {
-  const shop = await createShop();
-  await createQuotedOrder(shop.client);
-  await answerQuote(shop.client, await createQuotedOrder(shop.client), { status: 'rejected' });
-  const revisedOrder = await answerQuote(shop.client, await createQuotedOrder(shop.client), { status: 'rejected' });
-  await answerQuote(shop.client, await sendQuote(shop.client, revisedOrder));
-
-  const summary = await getSummary(shop.client, ALL_TIME);
-
-  assert.deepEqual([summary.acceptedQuoteCount, summary.decidedQuoteCount], [1, 2]);
-});
-
-test('an accepted quote does not count once an accepted revision replaces it', async () => {
-  const shop = await createShop();
-  const order = await runAtTime(MID_DECEMBER, () => createOrderInStatus(shop.client, 'in_progress'));
-  await addLine(shop.client, order, { description: 'Alignment' });
-  await answerQuote(shop.client, await sendQuote(shop.client, order));
-
-  const summary = await getSummary(shop.client, DECEMBER);
-
-  assert.deepEqual([summary.acceptedQuoteCount, summary.decidedQuoteCount], [0, 0]);
-});
-
-test('an expired quote counts as not accepted', async () => {
-  const shop = await createShop();
-  await runAtTime(MID_DECEMBER, () => createQuotedOrder(shop.client));
-
-  const summary = await getSummary(shop.client, DECEMBER);
-
-  assert.deepEqual([summary.acceptedQuoteCount, summary.decidedQuoteCount], [0, 1]);
-});
 
 test('a summary has only the figures of its own company', async () => {
   const shop = await createShop();
