@@ -24,12 +24,16 @@ const EXPECTED_RESULTS = {
 const RECORD_ROUTE_PATTERN =
   /^\w+ \/(?!companies|lost-edits|.*\/uses$).*:|^POST \/(vehicles|orders|quotes|receipts|payments|reminders)$|\/notes$/;
 
+// These routes can end a session, or change the company, its team or its plan. The other routes share their callers.
+const ACCOUNT_ROUTE_PATTERN = /^(?!GET).*(account|session|companies|invites|team|subscription)/;
+
 /** Every client with a token names the company of `shop` in X-Company-Id. */
-async function createClients(shop) {
+async function createCallers() {
+  const shop = await createCaseContext();
   const removedMember = await addMember(shop, 'manager');
   await readBody(shop.client.delete(`/team/${removedMember.membership.id}`));
   const { accessToken } = await createShop({ plan: 'pro' });
-  return {
+  const clients = {
     anonymous: createApiClient(),
     otherOwner: createApiClient({ accessToken, companyId: shop.company.id }),
     removedMember: removedMember.client,
@@ -37,7 +41,11 @@ async function createClients(shop) {
     manager: (await addMember(shop, 'manager')).client,
     owner: shop.client,
   };
+  return { shop, clients };
 }
+
+const sharedCallers = await createCallers();
+const otherShop = await createShop({ plan: 'pro' });
 
 test('every route has a case', () => {
   const routeNames = routes.map(({ method, path }) => `${method.toUpperCase()} ${path}`);
@@ -47,13 +55,18 @@ test('every route has a case', () => {
 
 for (const [route, access, prepareRequest] of ROUTE_CASES) {
   test(`${route} has the access "${access}"`, async () => {
-    const shop = await createCaseContext();
+    const { shop, clients } = ACCOUNT_ROUTE_PATTERN.test(route) ? await createCallers() : sharedCallers;
     const results = {};
+    let request;
 
-    for (const [callerName, client] of Object.entries(await createClients(shop))) {
-      const request = { ...(await prepareRequest?.(shop)), ...(access === 'secret' && { query: {} }) };
+    for (const [callerName, client] of Object.entries(clients)) {
+      request ??= { ...(await prepareRequest?.(shop)), ...(access === 'secret' && { query: {} }) };
       const { status } = await sendCaseRequest(client, route, request);
       results[callerName] = status < 400 ? 'ok' : status;
+      // A request that succeeded can have used up its records.
+      if (status < 400) {
+        request = undefined;
+      }
     }
 
     assert.deepEqual(results, EXPECTED_RESULTS[access]);
@@ -61,8 +74,7 @@ for (const [route, access, prepareRequest] of ROUTE_CASES) {
 
   if (access !== 'secret' && RECORD_ROUTE_PATTERN.test(route)) {
     test(`${route} returns 404 for a record of another company`, async () => {
-      const request = await prepareRequest(await createCaseContext());
-      const otherShop = await createShop({ plan: 'pro' });
+      const request = await prepareRequest(sharedCallers.shop);
 
       assert.equal((await sendCaseRequest(otherShop.client, route, request)).status, 404);
     });
