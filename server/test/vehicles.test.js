@@ -75,6 +75,23 @@ test('GET /vehicles finds both plates that differ only in their separators', asy
   assert.deepEqual(items.map((vehicle) => vehicle.plate).sort(), ['B-NO-1234', 'BN-O-1234']);
 });
 
+for (const search of ['marcus kia', 'webb sorento']) {
+  test(`GET /vehicles matches "${search}" across the vehicle and its customer`, async () => {
+    const { client } = await createShop();
+    const { id } = await createVehicle(client, { make: 'Kia', model: 'Sorento' });
+    const otherCustomer = await createCustomer(client, { name: 'Priya Nair' });
+    await createVehicle(client, { make: 'Kia', model: 'Sorento', customerId: otherCustomer.id });
+    await createVehicle(client);
+
+    const { items } = await readBody(client.get('/vehicles').query({ search }));
+
+    assert.deepEqual(
+      items.map((vehicle) => vehicle.id),
+      [id],
+    );
+  });
+}
+
 test('PATCH /vehicles/:id returns 409 for a lower mileage', async () => {
   const { client } = await createShop();
   const vehicle = await createVehicle(client, { mileage: 5000 });
