@@ -1,7 +1,7 @@
 // Each test prints the app's template for a document that the server issued, and reads the resulting PDF.
 
 import { buildIssuerSnapshot, groupBalancesByAge } from '@hoistbook/domain';
-import { expect, test } from '@playwright/test';
+import { expect } from '@playwright/test';
 
 import { readBody } from '../dev/testing/apiClient.js';
 import {
@@ -23,6 +23,7 @@ import {
   printQuote,
   printReceipt,
 } from './support/documents.js';
+import { test } from './support/printTest.js';
 
 async function billOrder({ client, order }, fields) {
   return issueReceipt(client, await advanceOrder(client, order, 'ready'), fields);

@@ -1,10 +1,11 @@
 // Each test prints a document that the rules in `domain` built, and reads the resulting PDF.
 
 import { buildIssuerSnapshot, buildStatement } from '@hoistbook/domain';
-import { expect, test } from '@playwright/test';
+import { expect } from '@playwright/test';
 
 import { RED_LOGO_DATA_URL } from '../dev/testing/logoImages.js';
 import { printContent } from './support/documents.js';
+import { test } from './support/printTest.js';
 import {
   buildPhotos,
   buildQuoteContent,

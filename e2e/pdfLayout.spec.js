@@ -1,7 +1,8 @@
-import { expect, test } from '@playwright/test';
+import { expect } from '@playwright/test';
 
 import { printContent } from './support/documents.js';
 import { findOverlappingTexts, findTextsInMargin } from './support/pdf.js';
+import { test } from './support/printTest.js';
 import { buildPhotos, buildQuoteContent } from './support/sampleDocuments.js';
 
 const MARGIN = 42;

@@ -1,8 +1,9 @@
 // `npm test` runs these with Chromium, and webkit/playwright.config.js with WebKit.
 
-import { expect, test as baseTest } from '@playwright/test';
+import { expect } from '@playwright/test';
 
 import { printWithChromium, readPdf } from './support/pdf.js';
+import { test as baseTest } from './support/printTest.js';
 import {
   buildDocument,
   buildPhotos,
