@@ -22,6 +22,7 @@ function createProject(platform, directories) {
     transformIgnorePatterns: [
       `/node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')}))`,
       '/node_modules/@react-native/babel-preset/',
+      // These builds of the packages above are already transpiled.
       '/lib/commonjs/.*\\.js$',
     ],
   };
