@@ -32,7 +32,9 @@ export const selectOrders = createSelector([selectOrderTable], listRecords);
 
 /** Oldest first. */
 export const selectOpenOrders = createSelector([selectOrders], (orders) =>
-  orders.filter(isOrderOpen).sort((left, right) => compareStrings(left.openedAt, right.openedAt)),
+  orders
+    .filter(isOrderOpen)
+    .sort((left, right) => compareStrings(left.openedAt, right.openedAt) || left.number - right.number),
 );
 
 /** For a deleted customer, returns the order's own summary, which has only `id` and `name`. */

@@ -1,22 +1,20 @@
-import { useEffect, useState } from 'react';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
-import { COLORS, SPACING } from '../../constants/theme';
+import { COLORS } from '../../constants/theme';
+import { useDelayedFlag } from '../../hooks/useDelayedFlag';
 
 const SHOW_DELAY_MS = 400;
 
-/** Stands for rows that are loading. It shows only after a delay, so that it does not flash on each keystroke. */
-export default function ListSpinner({ label }) {
-  const [isShown, setIsShown] = useState(false);
-
-  useEffect(() => {
-    const timer = setTimeout(() => setIsShown(true), SHOW_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, []);
-
-  return <ActivityIndicator aria-label={label} animating={isShown} color={COLORS.primary} style={styles.spinner} />;
+/** Marks rows that are loading. It keeps its height and spins only after a delay, so that nothing flashes during typing. */
+export default function ListSpinner({ label, isLoading = true }) {
+  const isShown = useDelayedFlag(isLoading, SHOW_DELAY_MS);
+  return (
+    <View accessible={isLoading} aria-label={isLoading ? label : undefined} style={styles.frame}>
+      {isShown && <ActivityIndicator color={COLORS.primary} />}
+    </View>
+  );
 }
 
 const styles = StyleSheet.create({
-  spinner: { padding: SPACING.xl },
+  frame: { height: 68, justifyContent: 'center' },
 });

@@ -66,7 +66,7 @@ export default function HistoryList({ query, filterName, onChangeFilter }) {
             />
           )
         }
-        ListFooterComponent={isLoading ? <ListSpinner label="Loading older orders" /> : null}
+        ListFooterComponent={<ListSpinner label="Loading older orders" isLoading={isLoading} />}
       />
     </>
   );

@@ -3,11 +3,12 @@ import { memo } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 
+import LabeledAmount from '../../components/LabeledAmount';
 import { RowFrame } from '../../components/lists/ListRow';
 import PendingBadge from '../../components/PendingBadge';
 import Pill from '../../components/Pill';
 import PlateBadge from '../../components/PlateBadge';
-import Row, { Fill } from '../../components/Row';
+import Row from '../../components/Row';
 import Text from '../../components/Text';
 import { ORDER_STATUS_DISPLAY } from '../../constants/labels';
 import { COLORS, SPACING } from '../../constants/theme';
@@ -19,27 +20,26 @@ import { getOrderDate } from '../../utils/orderTiming';
 import { formatOrderTitle, formatPlate, joinDetails } from '../../utils/textFormat';
 import { getStatusDisplay } from '../orders/statusDisplay';
 
+const MIN_NAME_WIDTH = 64;
+
 function HistoryRow({ order }) {
   const [handlePress, isOpening] = useOpenOrder(order.id);
   const formatAmount = useAmountFormat();
   const plate = useSelector((state) => formatPlate(selectOrderVehicle(state, order)));
   const customerName = useSelector((state) => selectOrderCustomer(state, order).name);
+  const isCancelled = order.status === 'cancelled';
 
   return (
     <RowFrame onPress={handlePress} style={styles.row}>
       <Row>
         <PlateBadge plate={plate} />
-        <Fill>
+        <LabeledAmount amount={isCancelled ? '' : formatAmount(order.total)} minLabelWidth={MIN_NAME_WIDTH}>
           <Text weight="medium" numberOfLines={1}>
             {customerName}
           </Text>
-        </Fill>
+        </LabeledAmount>
         {isOpening && <ActivityIndicator aria-label="Opening the order" color={COLORS.primary} />}
-        {order.status === 'cancelled' ? (
-          <Pill {...ORDER_STATUS_DISPLAY.cancelled} />
-        ) : (
-          <Text weight="medium">{formatAmount(order.total)}</Text>
-        )}
+        {isCancelled && <Pill {...ORDER_STATUS_DISPLAY.cancelled} />}
       </Row>
       <Text variant="small" numberOfLines={1}>
         {order.complaint}

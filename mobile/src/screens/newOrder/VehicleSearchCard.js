@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useDeferredValue, useState } from 'react';
 
 import Card from '../../components/Card';
 import SearchField from '../../components/forms/SearchField';
@@ -10,15 +10,39 @@ import VehicleMatchRows from './VehicleMatchRows';
 const MAX_CUSTOMER_COUNT = 2;
 const LOOKUP_TEXTS = { loading: 'Looking through older orders…', failed: 'Connect to look through older orders' };
 
-/** Calls `onPickVehicle(vehicleId, query)`, or `onNewVehicle(customerId, query)` where `customerId` can be null. */
-export default function VehicleSearchCard({ initialQuery, onPickVehicle, onNewVehicle }) {
-  const [query, setQuery] = useState(initialQuery);
+const SearchResults = memo(function SearchResults({ query, onPickVehicle, onNewVehicle }) {
   const vehicles = useVehicleSearch(query);
   const customers = useCustomersByNameOrPhone(query);
   const lookupState = useNumberLookup(query);
   const hasQuery = query.trim() !== '';
   const offeredCustomers = hasQuery && customers.length <= MAX_CUSTOMER_COUNT ? customers : [];
   const noMatchText = LOOKUP_TEXTS[lookupState] ?? `No vehicle matches “${query.trim()}”`;
+
+  return (
+    <Card isList>
+      <VehicleMatchRows vehicles={vehicles} showsCustomer onPick={(vehicleId) => onPickVehicle(vehicleId, query)} />
+      {offeredCustomers.map((customer) => (
+        <ListRow
+          key={customer.id}
+          icon="account-plus-outline"
+          title={`New vehicle for ${customer.name}`}
+          onPress={() => onNewVehicle(customer.id, query)}
+        />
+      ))}
+      <ListRow
+        icon="plus"
+        title="New vehicle"
+        subtitle={hasQuery && vehicles.length === 0 ? noMatchText : 'First time in the shop'}
+        onPress={() => onNewVehicle(null, query)}
+      />
+    </Card>
+  );
+});
+
+/** Calls `onPickVehicle(vehicleId, query)`, or `onNewVehicle(customerId, query)` where `customerId` can be null. */
+export default function VehicleSearchCard({ initialQuery, onPickVehicle, onNewVehicle }) {
+  const [query, setQuery] = useState(initialQuery);
+  const deferredQuery = useDeferredValue(query);
 
   return (
     <>
@@ -31,23 +55,7 @@ export default function VehicleSearchCard({ initialQuery, onPickVehicle, onNewVe
           autoFocus
         />
       </Card>
-      <Card isList>
-        <VehicleMatchRows vehicles={vehicles} showsCustomer onPick={(vehicleId) => onPickVehicle(vehicleId, query)} />
-        {offeredCustomers.map((customer) => (
-          <ListRow
-            key={customer.id}
-            icon="account-plus-outline"
-            title={`New vehicle for ${customer.name}`}
-            onPress={() => onNewVehicle(customer.id, query)}
-          />
-        ))}
-        <ListRow
-          icon="plus"
-          title="New vehicle"
-          subtitle={hasQuery && vehicles.length === 0 ? noMatchText : 'First time in the shop'}
-          onPress={() => onNewVehicle(null, query)}
-        />
-      </Card>
+      <SearchResults query={deferredQuery} onPickVehicle={onPickVehicle} onNewVehicle={onNewVehicle} />
     </>
   );
 }

@@ -3,6 +3,7 @@ import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 
+import LabeledAmount from '../../components/LabeledAmount';
 import { RowFrame } from '../../components/lists/ListRow';
 import PendingBadge from '../../components/PendingBadge';
 import Pill from '../../components/Pill';
@@ -21,6 +22,8 @@ import {
   QUOTE_STATUS_DISPLAY,
 } from './quoteDisplay';
 
+const MIN_NAME_WIDTH = 64;
+
 /** A quote on its order or, with `showsCustomer`, in the list of all quotes. */
 function QuoteRow({ order, quote, today, showsCustomer = false }) {
   const navigation = useNavigation();
@@ -34,10 +37,9 @@ function QuoteRow({ order, quote, today, showsCustomer = false }) {
     <RowFrame onPress={() => navigation.navigate('Quote', { orderId: order.id, quoteId: quote.id })} style={styles.row}>
       <Row>
         {showsCustomer && <PlateBadge plate={plate} />}
-        <Fill>
+        <LabeledAmount amount={formatQuoteTotal({ order, quote, company })} minLabelWidth={MIN_NAME_WIDTH}>
           <Text numberOfLines={1}>{showsCustomer ? customerName : name}</Text>
-        </Fill>
-        <Text weight="medium">{formatQuoteTotal({ order, quote, company })}</Text>
+        </LabeledAmount>
       </Row>
       <Row>
         <Fill>
