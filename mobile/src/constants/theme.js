@@ -1,5 +1,5 @@
-import { DefaultTheme } from '@react-navigation/native';
-import { MD3LightTheme } from 'react-native-paper';
+import { DefaultTheme as NavigationDefaultTheme } from '@react-navigation/native';
+import { DefaultTheme as PaperDefaultTheme } from 'react-native-paper';
 
 import { COLORS } from './colors';
 
@@ -43,14 +43,14 @@ export const TEXT_STYLES = {
 };
 
 const paperFonts = Object.fromEntries(
-  Object.entries(MD3LightTheme.fonts).map(([variant, font]) => [variant, { ...font, letterSpacing: 0 }]),
+  Object.entries(PaperDefaultTheme.fonts).map(([variant, font]) => [variant, { ...font, letterSpacing: 0 }]),
 );
 
 export const paperTheme = {
-  ...MD3LightTheme,
+  ...PaperDefaultTheme,
   fonts: paperFonts,
   colors: {
-    ...MD3LightTheme.colors,
+    ...PaperDefaultTheme.colors,
     primary: COLORS.primary,
     primaryContainer: COLORS.primaryTint,
     onPrimaryContainer: COLORS.primaryPressed,
@@ -85,7 +85,7 @@ export const paperTheme = {
 };
 
 export const navigationTheme = {
-  ...DefaultTheme,
+  ...NavigationDefaultTheme,
   colors: {
     primary: COLORS.primary,
     background: COLORS.page,
