@@ -1,6 +1,5 @@
 import { IMPORT_LIMITS } from '@hoistbook/domain';
 import { Unzip, UnzipInflate } from 'fflate';
-import readExcelFile from 'read-excel-file/node';
 
 import { HttpError } from '../utils/errors.js';
 import { createFileError, createLimitError } from './fileErrors.js';
@@ -38,6 +37,8 @@ function formatCell(value) {
 
 /** Resolves to the `{ name, rows }` of each sheet of an .xlsx file. A row is an array of trimmed strings. */
 export async function readWorkbookSheets(bytes) {
+  // Each import starts a worker thread, and this library is a third of its start-up time.
+  const { default: readExcelFile } = await import('read-excel-file/node');
   try {
     assertUnzippedSize(bytes);
     const sheets = await readExcelFile(Buffer.from(bytes));
