@@ -51,6 +51,8 @@ export async function startDevServer({
   await seedDatabase?.(services);
 
   const server = createDevApp(services).listen(port, host);
+  // A busy test process would not notice that an idle connection has closed, and would send a request on it.
+  server.keepAliveTimeout = 0;
   await once(server, 'listening');
 
   async function stop() {

@@ -1,4 +1,6 @@
 import { randomBytes } from 'node:crypto';
+import http from 'node:http';
+import https from 'node:https';
 
 import supertest from 'supertest';
 
@@ -21,8 +23,10 @@ export function createApiClient({
     ...(accessToken && { Authorization: `Bearer ${accessToken}` }),
     ...(companyId && { 'X-Company-Id': companyId }),
   };
+  // Node's agents reuse connections. Without one, supertest connects for each request.
+  const { globalAgent } = apiUrl.startsWith('https:') ? https : http;
   const createMethod = (method) => (path, body) =>
-    supertest(apiUrl)[method](path).ca(certificate).set(headers).send(body);
+    supertest(apiUrl)[method](path).agent(globalAgent).ca(certificate).set(headers).send(body);
   return {
     get: createMethod('get'),
     post: createMethod('post'),
