@@ -10,7 +10,7 @@ export default defineConfig({
   reporter: 'list',
   timeout: 180_000,
   expect: { timeout: 20_000 },
-  workers: 3,
+  workers: 2,
   use: {
     launchOptions: getChromiumOptions(),
     actionTimeout: 20_000,
