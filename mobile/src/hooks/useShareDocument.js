@@ -23,8 +23,8 @@ function buildMissingImagesPrompt({ isLogoMissing, missingPhotoCount }, verb) {
 }
 
 /**
- * Returns `shareDocument(source)` and `previewDocument(source)`. They resolve to false when the user declines a PDF
- * without an image. `source` is one of:
+ * Returns `shareDocument(source)` and `previewDocument(source)`. They ask before they open a PDF that lacks an
+ * image. `source` is one of:
  * - `{ kind: 'quote' | 'receipt' | 'credit', order, record }`
  * - `{ kind: 'statement', customer, statement }`
  * - `{ kind: 'report', title, summary }`
@@ -38,11 +38,9 @@ export function useShareDocument() {
     const timer = setTimeout(() => showToast('Loading the images for the PDF…'), LOADING_TOAST_DELAY_MS);
     const content = await dispatch(loadDocumentContent(source)).finally(() => clearTimeout(timer));
     const prompt = buildMissingImagesPrompt(content, verb);
-    if (prompt && !(await askConfirmation(prompt))) {
-      return false;
+    if (!prompt || (await askConfirmation(prompt))) {
+      await dispatch(presentDocument(methodName, content));
     }
-    await dispatch(presentDocument(methodName, content));
-    return true;
   }
 
   return {

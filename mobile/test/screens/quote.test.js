@@ -57,6 +57,15 @@ describe('a draft', () => {
     expect((await getOrder(shop.client, order)).quotes).toMatchObject([{ status: 'sent', validUntil: '2099-03-01' }]);
   });
 
+  test('moves the order to Awaiting approval while the share sheet is still open', async () => {
+    const { shop, order, phone } = await openDraft();
+    phone.pdf.sharePdf.mockReturnValueOnce(new Promise(() => {}));
+
+    await pressButton('Send');
+
+    await waitForServerOrder(shop, order, { status: 'awaiting_approval' });
+  });
+
   test('keeps its number when sharing fails and is repeated', async () => {
     const { phone } = await openDraft();
     phone.pdf.sharePdf.mockRejectedValueOnce(new Error('print failed'));

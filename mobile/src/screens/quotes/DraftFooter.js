@@ -1,4 +1,4 @@
-import { isOrderBefore, isOrderBooked } from '@hoistbook/domain';
+import { isOrderBooked } from '@hoistbook/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useDispatch, useSelector } from 'react-redux';
 
@@ -22,10 +22,9 @@ export default function DraftFooter({ order, draft }) {
 
   const [handleSend, isSending] = useWriteAction(async () => {
     const quote = await dispatch(sendDraft(order, draft));
-    const isShared = await shareDocument({ kind: 'quote', order, record: quote });
-    if (isShared && isOrderBefore(order, 'awaiting_approval')) {
-      await dispatch(advanceOrder(order.id, 'awaiting_approval'));
-    }
+    // The order moves first: another phone can change its status while the share sheet is open.
+    await dispatch(advanceOrder(order.id, 'awaiting_approval'));
+    await shareDocument({ kind: 'quote', order, record: quote });
   });
 
   const [handleApprove] = useWriteAction(async () => {
