@@ -17,15 +17,33 @@ test('a malformed email shows a message beside the field', async () => {
   expect(await screen.findByText('Enter an email like name@example.com.')).toBeVisible();
 });
 
-test('a wrong code shows a message beside the field', async () => {
-  const email = buildEmail();
-  await submitEmail(await createPhone(), email);
-  await findHeading('Check your email');
+describe('a wrong code', () => {
+  const WRONG_CODE_MESSAGE = 'That code is wrong or has expired. Check it, or get a new one.';
 
-  await fillFields({ Code: (await getSignInCode(email)) === '000000' ? '000001' : '000000' });
-  await pressButton('Continue');
+  async function submitWrongCode() {
+    const email = buildEmail();
+    await submitEmail(await createPhone(), email);
+    await findHeading('Check your email');
+    await fillFields({ Code: (await getSignInCode(email)) === '000000' ? '000001' : '000000' });
+    await pressButton('Continue');
+  }
 
-  expect(await screen.findByText('That code is wrong or has expired. Check it, or get a new one.')).toBeVisible();
+  test('shows a message beside the field', async () => {
+    await submitWrongCode();
+
+    expect(await screen.findByText(WRONG_CODE_MESSAGE)).toBeVisible();
+  });
+
+  test('is cleared with its message when a new code is sent', async () => {
+    await submitWrongCode();
+    await screen.findByText(WRONG_CODE_MESSAGE);
+
+    await pressButton('Get a new code');
+
+    await screen.findByText('Sent. Use the code in the newest email.');
+    expect(screen.getByLabelText('Code')).toHaveDisplayValue('');
+    expect(screen.queryByText(WRONG_CODE_MESSAGE)).toBeNull();
+  });
 });
 
 test('a mail failure is shown after one request', async () => {

@@ -32,6 +32,7 @@ export default function CodeStep({ email, codeLength = SHORT_CODE_LENGTH, onCode
   });
   const [handleResend, isResending] = useAction(async () => {
     onCodeSent(await dispatch(requestSignInCode(email)));
+    form.resetForm();
     showToast('Sent. Use the code in the newest email.');
   });
   useBackButton(onBack);
