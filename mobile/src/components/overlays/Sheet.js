@@ -29,7 +29,7 @@ export default function Sheet({ title, layout = 'form', hasChanges = false, foot
         style={[styles.sheet, layout === 'list' && styles.fullHeight, !footer && { paddingBottom: insets.bottom }]}
       >
         <Row style={styles.header}>
-          <Fill>
+          <Fill style={styles.title}>
             <Text variant="headline" role="heading">
               {title}
             </Text>
@@ -58,6 +58,7 @@ const styles = StyleSheet.create({
   },
   fullHeight: { flexGrow: 1 },
   header: { paddingVertical: SPACING.sm, paddingLeft: SPACING.lg, paddingRight: SPACING.xs },
+  title: { paddingVertical: SPACING.sm },
   form: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },
   rows: { paddingHorizontal: SPACING.xs, paddingBottom: SPACING.sm },
 });

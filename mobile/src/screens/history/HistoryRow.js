@@ -1,4 +1,4 @@
-import { isOrderOpen, isOrderOverpaid, isOrderUnpaid, negateAmount } from '@hoistbook/domain';
+import { isOrderOverpaid, isOrderUnpaid, negateAmount } from '@hoistbook/domain';
 import { memo } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
@@ -10,7 +10,6 @@ import Pill from '../../components/Pill';
 import PlateBadge from '../../components/PlateBadge';
 import Row from '../../components/Row';
 import Text from '../../components/Text';
-import { ORDER_STATUS_DISPLAY } from '../../constants/labels';
 import { COLORS, SPACING } from '../../constants/theme';
 import { useAmountFormat } from '../../hooks/useCompany';
 import { useOpenOrder } from '../../hooks/useOpenOrder';
@@ -39,7 +38,6 @@ function HistoryRow({ order }) {
           </Text>
         </LabeledAmount>
         {isOpening && <ActivityIndicator aria-label="Opening the order" color={COLORS.primary} />}
-        {isCancelled && <Pill {...ORDER_STATUS_DISPLAY.cancelled} />}
       </Row>
       <Text variant="small" numberOfLines={1}>
         {order.complaint}
@@ -49,7 +47,7 @@ function HistoryRow({ order }) {
           {joinDetails(formatShortDate(getOrderDate(order)), formatOrderTitle(order))}
         </Text>
         <PendingBadge record={order} />
-        {isOrderOpen(order) && <Pill {...getStatusDisplay(order)} />}
+        {order.status !== 'delivered' && <Pill {...getStatusDisplay(order)} />}
         {isOrderUnpaid(order) && <Pill label={`${formatAmount(order.balanceDue)} unpaid`} tone="warning" />}
         {isOrderOverpaid(order) && (
           <Pill label={`${formatAmount(negateAmount(order.balanceDue))} overpaid`} tone="info" />
