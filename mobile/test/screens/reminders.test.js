@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import { createFakeNotifications } from '../../../dev/notifications.fake';
@@ -173,6 +173,18 @@ describe('suggestions', () => {
 
     await expectServerReminders(shop, [{ kind: 'nextService', orderId: order.id }]);
   });
+});
+
+test('a pressed alert without a link opens the reminder list from another drawer screen', async () => {
+  const shop = await createShop();
+  await createReminder(shop.client, { title: 'Order more coolant' });
+  const phone = await openBoard(shop);
+  await openDrawerItem('Customers');
+  await findHeading('Customers');
+
+  await act(async () => phone.notifications.pressAlert({ companyId: shop.company.id }));
+
+  expect(await screen.findByText('Order more coolant')).toBeVisible();
 });
 
 describe('a pressed alert that launches the app', () => {
