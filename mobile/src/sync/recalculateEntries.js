@@ -16,7 +16,8 @@ function indexCreatePayloads(entries) {
 
 function recalculateLineTax(state, entry, order) {
   const pricing = { company: selectCompany(state), customer: selectCustomer(state, order.customerId) };
-  return changePayload(entry, { taxRate: buildRepeatedLine(pricing, entry.payload).taxRate });
+  const { taxRate, hasOwnTaxRate } = buildRepeatedLine(pricing, entry.payload);
+  return changePayload(entry, { taxRate, hasOwnTaxRate });
 }
 
 /** Returns null when `refund` no longer lowers the price. */

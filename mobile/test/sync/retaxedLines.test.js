@@ -15,23 +15,29 @@ async function createTaxExemptVehicle(client) {
   return createVehicle(client, { plate: 'AB-123', customerId: customer.id });
 }
 
-test('a check-in that is merged into a tax-exempt customer’s vehicle loses its tax', async () => {
+/** Merges a check-in with one line into a tax-exempt customer's vehicle, and resolves to the server's orders. */
+async function mergeCheckIn(lineFields) {
   const shop = await createShop({ partTaxRate: '0.1' });
   const app = await openStore(shop);
   const checkInWrites = buildCheckInWrites({ plate: 'AB-123' });
-  await queueOffline(
-    app,
-    ...checkInWrites,
-    buildLineWrite(checkInWrites.at(-1).payload, { taxRate: '0.1', hasOwnTaxRate: false }),
-  );
+  await queueOffline(app, ...checkInWrites, buildLineWrite(checkInWrites.at(-1).payload, lineFields));
   const vehicle = await createTaxExemptVehicle(shop.client);
   await reconnectAndSync(app);
 
   const [vehicleEntry] = app.store.getState().outbox;
   await app.store.dispatch(mergeIntoExistingVehicle(vehicleEntry, { vehicle, customerId: vehicle.customerId }));
   await reconnectAndSync(app);
+  return listServerRecords(shop, '/orders');
+}
 
-  expect(await listServerRecords(shop, '/orders')).toMatchObject([{ total: '100.00' }]);
+test('a check-in that is merged into a tax-exempt customer’s vehicle loses its tax', async () => {
+  expect(await mergeCheckIn({ taxRate: '0.1', hasOwnTaxRate: false })).toMatchObject([{ total: '100.00' }]);
+});
+
+test('the zero rate of a tax exemption does not become the own rate of a merged line', async () => {
+  expect(await mergeCheckIn({ taxRate: '0.05', hasOwnTaxRate: true })).toMatchObject([
+    { lines: [{ taxRate: '0', hasOwnTaxRate: false }] },
+  ]);
 });
 
 test.each([
