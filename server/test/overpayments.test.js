@@ -65,6 +65,24 @@ test('voiding a move returns only the two orders that it changed', async () => {
   assert.deepEqual(listOrderIds(order), [move.orderId, move.sourceOrderId]);
 });
 
+test('voiding a move by its uppercase id returns both orders', async () => {
+  const { client } = await createShop();
+  const move = await moveOverpayment({ client });
+
+  const order = await readBody(client.post(`/payments/${move.id.toUpperCase()}/void`));
+
+  assert.deepEqual(listOrderIds(order), [move.orderId, move.sourceOrderId]);
+});
+
+test('a void that is repeated with its Idempotency-Key returns both orders again', async () => {
+  const { client } = await createShop();
+  const move = await moveOverpayment({ client });
+  const voidMove = () => readBody(client.post(`/payments/${move.id}/void`).set('Idempotency-Key', 'void'));
+  await voidMove();
+
+  assert.deepEqual(listOrderIds(await voidMove()), [move.orderId, move.sourceOrderId]);
+});
+
 for (const [description, getChanges] of [
   ['above the overpayment', () => ({ amount: '30.01' })],
   ['to the same order', (client, move) => ({ orderId: move.sourceOrderId })],

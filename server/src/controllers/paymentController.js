@@ -9,6 +9,7 @@ import {
   canVoidPayment,
   findRefundCredit,
   getOrderWriteTime,
+  idSchema,
 } from '@hoistbook/domain';
 
 import * as paymentModel from '../models/paymentModel.js';
@@ -51,6 +52,11 @@ export async function findPaymentOrders(context, paymentId) {
   return payment?.counterpart
     ? { ...order, relatedOrders: [await requireOrder(context, payment.counterpart.orderId)] }
     : order;
+}
+
+/** Takes the payment's id from the path, because the stored Idempotency-Key of a void has the id of its order. */
+export function findVoidedPaymentOrders(context) {
+  return findPaymentOrders(context, idSchema.parse(context.request.params.id));
 }
 
 /** Returns the id of the payment that the target order gets. */

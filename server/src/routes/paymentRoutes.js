@@ -26,7 +26,7 @@ export const paymentRoutes = [
     permission: 'manageDocuments',
     body: queuedWriteSchema,
     controller: paymentController.voidPayment,
-    findRecord: (context) => paymentController.findPaymentOrders(context, context.request.params.id),
+    findRecord: paymentController.findVoidedPaymentOrders,
   }),
   defineCompanyWrite({
     method: 'post',
