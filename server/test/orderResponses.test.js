@@ -8,21 +8,24 @@ import { addLine, createOrder, createShop, getOrder } from '../../dev/testing/fa
 import { createDraft, editLine } from '../../dev/testing/quoteFactories.js';
 import { routes } from '../src/routes/index.js';
 import { createCaseContext, ROUTE_CASES, sendCaseRequest } from './support/routeCases.js';
-import { setUpTestServer } from './support/testServer.js';
+import { setUpSharedServer } from './support/sharedServer.js';
 
-await setUpTestServer();
+await setUpSharedServer();
 
 for (const { method, path } of routes.filter((definition) => definition.presentRecord)) {
   const route = `${method.toUpperCase()} ${path}`;
+  const [, access, prepareRequest] = ROUTE_CASES.find(([name]) => name === route);
 
-  test(`${route} returns the order as it is stored`, async () => {
-    const shop = await createCaseContext();
-    const [, , prepareRequest] = ROUTE_CASES.find(([name]) => name === route);
+  for (const role of access === 'members' ? ['owner', 'staff'] : ['owner']) {
+    test(`${route} returns the order as the role ${role} reads it`, async () => {
+      const shop = await createCaseContext();
+      const { client } = role === 'staff' ? shop.technician : shop;
 
-    const order = await readBody(sendCaseRequest(shop.client, route, await prepareRequest(shop)));
+      const order = await readBody(sendCaseRequest(client, route, await prepareRequest(shop)));
 
-    assert.deepEqual(order, await getOrder(shop.client, order));
-  });
+      assert.deepEqual(order, await getOrder(client, order));
+    });
+  }
 }
 
 test('a line that was added offline is returned in its stored position, and so is its event', async () => {

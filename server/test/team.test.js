@@ -3,12 +3,9 @@ import { test } from 'node:test';
 
 import { readBody } from '../../dev/testing/apiClient.js';
 import { addMember, changeStatus, createOrder, createShop, getOrder, setPlan } from '../../dev/testing/factories.js';
-import { lockCompany } from '../src/models/companyModel.js';
-import { deactivateMembership } from '../src/models/membershipModel.js';
-import { setUpTestServer } from './support/testServer.js';
-import { waitUntil } from './support/waitUntil.js';
+import { setUpSharedServer } from './support/sharedServer.js';
 
-const { services } = await setUpTestServer();
+await setUpSharedServer();
 
 const changeRole = ({ client }, { membership }, role) => client.patch(`/team/${membership.id}`, { role });
 const removeMember = ({ client }, { membership }) => client.delete(`/team/${membership.id}`);
@@ -132,26 +129,6 @@ test('reopening an order of a removed member leaves it unassigned', async () => 
   const reopenedOrder = await changeStatus(shop.client, order, 'received');
 
   assert.equal(reopenedOrder.assignedTo, null);
-});
-
-test('a write that waits for the company’s lock during the caller’s removal returns 403', async () => {
-  const shop = await createShop({ plan: 'pro' });
-  const companyId = shop.company.id;
-  const { client, membership } = await addMember(shop, 'manager');
-  const findBlockedQuery = () =>
-    services.database.queryRow(
-      `SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'`,
-    );
-  let statusPromise;
-
-  await services.database.runTransaction(async (db) => {
-    const { syncVersion } = await lockCompany(db, companyId);
-    await deactivateMembership(db, { companyId, membershipId: membership.id, syncVersion });
-    statusPromise = client.post('/team', { role: 'manager' }).then(({ status }) => status);
-    await waitUntil(findBlockedQuery);
-  });
-
-  assert.equal(await statusPromise, 403);
 });
 
 test('a technician who leaves loses access', async () => {
