@@ -43,8 +43,8 @@ async function assertOrderCanReopen(context, order) {
 /** A closed order keeps an assignee who has left the team, and loses that assignee when it reopens. */
 async function findNextAssignee({ db, companyId }, order) {
   const userId = order.assignedTo;
-  const isMember = isOrderOpen(order) || (await membershipModel.isActiveMember(db, { companyId, userId }));
-  return isMember ? userId : null;
+  const keepsAssignee = isOrderOpen(order) || (await membershipModel.isActiveMember(db, { companyId, userId }));
+  return keepsAssignee ? userId : null;
 }
 
 export async function changeStatus(context) {

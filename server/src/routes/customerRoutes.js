@@ -8,8 +8,8 @@ import {
 
 import * as customerController from '../controllers/customerController.js';
 import * as searchController from '../controllers/searchController.js';
-import { createSearchQuerySchema } from '../utils/pagination.js';
 import { parseLargeJsonBody } from '../middleware/jsonBody.js';
+import { createSearchQuerySchema } from '../utils/pagination.js';
 import { defineCompanyRoute, defineCompanyWrite } from './defineRoute.js';
 
 export const customerRoutes = [

@@ -8,8 +8,8 @@ import {
 } from '@hoistbook/domain';
 
 import * as jobTemplateController from '../controllers/jobTemplateController.js';
-import { createListQuerySchema } from '../utils/pagination.js';
 import { parseLargeJsonBody } from '../middleware/jsonBody.js';
+import { createListQuerySchema } from '../utils/pagination.js';
 import { defineCompanyRoute, defineCompanyWrite } from './defineRoute.js';
 
 export const jobTemplateRoutes = [

@@ -38,5 +38,5 @@ export function useReportSummary(period) {
     }
   }, [isFocused, isOffline, syncCursor, refresh]);
 
-  return { summary: summaries?.find((summary) => isSamePeriod(summary, period)), isOffline, hasFailed, refresh };
+  return { summary: summaries.find((summary) => isSamePeriod(summary, period)), isOffline, hasFailed, refresh };
 }

@@ -16,7 +16,7 @@ function describeVisit({ lastVisitAt }, openOrder) {
   return lastVisitAt && `Last visit ${formatShortDate(lastVisitAt)}`;
 }
 
-export default function VehicleRow({ vehicle, showsCustomer = false, children, ...rowProps }) {
+export default function VehicleRow({ vehicle, showsCustomer = false, ...rowProps }) {
   const customerName = useSelector((state) => selectCustomer(state, vehicle.customerId)?.name);
   const openOrder = useSelector((state) => selectVehicleOpenOrder(state, vehicle.id));
 
@@ -27,7 +27,6 @@ export default function VehicleRow({ vehicle, showsCustomer = false, children, .
       subtitle={[showsCustomer && customerName, describeVisit(vehicle, openOrder)].filter(Boolean).join('\n')}
       {...rowProps}
     >
-      {children}
       <PendingBadge record={vehicle} />
     </ListRow>
   );
