@@ -91,3 +91,13 @@ for (const encoding of ['gzip', 'br']) {
     assert.ok(length <= 2500, `response has ${length} bytes`);
   });
 }
+
+test('a large body counts as one write for each 256 KB', async () => {
+  const { client } = await createShop();
+  const { id } = await createOrder(client);
+  const baseValues = { complaint: 'x'.repeat(WRITES_PER_MINUTE * 256 * 1024) };
+
+  const response = await client.delete(`/orders/${id}`, { baseValues });
+
+  assert.equal(response.status, 429);
+});

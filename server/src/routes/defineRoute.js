@@ -73,7 +73,7 @@ export function defineUserRoute(definition) {
 export function defineUserWrite(definition) {
   return defineRoute(definition, async (requestContext) => {
     const user = await authenticateUser(requestContext);
-    await requestContext.services.writeLimiter.countWrite(user.userId);
+    await requestContext.services.writeLimiter.countWrites(user.userId, 1);
     return requestContext.db.scopeTo(user.userId).runTransaction(async (db) => {
       requireRecord(await userModel.lockUser(db, user.userId), 'user', user.userId);
       const context = { ...requestContext, ...user, db };
@@ -128,7 +128,7 @@ export function defineCompanyWrite(definition) {
   return defineRoute(definition, async (requestContext) => {
     const member = await authenticateMember(requestContext);
     const { userId, sessionId, companyId } = member;
-    await requestContext.services.writeLimiter.countWrite(userId);
+    await requestContext.services.writeLimiter.countWrites(userId, 1);
     const { record, conflict } = await requestContext.db.scopeTo(companyId).runTransaction(async (db) => {
       const syncVersion = requireRecord(await companyModel.takeSyncVersion(db, companyId), 'company', companyId);
       // A write that committed since the authentication can have changed the company or the caller's role.

@@ -8,8 +8,8 @@ export function createWriteLimiter(writesPerMinute) {
 
   return {
     /** Throws a 429 error when `userId` is past the limit. */
-    async countWrite(userId) {
-      await limiter.consume(userId).catch(({ msBeforeNext }) => {
+    async countWrites(userId, writeCount) {
+      await limiter.consume(userId, writeCount).catch(({ msBeforeNext }) => {
         const details = { limit: 'writes', retryAfterSeconds: Math.ceil(msBeforeNext / 1000) };
         throw new HttpError(429, 'rate_limited', `a user can make ${writesPerMinute} writes in 60 s`, details);
       });
