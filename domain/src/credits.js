@@ -25,7 +25,7 @@ export function canRecordCredit(order, amount) {
 }
 
 /** True for an order that is cancelled, or whose receipts are all void. */
-export function isSaleReversed(order) {
+function isSaleReversed(order) {
   return order.status === 'cancelled' || (order.receipts.length > 0 && !findActiveReceipt(order));
 }
 

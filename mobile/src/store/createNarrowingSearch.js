@@ -1,21 +1,24 @@
 import { removePluralEnding } from '@hoistbook/domain';
 
-/**
- * Returns `findMatches(term)`, which lists the `records` that pass `createTermMatcher(term)`, or all of them for "".
- * When `term` extends that of the previous call, as it does while a user types, it checks only that call's matches.
- */
-export function createNarrowingSearch(records, createTermMatcher) {
-  let previous = { term: '', matches: records };
+/** A longer term matches less, unless it is a plural: "batteries" finds "battery", which "batterie" does not. */
+function isNarrowerTerm(term, previousTerm) {
+  return term === previousTerm || removePluralEnding(term).includes(previousTerm);
+}
 
-  return (term) => {
-    if (term === '') {
+/**
+ * Returns `findMatches(terms)`, which lists the `records` that pass `createMatcher(terms)`, or without terms all of them.
+ * When `terms` narrow those of the previous call, as they do while a user types, it checks only that call's matches.
+ */
+export function createNarrowingSearch(records, createMatcher) {
+  let previous = { terms: [], matches: records };
+
+  return (terms) => {
+    if (terms.length === 0) {
       return records;
     }
-    if (term !== previous.term) {
-      // A plural can match more: "batteries" finds "battery", which "batterie" does not.
-      const candidates = removePluralEnding(term).includes(previous.term) ? previous.matches : records;
-      previous = { term, matches: candidates.filter(createTermMatcher(term)) };
-    }
+    const isNarrower = previous.terms.every((previousTerm) => terms.some((term) => isNarrowerTerm(term, previousTerm)));
+    const candidates = isNarrower ? previous.matches : records;
+    previous = { terms, matches: candidates.filter(createMatcher(terms)) };
     return previous.matches;
   };
 }

@@ -24,8 +24,8 @@ const getVehicleSummaryText = weakMapMemoize((order) =>
 );
 const getCustomerSummaryText = weakMapMemoize((order) => buildCustomerSearchText(order.customer));
 
-/** Returns `createTermMatcher(term)`, whose predicate for an order follows the rule of `GET /orders?search=`. */
-const selectTermMatcherFactory = createSelector(
+/** Returns `createMatcher(terms)`, whose predicate for an order follows the rule of `GET /orders?search=`. */
+const selectMatcherFactory = createSelector(
   [selectVehicleTable, selectCustomerTable, selectRole],
   (vehicleTable, customerTable, role) => {
     const getVehicleText = (order) =>
@@ -33,30 +33,28 @@ const selectTermMatcherFactory = createSelector(
     const getCustomerText = (order) =>
       getRecord(customerTable, order.customerId)?.searchText ?? getCustomerSummaryText(order);
 
-    return (term) => {
-      const stem = removePluralEnding(term);
+    return (terms) => {
+      const stems = terms.map(removePluralEnding);
       return (order) =>
-        getVehicleText(order).includes(term) ||
-        getCustomerText(order).includes(term) ||
-        getOrderText(order, role).includes(stem);
+        terms.every(
+          (term, index) =>
+            getVehicleText(order).includes(term) ||
+            getCustomerText(order).includes(term) ||
+            getOrderText(order, role).includes(stems[index]),
+        );
     };
   },
 );
 
 /** Returns `matchesQuery(order)`. */
-export const selectOrderMatcher = createSearchSelector([selectTermMatcherFactory], (createTermMatcher, query) => {
-  const matchers = parseSearchTerms(query).map(createTermMatcher);
-  return (order) => matchers.every((hasTerm) => hasTerm(order));
-});
+export const selectOrderMatcher = createSearchSelector([selectMatcherFactory], (createMatcher, query) =>
+  createMatcher(parseSearchTerms(query)),
+);
 
 /** Creates a selector of `(state, query)` for the results of `selectCandidates` that match, in the same order. */
 export function createOrderSearchSelector(selectCandidates) {
-  const selectSearch = createSelector([selectCandidates, selectTermMatcherFactory], createNarrowingSearch);
-  return createSearchSelector([selectSearch, selectOrderMatcher], (findOrders, matchesQuery, query) => {
-    const [firstTerm = '', ...otherTerms] = parseSearchTerms(query);
-    const orders = findOrders(firstTerm);
-    return otherTerms.length > 0 ? orders.filter(matchesQuery) : orders;
-  });
+  const selectSearch = createSelector([selectCandidates, selectMatcherFactory], createNarrowingSearch);
+  return createSearchSelector([selectSearch], (findOrders, query) => findOrders(parseSearchTerms(query)));
 }
 
 /** The order of an exact number, which can be closed, and then the open orders that match, oldest first. */

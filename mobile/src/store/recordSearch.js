@@ -43,37 +43,40 @@ export const selectNumberedOrder = createSearchSelector([selectOrders, selectRol
 const selectNumberedCustomer = (state, query) => selectCustomer(state, selectNumberedOrder(state, query)?.customerId);
 const selectNumberedVehicle = (state, query) => selectVehicle(state, selectNumberedOrder(state, query)?.vehicleId);
 
-const selectVehicleSearch = createSelector([selectVehicles], (vehicles) =>
-  createNarrowingSearch(vehicles, (term) => (vehicle) => vehicle.searchText.includes(term)),
-);
+/** Returns `findVehicles(term)`. */
+const selectVehicleSearch = createSelector([selectVehicles], (vehicles) => {
+  const findMatches = createNarrowingSearch(vehicles, (terms) => (vehicle) => vehicle.searchText.includes(terms[0]));
+  return (term) => findMatches([term]);
+});
 
 /** A term can match the customer or any of their vehicles. */
-const selectCustomerSearch = createSelector([selectSortedCustomers, selectVehicleSearch], (customers, findVehicles) =>
-  createNarrowingSearch(customers, (term) => {
-    const ownerIds = new Set(findVehicles(term).map((vehicle) => vehicle.customerId));
-    return (customer) => customer.searchText.includes(term) || ownerIds.has(customer.id);
-  }),
+const selectCustomerSearch = createSelector(
+  [selectSortedCustomers, selectVehicleSearch, selectVehicleLookup],
+  (customers, findVehicles, getVehicles) =>
+    createNarrowingSearch(customers, ([firstTerm, ...otherTerms]) => {
+      // One pass over the vehicles is faster than a lookup for each customer.
+      const ownerIds = new Set(findVehicles(firstTerm).map((vehicle) => vehicle.customerId));
+      return ({ id, searchText }) =>
+        (searchText.includes(firstTerm) || ownerIds.has(id)) &&
+        otherTerms.every(
+          (term) => searchText.includes(term) || getVehicles(id).some((vehicle) => vehicle.searchText.includes(term)),
+        );
+    }),
 );
 
 /** `ownMatches` match by name or phone, and `vehicleMatches` only together with their vehicles. Both are sorted by name. */
-const selectCustomerMatches = createSearchSelector(
-  [selectCustomerSearch, selectVehicleLookup],
-  (findCustomers, getVehicles, query) => {
-    const terms = parseSearchTerms(query);
-    const [firstTerm = '', ...otherTerms] = terms;
-    const hasTerm = ({ id, searchText }, term) =>
-      searchText.includes(term) || getVehicles(id).some((vehicle) => vehicle.searchText.includes(term));
-    const matches = { ownMatches: [], vehicleMatches: [] };
-    for (const customer of findCustomers(firstTerm)) {
-      if (matchesSearchTerms(customer.searchText, terms)) {
-        matches.ownMatches.push(customer);
-      } else if (otherTerms.every((term) => hasTerm(customer, term))) {
-        matches.vehicleMatches.push(customer);
-      }
+const selectCustomerMatches = createSearchSelector([selectCustomerSearch], (findCustomers, query) => {
+  const terms = parseSearchTerms(query);
+  const matches = { ownMatches: [], vehicleMatches: [] };
+  for (const customer of findCustomers(terms)) {
+    if (matchesSearchTerms(customer.searchText, terms)) {
+      matches.ownMatches.push(customer);
+    } else {
+      matches.vehicleMatches.push(customer);
     }
-    return matches;
-  },
-);
+  }
+  return matches;
+});
 
 /** For a typed name or phone, which must not match vehicles: "Ford" is then a person. */
 export const selectCustomersByNameOrPhone = (state, query) => selectCustomerMatches(state, query).ownMatches;

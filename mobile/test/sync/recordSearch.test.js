@@ -50,28 +50,28 @@ test('every result of an incremental sort equals a full sort, and stays unchange
 
 test('every result of a narrowing search equals a search of all records', () => {
   const words = ['bat', 'battery', 'batteries', 'brake', 'brakes'];
-  const terms = words.flatMap((word) => Array.from(word, (_, index) => word.slice(0, index + 1)));
-  const createTermMatcher = (term) => (word) => word.includes(removePluralEnding(term));
+  const prefixes = words.flatMap((word) => Array.from(word, (_, index) => word.slice(0, index + 1)));
+  const createMatcher = (terms) => (word) => word.includes(removePluralEnding(terms[0]));
 
-  for (const previousTerm of terms) {
-    for (const term of terms) {
-      const findMatches = createNarrowingSearch(words, createTermMatcher);
-      findMatches(previousTerm);
+  for (const previousTerm of prefixes) {
+    for (const term of prefixes) {
+      const findMatches = createNarrowingSearch(words, createMatcher);
+      findMatches([previousTerm]);
 
-      expect(findMatches(term)).toEqual(words.filter(createTermMatcher(term)));
+      expect(findMatches([term])).toEqual(words.filter(createMatcher([term])));
     }
   }
 });
 
 test('a longer term is checked only against the matches of the previous one', () => {
   const checkedWords = [];
-  const findMatches = createNarrowingSearch(['brake', 'belt', 'oil'], (term) => (word) => {
+  const findMatches = createNarrowingSearch(['brake', 'belt', 'oil'], ([term]) => (word) => {
     checkedWords.push(word);
     return word.includes(term);
   });
 
-  findMatches('b');
-  findMatches('br');
+  findMatches(['b']);
+  findMatches(['br']);
 
   expect(checkedWords).toEqual(['brake', 'belt', 'oil', 'brake', 'belt']);
 });

@@ -1,9 +1,14 @@
+import { memo } from 'react';
 import { StyleSheet, TextInput } from 'react-native';
 
 import { COLORS, RADII, SPACING, TEXT_STYLES, TOUCH_SIZE } from '../../constants/theme';
 import Icon from '../Icon';
 import IconButton from '../IconButton';
 import Row from '../Row';
+
+const ClearButton = memo(function ClearButton({ onChangeText }) {
+  return <IconButton variant="plain" icon="close" label="Clear search" onPress={() => onChangeText('')} />;
+});
 
 export default function SearchField({ placeholder, value, onChangeText, ...inputProps }) {
   return (
@@ -23,9 +28,7 @@ export default function SearchField({ placeholder, value, onChangeText, ...input
         style={styles.input}
         {...inputProps}
       />
-      {value !== '' && (
-        <IconButton variant="plain" icon="close" label="Clear search" onPress={() => onChangeText('')} />
-      )}
+      {value !== '' && <ClearButton onChangeText={onChangeText} />}
     </Row>
   );
 }

@@ -6,11 +6,12 @@ import ListToolbar from './ListToolbar';
 /**
  * A search field, optional `filters`, and the list that `renderResults(query, clearQuery)` returns. It holds the typed
  * text, so that a keystroke renders the field at once, the list afterwards, and no other part of the screen.
+ * A screen that opens also shows its field before its list.
  */
 export default function SearchView({ placeholder, filters, renderResults }) {
   const [text, setText] = useState('');
-  const query = useDeferredValue(text.trim());
-  const results = useMemo(() => renderResults(query, () => setText('')), [renderResults, query]);
+  const query = useDeferredValue(text.trim(), null);
+  const results = useMemo(() => query !== null && renderResults(query, () => setText('')), [renderResults, query]);
 
   return (
     <>

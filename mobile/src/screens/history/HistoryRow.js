@@ -19,8 +19,6 @@ import { getOrderDate } from '../../utils/orderTiming';
 import { formatOrderTitle, formatPlate, joinDetails } from '../../utils/textFormat';
 import { getStatusDisplay } from '../orders/statusDisplay';
 
-const MIN_NAME_WIDTH = 64;
-
 function HistoryRow({ order }) {
   const [handlePress, isOpening] = useOpenOrder(order.id);
   const formatAmount = useAmountFormat();
@@ -32,7 +30,7 @@ function HistoryRow({ order }) {
     <RowFrame onPress={handlePress} style={styles.row}>
       <Row>
         <PlateBadge plate={plate} />
-        <LabeledAmount amount={isCancelled ? '' : formatAmount(order.total)} minLabelWidth={MIN_NAME_WIDTH}>
+        <LabeledAmount amount={isCancelled ? '' : formatAmount(order.total)} minLabelWidth={64}>
           <Text weight="medium" numberOfLines={1}>
             {customerName}
           </Text>

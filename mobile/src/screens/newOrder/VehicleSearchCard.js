@@ -42,7 +42,8 @@ const SearchResults = memo(function SearchResults({ query, onPickVehicle, onNewV
 /** Calls `onPickVehicle(vehicleId, query)`, or `onNewVehicle(customerId, query)` where `customerId` can be null. */
 export default function VehicleSearchCard({ initialQuery, onPickVehicle, onNewVehicle }) {
   const [query, setQuery] = useState(initialQuery);
-  const deferredQuery = useDeferredValue(query);
+  // The field is painted before the results, also when the screen opens.
+  const deferredQuery = useDeferredValue(query, null);
 
   return (
     <>
@@ -55,7 +56,9 @@ export default function VehicleSearchCard({ initialQuery, onPickVehicle, onNewVe
           autoFocus
         />
       </Card>
-      <SearchResults query={deferredQuery} onPickVehicle={onPickVehicle} onNewVehicle={onNewVehicle} />
+      {deferredQuery !== null && (
+        <SearchResults query={deferredQuery} onPickVehicle={onPickVehicle} onNewVehicle={onNewVehicle} />
+      )}
     </>
   );
 }

@@ -22,8 +22,6 @@ import {
   QUOTE_STATUS_DISPLAY,
 } from './quoteDisplay';
 
-const MIN_NAME_WIDTH = 64;
-
 /** A quote on its order or, with `showsCustomer`, in the list of all quotes. */
 function QuoteRow({ order, quote, today, showsCustomer = false }) {
   const navigation = useNavigation();
@@ -37,7 +35,7 @@ function QuoteRow({ order, quote, today, showsCustomer = false }) {
     <RowFrame onPress={() => navigation.navigate('Quote', { orderId: order.id, quoteId: quote.id })} style={styles.row}>
       <Row>
         {showsCustomer && <PlateBadge plate={plate} />}
-        <LabeledAmount amount={formatQuoteTotal({ order, quote, company })} minLabelWidth={MIN_NAME_WIDTH}>
+        <LabeledAmount amount={formatQuoteTotal({ order, quote, company })} minLabelWidth={64}>
           <Text numberOfLines={1}>{showsCustomer ? customerName : name}</Text>
         </LabeledAmount>
       </Row>
