@@ -67,8 +67,12 @@ const selectCustomerSearch = createSelector(
 /** `ownMatches` match by name or phone, and `vehicleMatches` only together with their vehicles. Both are sorted by name. */
 const selectCustomerMatches = createSearchSelector([selectCustomerSearch], (findCustomers, query) => {
   const terms = parseSearchTerms(query);
+  const customers = findCustomers(terms);
+  if (terms.length === 0) {
+    return { ownMatches: customers, vehicleMatches: [] };
+  }
   const matches = { ownMatches: [], vehicleMatches: [] };
-  for (const customer of findCustomers(terms)) {
+  for (const customer of customers) {
     if (matchesSearchTerms(customer.searchText, terms)) {
       matches.ownMatches.push(customer);
     } else {

@@ -8,7 +8,7 @@ import ListToolbar from './ListToolbar';
  * text, so that a keystroke renders the field at once, the list afterwards, and no other part of the screen.
  * A screen that opens also shows its field before its list.
  */
-export default function SearchView({ placeholder, filters, renderResults }) {
+export default function SearchView({ placeholder, autoFocus, filters, renderResults }) {
   const [text, setText] = useState('');
   const query = useDeferredValue(text.trim(), null);
   const results = useMemo(() => query !== null && renderResults(query, () => setText('')), [renderResults, query]);
@@ -16,7 +16,7 @@ export default function SearchView({ placeholder, filters, renderResults }) {
   return (
     <>
       <ListToolbar>
-        <SearchField placeholder={placeholder} value={text} onChangeText={setText} />
+        <SearchField placeholder={placeholder} value={text} onChangeText={setText} autoFocus={autoFocus} />
         {filters}
       </ListToolbar>
       {results}

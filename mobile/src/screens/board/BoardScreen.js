@@ -2,52 +2,58 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 
-import AddButton from '../../components/AddButton';
 import DrawerScreen from '../../components/DrawerScreen';
-import SearchField from '../../components/forms/SearchField';
 import IconButton from '../../components/IconButton';
-import GroupedList from '../../components/lists/GroupedList';
 import ListToolbar from '../../components/lists/ListToolbar';
+import SearchView from '../../components/lists/SearchView';
 import Row from '../../components/Row';
 import StatTile from '../../components/StatTile';
 import { usePermission } from '../../hooks/useCompany';
 import { useNow } from '../../hooks/useNow';
-import { useNumberLookup } from '../../hooks/useNumberLookup';
-import { useWriteAction } from '../../hooks/useWriteAction';
-import { selectMatchingOpenOrders } from '../../store/orderSearch';
+import { selectOpenOrders } from '../../store/recordSelectors';
 import ReminderBell from '../reminders/ReminderBell';
-import BoardEmptyState from './BoardEmptyState';
+import BoardList from './BoardList';
 import BoardNotice from './BoardNotice';
-import BoardRow from './BoardRow';
-import { BOARD_FILTERS, buildSection } from './boardSections';
+import { BOARD_FILTERS, BOOKED_FILTER, IN_SHOP_FILTER } from './boardSections';
 
-const IN_SHOP_FILTER = BOARD_FILTERS.at(0);
-const BOOKED_FILTER = BOARD_FILTERS.at(-1);
+function FilterTiles({ selectedFilter, now, onSelect }) {
+  const orders = useSelector(selectOpenOrders);
+  return (
+    <Row style={styles.tiles}>
+      {BOARD_FILTERS.map((filter) => (
+        <StatTile
+          key={filter.label}
+          label={filter.label}
+          value={orders.filter((order) => filter.matchesOrder(order, now)).length}
+          isSelected={filter === selectedFilter}
+          onPress={() => onSelect(filter)}
+        />
+      ))}
+    </Row>
+  );
+}
 
 export default function BoardScreen({ navigation }) {
   const [filter, setFilter] = useState(IN_SHOP_FILTER);
   const [isSearching, setIsSearching] = useState(false);
-  const [query, setQuery] = useState('');
-  const orders = useSelector((state) => selectMatchingOpenOrders(state, query));
-  const lookupState = useNumberLookup(query);
   const canManage = usePermission('manageOrders');
   const now = useNow();
-  const filterOrders = ({ matchesOrder }) => orders.filter((order) => matchesOrder(order, now));
 
   function resetView({ showsSearch }) {
     setIsSearching(showsSearch);
-    setQuery('');
     setFilter(IN_SHOP_FILTER);
   }
 
   // The view is reset so that it shows the new order afterwards.
-  const [handleNewOrder] = useWriteAction(() => {
+  function handleNewOrder(query) {
     const isBooked = filter === BOOKED_FILTER;
     navigation.navigate('NewOrder', { query, isBooked });
     if (!isBooked) {
       resetView({ showsSearch: false });
     }
-  });
+  }
+
+  const listProps = { filter, now, onShowAll: () => setFilter(IN_SHOP_FILTER), onNewOrder: handleNewOrder };
 
   return (
     <DrawerScreen
@@ -63,47 +69,21 @@ export default function BoardScreen({ navigation }) {
         </>
       }
     >
-      <ListToolbar>
-        {isSearching ? (
-          <SearchField
-            placeholder="Plate, customer, phone or order number"
-            value={query}
-            onChangeText={setQuery}
-            autoFocus
-          />
-        ) : (
-          <Row style={styles.tiles}>
-            {BOARD_FILTERS.map((tileFilter) => (
-              <StatTile
-                key={tileFilter.label}
-                label={tileFilter.label}
-                value={filterOrders(tileFilter).length}
-                isSelected={tileFilter === filter}
-                onPress={() => setFilter(tileFilter)}
-              />
-            ))}
-          </Row>
-        )}
-        {canManage && !isSearching && <BoardNotice now={now} />}
-      </ListToolbar>
-      <GroupedList
-        key={filter.label}
-        query={query}
-        sections={
-          query.trim() ? [buildSection('Matches', orders)] : filter.buildSections(filterOrders(filter), now, orders)
-        }
-        renderRow={(order) => <BoardRow order={order} now={now} isGroupedByDay={filter === BOOKED_FILTER} />}
-        emptyState={
-          <BoardEmptyState
-            query={query}
-            lookupState={lookupState}
-            filter={filter}
-            onShowAll={() => setFilter(IN_SHOP_FILTER)}
-            onNewOrder={canManage ? handleNewOrder : undefined}
-          />
-        }
-      />
-      {canManage && <AddButton label="New order" onPress={handleNewOrder} />}
+      {isSearching ? (
+        <SearchView
+          placeholder="Plate, customer, phone or order number"
+          autoFocus
+          renderResults={(query) => <BoardList {...listProps} query={query} />}
+        />
+      ) : (
+        <>
+          <ListToolbar>
+            <FilterTiles selectedFilter={filter} now={now} onSelect={setFilter} />
+            {canManage && <BoardNotice now={now} />}
+          </ListToolbar>
+          <BoardList key={filter.label} {...listProps} />
+        </>
+      )}
     </DrawerScreen>
   );
 }

@@ -73,3 +73,6 @@ export const BOARD_FILTERS = [
     },
   },
 ];
+
+export const IN_SHOP_FILTER = BOARD_FILTERS.at(0);
+export const BOOKED_FILTER = BOARD_FILTERS.at(-1);
