@@ -41,6 +41,17 @@ export function listReplacedValues(phone, { type, payload }) {
     .filter((value) => !listValues(payload).includes(value));
 }
 
+/** Deleting a customer erases their details, including the values of `phone` that another phone's edit had replaced. */
+function listErasedValues(phone, appliedWrites) {
+  const listWrites = (writeType) => appliedWrites.filter(({ type }) => type === writeType);
+  const isOwnWrite = ({ id }) => phone.writes.some((write) => write.id === id);
+  return listWrites('deleteCustomer').flatMap((deletion) => {
+    const edits = listWrites('updateCustomer').filter(({ payload }) => payload.id === deletion.payload.id);
+    const contestedNames = edits.filter((edit) => !isOwnWrite(edit)).flatMap(({ payload }) => Object.keys(payload));
+    return edits.filter(isOwnWrite).flatMap(({ payload }) => listValues(pickFields(payload, contestedNames)));
+  });
+}
+
 /**
  * Returns `{ value, outcome }` for each value that was typed on `phone`. `appliedWrites` are those of every phone.
  * An author's own edit replaces a value even when the server refuses that edit.
@@ -52,6 +63,7 @@ export function classifyValues(phone, { serverState, appliedWrites }) {
     shown: listWrittenValues(selectRejectedEntries(phone.store.getState())),
     discarded: listWrittenValues(phone.discardedEntries),
     replaced: [...appliedWrites, ...ownEdits].flatMap((write) => write.replacedValues),
+    erased: listErasedValues(phone, appliedWrites),
   };
   const findOutcome = (value) => Object.keys(valuesByOutcome).find((name) => valuesByOutcome[name].includes(value));
   const typedValues = new Set(listWrittenValues(phone.writes));
