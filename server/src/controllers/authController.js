@@ -26,7 +26,7 @@ async function issueTokens(db, { tokenService, sessionId, generation }) {
     lifetimeDays: REFRESH_TOKEN_LIFETIME_DAYS,
   });
   const claims = { sessionId };
-  const accessToken = await tokenService.signToken({ audience: 'access', lifetime: ACCESS_TOKEN_LIFETIME, claims });
+  const accessToken = tokenService.signToken({ audience: 'access', lifetime: ACCESS_TOKEN_LIFETIME, claims });
   return { accessToken, refreshToken };
 }
 

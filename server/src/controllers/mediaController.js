@@ -62,7 +62,7 @@ export async function findUploadTarget(context, mediaId) {
     return undefined;
   }
   const order = (await findVisibleOrder(context, media.orderId)) ?? null;
-  return { order, media, storageKey: media.storageKey, ...(await signUploadUrls(context, media)) };
+  return { order, media, storageKey: media.storageKey, ...signUploadUrls(context, media) };
 }
 
 export async function confirmUpload(context) {

@@ -7,18 +7,18 @@ import { ForbiddenError, NotMemberError, UnauthorizedError, ValidationError } fr
 
 const companyHeaderSchema = z.object({ 'x-company-id': idSchema.optional() });
 
-async function readSessionId({ request, services }) {
+function readSessionId({ request, services }) {
   const [, token] = /^Bearer (\S+)$/i.exec(request.get('Authorization') ?? '') ?? [];
   if (!token) {
     throw new UnauthorizedError('Authorization header has no bearer token');
   }
-  const { sessionId } = await services.tokenService.verifyToken({ audience: 'access', token });
+  const { sessionId } = services.tokenService.verifyToken({ audience: 'access', token });
   return sessionId;
 }
 
 /** Returns `{ userId, sessionId }`. The session is read on each request, so that signing out applies at once. */
 export async function authenticateUser(context) {
-  const sessionId = await readSessionId(context);
+  const sessionId = readSessionId(context);
   const session = await sessionModel.findSession(context.db, sessionId);
   if (!session) {
     throw new UnauthorizedError('session has ended');
@@ -28,7 +28,7 @@ export async function authenticateUser(context) {
 
 /** Returns `{ userId, sessionId, role, roleVersion, companyId, companyVersion, company }` for the request's company. */
 export async function authenticateMember(context, knownCompanyId) {
-  const sessionId = await readSessionId(context);
+  const sessionId = readSessionId(context);
   const { 'x-company-id': companyId = knownCompanyId } = parseInput(companyHeaderSchema, context.request.headers);
   const rows = await sessionModel.listSessionMemberships(context.db, { sessionId, companyId });
   if (rows.length === 0) {

@@ -1,31 +1,24 @@
-import { createHmac, subtle } from 'node:crypto';
+import { createHmac, createSecretKey } from 'node:crypto';
 
-import { errors, jwtVerify, SignJWT } from 'jose';
+import jwt from 'jsonwebtoken';
 
 import { UnauthorizedError } from '../utils/errors.js';
 
 export function createTokenService(secret) {
-  const algorithm = { name: 'HMAC', hash: 'SHA-256' };
-  const keyPromise = subtle.importKey('raw', Buffer.from(secret), algorithm, false, ['sign', 'verify']);
+  const key = createSecretKey(secret, 'utf8');
 
   return {
     /** Signs `claims` as a JWT. `audience` names its purpose, and `lifetime` is a span such as "15m". */
-    async signToken({ audience, lifetime, claims }) {
-      return new SignJWT(claims)
-        .setProtectedHeader({ alg: 'HS256' })
-        .setAudience(audience)
-        .setIssuedAt()
-        .setExpirationTime(lifetime)
-        .sign(await keyPromise);
+    signToken({ audience, lifetime, claims }) {
+      return jwt.sign(claims, key, { algorithm: 'HS256', audience, expiresIn: lifetime });
     },
 
     /** Returns the claims of `token`, or throws an UnauthorizedError. */
-    async verifyToken({ audience, token }) {
+    verifyToken({ audience, token }) {
       try {
-        const { payload } = await jwtVerify(token, await keyPromise, { audience, algorithms: ['HS256'] });
-        return payload;
+        return jwt.verify(token, key, { audience, algorithms: ['HS256'] });
       } catch (error) {
-        throw error instanceof errors.JOSEError ? new UnauthorizedError(`${audience} token: ${error.code}`) : error;
+        throw new UnauthorizedError(`${audience} token: ${error.name}`);
       }
     },
 

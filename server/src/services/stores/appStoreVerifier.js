@@ -3,7 +3,7 @@
 import { createPrivateKey } from 'node:crypto';
 
 import { findBestSubscription, findProductPlan } from '@hoistbook/domain';
-import { decodeJwt, SignJWT } from 'jose';
+import jwt from 'jsonwebtoken';
 
 import { sendStoreRequest, StoreUnavailableError, UnknownPurchaseError } from './storeRequests.js';
 
@@ -27,10 +27,10 @@ function getPaidPeriodEnd({ status, transaction, renewal }) {
 
 /** The signed values come straight from Apple over TLS, so their signatures are not checked again. */
 function convertToSubscription({ status, originalTransactionId, signedTransactionInfo, signedRenewalInfo }) {
-  const transaction = decodeJwt(signedTransactionInfo);
+  const transaction = jwt.decode(signedTransactionInfo);
   // Without renewal information the subscription counts as renewing, so that the app does not sell a second one.
   const renewal = signedRenewalInfo
-    ? decodeJwt(signedRenewalInfo)
+    ? jwt.decode(signedRenewalInfo)
     : { autoRenewStatus: 1, autoRenewProductId: transaction.productId };
   const willRenew = renewal.autoRenewStatus === 1 && RENEWABLE_STATUSES.includes(status);
   return {
@@ -48,13 +48,13 @@ export function createAppStoreVerifier({ productionUrl, sandboxUrl, bundleId, is
   const signingKey = createPrivateKey(privateKey);
 
   async function requestStatuses(baseUrl, transactionId) {
-    const token = await new SignJWT({ bid: bundleId })
-      .setProtectedHeader({ alg: 'ES256', kid: keyId, typ: 'JWT' })
-      .setIssuer(issuerId)
-      .setAudience('appstoreconnect-v1')
-      .setIssuedAt()
-      .setExpirationTime('5 minutes')
-      .sign(signingKey);
+    const token = jwt.sign({ bid: bundleId }, signingKey, {
+      algorithm: 'ES256',
+      keyid: keyId,
+      issuer: issuerId,
+      audience: 'appstoreconnect-v1',
+      expiresIn: '5m',
+    });
     const url = `${baseUrl}/inApps/v1/subscriptions/${encodeURIComponent(transactionId)}`;
     return sendStoreRequest(url, { headers: { Authorization: `Bearer ${token}` } });
   }
