@@ -35,6 +35,16 @@ test('concurrent orders get consecutive numbers', async () => {
   assert.deepEqual(orders.map((order) => order.number).sort(), [1, 2, 3, 4, 5]);
 });
 
+test('a refused order uses no number', async () => {
+  const { client } = await createShop();
+  const otherCustomer = await createCustomer(client);
+  await postOrder(client, await createVehicle(client), { customerId: otherCustomer.id }).expect(422);
+
+  const order = await createOrder(client);
+
+  assert.equal(order.number, 1);
+});
+
 test('a queued order is opened at its updatedAt', async () => {
   const { client } = await createShop();
 

@@ -20,19 +20,27 @@ import { requireOrder, requireStoredOrder } from './orderAccess.js';
 import { assertLinesUnlocked, recordEvent, saveOrder } from './orderChanges.js';
 import { loadPricing, saveOrderLines } from './orderLines.js';
 
+async function requirePricedOrder(context) {
+  const orderId = context.params.id;
+  const [order, pricing] = await Promise.all([requireStoredOrder(context, orderId), loadPricing(context, orderId)]);
+  return { order, pricing };
+}
+
 async function requireEditableLine(context) {
-  const { params } = context;
-  const order = await requireStoredOrder(context, params.id);
-  const line = order.lines.find(({ id }) => id === params.lineId);
-  requireRecord(line, 'line', params.lineId);
+  const { lineId } = context.params;
+  const { order, pricing } = await requirePricedOrder(context);
+  const line = order.lines.find(({ id }) => id === lineId);
+  requireRecord(line, 'line', lineId);
   assertLinesUnlocked(order);
-  return { order, line };
+  return { order, pricing, line };
 }
 
 /** Stores `nextLines` and the order's own `changes`, with an event for `line`. Resolves to the stored order. */
-async function saveLineChange(context, order, { eventType, line, nextLines = order.lines, changes }) {
-  const lines = await saveOrderLines(context, { ...order, ...changes }, nextLines);
-  const event = await recordEvent(context, order.id, eventType, { description: line.description });
+async function saveLineChange(context, { order, pricing, eventType, line, nextLines = order.lines, changes }) {
+  const [lines, event] = await Promise.all([
+    saveOrderLines(context, { order: { ...order, ...changes }, pricing, nextLines }),
+    recordEvent(context, order.id, eventType, { description: line.description }),
+  ]);
   return saveOrder(context, { ...order, lines, events: sortByCreation([...order.events, event]) }, changes);
 }
 
@@ -42,12 +50,12 @@ export async function listLines(context) {
 }
 
 export async function createLine(context) {
-  const { params, body, writtenAt } = context;
-  const order = await requireStoredOrder(context, params.id);
+  const { body, writtenAt } = context;
+  const { order, pricing } = await requirePricedOrder(context);
   assertLinesUnlocked(order);
   const eventType = 'line_added';
   if (body.id === getSuppliesLineId(order.id)) {
-    return saveLineChange(context, order, { eventType, line: body, changes: { hasRemovedSupplies: false } });
+    return saveLineChange(context, { order, pricing, eventType, line: body, changes: { hasRemovedSupplies: false } });
   }
   if (exceedsLineLimit([...order.lines, body])) {
     throw new ValidationError({ lines: LINE_LIMIT_MESSAGE });
@@ -55,7 +63,6 @@ export async function createLine(context) {
   if (order.lines.some(({ id }) => id === body.id)) {
     throw new ConflictError('duplicate_id', `order ${order.id} already has line ${body.id}`);
   }
-  const pricing = await loadPricing(context, order);
   const line = buildNewLine(
     pricing,
     { id: randomUUID(), ...body, orderId: order.id },
@@ -65,29 +72,28 @@ export async function createLine(context) {
     // Other phones know a restored line, possibly with other values.
     await recordFieldEdits(context, line.id, pickEditableFields('line', line));
   }
-  return saveLineChange({ ...context, pricing }, order, { eventType, line, nextLines: [...order.lines, line] });
+  return saveLineChange(context, { order, pricing, eventType, line, nextLines: [...order.lines, line] });
 }
 
 export async function updateLine(context) {
-  const { order, line: storedLine } = await requireEditableLine(context);
+  const { order, pricing, line: storedLine } = await requireEditableLine(context);
   if (!canEditLine(storedLine, context.body)) {
     throw new ValidationError({ unitPrice: SUPPLIES_EDIT_MESSAGE });
   }
   return editRecord(context, { recordType: 'line', record: storedLine, responseId: order.id }, async (changes) => {
-    const pricing = await loadPricing(context, order);
     const changedLine = applyLineChanges(pricing, storedLine, changes);
     const nextLines = order.lines.map((line) => (line === storedLine ? changedLine : line));
-    return saveLineChange({ ...context, pricing }, order, { eventType: 'line_updated', line: changedLine, nextLines });
+    return saveLineChange(context, { order, pricing, eventType: 'line_updated', line: changedLine, nextLines });
   });
 }
 
 export async function deleteLine(context) {
-  const { order, line } = await requireEditableLine(context);
+  const { order, pricing, line } = await requireEditableLine(context);
   const eventType = 'line_removed';
   if (line.isShopSupplies) {
-    return saveLineChange(context, order, { eventType, line, changes: { hasRemovedSupplies: true } });
+    return saveLineChange(context, { order, pricing, eventType, line, changes: { hasRemovedSupplies: true } });
   }
   await resolveItemDeletion(context, { recordType: 'line', record: line, baseValues: context.body.baseValues });
   const nextLines = order.lines.filter(({ id }) => id !== line.id);
-  return saveLineChange(context, order, { eventType, line, nextLines });
+  return saveLineChange(context, { order, pricing, eventType, line, nextLines });
 }

@@ -37,12 +37,15 @@ async function assertAssigneeIsMember({ db, companyId }, assignedTo) {
   }
 }
 
-async function requireVehicleOwner(context, customerId, vehicle) {
-  const customer = await requireCustomer(context, customerId);
+async function requireOwnedVehicle(context, { vehicleId, customerId }) {
+  const [vehicle, customer] = await Promise.all([
+    requireVehicle(context, vehicleId),
+    requireCustomer(context, customerId),
+  ]);
   if (vehicle.customerId !== customerId) {
     throw new ValidationError({ customerId: 'This vehicle belongs to another customer.' });
   }
-  return customer;
+  return { vehicle, customer };
 }
 
 function assertRoleCanEdit({ role, userId, body }, order) {
@@ -57,7 +60,7 @@ async function moveOrderToCustomer(context, order, customerId) {
   if (!canChangeOrderCustomer(order)) {
     throw new ConflictError('order_locked', `order ${order.id} is closed or has a receipt, so customerId is fixed`);
   }
-  await requireVehicleOwner(context, customerId, await requireVehicle(context, order.vehicleId));
+  await requireOwnedVehicle(context, { vehicleId: order.vehicleId, customerId });
   await reminderModel.moveOrderReminders(db, { companyId, orderId: order.id, customerId, syncVersion });
 }
 
@@ -79,21 +82,19 @@ export function getOrder(context) {
 
 export async function createOrder(context) {
   const { db, companyId, body, writtenAt, syncVersion } = context;
-  const vehicle = await requireVehicle(context, body.vehicleId);
-  const customer = await requireVehicleOwner(context, body.customerId, vehicle);
+  const [{ vehicle, customer }, number] = await Promise.all([
+    requireOwnedVehicle(context, body),
+    companyModel.takeNextNumber(db, { companyId, counter: 'order' }),
+  ]);
   assertMileageConfirmed({ ...body, vehicle, mileage: body.intakeMileage });
   await assertAssigneeIsMember(context, body.assignedTo);
 
-  const number = await companyModel.takeNextNumber(db, { companyId, counter: 'order' });
   const order = buildNewOrder({ id: randomUUID(), ...body, number }, writtenAt);
-  const storedFields = await orderModel.insertOrder(db, { ...order, companyId, syncVersion });
-  if (getOrderMileage(order) !== null) {
-    await updateVehicleMileage(context, { vehicle, changedOrder: order });
-  }
-  const event = await recordEvent(context, order.id, 'order_created', {
-    assignedTo: order.assignedTo,
-    previousMileage: vehicle.mileage,
-  });
+  const [, storedFields, event] = await Promise.all([
+    getOrderMileage(order) !== null && updateVehicleMileage(context, { vehicle, changedOrder: order }),
+    orderModel.insertOrder(db, { ...order, companyId, syncVersion }),
+    recordEvent(context, order.id, 'order_created', { assignedTo: order.assignedTo, previousMileage: vehicle.mileage }),
+  ]);
   return {
     ...storedFields,
     ...EMPTY_ORDER_CHILDREN,

@@ -21,7 +21,7 @@ import { ConflictError, ValidationError } from '../utils/errors.js';
 import { editRecord, keepReplacedValues } from './conflicts.js';
 import { requireOrderChild } from './orderAccess.js';
 import { assertLinesUnlocked, recalculateOrder, recordEvent } from './orderChanges.js';
-import { saveOrderLines } from './orderLines.js';
+import { loadPricing, saveOrderLines } from './orderLines.js';
 import { changeValidUntil, getWriteDate, numberDraft, requireQuoteWithStatus, saveQuotes } from './quoteController.js';
 import { requireVehicle } from './vehicleController.js';
 import { updateVehicleHistory } from './vehicleEffects.js';
@@ -105,7 +105,8 @@ export async function answerQuote(context) {
   const answeredOrder = applyAnswer(sentOrder, quote.id, body, writtenAt);
   if (body.declinedLineIds.length > 0) {
     await keepDeclinedEdits(context, order, answeredOrder);
-    await saveOrderLines(context, order, answeredOrder.lines);
+    const pricing = await loadPricing(context, order.id);
+    await saveOrderLines(context, { order, pricing, nextLines: answeredOrder.lines });
   }
   await recordAnswerEvent(context, answeredOrder);
   const storedOrder = await saveQuotes(context, order, answeredOrder);

@@ -1,7 +1,8 @@
 import pg from 'pg';
 
 import { createKeyedQueue } from '../utils/createKeyedQueue.js';
-import { StorageError } from '../utils/StorageError.js';
+import { createQueryRunner, throwQueryError } from './queryRunner.js';
+import { runClientTransaction } from './transaction.js';
 
 const POOL_SIZE = 10;
 const STATEMENT_TIMEOUT_MS = 10_000;
@@ -12,6 +13,8 @@ const QUEUE_LIMITS = { maxWaitingCount: 250, timeoutMs: 10_000 };
 
 const POOL_OPTIONS = {
   max: POOL_SIZE,
+  // The statements of a `Promise.all` in a transaction share one round trip. PostgreSQL runs them in their order.
+  pipeline: true,
   connectionTimeoutMillis: 10_000,
   lock_timeout: 1500,
   statement_timeout: STATEMENT_TIMEOUT_MS,
@@ -29,42 +32,6 @@ types.setTypeParser(builtins.INT8, Number);
 types.setTypeParser(builtins.DATE, String);
 types.setTypeParser(builtins.TIMESTAMPTZ, (text) => parseTimestamp(text).toISOString());
 
-const statementNames = new Map();
-
-// pg prepares a named statement once per connection, which saves parsing and planning on each later call.
-function getStatementName(text) {
-  if (!statementNames.has(text)) {
-    statementNames.set(text, `statement_${statementNames.size}`);
-  }
-  return statementNames.get(text);
-}
-
-// The SQLSTATE codes of a lost connection, a read-only or expired transaction, a deadlock, exhausted resources, a lock
-// or statement timeout, a shutdown and an I/O error.
-const OUTAGE_CODE_PATTERN = /^(08|25006|25P03|40|53|55|57|58)/;
-const STATES_BY_CODE = { 25006: 'read_only', 53100: 'full' };
-
-function throwQueryError(error) {
-  const isOutage = !(error instanceof pg.DatabaseError) || OUTAGE_CODE_PATTERN.test(error.code);
-  throw isOutage ? new StorageError('database', STATES_BY_CODE[error.code] ?? 'unavailable', error) : error;
-}
-
-/** Returns the `db` that models take. `text` must not contain request data. */
-function createQueryRunner(runQuery) {
-  async function queryRows(text, values) {
-    const { rows } = await runQuery({ name: getStatementName(text), text, values });
-    return rows;
-  }
-
-  /** Returns the first row, or undefined. */
-  async function queryRow(text, values) {
-    const [row] = await queryRows(text, values);
-    return row;
-  }
-
-  return { queryRows, queryRow, execute: queryRows };
-}
-
 export function createDatabase({ databaseUrl, logger }) {
   const pool = new pg.Pool({ ...POOL_OPTIONS, connectionString: databaseUrl, types });
   const logConnectionError = (error) => logger.warn({ code: error.code }, 'database connection lost');
@@ -75,27 +42,10 @@ export function createDatabase({ databaseUrl, logger }) {
   const enqueueRead = createKeyedQueue({ ...QUEUE_LIMITS, concurrency: 2 });
   const enqueueWrite = createKeyedQueue({ ...QUEUE_LIMITS, concurrency: 1 });
 
-  /** After an outage the connection is closed, which rolls back: it may be silent, or lead to a demoted primary. */
   async function runInTransaction(beginStatement, runQueries, statementTimeoutMs = STATEMENT_TIMEOUT_MS) {
     const client = await pool.connect().catch(throwQueryError);
-    const runQuery = (config) =>
-      client.query({ ...config, query_timeout: statementTimeoutMs + RESPONSE_MARGIN_MS }).catch(throwQueryError);
-    let isReusable = false;
-    try {
-      await runQuery({ text: beginStatement });
-      const result = await runQueries({ ...createQueryRunner(runQuery), outsideTransaction: poolRunner });
-      await runQuery({ text: 'COMMIT' });
-      isReusable = true;
-      return result;
-    } catch (error) {
-      if (!(error instanceof StorageError)) {
-        await runQuery({ text: 'ROLLBACK' });
-        isReusable = true;
-      }
-      throw error;
-    } finally {
-      client.release(!isReusable);
-    }
+    const options = { beginStatement, responseTimeoutMs: statementTimeoutMs + RESPONSE_MARGIN_MS };
+    return runClientTransaction(client, options, (db) => runQueries({ ...db, outsideTransaction: poolRunner }));
   }
 
   const runTransaction = (runQueries) => runInTransaction('BEGIN', runQueries);

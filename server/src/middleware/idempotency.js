@@ -8,27 +8,33 @@ import { FieldConflictError, ValidationError } from '../utils/errors.js';
 const keyHeaderSchema = z.object({ 'idempotency-key': shortTextSchema.optional() });
 
 /**
- * Calls `write` unless the request's Idempotency-Key is stored. Returns the result of `write`, which is the written
- * record or its id, or for a repeated request that id.
- * The caller's transaction must hold a lock that serializes requests with the same key.
+ * Resolves to the request's Idempotency-Key as `{ key, storedKey }`. Both are optional.
+ * An earlier statement of the caller's transaction must take a lock that serializes requests with the same key.
  */
-export async function writeOnce({ db, request, userId, sessionId, companyId = null }, write) {
+export async function findRequestKey({ db, request, userId }) {
   const { 'idempotency-key': key } = parseInput(keyHeaderSchema, request.headers);
+  return { key, storedKey: key && (await idempotencyModel.findKey(db, { userId, key })) };
+}
+
+/**
+ * Calls `write` unless `findRequestKey` found a `storedKey`. Returns the result of `write`, which is the written record
+ * or its id, or for a repeated request that id.
+ */
+export async function writeOnce({ db, request, userId, sessionId, companyId = null }, { key, storedKey }, write) {
   if (!key) {
     return write();
   }
   const requestLine = `${request.method} ${request.path}`;
-  const storedKey = await idempotencyModel.findKey(db, { userId, key });
   if (!storedKey) {
     const insertKey = (fields) =>
-      idempotencyModel.insertKey(db, { userId, key, sessionId, companyId, requestLine, ...fields });
-    const result = await write().catch(async (error) => {
+      idempotencyModel.insertKeyOnCommit(db, { userId, key, sessionId, companyId, requestLine, ...fields });
+    const result = await write().catch((error) => {
       if (error instanceof FieldConflictError && error.isPartlyApplied) {
-        await insertKey({ recordId: error.responseId, conflict: error.details });
+        insertKey({ recordId: error.responseId, conflict: error.details });
       }
       throw error;
     });
-    await insertKey({ recordId: result?.id ?? result });
+    insertKey({ recordId: result?.id ?? result });
     return result;
   }
   if (storedKey.requestLine !== requestLine || storedKey.companyId !== companyId) {

@@ -32,6 +32,16 @@ export function findCustomer(db, { companyId, customerId }) {
   );
 }
 
+/** Resolves to the fields of the order's customer that prices depend on. */
+export function findPricedCustomer(db, { companyId, orderId }) {
+  return db.queryRow(
+    `SELECT is_tax_exempt AS "isTaxExempt" FROM customers
+     WHERE company_id = $1 AND id = (SELECT customer_id FROM orders WHERE company_id = $1 AND id = $2)
+       AND deleted_at IS NULL`,
+    [companyId, orderId],
+  );
+}
+
 /** `cursor` is the `[name, id]` of the previous page's last row. */
 export function listCustomers(db, { companyId, cursor, rowCount }) {
   return db.queryRows(

@@ -6,8 +6,8 @@ export function findKey(db, { userId, key }) {
   );
 }
 
-export async function insertKey(db, { userId, key, sessionId, companyId, requestLine, recordId, conflict }) {
-  await db.execute(
+export function insertKeyOnCommit(db, { userId, key, sessionId, companyId, requestLine, recordId, conflict }) {
+  db.executeOnCommit(
     `INSERT INTO idempotency_keys (user_id, key, session_id, company_id, request_line, record_id, conflict)
      VALUES ($1, $2, $3, $4, $5, $6, $7)`,
     [userId, key, sessionId, companyId, requestLine, recordId, conflict],

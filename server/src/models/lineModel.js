@@ -44,6 +44,9 @@ export function updateLine(db, line) {
 }
 
 export async function deleteLines(db, { companyId, orderId, lineIds }) {
+  if (lineIds.length === 0) {
+    return;
+  }
   await db.execute(
     `DELETE FROM order_lines
      WHERE company_id = $1 AND order_id = $2 AND id = ANY ($3)`,

@@ -13,7 +13,7 @@
 import { hasPermission, idSchema, isCompanyReadOnly } from '@hoistbook/domain';
 
 import { assertPermission, authenticateMember, authenticateUser } from '../middleware/authentication.js';
-import { writeOnce } from '../middleware/idempotency.js';
+import { findRequestKey, writeOnce } from '../middleware/idempotency.js';
 import { parseJsonBody } from '../middleware/jsonBody.js';
 import * as companyModel from '../models/companyModel.js';
 import * as userModel from '../models/userModel.js';
@@ -77,7 +77,9 @@ export function defineUserWrite(definition) {
     return requestContext.db.scopeTo(user.userId).runTransaction(async (db) => {
       requireRecord(await userModel.lockUser(db, user.userId), 'user', user.userId);
       const context = { ...requestContext, ...user, db };
-      const recordId = await writeOnce(context, () => callController(definition, context));
+      const recordId = await writeOnce(context, await findRequestKey(context), () =>
+        callController(definition, context),
+      );
       return definition.findRecord?.(context, recordId);
     });
   });
@@ -110,9 +112,9 @@ async function runCompanyWrite(definition, context) {
 }
 
 /** Resolves to `{ record }`, and after a partly applied edit also to its `conflict`, so that the transaction commits. */
-async function writeRecord(definition, context) {
+async function writeRecord(definition, requestKey, context) {
   try {
-    const result = await writeOnce(context, () => runCompanyWrite(definition, context));
+    const result = await writeOnce(context, requestKey, () => runCompanyWrite(definition, context));
     const getRecord = result?.id ? definition.presentRecord : definition.findRecord;
     return { record: await getRecord?.(context, result) };
   } catch (error) {
@@ -130,13 +132,17 @@ export function defineCompanyWrite(definition) {
     const { userId, sessionId, companyId } = member;
     await requestContext.services.writeLimiter.countWrites(userId, 1);
     const { record, conflict } = await requestContext.db.scopeTo(companyId).runTransaction(async (db) => {
-      const syncVersion = requireRecord(await companyModel.takeSyncVersion(db, companyId), 'company', companyId);
+      const [syncVersion, requestKey] = await Promise.all([
+        companyModel.takeSyncVersion(db, companyId),
+        findRequestKey({ ...requestContext, db, userId }),
+      ]);
+      requireRecord(syncVersion, 'company', companyId);
       // A write that committed since the authentication can have changed the company or the caller's role.
       const isMemberCurrent = syncVersion === member.companyVersion + 1;
       const { role, company } = isMemberCurrent
         ? member
         : await authenticateMember({ ...requestContext, db }, companyId);
-      return writeRecord(definition, {
+      return writeRecord(definition, requestKey, {
         ...requestContext,
         db,
         userId,
