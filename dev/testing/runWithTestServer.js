@@ -11,9 +11,15 @@ import { pino } from 'pino';
 import { buildDatabaseUrl, createDatabaseIfMissing, dropDatabase } from '../backend/databaseAdmin.js';
 import { startTestServer } from './startTestServer.js';
 
-async function runCommand([command, ...commandArguments]) {
+const COMMAND_VARIABLES = {
   // The tests expect US formats for money and time.
-  const child = spawn(command, commandArguments, { stdio: 'inherit', env: { ...process.env, LC_ALL: 'en_US.UTF-8' } });
+  LC_ALL: 'en_US.UTF-8',
+  // A larger young generation needs fewer garbage collections.
+  NODE_OPTIONS: `--max-semi-space-size=64 ${process.env.NODE_OPTIONS ?? ''}`,
+};
+
+async function runCommand([command, ...commandArguments]) {
+  const child = spawn(command, commandArguments, { stdio: 'inherit', env: { ...process.env, ...COMMAND_VARIABLES } });
   for (const signal of ['SIGINT', 'SIGTERM']) {
     process.on(signal, () => child.kill(signal));
   }

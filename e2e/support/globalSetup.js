@@ -11,14 +11,17 @@ import { startTestServer } from '../../dev/testing/startTestServer.js';
 
 const DEV_DIRECTORY = path.join(import.meta.dirname, '../../dev');
 
-/** Serves a static export of the dev entry point at TEST_APP_URL, and the API with the demo shop at TEST_API_URL. */
-export default async function startServers() {
+function exportWebBuild() {
   const exportOptions = ['--platform', 'web', '--no-minify', '--max-workers', String(availableParallelism())];
-  await promisify(execFile)('npx', ['expo', 'export', ...exportOptions], {
+  return promisify(execFile)('npx', ['expo', 'export', ...exportOptions], {
     cwd: DEV_DIRECTORY,
     env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
   });
-  const apiServer = await startTestServer({ seedDatabase: seedDemoShop });
+}
+
+/** Serves a static export of the dev entry point at TEST_APP_URL, and the API with the demo shop at TEST_API_URL. */
+export default async function startServers() {
+  const [apiServer] = await Promise.all([startTestServer({ seedDatabase: seedDemoShop }), exportWebBuild()]);
   const appServer = express()
     .use(express.static(path.join(DEV_DIRECTORY, 'dist')))
     .listen(0, '127.0.0.1');

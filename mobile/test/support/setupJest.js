@@ -7,6 +7,9 @@ configure({ asyncUtilTimeout: 20_000 });
 // React captures a stack trace for each element that it creates, and Jest raises the limit to 100 frames.
 Error.stackTraceLimit = 10;
 
+// The preset's version is a mock function, which would keep each call of React's scheduler.
+performance.now = Date.now;
+
 // The app updates on its own while it talks to a real server, so updates outside act() are expected.
 const logError = console.error;
 console.error = (message, ...details) => {
