@@ -1,6 +1,6 @@
 import { getFieldErrors } from '@hoistbook/domain';
 import { useFormik } from 'formik';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 
 import { useAction } from './useAction';
 
@@ -13,6 +13,12 @@ import { useAction } from './useAction';
  */
 export function useForm({ schema, initialValues, parseValues = (values) => values, onSubmit }) {
   const [inputsByName] = useState(() => new Map());
+  const registerInput = useCallback(
+    (name, input) => {
+      inputsByName.set(name, input);
+    },
+    [inputsByName],
+  );
 
   function validateValues(values) {
     const { error } = schema.safeParse(parseValues(values));
@@ -63,9 +69,7 @@ export function useForm({ schema, initialValues, parseValues = (values) => value
     resetForm: (values) => formik.resetForm({ values }),
     markTouched: (name) => formik.setFieldTouched(name),
     getError: (name) => (formik.touched[name] ? currentErrors[name] : undefined),
-    registerInput(name, input) {
-      inputsByName.set(name, input);
-    },
+    registerInput,
     focusField: (name) => inputsByName.get(name)?.focus(),
   };
 }

@@ -1,4 +1,6 @@
+import { memo } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 
 import { SPACING } from '../../constants/theme';
 import Chip from './Chip';
@@ -8,6 +10,11 @@ export function buildOptions(labelsByValue) {
   return Object.entries(labelsByValue).map(([value, label]) => ({ value, label }));
 }
 
+// A keystroke renders the whole form, but not its chips.
+const OptionChip = memo(function OptionChip({ value, onSelect, ...chipProps }) {
+  return <Chip {...chipProps} onPress={() => onSelect(value)} />;
+});
+
 /**
  * A choice among `options`, each `{ value, label }`. Without `value`, the chips are suggestions and none is selected.
  * With `isSingleLine`, chips that do not fit scroll instead of wrapping. With `fillsWidth`, a few short options share
@@ -15,6 +22,7 @@ export function buildOptions(labelsByValue) {
  */
 export default function ChipGroup({ label, options, value, isSingleLine = false, fillsWidth = false, onChange }) {
   const isChoice = value !== undefined;
+  const handleSelect = useLatestCallback(onChange);
   const chips = (
     <View
       role={isChoice ? 'radiogroup' : undefined}
@@ -22,12 +30,13 @@ export default function ChipGroup({ label, options, value, isSingleLine = false,
       style={[styles.group, fillsWidth && styles.fullWidthGroup]}
     >
       {options.map((option) => (
-        <Chip
+        <OptionChip
           key={option.value}
+          value={option.value}
           label={option.label}
           isSelected={isChoice ? option.value === value : undefined}
           fillsWidth={fillsWidth}
-          onPress={() => onChange(option.value)}
+          onSelect={handleSelect}
         />
       ))}
     </View>

@@ -1,8 +1,13 @@
+import { memo, useCallback, useMemo } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { TextInput } from 'react-native-paper';
+import useLatestCallback from 'use-latest-callback';
 
 import { COLORS, RADII } from '../../constants/theme';
 import FieldMessage from './FieldMessage';
+
+// A keystroke renders the whole form. The props below keep their identity, so that its other inputs do not render.
+const MemoizedInput = memo(TextInput);
 
 // Android selects the text at the field's next layout, which can come in the middle of typing.
 const selectTextOnFocus = Platform.OS !== 'android';
@@ -34,26 +39,34 @@ export default function TextField({
   nextField,
   submitsForm,
   multiline,
+  onChangeText = (text) => form.setValue(name, text),
   ...inputProps
 }) {
   const error = form.getError(name);
+  const { registerInput } = form;
+  const inputRef = useCallback((input) => registerInput(name, input), [registerInput, name]);
+  const affix = useMemo(() => (suffix ? <TextInput.Affix text={suffix} /> : undefined), [suffix]);
+  const handleChangeText = useLatestCallback(onChangeText);
+  const handleBlur = useLatestCallback(() => form.values[name] !== '' && form.markTouched(name));
+  const handleNext = useLatestCallback(() => form.focusField(nextField));
+  const handleDone = useLatestCallback(() => submitsForm && form.submitForm());
   const returnKeyProps = nextField
-    ? { returnKeyType: 'next', submitBehavior: 'submit', onSubmitEditing: () => form.focusField(nextField) }
-    : { returnKeyType: 'done', onSubmitEditing: () => submitsForm && form.submitForm() };
+    ? { returnKeyType: 'next', submitBehavior: 'submit', onSubmitEditing: handleNext }
+    : { returnKeyType: 'done', onSubmitEditing: handleDone };
 
   return (
     <View>
-      <TextInput
-        ref={(input) => form.registerInput(name, input)}
+      <MemoizedInput
+        ref={inputRef}
         mode="outlined"
         label={label}
         accessibilityLabel={label}
         accessibilityHint={error ?? hint}
         value={form.values[name]}
-        onChangeText={(text) => form.setValue(name, text)}
-        onBlur={() => form.values[name] !== '' && form.markTouched(name)}
+        onChangeText={handleChangeText}
+        onBlur={handleBlur}
         error={Boolean(error)}
-        right={suffix ? <TextInput.Affix text={suffix} /> : undefined}
+        right={affix}
         activeOutlineColor={COLORS.slate}
         outlineStyle={styles.outline}
         contentStyle={multiline ? styles.multiline : styles.singleLine}
