@@ -26,6 +26,19 @@ function waitUntilLoaded() {
   return waitFor(() => expect(screen.queryByLabelText('Loading older orders')).not.toBeOnTheScreen());
 }
 
+/** Resolves to the requests of the second search. */
+async function searchTwice(firstQuery, secondQuery) {
+  const shop = await createShop();
+  await createPastOrder(shop.client, { complaint: 'Squeal', description: 'Front brake pads' });
+  const { network } = await openHistory(shop);
+  await fillFields({ [SEARCH_LABEL]: firstQuery });
+  await waitUntilLoaded();
+  const earlierRequestCount = network.requestLines.length;
+  await fillFields({ [SEARCH_LABEL]: secondQuery });
+  await waitUntilLoaded();
+  return network.requestLines.slice(earlierRequestCount);
+}
+
 test('orders are grouped by month, newest first', async () => {
   const shop = await createShop();
   await createPastOrder(shop.client, { closedAt: '2020-03-15T12:00:00.000Z' });
@@ -91,6 +104,27 @@ test('older orders that still match stay listed while a search loads', async () 
 
   expect(screen.getByText('Squeal')).toBeVisible();
   expect(screen.queryByText('Due for service')).toBeNull();
+});
+
+describe('a longer search after a complete one', () => {
+  test('sends no request while every listed order still matches', async () => {
+    const requestLines = await searchTwice('squ', 'squeal');
+
+    expect(screen.getByText('Squeal')).toBeVisible();
+    expect(requestLines).not.toContain('GET /orders');
+  });
+
+  test('still finds an order that matches only by a line', async () => {
+    await searchTwice('brak', 'brake pads');
+
+    expect(screen.getByText('Squeal')).toBeVisible();
+  });
+});
+
+test('a shorter search finds the orders that the longer one left out', async () => {
+  await searchTwice('squeak', 'squea');
+
+  expect(screen.getByText('Squeal')).toBeVisible();
 });
 
 test('the Unpaid filter leaves out paid orders', async () => {

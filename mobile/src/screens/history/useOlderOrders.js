@@ -1,16 +1,29 @@
-import { EMPTY_ORDER_CHILDREN } from '@hoistbook/domain';
+import { EMPTY_ORDER_CHILDREN, parseSearchTerms } from '@hoistbook/domain';
 import { useEffect, useState } from 'react';
 import { shallowEqual, useDispatch, useSelector } from 'react-redux';
 
 import { fetchOlderOrderSummaries } from '../../actions/historyActions';
 import { SEARCH_DEBOUNCE_MS } from '../../actions/searchActions';
+import { areTermsNarrower } from '../../store/createNarrowingSearch';
 import { selectOrderMatcher } from '../../store/orderSearch';
 import { selectOrder } from '../../store/recordSelectors';
 import { selectIsOffline } from '../../store/sessionSelectors';
 
-/** Until the first page arrives, the list keeps the `summaries` of the previous search that still match. */
 function createPaging(params, summaries = []) {
   return { params, summaries, loadState: params ? 'loading' : 'complete' };
+}
+
+/**
+ * Until the first page of `params` arrives, the list keeps the summaries that still match. It needs no page when the
+ * search narrows a complete one, and all summaries match. One that does not could still match by its lines.
+ */
+function changeSearch(paging, params, matchesQuery) {
+  const summaries = paging.summaries.filter(matchesQuery);
+  const isComplete =
+    paging.loadState === 'complete' &&
+    summaries.length === paging.summaries.length &&
+    areTermsNarrower(parseSearchTerms(params.search), parseSearchTerms(paging.params.search));
+  return isComplete ? { ...paging, params } : createPaging(params, summaries);
 }
 
 function advancePaging({ params, cursor, summaries: shownSummaries }, { items, nextCursor }) {
@@ -31,16 +44,15 @@ function failPaging({ params, summaries, cursor }, error) {
 
 /**
  * Fetches the older closed orders that match `params`, page by page, and returns the `summaries` of those that are not
- * cached. `params` must be memoized, and null fetches nothing. `loadState` is "loading", "partial", "complete", "failed"
- * or "offline". While more pages exist, `oldestClosedAt` is where the fetched ones end.
+ * cached. `params` must be memoized, only its `search` can change, and null fetches nothing. `loadState` is "loading",
+ * "partial", "complete", "failed" or "offline". While more pages exist, `oldestClosedAt` is where the fetched ones end.
  */
 export function useOlderOrders(params) {
   const dispatch = useDispatch();
   const isOffline = useSelector(selectIsOffline);
   const matchesQuery = useSelector((state) => selectOrderMatcher(state, params?.search ?? ''));
   const [storedPaging, setPaging] = useState(() => createPaging(params));
-  const paging =
-    storedPaging.params === params ? storedPaging : createPaging(params, storedPaging.summaries.filter(matchesQuery));
+  const paging = storedPaging.params === params ? storedPaging : changeSearch(storedPaging, params, matchesQuery);
   const { cursor, oldestClosedAt, error } = paging;
   const loadState = isOffline && paging.loadState !== 'complete' ? 'offline' : paging.loadState;
 
