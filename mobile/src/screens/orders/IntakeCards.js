@@ -22,7 +22,8 @@ function buildDueTimePresets(arrivalTime) {
   return [{ value: null, label: 'No date' }, ...presets];
 }
 
-function AssigneeCard({ form, members }) {
+function AssigneeCard({ form }) {
+  const members = useSelector(selectActiveMembers);
   const options = members.map((member) => ({ value: member.userId, label: formatShortName(member, members) }));
   return (
     <Card title="Assign to" icon="account-hard-hat-outline">
@@ -38,10 +39,8 @@ function AssigneeCard({ form, members }) {
 
 /** The fields of `intakeSchema`. `vehicle` is undefined while it is being created. `children` follow the complaint. */
 export default function IntakeCards({ form, vehicle, canBook = true, autoFocus = false, children }) {
-  const members = useSelector(selectActiveMembers);
   const now = useNow();
-  const hasTeam = members.length > 1;
-  const { isBooked, bookedFor, assignedTo, purchaseOrderNumber } = form.values;
+  const { isBooked, bookedFor, purchaseOrderNumber } = form.values;
   const arrivalTime = isBooked && bookedFor ? Math.max(Date.parse(bookedFor), now) : now;
 
   return (
@@ -51,7 +50,7 @@ export default function IntakeCards({ form, vehicle, canBook = true, autoFocus =
         {children}
         <IntakeArrivalFields form={form} vehicle={vehicle} canBook={canBook} now={now} />
       </Card>
-      {hasTeam && <AssigneeCard form={form} members={members} />}
+      <AssigneeCard form={form} />
       <Card title="Promised for" icon="calendar-clock-outline">
         <DateTimeChips
           label="Promised for"
@@ -60,8 +59,7 @@ export default function IntakeCards({ form, vehicle, canBook = true, autoFocus =
           onChange={(promisedAt) => form.setValue('promisedAt', promisedAt)}
         />
       </Card>
-      <MoreFields isOpen={purchaseOrderNumber !== '' || (!hasTeam && assignedTo !== null)}>
-        {!hasTeam && <AssigneeCard form={form} members={members} />}
+      <MoreFields isOpen={purchaseOrderNumber !== ''}>
         <Card title="For the receipt" icon="file-document-outline">
           <TextField form={form} name="purchaseOrderNumber" label="PO number" kind="code" />
         </Card>
