@@ -1,34 +1,52 @@
-import { memo } from 'react';
+import { memo, startTransition, useRef, useState } from 'react';
 import { StyleSheet, TextInput } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 
 import { COLORS, RADII, SPACING, TEXT_STYLES, TOUCH_SIZE } from '../../constants/theme';
 import Icon from '../Icon';
 import IconButton from '../IconButton';
 import Row from '../Row';
 
-const ClearButton = memo(function ClearButton({ onChangeText }) {
-  return <IconButton variant="plain" icon="close" label="Clear search" onPress={() => onChangeText('')} />;
+const ClearButton = memo(function ClearButton({ onPress }) {
+  return <IconButton variant="plain" icon="close" label="Clear search" onPress={onPress} />;
 });
 
-export default function SearchField({ placeholder, value, onChangeText, ...inputProps }) {
+/** The input holds its own text, and `onChangeText` runs in a transition. So results never delay a keystroke. */
+export default function SearchField({ placeholder, initialText = '', onChangeText, ...inputProps }) {
+  const inputRef = useRef(null);
+  const [hasText, setHasText] = useState(initialText !== '');
+
+  function handleChangeText(text) {
+    startTransition(() => {
+      setHasText(text !== '');
+      onChangeText(text);
+    });
+  }
+
+  const handleClear = useLatestCallback(() => {
+    inputRef.current.clear();
+    handleChangeText('');
+  });
+
   return (
     <Row style={styles.field}>
       <Icon name="magnify" />
       <TextInput
+        ref={inputRef}
         role="searchbox"
         aria-label={placeholder}
         placeholder={placeholder}
         placeholderTextColor={COLORS.secondaryText}
         cursorColor={COLORS.slate}
-        value={value}
-        onChangeText={onChangeText}
+        defaultValue={initialText}
+        onChangeText={handleChangeText}
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="search"
         style={styles.input}
         {...inputProps}
       />
-      {value !== '' && <ClearButton onChangeText={onChangeText} />}
+      {hasText && <ClearButton onPress={handleClear} />}
     </Row>
   );
 }

@@ -22,7 +22,7 @@ export default function SearchSheet({
   return (
     <Sheet title={title} layout="list" onClose={onClose}>
       <ListToolbar>
-        <SearchField placeholder={placeholder} value={query} onChangeText={onChangeQuery} autoFocus />
+        <SearchField placeholder={placeholder} onChangeText={onChangeQuery} autoFocus />
       </ListToolbar>
       <FlatList
         key={key}

@@ -6,7 +6,7 @@ export default function BoardEmptyState({ query, lookupState, filter, onShowAll,
   const newOrderAction = onNewOrder && { label: 'Create an order', icon: 'plus', onPress: onNewOrder };
 
   if (query) {
-    const message = `No vehicle on the board matches “${query.trim()}”.`;
+    const message = `No vehicle on the board matches “${query}”.`;
     return <SearchEmptyState lookupState={lookupState} message={message} action={newOrderAction} />;
   }
   if (filter.emptyState) {

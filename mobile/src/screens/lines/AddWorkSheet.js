@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 
@@ -14,6 +13,7 @@ import Text from '../../components/Text';
 import { SPACING } from '../../constants/theme';
 import { useOverlay } from '../../context/OverlayContext';
 import { useAction } from '../../hooks/useAction';
+import { useSearchText } from '../../hooks/useSearchText';
 import { selectMatchingJobTemplates } from '../../store/jobTemplateSelectors';
 import { selectVehicle } from '../../store/recordSelectors';
 import DeclinedWorkNotices from '../quotes/DeclinedWorkNotices';
@@ -38,7 +38,7 @@ export default function AddWorkSheet({ orderId, onClose }) {
   const openOverlay = useOverlay();
   const { order, pricing } = useSheetOrder(orderId);
   const vehicle = useSelector((state) => selectVehicle(state, order.vehicleId));
-  const [query, setQuery] = useState('');
+  const [query, setQuery, getTypedQuery] = useSearchText();
   const templates = useSelector((state) => selectMatchingJobTemplates(state, query));
   const suggestions = useSelector((state) => selectMatchingSuggestions(state, query)).slice(0, MAX_SUGGESTION_COUNT);
   const description = query.trim();
@@ -56,8 +56,8 @@ export default function AddWorkSheet({ orderId, onClose }) {
   }
 
   function startLine(kind) {
-    const newLine = buildBlankLine(pricing, { kind, description });
-    openLineForm({ newLine, focusedName: description && getNextFieldName(newLine) });
+    const newLine = buildBlankLine(pricing, { kind, description: getTypedQuery().trim() });
+    openLineForm({ newLine, focusedName: newLine.description && getNextFieldName(newLine) });
   }
 
   function renderRow(item) {
@@ -93,12 +93,11 @@ export default function AddWorkSheet({ orderId, onClose }) {
       <View style={styles.padded}>
         <SearchField
           placeholder="Job, part or labor"
-          value={query}
           onChangeText={setQuery}
           autoFocus
           autoCapitalize="sentences"
           returnKeyType={description ? 'next' : 'done'}
-          onSubmitEditing={() => description && startLine('part')}
+          onSubmitEditing={() => getTypedQuery().trim() && startLine('part')}
         />
       </View>
       <GroupedList

@@ -17,9 +17,7 @@ export default function CustomerVehiclePicker({ customerId, onPickVehicle, onNew
 
   return (
     <>
-      {needsSearch && (
-        <SearchField placeholder="Plate, make or model" value={query} onChangeText={setQuery} autoFocus />
-      )}
+      {needsSearch && <SearchField placeholder="Plate, make or model" onChangeText={setQuery} autoFocus />}
       <Card title="Which vehicle?" icon="car-outline" isList>
         <VehicleMatchRows vehicles={vehicles} onPick={onPickVehicle} />
         <ListRow icon="plus" title={`New vehicle for ${customerName}`} onPress={() => onNewVehicle(customerId)} />
