@@ -40,3 +40,8 @@ export async function moveOverpayment(shop) {
   await readBody(shop.client.post('/overpayment-moves', move));
   return move;
 }
+
+/** Creates a ready order with a total of 100.00 and a receipt for `amountPaid`. */
+export async function createUnpaidOrder(client, amountPaid, orderFields) {
+  return issueReceipt(client, await createOrderInStatus(client, 'ready', orderFields), { amountPaid });
+}

@@ -4,13 +4,6 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 
 import { readBody } from '../../../dev/testing/apiClient';
 import {
-  createOrderWithDeclinedWipers,
-  createQuotedOrder,
-  createRevisedTireOrder,
-  editLine,
-  WIPER_LINE,
-} from '../../../dev/testing/quoteFactories';
-import {
   addLine,
   answerQuote,
   createOrder,
@@ -19,13 +12,17 @@ import {
   getOrder,
   sendQuote,
 } from '../../../dev/testing/factories';
+import {
+  createOrderWithDeclinedWipers,
+  createQuotedOrder,
+  createRevisedTireOrder,
+  editLine,
+  WIPER_LINE,
+} from '../../../dev/testing/quoteFactories';
 import Button from '../../src/components/Button';
 import { convertTouchToPoint, extendDrawing } from '../../src/screens/quotes/signaturePath';
 import { fillFields, findHeading, openOrder, pressButton, pressText, setOnline } from '../support/app';
-
-function waitForServerOrder(shop, order, expectedFields) {
-  return waitFor(async () => expect(await getOrder(shop.client, order)).toMatchObject(expectedFields));
-}
+import { waitForServerOrder } from '../support/waitForServerOrder';
 
 async function openLatestQuote(shop, order, serviceOverrides) {
   const phone = await openOrder(shop, order, serviceOverrides);
@@ -58,7 +55,10 @@ describe('the approval sheet', () => {
     expect(screen.getByLabelText('Approved total, with tax $300.00')).toBeVisible();
     await recordPhoneApproval();
 
-    await waitForServerOrder(shop, order, { total: '300.00', lines: [{ qty: '2' }, { description: 'Alignment' }] });
+    await waitForServerOrder(shop.client, order, {
+      total: '300.00',
+      lines: [{ qty: '2' }, { description: 'Alignment' }],
+    });
   });
 
   test('declines a whole job, and then approves one of its lines', async () => {
@@ -89,7 +89,7 @@ describe('the approval sheet', () => {
     await pressText(choice);
     await recordPhoneApproval();
 
-    await waitForServerOrder(shop, order, expectedOrder);
+    await waitForServerOrder(shop.client, order, expectedOrder);
   });
 
   test('records a signature that was drawn offline', async () => {
@@ -110,7 +110,7 @@ describe('the approval sheet', () => {
     await setOnline(phone, true);
 
     const approval = { approvalMethod: 'in_person', approvalContact: null, signaturePath: 'M10 20L10 20L60 70' };
-    await waitForServerOrder(shop, order, { quotes: [approval] });
+    await waitForServerOrder(shop.client, order, { quotes: [approval] });
   });
 });
 
@@ -136,7 +136,7 @@ test('an approved line that another phone removed before the answer is named, an
   await pressButton('Open quote');
   await pressButton('Add back');
 
-  await waitForServerOrder(shop, order, { total: '130.00' });
+  await waitForServerOrder(shop.client, order, { total: '130.00' });
 });
 
 test('the time of an approval is corrected on its quote, with an entry in the timeline', async () => {
@@ -148,7 +148,7 @@ test('the time of an approval is corrected on its quote, with an entry in the ti
   await pressButton('Correct time');
   await pressButton('Done');
 
-  await waitForServerOrder(shop, order, { quotes: [{ approvedAt: order.openedAt }] });
+  await waitForServerOrder(shop.client, order, { quotes: [{ approvedAt: order.openedAt }] });
   await pressButton('Back');
   expect(await screen.findByText(/^Corrected the approval time of Q-000001 from /)).toBeVisible();
 });
@@ -181,7 +181,11 @@ test('after a rejected first quote, only the diagnosis is billed', async () => {
   await pressButton('Record approval');
 
   await findHeading('Issue receipt');
-  await waitForServerOrder(shop, order, { status: 'ready', total: '60.00', lines: [{ description: 'Diagnosis' }] });
+  await waitForServerOrder(shop.client, order, {
+    status: 'ready',
+    total: '60.00',
+    lines: [{ description: 'Diagnosis' }],
+  });
 });
 
 describe('declined work under Add work', () => {
@@ -203,7 +207,9 @@ describe('declined work under Add work', () => {
     await pressText('Water pump');
     await pressButton('Add to order');
 
-    await waitForServerOrder(shop, order, { lines: [WIPER_LINE, { description: 'Coolant', jobName: 'Cooling' }] });
+    await waitForServerOrder(shop.client, order, {
+      lines: [WIPER_LINE, { description: 'Coolant', jobName: 'Cooling' }],
+    });
   });
 
   test('is dismissed, and returns with Undo', async () => {

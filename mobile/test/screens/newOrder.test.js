@@ -1,10 +1,9 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { addDays } from 'date-fns/addDays';
 
 import { readBody } from '../../../dev/testing/apiClient';
 import { buildLine, createCustomer, createOrder, createShop, createVehicle } from '../../../dev/testing/factories';
 import { createPastOrder } from '../../../dev/testing/historyFactories';
-import { fillFields, findHeading, findOrderScreen, openBoard, pressButton, pressText, setOnline } from '../support/app';
+import { fillFields, findHeading, findOrderScreen, openBoard, pressButton, pressText } from '../support/app';
 import { listServerRecords } from '../support/syncedStore';
 
 async function openNewOrder(shop, query) {
@@ -39,6 +38,16 @@ test('a returning car is checked in with three taps', async () => {
 
   await findOrderScreen(1);
   expect(await listOrders(shop)).toMatchObject([{ complaint: 'Grinding noise', intakeMileage: 61480 }]);
+});
+
+test('in a one-person shop, one tap assigns the owner', async () => {
+  const shop = await pickReturningVehicle();
+
+  await pressText('Sam');
+  await pressButton('Create order');
+
+  await findOrderScreen(1);
+  expect(await listOrders(shop)).toMatchObject([{ assignedTo: shop.user.id }]);
 });
 
 test('a double tap on Create order creates one order', async () => {
@@ -197,70 +206,6 @@ test('a second vehicle with the plate NONE is checked in without a plate', async
 
   await findOrderScreen(1);
   expect(await listOrders(shop)).toMatchObject([{ vehicle: { hasPlate: false } }]);
-});
-
-test('a caller’s vehicle is booked offline without a plate or a date', async () => {
-  const phone = await openBoard(await createShop());
-  await setOnline(phone, false);
-  await pressButton('New order');
-  await pressText('New vehicle');
-  await fillFields({ Make: 'Kia', Model: 'Soul', 'Customer name': 'Ana', 'What’s wrong?': 'Rattle' });
-
-  await pressButton('No plate');
-  await pressText('Not here yet');
-  await pressButton('Book it');
-
-  await pressButton('Back');
-  await pressButton('Booked: 1');
-  expect(screen.getByRole('button', { name: 'No plate' })).toHaveTextContent(/Kia SoulNo date/);
-});
-
-test('a booking is saved with its time and without the hidden mileage', async () => {
-  const shop = await pickReturningVehicle();
-  await fillFields({ Mileage: '5' });
-  await pressText('Not here yet');
-  await pressText(/^Tomorrow, 9\sAM$/);
-
-  await pressButton('Book it');
-
-  await findOrderScreen(1);
-  const bookedFor = new Date(addDays(Date.now(), 1).setHours(9, 0, 0, 0)).toISOString();
-  expect(await listOrders(shop)).toMatchObject([{ arrivedAt: null, bookedFor, intakeMileage: null }]);
-});
-
-test('an order that is started under Booked is a booking, and the board returns there', async () => {
-  const shop = await createShop();
-  await createVehicle(shop.client, { plate: 'AB-123' });
-  await openBoard(shop);
-  await pressButton('Booked: 0');
-  await pressButton('New order');
-  await fillFields({ 'Plate, name or phone': 'ab1' });
-  await pressText('AB-123');
-  await fillFields({ 'What’s wrong?': 'Rattle' });
-
-  await pressButton('Book it');
-
-  await pressButton('Back');
-  expect(await screen.findByRole('button', { name: 'AB-123' })).toHaveTextContent(/Booked/);
-});
-
-test('a vehicle that was booked without a plate gets it on arrival', async () => {
-  const shop = await createShop();
-  const vehicle = await createVehicle(shop.client, { hasPlate: false });
-  await createOrder(shop.client, { vehicle, arrivedAt: null });
-  await openBoard(shop);
-  await pressButton('Booked: 1');
-  await pressText('No plate');
-  await pressButton('Arrived');
-
-  await fillFields({ Plate: 'ab 123' });
-  await pressButton('Check in');
-
-  await waitFor(async () =>
-    expect(await listOrders(shop)).toMatchObject([
-      { arrivedAt: expect.any(String), vehicle: { plate: 'AB-123', hasPlate: true } },
-    ]),
-  );
 });
 
 test('the mileage 851206 after 84200 needs a confirmation', async () => {

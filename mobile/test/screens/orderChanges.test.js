@@ -11,7 +11,6 @@ import {
   createOrderInStatus,
   createShop,
   createVehicle,
-  getOrder,
   issueReceipt,
 } from '../../../dev/testing/factories';
 import { createRevisedTireOrder } from '../../../dev/testing/quoteFactories';
@@ -26,6 +25,7 @@ import {
   setOnline,
 } from '../support/app';
 import { listServerRecords } from '../support/syncedStore';
+import { waitForServerOrder } from '../support/waitForServerOrder';
 
 /** Opens the order of `createAssignedOrder(client, fields)` on its technician's phone. */
 async function openAsTechnician(createAssignedOrder) {
@@ -39,10 +39,6 @@ async function openAsOwner(createOwnerOrder) {
   const shop = await createShop();
   const order = await createOwnerOrder(shop.client);
   return { shop, order, phone: await openOrder(shop, order) };
-}
-
-function waitForServerOrder({ shop, order }, expectedFields) {
-  return waitFor(async () => expect(await getOrder(shop.client, order)).toMatchObject(expectedFields));
 }
 
 describe('a technician', () => {
@@ -78,7 +74,7 @@ describe('a technician', () => {
 
     await screen.findByText('A manager sends the quote next.');
     await setOnline(context.phone, true);
-    await waitForServerOrder(context, {
+    await waitForServerOrder(context.shop.client, context.order, {
       foundWorkAt: expect.any(String),
       notes: [{ text: 'Water pump is leaking', isCustomerVisible: true }],
       media: [{ uploadState: 'done', isCustomerVisible: true }],
@@ -93,7 +89,10 @@ describe('a technician', () => {
     await pressButton('Put on hold');
 
     expect(await screen.findByText('On hold until tomorrow')).toBeVisible();
-    await waitForServerOrder(context, { holdReason: 'Waiting for parts', holdUntil: expect.any(String) });
+    await waitForServerOrder(context.shop.client, context.order, {
+      holdReason: 'Waiting for parts',
+      holdUntil: expect.any(String),
+    });
   });
 });
 
@@ -104,7 +103,7 @@ test('Clear removes the flag of found work', async () => {
 
   await pressButton('Clear');
 
-  await waitForServerOrder(context, { foundWorkAt: null });
+  await waitForServerOrder(context.shop.client, context.order, { foundWorkAt: null });
 });
 
 test('Resume ends a hold', async () => {
@@ -112,7 +111,7 @@ test('Resume ends a hold', async () => {
 
   await pressButton('Resume');
 
-  await waitForServerOrder(context, { holdReason: null, holdUntil: null });
+  await waitForServerOrder(context.shop.client, context.order, { holdReason: null, holdUntil: null });
 });
 
 test('a photo from the footer gets a caption and Show to customer in the viewer', async () => {
@@ -125,7 +124,9 @@ test('a photo from the footer gets a caption and Show to customer in the viewer'
   await fillFields({ 'What it shows': 'Scored rotor' });
   await pressButton('Save');
 
-  await waitForServerOrder(context, { media: [{ caption: 'Scored rotor', isCustomerVisible: true }] });
+  await waitForServerOrder(context.shop.client, context.order, {
+    media: [{ caption: 'Scored rotor', isCustomerVisible: true }],
+  });
 });
 
 describe('a booked order', () => {
@@ -146,7 +147,10 @@ describe('a booked order', () => {
     await pressButton('Check in');
 
     expect(await screen.findByText('Order #1 · arrived today')).toBeVisible();
-    await waitForServerOrder(context, { arrivedAt: expect.any(String), intakeMileage: 61480 });
+    await waitForServerOrder(context.shop.client, context.order, {
+      arrivedAt: expect.any(String),
+      intakeMileage: 61480,
+    });
   });
 
   test('offers a quote, and no quick sale', async () => {

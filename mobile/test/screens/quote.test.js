@@ -14,12 +14,9 @@ import {
 import { createDraft, createQuotedOrder, createTwoLineOrder, WIPER_LINE } from '../../../dev/testing/quoteFactories';
 import Button from '../../src/components/Button';
 import { fillFields, findHeading, findOrderScreen, openOrder, pressButton, pressText, setOnline } from '../support/app';
+import { waitForServerOrder } from '../support/waitForServerOrder';
 
 afterEach(() => jest.restoreAllMocks());
-
-function waitForServerOrder(shop, order, expectedFields) {
-  return waitFor(async () => expect(await getOrder(shop.client, order)).toMatchObject(expectedFields));
-}
 
 function listSharedFileNames(phone) {
   return phone.pdf.sharePdf.mock.calls.map(([document]) => document.fileName);
@@ -63,7 +60,7 @@ describe('a draft', () => {
 
     await pressButton('Send');
 
-    await waitForServerOrder(shop, order, { status: 'awaiting_approval' });
+    await waitForServerOrder(shop.client, order, { status: 'awaiting_approval' });
   });
 
   test('keeps its number when sharing fails and is repeated', async () => {
@@ -100,7 +97,7 @@ describe('a draft', () => {
     await pressText('Draft quote');
     await pressText('Discard draft');
 
-    await waitForServerOrder(shop, order, { total: '130.00', quotes: [] });
+    await waitForServerOrder(shop.client, order, { total: '130.00', quotes: [] });
   });
 
   test('is sent with only the notes that were checked', async () => {
@@ -116,7 +113,7 @@ describe('a draft', () => {
     await screen.findByText('The PDF shows 1 note.');
     await pressButton('Send');
 
-    await waitForServerOrder(shop, order, { quotes: [{ snapshot: { findings: { notes: ['Pads at 2 mm'] } } }] });
+    await waitForServerOrder(shop.client, order, { quotes: [{ snapshot: { findings: { notes: ['Pads at 2 mm'] } } }] });
   });
 
   test('cannot be sent offline', async () => {
@@ -141,7 +138,7 @@ describe('a draft', () => {
 
     await setOnline(phone, true);
 
-    await waitForServerOrder(shop, order, {
+    await waitForServerOrder(shop.client, order, {
       status: 'in_progress',
       total: '100.00',
       quotes: [{ number: 'Q-000001', approvedByName: 'Marcus Webb', approvalMethod: 'in_person' }],
@@ -171,7 +168,7 @@ describe('a sent quote', () => {
     await pressButton('Record approval');
 
     expect(await findHeading('Declined')).toBeVisible();
-    await waitForServerOrder(shop, order, {
+    await waitForServerOrder(shop.client, order, {
       quotes: [{ approvedByName: 'Dana Webb', approvalMethod: 'message', declinedLineIds: [order.lines[1].id] }],
     });
   });
@@ -196,7 +193,7 @@ describe('a sent quote', () => {
     await findHeading('Cancel this order?');
     await pressButton('Cancel order');
 
-    await waitForServerOrder(shop, order, { status: 'cancelled', quotes: [{ status: 'rejected' }] });
+    await waitForServerOrder(shop.client, order, { status: 'cancelled', quotes: [{ status: 'rejected' }] });
   });
 
   test('cannot be accepted after a revision', async () => {
@@ -259,6 +256,6 @@ describe('an order that has grown past its approval', () => {
 
     await findOrderScreen(1);
     expect(screen.getByLabelText('Total $130.00')).toBeVisible();
-    await waitForServerOrder(shop, order, { total: '130.00', lines: [{ id: pads.id }, { id: wipers.id }] });
+    await waitForServerOrder(shop.client, order, { total: '130.00', lines: [{ id: pads.id }, { id: wipers.id }] });
   });
 });

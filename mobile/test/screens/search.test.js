@@ -62,3 +62,14 @@ test('a number that no order has finds no matches', async () => {
 
   expect(await screen.findByText('No matches')).toBeVisible();
 });
+
+test('Show all quotes empties the search field', async () => {
+  await openBoard(await createShop());
+  await openDrawerItem('Quotes');
+  await typeQuery('webb');
+
+  await pressButton('Show all quotes');
+
+  expect(screen.getByRole('searchbox')).toHaveDisplayValue('');
+  expect(screen.getByText('No quotes yet')).toBeVisible();
+});
