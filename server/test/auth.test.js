@@ -211,14 +211,21 @@ test('an access token expires after 15 minutes', async (context) => {
   assert.equal((await client.get('/account')).status, 401);
 });
 
-test('an access token that is unsigned or has a payload other than JSON returns 401', async () => {
-  const { accessToken } = await createUser();
-  const [header, payload, signature] = accessToken.split('.');
-  const encodePart = (text) => Buffer.from(text).toString('base64url');
+test('an unsigned access token returns 401', async () => {
+  const [, payload] = (await createUser()).accessToken.split('.');
+  const header = Buffer.from('{"alg":"none"}').toString('base64url');
 
-  for (const token of [`${encodePart('{"alg":"none"}')}.${payload}.`, `${header}.${encodePart('{')}.${signature}`]) {
-    assert.equal((await createApiClient({ accessToken: token }).get('/account')).status, 401);
-  }
+  const response = await createApiClient({ accessToken: `${header}.${payload}.` }).get('/account');
+
+  assert.equal(response.status, 401);
+});
+
+test('an access token whose payload is not JSON returns 401', async () => {
+  const [header, , signature] = (await createUser()).accessToken.split('.');
+
+  const response = await createApiClient({ accessToken: `${header}.AAAA.${signature}` }).get('/account');
+
+  assert.equal(response.status, 401);
 });
 
 test('a refresh returns a working access token', async () => {

@@ -27,11 +27,20 @@ test('the statements of a Promise.all run in their order', async () => {
 });
 
 test('a statement that follows a failed one rejects with the error of the failed one', async () => {
-  const [, , laterResult] = await database.runTransaction((db) =>
-    Promise.allSettled([insertNumber(db, 1), insertNumber(db, 1), listNumbers(db)]),
+  const transactionPromise = database.runTransaction(async (db) => {
+    const [, , laterResult] = await Promise.allSettled([insertNumber(db, 1), insertNumber(db, 1), listNumbers(db)]);
+    throw laterResult.reason;
+  });
+
+  await assert.rejects(transactionPromise, { code: UNIQUE_VIOLATION });
+});
+
+test('a transaction rejects when its function ignores a failed statement', async () => {
+  const transactionPromise = database.runTransaction((db) =>
+    Promise.allSettled([insertNumber(db, 1), insertNumber(db, 1)]),
   );
 
-  assert.equal(laterResult.reason.code, UNIQUE_VIOLATION);
+  await assert.rejects(transactionPromise, { code: UNIQUE_VIOLATION });
 });
 
 test('a function that continues after the rollback stores nothing', async () => {

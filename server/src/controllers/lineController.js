@@ -20,7 +20,7 @@ import { requireOrder, requireStoredOrder } from './orderAccess.js';
 import { assertLinesUnlocked, recordEvent, saveOrder } from './orderChanges.js';
 import { loadPricing, saveOrderLines } from './orderLines.js';
 
-async function requirePricedOrder(context) {
+async function requireOrderWithPricing(context) {
   const orderId = context.params.id;
   const [order, pricing] = await Promise.all([requireStoredOrder(context, orderId), loadPricing(context, orderId)]);
   return { order, pricing };
@@ -28,7 +28,7 @@ async function requirePricedOrder(context) {
 
 async function requireEditableLine(context) {
   const { lineId } = context.params;
-  const { order, pricing } = await requirePricedOrder(context);
+  const { order, pricing } = await requireOrderWithPricing(context);
   const line = order.lines.find(({ id }) => id === lineId);
   requireRecord(line, 'line', lineId);
   assertLinesUnlocked(order);
@@ -51,7 +51,7 @@ export async function listLines(context) {
 
 export async function createLine(context) {
   const { body, writtenAt } = context;
-  const { order, pricing } = await requirePricedOrder(context);
+  const { order, pricing } = await requireOrderWithPricing(context);
   assertLinesUnlocked(order);
   const eventType = 'line_added';
   if (body.id === getSuppliesLineId(order.id)) {

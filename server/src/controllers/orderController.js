@@ -93,6 +93,7 @@ export async function createOrder(context) {
   const [, storedFields, event] = await Promise.all([
     getOrderMileage(order) !== null && updateVehicleMileage(context, { vehicle, changedOrder: order }),
     orderModel.insertOrder(db, { ...order, companyId, syncVersion }),
+    // The event refers to the order, and so must follow it.
     recordEvent(context, order.id, 'order_created', { assignedTo: order.assignedTo, previousMileage: vehicle.mileage }),
   ]);
   return {

@@ -7,7 +7,7 @@ import { sortByCreation } from '../models/orderQuery.js';
 
 /** Resolves to the `pricing` that the rules of `domain` take for the lines of the order `orderId`. */
 export async function loadPricing({ db, companyId, company }, orderId) {
-  return { company, customer: await customerModel.findPricedCustomer(db, { companyId, orderId }) };
+  return { company, customer: await customerModel.findOrderTaxExemption(db, { companyId, orderId }) };
 }
 
 /**

@@ -13,7 +13,7 @@ const QUEUE_LIMITS = { maxWaitingCount: 250, timeoutMs: 10_000 };
 
 const POOL_OPTIONS = {
   max: POOL_SIZE,
-  // The statements of a `Promise.all` in a transaction share one round trip. PostgreSQL runs them in their order.
+  // The statements of a `Promise.all` in a transaction share one round trip. They run in the order of sending.
   pipeline: true,
   connectionTimeoutMillis: 10_000,
   lock_timeout: 1500,

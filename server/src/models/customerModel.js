@@ -32,8 +32,8 @@ export function findCustomer(db, { companyId, customerId }) {
   );
 }
 
-/** Resolves to the fields of the order's customer that prices depend on. */
-export function findPricedCustomer(db, { companyId, orderId }) {
+/** Resolves to `{ isTaxExempt }` of the order's customer, unless that customer is deleted. */
+export function findOrderTaxExemption(db, { companyId, orderId }) {
   return db.queryRow(
     `SELECT is_tax_exempt AS "isTaxExempt" FROM customers
      WHERE company_id = $1 AND id = (SELECT customer_id FROM orders WHERE company_id = $1 AND id = $2)

@@ -35,11 +35,11 @@ export function getSuggestionId(line) {
   return line.isShopSupplies ? null : createHash('md5').update(buildWorkKey(line)).digest('hex');
 }
 
-export function insertLine(db, line) {
+export async function insertLine(db, line) {
   return lines.insertRecord(db, { ...line, suggestionId: getSuggestionId(line) });
 }
 
-export function updateLine(db, line) {
+export async function updateLine(db, line) {
   return lines.updateRecord(db, { ...line, suggestionId: getSuggestionId(line) });
 }
 

@@ -88,7 +88,7 @@ export function listVehicleVisitsWithEvents(db, { companyId, vehicleId }) {
 }
 
 /** Resolves to the stored order's own fields. */
-export function insertOrder(db, order) {
+export async function insertOrder(db, order) {
   const sizeBytes = calculateOrderBytes({ ...order, ...EMPTY_ORDER_CHILDREN });
   return ordersTable.insertRecord(db, { ...order, searchText: buildOrderSearchText(order), sizeBytes });
 }

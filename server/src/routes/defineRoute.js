@@ -134,6 +134,7 @@ export function defineCompanyWrite(definition) {
     const { record, conflict } = await requestContext.db.scopeTo(companyId).runTransaction(async (db) => {
       const [syncVersion, requestKey] = await Promise.all([
         companyModel.takeSyncVersion(db, companyId),
+        // It must follow the lock, so that it sees the key of a concurrent request.
         findRequestKey({ ...requestContext, db, userId }),
       ]);
       requireRecord(syncVersion, 'company', companyId);
