@@ -21,7 +21,11 @@ function exportWebBuild() {
 
 /** Serves a static export of the dev entry point at TEST_APP_URL, and the API with the demo shop at TEST_API_URL. */
 export default async function startServers() {
-  const [apiServer] = await Promise.all([startTestServer({ seedDatabase: seedDemoShop }), exportWebBuild()]);
+  const apiServerPromise = startTestServer({ seedDatabase: seedDemoShop });
+  const [apiServer] = await Promise.all([apiServerPromise, exportWebBuild()]).catch(async (error) => {
+    await (await apiServerPromise).stop();
+    throw error;
+  });
   const appServer = express()
     .use(express.static(path.join(DEV_DIRECTORY, 'dist')))
     .listen(0, '127.0.0.1');
