@@ -25,6 +25,16 @@ export function removePluralEnding(term) {
   return term.replace(PLURAL_PATTERN, '$1');
 }
 
+/** A longer term matches less, unless it is a plural: "batteries" finds "battery", which "batterie" does not. */
+function isNarrowerTerm(term, previousTerm) {
+  return term === previousTerm || removePluralEnding(term).includes(previousTerm);
+}
+
+/** True when each match of `terms` is also a match of `previousTerms`. */
+export function areTermsNarrower(terms, previousTerms) {
+  return previousTerms.every((previousTerm) => terms.some((term) => isNarrowerTerm(term, previousTerm)));
+}
+
 /** Takes a result of `parseRecordNumber`. */
 export function hasRecordNumber(order, { listName, number }) {
   return listName ? order[listName].some((document) => document.number === number) : order.number === number;

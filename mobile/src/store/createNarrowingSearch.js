@@ -1,14 +1,4 @@
-import { removePluralEnding } from '@hoistbook/domain';
-
-/** A longer term matches less, unless it is a plural: "batteries" finds "battery", which "batterie" does not. */
-function isNarrowerTerm(term, previousTerm) {
-  return term === previousTerm || removePluralEnding(term).includes(previousTerm);
-}
-
-/** True when each match of `terms` is also a match of `previousTerms`. */
-export function areTermsNarrower(terms, previousTerms) {
-  return previousTerms.every((previousTerm) => terms.some((term) => isNarrowerTerm(term, previousTerm)));
-}
+import { areTermsNarrower } from '@hoistbook/domain';
 
 /**
  * Returns `findMatches(terms)`, which lists the `records` that pass `createMatcher(terms)`, or without terms all of them.

@@ -3,6 +3,7 @@ import { addDays } from 'date-fns/addDays';
 
 import { createOrder, createShop, createVehicle } from '../../../dev/testing/factories';
 import { fillFields, findOrderScreen, openBoard, pressButton, pressText, setOnline } from '../support/app';
+import { pickReturningVehicle } from '../support/newOrder';
 import { listServerRecords } from '../support/syncedStore';
 
 test('a caller’s vehicle is booked offline without a plate or a date', async () => {
@@ -22,13 +23,8 @@ test('a caller’s vehicle is booked offline without a plate or a date', async (
 });
 
 test('a booking is saved with its time and without the hidden mileage', async () => {
-  const shop = await createShop();
-  await createVehicle(shop.client, { plate: '8XPD917', mileage: 56902 });
-  await openBoard(shop);
-  await pressButton('New order');
-  await fillFields({ 'Plate, name or phone': 'xpd' });
-  await pressText('8XPD917');
-  await fillFields({ 'What’s wrong?': 'Grinding noise', Mileage: '5' });
+  const shop = await pickReturningVehicle();
+  await fillFields({ Mileage: '5' });
   await pressText('Not here yet');
   await pressText(/^Tomorrow, 9\sAM$/);
 

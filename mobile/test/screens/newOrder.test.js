@@ -4,26 +4,8 @@ import { readBody } from '../../../dev/testing/apiClient';
 import { buildLine, createCustomer, createOrder, createShop, createVehicle } from '../../../dev/testing/factories';
 import { createPastOrder } from '../../../dev/testing/historyFactories';
 import { fillFields, findHeading, findOrderScreen, openBoard, pressButton, pressText } from '../support/app';
+import { openNewOrder, pickReturningVehicle } from '../support/newOrder';
 import { listServerRecords } from '../support/syncedStore';
-
-async function openNewOrder(shop, query) {
-  await openBoard(shop);
-  await pressButton('New order');
-  await fillFields({ 'Plate, name or phone': query });
-}
-
-async function pickReturningVehicle() {
-  const shop = await createShop();
-  await createVehicle(shop.client, { plate: '8XPD917', mileage: 56902 });
-  await openNewOrder(shop, 'xpd');
-  await pressText('8XPD917');
-  await fillFields({ 'What’s wrong?': 'Grinding noise' });
-  return shop;
-}
-
-async function listOrders(shop) {
-  return (await readBody(shop.client.get('/orders'))).items;
-}
 
 test('a returning car is checked in with three taps', async () => {
   const shop = await createShop();
@@ -37,7 +19,9 @@ test('a returning car is checked in with three taps', async () => {
   await pressButton('Create order');
 
   await findOrderScreen(1);
-  expect(await listOrders(shop)).toMatchObject([{ complaint: 'Grinding noise', intakeMileage: 61480 }]);
+  expect(await listServerRecords(shop, '/orders')).toMatchObject([
+    { complaint: 'Grinding noise', intakeMileage: 61480 },
+  ]);
 });
 
 test('in a one-person shop, one tap assigns the owner', async () => {
@@ -47,7 +31,7 @@ test('in a one-person shop, one tap assigns the owner', async () => {
   await pressButton('Create order');
 
   await findOrderScreen(1);
-  expect(await listOrders(shop)).toMatchObject([{ assignedTo: shop.user.id }]);
+  expect(await listServerRecords(shop, '/orders')).toMatchObject([{ assignedTo: shop.user.id }]);
 });
 
 test('a double tap on Create order creates one order', async () => {
@@ -72,7 +56,7 @@ test('a lower mileage is saved after a confirmation', async () => {
   await pressButton('Save anyway');
 
   await findOrderScreen(1);
-  expect(await listOrders(shop)).toMatchObject([{ intakeMileage: 5000 }]);
+  expect(await listServerRecords(shop, '/orders')).toMatchObject([{ intakeMileage: 5000 }]);
 });
 
 test('an invalid field shows its message and the form keeps its values', async () => {
@@ -116,7 +100,9 @@ test('a new vehicle can be added to an existing customer', async () => {
   await pressButton('Create order');
 
   await findOrderScreen(1);
-  expect(await listOrders(shop)).toMatchObject([{ customerId: customer.id, vehicle: { plate: 'AB-123' } }]);
+  expect(await listServerRecords(shop, '/orders')).toMatchObject([
+    { customerId: customer.id, vehicle: { plate: 'AB-123' } },
+  ]);
 });
 
 test('makes are suggested, and then the models that the shop has seen', async () => {
@@ -174,7 +160,9 @@ test('a plate without its dash offers the existing vehicle', async () => {
   await pressButton('Create order');
 
   await findOrderScreen(1);
-  expect(await listOrders(shop)).toMatchObject([{ vehicleId: vehicle.id, customerId: vehicle.customerId }]);
+  expect(await listServerRecords(shop, '/orders')).toMatchObject([
+    { vehicleId: vehicle.id, customerId: vehicle.customerId },
+  ]);
 });
 
 test('a vehicle that is found by its VIN takes the typed plate', async () => {
@@ -195,7 +183,7 @@ test('a similar plate can be saved as a different vehicle', async () => {
   await pressButton('No, it’s a different one');
 
   await findOrderScreen(1);
-  expect(await listOrders(shop)).toMatchObject([{ vehicle: { plate: 'AB123' } }]);
+  expect(await listServerRecords(shop, '/orders')).toMatchObject([{ vehicle: { plate: 'AB123' } }]);
 });
 
 test('a second vehicle with the plate NONE is checked in without a plate', async () => {
@@ -205,7 +193,7 @@ test('a second vehicle with the plate NONE is checked in without a plate', async
   await submitNewVehicle(shop, '', { Plate: 'none' });
 
   await findOrderScreen(1);
-  expect(await listOrders(shop)).toMatchObject([{ vehicle: { hasPlate: false } }]);
+  expect(await listServerRecords(shop, '/orders')).toMatchObject([{ vehicle: { hasPlate: false } }]);
 });
 
 test('the mileage 851206 after 84200 needs a confirmation', async () => {
@@ -257,6 +245,6 @@ test('one tap on a saved job fills the complaint and adds its lines, without tax
   await pressButton('Create order');
 
   await waitFor(async () =>
-    expect(await listOrders(shop)).toMatchObject([{ complaint: 'Front brakes', total: '100.00' }]),
+    expect(await listServerRecords(shop, '/orders')).toMatchObject([{ complaint: 'Front brakes', total: '100.00' }]),
   );
 });

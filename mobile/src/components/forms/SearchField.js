@@ -11,7 +11,10 @@ const ClearButton = memo(function ClearButton({ onPress }) {
   return <IconButton variant="plain" icon="close" label="Clear search" onPress={onPress} />;
 });
 
-/** The input holds its own text, and `onChangeText` runs in a transition. So results never delay a keystroke. */
+/**
+ * The input holds its own text, and `onChangeText` runs in a transition. So results never delay a keystroke.
+ * `initialText` must not change while the field is mounted.
+ */
 export default function SearchField({ placeholder, initialText = '', onChangeText, ...inputProps }) {
   const inputRef = useRef(null);
   const [hasText, setHasText] = useState(initialText !== '');

@@ -10,12 +10,12 @@ import BoardEmptyState from './BoardEmptyState';
 import BoardRow from './BoardRow';
 import { BOOKED_FILTER, buildSection } from './boardSections';
 
-/** The open orders that match `query`, or without one `filter`, and the "+" button. It calls `onNewOrder(query)`. */
+/** The open orders that match `query`, or without one `filter`, and the "+" button. */
 export default function BoardList({ query = '', filter, now, onShowAll, onNewOrder }) {
   const orders = useSelector((state) => selectMatchingOpenOrders(state, query));
   const lookupState = useNumberLookup(query);
   const canManage = usePermission('manageOrders');
-  const [handleNewOrder] = useWriteAction(() => onNewOrder(query));
+  const [handleNewOrder] = useWriteAction(onNewOrder);
   const filteredOrders = orders.filter((order) => filter.matchesOrder(order, now));
 
   return (

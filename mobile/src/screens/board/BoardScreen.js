@@ -53,7 +53,7 @@ export default function BoardScreen({ navigation }) {
     }
   }
 
-  const listProps = { filter, now, onShowAll: () => setFilter(IN_SHOP_FILTER), onNewOrder: handleNewOrder };
+  const listProps = { filter, now, onShowAll: () => setFilter(IN_SHOP_FILTER) };
 
   return (
     <DrawerScreen
@@ -73,7 +73,9 @@ export default function BoardScreen({ navigation }) {
         <SearchView
           placeholder="Plate, customer, phone or order number"
           autoFocus
-          renderResults={(query) => <BoardList {...listProps} query={query} />}
+          renderResults={(query, { getTypedText }) => (
+            <BoardList {...listProps} query={query} onNewOrder={() => handleNewOrder(getTypedText())} />
+          )}
         />
       ) : (
         <>
@@ -81,7 +83,7 @@ export default function BoardScreen({ navigation }) {
             <FilterTiles selectedFilter={filter} now={now} onSelect={setFilter} />
             {canManage && <BoardNotice now={now} />}
           </ListToolbar>
-          <BoardList key={filter.label} {...listProps} />
+          <BoardList key={filter.label} {...listProps} onNewOrder={() => handleNewOrder('')} />
         </>
       )}
     </DrawerScreen>

@@ -6,6 +6,7 @@ import ListRow from '../../components/lists/ListRow';
 import SearchSheet from '../../components/overlays/SearchSheet';
 import { useNumberLookup } from '../../hooks/useNumberLookup';
 import { useCustomerSearch } from '../../hooks/useRecordSearch';
+import { useSearchText } from '../../hooks/useSearchText';
 import CustomerRow from './CustomerRow';
 
 /** Returns an unsaved customer whose `phone` or `name` is `query`, or undefined if it is neither. */
@@ -17,7 +18,7 @@ function buildNewCustomer(id, query) {
 
 /** Closes with the picked customer. With `offersNewCustomer`, that can be an unsaved one, which has `isNew`. */
 export default function CustomerPickerSheet({ title, offersNewCustomer = false, onClose }) {
-  const [query, setQuery] = useState('');
+  const [query, setQuery, getTypedQuery] = useSearchText();
   const customers = useCustomerSearch(query);
   const lookupState = useNumberLookup(query);
   const [newCustomerId] = useState(randomUUID);
@@ -28,7 +29,7 @@ export default function CustomerPickerSheet({ title, offersNewCustomer = false, 
       <ListRow
         icon="account-plus-outline"
         title={customer.name ? `Add “${customer.name}” as a new customer` : 'Add a new customer with this phone'}
-        onPress={() => onClose(customer)}
+        onPress={() => onClose(buildNewCustomer(newCustomerId, getTypedQuery()))}
       />
     ) : (
       <CustomerRow customer={customer} onPress={() => onClose(customer)} />

@@ -1,10 +1,9 @@
-import { EMPTY_ORDER_CHILDREN, parseSearchTerms } from '@hoistbook/domain';
+import { areTermsNarrower, EMPTY_ORDER_CHILDREN, parseSearchTerms } from '@hoistbook/domain';
 import { useEffect, useState } from 'react';
 import { shallowEqual, useDispatch, useSelector } from 'react-redux';
 
 import { fetchOlderOrderSummaries } from '../../actions/historyActions';
 import { SEARCH_DEBOUNCE_MS } from '../../actions/searchActions';
-import { areTermsNarrower } from '../../store/createNarrowingSearch';
 import { selectOrderMatcher } from '../../store/orderSearch';
 import { selectOrder } from '../../store/recordSelectors';
 import { selectIsOffline } from '../../store/sessionSelectors';
@@ -67,10 +66,13 @@ export function useOlderOrders(params) {
       return undefined;
     }
     let isCurrent = true;
+    // A response can arrive after a new search has rendered, and before this effect's cleanup.
+    const applyResult = (getPaging, result) =>
+      isCurrent && setPaging((current) => (current.params === params ? getPaging(current, result) : current));
     function loadPage() {
       dispatch(fetchOlderOrderSummaries({ ...params, cursor })).then(
-        (page) => isCurrent && setPaging((currentPaging) => advancePaging(currentPaging, page)),
-        (requestError) => isCurrent && setPaging((currentPaging) => failPaging(currentPaging, requestError)),
+        (page) => applyResult(advancePaging, page),
+        (requestError) => applyResult(failPaging, requestError),
       );
     }
     const timer = setTimeout(loadPage, params.search && !cursor ? SEARCH_DEBOUNCE_MS : 0);

@@ -7,7 +7,7 @@ export default function QuotesScreen() {
     <DrawerScreen title="Quotes">
       <SearchView
         placeholder="Quote number, plate or customer"
-        renderResults={(query, clearQuery) => <QuoteList query={query} onClearQuery={clearQuery} />}
+        renderResults={(query, { clearQuery }) => <QuoteList query={query} onClearQuery={clearQuery} />}
       />
     </DrawerScreen>
   );
