@@ -93,6 +93,17 @@ describe('the line form', () => {
     await waitForStoredLines(context, [{ description: 'Replace clutch', unitPrice: '650.00', hasFlatPrice: true }]);
   });
 
+  test('names the markup only until another price is typed', async () => {
+    await openOrderWithLines([], await createShop({ partsMarkupRate: '0.5' }));
+    await pressButton('Add work');
+    await pressButton('New part');
+    await screen.findByText('Private · 50% markup');
+
+    await fillFields({ 'Your cost': '95', 'Unit price': '90' });
+
+    expect(screen.getByText('Private')).toBeVisible();
+  });
+
   test('fills a part’s price from its cost and the markup', async () => {
     const context = await openOrderWithLines([], await createShop({ partsMarkupRate: '0.5' }));
     await pressButton('Add work');

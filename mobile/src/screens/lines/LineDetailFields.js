@@ -9,7 +9,7 @@ import TextField from '../../components/forms/TextField';
 import Text from '../../components/Text';
 import { PART_CONDITION_LABELS } from '../../constants/labels';
 import { formatPercent } from '../../utils/numberFormat';
-import { changeUnitCost } from './lineForm';
+import { changeUnitCost, isPriceFromMarkup } from './lineForm';
 
 const CONDITION_OPTIONS = buildOptions(PART_CONDITION_LABELS);
 
@@ -61,6 +61,7 @@ function JobField({ form, jobNames }) {
 }
 
 function CostAndNumberFields({ form, company, hasMarkup }) {
+  const showsMarkup = hasMarkup && isPriceFromMarkup(form.values, company);
   return (
     <Columns>
       <TextField
@@ -68,7 +69,7 @@ function CostAndNumberFields({ form, company, hasMarkup }) {
         name="unitCost"
         label="Your cost"
         kind="decimal"
-        hint={hasMarkup ? `Private · ${formatPercent(company.partsMarkupRate)} markup` : 'Private'}
+        hint={showsMarkup ? `Private · ${formatPercent(company.partsMarkupRate)} markup` : 'Private'}
         nextField="partNumber"
         onChangeText={(text) => form.setValues(changeUnitCost(form.values, company, text))}
       />

@@ -58,9 +58,13 @@ function formatMarkedUpPrice(company, costText) {
   return formatDecimalInput((unitCost && calculateMarkedUpPrice(company, unitCost)) ?? '');
 }
 
+export function isPriceFromMarkup(values, company) {
+  return ['', formatMarkedUpPrice(company, values.unitCost)].includes(values.unitPrice);
+}
+
 /** Returns the values after the cost changes to the text `unitCost`. The markup fills a price that is not the user's. */
 export function changeUnitCost(values, company, unitCost) {
-  const followsCost = ['', formatMarkedUpPrice(company, values.unitCost)].includes(values.unitPrice);
+  const followsCost = isPriceFromMarkup(values, company);
   return { ...values, unitCost, ...(followsCost && { unitPrice: formatMarkedUpPrice(company, unitCost) }) };
 }
 
