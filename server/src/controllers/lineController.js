@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import {
   applyLineChanges,
+  applyShopSupplies,
   buildNewLine,
   canEditLine,
   exceedsLineLimit,
@@ -37,11 +38,16 @@ async function requireEditableLine(context) {
 
 /** Stores `nextLines` and the order's own `changes`, with an event for `line`. Resolves to the stored order. */
 async function saveLineChange(context, { order, pricing, eventType, line, nextLines = order.lines, changes }) {
-  const [lines, event] = await Promise.all([
-    saveOrderLines(context, { order: { ...order, ...changes }, pricing, nextLines }),
-    recordEvent(context, order.id, eventType, { description: line.description }),
+  const { userId: actorId, writtenAt } = context;
+  const eventPayload = { description: line.description };
+  const event = { orderId: order.id, eventType, actorId, eventPayload, createdAt: getOrderWriteTime(order, writtenAt) };
+  const { lines } = applyShopSupplies(pricing, { ...order, ...changes, lines: nextLines }, writtenAt);
+  const [storedLines, , storedOrder] = await Promise.all([
+    saveOrderLines(context, order, lines),
+    recordEvent(context, order.id, eventType, eventPayload),
+    saveOrder(context, { ...order, lines, events: sortByCreation([...order.events, event]) }, changes),
   ]);
-  return saveOrder(context, { ...order, lines, events: sortByCreation([...order.events, event]) }, changes);
+  return { ...storedOrder, lines: storedLines };
 }
 
 export async function listLines(context) {

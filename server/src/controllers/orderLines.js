@@ -1,4 +1,4 @@
-import { applyShopSupplies, diffLines } from '@hoistbook/domain';
+import { diffLines } from '@hoistbook/domain';
 
 import * as customerModel from '../models/customerModel.js';
 import * as lineModel from '../models/lineModel.js';
@@ -11,11 +11,10 @@ export async function loadPricing({ db, companyId, company }, orderId) {
 }
 
 /**
- * Replaces the stored `order.lines` with `nextLines`, after updating shop supplies, and resolves to the stored lines.
- * The caller resolves conflicts before, and recalculates the order after.
+ * Replaces the stored `order.lines` with `lines`, and resolves to the stored lines.
+ * The caller resolves conflicts and updates shop supplies before, and also saves the order.
  */
-export async function saveOrderLines({ db, companyId, writtenAt, syncVersion }, { order, pricing, nextLines }) {
-  const { lines } = applyShopSupplies(pricing, { ...order, lines: nextLines }, writtenAt);
+export async function saveOrderLines({ db, companyId, syncVersion }, order, lines) {
   const { removedLines, changedLines, addedLines } = diffLines(order.lines, lines);
   const replacedLines = order.lines.filter((line) => changedLines.some(({ id }) => id === line.id));
 

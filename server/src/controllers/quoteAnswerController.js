@@ -1,5 +1,6 @@
 import {
   applyAnswer,
+  applyShopSupplies,
   calculateApprovedTotal,
   changeDismissedLines,
   findAnswerBlocker,
@@ -106,7 +107,8 @@ export async function answerQuote(context) {
   if (body.declinedLineIds.length > 0) {
     await keepDeclinedEdits(context, order, answeredOrder);
     const pricing = await loadPricing(context, order.id);
-    await saveOrderLines(context, { order, pricing, nextLines: answeredOrder.lines });
+    const { lines } = applyShopSupplies(pricing, { ...order, lines: answeredOrder.lines }, writtenAt);
+    await saveOrderLines(context, order, lines);
   }
   await recordAnswerEvent(context, answeredOrder);
   const storedOrder = await saveQuotes(context, order, answeredOrder);
