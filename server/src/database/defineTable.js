@@ -11,15 +11,17 @@ const getColumnName = memoizeByKey((fieldName) => fieldName.replace(/[A-Z]/g, (l
 /**
  * Builds the column lists of a table from one declaration. `fields` maps each field of the API's record to its type, and
  * `hiddenFields` those that are written but not returned. A field's column has its name in snake case.
+ * `computedFields` maps each field that has no such column to its SQL expression.
  */
-export function defineTable(tableName, { fields, hiddenFields, keyNames = ['companyId', 'id'] }) {
+export function defineTable(tableName, { fields, hiddenFields, computedFields = {}, keyNames = ['companyId', 'id'] }) {
   const types = { ...fields, ...hiddenFields };
   const writableNames = Object.keys(types).filter((fieldName) => !keyNames.includes(fieldName));
-  const getColumn = (fieldName) => `${tableName}.${getColumnName(fieldName)}`;
+  const readableNames = Object.keys({ ...fields, ...computedFields });
+  const getColumn = (fieldName) => computedFields[fieldName] ?? `${tableName}.${getColumnName(fieldName)}`;
   const getJsonValue = (fieldName) => JSON_READERS[types[fieldName]]?.(getColumn(fieldName)) ?? getColumn(fieldName);
   const buildJsonObject = (fieldNames) =>
     `json_build_object(${fieldNames.map((name) => `'${name}', ${getJsonValue(name)}`)})`;
-  const jsonObject = buildJsonObject(Object.keys(fields));
+  const jsonObject = buildJsonObject(readableNames);
 
   /** Returns the key columns, and then the columns of the declared fields that `row` has, with their values. */
   function listColumns(row) {
@@ -51,9 +53,8 @@ export function defineTable(tableName, { fields, hiddenFields, keyNames = ['comp
   }
 
   return {
-    selectList: Object.keys(fields)
-      .map((fieldName) => `${getColumn(fieldName)} AS "${fieldName}"`)
-      .join(', '),
+    selectList: readableNames.map((fieldName) => `${getColumn(fieldName)} AS "${fieldName}"`).join(', '),
+    /** For a record with many fields, pg reads this one column faster than `selectList`. */
     jsonObject,
     buildJsonObject,
 

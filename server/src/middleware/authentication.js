@@ -37,7 +37,7 @@ export async function authenticateMember(context, knownCompanyId) {
   if (rows.length > 1) {
     throw new ValidationError({ 'x-company-id': 'X-Company-Id is required for a user with several memberships' });
   }
-  const { userId, role, roleVersion, companyVersion, ...company } = rows[0];
+  const { userId, role, roleVersion, companyVersion, company } = rows[0];
   if (!role) {
     throw new NotMemberError(userId, companyId);
   }

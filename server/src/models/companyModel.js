@@ -35,11 +35,11 @@ const companies = defineTable('companies', {
     updatedAt: 'timestamp',
   },
   hiddenFields: { recordVersion: 'integer' },
+  computedFields: { logoUrl: `'/companies/' || logo_storage_key`, syncVersion: 'record_version' },
   keyNames: ['id'],
 });
 
-export const COMPANY_COLUMNS = `
-  ${companies.selectList}, '/companies/' || logo_storage_key AS "logoUrl", record_version AS "syncVersion"`;
+export const COMPANY_JSON = companies.jsonObject;
 
 export const { insertRow: insertCompany, updateRow: updateCompany } = companies;
 
@@ -52,7 +52,7 @@ const COUNTER_COLUMNS = {
 
 export function findMemberCompany(db, { companyId, userId }) {
   return db.queryRow(
-    `SELECT ${COMPANY_COLUMNS}
+    `SELECT ${companies.selectList}
      FROM companies JOIN memberships ON memberships.company_id = companies.id
      WHERE companies.id = $1 AND memberships.user_id = $2 AND memberships.active`,
     [companyId, userId],
@@ -71,7 +71,7 @@ export async function takeSyncVersion(db, companyId) {
 /** Like `takeSyncVersion`, but returns `{ company, syncVersion }`. */
 export async function lockCompany(db, companyId) {
   const syncVersion = await takeSyncVersion(db, companyId);
-  const company = await db.queryRow(`SELECT ${COMPANY_COLUMNS} FROM companies WHERE id = $1`, [companyId]);
+  const company = await db.queryRow(`SELECT ${companies.selectList} FROM companies WHERE id = $1`, [companyId]);
   return company && { company, syncVersion };
 }
 

@@ -62,7 +62,7 @@ export const ordersTable = defineTable('orders', {
 
 /** The select list of a whole order with its children, for a query on `orders`. */
 const ORDER_COLUMNS = `
-  ${ordersTable.selectList},
+  ${ordersTable.jsonObject} AS fields,
   (
     SELECT ${CUSTOMER_SUMMARY_JSON} FROM customers
     WHERE company_id = orders.company_id AND id = orders.customer_id
@@ -81,6 +81,7 @@ const ORDER_COLUMNS = `
   ${buildChildQuery('order_events', EVENT_JSON)} AS events`;
 
 /** Resolves to whole orders. `clauses` is the SQL that follows `FROM orders`. */
-export function queryOrders(db, clauses, values) {
-  return db.queryRows(`SELECT ${ORDER_COLUMNS} FROM orders ${clauses}`, values);
+export async function queryOrders(db, clauses, values) {
+  const rows = await db.queryRows(`SELECT ${ORDER_COLUMNS} FROM orders ${clauses}`, values);
+  return rows.map(({ fields, ...relatedRecords }) => ({ ...fields, ...relatedRecords }));
 }

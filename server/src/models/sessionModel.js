@@ -1,4 +1,4 @@
-import { COMPANY_COLUMNS } from './companyModel.js';
+import { COMPANY_JSON } from './companyModel.js';
 
 export async function insertSession(db, userId) {
   const { id } = await db.queryRow('INSERT INTO sessions (user_id) VALUES ($1) RETURNING id', [userId]);
@@ -26,7 +26,7 @@ export async function lockUserSessions(db, userId) {
 export function listSessionMemberships(db, { sessionId, companyId }) {
   return db.queryRows(
     `SELECT sessions.user_id AS "userId", memberships.role, memberships.role_version AS "roleVersion",
-       companies.sync_version AS "companyVersion", ${COMPANY_COLUMNS}
+       companies.sync_version AS "companyVersion", ${COMPANY_JSON} AS company
      FROM sessions
      LEFT JOIN memberships ON memberships.user_id = sessions.user_id AND memberships.active
        AND ($2::uuid IS NULL OR memberships.company_id = $2)
